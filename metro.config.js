@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+
+// Metro does not read the "imports" map through which MathJax names its font.
+config.resolver.resolveRequest = (context, name, platform) =>
+	context.resolveRequest(
+		context,
+		name.replace(/^#default-font\//, "@mathjax/mathjax-tex-font/mjs/"),
+		platform,
+	);
+
+module.exports = config;

@@ -1,0 +1,14 @@
+/** A failure whose message is written for the owner and names the cause. */
+export class OwnerError extends Error {}
+
+/** The owner stopped a job. It is never shown. */
+export class Cancelled extends Error {}
+
+/** The words to show for a failure. Other errors' messages may hold paths or content. */
+export function messageFor(error: unknown, fallback: string): string {
+	return error instanceof OwnerError ? error.message : fallback;
+}
+
+export function stopIfCancelled(signal: AbortSignal | undefined): void {
+	if (signal?.aborted) throw new Cancelled();
+}
