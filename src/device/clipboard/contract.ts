@@ -7,6 +7,7 @@ export interface ClipboardContent {
 
 /** Each call rejects when the system refuses it. */
 export interface Clipboard {
+	/** An empty clipboard gives empty text. A refused paste rejects with an `OwnerError`. */
 	read(): Promise<ClipboardContent>;
 	writeText(text: string): Promise<void>;
 	writeImage(file: PlainFile): Promise<void>;
