@@ -1,0 +1,13 @@
+export interface Settings {
+	lockEnabled: boolean;
+	biometricEnabled: boolean;
+	/** A salted hash. */
+	pinHash: string | null;
+	lockTimeoutSec: 0 | 60 | 300;
+	/** From 0.5 to 2. */
+	ttsRate: number;
+	ttsVoiceId: string | null;
+	failedPinCount: number;
+	/** The wait left before another PIN may be tried. A date could be beaten by setting the clock. */
+	lockoutRemainingMs: number;
+}
