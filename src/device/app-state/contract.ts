@@ -1,0 +1,11 @@
+export interface SteadyClock {
+	/** Milliseconds that ignore changes to the date. They may stand still while the phone sleeps. */
+	steadyNow(): number;
+}
+
+export type Presence = "here" | "away" | "prompting";
+
+export interface AppPresence extends SteadyClock {
+	/** Reports each departure and return, until the returned function is called. */
+	watch(listener: (presence: Presence) => void): () => void;
+}

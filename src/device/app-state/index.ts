@@ -1,0 +1,17 @@
+import { AppState } from "react-native";
+import type { AppPresence } from "./contract";
+import { isPrompting } from "./prompts";
+
+/** Also serves the browser, where react-native-web reports a hidden tab as "background". */
+export const appPresence: AppPresence = {
+	steadyNow: () => performance.now(),
+
+	watch(listener) {
+		// "inactive" is no departure: iOS reports it during Face ID and for the control centre.
+		const subscription = AppState.addEventListener("change", (state) => {
+			if (state === "active") listener("here");
+			if (state === "background") listener(isPrompting() ? "prompting" : "away");
+		});
+		return () => subscription.remove();
+	},
+};
