@@ -1,3 +1,5 @@
+export const DATABASE_FILE = "library.db";
+
 export type SqlValue = string | number | null | Uint8Array;
 
 export interface Sql {
@@ -15,4 +17,18 @@ export interface Db extends Sql {
 	/** Holds the connection for `work` without a transaction. Use only `sql` inside. */
 	hold<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
 	close(): Promise<void>;
+}
+
+/** What each platform supplies: one bare connection, not yet keyed. */
+export interface Driver {
+	all<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
+	exec(script: string): Promise<void>;
+	/** Keys the connection, and rejects with `CipherMissing` when the engine cannot encrypt. */
+	applyKey(hexKey: string): Promise<void>;
+	close(): Promise<void>;
+}
+
+export interface Sqlite {
+	/** Connects to the database whose files lie in `folder` of `Files`, creating it if need be. */
+	connect(folder: string): Promise<Driver>;
 }

@@ -7,3 +7,24 @@ export interface ByteSource {
 export interface ByteSink {
 	write(bytes: Uint8Array): Promise<void>;
 }
+
+export type Fill = (sink: ByteSink) => Promise<void>;
+
+export interface StoredFile {
+	path: string;
+	size: number;
+}
+
+/** The app's private, lasting folder. Paths are relative to it and use `/`. */
+export interface Files {
+	read(path: string): Promise<ByteSource>;
+	/** The file appears whole or not at all: it is filled under another name, then renamed. */
+	write(path: string, fill: Fill): Promise<void>;
+	/** Every file under `folder`, at any depth. Empty when the folder is missing. */
+	list(folder: string): Promise<StoredFile[]>;
+	move(from: string, to: string): Promise<void>;
+	/** Removes a file or a whole folder, if it is there. */
+	remove(path: string): Promise<void>;
+	/** Null when the system does not say. */
+	freeBytes(): Promise<number | null>;
+}

@@ -16,4 +16,6 @@ export interface Scratch {
 	spare(file: PlainFile): () => void;
 	/** Deletes temporary files, also those that libraries left, except spared ones and unfinished recordings. */
 	sweep(): Promise<void>;
+	/** Deletes every temporary file, sparing none. */
+	clear(): Promise<void>;
 }

@@ -1,0 +1,42 @@
+import type { Storage } from "@/src/device/storage/contract";
+import { DATABASE_FOLDER, type Library } from "@/src/stores/library";
+import { MEDIA_FOLDER } from "@/src/stores/media";
+
+const SET_ASIDE_FOLDER = "set-aside";
+/** The database comes last: while it is there, an interrupted run is noticed and can be repeated. */
+const LIBRARY_FOLDERS = [MEDIA_FOLDER, DATABASE_FOLDER];
+
+/** Sets aside a library that cannot be opened, so that the next `openLibrary` makes a new one. */
+export async function startFresh({ files, cipher }: Storage): Promise<void> {
+	const place = `${SET_ASIDE_FOLDER}/${cipher.randomId()}`;
+	for (const folder of LIBRARY_FOLDERS) {
+		for (const { path } of await files.list(folder)) await files.move(path, `${place}/${path}`);
+		await files.remove(folder);
+	}
+}
+
+/** Closes the library and leaves no key, database, media or temporary file. */
+export async function eraseEverything(library: Library, storage: Storage): Promise<void> {
+	// With the key gone first, whatever an interruption leaves behind is unreadable.
+	await storage.keyStore.remove();
+	await library.close();
+	for (const folder of [SET_ASIDE_FOLDER, ...LIBRARY_FOLDERS]) await storage.files.remove(folder);
+	await storage.scratch.clear();
+}
+
+/** In bytes. */
+export interface StorageUsed {
+	database: number;
+	media: number;
+	setAside: number;
+	total: number;
+}
+
+export async function storageUsed({ files }: Library): Promise<StorageUsed> {
+	const sizeOf = async (folder: string): Promise<number> =>
+		(await files.list(folder)).reduce((sum, { size }) => sum + size, 0);
+	const database = await sizeOf(DATABASE_FOLDER);
+	const media = await sizeOf(MEDIA_FOLDER);
+	const setAside = await sizeOf(SET_ASIDE_FOLDER);
+	return { database, media, setAside, total: database + media + setAside };
+}

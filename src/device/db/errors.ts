@@ -1,0 +1,24 @@
+import { OwnerError } from "@/src/utils/errors";
+import { NotEnoughStorage } from "../files/errors";
+
+export class CipherMissing extends Error {}
+
+/** Another browser tab holds the database. */
+export class DatabaseInUse extends Error {}
+
+/** SQLCipher cannot tell a wrong key from a damaged first page. */
+export class WrongKey extends Error {}
+
+export class DatabaseDamaged extends OwnerError {
+	constructor() {
+		super("This part of the library is damaged and cannot be read.");
+	}
+}
+
+/** The three engines share SQLite's wording of errors, and no codes. */
+export function explained(error: unknown): unknown {
+	const message = String(error);
+	if (/disk is full|SQLITE_FULL/.test(message)) return new NotEnoughStorage();
+	if (/malformed|not a database|SQLITE_CORRUPT/.test(message)) return new DatabaseDamaged();
+	return error;
+}

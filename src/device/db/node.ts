@@ -1,0 +1,32 @@
+import { mkdirSync } from "node:fs";
+import { join } from "node:path";
+import { Database } from "@signalapp/sqlcipher";
+import { DATABASE_FILE, type Driver, type Sqlite, type SqlValue } from "./contract";
+import { sqlcipherDriver } from "./sqlcipher";
+
+export function nodeDriver(path: string): Driver {
+	const database = new Database(path);
+	return sqlcipherDriver({
+		async all<Row>(sql: string, params: SqlValue[]) {
+			const statement = database.prepare(sql);
+			try {
+				return statement.all(params as Parameters<typeof statement.all>[0]) as Row[];
+			} finally {
+				statement.close();
+			}
+		},
+		exec: async (script) => database.exec(script),
+		close: async () => database.close(),
+	});
+}
+
+/** Databases under `root`, or without it in memory, where they last until closed. */
+export function nodeSqlite(root?: string): Sqlite {
+	return {
+		async connect(folder) {
+			if (!root) return nodeDriver(":memory:");
+			mkdirSync(join(root, folder), { recursive: true });
+			return nodeDriver(join(root, folder, DATABASE_FILE));
+		},
+	};
+}

@@ -1,0 +1,27 @@
+import type { Files } from "../files/contract";
+import type { Scratch } from "./contract";
+import { safeFileName } from "./safe-name";
+import { sparedFiles } from "./spared";
+
+const FOLDER = "scratch";
+
+/** A file's `uri` is its path in `files`. */
+export function nodeScratch(files: Files): Scratch {
+	const { spare, uris } = sparedFiles();
+	return {
+		spare,
+		read: ({ uri }) => files.read(uri),
+		async write(name, mimeType, fill) {
+			const uri = `${FOLDER}/${crypto.randomUUID()}`;
+			await files.write(uri, fill);
+			return { uri, name: safeFileName(name), mimeType };
+		},
+		discard: ({ uri }) => files.remove(uri),
+		clear: () => files.remove(FOLDER),
+		async sweep() {
+			for (const { path } of await files.list(FOLDER)) {
+				if (!uris().includes(path)) await files.remove(path);
+			}
+		},
+	};
+}
