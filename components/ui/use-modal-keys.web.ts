@@ -1,0 +1,24 @@
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from "react";
+
+/** Moves the focus into the top overlay and back afterwards, and closes it on Escape. */
+export function useModalKeys(active: boolean, onClose: () => void): RefObject<HTMLElement | null> {
+	const panel = useRef<HTMLElement>(null);
+	const [opener] = useState(() => document.activeElement);
+	const close = useEffectEvent(onClose);
+	useEffect(() => {
+		if (!active) return;
+		if (!panel.current?.contains(document.activeElement)) {
+			panel.current?.focus({ preventScroll: true });
+		}
+		const onKey = (event: KeyboardEvent): void => {
+			if (event.key === "Escape") close();
+		};
+		// Text inputs stop key events from bubbling.
+		document.addEventListener("keydown", onKey, true);
+		return () => {
+			document.removeEventListener("keydown", onKey, true);
+			if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
+		};
+	}, [active, opener]);
+	return panel;
+}
