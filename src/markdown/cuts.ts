@@ -1,0 +1,67 @@
+import type { Table } from "./tables";
+
+const MAX_PART_LENGTH = 3000;
+const MAX_CODE_LINES = 60;
+const MAX_TABLE_CELLS = 48;
+const MAX_TRIES = 12;
+
+const PROSE_BREAKS = ["\n", ". ", "。", " ", "，", ","];
+const CODE_BREAKS = [" ", ",", ";"];
+
+/** False when the text stops inside a link, code span, formula or emphasis. */
+function closesItsMarkup(text: string): boolean {
+	const isPaired = (marker: string): boolean => text.split(marker).length % 2 === 1;
+	return (
+		text.lastIndexOf("[") <= text.lastIndexOf("]") &&
+		text.lastIndexOf("(") <= text.lastIndexOf(")") &&
+		["`", "$", "*", "**"].every(isPaired)
+	);
+}
+
+/** How much of `text` to take: up to the best break in its second half that `suits` accepts. */
+function cutLength(text: string, breaks: string[], suits: (part: string) => boolean): number {
+	let fallback = 0;
+	for (const mark of breaks) {
+		let at = text.lastIndexOf(mark);
+		for (let tries = 0; at > text.length / 2 && tries < MAX_TRIES; tries++) {
+			if (suits(text.slice(0, at))) return at + mark.length;
+			fallback ||= at + mark.length;
+			at = text.lastIndexOf(mark, at - 1);
+		}
+	}
+	return fallback || text.length - (/[\uD800-\uDBFF]/.test(text.slice(-1)) ? 1 : 0);
+}
+
+function cutAt(text: string, lengthOf: (start: string) => number): string[] {
+	const parts: string[] = [];
+	let from = 0;
+	while (text.length - from > MAX_PART_LENGTH) {
+		const to = from + lengthOf(text.slice(from, from + MAX_PART_LENGTH));
+		parts.push(text.slice(from, to).replace(/\n$/, ""));
+		from = to;
+	}
+	return [...parts, text.slice(from)];
+}
+
+function inGroups(lines: string[], size: number): string[] {
+	return Array.from({ length: Math.ceil(lines.length / size) }, (_, group) =>
+		lines.slice(group * size, (group + 1) * size).join("\n"),
+	);
+}
+
+export function cutProse(text: string): string[] {
+	// An embedded image is long in the source but not on the page, and a cut would break it.
+	if (text.length <= MAX_PART_LENGTH || text.includes("](data:")) return [text];
+	return cutAt(text, (start) => cutLength(start, PROSE_BREAKS, closesItsMarkup));
+}
+
+export function cutCode(code: string): string[] {
+	return cutAt(
+		code,
+		(start) => start.lastIndexOf("\n") + 1 || cutLength(start, CODE_BREAKS, () => true),
+	).flatMap((part) => inGroups(part.split("\n"), MAX_CODE_LINES));
+}
+
+export function cutTable({ lines, alignments }: Table): string[] {
+	return inGroups(lines, Math.ceil(MAX_TABLE_CELLS / alignments.length));
+}

@@ -1,0 +1,59 @@
+import type { Definitions } from "./definitions";
+import { inlineEnv, inlineTokens, tokenText } from "./inline";
+import { continued, type Figure, type Leaf } from "./leaves";
+import { parser } from "./parser";
+
+const FIGURE_START = /!\[|\$\$|\\\[/;
+
+function figureOf(source: string, definitions: Definitions): Figure | null {
+	if (!/^(\[?!\[|\$\$|\\\[)./s.test(source)) return null;
+	const tokens = inlineTokens(source, definitions).filter(({ tag }) => tag !== "a");
+	const [token] = tokens;
+	if (!token || tokens.length > 1) return null;
+	if (token.type === "display_formula") return { kind: "formula", tex: token.content };
+	if (token.type !== "image") return null;
+	return { kind: "image", address: String(token.attrGet("src")), label: tokenText(token) };
+}
+
+/** Takes the images and display formulas out of a paragraph, so that each can be a block. */
+export function splitAtFigures(leaf: Leaf, markdown: string, definitions: Definitions): Leaf[] {
+	if (leaf.kind !== "paragraph" || !FIGURE_START.test(leaf.text)) return [leaf];
+	const { text } = leaf;
+	const source = markdown.slice(leaf.start, leaf.end);
+	const parts: Leaf[] = [];
+	let textFrom = 0;
+	let sourceFrom = 0;
+
+	function add(content: Figure | { kind: "paragraph"; text: string }, sourceTo: number): void {
+		const containers = parts.length > 0 ? continued(leaf.containers) : leaf.containers;
+		const range = { start: leaf.start + sourceFrom, end: leaf.start + sourceTo };
+		parts.push({ ...content, ...range, containers });
+		sourceFrom = sourceTo;
+	}
+
+	function addText(textTo: number, sourceTo: number): void {
+		const between = text.slice(textFrom, textTo).trim();
+		if (between && between !== "\\") add({ kind: "paragraph", text: between }, sourceTo);
+	}
+
+	const state = new parser.inline.State(text, parser, inlineEnv(text, definitions), []);
+	let isEmphasised = false;
+	while (state.pos < text.length) {
+		const from = state.pos;
+		parser.inline.skipToken(state);
+		const piece = text.slice(from, state.pos);
+		// Cutting inside emphasis would strand its markers, so such a figure stays in its line.
+		if (piece === "*" && text[from - 1] !== "*") isEmphasised = !isEmphasised;
+		const figure = isEmphasised ? null : figureOf(piece, definitions);
+		if (!figure) continue;
+		const lines = piece.split("\n").map((line) => line.trim());
+		addText(from, source.indexOf(lines[0] ?? "", sourceFrom));
+		add(
+			figure,
+			lines.reduce((at, line) => source.indexOf(line, at) + line.length, sourceFrom),
+		);
+		textFrom = state.pos;
+	}
+	addText(text.length, source.length);
+	return parts.length > 0 ? parts : [leaf];
+}

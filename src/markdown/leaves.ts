@@ -1,0 +1,117 @@
+import type { Token } from "markdown-it";
+import type { TextRange } from "@/src/types/text-range";
+import { parser } from "./parser";
+import { readTable, type Table } from "./tables";
+
+/** A quote, list item or footnote around a leaf. */
+export type Container = { isFirstLeaf: boolean } & (
+	| { kind: "quote" | "bullet" }
+	| { kind: "number"; number: number }
+	| { kind: "task"; isDone: boolean }
+	| { kind: "footnote"; label: string }
+);
+
+/** What stands apart from prose, as a block of its own. */
+export type Figure =
+	| { kind: "code"; code: string; language: string }
+	| { kind: "diagram"; code: string }
+	| { kind: "formula"; tex: string }
+	| { kind: "table"; table: Table }
+	| { kind: "image"; address: string; label: string };
+
+type Content =
+	| Figure
+	| { kind: "paragraph"; text: string }
+	| { kind: "heading"; text: string; level: number }
+	| { kind: "rule" };
+
+/** The smallest part of a text that stands on lines of its own. Nesting is flattened into it. */
+export type Leaf = Content & TextRange & { containers: Container[] };
+
+function fenceContent(token: Token): Figure {
+	const code = token.content.replace(/\n$/, "");
+	const [language = ""] = parser.utils.unescapeAll(token.info).trim().split(/\s/, 1);
+	if (language.toLowerCase() === "mermaid") return { kind: "diagram", code };
+	if (language === "math") return { kind: "formula", tex: code };
+	return { kind: "code", code, language };
+}
+
+function contentOf(token: Token, next: Token | undefined): Content | null {
+	switch (token.type) {
+		case "paragraph_open":
+			return { kind: "paragraph", text: next?.content ?? "" };
+		case "heading_open":
+			return { kind: "heading", text: next?.content ?? "", level: Number(token.tag[1]) };
+		case "fence":
+		case "code_block":
+			return fenceContent(token);
+		case "formula_block":
+			return { kind: "formula", tex: token.content };
+		case "table":
+			return { kind: "table", table: readTable(token.content) };
+		case "hr":
+			return { kind: "rule" };
+		default:
+			return null;
+	}
+}
+
+/** Turns block tokens into leaves. It keeps count of a list that runs over several windows. */
+export class LeafReader {
+	readonly leaves: Leaf[] = [];
+	private containers: Container[] = [];
+	/** The next item's number, by the level of its list. */
+	private readonly numbers: number[] = [];
+
+	/** `continuesList` says that the tokens start in the middle of a list. */
+	read(tokens: Token[], rangeOf: (token: Token) => TextRange, continuesList: boolean): void {
+		tokens.forEach((token, index) => {
+			const next = tokens[index + 1];
+			if (token.type === "ordered_list_open" && !(continuesList && index === 0)) {
+				this.numbers[token.level + 1] = Number(next?.info);
+			}
+			const container = this.containerOf(token);
+			if (container) this.containers = [...this.containers, container];
+			if (/^(list_item|blockquote|footnote_reference)_close$/.test(token.type)) {
+				this.containers = this.containers.slice(0, -1);
+			}
+			const isEmptyItem = token.type === "list_item_open" && next?.nesting === -1;
+			const content: Content | null = isEmptyItem
+				? { kind: "paragraph", text: "" }
+				: contentOf(token, next);
+			if (content) this.add(content, rangeOf(token));
+		});
+	}
+
+	private containerOf({ type, info, level, meta }: Token): Container | null {
+		if (type === "blockquote_open") return { kind: "quote", isFirstLeaf: true };
+		if (type === "footnote_reference_open") {
+			return { kind: "footnote", label: String(meta?.label), isFirstLeaf: true };
+		}
+		if (type !== "list_item_open") return null;
+		if (!info) return { kind: "bullet", isFirstLeaf: true };
+		const number = this.numbers[level] ?? 1;
+		this.numbers[level] = number + 1;
+		return { kind: "number", number, isFirstLeaf: true };
+	}
+
+	private add(content: Content, range: TextRange): void {
+		const item = this.containers.at(-1);
+		if (content.kind === "paragraph" && item?.isFirstLeaf && /bullet|number/.test(item.kind)) {
+			const box = /^\[([ xX])\](?:\s+|$)/.exec(content.text);
+			if (box) {
+				content.text = content.text.slice(box[0].length);
+				const task: Container = { kind: "task", isDone: box[1] !== " ", isFirstLeaf: true };
+				this.containers = [...this.containers.slice(0, -1), task];
+			}
+		}
+		this.leaves.push(Object.assign(content, range, { containers: this.containers }));
+		this.containers = continued(this.containers);
+	}
+}
+
+/** The same containers, for what follows their first leaf. */
+export function continued(containers: Container[]): Container[] {
+	if (!containers.at(-1)?.isFirstLeaf) return containers;
+	return containers.map((container) => ({ ...container, isFirstLeaf: false }));
+}
