@@ -26,7 +26,11 @@ export async function listVoices(
 }
 
 /** The owner's voice if it is still installed, unless `text` is in a script that it cannot read. */
-export function voiceFor(text: string, voices: Voice[], chosenId: string | null): Voice | undefined {
+export function voiceFor(
+	text: string,
+	voices: Voice[],
+	chosenId: string | null,
+): Voice | undefined {
 	const usual = voices.find(({ id }) => id === chosenId) ?? voices[0];
 	const [language] =
 		SCRIPTS.find(([, letters]) => (text.match(letters)?.length ?? 0) > text.length / 5) ?? [];
