@@ -1,0 +1,34 @@
+import PdfThumbnail from "react-native-pdf-thumbnail";
+import type { PlainFile } from "@/src/types/plain-file";
+import { images } from "../images";
+import { scratch } from "../scratch";
+import type { Pdf } from "./contract";
+import { refusePdf } from "./failure";
+
+const PAST_THE_LAST_PAGE = 2 ** 31 - 1;
+
+/** The library has no call for the count, but states it when it refuses a page. */
+async function countPages(uri: string): Promise<number> {
+	const refusal = await PdfThumbnail.generate(uri, PAST_THE_LAST_PAGE).catch(String);
+	return Number(/file has (\d+) pages$/.exec(String(refusal))?.[1]) || refusePdf(refusal);
+}
+
+async function drawPage(pdfUri: string, page: number, longestSide: number): Promise<PlainFile> {
+	const { uri, width, height } = await PdfThumbnail.generate(pdfUri, page, 90).catch(refusePdf);
+	const drawn = { uri, name: "Page.jpg", mimeType: "image/jpeg" };
+	if (Math.max(width, height) <= longestSide) return drawn;
+	try {
+		return (await images.prepare(drawn, longestSide)).file;
+	} finally {
+		await scratch.discard(drawn);
+	}
+}
+
+export const pdf: Pdf = {
+	open: async ({ uri }) => ({
+		pageCount: await countPages(uri),
+		pageImage: (page, longestSide) => drawPage(uri, page, longestSide),
+		embeddedText: async () => "",
+		close: async () => {},
+	}),
+};

@@ -1,0 +1,85 @@
+import {
+	AudioModule,
+	type AudioRecorder,
+	RecordingPresets,
+	requestRecordingPermissionsAsync,
+	setAudioModeAsync,
+} from "expo-audio";
+import { Directory, Paths } from "expo-file-system";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { Platform } from "react-native";
+import type { PlainFile } from "@/src/types/plain-file";
+import { whilePrompting } from "../app-state/prompts";
+import { BIT_RATE, RECORDING_NAME, type Recorder } from "./contract";
+
+const FOLDERS = ["Audio", "ExpoAudio"];
+const AWAKE_TAG = "recording";
+
+/** Mono AAC. The native constructor takes the platform's options at the top level. */
+function createRecorder(): AudioRecorder {
+	const { ios, android, web: _web, ...common } = RecordingPresets.HIGH_QUALITY;
+	const own = Platform.OS === "ios" ? ios : android;
+	return new AudioModule.AudioRecorder({ ...common, ...own, numberOfChannels: 1, bitRate: BIT_RATE });
+}
+
+function recordedFile(uri: string): PlainFile {
+	return { uri, name: `${RECORDING_NAME}.m4a`, mimeType: "audio/mp4" };
+}
+
+let runningUri: string | null = null;
+
+async function cleanUp(native: AudioRecorder): Promise<void> {
+	runningUri = null;
+	native.release();
+	await Promise.allSettled([
+		deactivateKeepAwake(AWAKE_TAG),
+		setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }),
+	]);
+}
+
+export const recorder: Recorder = {
+	async start(limitMs) {
+		const { granted } = await whilePrompting(requestRecordingPermissionsAsync);
+		if (!granted) return { refused: "microphone" };
+		await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+		const native = createRecorder();
+		try {
+			await native.prepareToRecordAsync();
+			// A sleeping screen sends the app to the background, which pauses the recording.
+			await activateKeepAwakeAsync(AWAKE_TAG);
+			native.record({ forDuration: limitMs / 1000 });
+		} catch (error) {
+			await cleanUp(native);
+			throw error;
+		}
+
+		runningUri = native.uri;
+		const file = recordedFile(native.uri ?? "");
+		let running = true;
+		let elapsed = 0;
+		let end = (): void => {};
+		const ended = new Promise<void>((resolve) => {
+			end = () => {
+				running = false;
+				resolve();
+			};
+		});
+		native.addListener("recordingStatusUpdate", ({ isFinished }) => isFinished && end());
+		return {
+			elapsedMs() {
+				if (running) elapsed = Math.max(elapsed, native.getStatus().durationMillis);
+				return elapsed;
+			},
+			stop() {
+				if (running) native.stop().then(end, end);
+			},
+			finished: ended.then(() => cleanUp(native)).then(() => file),
+		};
+	},
+
+	leftovers: async () =>
+		FOLDERS.map((name) => new Directory(Paths.cache, name))
+			.flatMap((folder) => (folder.exists ? folder.list() : []))
+			.filter(({ uri }) => uri !== runningUri)
+			.map(({ uri }) => recordedFile(uri)),
+};
