@@ -1,3 +1,5 @@
+import type { Coordinates } from "@/src/types/coordinates";
+import type { Refusal } from "@/src/types/refusal";
 import { withinTime } from "@/src/utils/within-time";
 import { FIX_LIMIT_MS, type Locator } from "./contract";
 
@@ -6,7 +8,7 @@ export const locator: Locator = {
 	current: () =>
 		withinTime(
 			FIX_LIMIT_MS,
-			new Promise((resolve) =>
+			new Promise<Coordinates | Refusal | null>((resolve) =>
 				navigator.geolocation.getCurrentPosition(
 					({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
 					({ code, PERMISSION_DENIED }) =>

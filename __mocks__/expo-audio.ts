@@ -1,0 +1,90 @@
+import { EventEmitter } from "node:events";
+import { leaveInCache, readSample, writeSample } from "@/src/__tests__/support/sample-media";
+
+export const audio = {
+	microphoneAllowed: true,
+	allowsRecording: false,
+	/** How long the next recording turns out to be. */
+	seconds: 3,
+	recorder: null as AudioRecorder | null,
+	players: new Set<AudioPlayer>(),
+};
+
+export const { RecordingPresets } = jest.requireActual("expo-audio/src/RecordingConstants");
+
+export async function requestRecordingPermissionsAsync() {
+	return { granted: audio.microphoneAllowed };
+}
+
+/** As on iOS, a mode that does not mention recording turns it off. */
+export async function setAudioModeAsync({ allowsRecording = false }) {
+	audio.allowsRecording = allowsRecording;
+}
+
+class AudioRecorder extends EventEmitter {
+	uri = "";
+	limitSeconds = 0;
+
+	constructor(readonly options: { extension: string }) {
+		super();
+		audio.recorder = this;
+	}
+
+	/** An MP4 file does not play until it has been finished. */
+	async prepareToRecordAsync() {
+		this.uri = leaveInCache("ExpoAudio", this.options.extension.slice(1), {});
+	}
+
+	record({ forDuration }: { forDuration: number }) {
+		if (!audio.allowsRecording) throw new Error("Recording not allowed on iOS");
+		this.limitSeconds = forDuration;
+	}
+
+	getStatus() {
+		return { durationMillis: audio.seconds * 1000 };
+	}
+
+	async stop() {
+		writeSample(this.uri, { seconds: Math.min(audio.seconds, this.limitSeconds) });
+		this.emit("recordingStatusUpdate", { isFinished: true, url: this.uri });
+	}
+
+	release() {
+		audio.recorder = null;
+	}
+}
+
+class AudioPlayer extends EventEmitter {
+	isLoaded = false;
+	playing = false;
+	duration = 0;
+	currentTime = 0;
+
+	constructor(uri: string) {
+		super();
+		audio.players.add(this);
+		Promise.resolve(uri)
+			.then(readSample)
+			.then(({ seconds }) => seconds ?? Promise.reject())
+			.then(
+				(duration) => this.report({ isLoaded: true, duration }),
+				() => this.emit("playbackStatusUpdate", { error: "Source error" }),
+			);
+	}
+
+	report(change: object) {
+		this.emit("playbackStatusUpdate", { ...Object.assign(this, change), didJustFinish: false });
+	}
+
+	play = () => this.report({ playing: true });
+	pause = () => this.report({ playing: false });
+	seekTo = async (currentTime: number) => this.report({ currentTime });
+	remove = () => audio.players.delete(this);
+	release = () => this.removeAllListeners();
+}
+
+export const AudioModule = { AudioRecorder };
+
+export function createAudioPlayer({ uri }: { uri: string }) {
+	return new AudioPlayer(uri);
+}

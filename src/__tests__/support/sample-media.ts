@@ -1,0 +1,38 @@
+import { randomUUID } from "node:crypto";
+import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import { dirname, join } from "node:path";
+import { fileURLToPath, pathToFileURL } from "node:url";
+import { Paths } from "expo-file-system";
+
+/** The native stand-ins cannot decode media, so their files are JSON that says what they hold. */
+export interface Sample {
+	width?: number;
+	height?: number;
+	/** The words in a picture. */
+	text?: string;
+	gps?: string;
+	/** The words on each page of a PDF. Null is a page that cannot be drawn. */
+	pages?: (string | null)[];
+	password?: string;
+	seconds?: number;
+}
+
+export function writeSample(uri: string, sample: Sample): void {
+	mkdirSync(dirname(fileURLToPath(uri)), { recursive: true });
+	writeFileSync(fileURLToPath(uri), JSON.stringify(sample));
+}
+
+/** Writes a plaintext file into the cache folder, as the native libraries do. */
+export function leaveInCache(folder: string, extension: string, sample: Sample): string {
+	const path = join(fileURLToPath(Paths.cache.uri), folder, `${randomUUID()}.${extension}`);
+	writeSample(pathToFileURL(path).href, sample);
+	return pathToFileURL(path).href;
+}
+
+export function readSample(uri: string): Sample {
+	return JSON.parse(readFileSync(fileURLToPath(uri), "utf8"));
+}
+
+export function sampleFile(name: string, mimeType: string, sample: Sample) {
+	return { uri: leaveInCache("DocumentPicker", "tmp", sample), name, mimeType };
+}
