@@ -1,7 +1,7 @@
+import { File } from "expo-file-system";
 import PdfThumbnail from "react-native-pdf-thumbnail";
 import type { PlainFile } from "@/src/types/plain-file";
 import { images } from "../images";
-import { scratch } from "../scratch";
 import type { Pdf } from "./contract";
 import { refusePdf } from "./failure";
 
@@ -20,7 +20,7 @@ async function drawPage(pdfUri: string, page: number, longestSide: number): Prom
 	try {
 		return (await images.prepare(drawn, longestSide)).file;
 	} finally {
-		await scratch.discard(drawn);
+		new File(uri).delete();
 	}
 }
 

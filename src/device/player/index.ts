@@ -5,7 +5,10 @@ import { LOAD_LIMIT_MS, type Player } from "./contract";
 export const player: Player = {
 	async open({ uri }, onChange) {
 		// Otherwise iOS ends the audio session just after a pause, and with it any new recording.
-		const native = createAudioPlayer({ uri }, { updateInterval: 250, keepAudioSessionActive: true });
+		const native = createAudioPlayer(
+			{ uri },
+			{ updateInterval: 250, keepAudioSessionActive: true },
+		);
 		const loaded = new Promise<number | null>((resolve) => {
 			native.addListener("playbackStatusUpdate", (status) => {
 				if (status.error) resolve(null);

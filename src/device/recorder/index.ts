@@ -19,7 +19,12 @@ const AWAKE_TAG = "recording";
 function createRecorder(): AudioRecorder {
 	const { ios, android, web: _web, ...common } = RecordingPresets.HIGH_QUALITY;
 	const own = Platform.OS === "ios" ? ios : android;
-	return new AudioModule.AudioRecorder({ ...common, ...own, numberOfChannels: 1, bitRate: BIT_RATE });
+	return new AudioModule.AudioRecorder({
+		...common,
+		...own,
+		numberOfChannels: 1,
+		bitRate: BIT_RATE,
+	});
 }
 
 function recordedFile(uri: string): PlainFile {
