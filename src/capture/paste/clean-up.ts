@@ -1,0 +1,59 @@
+import type { Steps } from "@/src/markdown/steps";
+import { dotBulletsToLists, longDashesToRules } from "./rules/bullets";
+import { dropDeadCitations, unwrapNames } from "./rules/citations";
+import { dropCautions, fenceCodeWidgets } from "./rules/code-widgets";
+import { lengthenOuterFences, unglueLabels } from "./rules/fences";
+import { restoreFormulaBrackets } from "./rules/formulas";
+import {
+	dropInvisibles,
+	exposeFences,
+	plainSpacesAtMarkers,
+	unifyLineEndings,
+} from "./rules/invisibles";
+import { dropTableButtons, joinSpacedRows, repairPipeTables } from "./rules/pipe-tables";
+import { dropReasoning } from "./rules/reasoning";
+import { tabsToTables } from "./rules/tab-tables";
+import { dropTracking } from "./rules/tracking";
+
+/** The first rules settle what is code, which the later ones then leave alone. */
+const RULES: ((text: string) => string)[] = [
+	unifyLineEndings,
+	exposeFences,
+	lengthenOuterFences,
+	unglueLabels,
+	fenceCodeWidgets,
+	dropCautions,
+	dropInvisibles,
+	plainSpacesAtMarkers,
+	dropReasoning,
+	unwrapNames,
+	dropDeadCitations,
+	dropTracking,
+	dotBulletsToLists,
+	longDashesToRules,
+	restoreFormulaBrackets,
+	tabsToTables,
+	joinSpacedRows,
+	repairPipeTables,
+	dropTableButtons,
+];
+
+const MOST_ROUNDS = 6;
+
+/**
+ * Turns pasted text into sound Markdown. One rule can uncover work for another, so they run until
+ * nothing changes, which also makes cleaning twice the same as cleaning once.
+ */
+export function* cleanUp(pasted: string): Steps<string> {
+	let text = pasted;
+	for (let round = 0; round < MOST_ROUNDS; round++) {
+		const before = text;
+		for (const rule of RULES) {
+			text = rule(text);
+			yield;
+		}
+		if (text === before) return text;
+	}
+	// Only text built to nest markers inside markers never settles.
+	return pasted;
+}

@@ -1,0 +1,85 @@
+/** `open` and `close` are the lines of a fence; `code` is what it holds, or an indented block. */
+export type LineKind = "prose" | "open" | "code" | "close";
+
+export interface Fence {
+	/** Indentation, quote marks and a list marker. */
+	lead: string;
+	marker: string;
+	info: string;
+}
+
+const FENCE = /^([ \t>]*(?:(?:[-*+]|\d{1,9}[.)])[ \t][ \t>]*)?)(`{3,}|~{3,})/;
+const LIST_ITEM = /^[ \t]*(?:[-*+]|\d{1,9}[.)])[ \t]/;
+const QUOTE = /^[ \t>]*> ?/;
+const TABBED_LIST_ITEM = /^\t+(?:[•◦▪]|\d{1,9}[.)])\t|^\t+[•◦▪] /;
+const TABBED_ROW = /^\S[^\t]*\t\S/;
+const CODE_INDENT = 4;
+
+export const isBlank = (line: string | undefined): boolean => !line?.trim();
+
+export function fenceOn(line: string): Fence | null {
+	const found = FENCE.exec(line);
+	if (!found) return null;
+	const [whole, lead = "", marker = ""] = found;
+	const info = line.slice(whole.length).trim();
+	return marker[0] === "`" && info.includes("`") ? null : { lead, marker, info };
+}
+
+const widthOf = (lead: string): number => lead.replaceAll("\t", "    ").length;
+const indentOf = (line: string): number => widthOf(/^[ \t]*/.exec(line)?.[0] ?? "");
+const quoteDepth = (line: string): number => (QUOTE.exec(line)?.[0].split(">").length ?? 1) - 1;
+
+/** Whether `inner` is written so that it would close `outer`, were it bare. */
+export function matchesFence(inner: Fence, outer: Fence): boolean {
+	return (
+		inner.marker.startsWith(outer.marker) &&
+		!/[^ \t>]/.test(inner.lead) &&
+		quoteDepth(inner.lead) === quoteDepth(outer.lead) &&
+		widthOf(inner.lead) < widthOf(outer.lead) + CODE_INDENT
+	);
+}
+
+/** Selections start list items, and a table whose corner is empty, with a tab. */
+function isTabbedLayout(line: string, next = ""): boolean {
+	return TABBED_LIST_ITEM.test(line) || (/^\t\S[^\t]*\t\S/.test(line) && TABBED_ROW.test(next));
+}
+
+/** Finds the code in Markdown in one pass. Where CommonMark is subtler, it errs towards code. */
+export function lineKinds(lines: string[]): LineKind[] {
+	const listIndents: number[] = [];
+	let open: Fence | null = null;
+	let inParagraph = false;
+
+	function kindOutsideFence(line: string, next: string | undefined): LineKind {
+		const body = line.replace(QUOTE, "");
+		if (isBlank(body)) return "prose";
+		const indent = indentOf(body);
+		while (indent < (listIndents.at(-1) ?? 0)) listIndents.pop();
+		const isDeep = indent >= (listIndents.at(-1) ?? 0) + CODE_INDENT;
+		if (isDeep && !inParagraph && !isTabbedLayout(body, next)) return "code";
+		const item = LIST_ITEM.exec(body);
+		if (item) listIndents.push(widthOf(item[0]));
+		open = fenceOn(line);
+		return open ? "open" : "prose";
+	}
+
+	return lines.map((line, at) => {
+		if (open?.lead.includes(">") && !QUOTE.test(line)) open = null;
+		if (open) {
+			const fence = fenceOn(line);
+			if (!fence || fence.info || !matchesFence(fence, open)) return "code";
+			open = null;
+			return "close";
+		}
+		const kind = kindOutsideFence(line, lines[at + 1]);
+		inParagraph = kind === "prose" && !/^[\s>]*(?:#{1,6} |$)/.test(line);
+		return kind;
+	});
+}
+
+/** The nearest line from `from` onwards, or backwards, that is not blank. */
+export function nearestFilled(lines: string[], from: number, step: 1 | -1): number {
+	let at = from;
+	while (at >= 0 && at < lines.length && isBlank(lines[at])) at += step;
+	return at;
+}

@@ -1,0 +1,80 @@
+import type { TextRange } from "@/src/types/text-range";
+import { isBlank, lineKinds } from "./code-lines";
+
+/** The inline code of one paragraph: each run of backticks pairs with the next of its length. */
+export function codeSpans(paragraph: string): TextRange[] {
+	if (!paragraph.includes("`")) return [];
+	const runs = [...paragraph.matchAll(/`+/g)];
+	const closers = new Map<number, number>();
+	const nextOfLength = new Map<number, number>();
+	for (const { 0: run, index } of runs.reverse()) {
+		const escaped = paragraph[index - 1] === "\\" ? 1 : 0;
+		const closer = nextOfLength.get(run.length - escaped);
+		if (closer !== undefined) closers.set(index + escaped, closer + run.length - escaped);
+		nextOfLength.set(run.length, index);
+	}
+	const spans: TextRange[] = [];
+	for (const [start, end] of [...closers].reverse()) {
+		if (start >= (spans.at(-1)?.end ?? 0)) spans.push({ start, end });
+	}
+	return spans;
+}
+
+const STARTS_BLOCK = /^\s*(?:[-*+|]|#{1,6}|\d{1,9}[.)]) /;
+
+function codeRanges(text: string): TextRange[] {
+	const lines = text.split("\n");
+	const kinds = lineKinds(lines);
+	const ranges: TextRange[] = [];
+	let blockStart = 0;
+	let end = -1;
+	lines.forEach((line, at) => {
+		end += line.length + 1;
+		const next = lines[at + 1] ?? "";
+		if (kinds[at] !== "prose") ranges.push({ start: blockStart, end });
+		else if (kinds[at + 1] === "prose" && !isBlank(next) && !STARTS_BLOCK.test(next)) return;
+		else {
+			for (const span of codeSpans(text.slice(blockStart, end))) {
+				ranges.push({ start: blockStart + span.start, end: blockStart + span.end });
+			}
+		}
+		blockStart = end + 1;
+	});
+	return ranges;
+}
+
+/** Like `replace` with a global pattern, but a match that starts in code of any kind stays. */
+export function replaceInProse(
+	text: string,
+	pattern: RegExp,
+	replacement: (match: RegExpExecArray) => string,
+): string {
+	let code: TextRange[] | undefined;
+	let ahead = 0;
+	let copied = 0;
+	let result = "";
+	for (const match of text.matchAll(pattern)) {
+		const replaced = replacement(match);
+		if (replaced === match[0]) continue;
+		code ??= codeRanges(text);
+		while ((code[ahead]?.end ?? Infinity) <= match.index) ahead++;
+		if ((code[ahead]?.start ?? Infinity) <= match.index) continue;
+		result += text.slice(copied, match.index) + replaced;
+		copied = match.index + match[0].length;
+	}
+	return result + text.slice(copied);
+}
+
+/** Rewrites each run of lines that has no blank line and no code block in it. */
+export function mapParagraphs(text: string, rewrite: (lines: string[]) => string[]): string {
+	const lines = text.split("\n");
+	const kinds = lineKinds(lines);
+	const isText = (at: number): boolean => kinds[at] === "prose" && !isBlank(lines[at]);
+	const result: string[] = [];
+	for (let start = 0, end = 1; start < lines.length; start = end++) {
+		while (isText(start) && isText(end)) end++;
+		const run = lines.slice(start, end);
+		result.push((isText(start) ? rewrite(run) : run).join("\n"));
+	}
+	return result.join("\n");
+}

@@ -1,0 +1,71 @@
+import type { Steps } from "@/src/markdown/steps";
+import { cutBetweenCharacters } from "@/src/utils/characters";
+import { titleOf } from "../title";
+import { cleanUp } from "./clean-up";
+import { richerMarkdown } from "./rich-text";
+import { type SharedLink, sharedLinkIn } from "./shared-link";
+
+const MOST_BYTES = 2 * 1024 * 1024;
+const VISIBLE = /[^\s\0\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufffc]/;
+
+/** Text from the clipboard or the share sheet. */
+export interface Pasted {
+	text: string;
+	html: string | null;
+}
+
+export type PasteRoute = { route: "empty" | "answer" } | ({ route: "article" } & SharedLink);
+
+export interface Version {
+	markdown: string;
+	title: string;
+}
+
+/** What the preview offers to save. */
+export interface Draft {
+	cleaned: Version;
+	/** Null when the clean-up changed nothing. */
+	asPasted: Version | null;
+	isTruncated: boolean;
+}
+
+export function routeOf({ text, html }: Pasted): PasteRoute {
+	if (!VISIBLE.test(text)) {
+		return { route: VISIBLE.test(richerMarkdown("", html) ?? "") ? "answer" : "empty" };
+	}
+	const link = sharedLinkIn(text);
+	return link ? { route: "article", ...link } : { route: "answer" };
+}
+
+/** The limit counts UTF-8 bytes, of which a UTF-16 unit takes one to three. */
+function* withinLimit(text: string): Steps<string> {
+	if (text.length * 3 <= MOST_BYTES) return text;
+	let bytes = 0;
+	for (let at = 0; at < text.length; at++) {
+		const unit = text.charCodeAt(at);
+		const isHalfOfPair = unit >= 0xd800 && unit <= 0xdfff;
+		bytes += unit < 0x80 ? 1 : unit < 0x800 || isHalfOfPair ? 2 : 3;
+		if (bytes > MOST_BYTES) return cutBetweenCharacters(text, at);
+		if (at % 65_536 === 0) yield;
+	}
+	return text;
+}
+
+const versionOf = (markdown: string): Version => ({ markdown, title: titleOf(markdown) });
+
+export function* draftOf({ text, html }: Pasted): Steps<Draft> {
+	const pasted = yield* withinLimit(text);
+	const rich = richerMarkdown(pasted, html);
+	yield;
+	const source = rich === null ? pasted : yield* withinLimit(rich);
+	const cleaned = yield* cleanUp(source);
+	const isTruncated = source.length < (rich ?? text).length;
+	// Text that is nothing but clutter is better kept than emptied.
+	const markdown = VISIBLE.test(cleaned) ? cleaned : source;
+	const isChanged = markdown !== pasted && VISIBLE.test(pasted);
+	return {
+		cleaned: versionOf(markdown),
+		asPasted: isChanged ? versionOf(pasted) : null,
+		isTruncated,
+	};
+}

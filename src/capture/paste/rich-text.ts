@@ -1,0 +1,58 @@
+import { OwnerError } from "@/src/utils/errors";
+import { htmlToMarkdown } from "../html/to-markdown";
+import { looksLikeCode } from "./code-or-prose";
+
+/** Each kind of structure, as HTML writes it and as Markdown does. */
+const STRUCTURES: [html: RegExp, markdown: RegExp][] = [
+	[/<pre[\s>]/i, /^[ >]{0,40}(?:```|~~~)/m],
+	[/<table[\s>]/i, /\| ?:?-{2}|-{2}:? ?\|/],
+	[/<math[\s>]|data-(?:math|latex|tex)|math\/tex/i, /\$\$|\\[([]|\$[^\s\d$][^$\n]{0,200}\$/],
+	[/<h[1-6][\s>]/i, /^#{1,6} |^(?:={3}|-{3})/m],
+	[/<li[\s>]/i, /^[ >]{0,40}(?:[-*+]|\d{1,9}[.)]) /m],
+	[/<(?:strong|b)[\s>]/i, /\*\*|__/],
+	[/<code[\s>]/i, /`/],
+	[/<a\s/i, /\]\(|\]: ?http/],
+];
+
+/** Converting is one step that cannot pause, so more than this would freeze the screen. */
+const LONGEST_HTML = 3_000_000;
+const WORDS_SAMPLED = 200;
+
+/** Guards against HTML that holds only a part of the selection, or something else altogether. */
+function keepsTheWords(markdown: string, text: string): boolean {
+	const words = text.split(/[\s!-/:-@[-`{-~]+/).filter((word) => word.length > 1);
+	const step = Math.ceil(words.length / WORDS_SAMPLED);
+	const sample = words.filter((_, at) => at % step === 0);
+	return sample.filter((word) => markdown.includes(word)).length >= sample.length * 0.4;
+}
+
+/** Terminals and file viewers put whatever they show, prose too, in one bare `<pre>`. */
+function isOnlyPreformatted(markdown: string, text: string): boolean {
+	const inside = /^(`{3,})\n([\s\S]*)\n\1$/.exec(markdown.trim())?.[2];
+	return inside?.trim() === text.trim() && !looksLikeCode(text.trim().split("\n", 1)[0] ?? "");
+}
+
+function convert(html: string): string {
+	try {
+		return htmlToMarkdown(html);
+	} catch (error) {
+		if (error instanceof OwnerError) return "";
+		throw error;
+	}
+}
+
+/** The clipboard's HTML as Markdown, or null unless it holds structure that the text lacks. */
+export function richerMarkdown(pasted: string, html: string | null): string | null {
+	const text = pasted.replace(/\r\n?/g, "\n");
+	if (!html || html.length > LONGEST_HTML) return null;
+	if (!text.trim()) return convert(html) || null;
+	// Asked for HTML when there is none, a phone hands back the text.
+	if (html.replace(/\r\n?/g, "\n").includes(text.trim()) && /<[a-z]/i.test(text)) return null;
+	const lacking = STRUCTURES.filter(([tag, syntax]) => tag.test(html) && !syntax.test(text));
+	if (lacking.length === 0) return null;
+	const markdown = convert(html);
+	const isRicher = lacking.some(([, syntax]) => syntax.test(markdown));
+	return isRicher && keepsTheWords(markdown, text) && !isOnlyPreformatted(markdown, text)
+		? markdown
+		: null;
+}

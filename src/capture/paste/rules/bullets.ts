@@ -1,0 +1,42 @@
+import { mapParagraphs, replaceInProse } from "../prose";
+
+const DOT_ITEM = /^([ \t]*)([•●·‣∙◦○▪■])[ \t\u00a0]+(?=\S)/;
+const TABBED_NUMBER = /^(\t*)(\d{1,9}[.)])\t(?=[^\t]*$)/;
+const ANY_ITEM = /^\s*(?:[-*+]|\d{1,9}[.)])\s/;
+const HOLLOW_DOTS = "◦○▪■";
+/** Deep enough to nest under both "- " and "1. ". */
+const LEVEL = "   ";
+
+const itemOn = (line: string): RegExpExecArray | null =>
+	DOT_ITEM.exec(line) ?? TABBED_NUMBER.exec(line);
+
+function asList(lines: string[]): string[] {
+	const first = lines.find((line) => itemOn(line) || ANY_ITEM.test(line)) ?? "";
+	const margin = /^\t*/.exec(first)?.[0] ?? "";
+	let solidIndent: string | null = null;
+	return lines.flatMap((line, at) => {
+		const item = itemOn(line);
+		if (!item) return line;
+		const [whole, indent = "", marker = ""] = item;
+		const isHollow = HOLLOW_DOTS.includes(marker);
+		if (!isHollow) solidIndent = indent;
+		// Some apps show a sub-item only by the shape of its dot.
+		const nesting = isHollow && indent === solidIndent ? LEVEL : "";
+		const lead = indent.replace(margin, "").replaceAll("\t", LEVEL) + nesting;
+		const converted = `${lead}${/\d/.test(marker) ? marker : "-"} ${line.slice(whole.length)}`;
+		const next = lines[at + 1] ?? " ";
+		const endsList = /^\S/.test(next) && !itemOn(next) && !ANY_ITEM.test(next);
+		return endsList ? [converted, ""] : converted;
+	});
+}
+
+export function dotBulletsToLists(text: string): string {
+	return /[•●·‣∙◦○▪■][ \t\u00a0]|\d[.)]\t/.test(text) ? mapParagraphs(text, asList) : text;
+}
+
+/** Asterisks, since dashes directly under a line of text would make it a heading. */
+export function longDashesToRules(text: string): string {
+	return replaceInProse(text, /^[⸻⸺] ?$/gm, ({ index }) =>
+		index < 2 || text[index - 2] === "\n" ? "---" : "***",
+	);
+}

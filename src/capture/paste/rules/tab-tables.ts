@@ -1,0 +1,59 @@
+import { looksLikeCode } from "../code-or-prose";
+import { mapParagraphs } from "../prose";
+import { separatorRow, tableRow } from "./pipe-tables";
+
+const LONGEST_HEADING = 80;
+
+/** Tabs also indent code and line up forms, lists and comments; a table has headings. */
+function isHeader(cells: string[]): boolean {
+	const [corner = "", ...others] = cells;
+	const isHeading = (cell: string): boolean =>
+		cell.length <= LONGEST_HEADING && !/^(?:#|\/\/|;) |^=|[;{,]$|\w{4}[.!]$| .* .*[.!]$/.test(cell);
+	return (
+		others.length > (corner ? 0 : 1) &&
+		others.every((cell) => cell.trim() && isHeading(cell)) &&
+		isHeading(corner) &&
+		!/^(?:[-*+•]|\d+[.)]|\w[.)])$|:$/.test(corner.trim()) &&
+		!looksLikeCode(corner)
+	);
+}
+
+function tableEnd(rows: string[][], start: number): number {
+	const header = rows[start] ?? [];
+	if (!isHeader(header) || (rows[start - 1]?.length ?? 0) > 1) return start;
+	// A row may have lost its empty last cells, but one that starts with a tab must be whole.
+	const isRow = (cells: string[] = []): boolean =>
+		cells.length === header.length
+			? header.length > 2 || cells[0] !== ""
+			: cells.length > 1 && cells.length < header.length && cells[0] !== "";
+	let end = start + 1;
+	while (isRow(rows[end])) end++;
+	const isRagged = (rows[end]?.length ?? 0) > 1;
+	const hasWholeRow = rows.slice(start + 1, end).some((row) => row.length === header.length);
+	return hasWholeRow && !isRagged ? end : start;
+}
+
+function convertTables(lines: string[]): string[] {
+	const rows = lines.map((line) => line.split("\t"));
+	const result: string[] = [];
+	for (let at = 0; at < lines.length; at++) {
+		const end = tableEnd(rows, at);
+		if (end === at) {
+			result.push(lines[at] ?? "");
+			continue;
+		}
+		const indent = /^ */.exec(lines[at] ?? "")?.[0];
+		if (at > 0) result.push("");
+		rows.slice(at, end).forEach((cells, row) => {
+			result.push(indent + tableRow(cells.map((cell) => cell.trim().replace(/\\?\|/g, "\\|"))));
+			if (row === 0) result.push(indent + separatorRow(cells.length));
+		});
+		if (end < lines.length) result.push("");
+		at = end - 1;
+	}
+	return result;
+}
+
+export function tabsToTables(text: string): string {
+	return text.includes("\t") ? mapParagraphs(text, convertTables) : text;
+}

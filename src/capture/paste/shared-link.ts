@@ -1,0 +1,43 @@
+import { ADDRESS_RUN, addressIn } from "./addresses";
+
+export interface SharedLink {
+	url: string;
+	/** The line that came with the link, such as the page's title. */
+	remark: string | null;
+}
+
+const LONGEST_REMARK = 120;
+const LONGEST_LINK = 16_000;
+const MARKDOWN_LINK = /^\[([^\n]{0,400})\]\((\S+)\)$/;
+const WRAPPERS = ["()", "[]", "<>", '""', "''", "“”", "«»", "「」", "（）", "【】"];
+
+/** The words around a link, closed up, without the brackets that held it. */
+function remarkAround(before: string, after: string): string {
+	const isWrapped = WRAPPERS.includes(before.slice(-1) + after.charAt(0));
+	const [left, right] = isWrapped ? [before.slice(0, -1), after.slice(1)] : [before, after];
+	const words = /^[.,;:!?。，！？*\s]*$/.test(right) ? left : left.replace(/ $/, "") + right;
+	return words.trim();
+}
+
+/** A link alone, or one link with a single short line, is a page to capture rather than an answer. */
+export function sharedLinkIn(pasted: string): SharedLink | null {
+	if (pasted.length > LONGEST_LINK) return null;
+	const text = pasted
+		.replace(/[\u200b\u200e\u200f\u2060\ufeff\ufffc\u202a-\u202e\u2066-\u2069]/g, "")
+		.trim()
+		.replace(MARKDOWN_LINK, (_, label, url) => (/^https?:/.test(label) ? url : `${label}\n${url}`))
+		.replace(/^www\.\S+$/, "https://$&");
+	const [found, another] = text.matchAll(ADDRESS_RUN);
+	if (!found || another) return null;
+	const { 0: run, index } = found;
+	const before = text.slice(0, index);
+	// A wiki's titles may end in punctuation, which is the address's own when no sentence holds it.
+	const isWhole = run.includes("/wiki/") && /(?:^|\n)$/.test(before);
+	const url = isWhole ? run : addressIn(run);
+	const remark = remarkAround(before, text.slice(index + url.length));
+	const isCode = before.split("`").length % 2 === 0;
+	const isShort = [...remark].length <= LONGEST_REMARK && !/[\n\r]/.test(remark);
+	return isShort && !isCode && /^https?:\/\/[^/?#]/i.test(url)
+		? { url, remark: remark || null }
+		: null;
+}

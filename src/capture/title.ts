@@ -1,0 +1,43 @@
+import { splitBlocks } from "@/src/markdown/blocks";
+import { inlineText } from "@/src/markdown/inline";
+import { plainText } from "@/src/markdown/plain-text";
+import { MAX_TITLE_LENGTH } from "@/src/types/entry";
+import { cutBetweenCharacters } from "@/src/utils/characters";
+import { lineKinds } from "./paste/code-lines";
+
+const OPENING_LENGTH = 60;
+/** How much is parsed in full. Beyond it, only a `#` heading is looked for. */
+const PARSED_LENGTH = 16_384;
+const HEADING_LINE = /^#{1,6} \S/m;
+/** A copied chat puts a heading over each turn. */
+const SPEAKER = /^\S+ said:?$/;
+
+const oneLine = (text: string): string => text.replace(/\s+/g, " ").trim();
+
+function firstHeading(markdown: string): string | undefined {
+	const { blocks, definitions } = splitBlocks(markdown.slice(0, PARSED_LENGTH));
+	return blocks
+		.flatMap(({ leaves }) => leaves)
+		.map((leaf) => (leaf.kind === "heading" ? oneLine(inlineText(leaf.text, definitions)) : ""))
+		.find((text) => text && !SPEAKER.test(text));
+}
+
+function lateHeading(markdown: string): string | undefined {
+	if (markdown.length <= PARSED_LENGTH || !HEADING_LINE.test(markdown)) return undefined;
+	const lines = markdown.split("\n");
+	const kinds = lineKinds(lines);
+	return firstHeading(
+		lines.find((line, at) => kinds[at] === "prose" && HEADING_LINE.test(line)) ?? "",
+	);
+}
+
+function opening(markdown: string): string {
+	const text = oneLine(plainText(cutBetweenCharacters(markdown.trimStart(), PARSED_LENGTH / 4)));
+	return cutBetweenCharacters(text, [...text].slice(0, OPENING_LENGTH).join("").length);
+}
+
+/** The first heading outside code, without its markup, or else the first 60 characters. */
+export function titleOf(markdown: string): string {
+	const title = firstHeading(markdown) ?? lateHeading(markdown) ?? opening(markdown);
+	return cutBetweenCharacters(title, MAX_TITLE_LENGTH).trimEnd() || "Untitled";
+}
