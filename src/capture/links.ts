@@ -15,6 +15,8 @@ export function stripTracking(url: string): string {
 
 /** The full form of an address found in a page, or null when it has none. */
 export function resolveAddress(address: string, base: string | undefined): string | null {
+	// The phone's URL is written in JavaScript, and most addresses have no need of it.
+	if (/^https?:\/\/[^\s/]\S*$/.test(address)) return address;
 	try {
 		return new URL(address, base).href;
 	} catch {

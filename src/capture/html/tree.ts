@@ -1,44 +1,105 @@
+import { decodeHTML, decodeHTMLAttribute } from "entities/decode";
 import { Parser } from "htmlparser2";
 import { OwnerError } from "@/src/utils/errors";
 
 export interface Tag {
 	name: string;
+	/** As written, entities included. `attributeOf` decodes one. */
 	attributes: Record<string, string | undefined>;
 	children: HtmlNode[];
 	parent: Tag | null;
+	/** The characters of text inside it when parsed. */
+	textLength: number;
+	/** The tags inside it when parsed. Rules look only into small tags, which keeps them linear. */
+	tagCount: number;
 }
 
 export type HtmlNode = Tag | string;
 
 const MAX_DEPTH = 512;
 
-/** Builds the tree of a page or a fragment. Every walk over it may recurse, since depth is capped. */
+export function names(list: string): Set<string> {
+	return new Set(list.trim().split(/\s+/));
+}
+
+export const HEADINGS = names("h1 h2 h3 h4 h5 h6");
+
+export const BLOCKS = names(`
+	address article aside blockquote body caption center dd details div dl dt fieldset figcaption
+	figure footer form h1 h2 h3 h4 h5 h6 header hgroup hr legend li main menu nav noscript ol p pre
+	section summary table tbody td tfoot th thead tr ul`);
+
+/** Builds the tree of a page or a fragment. Its depth is capped, so walks over it may recurse. */
 export function parseHtml(html: string): Tag {
-	const root: Tag = { name: "#root", attributes: {}, children: [], parent: null };
+	const root = createTag("#root", {}, null);
 	let open = root;
 	let depth = 0;
-	new Parser({
-		onopentag(name, attributes): void {
-			if (++depth > MAX_DEPTH) {
-				throw new OwnerError(`This page is nested more than ${MAX_DEPTH} levels deep.`);
-			}
-			const tag: Tag = { name, attributes, children: [], parent: open };
-			open.children.push(tag);
-			open = tag;
+	const parser = new Parser(
+		{
+			onopentag(name, attributes): void {
+				if (++depth > MAX_DEPTH) {
+					throw new OwnerError(`This page is nested more than ${MAX_DEPTH} levels deep.`);
+				}
+				const tag = createTag(name, attributes, open);
+				open.children.push(tag);
+				open = tag;
+			},
+			ontext(text): void {
+				const isProse = open.name !== "script" && open.name !== "style";
+				open.children.push(isProse && text.includes("&") ? decodeHTML(text) : text);
+				if (isProse) open.textLength += text.trim().length;
+			},
+			onclosetag(): void {
+				const { parent } = open;
+				if (!parent) return;
+				parent.textLength += open.textLength;
+				parent.tagCount += open.tagCount + 1;
+				open = parent;
+				depth--;
+			},
 		},
-		ontext(text): void {
-			open.children.push(text);
-		},
-		onclosetag(): void {
-			depth--;
-			open = open.parent ?? root;
-		},
-	}).end(html);
+		// Left to itself, the tokenizer would inspect every character in search of entities.
+		{ decodeEntities: false, detachStrings: false },
+	);
+	parser.end(html.replace(/\r\n?/g, "\n"));
 	return root;
 }
 
+function createTag(name: string, attributes: Tag["attributes"], parent: Tag | null): Tag {
+	return { name, attributes, children: [], parent, textLength: 0, tagCount: 0 };
+}
+
+/** Turns a tag into another in place. */
+export function rewrite(tag: Tag, name: string, attributes: Tag["attributes"], text: string): void {
+	Object.assign(tag, { name, attributes, children: [text], textLength: text.length, tagCount: 0 });
+}
+
+/** Leaves nothing of a tag. Its parent's list stays as it is, so a walk over that goes on. */
+export function erase(tag: Tag): void {
+	rewrite(tag, "#erased", {}, "");
+}
+
+export function isTag(node: HtmlNode | undefined): node is Tag {
+	return typeof node === "object";
+}
+
+export function attributeOf(tag: Tag, name: string): string {
+	return decodeHTMLAttribute(tag.attributes[name] ?? "").trim();
+}
+
+export function hasClass(tag: Tag, pattern: RegExp): boolean {
+	const classes = tag.attributes.class;
+	return classes !== undefined && pattern.test(classes);
+}
+
 export function textOf(node: HtmlNode): string {
-	return typeof node === "string" ? node : node.children.map(textOf).join("");
+	if (!isTag(node)) return node;
+	return node.name === "br" ? "\n" : node.children.map(textOf).join("");
+}
+
+/** Its text on one line. */
+export function lineOf(node: HtmlNode): string {
+	return textOf(node).replace(/\s+/g, " ").trim();
 }
 
 export function findTag(within: Tag, matches: (tag: Tag) => boolean): Tag | undefined {
@@ -48,4 +109,23 @@ export function findTag(within: Tag, matches: (tag: Tag) => boolean): Tag | unde
 		if (found) return found;
 	}
 	return undefined;
+}
+
+/** The matching tags in page order, without looking inside them. */
+export function findTags(within: Tag, matches: (tag: Tag) => boolean, found: Tag[] = []): Tag[] {
+	for (const child of within.children) {
+		if (typeof child === "string") continue;
+		if (matches(child)) found.push(child);
+		else findTags(child, matches, found);
+	}
+	return found;
+}
+
+/** The tags around a tag, nearest first. */
+export function ancestorsOf(tag: Tag, limit = MAX_DEPTH): Tag[] {
+	const ancestors: Tag[] = [];
+	for (let above = tag.parent; above && ancestors.length < limit; above = above.parent) {
+		ancestors.push(above);
+	}
+	return ancestors;
 }

@@ -1,0 +1,81 @@
+/**
+ * Stands for a piece of real markup while the text around it is escaped. Like the other
+ * placeholders it is a Unicode noncharacter, which `withoutInvisibles` removes from text.
+ */
+export const MARKUP = "\uFDD0";
+
+const ANY_SYNTAX = /[\\`*_~^\]<&!]/;
+
+const INLINE_SYNTAX = new RegExp(
+	[
+		String.raw`\\(?=[!-/:-@[-\x60{-~\n${MARKUP}])`,
+		"`",
+		String.raw`(?<!\s)\*|\*(?!\s)`,
+		String.raw`(?<![A-Za-z\d])_|_(?![A-Za-z\d])`,
+		`~(?=[~${MARKUP}])|(?<=[~${MARKUP}])~`,
+		// `\[` and `\(` would open a formula, so a link is broken at its closing bracket.
+		String.raw`\](?=\()`,
+		String.raw`\^(?=[[${MARKUP}])|(?<=\[)\^`,
+		String.raw`<(?=[A-Za-z/!?]|[^\s<>@]{1,64}@)`,
+		String.raw`&(?=#?\w{1,32};)`,
+		`!(?=${MARKUP})`,
+	].join("|"),
+	"g",
+);
+
+/** A dollar that could end a formula. Prices, as in "$5 and $10", have none. */
+const CLOSING_DOLLAR = /\$\$|\$[^$]*[^\s$]\$(?!\d)/;
+
+const BLOCK_MARKER = /^(?:#{1,6}(?= |$)|>|[-+*](?= |$)|[-=:|](?=[-=:| ]*$))/gm;
+
+/** Escapes only what the reader would take for syntax within a line. */
+export function escapeInline(text: string, besideFormula = false): string {
+	const escaped = ANY_SYNTAX.test(text) ? text.replace(INLINE_SYNTAX, "\\$&") : text;
+	if (!text.includes("$")) return escaped;
+	const risky = besideFormula || CLOSING_DOLLAR.test(text);
+	return risky ? escaped.replaceAll("$", "\\$") : escaped;
+}
+
+/** Keeps a paragraph's lines from becoming a heading, list, quote, table, task or definition. */
+export function escapeLineStarts(paragraph: string): string {
+	return paragraph
+		.replace(BLOCK_MARKER, "\\$&")
+		.replace(/^(\d{1,9})([.)])(?= |$)/gm, "$1\\$2")
+		.replace(/^(\[(?:\\.|[^\\[\]])*\]):/gm, "$1\\:")
+		.replace(/^(\[[ xX])\](?= )/, "$1\\]");
+}
+
+export function withoutInvisibles(text: string): string {
+	return text.replace(/[\0\u00AD\u200B\uFEFF\uFDD0-\uFDEF]/g, "");
+}
+
+/** Markdown that reads as exactly this plain text. */
+export function textToMarkdown(text: string): string {
+	const lines = withoutInvisibles(text)
+		.split(/\r\n?|\n/)
+		.map((line) => line.replace(/\s+/g, " ").trim());
+	return lines
+		.join("\n")
+		.trim()
+		.split(/\n{2,}/)
+		.map((paragraph) => escapeLineStarts(escapeInline(paragraph)))
+		.join("\n\n");
+}
+
+/** An address as the target of a link or an image. */
+export function escapeAddress(address: string): string {
+	return address
+		.replace(/[\s<>\\`|]/g, encodeURIComponent)
+		.replaceAll("(", "%28")
+		.replaceAll(")", "%29")
+		.replace(/&(?=#?\w{1,32};)/g, "\\&");
+}
+
+/** Brackets in a link's label must pair up. A backslash before one would open a formula. */
+export function escapeBrackets(label: string): string {
+	if (!/[[\]]/.test(label.replace(/\[[^[\]\\]*\]/g, ""))) return label;
+	return label.replace(/\\\\|\\?\]|\[/g, (found) => {
+		if (found === "\\\\") return found;
+		return found === "[" ? "&#91;" : "&#93;";
+	});
+}

@@ -1,0 +1,131 @@
+import {
+	attributeOf,
+	findTag,
+	type HtmlNode,
+	hasClass,
+	isTag,
+	lineOf,
+	rewrite,
+	type Tag,
+	textOf,
+} from "./tree";
+
+const TEX_ATTRIBUTES = ["data-math", "data-latex", "data-tex"];
+/** Typesetters wrap a formula's source together with one or two drawings of it. */
+const WRAPPER_CLASS = /(?:^|[\s-])(?:katex|math(?:jax)?)(?:[\s_-]|$)/i;
+const MAX_WRAPPER_TAGS = 5000;
+/** TeX as an author types it for a script to typeset: display forms first, then inline ones. */
+const TYPED_TEX =
+	/\$\$([^$]{1,2000})\$\$|\\\[((?:(?!\\\[)[\s\S]){1,2000}?)\\\]|\\\(((?:(?!\\\()[\s\S]){1,500}?)\\\)|(?<!\w)\$(?!\s)([^$\n]{1,300})(?<!\s)\$(?!\w)/g;
+
+/** Reduces a formula in any of its forms to one copy of its TeX. False for any other tag. */
+export function simplifyFormula(tag: Tag): boolean {
+	const tex = texOf(tag)?.trim();
+	if (!tex) return false;
+	const math = tag.name === "math" ? tag : findTag(tag, ({ name }) => name === "math");
+	const display =
+		math?.attributes.display === "block" ||
+		tag.attributes.display === "true" ||
+		tag.name === "div" ||
+		/display|math-block/.test(`${tag.attributes.class} ${tag.attributes.type}`);
+	rewrite(tag, "#formula", display ? { display: "block" } : {}, bareTex(tex));
+	return true;
+}
+
+function bareTex(tex: string): string {
+	return tex
+		.replace(/^\{\\displaystyle\s([\s\S]*)\}$/, "$1")
+		.replace(/^\$+|(?<!\\)\${1,2}$/g, "")
+		.trim();
+}
+
+function texOf(tag: Tag): string | undefined {
+	const { name, attributes } = tag;
+	if (name === "math") {
+		const source = findTag(tag, (inner) => /tex/i.test(inner.attributes.encoding ?? ""));
+		return source ? textOf(source) : attributeOf(tag, "alttext") || mathMlToTex(tag);
+	}
+	if (name === "script") return attributes.type?.startsWith("math/tex") ? textOf(tag) : undefined;
+	if (name === "img")
+		return hasClass(tag, /latex|\btex\b|math/) ? attributeOf(tag, "alt") : undefined;
+	for (const attribute of TEX_ATTRIBUTES) {
+		if (attributes[attribute]) return attributeOf(tag, attribute);
+	}
+	const isWrapper = name === "mjx-container" || (name === "span" && hasClass(tag, WRAPPER_CLASS));
+	if (!isWrapper || tag.tagCount > MAX_WRAPPER_TAGS || isMathJaxDrawing(tag)) return undefined;
+	const math = findTag(tag, (inner) => inner.name === "math");
+	if (math) return texOf(math);
+	// KaTeX can be told to draw without a source. Its glyphs are then all there is.
+	return hasClass(tag, /^katex$/) ? lineOf(tag).replaceAll("\u200B", "") : undefined;
+}
+
+/** MathJax 2 leaves its drawings beside the script that holds the source. */
+export function isMathJaxDrawing(tag: Tag): boolean {
+	return hasClass(tag, /^(?:mjx-chtml )?MathJax(?:_\w+)?(?:\s|$)/) && tag.name !== "mjx-container";
+}
+
+function mathMlToTex(node: HtmlNode): string {
+	if (!isTag(node))
+		return node
+			.trim()
+			.replace(/[{}$%#&_]/g, "\\$&")
+			.replace(/[\u2061-\u2064]/g, "");
+	const parts = node.children.map(mathMlToTex).filter(Boolean);
+	const [first = "", second = "", third = ""] = parts;
+	switch (node.name) {
+		case "mfrac":
+			return `\\frac{${first}}{${second}}`;
+		case "msqrt":
+			return `\\sqrt{${parts.join(" ")}}`;
+		case "mroot":
+			return `\\sqrt[${second}]{${first}}`;
+		case "msup":
+			return `{${first}}^{${second}}`;
+		case "mover":
+			return `\\overset{${second}}{${first}}`;
+		case "msub":
+		case "munder":
+			return `{${first}}_{${second}}`;
+		case "msubsup":
+		case "munderover":
+			return `{${first}}_{${second}}^{${third}}`;
+		case "mtext":
+			return `\\text{${first}}`;
+		case "mfenced":
+			return `(${parts.join(", ")})`;
+		case "mtable":
+			return `\\begin{matrix}${parts.join(" \\\\ ")}\\end{matrix}`;
+		case "mtr":
+			return parts.join(" & ");
+		case "annotation":
+		case "annotation-xml":
+			return "";
+		default:
+			return parts.join(" ");
+	}
+}
+
+/** Whether the page has TeX in its text for a script to typeset. Elsewhere a dollar is a dollar. */
+export function typesetsText(tag: Tag): boolean {
+	if (tag.name !== "script") return false;
+	const [source = ""] = tag.children;
+	const start = isTag(source) ? "" : source.slice(0, 300);
+	return /mathjax|katex/i.test(`${tag.attributes.src} ${tag.attributes.type} ${start}`);
+}
+
+/** Splits text into its words and the formulas typed among them. */
+export function withTypedFormulas(text: string, parent: Tag): HtmlNode[] {
+	const nodes: HtmlNode[] = [];
+	let at = 0;
+	for (const match of text.matchAll(TYPED_TEX)) {
+		const [whole, dollars, brackets, parentheses, dollar] = match;
+		const formula = { ...parent, parent };
+		const tex = (dollars ?? brackets ?? parentheses ?? dollar ?? "").trim();
+		if (tex === "") continue;
+		rewrite(formula, "#formula", dollars || brackets ? { display: "block" } : {}, tex);
+		nodes.push(text.slice(at, match.index), formula);
+		at = match.index + whole.length;
+	}
+	nodes.push(text.slice(at));
+	return nodes;
+}

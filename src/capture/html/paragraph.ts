@@ -1,0 +1,137 @@
+import { escapeBrackets, escapeInline, MARKUP, withoutInvisibles } from "./escape";
+
+/** What encloses a stretch of text. Until the paragraph is finished, both ends are placeholders. */
+export interface Style {
+	open: string;
+	close: string;
+	/** A link's address. */
+	target?: string;
+}
+
+export const BOLD: Style = { open: "\uFDD1", close: "\uFDD2" };
+export const ITALIC: Style = { open: "\uFDD3", close: "\uFDD4" };
+export const STRUCK: Style = { open: "\uFDD5", close: "\uFDD6" };
+export const LINK: Style = { open: "\uFDD7", close: "\uFDD8" };
+
+const PLACEHOLDERS = /[\uFDD0-\uFDD8]/g;
+const EMPHASIS = /[\uFDD1-\uFDD6]/g;
+const LINK_LABEL = /\uFDD7([^\uFDD8]*)/g;
+const LETTER = /[\p{L}\p{N}\p{M}]/u;
+const BOUNDARY = /^$|[\s\p{P}\p{S}\uFDD0-\uFDD8]/u;
+const EDGE_PUNCTUATION = /^([\s\p{P}]{0,4})(.*?)([\s\p{P}]{0,4})$/su;
+
+/**
+ * Gathers one paragraph's text. Spaces and styles are written only once text follows them, so no
+ * style is empty, padded with spaces or split in two.
+ */
+export class Paragraph {
+	private text = "";
+	private gap = "";
+	private written: readonly Style[] = [];
+	/** What the `MARKUP` placeholders and the ends of links stand for, in order. */
+	private markup: string[] = [];
+	private lastMarkup = "";
+
+	get isEmpty(): boolean {
+		return this.text === "";
+	}
+
+	get endsWithBreak(): boolean {
+		return this.gap === "\n";
+	}
+
+	addText(text: string, styles: readonly Style[]): void {
+		const spaced = withoutInvisibles(text).replace(/\s{2,}|[^\S ]/g, " ");
+		const words = spaced.trim();
+		// A footnote's mark followed by a bracket would be a link, and followed by a colon its text.
+		const joinsNote = this.lastMarkup.startsWith("[^") && /^[(:]/.test(words);
+		if (spaced.startsWith(" ") || joinsNote) this.gap ||= " ";
+		if (words === "") return;
+		this.append(words, styles);
+		if (spaced.endsWith(" ")) this.gap = " ";
+	}
+
+	/** Adds finished Markdown: code, a formula, an image or a footnote's mark. */
+	addMarkup(markup: string, styles: readonly Style[]): void {
+		if (/^[`$]/.test(markup) && this.lastMarkup.endsWith(markup.charAt(0))) this.gap ||= " ";
+		this.append(MARKUP, styles);
+		this.markup.push(markup);
+		this.lastMarkup = markup;
+	}
+
+	addBreak(): void {
+		this.gap = "\n";
+	}
+
+	/** Its Markdown, escaped for use within a line. */
+	finish(): string {
+		this.closeStyles(0);
+		if (!/[\uFDD0-\uFDD8]/.test(this.text)) return escapeInline(this.text);
+		// Beside bold, stars would run together into one ambiguous delimiter.
+		const italic = this.text.includes(BOLD.open) ? "_" : "*";
+		const text = keepReadableEmphasis(this.text, italic);
+		const placeholders = text.match(PLACEHOLDERS) ?? [];
+		const hasFormula = this.markup.some((markup) => markup.startsWith("$"));
+		let at = 0;
+		let markupAt = 0;
+		return escapeInline(text.replace(PLACEHOLDERS, MARKUP), hasFormula)
+			.replace(PLACEHOLDERS, () => placeholders[at++] ?? "")
+			.replace(LINK_LABEL, (_, label: string) => LINK.open + escapeBrackets(label))
+			.replace(PLACEHOLDERS, (placeholder) => {
+				if (placeholder === MARKUP || placeholder === LINK.close) {
+					return this.markup[markupAt++] ?? "";
+				}
+				if (placeholder === LINK.open) return "[";
+				if (placeholder <= BOLD.close) return "**";
+				return placeholder <= ITALIC.close ? italic : "~~";
+			});
+	}
+
+	private append(content: string, styles: readonly Style[]): void {
+		let shared = 0;
+		while (shared < styles.length && styles[shared] === this.written[shared]) shared++;
+		this.closeStyles(shared);
+		if (!this.isEmpty) this.text += this.gap;
+		for (let at = shared; at < styles.length; at++) this.text += styles[at]?.open;
+		this.text += content;
+		this.written = styles;
+		this.gap = "";
+		this.lastMarkup = "";
+	}
+
+	private closeStyles(keep: number): void {
+		for (let at = this.written.length - 1; at >= keep; at--) {
+			const style = this.written[at];
+			this.text += style?.close;
+			if (style?.target) this.markup.push(`](${style.target})`);
+		}
+	}
+}
+
+/**
+ * Markdown reads `**Note:**text` as stars. Punctuation that touches a word moves outside its
+ * emphasis, and emphasis that still would not be read is left out.
+ */
+function keepReadableEmphasis(paragraph: string, italic: string): string {
+	let text = paragraph;
+	for (const style of [ITALIC, BOLD, STRUCK]) {
+		if (!text.includes(style.open)) continue;
+		const worksInsideWords = style !== ITALIC || italic === "*";
+		const source = text.replaceAll(style.close + style.open, "");
+		const stretch = new RegExp(`${style.open}([^${style.close}]*)${style.close}`, "g");
+		text = source.replace(stretch, (whole: string, inside: string, at: number) => {
+			const before = source.slice(Math.max(0, at - 6), at).replace(EMPHASIS, "");
+			const after = source.slice(at + whole.length, at + whole.length + 6).replace(EMPHASIS, "");
+			const freeStart = BOUNDARY.test(before.slice(-1));
+			const freeEnd = BOUNDARY.test(after.charAt(0));
+			if (freeStart && freeEnd) return whole;
+			const [, lead = "", core = "", tail = ""] = EDGE_PUNCTUATION.exec(inside) ?? [];
+			const opens = freeStart || (worksInsideWords && LETTER.test(core.charAt(0)));
+			const closes = freeEnd || (worksInsideWords && LETTER.test(core.slice(-1)));
+			if (!opens || !closes) return inside;
+			const start = freeStart ? style.open + lead : lead + style.open;
+			return start + core + (freeEnd ? tail + style.close : style.close + tail);
+		});
+	}
+	return text.replace(/\uFDD2\uFDD1|\uFDD4\uFDD3/g, "");
+}
