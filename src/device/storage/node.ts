@@ -1,4 +1,4 @@
-import { webCipher } from "../cipher/web-crypto";
+import { cipher } from "../cipher/index.web";
 import { nodeSqlite } from "../db/node";
 import { diskFiles, memoryFiles } from "../files/node";
 import { nodeKeyStore } from "../key-store/node";
@@ -11,7 +11,7 @@ export function nodeStorage(folder?: string): Storage {
 	return {
 		files,
 		keyStore: nodeKeyStore(files),
-		cipher: webCipher,
+		cipher,
 		scratch: nodeScratch(files),
 		sqlite: nodeSqlite(folder),
 	};

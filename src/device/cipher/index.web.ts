@@ -29,7 +29,7 @@ export function webSealer(key: CryptoKey): Sealer {
 }
 
 /** Serves both the browser and Node. */
-export const webCipher: Cipher = {
+export const cipher: Cipher = {
 	randomBytes,
 	randomId: () => crypto.randomUUID(),
 	sha256: async (bytes) => new Uint8Array(await crypto.subtle.digest("SHA-256", bytes as Unshared)),

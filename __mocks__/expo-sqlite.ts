@@ -1,0 +1,32 @@
+import { fileURLToPath } from "node:url";
+import type { SqlValue } from "@/src/device/db/contract";
+import { nodeDriver } from "@/src/device/db/node";
+
+/** A build made without the `useSQLCipher` option ignores keys and cipher pragmas. */
+export const build = { hasCipher: true };
+
+interface OpenOptions {
+	finalizeUnusedStatementsBeforeClosing?: boolean;
+}
+
+/** Real SQLCipher behind the calls that the app makes. */
+export async function openDatabaseAsync(name: string, options: OpenOptions, directory: string) {
+	const driver = nodeDriver(`${fileURLToPath(directory)}/${name}`);
+	const isIgnored = (sql: string) => !build.hasCipher && /^PRAGMA (key|cipher_)/.test(sql);
+	return {
+		async execAsync(script: string) {
+			if (!isIgnored(script)) await driver.exec(script);
+		},
+		async getAllAsync(sql: string, params: SqlValue[]) {
+			// Text crosses into SQLite as a C string.
+			const bound = params.map((value) => (typeof value === "string" ? value.split("\0")[0] : value));
+			return isIgnored(sql) ? [] : driver.all(sql, bound);
+		},
+		async closeAsync() {
+			if (options.finalizeUnusedStatementsBeforeClosing !== false) {
+				throw new Error("Segmentation fault: FTS5's statements were freed twice");
+			}
+			await driver.close();
+		},
+	};
+}

@@ -1,0 +1,85 @@
+import type { Database, SAHPoolUtil, Sqlite3Static } from "@evolu/sqlite-wasm";
+import { filesUnder } from "../files/opfs";
+import { DATABASE_FILE } from "./contract";
+import { IN_USE, type WorkerRequest } from "./worker-messages";
+
+declare function importScripts(path: string): void;
+declare function sqlite3InitModule(options: object): Promise<Sqlite3Static>;
+
+interface WorkerFile extends FileSystemFileHandle {
+	createSyncAccessHandle(): Promise<{ close(): void }>;
+}
+
+/** A reloaded page's old worker needs a moment to let go. */
+const HANDOVER_MS = 2000;
+const RETRY_MS = 50;
+
+let pool: SAHPoolUtil;
+let database: Database;
+
+/** The lock is held until this worker ends. */
+function takeLock(folder: string): Promise<void> {
+	return new Promise((granted, refused) => {
+		navigator.locks
+			.request(folder, { signal: AbortSignal.timeout(HANDOVER_MS) }, () => {
+				granted();
+				return new Promise(() => undefined);
+			})
+			.catch(() => refused(new Error(IN_USE)));
+	});
+}
+
+/** The pool deletes its whole folder when it fails to open a file, so each is tried here first. */
+async function waitUntilFree(file: WorkerFile): Promise<void> {
+	for (let waited = 0; waited < HANDOVER_MS; waited += RETRY_MS) {
+		const handle = await file.createSyncAccessHandle().catch(() => null);
+		if (handle) return handle.close();
+		await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
+	}
+	throw new Error(IN_USE);
+}
+
+function loadEngine(): Promise<Sqlite3Static> {
+	importScripts("/vendor/sqlite/sqlite3.js");
+	return sqlite3InitModule({});
+}
+
+async function connect(folder: string): Promise<void> {
+	const [engine] = await Promise.all([loadEngine(), takeLock(folder)]);
+	for (const [, file] of await filesUnder(folder)) await waitUntilFree(file as WorkerFile);
+	pool = await engine.installOpfsSAHPoolVfs({ directory: folder });
+	database = new engine.oo1.DB(`file:${DATABASE_FILE}?vfs=multipleciphers-opfs-sahpool`);
+}
+
+/** These settings give SQLCipher 4's file format. */
+function applyKey(hexKey: string): boolean {
+	const cipher = database.selectValue("PRAGMA cipher = 'sqlcipher'");
+	database.exec(`PRAGMA legacy = 4; PRAGMA key = 'raw:${hexKey}'`);
+	// The pool has no shared memory, which write-ahead logging otherwise needs.
+	database.exec("PRAGMA locking_mode = EXCLUSIVE");
+	return cipher === "sqlcipher";
+}
+
+function answer(request: WorkerRequest): unknown {
+	switch (request.call) {
+		case "connect":
+			return connect(request.folder);
+		case "key":
+			return applyKey(request.hexKey);
+		case "all":
+			return database.selectObjects(request.sql, request.params.length ? request.params : undefined);
+		case "exec":
+			return void database.exec(request.script);
+		case "close":
+			database.close();
+			return void pool.pauseVfs();
+	}
+}
+
+self.onmessage = async ({ data }: MessageEvent<WorkerRequest>) => {
+	try {
+		self.postMessage({ result: await answer(data) });
+	} catch (error) {
+		self.postMessage({ error: error instanceof Error ? error.message : String(error) });
+	}
+};
