@@ -19,7 +19,7 @@ function askerOf(worker: Worker): Ask {
 
 export const sqlite: Sqlite = {
 	async connect(folder) {
-		const worker = new Worker("/workers/sqlite.js");
+		const worker = new Worker("/workers/sqlite.js?sqlite3.dir=/vendor/sqlite");
 		const ask = askerOf(worker);
 		await ask({ call: "connect", folder }).catch((error: unknown) => {
 			worker.terminate();

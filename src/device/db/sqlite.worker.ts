@@ -4,7 +4,7 @@ import { DATABASE_FILE } from "./contract";
 import { IN_USE, type WorkerRequest } from "./worker-messages";
 
 declare function importScripts(path: string): void;
-declare function sqlite3InitModule(options: object): Promise<Sqlite3Static>;
+declare function sqlite3InitModule(): Promise<Sqlite3Static>;
 
 interface WorkerFile extends FileSystemFileHandle {
 	createSyncAccessHandle(): Promise<{ close(): void }>;
@@ -41,7 +41,7 @@ async function waitUntilFree(file: WorkerFile): Promise<void> {
 
 function loadEngine(): Promise<Sqlite3Static> {
 	importScripts("/vendor/sqlite/sqlite3.js");
-	return sqlite3InitModule({});
+	return sqlite3InitModule();
 }
 
 async function connect(folder: string): Promise<void> {
