@@ -51,12 +51,18 @@ function padded(parts: Uint8Array[], padding: number) {
 
 export async function aesEncryptAsync(plain: Uint8Array, key: AESEncryptionKey, options: Options) {
 	const nonce = randomBytes(NONCE);
-	const gcm = createCipheriv("aes-256-gcm", key.bytes, nonce).setAAD(bytesOf(options.additionalData));
+	const gcm = createCipheriv("aes-256-gcm", key.bytes, nonce).setAAD(
+		bytesOf(options.additionalData),
+	);
 	const parts = [nonce, gcm.update(bytesOf(plain)), gcm.final(), gcm.getAuthTag()];
 	return AESSealedData.fromCombined(padded(parts, provider.encryptPadding));
 }
 
-export async function aesDecryptAsync({ bytes }: AESSealedData, key: AESEncryptionKey, options: Options) {
+export async function aesDecryptAsync(
+	{ bytes }: AESSealedData,
+	key: AESEncryptionKey,
+	options: Options,
+) {
 	const gcm = createDecipheriv("aes-256-gcm", key.bytes, bytes.subarray(0, NONCE))
 		.setAAD(bytesOf(options.additionalData))
 		.setAuthTag(bytes.subarray(-TAG));

@@ -10,7 +10,7 @@ const FOLDERS = ["Documents", "Caches", "tmp", "App Group"];
 /** The phone's disk, which is a real temporary folder. */
 export const disk = {
 	root,
-	freeBytes: 64 * 2 ** 30 as number | null,
+	freeBytes: (64 * 2 ** 30) as number | null,
 	/** Every file on it. */
 	paths: (): string[] =>
 		fs

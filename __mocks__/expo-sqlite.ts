@@ -19,7 +19,9 @@ export async function openDatabaseAsync(name: string, options: OpenOptions, dire
 		},
 		async getAllAsync(sql: string, params: SqlValue[]) {
 			// Text crosses into SQLite as a C string.
-			const bound = params.map((value) => (typeof value === "string" ? value.split("\0")[0] : value));
+			const bound = params.map((value) =>
+				typeof value === "string" ? value.split("\0")[0] : value,
+			);
 			return isIgnored(sql) ? [] : driver.all(sql, bound);
 		},
 		async closeAsync() {

@@ -6,6 +6,8 @@ import { sqlcipherDriver } from "./sqlcipher";
 
 export function nodeDriver(path: string): Driver {
 	const database = new Database(path);
+	// Damage is reported by the failing call, and need not be printed as well.
+	database.exec("PRAGMA cipher_log_level = NONE");
 	return sqlcipherDriver({
 		async all<Row>(sql: string, params: SqlValue[]) {
 			const statement = database.prepare(sql);

@@ -67,7 +67,10 @@ function answer(request: WorkerRequest): unknown {
 		case "key":
 			return applyKey(request.hexKey);
 		case "all":
-			return database.selectObjects(request.sql, request.params.length ? request.params : undefined);
+			return database.selectObjects(
+				request.sql,
+				request.params.length ? request.params : undefined,
+			);
 		case "exec":
 			return void database.exec(request.script);
 		case "close":

@@ -18,7 +18,9 @@ function settled<Result>(request: IDBRequest<Result>): Promise<Result> {
 	});
 }
 
-async function committed<Result>(ask: (store: IDBObjectStore) => IDBRequest<Result>): Promise<Result> {
+async function committed<Result>(
+	ask: (store: IDBObjectStore) => IDBRequest<Result>,
+): Promise<Result> {
 	const opening = indexedDB.open(DATABASE);
 	opening.onupgradeneeded = () => opening.result.createObjectStore(STORE);
 	const database = await settled(opening);

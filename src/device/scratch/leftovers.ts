@@ -65,7 +65,8 @@ function filesUnder(folder: Directory): File[] {
 
 function needFor(file: File): Leftover["need"] {
 	const path = pathWithin(Paths.cache, file.uri);
-	if (path === null || /^(ImagePicker|DocumentPicker)\/|^[^/]+$/.test(path)) return "maybe-arriving";
+	if (path === null || /^(ImagePicker|DocumentPicker)\/|^[^/]+$/.test(path))
+		return "maybe-arriving";
 	if (/^(Expo)?Audio\//.test(path)) return "needed";
 	const isFresh = Date.now() - (file.lastModified ?? 0) < CLIPBOARD_MS;
 	return path.startsWith(".clipboard/") && isFresh ? "needed" : "none";

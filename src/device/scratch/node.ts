@@ -13,14 +13,14 @@ export function nodeScratch(files: Files): Scratch {
 		read: ({ uri }) => files.read(uri),
 		async write(name, mimeType, fill) {
 			const uri = `${FOLDER}/${crypto.randomUUID()}`;
-			await files.write(uri, fill);
+			await files.write(uri, fill).finally(spare({ uri }));
 			return { uri, name: safeFileName(name), mimeType };
 		},
 		discard: ({ uri }) => files.remove(uri),
 		clear: () => files.remove(FOLDER),
 		async sweep() {
 			for (const { path } of await files.list(FOLDER)) {
-				if (!uris().includes(path)) await files.remove(path);
+				if (!uris().some((uri) => path.startsWith(uri))) await files.remove(path);
 			}
 		},
 	};
