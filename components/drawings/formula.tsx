@@ -1,0 +1,94 @@
+import type { ReactNode } from "react";
+import { ScrollView, Text as Span, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Text } from "@/components/ui/text";
+import { showToast } from "@/components/ui/toast";
+import { slowValueHook } from "@/hooks/use-slow-value";
+import { formulaOf } from "@/src/markdown/drawing/on-demand";
+import { SIZE, SPACE } from "@/theme/sizes";
+import { MONOSPACE, TYPE } from "@/theme/typography";
+import { useTheme } from "@/theme/use-theme";
+import { DrawingView, paintableScale } from "./drawing-view";
+import { Undrawn, whyUndrawn } from "./undrawn";
+
+/** TeX's letters are small for their size. This matches them to the system font's. */
+const LETTER_MATCH = 1.12;
+/** How far below the baseline a formula may hang, in ems, before it would touch the next line. */
+const MAX_OVERHANG = 0.45;
+
+const useFormula = slowValueHook(formulaOf);
+
+interface FormulaProps {
+	tex: string;
+	/** A block of its own that scrolls sideways. Without it, the formula goes inside a `Text`. */
+	display?: boolean;
+	/** The size of the text around it. */
+	fontSize?: number;
+}
+
+export function Formula({
+	tex,
+	display = false,
+	fontSize = TYPE.body.fontSize,
+}: FormulaProps): ReactNode {
+	const { colors } = useTheme();
+	const { width, fontScale } = useWindowDimensions();
+	const outcome = useFormula(tex, display);
+
+	if (!outcome) {
+		return display ? (
+			<Text variant="code" tone="quiet" centered numberOfLines={2} style={styles.block}>
+				{tex}
+			</Text>
+		) : (
+			<Span style={{ color: colors.quiet }}>{tex}</Span>
+		);
+	}
+	if ("error" in outcome) {
+		return display ? (
+			<Undrawn noun="formula" source={tex} error={outcome.error} />
+		) : (
+			<Span
+				role="button"
+				onPress={() => showToast(whyUndrawn("formula", outcome.error))}
+				style={[styles.undrawn, { color: colors.warning }]}
+			>
+				{tex}
+			</Span>
+		);
+	}
+
+	const drawing = outcome.value;
+	const em = fontSize * fontScale * LETTER_MATCH;
+	const line = Math.min(width, SIZE.contentWidth) - 2 * SPACE.xxl;
+	const fitting = display ? Number.POSITIVE_INFINITY : line / drawing.width;
+	const scale = paintableScale(drawing, Math.min(em / drawing.fontSize, fitting));
+	const picture = <DrawingView drawing={drawing} scale={scale} color={colors.text} />;
+	if (display) {
+		return (
+			<ScrollView horizontal tabIndex={0} contentContainerStyle={[styles.block, styles.centred]}>
+				<View accessible role="img" aria-label={tex}>
+					{picture}
+				</View>
+			</ScrollView>
+		);
+	}
+	// A view in a line of text stands on the baseline, so the formula hangs out of its bottom.
+	const overhang = Math.min(drawing.depth * scale, MAX_OVERHANG * em);
+	const box = { width: drawing.width * scale, height: drawing.height * scale - overhang };
+	return (
+		<View accessible role="img" aria-label={tex} style={box}>
+			<View style={styles.hanging}>{picture}</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	block: { padding: SPACE.md },
+	centred: { flexGrow: 1, justifyContent: "center" },
+	hanging: { position: "absolute" },
+	undrawn: {
+		fontFamily: MONOSPACE,
+		textDecorationLine: "underline",
+		textDecorationStyle: "dotted",
+	},
+});

@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Notice } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
+import { cutBetweenCharacters } from "@/src/utils/characters";
+import { messageFor } from "@/src/utils/errors";
+import { SPACE } from "@/theme/sizes";
+
+const MAX_SHOWN = 10_000;
+
+interface UndrawnProps {
+	noun: "diagram" | "formula";
+	source: string;
+	error: unknown;
+}
+
+export function whyUndrawn(noun: UndrawnProps["noun"], error: unknown): string {
+	return `This ${noun} cannot be drawn. ${messageFor(error, "")}`.trim();
+}
+
+/** Stands in for a drawing that failed: the reason, then the source. */
+export function Undrawn({ noun, source, error }: UndrawnProps): ReactNode {
+	const shown = cutBetweenCharacters(source, MAX_SHOWN);
+	return (
+		<View style={styles.undrawn}>
+			<Notice tone="warning" message={whyUndrawn(noun, error)} />
+			<ScrollView horizontal tabIndex={0}>
+				<Text variant="code" selectable>
+					{shown}
+				</Text>
+			</ScrollView>
+			{shown !== source && (
+				<Text variant="small" tone="quiet">
+					Only the start is shown. Copy gives all of it.
+				</Text>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({ undrawn: { gap: SPACE.md, padding: SPACE.md } });

@@ -1,0 +1,13 @@
+import type { DiagramLook } from "../diagram/draw";
+import type { FormulaDrawing } from "../formula/draw";
+import type { Drawing } from "./drawing";
+
+// Mermaid and MathJax are large, so nothing else imports them: they load when first needed.
+
+export async function diagramOf(source: string, look: DiagramLook): Promise<Drawing> {
+	return (await import("../diagram/draw")).drawDiagram(source, look);
+}
+
+export async function formulaOf(tex: string, display: boolean): Promise<FormulaDrawing> {
+	return (await import("../formula/draw")).drawFormula(tex, display);
+}

@@ -1,0 +1,100 @@
+import "@mathjax/src/js/input/tex/ams/AmsConfiguration.js";
+import "@mathjax/src/js/input/tex/amscd/AmsCdConfiguration.js";
+import "@mathjax/src/js/input/tex/boldsymbol/BoldsymbolConfiguration.js";
+import "@mathjax/src/js/input/tex/braket/BraketConfiguration.js";
+import "@mathjax/src/js/input/tex/cancel/CancelConfiguration.js";
+import "@mathjax/src/js/input/tex/color/ColorConfiguration.js";
+import "@mathjax/src/js/input/tex/configmacros/ConfigMacrosConfiguration.js";
+import "@mathjax/src/js/input/tex/gensymb/GensymbConfiguration.js";
+import "@mathjax/src/js/input/tex/mathtools/MathtoolsConfiguration.js";
+import "@mathjax/src/js/input/tex/mhchem/MhchemConfiguration.js";
+import "@mathjax/src/js/input/tex/newcommand/NewcommandConfiguration.js";
+import "@mathjax/src/js/input/tex/textcomp/TextcompConfiguration.js";
+import "@mathjax/src/js/input/tex/textmacros/TextMacrosConfiguration.js";
+import "@mathjax/src/js/input/tex/upgreek/UpgreekConfiguration.js";
+import { MathJaxTexFont } from "@mathjax/mathjax-tex-font/js/svg.js";
+import { liteAdaptor } from "@mathjax/src/js/adaptors/liteAdaptor.js";
+import { HTMLDocument } from "@mathjax/src/js/handlers/html/HTMLDocument.js";
+import { TeX } from "@mathjax/src/js/input/tex.js";
+import { SVG } from "@mathjax/src/js/output/svg.js";
+import type { Element } from "domhandler";
+import { DomUtils } from "htmlparser2";
+import { OwnerError } from "@/src/utils/errors";
+import type { Drawing } from "../drawing/drawing";
+import { classesOf, parseSvg, readShapes } from "../drawing/read-svg";
+import { MACROS } from "./macros";
+
+/** A formula's sizes are for text of this size. */
+const FONT_SIZE = 20;
+const UNITS_PER_EM = 1000;
+const MAX_LENGTH = 5000;
+const PACKAGES = `base ams amscd boldsymbol braket cancel color configmacros gensymb mathtools
+	mhchem newcommand textcomp textmacros upgreek`.split(/\s+/);
+
+export interface FormulaDrawing extends Drawing {
+	fontSize: number;
+	/** How far it reaches below the baseline. */
+	depth: number;
+}
+
+const adaptor = liteAdaptor();
+const output = new SVG({
+	fontData: MathJaxTexFont,
+	fontCache: "none",
+	linebreaks: { inline: false },
+});
+
+function startTypesetter(): HTMLDocument<unknown, unknown, unknown> {
+	const input = new TeX({
+		packages: PACKAGES,
+		macros: MACROS,
+		formatError: (_: unknown, { message }: Error): never => {
+			throw new OwnerError(`${message}.`);
+		},
+	});
+	return new HTMLDocument(adaptor.parse(""), adaptor, { InputJax: input, OutputJax: output });
+}
+
+let typesetter = startTypesetter();
+
+/** Numbered and full-width forms need a page's width, which a drawing of its own does not have. */
+function withoutPageWidth(tex: string): string {
+	return tex
+		.replace(/\\tag(\*?)\s*\{((?:[^{}]|\{[^{}]*\})*)\}/g, (_, bare, tag) =>
+			bare ? `\\qquad\\text{${tag}}` : `\\qquad\\text{(${tag})}`,
+		)
+		.replace(/(\\(?:begin|end)\{)multline/g, "$1gather")
+		.replace(/(\\(?:begin|end)\{)flalign/g, "$1align");
+}
+
+/** MathJax leaves the rules of an array to a style sheet. */
+function strokeRules(svg: Element): void {
+	const isRule = ({ attribs }: Element): boolean =>
+		"data-line" in attribs || "data-frame" in attribs;
+	for (const rule of DomUtils.findAll(isRule, svg.children)) {
+		Object.assign(rule.attribs, { "stroke-width": "70", fill: "none" });
+		if (!classesOf(rule).includes("mjx-solid")) rule.attribs["stroke-dasharray"] = "140";
+	}
+}
+
+/** Draws TeX in `currentColor`, or throws an `OwnerError` that says why it cannot. */
+export function drawFormula(tex: string, display: boolean): FormulaDrawing {
+	if (tex.length > MAX_LENGTH) throw new OwnerError("It is longer than 5,000 characters.");
+	try {
+		const svg = parseSvg(
+			adaptor.serializeXML(typesetter.convert(withoutPageWidth(tex), { display })),
+		);
+		const { viewBox } = svg.attribs;
+		if (!viewBox) throw new OwnerError("It needs the width of a page.");
+		strokeRules(svg);
+		const [, top = 0, width = 0, height = 0] = viewBox
+			.split(" ")
+			.map((units) => (Number(units) * FONT_SIZE) / UNITS_PER_EM);
+		const root = readShapes(svg, { "font-family": "Times New Roman, serif" });
+		return { width, height, depth: top + height, fontSize: FONT_SIZE, viewBox, root };
+	} finally {
+		// What one formula defines must not change another, which may be in another entry.
+		if (/\\(?:(?:re)?new[a-z]+|def|let|Declare[A-Za-z]+|mathtoolsset)/.test(tex))
+			typesetter = startTypesetter();
+	}
+}
