@@ -1,7 +1,7 @@
 import type { TextRange } from "@/src/types/text-range";
 import type { Definitions } from "./definitions";
 import { splitAtFigures } from "./figures";
-import type { Figure, Leaf } from "./leaves";
+import { type Figure, isProse, type Leaf } from "./leaves";
 import { finish, type Steps } from "./steps";
 import { readLeaves, WINDOW_SIZE } from "./windows";
 
@@ -29,10 +29,6 @@ export interface MarkdownDocument {
 
 function headingLevelOf(leaf: Leaf): number | null {
 	return leaf.kind === "heading" && leaf.containers.length === 0 ? leaf.level : null;
-}
-
-function isProse(leaf: Leaf): leaf is Exclude<Leaf, Figure> {
-	return leaf.kind === "paragraph" || leaf.kind === "heading" || leaf.kind === "rule";
 }
 
 function joins(run: Leaf[], leaf: Leaf): boolean {

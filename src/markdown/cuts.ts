@@ -3,6 +3,7 @@ import type { Table } from "./tables";
 const MAX_PART_LENGTH = 3000;
 const MAX_CODE_LINES = 60;
 const MAX_TABLE_CELLS = 48;
+const MAX_TABLE_LENGTH = 1000;
 const MAX_TRIES = 12;
 
 const PROSE_BREAKS = ["\n", ". ", "。", " ", "，", ","];
@@ -63,5 +64,7 @@ export function cutCode(code: string): string[] {
 }
 
 export function cutTable({ lines, alignments }: Table): string[] {
-	return inGroups(lines, Math.ceil(MAX_TABLE_CELLS / alignments.length));
+	const averageLength = lines.reduce((sum, line) => sum + line.length, 0) / lines.length;
+	const size = Math.min(MAX_TABLE_CELLS / alignments.length, MAX_TABLE_LENGTH / averageLength);
+	return inGroups(lines, Math.ceil(size));
 }

@@ -61,3 +61,11 @@ export function tableTexts(table: Table, { definitions }: MarkdownDocument): str
 		cellsOf(table, line).map((cell) => inlineText(cell, definitions)),
 	);
 }
+
+export function footnoteText(label: string, { blocks, definitions }: MarkdownDocument): string {
+	return blocks
+		.flatMap((block) => block.leaves)
+		.filter(({ containers: [note] }) => note?.kind === "footnote" && note.label === label)
+		.flatMap((leaf) => ("text" in leaf ? [inlineText(leaf.text, definitions)] : []))
+		.join("\n");
+}

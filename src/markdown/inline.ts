@@ -15,10 +15,12 @@ export function inlineEnv(source: string, { links, footnoteNumbers }: Definition
 	return { references: links, footnotes: { refs } };
 }
 
-/** The tokens of inline Markdown. Bare addresses without a scheme are left as text. */
 export function inlineTokens(source: string, definitions: Definitions): Token[] {
+	const env = inlineEnv(source, definitions);
+	// The full pass adds only links for addresses that have no scheme, and its patterns are slow.
+	if (/www\.|@/.test(source)) return parser.parseInline(source, env)[0]?.children ?? [];
 	const tokens: Token[] = [];
-	parser.inline.parse(source, parser, inlineEnv(source, definitions), tokens);
+	parser.inline.parse(source, parser, env, tokens);
 	return tokens;
 }
 

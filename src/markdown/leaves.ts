@@ -28,6 +28,10 @@ type Content =
 /** The smallest part of a text that stands on lines of its own. Nesting is flattened into it. */
 export type Leaf = Content & TextRange & { containers: Container[] };
 
+export function isProse(leaf: Leaf): leaf is Exclude<Leaf, Figure> {
+	return leaf.kind === "paragraph" || leaf.kind === "heading" || leaf.kind === "rule";
+}
+
 function fenceContent(token: Token): Figure {
 	const code = token.content.replace(/\n$/, "");
 	const [language = ""] = parser.utils.unescapeAll(token.info).trim().split(/\s/, 1);

@@ -19,6 +19,13 @@ function createParser(): MarkdownIt {
 	const md = createMarkdownIt({ linkify: true });
 	md.use(cjkFriendly).use(footnotes).use(maths).use(lazyTables);
 	md.inline.ruler.before("autolink", "break_tag", breakTag);
+	md.linkify.add("//", null).add("www.", {
+		validate: (text, at, linkify) =>
+			Math.max(0, linkify.testSchemaAt(`//${text.slice(at)}`, "http:", 0) - 2),
+		normalize: (match) => {
+			match.url = `https://${match.url}`;
+		},
+	});
 	// Footnotes are drawn where they are written, and ^[text] is not GFM.
 	md.disable(["footnote_tail", "footnote_inline"]);
 	// Addresses stay as written. Which of them may open is decided when they are drawn.

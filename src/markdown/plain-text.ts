@@ -1,12 +1,12 @@
-import { readDocument } from "./blocks";
-import { readRows, rowText } from "./rows";
+import { readWhole } from "./reading";
+import { rowText } from "./rows";
 import { finish, type Steps } from "./steps";
 
 /** `plainText` in short steps, for `finishBetweenFrames`. */
 export function* readPlainText(markdown: string): Steps<string> {
-	const document = yield* readDocument(markdown);
+	const { document, rows } = yield* readWhole(markdown);
 	const texts: string[] = [];
-	for (const row of yield* readRows(document)) {
+	for (const row of rows) {
 		texts.push(rowText(row, document.definitions));
 		yield;
 	}

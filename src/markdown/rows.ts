@@ -14,6 +14,8 @@ export interface Row {
 	leaf: Leaf;
 	/** This part of the leaf: inline Markdown, code, or a table's lines. */
 	content: string;
+	/** The row that carries the block's controls. */
+	startsBlock: boolean;
 	startsLeaf: boolean;
 	endsLeaf: boolean;
 }
@@ -41,11 +43,14 @@ function partsOf(leaf: Leaf): string[] {
 export function* readRows({ blocks }: MarkdownDocument): Steps<Row[]> {
 	const rows: Row[] = [];
 	for (const block of blocks) {
+		const lead = block.leaves.find(({ kind }) => kind !== "rule");
 		for (const leaf of block.leaves) {
 			const parts = partsOf(leaf);
 			parts.forEach((content, index) => {
+				const startsLeaf = index === 0;
+				const startsBlock = startsLeaf && leaf === lead;
 				const endsLeaf = index === parts.length - 1;
-				rows.push({ block, leaf, content, startsLeaf: index === 0, endsLeaf });
+				rows.push({ block, leaf, content, startsBlock, startsLeaf, endsLeaf });
 			});
 			if (rows.length % ROWS_PER_STEP === 0) yield;
 		}

@@ -1,7 +1,6 @@
 import type { TextRange } from "@/src/types/text-range";
-import { splitBlocks } from "./blocks";
 import { inlineTokens, tokenText } from "./inline";
-import { readRows } from "./rows";
+import { readWhole } from "./reading";
 import { finish } from "./steps";
 
 /** A sentence, and where it stands in the text of its row. */
@@ -37,8 +36,8 @@ function* sentencesIn(text: string, row: number): Generator<Sentence> {
 
 /** The sentences of prose and headings, found as they are asked for. Figures are not read. */
 export function* sentencesOf(markdown: string): Generator<Sentence> {
-	const document = splitBlocks(markdown);
-	for (const [row, { leaf, content }] of finish(readRows(document)).entries()) {
+	const { document, rows } = finish(readWhole(markdown));
+	for (const [row, { leaf, content }] of rows.entries()) {
 		if (leaf.kind !== "paragraph" && leaf.kind !== "heading") continue;
 		const pieces = inlineTokens(content, document.definitions).map((token) => {
 			if (token.type.endsWith("formula")) return withoutTex(token.content);

@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Text } from "@/components/ui/text";
+import type { Figure } from "@/src/markdown/leaves";
+import { RADIUS, SIZE, SPACE } from "@/theme/sizes";
+import { themedStyles } from "@/theme/use-theme";
+import { CodePart } from "./code-part";
+import { ImagePart } from "./image-part";
+import type { RowProps } from "./row-props";
+import { TablePart } from "./table-part";
+
+const NAMES: Record<Figure["kind"], string> = {
+	code: "Code",
+	table: "Table",
+	diagram: "Diagram",
+	formula: "Formula",
+	image: "Image",
+};
+
+function FigureBody({ figure, ...props }: RowProps & { figure: Figure }): ReactNode {
+	switch (figure.kind) {
+		case "code":
+			return <CodePart listing={figure} {...props} />;
+		case "table":
+			return <TablePart table={figure.table} {...props} />;
+		case "image":
+			return <ImagePart address={figure.address} {...props} />;
+		case "diagram":
+		case "formula":
+			return <CodePart listing={{ code: props.row.content, language: "" }} {...props} />;
+	}
+}
+
+/** A row's share of the card around a figure. The first has its name and controls. */
+export function FigurePart({
+	controls,
+	...props
+}: RowProps & { figure: Figure; controls: ReactNode }): ReactNode {
+	const styles = useStyles();
+	const { row, figure } = props;
+	return (
+		<View style={[styles.card, row.startsLeaf && styles.top, row.endsLeaf && styles.bottom]}>
+			{row.startsLeaf && (
+				<View style={styles.banner}>
+					<Text variant="chip" tone="quiet" numberOfLines={1} style={styles.name}>
+						{(figure.kind === "code" && figure.language) || NAMES[figure.kind]}
+					</Text>
+					{controls}
+				</View>
+			)}
+			<FigureBody {...props} />
+		</View>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	card: { backgroundColor: colors.card, overflow: "hidden" },
+	top: { borderTopLeftRadius: RADIUS.media, borderTopRightRadius: RADIUS.media },
+	bottom: { borderBottomLeftRadius: RADIUS.media, borderBottomRightRadius: RADIUS.media },
+	banner: { flexDirection: "row", alignItems: "center", minHeight: SIZE.target },
+	name: { flex: 1, paddingLeft: SPACE.lg },
+}));

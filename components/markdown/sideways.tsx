@@ -1,0 +1,61 @@
+import { type ReactNode, useEffect, useId, useRef, useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import type { Row } from "@/src/markdown/rows";
+import { onceEach } from "@/src/utils/once-each";
+import { createSignal } from "@/src/utils/signal";
+
+const positionOf = onceEach(() => createSignal({ x: 0, movedBy: "" }));
+
+interface SidewaysProps {
+	row: Row;
+	/** A point to bring into view. */
+	reveal?: number;
+	children: ReactNode;
+}
+
+/** Scrolls sideways, together with the other rows of the same table or listing. */
+export function Sideways({ row, reveal, children }: SidewaysProps): ReactNode {
+	const id = useId();
+	const scroller = useRef<ScrollView>(null);
+	const [width, setWidth] = useState(0);
+	const position = positionOf(row.leaf);
+
+	useEffect(() => {
+		if (width === 0) return;
+		const follow = (): void => {
+			const { x, movedBy } = position.get();
+			if (movedBy !== id) scroller.current?.scrollTo({ x, animated: false });
+		};
+		if (reveal !== undefined) {
+			position.set({ x: reveal < width * 0.75 ? 0 : reveal - width / 2, movedBy: "" });
+		}
+		follow();
+		return position.subscribe(follow);
+	}, [position, id, reveal, width]);
+
+	// Only the row under the finger reports, or the others' late echoes would pull it back.
+	const takeLead = (): void => position.set({ ...position.get(), movedBy: id });
+	return (
+		<ScrollView
+			ref={scroller}
+			horizontal
+			testID="sideways"
+			tabIndex={0}
+			showsHorizontalScrollIndicator={row.endsLeaf}
+			scrollEventThrottle={16}
+			contentContainerStyle={styles.content}
+			onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+			onTouchStart={takeLead}
+			onPointerEnter={takeLead}
+			onFocus={takeLead}
+			onScroll={({ nativeEvent }) => {
+				if (position.get().movedBy !== id) return;
+				position.set({ x: nativeEvent.contentOffset.x, movedBy: id });
+			}}
+		>
+			{children}
+		</ScrollView>
+	);
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });
