@@ -1,5 +1,29 @@
-import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+import { AppFrame } from "@/components/root/app-frame";
+import { OpeningScreen } from "@/components/root/opening-screen";
+import { ScreenStack } from "@/components/root/screen-stack";
+import { TroubleScreen } from "@/components/root/trouble-screen";
+import { OverlayHost } from "@/components/ui/overlay";
+import { ToastHost } from "@/components/ui/toast";
+import { LibraryProvider } from "@/contexts/library";
 
-export default function RootLayout() {
-	return <Stack screenOptions={{ headerShown: false }} />;
+export { CrashScreen as ErrorBoundary } from "@/components/root/crash-screen";
+
+/** The library stands behind a screen that was opened by its address. */
+export const unstable_settings = { anchor: "index" };
+
+export default function RootLayout(): ReactNode {
+	return (
+		<AppFrame>
+			<LibraryProvider
+				waiting={<OpeningScreen />}
+				renderTrouble={(trouble) => <TroubleScreen trouble={trouble} />}
+			>
+				<OverlayHost>
+					<ScreenStack />
+				</OverlayHost>
+				<ToastHost />
+			</LibraryProvider>
+		</AppFrame>
+	);
 }
