@@ -5,7 +5,10 @@ const SCHEDULING = `${TRANSPORT}.scheduling.jobscheduling`;
 
 /** Through these ML Kit reports its use to Google. It has no switch for that. */
 const REPORTING = {
-	services: [`${TRANSPORT}.backends.TransportBackendDiscovery`, `${SCHEDULING}.JobInfoSchedulerService`],
+	services: [
+		`${TRANSPORT}.backends.TransportBackendDiscovery`,
+		`${SCHEDULING}.JobInfoSchedulerService`,
+	],
 	receivers: [`${SCHEDULING}.AlarmManagerSchedulerBroadcastReceiver`],
 };
 

@@ -1,0 +1,160 @@
+import { execFileSync } from "node:child_process";
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join, resolve } from "node:path";
+import { DomUtils, parseDocument } from "htmlparser2";
+
+const project = mkdtempSync(join(tmpdir(), "prebuild-"));
+const MANIFEST = "android/app/src/main/AndroidManifest.xml";
+
+function run(script: string, ...args: string[]) {
+	return execFileSync(process.execPath, [resolve("node_modules", script), ...args], {
+		cwd: project,
+		encoding: "utf8",
+		stdio: "pipe",
+		env: { ...process.env, NODE_ENV: "production", EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1" },
+	});
+}
+
+const read = (path: string) => readFileSync(resolve(project, path), "utf8");
+
+function elements(path: string, tag: string) {
+	return DomUtils.getElementsByTagName(tag, parseDocument(read(path), { xmlMode: true }));
+}
+
+const attributes = (path: string, tag: string) => elements(path, tag).map((node) => node.attribs);
+
+function plist(path: string) {
+	return Object.fromEntries(
+		elements(path, "key").map((key) => {
+			const value = DomUtils.nextElementSibling(key);
+			return [DomUtils.textContent(key), DomUtils.textContent(value).trim() || value.name];
+		}),
+	);
+}
+
+function linked(platform: string) {
+	const ask = (command: string) =>
+		JSON.parse(run("expo/bin/autolinking", command, "--platform", platform, "--json"));
+	return [
+		...ask("resolve").modules.map((module) => module.packageName),
+		...Object.keys(ask("react-native-config").dependencies),
+	];
+}
+
+beforeAll(() => {
+	for (const name of ["app.json", "package.json", "assets", "plugins"]) {
+		cpSync(name, join(project, name), { recursive: true });
+	}
+	symlinkSync(resolve("node_modules"), join(project, "node_modules"), "junction");
+	run("expo/bin/cli", "prebuild", "--no-install");
+});
+
+afterAll(() => rmSync(project, { recursive: true }));
+
+test("both platforms build SQLite with SQLCipher and full-text search", () => {
+	for (const option of ["expo.sqlite.useSQLCipher", "expo.sqlite.enableFTS"]) {
+		expect(read("android/gradle.properties")).toContain(`${option}=true`);
+		expect(JSON.parse(read("ios/Podfile.properties.json"))[option]).toBe("true");
+	}
+	expect(JSON.parse(read("package.json")).expo.autolinking.ios.buildFromSource).toEqual([
+		"expo-sqlite",
+	]);
+});
+
+test("Android neither backs the library up nor moves it to a new device", () => {
+	expect(attributes(MANIFEST, "application")[0]).toMatchObject({
+		"android:allowBackup": "false",
+		"android:dataExtractionRules": "@xml/secure_store_data_extraction_rules",
+	});
+});
+
+test("with every linked library's merged in, Android asks only for permissions in use", () => {
+	const declared = linked("android")
+		.map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+		.filter((path) => existsSync(path))
+		.concat(MANIFEST)
+		.flatMap((path) => attributes(path, "uses-permission"));
+	const names = new Set(declared.map((permission) => permission["android:name"]));
+	for (const permission of declared) {
+		if (permission["tools:node"] === "remove") names.delete(permission["android:name"]);
+	}
+	expect([...names].map((name) => name.replace("android.permission.", "")).sort()).toEqual([
+		"ACCESS_COARSE_LOCATION",
+		"ACCESS_FINE_LOCATION",
+		"ACCESS_NETWORK_STATE",
+		"CAMERA",
+		"DETECT_SCREEN_CAPTURE",
+		"INTERNET",
+		"MODIFY_AUDIO_SETTINGS",
+		"RECORD_AUDIO",
+		"USE_BIOMETRIC",
+		"USE_FINGERPRINT",
+		"VIBRATE",
+		"WRITE_EXTERNAL_STORAGE",
+	]);
+	expect(declared.at(-1)).toMatchObject({
+		"android:name": "android.permission.WRITE_EXTERNAL_STORAGE",
+		"android:maxSdkVersion": "28",
+	});
+});
+
+test("ML Kit's reporting is removed on Android, and the app adds no service of its own", () => {
+	const parts = [...attributes(MANIFEST, "service"), ...attributes(MANIFEST, "receiver")];
+	expect(parts.map((part) => [part["android:name"].split(".").at(-1), part["tools:node"]])).toEqual(
+		[
+			["TransportBackendDiscovery", "remove"],
+			["JobInfoSchedulerService", "remove"],
+			["AlarmManagerSchedulerBroadcastReceiver", "remove"],
+		],
+	);
+});
+
+test("each platform links one text recogniser and no update service", () => {
+	const watched = (platform: string) =>
+		[...new Set(linked(platform))].filter((name) => /ml-kit|text-extractor|updates$/.test(name));
+	expect(watched("android")).toEqual(["@react-native-ml-kit/text-recognition"]);
+	expect(watched("ios")).toEqual(["expo-text-extractor"]);
+	expect(plist("ios/PrivateLibrary/Supporting/Expo.plist").EXUpdatesEnabled).toBe("false");
+	expect(attributes(MANIFEST, "meta-data")).toContainEqual({
+		"android:name": "expo.modules.updates.ENABLED",
+		"android:value": "false",
+	});
+});
+
+test("iOS says what each permission is for and runs nothing in the background", () => {
+	const info = plist("ios/PrivateLibrary/Info.plist");
+	const usage = Object.entries(info).filter(([key]) => key.endsWith("UsageDescription"));
+	expect(Object.fromEntries(usage)).toEqual({
+		NSCameraUsageDescription: expect.stringContaining("notebook"),
+		NSFaceIDUsageDescription: expect.stringContaining("app lock"),
+		NSLocationWhenInUseUsageDescription: expect.stringContaining("notebook"),
+		NSMicrophoneUsageDescription: expect.stringContaining("voice memos"),
+		NSPhotoLibraryUsageDescription: expect.stringContaining("notebook"),
+		// A build phase takes it out of release builds.
+		NSLocalNetworkUsageDescription: expect.stringContaining("Dev Launcher"),
+	});
+	expect(read("ios/PrivateLibrary.xcodeproj/project.pbxproj")).toContain(
+		"Strip Local Network Keys",
+	);
+	expect(info).not.toHaveProperty("UIBackgroundModes");
+	expect(info).not.toHaveProperty("UIFileSharingEnabled");
+	expect(info.NSAllowsArbitraryLoads).toBe("false");
+});
+
+test("both share sheets offer the app for text, links and files, one or many", () => {
+	const typesFor = (action: string) =>
+		elements(MANIFEST, "intent-filter")
+			.map((filter) => DomUtils.findAll(() => true, filter.children).map((node) => node.attribs))
+			.find(([first]) => first["android:name"] === `android.intent.action.${action}`)
+			.flatMap((part) => part["android:mimeType"] ?? []);
+	const files = ["image/*", "audio/*", "application/pdf"];
+	expect(typesFor("SEND")).toEqual(["text/*", ...files]);
+	expect(typesFor("SEND_MULTIPLE")).toEqual(files);
+	expect(plist("ios/SavetoPrivateLibrary/ShareExtension-Info.plist")).toMatchObject({
+		NSExtensionActivationSupportsText: "true",
+		NSExtensionActivationSupportsWebURLWithMaxCount: "1",
+		NSExtensionActivationSupportsImageWithMaxCount: "50",
+		NSExtensionActivationSupportsFileWithMaxCount: "50",
+	});
+});
