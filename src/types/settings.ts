@@ -8,6 +8,9 @@ export interface Settings {
 	ttsRate: number;
 	ttsVoiceId: string | null;
 	failedPinCount: number;
+	failedBiometricCount: number;
 	/** The wait left before another PIN may be tried. A date could be beaten by setting the clock. */
 	lockoutRemainingMs: number;
+	/** The notebook of a recording in progress, so that it can be recovered after a crash. */
+	recordingEntryId: string | null;
 }

@@ -1,0 +1,145 @@
+import { toHex } from "@exodus/bytes/hex.js";
+import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
+import { readBlocks } from "@/src/stores/blocks";
+import {
+	insertEntry,
+	prepareEntry,
+	removeEntry,
+	rewriteEntry,
+	writePinned,
+} from "@/src/stores/entries";
+import {
+	hasHashSince,
+	type ListCursor,
+	type ListRequest,
+	readByUrl,
+	readCounts,
+	readEntry,
+	readList,
+	readTags,
+} from "@/src/stores/entry-reads";
+import { cleanTags, cleanTitle } from "@/src/stores/labels";
+import { type Library, requireSpace } from "@/src/stores/library";
+import { deleteLooseFiles, readLooseFiles } from "@/src/stores/loose-files";
+import { MEDIA_FOLDER } from "@/src/stores/media";
+import type { Chip, Entry, EntrySummary } from "@/src/types/entry";
+import type { Page } from "@/src/types/page";
+
+const DUPLICATE_WINDOW_MS = 10 * 60_000;
+
+export type EntryChange = Partial<
+	Omit<Entry, "id" | "preview" | "textHash" | "createdAt" | "updatedAt">
+>;
+
+const BLANK_ENTRY = {
+	bodyMd: "",
+	sourceUrl: null,
+	sourceLabel: null,
+	state: "ready",
+	pinned: false,
+	tags: [],
+	byline: null,
+	remark: null,
+	tries: 0,
+	failureReason: null,
+} satisfies EntryChange;
+
+/** Pinned entries first, then the newest. */
+export function listEntries(
+	{ db }: Library,
+	request: ListRequest = {},
+): Promise<Page<EntrySummary, ListCursor>> {
+	return readList(db, request);
+}
+
+export function countEntries({ db }: Library): Promise<Record<Chip, number>> {
+	return readCounts(db);
+}
+
+export function getEntry({ db }: Library, id: string): Promise<Entry | null> {
+	return db.hold((sql) => readEntry(sql, id));
+}
+
+/** The most used first. */
+export function listTags({ db }: Library): ReturnType<typeof readTags> {
+	return readTags(db);
+}
+
+export function findByUrl({ db }: Library, url: string): Promise<EntrySummary | null> {
+	return readByUrl(db, url);
+}
+
+async function hashOf({ cipher }: Library, text: string): Promise<string> {
+	return toHex(await cipher.sha256(utf8fromStringLoose(text)));
+}
+
+/** Whether an answer with this body was created in the last ten minutes. */
+export async function wasSavedRecently(library: Library, text: string): Promise<boolean> {
+	const since = new Date(library.now().getTime() - DUPLICATE_WINDOW_MS).toISOString();
+	return hasHashSince(library.db, await hashOf(library, text), since);
+}
+
+/** Resolves with the new entry's id. */
+export async function createEntry(
+	library: Library,
+	fields: EntryChange & Pick<Entry, "kind" | "title"> & { id?: string },
+): Promise<string> {
+	const given = { ...BLANK_ENTRY, ...fields };
+	await requireSpace(library);
+	const id = fields.id ?? library.cipher.randomId();
+	const now = library.now().toISOString();
+	const textHash = given.kind === "answer" ? await hashOf(library, given.bodyMd) : null;
+	const prepared = await prepareEntry(
+		{ ...given, id, textHash, createdAt: now, updatedAt: now },
+		[],
+	);
+	await library.db.transaction((sql) => insertEntry(sql, prepared));
+	library.changes.announce(id);
+	return id;
+}
+
+/**
+ * Saves what `change` makes of the entry as it is inside the transaction, so that no other save is
+ * overwritten. Nothing happens if the entry is gone, or if `change` gives null or nothing new.
+ */
+export async function reviseEntry(
+	library: Library,
+	id: string,
+	change: (current: Entry) => EntryChange | null,
+): Promise<void> {
+	await requireSpace(library);
+	await library.db.transaction(async (sql) => {
+		const current = await readEntry(sql, id);
+		if (!current) return;
+		const revised = { ...current, ...change(current) };
+		if (JSON.stringify(revised) === JSON.stringify(current)) return;
+		const updatedAt = library.now().toISOString();
+		await rewriteEntry(sql, { ...revised, updatedAt }, await readBlocks(sql, id));
+	});
+	library.changes.announce(id);
+}
+
+export function renameEntry(library: Library, id: string, title: string): Promise<void> {
+	return reviseEntry(library, id, () => ({ title: cleanTitle(title) }));
+}
+
+export function setTags(library: Library, id: string, tags: string[]): Promise<void> {
+	return reviseEntry(library, id, () => ({ tags: cleanTags(tags) }));
+}
+
+/** Leaves the updated date as it is. */
+export async function setPinned(library: Library, id: string, pinned: boolean): Promise<void> {
+	await writePinned(library.db, id, pinned);
+	library.changes.announce(id);
+}
+
+/** Deletes the entry with its blocks, media and index row. */
+export async function deleteEntry(library: Library, id: string): Promise<void> {
+	const folder = `${MEDIA_FOLDER}/${id}`;
+	const released = await library.db.transaction(async (sql) => {
+		await removeEntry(sql, id);
+		return (await readLooseFiles(sql)).filter((path) => path.startsWith(`${folder}/`));
+	});
+	library.changes.announce(id);
+	await deleteLooseFiles(library, [...released, folder]);
+}

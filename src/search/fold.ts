@@ -1,0 +1,141 @@
+/**
+ * Text as search compares it: lower case, without accents, one spelling for each letter.
+ * `shape` has a code for each UTF-16 unit of `text`, so that words are found without Unicode classes:
+ * `a` letter, `A` capital, `k` Hangul, `0` digit, `u` a script written without spaces, `e` emoji,
+ * `~` more of the same character, `-.,'+#` themselves, and a space for anything else.
+ */
+interface Spelling {
+	text: string;
+	shape: string;
+}
+
+export interface Folded extends Spelling {
+	/** For each unit of `text`, where its character starts and ends in the original. */
+	starts: number[];
+	ends: number[];
+}
+
+const LONE_ASCII = "[\\0-\\x7f](?![^\\0-\\x7f])";
+const FLAG = "[\\u{1f1e6}-\\u{1f1ff}]{2}";
+const JOINED_EMOJI = "\\u200d\\p{Extended_Pictographic}";
+/** Marks, invisible signs, skin tones, half-width voicing and the later letters of a Hangul syllable. */
+const ATTACHED = "[\\p{M}\\p{Cf}\\u{1f3fb}-\\u{1f3ff}\\uff9e\\uff9f\\u1160-\\u11ff]";
+
+/** One character as a reader sees it. The phone's engine has no `Intl.Segmenter`. */
+const CHARACTER = new RegExp(
+	`${LONE_ASCII}|(?:${FLAG}|[^])(?:${JOINED_EMOJI}|${ATTACHED}){0,30}`,
+	"gu",
+);
+
+/** Letters that do not decompose, and signs that keyboards spell in several ways. */
+const RESPELLINGS: Record<string, string> = {
+	ss: "ß",
+	ae: "æ",
+	oe: "œ",
+	th: "þ",
+	d: "đðɗ",
+	h: "ħ",
+	i: "ı",
+	l: "ł",
+	n: "ŋ",
+	o: "ø",
+	t: "ŧ",
+	σ: "ς",
+	// Arabic, Persian and Hebrew letters with a second form.
+	"\u0627": "\u0671",
+	"\u064a": "\u0649\u06cc",
+	"\u0643": "\u06a9",
+	"\u0647": "\u0629\u06d5",
+	"\u05db": "\u05da",
+	"\u05de": "\u05dd",
+	"\u05e0": "\u05df",
+	"\u05e4": "\u05e3",
+	"\u05e6": "\u05e5",
+	"'": "’‘ʼʻ′´\u05f3\u05f4",
+	"-": "_‐·\u05be",
+	"#": "♯",
+};
+/** The zero of the Arabic, Persian, Devanagari, Bengali and Thai digits. */
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
+
+const RESPELT = new Map([
+	...Object.entries(RESPELLINGS).flatMap(([plain, forms]) =>
+		[...forms].map((form) => [form, plain] as const),
+	),
+	...ZEROS.flatMap((zero) =>
+		[..."0123456789"].map((digit) => [String.fromCharCode(zero + Number(digit)), digit] as const),
+	),
+]);
+
+/** Marks that people leave out when typing. Indic and Thai vowels and Japanese voicing stay. */
+const OPTIONAL_MARKS =
+	/(?=\p{M})[\u0300-\u06ff\u0730-\u074a\u1ab0-\u1aff\u1dc0-\u1dff\u20d0-\u20ff]|\u093c|\u0640|\p{Variation_Selector}|\p{Cf}/gu;
+const EMOJI = /^[\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}]/u;
+const EMOJI_STYLING = /\ufe0e|\ufe0f|\u200d|[\u{1f3fb}-\u{1f3ff}]/gu;
+const INVISIBLE_BREAK = /[\u200b\u200c]/;
+
+const LETTER = /[\p{L}\p{M}\p{N}]/u;
+const HANGUL = /[\u1100-\u11ff\uac00-\ud7ff]/;
+/** Thai, Lao, Burmese, Khmer, kana, bopomofo and Han. */
+const UNSPACED =
+	/[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005-\u3007\u3040-\u312f\u31f0-\u31ff\u3400-\u9fff\uf900-\ufaff\u{20000}-\u{3ffff}]/u;
+/** Ticks, arrows and keys, but not the lines of drawn boxes. */
+const PICTURE = /[\u2190-\u21ff\u2300-\u23ff\u2600-\u27bf]/;
+
+function shapeOf(point: string): string {
+	if ("-.,'+#".includes(point)) return point;
+	if (point >= "0" && point <= "9") return "0";
+	if (PICTURE.test(point)) return "e";
+	if (!LETTER.test(point)) return " ";
+	if (UNSPACED.test(point)) return "u";
+	return HANGUL.test(point) ? "k" : "a";
+}
+
+function respell(text: string): string {
+	return [...text].map((point) => RESPELT.get(point) ?? point).join("");
+}
+
+function foldCharacter(character: string): Spelling {
+	if (EMOJI.test(character)) {
+		const text = character.replace(EMOJI_STYLING, "");
+		return { text, shape: "e".padEnd(text.length, "~") };
+	}
+	// Respelt first too, since decomposing turns the accent that stands in for an apostrophe to a space.
+	const bare = respell(character).normalize("NFKD").replace(OPTIONAL_MARKS, "");
+	const lower = bare.toLowerCase();
+	const text = respell(lower).normalize("NFC");
+	let shape = [...text].map((point) => shapeOf(point).padEnd(point.length, "~")).join("");
+	if (/^a+$/.test(shape)) shape = (lower === bare ? "a" : "A").padEnd(shape.length, "~");
+	// Like a hyphen, a zero-width space may be typed as a space or left out.
+	const breaks = INVISIBLE_BREAK.test(character) && /^[aAk]/.test(shape);
+	return breaks ? { text: `${text}-`, shape: `${shape}-` } : { text, shape };
+}
+
+const MAX_REMEMBERED = 20_000;
+const remembered = new Map<string, Spelling>();
+
+function spellingOf(character: string): Spelling {
+	let spelling = remembered.get(character);
+	if (!spelling) {
+		if (remembered.size >= MAX_REMEMBERED) remembered.clear();
+		spelling = foldCharacter(character);
+		remembered.set(character, spelling);
+	}
+	return spelling;
+}
+
+export function fold(original: string): Folded {
+	const folded: Folded = { text: "", shape: "", starts: [], ends: [] };
+	let offset = 0;
+	for (const character of original.match(CHARACTER) ?? []) {
+		const { text, shape } = spellingOf(character);
+		folded.text += text;
+		folded.shape += shape;
+		for (let unit = 0; unit < text.length; unit++) {
+			folded.starts.push(offset);
+			folded.ends.push(offset + character.length);
+		}
+		offset += character.length;
+	}
+	return folded;
+}

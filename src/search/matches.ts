@@ -1,0 +1,82 @@
+import type { TextRange } from "@/src/types/text-range";
+import { parseQuery, type Query, type QueryWord, type Term } from "./query";
+import { SEPARATORS, type Word, wordsOf } from "./words";
+
+const SEPARATOR = new RegExp(`[${SEPARATORS}]`);
+const NEXT_SEPARATOR = new RegExp(SEPARATOR, "g");
+const clues = new WeakMap<Term, RegExp>();
+
+/** Finds where a match is possible, so that most of a text is never folded. */
+function clueFor(term: Term): RegExp {
+	let clue = clues.get(term);
+	if (!clue) {
+		const letters = [...term.text.slice(0, 8)].map((letter) => letter.replace(/[.+]/, "\\$&"));
+		clue = new RegExp(`${letters.join("[-_.,']?")}|[^\\0-\\x7f]`, "gi");
+		clues.set(term, clue);
+	}
+	return clue;
+}
+
+function placesIn(word: Word, term: Term): number[] {
+	if (!word.unspaced) return word.parts.filter((part) => word.text.startsWith(term.text, part));
+	const places: number[] = [];
+	let place = word.text.indexOf(term.text);
+	for (; place >= 0; place = word.text.indexOf(term.text, place + term.text.length)) {
+		places.push(place);
+	}
+	return places;
+}
+
+function matchTerm(text: string, term: Term, limit: number): TextRange[] {
+	const matches: TextRange[] = [];
+	const clue = clueFor(term);
+	clue.lastIndex = 0;
+	while (matches.length < limit) {
+		const found = clue.exec(text);
+		if (!found) break;
+		let start = found.index;
+		while (start > 0 && !SEPARATOR.test(text.charAt(start - 1))) start--;
+		NEXT_SEPARATOR.lastIndex = found.index;
+		const end = NEXT_SEPARATOR.exec(text)?.index ?? text.length;
+		for (const word of wordsOf(text.slice(start, end))) {
+			for (const place of placesIn(word, term)) {
+				matches.push({
+					start: start + (word.starts[place] ?? 0),
+					end: start + (word.ends[place + term.text.length - 1] ?? 0),
+				});
+			}
+		}
+		clue.lastIndex = end + 1;
+	}
+	return matches;
+}
+
+/** The matches of one word of a query, stopping once it has `limit` for each term. */
+export function matchWord(text: string, word: QueryWord, limit = Infinity): TextRange[] {
+	const whole = matchTerm(text, word, limit);
+	return whole.length > 0 ? whole : word.parts.flatMap((part) => matchTerm(text, part, limit));
+}
+
+/** In order, with overlapping ranges made one. */
+export function merged(ranges: TextRange[]): TextRange[] {
+	const result: TextRange[] = [];
+	for (const range of [...ranges].sort((a, b) => a.start - b.start)) {
+		const last = result.at(-1);
+		if (last && range.start < last.end) last.end = Math.max(last.end, range.end);
+		else result.push({ ...range });
+	}
+	return result;
+}
+
+export function matchQuery(text: string, query: Query): TextRange[] {
+	return merged(query.flatMap((word) => matchWord(text, word)));
+}
+
+let latest = { typed: "", query: parseQuery("") };
+
+/** Where any word of `query` matches in plain `text`, in order and never overlapping. */
+export function findMatches(text: string, query: string): TextRange[] {
+	// A screen asks once for each block, so the query is parsed once for them all.
+	if (query !== latest.typed) latest = { typed: query, query: parseQuery(query) };
+	return matchQuery(text, latest.query);
+}

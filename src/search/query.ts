@@ -1,0 +1,49 @@
+import { MAX_WORD_LENGTH, STRETCH, type Word, wordsOf } from "./words";
+
+const MAX_QUERY_LENGTH = 1000;
+
+/** Folded text that must start a word, or if `unspaced`, may stand anywhere in a run. */
+export interface Term {
+	text: string;
+	unspaced: boolean;
+}
+
+/** One word of a query. `e-mail` is found as `email`, or failing that as `e` and `mail`. */
+export interface QueryWord extends Term {
+	typed: string;
+	/** Empty unless the word has joiners. */
+	parts: Term[];
+}
+
+/** Every word must match. */
+export type Query = QueryWord[];
+
+function prefixTerm(text: string): Term {
+	return { text: text.slice(0, MAX_WORD_LENGTH), unspaced: false };
+}
+
+/** The signs of `C++17` and `C#9` are part of a name, and those of `Ctrl+C` and `page#top` are not. */
+function withoutLinkingSign({ text, ends }: Word, next: Word | undefined): string {
+	const linked = next !== undefined && !next.unspaced && next.starts[0] === ends.at(-1);
+	return linked ? text.replace(/(?<!\+)\+$|(?<=..)#$/, "") : text;
+}
+
+function queryWordsOf(stretch: string): Query {
+	const words = wordsOf(stretch);
+	return words.flatMap((word, index) => {
+		// A dot counts only in front of a name: `.NET`, but not `...and` or `node.js`.
+		if (word.text.startsWith(".") && word.starts[0] !== 0) return [];
+		const typed = stretch.slice(word.starts[0], word.ends.at(-1));
+		if (word.unspaced) return { text: word.text, unspaced: true, typed, parts: [] };
+		const text = withoutLinkingSign(word, words[index + 1]);
+		const parts = [0, ...word.joints].map((start, part) => text.slice(start, word.joints[part]));
+		return { ...prefixTerm(text), typed, parts: parts.length > 1 ? parts.map(prefixTerm) : [] };
+	});
+}
+
+/** A query has no syntax: whatever is not a word is left out. */
+export function parseQuery(typed: string): Query {
+	const words = (typed.slice(0, MAX_QUERY_LENGTH).match(STRETCH) ?? []).flatMap(queryWordsOf);
+	const keyOf = (word: QueryWord): string => [word, ...word.parts].map(({ text }) => text).join();
+	return [...new Map(words.map((word) => [keyOf(word), word])).values()];
+}

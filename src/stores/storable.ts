@@ -1,0 +1,19 @@
+const UNSTORABLE =
+	/^\ufeff+|\0|[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
+const SUSPECT = /[\0\ud800-\udfff\ufeff]/;
+
+/**
+ * The same fields, with text that every SQLite binding returns as it was given. Bindings differ on
+ * NUL and on half a surrogate pair, which become U+FFFD, and on a leading byte-order mark, which goes.
+ */
+export function storable<Fields extends object>(fields: Fields): Fields {
+	const mended = Object.entries(fields)
+		.filter(([, value]) => typeof value === "string")
+		.map(([name, value]) => [name, storableText(value)]);
+	return { ...fields, ...Object.fromEntries(mended) };
+}
+
+export function storableText(text: string): string {
+	if (!SUSPECT.test(text)) return text;
+	return text.replace(UNSTORABLE, (found) => (found.startsWith("\ufeff") ? "" : "\ufffd"));
+}
