@@ -1,6 +1,6 @@
 import { File } from "expo-file-system";
 import PdfThumbnail from "react-native-pdf-thumbnail";
-import type { PlainFile } from "@/src/types/plain-file";
+import type { Picture } from "../images/contract";
 import { images } from "../images";
 import type { Pdf } from "./contract";
 import { refusePdf } from "./failure";
@@ -13,12 +13,12 @@ async function countPages(uri: string): Promise<number> {
 	return Number(/file has (\d+) pages$/.exec(String(refusal))?.[1]) || refusePdf(refusal);
 }
 
-async function drawPage(pdfUri: string, page: number, longestSide: number): Promise<PlainFile> {
+async function drawPage(pdfUri: string, page: number, longestSide: number): Promise<Picture> {
 	const { uri, width, height } = await PdfThumbnail.generate(pdfUri, page, 90).catch(refusePdf);
 	const drawn = { uri, name: "Page.jpg", mimeType: "image/jpeg" };
-	if (Math.max(width, height) <= longestSide) return drawn;
+	if (Math.max(width, height) <= longestSide) return { file: drawn, width, height };
 	try {
-		return (await images.prepare(drawn, longestSide)).file;
+		return await images.prepare(drawn, longestSide);
 	} finally {
 		new File(uri).delete();
 	}

@@ -1,12 +1,12 @@
 import type { PDFPageProxy } from "pdfjs-dist";
-import type { PlainFile } from "@/src/types/plain-file";
+import type { Picture } from "../images/contract";
 import { canvasFile } from "../images/canvas-file";
 import type { Pdf } from "./contract";
 import { refusePdf } from "./failure";
 
 const VENDOR = "/vendor/pdfjs";
 
-async function drawPage(page: PDFPageProxy, longestSide: number): Promise<PlainFile> {
+async function drawPage(page: PDFPageProxy, longestSide: number): Promise<Picture> {
 	const { width, height } = page.getViewport({ scale: 1 });
 	const viewport = page.getViewport({ scale: longestSide / Math.max(width, height) });
 	const canvas = document.createElement("canvas");
@@ -14,7 +14,8 @@ async function drawPage(page: PDFPageProxy, longestSide: number): Promise<PlainF
 	canvas.height = Math.ceil(viewport.height);
 	await page.render({ canvas, viewport }).promise;
 	page.cleanup();
-	return canvasFile(canvas, { name: "Page.jpg", mimeType: "image/jpeg" });
+	const file = await canvasFile(canvas, { name: "Page.jpg", mimeType: "image/jpeg" });
+	return { file, width: canvas.width, height: canvas.height };
 }
 
 async function readText(page: PDFPageProxy): Promise<string> {

@@ -1,5 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import {
+	getPendingResultAsync,
+	type ImagePickerResult,
 	launchCameraAsync,
 	launchImageLibraryAsync,
 	requestCameraPermissionsAsync,
@@ -10,15 +12,20 @@ import type { Refusal } from "@/src/types/refusal";
 import { whilePrompting } from "../app-state/prompts";
 import type { ImageOrigin, Pickers } from "./contract";
 
+function pickedImage({ assets }: ImagePickerResult): PlainFile | null {
+	const [asset] = assets ?? [];
+	if (!asset) return null;
+	return { uri: asset.uri, name: asset.fileName ?? "Photo", mimeType: asset.mimeType ?? "image/jpeg" };
+}
+
 // The system's photo picker hands over only what was chosen, so the gallery needs no permission.
 async function pickImage(origin: ImageOrigin): Promise<PlainFile | Refusal | null> {
 	const fromCamera = origin === "camera";
 	if (fromCamera && !(await requestCameraPermissionsAsync()).granted) return { refused: "camera" };
 	const launch = fromCamera ? launchCameraAsync : launchImageLibraryAsync;
-	const asset = (await launch({ mediaTypes: "images", quality: 1 })).assets?.[0];
-	if (!asset) return null;
-	const name = (!fromCamera && asset.fileName) || "Photo";
-	return { uri: asset.uri, name, mimeType: asset.mimeType ?? "image/jpeg" };
+	const file = pickedImage(await launch({ mediaTypes: "images", quality: 1 }));
+	// A camera's file name is only a random id.
+	return file && fromCamera ? { ...file, name: "Photo" } : file;
 }
 
 async function pickDocument(type: string): Promise<PlainFile | null> {
@@ -33,6 +40,10 @@ async function pickDocument(type: string): Promise<PlainFile | null> {
 /** Both libraries also run in the browser, so there is no web twin. */
 export const pickers: Pickers = {
 	image: (origin) => whilePrompting(() => pickImage(origin)),
+	async interruptedImage() {
+		const pending = await getPendingResultAsync();
+		return pending && "assets" in pending ? pickedImage(pending) : null;
+	},
 	pdf: () => whilePrompting(() => pickDocument("application/pdf")),
 	anyFile: () => whilePrompting(() => pickDocument("*/*")),
 };
