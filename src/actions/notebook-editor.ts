@@ -1,0 +1,113 @@
+import type { Library } from "@/src/stores/library";
+import type { Block } from "@/src/types/block";
+import { messageFor } from "@/src/utils/errors";
+import { createQueue } from "@/src/utils/queue";
+import { createSignal, type Signal } from "@/src/utils/signal";
+import { getBlocks, updateBlock } from "./blocks";
+import { createEntry, deleteEntry, getEntry, renameEntry } from "./entries";
+
+export const UNTITLED = "Untitled notebook";
+const TYPING_PAUSE_MS = 600;
+
+type TypedField = "text" | "placeLabel";
+
+export interface Typing {
+	title?: string;
+	blocks: Record<string, Partial<Pick<Block, TypedField>>>;
+	/** Why the last save failed. What was typed stays, and is saved by the next try. */
+	failure: string | null;
+}
+
+/** One visit to a notebook page. */
+export interface NotebookEditor {
+	entryId: string;
+	/** Everything typed during the visit, saved or not. The page shows it over what is stored. */
+	typing: Signal<Typing>;
+	typeTitle(title: string): void;
+	typeInBlock(blockId: string, field: TypedField, value: string): void;
+	/** Saves the typing now, and answers whether that worked. */
+	save(): Promise<boolean>;
+	/** Runs a change. A new notebook gets its entry only now, at the first one. */
+	write<Result>(change: () => Promise<Result>): Promise<Result>;
+	/** Saves, waits for running changes, and deletes a new notebook that holds nothing. */
+	leave(): Promise<boolean>;
+}
+
+async function deleteIfEmpty(library: Library, entryId: string): Promise<void> {
+	const entry = await getEntry(library, entryId);
+	if (entry?.title !== UNTITLED || entry.tags.length > 0) return;
+	const blocks = await getBlocks(library, entryId);
+	if (blocks.every(({ type, text }) => type === "text" && !text?.trim())) {
+		await deleteEntry(library, entryId);
+	}
+}
+
+export function createNotebookEditor(
+	library: Library,
+	entryId: string,
+	isNew: boolean,
+): NotebookEditor {
+	const typing = createSignal<Typing>({ blocks: {}, failure: null });
+	const unsaved = new Map<string, () => Promise<unknown>>();
+	const running = new Set<Promise<unknown>>();
+	const [creations, saves] = [createQueue(), createQueue()];
+	let exists = !isNew;
+	let pause: ReturnType<typeof setTimeout> | undefined;
+
+	async function create(): Promise<void> {
+		if (!exists && !(await getEntry(library, entryId))) {
+			await createEntry(library, { id: entryId, kind: "notebook", title: UNTITLED });
+		}
+		exists = true;
+	}
+
+	function write<Result>(change: () => Promise<Result>): Promise<Result> {
+		const changing = creations(create).then(change);
+		running.add(changing);
+		return changing.finally(() => running.delete(changing));
+	}
+
+	function save(): Promise<boolean> {
+		clearTimeout(pause);
+		return saves(async () => {
+			let failure: string | null = null;
+			for (const [key, change] of [...unsaved]) {
+				try {
+					await write(change);
+					if (unsaved.get(key) === change) unsaved.delete(key);
+				} catch (error) {
+					failure = messageFor(error, "Your changes could not be saved");
+				}
+			}
+			if (failure !== typing.get().failure) typing.set({ ...typing.get(), failure });
+			return failure === null;
+		});
+	}
+
+	function typed(key: string, shown: Partial<Typing>, change: () => Promise<unknown>): void {
+		typing.set({ ...typing.get(), ...shown });
+		unsaved.set(key, change);
+		clearTimeout(pause);
+		pause = setTimeout(save, TYPING_PAUSE_MS);
+	}
+
+	return {
+		entryId,
+		typing,
+		save,
+		write,
+		typeTitle: (title) =>
+			typed("title", { title }, () => renameEntry(library, entryId, title.trim() || UNTITLED)),
+		typeInBlock(blockId, field, value) {
+			const fields = { [field]: value };
+			const blocks = { ...typing.get().blocks, [blockId]: fields };
+			typed(blockId, { blocks }, () => updateBlock(library, blockId, fields));
+		},
+		async leave() {
+			const saved = await save();
+			while (running.size > 0) await Promise.allSettled(running);
+			if (isNew && exists && saved) await deleteIfEmpty(library, entryId);
+			return saved;
+		},
+	};
+}
