@@ -41,6 +41,8 @@ const LAND = `
 export const WORLD_DOTS: string = LAND.trim()
 	.split("\n")
 	.flatMap((line, row) =>
-		[...line].map((cell, column) => (cell === "#" ? `M${column * 5 + 2.5} ${row * 5 + 2.5}h.01` : "")),
+		[...line].map((cell, column) =>
+			cell === "#" ? `M${column * 5 + 2.5} ${row * 5 + 2.5}h.01` : "",
+		),
 	)
 	.join("");

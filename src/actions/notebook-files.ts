@@ -91,7 +91,9 @@ export async function addFileBlock(
 	if (type === "voice") return store(file, await describeAudio(devices, file));
 
 	const { file: prepared, width, height } = await images.prepare(file);
-	const block = await consumeFile(scratch, prepared, () => store(prepared, { type, width, height }));
+	const block = await consumeFile(scratch, prepared, () =>
+		store(prepared, { type, width, height }),
+	);
 	recognisePicturesSoon(library, devices, [block]);
 	return block;
 }

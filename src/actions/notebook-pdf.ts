@@ -24,7 +24,12 @@ export async function openStoredPdf(
 	signal?: AbortSignal,
 ): Promise<PdfDocument> {
 	// The phone's library builds its own file names from this one, and a long one would not fit.
-	const file = await decryptToScratch(library, scratch, { ...block, fileName: "pages" }, { signal });
+	const file = await decryptToScratch(
+		library,
+		scratch,
+		{ ...block, fileName: "pages" },
+		{ signal },
+	);
 	const discard = holdFile(scratch, file);
 	try {
 		const opened = await pdf.open(file);

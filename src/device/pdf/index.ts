@@ -1,7 +1,7 @@
 import { File } from "expo-file-system";
 import PdfThumbnail from "react-native-pdf-thumbnail";
-import type { Picture } from "../images/contract";
 import { images } from "../images";
+import type { Picture } from "../images/contract";
 import type { Pdf } from "./contract";
 import { refusePdf } from "./failure";
 

@@ -1,6 +1,6 @@
 import type { PDFPageProxy } from "pdfjs-dist";
-import type { Picture } from "../images/contract";
 import { canvasFile } from "../images/canvas-file";
+import type { Picture } from "../images/contract";
 import type { Pdf } from "./contract";
 import { refusePdf } from "./failure";
 

@@ -15,7 +15,11 @@ import type { ImageOrigin, Pickers } from "./contract";
 function pickedImage({ assets }: ImagePickerResult): PlainFile | null {
 	const [asset] = assets ?? [];
 	if (!asset) return null;
-	return { uri: asset.uri, name: asset.fileName ?? "Photo", mimeType: asset.mimeType ?? "image/jpeg" };
+	return {
+		uri: asset.uri,
+		name: asset.fileName ?? "Photo",
+		mimeType: asset.mimeType ?? "image/jpeg",
+	};
 }
 
 // The system's photo picker hands over only what was chosen, so the gallery needs no permission.
