@@ -8,7 +8,7 @@ import { openDb } from "@/src/device/db/open";
 import { bytesSource, collectBytes, sameBytes, withSource } from "@/src/device/files/bytes";
 import type { ByteSink, ByteSource } from "@/src/device/files/contract";
 import type { Storage } from "@/src/device/storage/contract";
-import { CHUNK_BYTES } from "@/src/stores/media";
+import { CHUNK_BYTES } from "@/src/stores/sealed-stream";
 
 /** A check returns what it saw, so that the same one runs in Jest and inside a browser. */
 interface Check {

@@ -19,16 +19,29 @@ export interface Db extends Sql {
 	close(): Promise<void>;
 }
 
+/** In hexadecimal. A passphrase is stretched into a key with 256,000 rounds of PBKDF2-SHA512. */
+export interface DatabaseKey {
+	form: "raw" | "passphrase";
+	hex: string;
+}
+
 /** What each platform supplies: one bare connection, not yet keyed. */
 export interface Driver {
 	all<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
 	exec(script: string): Promise<void>;
 	/** Keys the connection, and rejects with `CipherMissing` when the engine cannot encrypt. */
-	applyKey(hexKey: string): Promise<void>;
+	applyKey(key: DatabaseKey): Promise<void>;
 	close(): Promise<void>;
+}
+
+export interface TemporaryDriver extends Driver {
+	/** The bytes of a database that was started empty. */
+	image(): Promise<Uint8Array>;
 }
 
 export interface Sqlite {
 	/** Connects to the database whose files lie in `folder` of `Files`, creating it if need be. */
 	connect(folder: string): Promise<Driver>;
+	/** A small database that is gone once closed: empty, or a copy of `image`. */
+	connectTemporary(image?: Uint8Array): Promise<TemporaryDriver>;
 }

@@ -1,7 +1,10 @@
+import { randomUUID } from "expo-crypto";
+import { Directory, File, Paths } from "expo-file-system";
 import { openDatabaseAsync } from "expo-sqlite";
 import { excludeFromBackups } from "../files/backups";
+import { writePhoneFile } from "../files/handles";
 import { libraryFolder } from "../files/index";
-import { DATABASE_FILE, type Sqlite } from "./contract";
+import { DATABASE_FILE, type Driver, type Sqlite } from "./contract";
 import { sqlcipherDriver } from "./sqlcipher";
 
 const OPTIONS = {
@@ -11,16 +14,30 @@ const OPTIONS = {
 	useNewConnection: true,
 };
 
+async function connectIn(directory: Directory): Promise<Driver> {
+	directory.create({ intermediates: true, idempotent: true });
+	const database = await openDatabaseAsync(DATABASE_FILE, OPTIONS, directory.uri);
+	return sqlcipherDriver({
+		all: (sql, params) => database.getAllAsync(sql, params),
+		exec: (script) => database.execAsync(script),
+		close: () => database.closeAsync(),
+	});
+}
+
 export const sqlite: Sqlite = {
 	async connect(folder) {
 		await excludeFromBackups();
-		const directory = libraryFolder(folder);
-		directory.create({ intermediates: true, idempotent: true });
-		const database = await openDatabaseAsync(DATABASE_FILE, OPTIONS, directory.uri);
-		return sqlcipherDriver({
-			all: (sql, params) => database.getAllAsync(sql, params),
-			exec: (script) => database.execAsync(script),
-			close: () => database.closeAsync(),
-		});
+		return connectIn(libraryFolder(folder));
+	},
+	async connectTemporary(image) {
+		const directory = new Directory(Paths.cache, "databases", randomUUID());
+		const file = new File(directory, DATABASE_FILE);
+		if (image) await writePhoneFile(file, (sink) => sink.write(image));
+		const driver = await connectIn(directory);
+		return {
+			...driver,
+			image: () => file.bytes(),
+			close: () => driver.close().finally(() => directory.delete()),
+		};
 	},
 };

@@ -1,4 +1,4 @@
-import type { Sqlite } from "./contract";
+import type { Sqlite, TemporaryDriver } from "./contract";
 import { CipherMissing, DatabaseInUse } from "./errors";
 import { IN_USE, type WorkerReply, type WorkerRequest } from "./worker-messages";
 
@@ -17,21 +17,26 @@ function askerOf(worker: Worker): Ask {
 		});
 }
 
+async function connectWorker(connection: WorkerRequest): Promise<TemporaryDriver> {
+	const worker = new Worker("/workers/sqlite.js?sqlite3.dir=/vendor/sqlite");
+	const ask = askerOf(worker);
+	await ask(connection).catch((error: unknown) => {
+		worker.terminate();
+		throw error;
+	});
+	return {
+		async applyKey(key) {
+			if (!(await ask<boolean>({ call: "key", key }))) throw new CipherMissing();
+		},
+		all: (sql, params) => ask({ call: "all", sql, params }),
+		exec: (script) => ask({ call: "exec", script }),
+		image: () => ask({ call: "image" }),
+		close: () => ask<void>({ call: "close" }).finally(() => worker.terminate()),
+	};
+}
+
 export const sqlite: Sqlite = {
-	async connect(folder) {
-		const worker = new Worker("/workers/sqlite.js?sqlite3.dir=/vendor/sqlite");
-		const ask = askerOf(worker);
-		await ask({ call: "connect", folder }).catch((error: unknown) => {
-			worker.terminate();
-			throw error;
-		});
-		return {
-			async applyKey(hexKey) {
-				if (!(await ask<boolean>({ call: "key", hexKey }))) throw new CipherMissing();
-			},
-			all: (sql, params) => ask({ call: "all", sql, params }),
-			exec: (script) => ask({ call: "exec", script }),
-			close: () => ask<void>({ call: "close" }).finally(() => worker.terminate()),
-		};
-	},
+	connect: (folder) => connectWorker({ call: "connect", folder }),
+	// Posting a view would copy the whole buffer behind it.
+	connectTemporary: (image) => connectWorker({ call: "connect-temporary", image: image?.slice() }),
 };

@@ -1,4 +1,5 @@
-import { mkdirSync } from "node:fs";
+import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { Database } from "@signalapp/sqlcipher";
 import { DATABASE_FILE, type Driver, type Sqlite, type SqlValue } from "./contract";
@@ -29,6 +30,17 @@ export function nodeSqlite(root?: string): Sqlite {
 			if (!root) return nodeDriver(":memory:");
 			mkdirSync(join(root, folder), { recursive: true });
 			return nodeDriver(join(root, folder, DATABASE_FILE));
+		},
+		async connectTemporary(image) {
+			const folder = mkdtempSync(join(tmpdir(), "database-"));
+			const path = join(folder, DATABASE_FILE);
+			if (image) writeFileSync(path, image);
+			const driver = nodeDriver(path);
+			return {
+				...driver,
+				image: async () => readFileSync(path),
+				close: () => driver.close().finally(() => rmSync(folder, { recursive: true })),
+			};
 		},
 	};
 }

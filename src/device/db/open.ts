@@ -1,5 +1,5 @@
 import { toHex } from "@exodus/bytes/hex.js";
-import type { Db, Driver, Sql, SqlValue } from "./contract";
+import type { DatabaseKey, Db, Driver, Sql, SqlValue } from "./contract";
 import { explained, WrongKey } from "./errors";
 
 const CONNECTION_SETTINGS = `
@@ -61,14 +61,19 @@ function queued(driver: Driver): Db {
 	};
 }
 
-/** Keys a connection and proves the key by reading. On any failure it is closed, nothing written. */
+/** Any key is accepted, so only a read can prove it. */
+export async function proveKey(driver: Driver, key: DatabaseKey): Promise<void> {
+	await driver.applyKey(key);
+	await driver.all("SELECT count(*) FROM sqlite_schema", []).catch((error: unknown) => {
+		throw /not a database/.test(String(error)) ? new WrongKey() : explained(error);
+	});
+}
+
+/** On any failure the connection is closed, with nothing written. */
 export async function openDb(driver: Driver, key: Uint8Array): Promise<Db> {
 	const db = queued(driver);
 	try {
-		await driver.applyKey(toHex(key));
-		await driver.all("SELECT count(*) FROM sqlite_schema", []).catch((error: unknown) => {
-			throw /not a database/.test(String(error)) ? new WrongKey() : explained(error);
-		});
+		await proveKey(driver, { form: "raw", hex: toHex(key) });
 		await db.exec(CONNECTION_SETTINGS);
 		return db;
 	} catch (error) {

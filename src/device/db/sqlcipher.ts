@@ -5,8 +5,8 @@ import { CipherMissing } from "./errors";
 export function sqlcipherDriver(connection: Omit<Driver, "applyKey">): Driver {
 	return {
 		...connection,
-		async applyKey(hexKey) {
-			await connection.exec(`PRAGMA key = "x'${hexKey}'"`);
+		async applyKey({ form, hex }) {
+			await connection.exec(form === "raw" ? `PRAGMA key = "x'${hex}'"` : `PRAGMA key = '${hex}'`);
 			// Plain SQLite ignores these pragmas, and the provider answers only once a key is set.
 			for (const pragma of ["cipher_version", "cipher_provider"]) {
 				const rows = await connection.all(`PRAGMA ${pragma}`, []);

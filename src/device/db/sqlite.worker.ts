@@ -1,6 +1,6 @@
 import type { Database, SAHPoolUtil, Sqlite3Static } from "@evolu/sqlite-wasm";
 import { filesUnder } from "../files/opfs";
-import { DATABASE_FILE } from "./contract";
+import { DATABASE_FILE, type DatabaseKey } from "./contract";
 import { IN_USE, type WorkerRequest } from "./worker-messages";
 
 declare function importScripts(path: string): void;
@@ -14,8 +14,11 @@ interface WorkerFile extends FileSystemFileHandle {
 const HANDOVER_MS = 2000;
 const RETRY_MS = 50;
 
-let pool: SAHPoolUtil;
+const PATH = `/${DATABASE_FILE}`;
+
 let database: Database;
+let pool: SAHPoolUtil | undefined;
+let isTemporary = false;
 
 /** The lock is held until this worker ends. */
 function takeLock(folder: string): Promise<void> {
@@ -48,13 +51,27 @@ async function connect(folder: string): Promise<void> {
 	const [engine] = await Promise.all([loadEngine(), takeLock(folder)]);
 	for (const [, file] of await filesUnder(folder)) await waitUntilFree(file as WorkerFile);
 	pool = await engine.installOpfsSAHPoolVfs({ directory: folder });
-	database = new engine.oo1.DB(`file:${DATABASE_FILE}?vfs=multipleciphers-opfs-sahpool`);
+	database = new engine.oo1.DB(PATH, "c", "multipleciphers-opfs-sahpool");
+}
+
+/** The pool can hand out an encrypted file but not take one in. The engine's memory does the reverse. */
+async function connectTemporary(image: Uint8Array | undefined): Promise<void> {
+	isTemporary = true;
+	if (!image) return connect(`temporary-${crypto.randomUUID()}`);
+	const engine = await loadEngine();
+	engine.capi.sqlite3_js_posix_create_file(PATH, image);
+	database = new engine.oo1.DB(PATH, "w", "multipleciphers-unix-none");
+}
+
+async function close(): Promise<void> {
+	database.close();
+	await (isTemporary ? pool?.removeVfs() : pool?.pauseVfs());
 }
 
 /** These settings give SQLCipher 4's file format. */
-function applyKey(hexKey: string): boolean {
+function applyKey({ form, hex }: DatabaseKey): boolean {
 	const cipher = database.selectValue("PRAGMA cipher = 'sqlcipher'");
-	database.exec(`PRAGMA legacy = 4; PRAGMA key = 'raw:${hexKey}'`);
+	database.exec(`PRAGMA legacy = 4; PRAGMA key = '${form === "raw" ? "raw:" : ""}${hex}'`);
 	// The pool has no shared memory, which write-ahead logging otherwise needs.
 	database.exec("PRAGMA locking_mode = EXCLUSIVE");
 	return cipher === "sqlcipher";
@@ -65,7 +82,11 @@ function answer(request: WorkerRequest): unknown {
 		case "connect":
 			return connect(request.folder);
 		case "key":
-			return applyKey(request.hexKey);
+			return applyKey(request.key);
+		case "connect-temporary":
+			return connectTemporary(request.image);
+		case "image":
+			return pool?.exportFile(PATH);
 		case "all":
 			return database.selectObjects(
 				request.sql,
@@ -74,8 +95,7 @@ function answer(request: WorkerRequest): unknown {
 		case "exec":
 			return void database.exec(request.script);
 		case "close":
-			database.close();
-			return void pool.pauseVfs();
+			return close();
 	}
 }
 

@@ -1,8 +1,10 @@
-import type { SqlValue } from "./contract";
+import type { DatabaseKey, SqlValue } from "./contract";
 
 export type WorkerRequest =
 	| { call: "connect"; folder: string }
-	| { call: "key"; hexKey: string }
+	| { call: "connect-temporary"; image?: Uint8Array }
+	| { call: "image" }
+	| { call: "key"; key: DatabaseKey }
 	| { call: "all"; sql: string; params: SqlValue[] }
 	| { call: "exec"; script: string }
 	| { call: "close" };

@@ -50,3 +50,17 @@ export async function withSource<Result>(
 export function sameBytes(a: Uint8Array, b: Uint8Array): boolean {
 	return a.length === b.length && a.every((byte, index) => byte === b[index]);
 }
+
+/** A range of `source` as a source of its own. Closing it leaves `source` open. */
+export function sliceOf(source: ByteSource, start: number, size: number): ByteSource {
+	return {
+		size,
+		read: (offset, length) => source.read(start + offset, Math.min(length, size - offset)),
+		close: async () => undefined,
+	};
+}
+
+/** Reads a source whole, and closes it. */
+export function readAll(opening: Promise<ByteSource>): Promise<Uint8Array> {
+	return withSource(opening, (source) => source.read(0, source.size));
+}

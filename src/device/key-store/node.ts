@@ -1,4 +1,4 @@
-import { withSource } from "../files/bytes";
+import { readAll } from "../files/bytes";
 import type { Files } from "../files/contract";
 import type { KeyStore } from "./contract";
 
@@ -10,7 +10,7 @@ export function nodeKeyStore(files: Files): KeyStore {
 	return {
 		async read() {
 			if (!(await files.list(FOLDER)).some(({ path }) => path === PATH)) return null;
-			return withSource(files.read(PATH), (source) => source.read(0, source.size));
+			return readAll(files.read(PATH));
 		},
 		write: (key) => files.write(PATH, (sink) => sink.write(key)),
 		remove: () => files.remove(FOLDER),

@@ -65,7 +65,7 @@ function filesUnder(folder: Directory): File[] {
 
 function needFor(file: File): Leftover["need"] {
 	const path = pathWithin(Paths.cache, file.uri);
-	if (path === null || /^(ImagePicker|DocumentPicker)\/|^[^/]+$/.test(path))
+	if (path === null || /^(ImagePicker|DocumentPicker|databases)\/|^[^/]+$/.test(path))
 		return "maybe-arriving";
 	if (/^(Expo)?Audio\//.test(path)) return "needed";
 	const isFresh = Date.now() - (file.lastModified ?? 0) < CLIPBOARD_MS;
