@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Text as Span, StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/text";
+import { type CodeToken, useCodeTokens } from "@/hooks/use-code-tokens";
+import { marksByPart, NO_MARKS } from "@/src/markdown/marks";
 import { codeWidth, widthOf } from "@/src/markdown/measures";
 import { onceEach } from "@/src/utils/once-each";
 import { SPACE } from "@/theme/sizes";
@@ -19,6 +21,22 @@ const widthOfListing = onceEach(({ code }: Listing) => codeWidth(code));
 export function CodePart({ row, marks, listing }: RowProps & { listing: Listing }): ReactNode {
 	const characterWidth = useCharacterWidth("code");
 	const width = widthOfListing(listing);
+	const tokens = useCodeTokens(row.content, listing.language);
+	const tokenMarks = marksByPart(
+		marks,
+		tokens.map(({ text }) => text),
+		0,
+	);
+	const span = ({ text, color }: CodeToken, index: number): ReactNode => {
+		const marked = <Marked key={index} text={text} marks={tokenMarks[index] ?? NO_MARKS} />;
+		return color ? (
+			<Span key={index} style={{ color }}>
+				{marked}
+			</Span>
+		) : (
+			marked
+		);
+	};
 	const code = (
 		<View style={[styles.code, row.endsLeaf && styles.end]}>
 			<Text
@@ -26,7 +44,7 @@ export function CodePart({ row, marks, listing }: RowProps & { listing: Listing 
 				variant="code"
 				style={[styles.text, { minWidth: (width ?? 0) * characterWidth }]}
 			>
-				<Marked text={row.content} marks={marks} />
+				{tokens.map(span)}
 			</Text>
 		</View>
 	);

@@ -5,6 +5,7 @@ import type { Figure } from "@/src/markdown/leaves";
 import { RADIUS, SIZE, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 import { CodePart } from "./code-part";
+import { DrawingPart } from "./drawing-part";
 import { ImagePart } from "./image-part";
 import type { RowProps } from "./row-props";
 import { TablePart } from "./table-part";
@@ -27,7 +28,7 @@ function FigureBody({ figure, ...props }: RowProps & { figure: Figure }): ReactN
 			return <ImagePart address={figure.address} {...props} />;
 		case "diagram":
 		case "formula":
-			return <CodePart listing={{ code: props.row.content, language: "" }} {...props} />;
+			return <DrawingPart {...props} />;
 	}
 }
 

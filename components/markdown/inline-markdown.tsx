@@ -7,6 +7,7 @@ import {
 	type RenderRules,
 	tokensToAST,
 } from "react-native-markdown-display";
+import { Formula } from "@/components/drawings/formula";
 import { openLink } from "@/hooks/open-link";
 import { canOpen, hostOf, isEmbeddedImage } from "@/src/markdown/addresses";
 import type { MarkdownDocument } from "@/src/markdown/blocks";
@@ -19,10 +20,15 @@ import { EmbeddedImage } from "./embedded-image";
 import { FootnoteMark } from "./footnote-mark";
 import { Marked } from "./marked";
 
+/** Monospace letters look larger than others of their size. */
+const CODE_SCALE = 0.88;
+
 interface InlineMarkdownProps {
 	source: string;
 	document: MarkdownDocument;
 	marks: Mark[];
+	/** The type of the `Text` around it. */
+	variant: keyof typeof TYPE;
 }
 
 // Nodes are keyed by their place, because the library's own keys change with every parse.
@@ -35,7 +41,12 @@ function styled(style: StyleProp<TextStyle>): RenderFunction {
 }
 
 /** The emphasis, code, links and formulas of one paragraph or cell. It goes inside a `Text`. */
-export function InlineMarkdown({ source, document, marks }: InlineMarkdownProps): ReactNode {
+export function InlineMarkdown({
+	source,
+	document,
+	marks,
+	variant,
+}: InlineMarkdownProps): ReactNode {
 	const styles = useStyles();
 	const tokens = inlineTokens(source, document.definitions);
 	const texts = tokens.map(tokenText);
@@ -52,11 +63,15 @@ export function InlineMarkdown({ source, document, marks }: InlineMarkdownProps)
 		) : (
 			<Fragment key={node.index}>{children}</Fragment>
 		);
-	const formula = (node: ASTNode): ReactNode => (
-		<Text key={node.index} style={styles.code}>
-			{text(node)}
-		</Text>
-	);
+	const formula = ({ index, tokenIndex, content }: ASTNode): ReactNode => {
+		const own = tokenMarks[tokenIndex] ?? [];
+		const marked = own.some((mark) => mark.isCurrent) ? styles.markedCurrent : styles.marked;
+		return (
+			<Text key={index} style={own.length > 0 && marked}>
+				<Formula tex={content} fontSize={TYPE[variant].fontSize} />
+			</Text>
+		);
+	};
 	const rules: RenderRules = {
 		text,
 		text_special: text,
@@ -66,7 +81,10 @@ export function InlineMarkdown({ source, document, marks }: InlineMarkdownProps)
 		em: styled(styles.emphasis),
 		s: styled(styles.struck),
 		code_inline: (node) => (
-			<Text key={node.index} style={styles.code}>
+			<Text
+				key={node.index}
+				style={[styles.code, { fontSize: TYPE[variant].fontSize * CODE_SCALE }]}
+			>
 				{text(node)}
 			</Text>
 		),
@@ -101,9 +119,10 @@ const useStyles = themedStyles((colors) => ({
 	emphasis: { fontStyle: "italic" },
 	struck: { textDecorationLine: "line-through" },
 	link: { color: colors.link, textDecorationLine: "underline" },
+	marked: { backgroundColor: colors.mark },
+	markedCurrent: { backgroundColor: colors.markCurrent },
 	code: {
 		fontFamily: MONOSPACE,
-		fontSize: TYPE.hint.fontSize,
 		borderRadius: RADIUS.inline,
 		backgroundColor: colors.wash,
 	},

@@ -28,7 +28,12 @@ export function ProsePart({
 			style={[heading && styles.heading, isFromRight && styles.fromRight]}
 			{...heading}
 		>
-			<InlineMarkdown source={row.content} document={document} marks={marks} />
+			<InlineMarkdown
+				source={row.content}
+				document={document}
+				marks={marks}
+				variant={variantOf(leaf)}
+			/>
 		</Text>
 	);
 }

@@ -47,6 +47,7 @@ export function TablePart({ row, document, marks, table }: RowProps & { table: T
 				>
 					<InlineMarkdown
 						source={source}
+						variant="hint"
 						document={document}
 						marks={cellMarks[line * widths.length + column] ?? NO_MARKS}
 					/>

@@ -1,7 +1,8 @@
 import type { Table } from "./tables";
 
-const MAX_PART_LENGTH = 3000;
-const MAX_CODE_LINES = 60;
+const MAX_PROSE_LENGTH = 3000;
+const MAX_CODE_LENGTH = 6000;
+const MAX_CODE_LINES = 200;
 const MAX_TABLE_CELLS = 48;
 const MAX_TABLE_LENGTH = 1000;
 const MAX_TRIES = 12;
@@ -33,11 +34,11 @@ function cutLength(text: string, breaks: string[], suits: (part: string) => bool
 	return fallback || text.length - (/[\uD800-\uDBFF]/.test(text.slice(-1)) ? 1 : 0);
 }
 
-function cutAt(text: string, lengthOf: (start: string) => number): string[] {
+function cutAt(text: string, limit: number, lengthOf: (start: string) => number): string[] {
 	const parts: string[] = [];
 	let from = 0;
-	while (text.length - from > MAX_PART_LENGTH) {
-		const to = from + lengthOf(text.slice(from, from + MAX_PART_LENGTH));
+	while (text.length - from > limit) {
+		const to = from + lengthOf(text.slice(from, from + limit));
 		parts.push(text.slice(from, to).replace(/\n$/, ""));
 		from = to;
 	}
@@ -52,15 +53,21 @@ function inGroups(lines: string[], size: number): string[] {
 
 export function cutProse(text: string): string[] {
 	// An embedded image is long in the source but not on the page, and a cut would break it.
-	if (text.length <= MAX_PART_LENGTH || text.includes("](data:")) return [text];
-	return cutAt(text, (start) => cutLength(start, PROSE_BREAKS, closesItsMarkup));
+	if (text.length <= MAX_PROSE_LENGTH || text.includes("](data:")) return [text];
+	return cutAt(text, MAX_PROSE_LENGTH, (start) => cutLength(start, PROSE_BREAKS, closesItsMarkup));
+}
+
+/** Parts are coloured one by one, so a cut falls between top-level statements where it can. */
+function codeLength(start: string): number {
+	const between = Array.from(start.matchAll(/\n\n\S/g)).at(-1)?.index ?? 0;
+	if (between > start.length / 2) return between + 1;
+	return start.lastIndexOf("\n") + 1 || cutLength(start, CODE_BREAKS, () => true);
 }
 
 export function cutCode(code: string): string[] {
-	return cutAt(
-		code,
-		(start) => start.lastIndexOf("\n") + 1 || cutLength(start, CODE_BREAKS, () => true),
-	).flatMap((part) => inGroups(part.split("\n"), MAX_CODE_LINES));
+	return cutAt(code, MAX_CODE_LENGTH, codeLength).flatMap((part) =>
+		inGroups(part.split("\n"), MAX_CODE_LINES),
+	);
 }
 
 export function cutTable({ lines, alignments }: Table): string[] {

@@ -1,0 +1,191 @@
+import fc from "fast-check";
+import { readDocument, splitBlocks } from "@/src/markdown/blocks";
+import { definitionsUsedBy, sectionOf, tableTexts } from "@/src/markdown/excerpts";
+import { readOpening, readWhole } from "@/src/markdown/reading";
+import { finish } from "@/src/markdown/steps";
+
+const PREFIXES = [
+	"",
+	"",
+	"",
+	"",
+	"  ",
+	"   ",
+	"    ",
+	"\t",
+	"> ",
+	"- ",
+	"* ",
+	"1. ",
+	"7) ",
+	"> - ",
+	"[^a]: ",
+];
+const LINES = [
+	"",
+	"",
+	"",
+	"words",
+	"more **words** 😀",
+	"# Title",
+	"## Part",
+	"===",
+	"---",
+	"```",
+	"```js",
+	"~~~",
+	"```mermaid",
+	"| a | b |",
+	"|---|--:|",
+	"a | b",
+	"--|--",
+	"$$",
+	"\\[",
+	"\\]",
+	"x^2 $$",
+	"$$y$$",
+	"see $$z$$ and ![one](https://a.test/1.png) too",
+	"![two][ref]",
+	"![split",
+	"label](x.png)",
+	"[ref]: https://a.test",
+	"[late]:",
+	'"title',
+	'ends"',
+	"[ ] task",
+	"note[^a]",
+];
+const markdown = fc
+	.tuple(
+		fc.array(fc.tuple(fc.constantFrom(...PREFIXES), fc.constantFrom(...LINES)), {
+			maxLength: 40,
+			size: "max",
+		}),
+		fc.constantFrom("\n", "\n", "\r\n", "\r"),
+	)
+	.map(([lines, ending]) => lines.map((parts) => parts.join("")).join(ending));
+const SEEDED = { seed: 7, numRuns: 600 };
+
+const kinds = (text) => splitBlocks(text).blocks.map((block) => block.kind);
+const sources = (text) => splitBlocks(text).blocks.map((block) => block.source);
+
+test("the blocks' ranges partition the text", () => {
+	fc.assert(
+		fc.property(fc.oneof(markdown, fc.string({ unit: "binary" })), (text) => {
+			const pieces = splitBlocks(text).blocks.map(({ start, end }) => text.slice(start, end));
+			expect(pieces.join("")).toBe(text);
+			expect(pieces).not.toContain("");
+			splitBlocks(text).blocks.forEach((block, at) => {
+				expect(pieces[at]).toContain(block.source);
+			});
+		}),
+		SEEDED,
+	);
+});
+
+test("parsing in windows gives the same blocks as parsing the whole", () => {
+	fc.assert(
+		fc.property(markdown, fc.integer({ min: 1, max: 120 }), (text, windowSize) => {
+			expect(finish(readDocument(text, windowSize))).toEqual(
+				finish(readDocument(text, text.length)),
+			);
+		}),
+		SEEDED,
+	);
+});
+
+test("each figure is a block, and so is each run of prose under a heading", () => {
+	const text = [
+		"Intro",
+		"# One\n\nText\n\n- a\n- b\n\n> ## Quoted heading",
+		"```py\nx = 1\n```",
+		"| a |\n|---|\n| 1 |",
+		"```mermaid\ngraph TD\n```",
+		"$$\na\n- b\n$$",
+		"![Cat](https://a.test/cat.png)",
+		"After",
+		"## Two",
+	];
+	expect(sources(text.join("\n\n"))).toEqual(text);
+	expect(kinds(text.join("\n\n")).join(" ")).toBe(
+		"prose prose code table diagram formula image prose prose",
+	);
+});
+
+test("a fence or table inside a list or quote is its own block, without the nesting's marks", () => {
+	const { blocks } = splitBlocks(
+		"1. Run\n   ```sh title=x\n   make \\\n   \tall\n   ```\n2. See\n\n> | a | b |\n> |:-:|--:|\n> | 1 | 2 |",
+	);
+	expect(blocks).toMatchObject([
+		{ kind: "prose", source: "1. Run" },
+		{ kind: "code", code: "make \\\n\tall", language: "sh" },
+		{ kind: "prose", source: "2. See" },
+		{
+			kind: "table",
+			table: { alignments: ["center", "right"], lines: ["| a | b |", "| 1 | 2 |"] },
+		},
+	]);
+});
+
+test("images and display formulas that share a line with text become blocks", () => {
+	expect(
+		splitBlocks("So \\[ a=b \\] holds. [![A *cat*](c.png)](https://a.test)").blocks,
+	).toMatchObject([
+		{ source: "So" },
+		{ kind: "formula", tex: "a=b" },
+		{ source: "holds." },
+		{ kind: "image", address: "c.png", label: "A cat" },
+	]);
+	expect(kinds("![a][later]\n\n[later]: https://a.test/a.png")).toEqual(["image"]);
+	expect(kinds("`![a](b)` and **bold ![a](b) text** and \\[1\\]")).toEqual(["prose"]);
+});
+
+test("rules and link definitions never make a block to copy", () => {
+	expect(
+		sources("---\n\nText\n\n---\n\n# Next\n\n```\nx\n```\n\n***\n[a]: https://a.test"),
+	).toEqual(["Text", "# Next", "```\nx\n```"]);
+});
+
+test("lists count on from their start, also across windows", () => {
+	const { blocks } = splitBlocks(`4. first\n${"1. the next item\n".repeat(2000)}`);
+	expect(blocks).toHaveLength(1);
+	expect(blocks[0].leaves.at(-1).containers).toMatchObject([{ kind: "number", number: 2004 }]);
+});
+
+test("a block brings the definitions and footnotes that it uses", () => {
+	const document = splitBlocks(
+		"See [this][A b] and `[code]`.[^1]\n\n# Notes\n\n[^1]: From [c].\n\n    More.\n\n[a  B]: https://a.test 'A'\n[c]: https://c.test\n[code]: https://unused.test",
+	);
+	expect(definitionsUsedBy(document.blocks[0].source, document)).toEqual([
+		"[a  B]: https://a.test 'A'",
+		"[^1]: From [c].\n\n    More.",
+		"[c]: https://c.test",
+	]);
+});
+
+test("a heading's section runs to the next heading of its rank", () => {
+	const document = splitBlocks("Intro\n\n## A\n\n```\nx\n```\n\n### B\n\ntext\n\n## C");
+	expect(sectionOf(document.blocks[0], document)).toBeNull();
+	expect(sectionOf(document.blocks[1], document)).toBe("## A\n\n```\nx\n```\n\n### B\n\ntext");
+});
+
+test("table cells fill every column and read escaped pipes", () => {
+	const document = splitBlocks("a | b\n--|--\n`x \\| y` | one<br>two | extra\nshort");
+	expect(tableTexts(document.blocks[0].table, document)).toEqual([
+		["a", "b"],
+		["x | y", "one\ntwo"],
+		["short", ""],
+	]);
+});
+
+test.each([
+	["table", `| n | square |\n|---|---|\n${"| 12 | 144 |\n".repeat(5000)}`],
+	["code", `\`\`\`js\n${"let n = 1;\n".repeat(5000)}\`\`\``],
+	["prose", "One [long](https://a.test/x.y) **bold. line** here. ".repeat(2000)],
+])("a giant %s is one block that is drawn in short rows", (kind, text) => {
+	const { document, rows } = finish(readWhole(text));
+	expect(document.blocks).toMatchObject([{ kind, source: text.trimEnd() }]);
+	expect(Math.max(...rows.map((row) => row.content.length))).toBeLessThanOrEqual(6000);
+	expect(rows.filter((row) => row.startsBlock)).toHaveLength(1);
+	expect(readOpening(text).rows[0].content).toBe(rows[0].content);
+});
