@@ -27,7 +27,7 @@ type BlockChange = Partial<
 	Omit<Block, "id" | "entryId" | "order" | "type" | "filePath" | "createdAt">
 >;
 
-const BLANK_BLOCK = {
+export const BLANK_BLOCK = {
 	text: null,
 	fileName: null,
 	mimeType: null,

@@ -31,7 +31,7 @@ export type EntryChange = Partial<
 	Omit<Entry, "id" | "preview" | "textHash" | "createdAt" | "updatedAt">
 >;
 
-const BLANK_ENTRY = {
+export const BLANK_ENTRY = {
 	bodyMd: "",
 	sourceUrl: null,
 	sourceLabel: null,
@@ -42,7 +42,8 @@ const BLANK_ENTRY = {
 	remark: null,
 	tries: 0,
 	failureReason: null,
-} satisfies EntryChange;
+	textHash: null,
+} satisfies Partial<Entry>;
 
 /** Pinned entries first, then the newest. */
 export function listEntries(

@@ -68,8 +68,7 @@ const RESPELT = new Map([
 ]);
 
 /** Marks that people leave out when typing. Indic and Thai vowels and Japanese voicing stay. */
-const OPTIONAL_MARKS =
-	/(?=\p{M})[\u0300-\u06ff\u0730-\u074a\u1ab0-\u1aff\u1dc0-\u1dff\u20d0-\u20ff]|\u093c|\u0640|\p{Variation_Selector}|\p{Cf}/gu;
+const OPTIONAL_MARKS = /(?=\p{M})[^\u0900-\u1aaf\u1b00-\u1dbf\u3099\u309a]|\u093c|\u0640|\p{Cf}/gu;
 const EMOJI = /^[\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}]/u;
 const EMOJI_STYLING = /\ufe0e|\ufe0f|\u200d|[\u{1f3fb}-\u{1f3ff}]/gu;
 const INVISIBLE_BREAK = /[\u200b\u200c]/;

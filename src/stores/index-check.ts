@@ -1,0 +1,42 @@
+import type { Sql } from "@/src/device/db/contract";
+import { readBlocks } from "./blocks";
+import { prepareEntry } from "./entries";
+import { readEntry } from "./entry-reads";
+
+const INDEXED_TOKENS = `
+	SELECT id, tokens FROM (
+		SELECT doc AS slot, group_concat(term, ' ' ORDER BY offset) AS tokens
+		FROM temp.indexed_terms GROUP BY doc
+	) FULL JOIN entries USING (slot)`;
+
+/** Each pair must give the same rows. */
+const KEPT_AND_COUNTED = [
+	[
+		"SELECT name, entryId FROM tags",
+		"SELECT value, entries.id FROM entries, json_each(entries.tags)",
+	],
+	[
+		"SELECT * FROM entry_counts WHERE total != 0",
+		"SELECT kind, hasPdf, hasMedia, count(*) FROM entries GROUP BY 1, 2, 3",
+	],
+];
+
+/** Whether the index, tags and counts are exactly what the entries give. It reads the whole library. */
+export async function indexAgreesWithEntries(sql: Sql): Promise<boolean> {
+	for (const [kept, counted] of KEPT_AND_COUNTED) {
+		const extra = await sql.all(`${kept} EXCEPT ${counted}`);
+		const absent = await sql.all(`${counted} EXCEPT ${kept}`);
+		if (extra.length + absent.length > 0) return false;
+	}
+	await sql.exec(
+		"CREATE VIRTUAL TABLE IF NOT EXISTS temp.indexed_terms USING fts5vocab (main, search_index, instance)",
+	);
+	const rows = await sql.all<{ id: string | null; tokens: string | null }>(INDEXED_TOKENS);
+	for (const { id, tokens } of rows) {
+		const entry = id && (await readEntry(sql, id));
+		if (!entry) return false;
+		const { document } = await prepareEntry(entry, await readBlocks(sql, entry.id));
+		if (document.tokens.replace(/ +/g, " ").trim() !== tokens) return false;
+	}
+	return true;
+}
