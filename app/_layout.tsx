@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { LockGate } from "@/components/lock/lock-gate";
 import { AppFrame } from "@/components/root/app-frame";
 import { OpeningScreen } from "@/components/root/opening-screen";
 import { ScreenStack } from "@/components/root/screen-stack";
@@ -6,6 +7,7 @@ import { TroubleScreen } from "@/components/root/trouble-screen";
 import { OverlayHost } from "@/components/ui/overlay";
 import { ToastHost } from "@/components/ui/toast";
 import { LibraryProvider } from "@/contexts/library";
+import { LockProvider } from "@/contexts/lock";
 
 export { CrashScreen as ErrorBoundary } from "@/components/root/crash-screen";
 
@@ -19,10 +21,14 @@ export default function RootLayout(): ReactNode {
 				waiting={<OpeningScreen />}
 				renderTrouble={(trouble) => <TroubleScreen trouble={trouble} />}
 			>
-				<OverlayHost>
-					<ScreenStack />
-				</OverlayHost>
-				<ToastHost />
+				<LockProvider>
+					<LockGate>
+						<OverlayHost>
+							<ScreenStack />
+						</OverlayHost>
+						<ToastHost />
+					</LockGate>
+				</LockProvider>
 			</LibraryProvider>
 		</AppFrame>
 	);
