@@ -2,7 +2,7 @@ import type { Steps } from "@/src/markdown/steps";
 import { dotBulletsToLists, longDashesToRules } from "./rules/bullets";
 import { dropDeadCitations, unwrapNames } from "./rules/citations";
 import { dropCautions, fenceCodeWidgets } from "./rules/code-widgets";
-import { lengthenOuterFences, unglueLabels } from "./rules/fences";
+import { lengthenOuterFences, unglueClosingFences, unglueLabels } from "./rules/fences";
 import { restoreFormulaBrackets } from "./rules/formulas";
 import {
 	dropInvisibles,
@@ -10,15 +10,17 @@ import {
 	plainSpacesAtMarkers,
 	unifyLineEndings,
 } from "./rules/invisibles";
-import { dropTableButtons, joinSpacedRows, repairPipeTables } from "./rules/pipe-tables";
+import { repairPipeTables } from "./rules/pipe-tables";
 import { dropReasoning } from "./rules/reasoning";
 import { tabsToTables } from "./rules/tab-tables";
+import { dropTableButtons, joinSpacedRows, splitFlatTables } from "./rules/table-lines";
 import { dropTracking } from "./rules/tracking";
 
 /** The first rules settle what is code, which the later ones then leave alone. */
 const RULES: ((text: string) => string)[] = [
 	unifyLineEndings,
 	exposeFences,
+	unglueClosingFences,
 	lengthenOuterFences,
 	unglueLabels,
 	fenceCodeWidgets,
@@ -33,6 +35,7 @@ const RULES: ((text: string) => string)[] = [
 	longDashesToRules,
 	restoreFormulaBrackets,
 	tabsToTables,
+	splitFlatTables,
 	joinSpacedRows,
 	repairPipeTables,
 	dropTableButtons,

@@ -11,7 +11,7 @@ export interface Fence {
 const FENCE = /^([ \t>]*(?:(?:[-*+]|\d{1,9}[.)])[ \t][ \t>]*)?)(`{3,}|~{3,})/;
 const LIST_ITEM = /^[ \t]*(?:[-*+]|\d{1,9}[.)])[ \t]/;
 const QUOTE = /^[ \t>]*> ?/;
-const TABBED_LIST_ITEM = /^\t+(?:[•◦▪]|\d{1,9}[.)])\t|^\t+[•◦▪] /;
+const TABBED_LIST_ITEM = /^\t+(?:[•◦▪][ \t]|\d{1,9}[.)]\t)|^ +[•◦▪] {2}/;
 const TABBED_ROW = /^\S[^\t]*\t\S/;
 const CODE_INDENT = 4;
 

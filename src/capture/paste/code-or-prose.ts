@@ -6,7 +6,7 @@ const SAMPLE = 400;
 const CODE_SIGNS = [
 	/[;{}[(\\]$/,
 	/^[\w$.[\]"'-]+(?:, ?\w+)*(?:: [\w[\], ]+)? ?(?:[-+*/:?]?=|<-) ?\S/,
-	/^(?:await |new )?[\w$.:!>-]+\(.*\)$/,
+	/^(?:await |new )?[\w$.:!>-]+\(.*\)$|\) :- |^\S+-[->]>/,
 	/^(?:def|class|import|from|const|let|var|val|func|function|fn|fun|package|using|public|private|export|interface|struct|enum|async|local|library|require|resource|graph|flowchart)\b.*[^.!?]$/,
 	/^(?:for|if|while|with) .*(?::|; ?(?:do|then))$/,
 	/^(?:SELECT|INSERT|UPDATE|DELETE|CREATE|ALTER|DROP|WITH|FROM|RUN|COPY)\b/,
@@ -21,37 +21,50 @@ export function looksLikeCode(line: string): boolean {
 	return CODE_SIGNS.some((sign) => sign.test(sample));
 }
 
-const COMMENT = /^(?:#|\/\/|\/\*|\* |--\s|<!--|[;%']|REM )/;
-const PRINTS_WORDS = /^(?:echo|printf|print|puts|say|Write-\w+|RUN|MsgBox) /;
+const NOT_PROSE =
+	/^(?:\s|#|\/\/|\/\*|\* |--\s|<!--|[;%']|(?:REM|echo|printf|print|puts|say|Write-\w+|RUN|MsgBox) )/;
+const BULLET = /^\s*(?:[•◦]\s+[^=\s]|⸻)|^\t\d+\.\t/;
 const SENTENCE_END = /(?:[^\s.][.!?:…]|[。！？：।؟])["'”’)*_]{0,3}(?: ?[^ -~]{1,4})?$/;
 /** A capital, a list marker, emphasis, an emoji or a letter of another script. */
 const OPENS_LIKE_PROSE = /^(?:[A-Z](?:[a-z'’]| [a-z])|\d{1,2}[.)]\s|\*\*\S|[^ -~─-╿])/;
 const ONLY_WORDS = /^[^=<>{}[\]|\\$;_@]*$/;
-const SETTING = /^[\w.-]+: \S/;
-/** Languages whose lines may be mere words, so that only a whole sentence ends them. */
+const STATEMENT =
+	/^(?:End|Next|Dim|Sub|Set|Select|From|Where|Host)\b(?! [sS]teps| up)|^\w+[.(-](?!js )\w|,$/;
+
+const MARKDOWN = /^(?:markdown|md)$/;
+/** Languages whose lines may be mere words. */
 const WORDY =
 	/^(?:|text|txt|plaintext|markdown|md|csv|mermaid|gherkin|vb|vba|vbnet|applescript|apache|conf|gitignore|console|http|diff|latex|tex)$/;
-const HAS_SETTINGS = /^(?:yaml|yml|http|makefile|properties|asm|assembly)$/;
+/** Languages with `Key: value` lines. */
+const KEYED = /^(?:yaml|yml|http|makefile|properties|asm|assembly)$/;
 
-function readsAsProse(line: string, language: string, afterBlank: boolean): boolean {
-	if (/^\s*[•◦⸻]/.test(line)) return true;
-	if (/^\s/.test(line) || COMMENT.test(line) || PRINTS_WORDS.test(line)) return false;
-	const words = line.slice(0, SAMPLE).replace(/`[^`]*`/g, "Name");
+function isSentence(words: string, language: string, afterBlank: boolean): boolean {
 	const count = words.split(" ").length;
-	const endsSentence = SENTENCE_END.test(line.trimEnd().slice(-12));
-	const opensLikeProse = OPENS_LIKE_PROSE.test(words);
-	if (HAS_SETTINGS.test(language) && SETTING.test(words) && !/^Note|^Tip/.test(words)) return false;
-	if (endsSentence && !looksLikeCode(words)) {
-		if (opensLikeProse) return count > 1 || afterBlank || !WORDY.test(language);
+	if (!OPENS_LIKE_PROSE.test(words)) {
 		return count > 3 && (afterBlank || ONLY_WORDS.test(words) || /^[A-Z]/.test(words));
 	}
-	// What is left may be a heading, which has no full stop.
-	if (WORDY.test(language) && (!afterBlank || /^(?:markdown|md)$/.test(language))) return false;
-	if (/^- /.test(words)) return afterBlank && !/^(?:yaml|yml|diff)$/.test(language);
-	const isStatement = /^(?:End|Next|Dim|Sub|Set|Select|From|Where|Host)\b|^[\w-]+[.(-]\w|,$/;
-	return (
-		opensLikeProse && ONLY_WORDS.test(words) && !isStatement.test(words) && !looksLikeCode(words)
-	);
+	const isLoneWord = /^[!-~]+$/.test(words);
+	return !isLoneWord || afterBlank || !(WORDY.test(language) || KEYED.test(language));
+}
+
+/** A heading or list item, which has no full stop to show what it is. */
+function isCaption(words: string, language: string, afterBlank: boolean): boolean {
+	if (MARKDOWN.test(language)) return false;
+	if (WORDY.test(language) && !afterBlank) return /^[^ -~─-╿]{1,3} .* .* |^\d\. /.test(words);
+	if (words.startsWith("- ")) return afterBlank && !/^(?:yaml|yml|diff)$/.test(language);
+	return OPENS_LIKE_PROSE.test(words) && ONLY_WORDS.test(words) && !STATEMENT.test(words);
+}
+
+function readsAsProse(line: string, language: string, afterBlank: boolean): boolean {
+	if (BULLET.test(line)) return true;
+	if (NOT_PROSE.test(line)) return false;
+	const words = line.slice(0, SAMPLE).replace(/`[^`]*`/g, "Name");
+	if (KEYED.test(language) && /^(?!Note|Tip)[\w.-]+: \S/.test(words)) return false;
+	const endsSentence = SENTENCE_END.test(line.trimEnd().slice(-12));
+	// Where a long line was cut for reading, it may end like code by chance.
+	if (looksLikeCode(line.length > SAMPLE && endsSentence ? `${words.slice(0, 80)}.` : words))
+		return false;
+	return (endsSentence ? isSentence : isCaption)(words, language, afterBlank);
 }
 
 /** What closes the string, comment or here-document that this line leaves open. */
@@ -63,7 +76,10 @@ function closerAwaited(line: string): string | null {
 	return ['"""', "'''", "`"].find((quote) => line.split(quote).length % 2 === 0) ?? null;
 }
 
-const CONTINUES_CODE = /^(?:[ \t]+[^\s•◦\d]|<\/|[}\])]|(?:end|fi|done)$)/;
+const CONTINUES_CODE = /^(?:[ \t]+[^\s•◦\d*-]|<\/|[}\])]|(?:end|fi|done)$)/;
+
+const continuesCode = (line: string, language: string): boolean =>
+	CONTINUES_CODE.test(line) || (KEYED.test(language) && /^ +- /.test(line));
 
 /** Guesses where unfenced code that begins at `lines[0]` ends, and gives its number of lines. */
 export function codeLength(lines: string[], language: string): number {
@@ -73,14 +89,13 @@ export function codeLength(lines: string[], language: string): number {
 	for (const [at, line] of lines.entries()) {
 		if (isBlank(line)) continue;
 		const afterBlank = at > end;
-		const isHeading =
-			afterBlank && /^#{1,6} /.test(line) && !/^(?:markdown|md)$/.test(language)
-				? readsAsProse(lines[nearestFilled(lines, at + 1, 1)] ?? " ", language, true)
-				: false;
+		// After a gap, `# Words` is a heading when prose follows it, and otherwise a comment.
+		const isHash = afterBlank && /^#{1,6} /.test(line) && !MARKDOWN.test(language);
+		const judged = isHash ? nearestFilled(lines, at + 1, 1) : at;
 		const isProse =
 			at > 0 &&
-			(isHeading || readsAsProse(line, language, afterBlank)) &&
-			!CONTINUES_CODE.test(lines[at + 1] ?? "");
+			readsAsProse(lines[judged] ?? "", language, afterBlank) &&
+			!continuesCode(lines[judged + 1] ?? "", language);
 		if (isProse && !awaited) return end;
 		if (isProse) endIfUnclosed ??= end;
 		if (!awaited) awaited = closerAwaited(line);

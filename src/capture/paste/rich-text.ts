@@ -6,12 +6,15 @@ import { looksLikeCode } from "./code-or-prose";
 const STRUCTURES: [html: RegExp, markdown: RegExp][] = [
 	[/<pre[\s>]/i, /^[ >]{0,40}(?:```|~~~)/m],
 	[/<table[\s>]/i, /\| ?:?-{2}|-{2}:? ?\|/],
-	[/<math[\s>]|data-(?:math|latex|tex)|math\/tex/i, /\$\$|\\[([]|\$[^\s\d$][^$\n]{0,200}\$/],
+	[
+		/<math[\s>]|data-(?:math|latex|tex)|math\/tex/i,
+		/\$\$|\\[([]|\$[^\s$][^$\n]{0,200}(?<!\s)\$(?!\d)/,
+	],
 	[/<h[1-6][\s>]/i, /^#{1,6} |^(?:={3}|-{3})/m],
 	[/<li[\s>]/i, /^[ >]{0,40}(?:[-*+]|\d{1,9}[.)]) /m],
 	[/<(?:strong|b)[\s>]/i, /\*\*|__/],
 	[/<code[\s>]/i, /`/],
-	[/<a\s/i, /\]\(|\]: ?http/],
+	[/<a\s/i, /\[(?!http|www\.)[^[\]\n]{1,200}\](?:\(|: ?http)/],
 ];
 
 /** Converting is one step that cannot pause, so more than this would freeze the screen. */
@@ -20,7 +23,7 @@ const WORDS_SAMPLED = 200;
 
 /** Guards against HTML that holds only a part of the selection, or something else altogether. */
 function keepsTheWords(markdown: string, text: string): boolean {
-	const words = text.split(/[\s!-/:-@[-`{-~]+/).filter((word) => word.length > 1);
+	const words = text.split(/[\s!-/:-@[-`{-~]+/).filter((word) => word.length > 2 && !/\d/.test(word));
 	const step = Math.ceil(words.length / WORDS_SAMPLED);
 	const sample = words.filter((_, at) => at % step === 0);
 	return sample.filter((word) => markdown.includes(word)).length >= sample.length * 0.4;

@@ -8,7 +8,7 @@ export interface SharedLink {
 
 const LONGEST_REMARK = 120;
 const LONGEST_LINK = 16_000;
-const MARKDOWN_LINK = /^\[([^\n]{0,400})\]\((\S+)\)$/;
+const MARKDOWN_LINK = /(?<!!)\[([^[\]\n]{0,400})\]\((https?:\S+)\)/;
 const WRAPPERS = ["()", "[]", "<>", '""', "''", "“”", "«»", "「」", "（）", "【】"];
 
 /** The words around a link, closed up, without the brackets that held it. */
@@ -25,10 +25,10 @@ export function sharedLinkIn(pasted: string): SharedLink | null {
 	const text = pasted
 		.replace(/[\u200b\u200e\u200f\u2060\ufeff\ufffc\u202a-\u202e\u2066-\u2069]/g, "")
 		.trim()
-		.replace(MARKDOWN_LINK, (_, label, url) => (/^https?:/.test(label) ? url : `${label}\n${url}`))
+		.replace(MARKDOWN_LINK, (_, label, url) => (/^https?:/.test(label) ? url : `${label} (${url})`))
 		.replace(/^www\.\S+$/, "https://$&");
 	const [found, another] = text.matchAll(ADDRESS_RUN);
-	if (!found || another) return null;
+	if (!found || another || /[,;|]https?:/.test(found[0])) return null;
 	const { 0: run, index } = found;
 	const before = text.slice(0, index);
 	// A wiki's titles may end in punctuation, which is the address's own when no sentence holds it.

@@ -22,12 +22,15 @@ const COPY_CODE_LABELS = `
 	Copia codice,Code kopiëren,Skopiuj kod,Kopiera kod,Kodu kopyala,Salin kode,Sao chép mã,
 	Копировать код,Копіювати код,复制代码,複製程式碼,コードをコピーする,コードをコピー,코드 복사,نسخ الكود`;
 
+const COPY_LABELS = `
+	Copy,Copied,Copied!,Kopieren,Copier,Copiar,Copia,Kopiëren,Kopiuj,Kopiera,Kopyala,Salin,Копировать,
+	Копіювати,复制,複製,コピーする,コピー,복사,نسخ`;
+
 const OTHER_LABELS = `
-	Copy,Copied,Copied!,Edit,Download,Run,Run code,Collapse,Expand,Wrap,Unwrap,Preview,Apply,Insert,
-	Always show details,Show more lines,Kopieren,Bearbeiten,Herunterladen,Copier,Modifier,Télécharger,
-	Copiar,Editar,Descargar,Baixar,Copia,Modifica,Kopiëren,Bewerken,Kopiuj,Edytuj,Kopiera,Redigera,
-	Kopyala,Düzenle,Salin,Копировать,Редактировать,Скачать,Копіювати,Редагувати,复制,编辑,下载,运行,複製,
-	編輯,コピーする,コピー,編集する,編集,복사,편집,نسخ,تحرير`;
+	Edit,Download,Run,Run code,Collapse,Expand,Wrap,Unwrap,Preview,Apply,Insert,Always show details,
+	Show more lines,Bearbeiten,Herunterladen,Modifier,Télécharger,Editar,Descargar,Baixar,Modifica,
+	Bewerken,Edytuj,Redigera,Düzenle,Редактировать,Скачать,Редагувати,编辑,下载,运行,編輯,編集する,編集,
+	편집,تحرير`;
 
 const longestFirst = (words: string[]): string =>
 	[...words]
@@ -37,8 +40,9 @@ const longestFirst = (words: string[]): string =>
 const labelsIn = (list: string): string[] => list.trim().split(/,\s*/);
 
 const LANGUAGE = new RegExp(`^(?:${longestFirst([...LANGUAGES, ...PLAIN_CAPTIONS])})`, "i");
-const LABEL = new RegExp(`^ ?(${longestFirst(labelsIn(`${COPY_CODE_LABELS},${OTHER_LABELS}`))})`);
-const COPY_CODE = new Set(labelsIn(COPY_CODE_LABELS));
+const COPY_CODE = labelsIn(COPY_CODE_LABELS);
+const COPY = [...COPY_CODE, ...labelsIn(COPY_LABELS)];
+const LABEL = new RegExp(`^ ?(?:${longestFirst([...COPY, ...labelsIn(OTHER_LABELS)])})`);
 const MOST_LABELS = 5;
 const LONGEST_LANGUAGE = 12;
 
@@ -66,7 +70,7 @@ function withLabels(line: string, caption: string | null): Banner {
 export function bannerOn(line: string): Banner | null {
 	const plain = withLabels(line, null);
 	if (plain.labels.length > 0) return plain;
-	// Longest first, then shorter: "cssCopy" is css, but "cCopy" must not be lost to a longer name.
+	// The longest name may have swallowed a label's first letter, as `jsonc` does in "jsonCopy".
 	let caption = LANGUAGE.exec(line.slice(0, LONGEST_LANGUAGE))?.[0];
 	while (caption) {
 		const banner = withLabels(line, caption);
@@ -76,18 +80,21 @@ export function bannerOn(line: string): Banner | null {
 	return null;
 }
 
+export const saysCopy = (labels: string[]): boolean => labels.some((label) => COPY.includes(label));
 export const saysCopyCode = (labels: string[]): boolean =>
-	labels.some((label) => COPY_CODE.has(label));
+	labels.some((label) => COPY_CODE.includes(label));
 
 /** Whether a banner with code behind it is more than a name such as `jsonCopy` or `CopyEditor`. */
 export function isGluedBanner({ language, labels, rest }: Banner): boolean {
-	if (/^(?:(?:or|er|ing|ed|s)\b|\s*=|[_(])/.test(rest)) return false;
-	if (saysCopyCode(labels)) return language !== null || !rest.startsWith(" ");
-	if (labels.length > 1) return language !== null || /^Copy,Edit$/.test(labels.join());
-	const continuesName = /^(?:[A-Z][a-z]|right|[\s\d.,:;)])/.test(rest);
-	return language !== null && /^(?:Cop|Kop|[^ -~])/.test(labels[0] ?? "") && !continuesName;
+	if (!saysCopy(labels) || /^(?:(?:or|er|ing|ed)\b|\s*=|\(\))/.test(rest)) return false;
+	if (labels.length === 1 && !saysCopyCode(labels)) {
+		return language !== null && !/^(?:[A-Z][a-z]|right|[\s\d.,:;_()])/.test(rest);
+	}
+	return language !== null || !/^(?:s\b|[A-Z][a-z]|[\s.,:;_(])/.test(rest);
 }
 
-/** The warning that one assistant prints under each piece of code. */
-export const CAUTION =
-	/^(?:Use code with caution|Verwende Code mit Vorsicht|Utilisez (?:le|ce) code avec précaution|Usa el código con precaución|Use o código com cuidado|请谨慎使用代码|コードは注意してご使用ください)[.。]? ?(?:Learn more)?(?:content_copy)?([A-Za-z+#]{0,12})$/;
+const CAUTION =
+	/^\s{0,12}(?:Use code with caution|Verwende Code mit Vorsicht|Utilisez [lc]e code avec précaution|Usa el código con precaución|Use o código com cuidado|请谨慎使用代码)[.。]? ?(?:Learn more)?(?:content_copy)? ?$/;
+
+/** Whether a line is the warning that one assistant prints under each piece of code. */
+export const isCaution = (line: string): boolean => CAUTION.test(line);

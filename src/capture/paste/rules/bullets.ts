@@ -1,6 +1,6 @@
 import { mapParagraphs, replaceInProse } from "../prose";
 
-const DOT_ITEM = /^([ \t]*)([•●·‣∙◦○▪■])[ \t\u00a0]+(?=\S)/;
+const DOT_ITEM = /^([ \t>]*)([•●·‣∙◦○▪■])[ \t\u00a0]+(?=\S)/;
 const TABBED_NUMBER = /^(\t*)(\d{1,9}[.)])\t(?=[^\t]*$)/;
 const ANY_ITEM = /^\s*(?:[-*+]|\d{1,9}[.)])\s/;
 const HOLLOW_DOTS = "◦○▪■";
@@ -12,7 +12,7 @@ const itemOn = (line: string): RegExpExecArray | null =>
 
 function asList(lines: string[]): string[] {
 	const first = lines.find((line) => itemOn(line) || ANY_ITEM.test(line)) ?? "";
-	const margin = /^\t*/.exec(first)?.[0] ?? "";
+	const margin = /^\t+|^ +(?=\S {2})/.exec(first)?.[0] ?? "";
 	let solidIndent: string | null = null;
 	return lines.flatMap((line, at) => {
 		const item = itemOn(line);
@@ -22,10 +22,11 @@ function asList(lines: string[]): string[] {
 		if (!isHollow) solidIndent = indent;
 		// Some apps show a sub-item only by the shape of its dot.
 		const nesting = isHollow && indent === solidIndent ? LEVEL : "";
-		const lead = indent.replace(margin, "").replaceAll("\t", LEVEL) + nesting;
+		const lead =
+			indent.slice(indent.startsWith(margin) ? margin.length : 0).replaceAll("\t", LEVEL) + nesting;
 		const converted = `${lead}${/\d/.test(marker) ? marker : "-"} ${line.slice(whole.length)}`;
 		const next = lines[at + 1] ?? " ";
-		const endsList = /^\S/.test(next) && !itemOn(next) && !ANY_ITEM.test(next);
+		const endsList = /^[^\s>]/.test(next) && !itemOn(next) && !ANY_ITEM.test(next);
 		return endsList ? [converted, ""] : converted;
 	});
 }

@@ -40,14 +40,11 @@ export function unwrapNames(text: string): string {
 /** What stands in for removed markers, so that words neither touch nor drift from a full stop. */
 function gapFor(run: string, before: string, after: string): string {
 	const opensText = /start(?:_span\)|\\?\])$/.test(run);
-	const startsWord = /^[*_]{0,3}[^\s.,;:!?)\]|*_。，、；：！？）]/.test(after);
-	if (!startsWord && !(opensText && after.trim())) return "";
-	if (run.includes(" ", run.lastIndexOf("]")) || run[0] === " " || /\] \\?\[/.test(run)) return " ";
-	return /[.,;:!?]/.test(before) && after[0] !== "*"
-		? " "
-		: opensText && /[.,;:!?]/.test(before)
-			? " "
-			: "";
+	const startsWord = opensText ? /^\S/ : /^[*_]{0,3}[^\s.,;:!?)\]|*_"”。，、；：！？）]/;
+	if (!startsWord.test(after)) return "";
+	const hadSpace = run.replace(MARKER, "") !== "";
+	const partsSentences = /[.,;:!?]/.test(before) && (opensText || after[0] !== "*");
+	return hadSpace || partsSentences ? " " : "";
 }
 
 export function dropDeadCitations(text: string): string {

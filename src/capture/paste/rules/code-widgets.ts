@@ -1,22 +1,7 @@
-import { fenceOn, isBlank, type LineKind, lineKinds, nearestFilled } from "../code-lines";
+import { fenceOn, isBlank, lineKinds, nearestFilled } from "../code-lines";
 import { codeLength, looksLikeCode } from "../code-or-prose";
-import { bannerOn, CAUTION, isGluedBanner, saysCopyCode } from "../widget-words";
-
-/** The language and button labels of one code widget, which a selection leaves as lines of text. */
-interface Header {
-	start: number;
-	/** The line after the header. */
-	end: number;
-	language: string | null;
-	labels: string[];
-	/** The first line of code, when it is glued to the labels. */
-	glued: string;
-}
-
-interface Page {
-	lines: string[];
-	kinds: LineKind[];
-}
+import { findHeaders, type Header, type Page, stretchBelow } from "../widget-headers";
+import { isCaution, saysCopy, saysCopyCode } from "../widget-words";
 
 /** Lines `start` up to `end` give way to `lines`. */
 interface Edit {
@@ -25,126 +10,98 @@ interface Edit {
 	lines: string[];
 }
 
-const LONGEST_HEADER = 12;
-const isCaution = (line = ""): boolean => CAUTION.test(line.trim());
-
-function headerAt({ lines, kinds }: Page, start: number): Header | null {
-	const header: Header = { start, end: start, language: null, labels: [], glued: "" };
-	for (let at = start; kinds[at] === "prose" && at < start + LONGEST_HEADER; at++) {
-		const line = lines[at]?.trim();
-		if (!line && at > start) continue;
-		const banner = line ? bannerOn(line) : null;
-		if (!banner || (banner.rest && (at > start || !isGluedBanner(banner)))) break;
-		// A second language, or one set apart from the labels above it, belongs to the next widget.
-		if (banner.language !== null && (header.language !== null || at > header.end)) break;
-		header.language ??= banner.language;
-		header.labels.push(...banner.labels);
-		header.end = at + 1;
-		header.glued = banner.rest;
-		if (banner.rest) break;
-	}
-	if (header.end === start) return null;
-	// So does one that follows the labels and has labels of its own.
-	return header;
+/** A header that stands above code that already has its fence. */
+function aboveFence({ lines, kinds }: Page, header: Header): Edit | null {
+	const { start, end, language, labels, glued } = header;
+	const below = nearestFilled(lines, end, 1);
+	const fence = kinds[below] === "open" && !glued ? fenceOn(lines[below] ?? "") : null;
+	if (!fence) return null;
+	// Without a button, "Python" above a fence may be the author's own caption.
+	const isLowerCase = lines[start]?.trim() === language;
+	const isBanner = fence.info
+		? isLowerCase && fence.info === language
+		: isLowerCase || below === end;
+	if (!saysCopy(labels) && !(language && isBanner)) return null;
+	const opening = fence.lead + fence.marker + (fence.info || (language ?? ""));
+	return { start, end: below + 1, lines: [opening] };
 }
 
-function findHeaders(page: Page): Header[] {
-	const headers: Header[] = [];
-	for (let at = 0; at < page.lines.length; at++) {
-		const header = headerAt(page, at);
-		if (!header) continue;
-		headers.push(header);
-		at = header.end - 1;
-	}
-	return headers;
-}
-
-function fenced(code: string[], language: string | null): string[] {
-	const longest = code.reduce((most, line) => Math.max(most, fenceOn(line)?.marker.length ?? 0), 2);
-	const marker = "`".repeat(longest + 1);
-	return [marker + (language ?? ""), ...code, marker];
-}
-
-/** A header that stands above or below code that already has its fence. */
-function besideFence({ lines, kinds }: Page, header: Header): Edit | null {
-	const { start, language, labels } = header;
-	const below = nearestFilled(lines, header.end, 1);
+/** Buttons that were left under code, fenced or bare. */
+function belowCode({ lines, kinds }: Page, header: Header): Edit | null {
+	const { start, end, language, labels, glued } = header;
+	if (language !== null || glued) return null;
 	const above = nearestFilled(lines, start - 1, -1);
-	const hasButtons = labels.length > 1 || /Cop|Kop|[^ -~]/.test(labels.join());
-	const fence = kinds[below] === "open" ? fenceOn(lines[below] ?? "") : null;
-	if (fence) {
-		// Without buttons, "Python" above a fence may be the author's own caption.
-		const isLowerCase = lines[start]?.trim() === language;
-		const repeats = isLowerCase && fence.info === language;
-		const names = language && !fence.info && (isLowerCase || below === header.end);
-		if (!hasButtons && (labels.length > 0 || !(repeats || names))) return null;
-		return {
-			start,
-			end: below + 1,
-			lines: [fence.lead + fence.marker + (fence.info || (language ?? ""))],
-		};
-	}
-	const trails = kinds[above] === "close" && hasButtons && language === null;
-	return trails ? { start: above + 1, end: header.end, lines: [] } : null;
+	const trails =
+		kinds[above] === "close"
+			? saysCopy(labels)
+			: saysCopyCode(labels) && above === start - 1 && looksLikeCode(lines[above] ?? "");
+	return trails ? { start: above + 1, end, lines: [] } : null;
 }
 
-/** A header above bare code, which ends at a caution line or else where prose resumes. */
-function aboveBareCode({ lines, kinds }: Page, header: Header, limit: number): Edit | null {
+/** A copy button beside a language settles it. Anything less needs code to follow. */
+function opensBareCode(page: Page, header: Header, limit: number): boolean {
 	const { start, language, labels, glued } = header;
-	const first = glued ? header.end : nearestFilled(lines, header.end, 1);
-	let stop = first;
-	while (stop < limit && kinds[stop] !== "open" && !isCaution(lines[stop])) stop++;
-	const rest = [...(glued ? [glued] : []), ...lines.slice(first, stop)];
-	if (rest.length === 0) return null;
-
-	const hasFooter = stop < limit && isCaution(lines[stop]);
-	const opening = rest.find((line) => !/^(?:#|\/\/|--) /.test(line)) ?? "";
-	const isWidget =
-		language === null
-			? isTrailer(lines, header) === false && saysCopyCode(labels) && looksLikeCode(opening)
-			: labels.length > 0 || hasFooter || looksLikeCode(opening);
-	if (!isWidget && !glued) return null;
-	const length = hasFooter
-		? nearestFilled(rest, rest.length - 1, -1) + 1
-		: codeLength(rest, language ?? "");
-	const end = first + length - (glued ? 1 : 0);
-	const block = fenced(rest.slice(0, length), language);
-	if (start > 0 && !isBlank(lines[start - 1])) block.unshift("");
-	if (end < lines.length && !isBlank(lines[end]) && !hasFooter) block.push("");
-	return { start, end, lines: block };
+	const { code, hasFooter } = stretchBelow(page, header, limit);
+	if (glued || (language !== null && saysCopy(labels))) return true;
+	const hasCode =
+		hasFooter || looksLikeCode(code.find((line) => !/^(?:#|\/\/|--) /.test(line)) ?? "");
+	if (language === null)
+		return hasCode && (saysCopyCode(labels) || (saysCopy(labels) && labels.length > 1));
+	return hasCode && /^\s*$|^\s*[^\sa-z]|[.:]$/.test(page.lines[start - 1] ?? "");
 }
 
-/** "Copy code" directly under bare code. */
-function isTrailer(lines: string[], { start, language, labels }: Header): boolean {
-	return language === null && saysCopyCode(labels) && looksLikeCode(lines[start - 1] ?? "");
+function fenceBareCode(page: Page, header: Header, limit: number): Edit | null {
+	const { lines } = page;
+	const { start, indent, language } = header;
+	const { code, first, hasFooter } = stretchBelow(page, header, limit);
+	const length = hasFooter
+		? nearestFilled(code, code.length - 1, -1) + 1
+		: codeLength(code, language ?? "");
+	if (length === 0) return null;
+	const kept = code.slice(0, length);
+	const longest = kept.reduce((most, line) => Math.max(most, fenceOn(line)?.marker.length ?? 0), 2);
+	const marker = "`".repeat(longest + 1);
+	const block = [marker + (language ?? ""), ...kept, marker].map((line) => line && indent + line);
+	const end = first + length;
+	if (!isBlank(lines[start - 1])) block.unshift("");
+	if (!isBlank(lines[end])) block.push("");
+	return { start, end, lines: block };
 }
 
 /** Fences the code of each widget, and drops its language line and buttons. */
 export function fenceCodeWidgets(text: string): string {
 	const lines = text.split("\n");
 	const page = { lines, kinds: lineKinds(lines) };
-	const headers = findHeaders(page);
+	const widgets = findHeaders(page).flatMap((header, at, all) => {
+		const edit = aboveFence(page, header) ?? belowCode(page, header);
+		const isWidget = edit || opensBareCode(page, header, all[at + 1]?.start ?? lines.length);
+		return isWidget ? { header, edit } : [];
+	});
 	const result: string[][] = [];
 	let copied = 0;
-	headers.forEach((header, at) => {
-		const limit = headers[at + 1]?.start ?? lines.length;
-		const edit =
-			(header.glued ? null : besideFence(page, header)) ??
-			aboveBareCode(page, header, limit) ??
-			(isTrailer(lines, header) ? { ...header, lines: [] } : null);
+	widgets.forEach((widget, at) => {
+		const limit = widgets[at + 1]?.header.start ?? lines.length;
+		const edit = widget.edit ?? fenceBareCode(page, widget.header, limit);
 		if (!edit) return;
 		result.push(lines.slice(copied, edit.start), edit.lines);
 		copied = edit.end;
 	});
-	return [...result, lines.slice(copied)].flat().join("\n");
+	return copied === 0 ? text : [...result, lines.slice(copied)].flat().join("\n");
 }
 
-/** Drops "Use code with caution." from under a fence, which takes a language that follows it. */
+/** Drops "Use code with caution." from under code, with the blank line above it. */
 export function dropCautions(text: string): string {
 	const lines = text.split("\n");
 	if (!lines.some(isCaution)) return text;
 	const kinds = lineKinds(lines);
-	const isFooter = (line: string, at: number): boolean =>
-		kinds[at] === "prose" && isCaution(line) && kinds[nearestFilled(lines, at - 1, -1)] === "close";
-	return lines.filter((line, at) => !isFooter(line, at)).join("\n");
+	const dropped = new Set<number>();
+	lines.forEach((line, at) => {
+		if (kinds[at] !== "prose" || !isCaution(line)) return;
+		const above = nearestFilled(lines, at - 1, -1);
+		if (kinds[above] !== "close" && !looksLikeCode(lines[above] ?? "")) return;
+		const last = lines[at + 1] === "content_copy" ? at + 1 : at;
+		const first = isBlank(lines[last + 1]) ? above + 1 : at;
+		for (let line = first; line <= last; line++) dropped.add(line);
+	});
+	return lines.filter((_, at) => !dropped.has(at)).join("\n");
 }

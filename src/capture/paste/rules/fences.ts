@@ -1,5 +1,12 @@
 import { type Fence, fenceOn, isBlank, lineKinds, matchesFence } from "../code-lines";
-import { bannerOn, isGluedBanner } from "../widget-words";
+import { bannerOn, isGluedBanner, saysCopyCode } from "../widget-words";
+
+/** A label stuck to a closing fence stops it closing. */
+export function unglueClosingFences(text: string): string {
+	return text.replace(/^( {0,12}`{3,9}) ?([^`\n]{4,20})$/gm, (line, fence, words) =>
+		saysCopyCode([words]) ? fence : line,
+	);
+}
 
 /** In a Markdown sample, a bare fence with a gap above it and code below it starts a block. */
 function opensSample(outer: Fence, above = "", below = ""): boolean {
@@ -42,7 +49,7 @@ export function lengthenOuterFences(text: string): string {
 /** Takes the language and button labels off a fence's first line: `bashCopyEditdf -h`. */
 export function unglueLabels(text: string): string {
 	if (!/```|~~~/.test(text)) return text;
-	const lines: string[] = text.split("\n");
+	const lines = text.split("\n");
 	const kinds = lineKinds(lines);
 	const emptied = new Set<number>();
 	kinds.forEach((kind, at) => {

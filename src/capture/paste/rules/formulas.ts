@@ -1,39 +1,35 @@
 import { replaceInProse } from "../prose";
 
-const BARE_DISPLAY = /^( {0,12})\[ ?\n((?:.+\n){1,40}?) {0,12}\] ?$|^( {0,12})\[ (.{1,1000}) \]$/gm;
-const BARE_INLINE = /(?<=^|[\s*])\( ?((?:[^()\n$]|\([^()\n$]{0,80}\)){1,200}?) ?\)/gm;
+// Each pattern first steps over formulas that are already between dollars.
+const BARE_DISPLAY =
+	/\$\$[^$]*\$\$|^( {0,12})\[(?: ?\n((?:[^\n[$].*\n){1,40}?) {0,12}\] ?| (.{1,1000}) \])$/gm;
+const BARE_INLINE =
+	/\$\$[^$]*\$\$|\$[^$\n]+\$|(?<![^\s*])\(((?:[^()\n$`]|\([^()\n$`]{0,80}\)){1,200})\)/g;
 const TEX_COMMAND =
 	/\\(?:[dt]?frac|sqrt|sum|prod|int|lim|cdot|times|div|pm|approx|[lgn]eq?|infty|text|math[a-z]{2,4}|begin|left|boxed|hat|vec|bar|partial|nabla|sin|cos|tan|log|ln|alpha|beta|gamma|[dD]elta|epsilon|theta|lambda|mu|pi|rho|[sS]igma|tau|phi|[oO]mega|(?:right|Right)arrow|to|in)(?![a-zA-Z\\])/;
-const HAS_FORMULA = /\$|\\[([]/;
 
+/** Anything else between lone brackets is a list in some program's syntax, or a remark. */
 function isFormula(body: string): boolean {
-	if (/["$]|^\s*[{[]|,\s*\n\s*\S.*,\s*$/m.test(body) && !TEX_COMMAND.test(body)) return false;
-	return TEX_COMMAND.test(body) || (/=|\w[\^_][\w{]/.test(body) && !/[a-z]{4}|,$/m.test(body));
+	if (body.includes("$") || body.includes("```")) return false;
+	return TEX_COMMAND.test(body) || (/=|\w[\^_][\w{]/.test(body) && !/[a-z]{4}|["']|,$/m.test(body));
+}
+
+function restoreDisplays(text: string): string {
+	return replaceInProse(text, BARE_DISPLAY, ([whole, indent, lines, line]) => {
+		if (lines && isFormula(lines)) return `${indent}$$\n${lines}${indent}$$`;
+		return line && isFormula(line) && TEX_COMMAND.test(line) ? `${indent}$$${line}$$` : whole;
+	});
 }
 
 /** One Copy button drops the backslashes from `\[ … \]` and `\( … \)`. */
 export function restoreFormulaBrackets(text: string): string {
-	const displayed = replaceInProse(
-		text,
-		BARE_DISPLAY,
-		([whole, indent, body, lineIndent, line]) => {
-			if (body) return isFormula(body) ? `${indent}$$\n${body}${indent}$$` : whole;
-			return TEX_COMMAND.test(line ?? "") ? `${lineIndent}$$${line}$$` : whole;
-		},
-	);
-	// Brackets that still have their backslashes, or dollars, show that this button was not used.
-	if (HAS_FORMULA.test(text) || !TEX_COMMAND.test(text)) return displayed;
-	return restoreInline(displayed);
-}
-
-function restoreInline(text: string): string {
-	const displays = [...text.matchAll(/\$\$/g)].map(({ index }) => index);
-	let passed = 0;
-	return replaceInProse(text, BARE_INLINE, ({ 0: whole, 1: body = "", index }) => {
-		while ((displays[passed] ?? Infinity) < index) passed++;
-		const isOutsideDisplay = passed % 2 === 0;
-		return isOutsideDisplay && TEX_COMMAND.test(body) && !/[A-Z]:\\|`/.test(body)
-			? `\\(${body}\\)`
-			: whole;
+	const restored = text.includes("[\n") || text.includes("[ ") ? restoreDisplays(text) : text;
+	const lostDisplays = restored !== text;
+	if (/\\[([]/.test(text) || !(lostDisplays || TEX_COMMAND.test(text))) return restored;
+	return replaceInProse(restored, BARE_INLINE, ([whole, body = ""]) => {
+		// Two of these three signs tell a formula from a remark in brackets.
+		const isPadded = /^ \S(?:.*\S)? $/.test(body);
+		const signs = [lostDisplays, isPadded, TEX_COMMAND.test(body)].filter(Boolean);
+		return body && signs.length > 1 ? `\\(${body.trim()}\\)` : whole;
 	});
 }

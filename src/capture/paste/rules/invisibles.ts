@@ -15,7 +15,11 @@ export function unifyLineEndings(text: string): string {
 
 /** A fence behind an invisible character is no fence, so its code would be cleaned as prose. */
 export function exposeFences(text: string): string {
-	return replaceInProse(text, /^[\ufeff\u200b\u200e\u200f\u2060]+(?=```)/gm, () => "");
+	const hidden = /^[\ufeff\u200b\u200e\u200f\u2060]{1,4}(?=```)/gm;
+	const isPlainFence = /^```/m;
+	// Beside plain fences, the character may be there on purpose, to show a fence inside another.
+	if (isPlainFence.test(text)) return replaceInProse(text, hidden, () => "");
+	return text.replace(hidden, "");
 }
 
 export function dropInvisibles(text: string): string {

@@ -1,24 +1,10 @@
 import { looksLikeCode } from "../code-or-prose";
-import { codeSpans, mapParagraphs, replaceInProse } from "../prose";
+import { codeSpans, mapParagraphs } from "../prose";
+import { cellsOf, isBordered, isSeparator, leadOf, PIPE, tableRow } from "../table-rows";
 
-const LEAD = /^[ \t>]*(?:(?:[-*+]|\d{1,9}[.)]) +(?=\|))?/;
-const SEPARATOR = /^[|+]?(?=[^|+]*[-–—=])[-–—=:|+ \t]*$/;
-const SOUND_SEPARATOR_CELL = /^\s*:?-+:?\s*$/;
+const SOUND_MARK = /^\s*:?-+:?\s*$/;
 const STARTS_BLOCK = /^[ \t>]*(?:$|#{1,6} |[-*+] |\d{1,9}[.)] |-{3}|\*{3})/;
-const PIPE = /(?<!\\)\|/g;
-
-const leadOf = (line: string): string => LEAD.exec(line)?.[0] ?? "";
-const bodyOf = (line: string): string => line.slice(leadOf(line).length).trimEnd();
-const isBordered = (line: string): boolean => /^\|.*\|$/.test(bodyOf(line));
-const isSeparator = (line = ""): boolean => line.includes("|") && SEPARATOR.test(bodyOf(line));
-
-function cellsOf(line: string): string[] {
-	const cells = bodyOf(line).split(PIPE);
-	return cells.slice(cells[0] === "" ? 1 : 0, cells.at(-1) === "" ? -1 : undefined);
-}
-
-export const tableRow = (cells: string[]): string => `| ${cells.join(" | ")} |`;
-export const separatorRow = (columns: number): string => tableRow(Array(columns).fill("---"));
+const DRAWN_BORDER = /^\s*\+[-=]{2}/;
 
 /** A table splits its rows before it reads code or formulas, so their pipes need a backslash. */
 function escapeInnerPipes(row: string): string {
@@ -32,7 +18,8 @@ function escapeInnerPipes(row: string): string {
 }
 
 function fitRow(row: string, columns: number): string {
-	if (cellsOf(row).length <= columns) return row;
+	const hasLoneBacktick = /\| ` | ` \|/.test(row);
+	if (hasLoneBacktick && cellsOf(row).length <= columns) return row;
 	const escaped = escapeInnerPipes(row);
 	if (cellsOf(escaped).length <= columns) return escaped;
 	return escaped.replace(/\$[^\s$][^$]{0,200}(?<!\s)\$|\\\(.{1,200}?\\\)/g, (formula) =>
@@ -46,9 +33,11 @@ function looksLikeTable(rows: string[]): boolean {
 	if (header.length < 2 || body.length === 0) return false;
 	// The bars of |x| + |y| leave an operator where a heading would be.
 	if (header.some((cell) => /^\s*[-+=<>≤≥×·](?:\s|$)/.test(cell))) return false;
-	if (rows.every(isBordered)) return header.length === body[0]?.length;
+	if (rows.every(isBordered)) return body.some((row) => row.length === header.length);
 	const isHeading = (cell: string): boolean =>
-		/^\s*(?:\*\*)?[^\sa-z$./-].{0,40}$/.test(cell) && !looksLikeCode(cell);
+		/^\s*(?:\*\*)?[^\sa-z$./-].{0,40}$/.test(cell) &&
+		!/=|\([^)]*$/.test(cell) &&
+		!looksLikeCode(cell);
 	return (
 		body.length > 1 && header.every(isHeading) && body.every((row) => row.length === header.length)
 	);
@@ -68,8 +57,7 @@ function repairTable([first = "", ...rest]: string[]): string[] {
 		...cellsOf(header).map((cell) => cell.trim()),
 		...Array(columns - named).fill(""),
 	];
-	const isSound =
-		marks.length === columns && marks.every((mark) => SOUND_SEPARATOR_CELL.test(mark));
+	const isSound = marks.length === columns && marks.every((mark) => SOUND_MARK.test(mark));
 	const alignments = widened.map((_, at) => {
 		const mark = marks[at]?.trim() ?? "";
 		return `${mark.startsWith(":") ? ":" : ""}---${mark.endsWith(":") ? ":" : ""}`;
@@ -85,16 +73,18 @@ function repairTable([first = "", ...rest]: string[]): string[] {
 function tableEnd(lines: string[], start: number): number {
 	const header = lines[start] ?? "";
 	if (!header.includes("|") || isSeparator(header)) return start;
-	const hasSeparator = isSeparator(lines[start + 1]);
-	// Under a row or the border of a drawing, a line is no header unless a separator says so.
 	const above = lines[start - 1] ?? "";
-	const follows = isBordered(header) ? isBordered(above) : above.includes("|");
-	if (!hasSeparator && (follows || /^\s*[+|][-=]{2}/.test(above))) return start;
-	const needsBorder = isBordered(header) && !hasSeparator;
-	const isRow = (line = ""): boolean =>
-		needsBorder ? isBordered(line) : escapeInnerPipes(line).search(PIPE) >= 0;
+	const hasSeparator = isSeparator(lines[start + 1]);
+	const followsRow = isBordered(header) ? isBordered(above) : above.includes("|");
+	const isDrawn = DRAWN_BORDER.test(above) || DRAWN_BORDER.test(lines[start + 1] ?? "");
+	if (isDrawn || (followsRow && !hasSeparator)) return start;
+	const isRow = (line: string): boolean =>
+		isBordered(header) && !hasSeparator
+			? isBordered(line)
+			: escapeInnerPipes(line).search(PIPE) >= 0;
+	const startsNext = (below = ""): boolean => below.includes("---") && isSeparator(below);
 	let end = start + (hasSeparator ? 2 : 1);
-	while (isRow(lines[end]) && !isSeparator(lines[end + 1])) end++;
+	while (isRow(lines[end] ?? "") && !startsNext(lines[end + 1])) end++;
 	return hasSeparator || looksLikeTable(lines.slice(start, end)) ? end : start;
 }
 
@@ -125,25 +115,4 @@ function repairTables(lines: string[]): string[] {
 
 export function repairPipeTables(text: string): string {
 	return text.includes("|") ? mapParagraphs(text, repairTables) : text;
-}
-
-/** Closes up a table that has a blank line after each of its rows. */
-export function joinSpacedRows(text: string): string {
-	let isInTable = false;
-	let expected = -1;
-	return replaceInProse(text, /\|[ \t]?\n\n(?=(\|.*))/g, ({ 0: gap, 1: row = "", index }) => {
-		const end = index + gap.length + row.length;
-		const isHeader = /^\n\n?\|[ :]*-[-|: ]*(?:\n|$)/.test(text.slice(end, end + 400));
-		isInTable =
-			isSeparator(row) || (isInTable && index + 2 >= expected && index <= expected && !isHeader);
-		expected = end;
-		return isInTable ? "|\n" : gap;
-	});
-}
-
-/** Drops the button that a chat app shows under a table. */
-export function dropTableButtons(text: string): string {
-	const button =
-		/\|\n{1,3}(?:Export to Sheets|Copy table|Download CSV|In Google (?:Tabellen|Sheets) exportieren|Exporter vers Sheets|Exportar a Hojas de cálculo|Exportar para as Planilhas|导出到 Google 表格|Google スプレッドシートにエクスポート) ?(?:\n{1,2}|$)/g;
-	return replaceInProse(text, button, ([found]) => (found.endsWith("\n") ? "|\n\n" : "|"));
 }

@@ -1,32 +1,35 @@
 import { replaceInProse } from "../prose";
 
 const TAG = /<(\/?)(?:think|thinking|thought|reasoning)>/gi;
+// Invisible characters are gone from the prose by now, so a NUL can mark each real tag.
 const OPENING = "\0(";
 const CLOSING = "\0)";
+
+function markRealTags(text: string): string {
+	let isOpen = false;
+	return replaceInProse(text, TAG, ({ 0: tag, 1: slash, index }) => {
+		const startsLine = index === 0 || text[index - 1] === "\n";
+		const following = text.slice(index + tag.length, index + tag.length + 2);
+		const isInSentence = slash ? !/^\n|^$/.test(following) : /^ [a-z]|^[,.:]/.test(following);
+		if (!(slash && isOpen) && (!startsLine || isInSentence)) return tag;
+		isOpen = !slash;
+		return slash ? CLOSING : OPENING;
+	});
+}
+
+const withoutGap = (text: string): string => text.replace(/^ ?\n*/, "");
 
 /**
  * Drops a model's reasoning from ahead of its answer. Reasoning with no answer after it, or with
  * only one of its tags, loses the tags alone. A tag that a sentence mentions stays.
  */
 export function dropReasoning(text: string): string {
-	let isOpen = false;
-	// Invisible characters are gone from the prose by now, so a NUL can mark each real tag.
-	const marked = replaceInProse(text, TAG, ({ 0: tag, 1: slash, index }) => {
-		const startsLine = index === 0 || text[index - 1] === "\n";
-		const endsLine = !text.charAt(index + tag.length).trim() && text[index + tag.length] !== " ";
-		const isMention = text[index + tag.length] === " " && !slash;
-		const isReal = slash ? isOpen || (startsLine && endsLine) : startsLine && !isMention;
-		if (!isReal) return tag;
-		isOpen = !slash;
-		return slash ? CLOSING : OPENING;
-	});
+	const marked = markRealTags(text);
 	if (marked === text) return text;
-	const [before = "", ...sections] = marked.split(OPENING);
-	const kept = sections.map((section) => {
-		const answer = section.slice(section.indexOf(CLOSING) + 1 && section.indexOf(CLOSING));
-		return answer.replace(CLOSING, "").trim() ? answer : section;
+	const [before = "", ...turns] = marked.split(OPENING);
+	const answers = turns.map((turn) => {
+		const [reasoning = "", ...rest] = turn.split(CLOSING);
+		return withoutGap(rest.join("").trim() ? rest.join("") : reasoning);
 	});
-	return [before, ...kept]
-		.map((part) => part.replaceAll(CLOSING, "").replace(/^ ?\n*/, ""))
-		.join("");
+	return [before.replaceAll(`${CLOSING}\n`, "").replaceAll(CLOSING, ""), ...answers].join("");
 }

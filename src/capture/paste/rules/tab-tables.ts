@@ -1,6 +1,6 @@
 import { looksLikeCode } from "../code-or-prose";
 import { mapParagraphs } from "../prose";
-import { separatorRow, tableRow } from "./pipe-tables";
+import { tableRow } from "../table-rows";
 
 const LONGEST_HEADING = 80;
 
@@ -34,7 +34,9 @@ function tableEnd(rows: string[][], start: number): number {
 }
 
 function convertTables(lines: string[]): string[] {
-	const rows = lines.map((line) => line.split("\t"));
+	// Some apps end every row with a tab.
+	const endInTabs = lines.every((line) => !line.includes("\t") || line.endsWith("\t"));
+	const rows = lines.map((line) => (endInTabs ? line.replace(/\t$/, "") : line).split("\t"));
 	const result: string[] = [];
 	for (let at = 0; at < lines.length; at++) {
 		const end = tableEnd(rows, at);
@@ -46,7 +48,7 @@ function convertTables(lines: string[]): string[] {
 		if (at > 0) result.push("");
 		rows.slice(at, end).forEach((cells, row) => {
 			result.push(indent + tableRow(cells.map((cell) => cell.trim().replace(/\\?\|/g, "\\|"))));
-			if (row === 0) result.push(indent + separatorRow(cells.length));
+			if (row === 0) result.push(indent + tableRow(cells.map(() => "---")));
 		});
 		if (end < lines.length) result.push("");
 		at = end - 1;

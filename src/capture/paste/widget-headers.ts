@@ -1,0 +1,101 @@
+import { isBlank, type LineKind, nearestFilled } from "./code-lines";
+import { looksLikeCode } from "./code-or-prose";
+import { bannerOn, isCaution, isGluedBanner, saysCopy } from "./widget-words";
+
+export interface Page {
+	lines: string[];
+	kinds: LineKind[];
+}
+
+/** What may be the language and buttons of a code widget, which a selection leaves as text. */
+export interface Header {
+	start: number;
+	/** The line after the header. */
+	end: number;
+	indent: string;
+	language: string | null;
+	labels: string[];
+	/** The first line of code, when it is glued to the labels. */
+	glued: string;
+}
+
+const LONGEST_HEADER = 12;
+const ANY_LANGUAGE = /^[a-z][a-z\d+#-]{0,19}$/;
+
+function headerAt({ lines, kinds }: Page, start: number): Header | null {
+	let header: Header | null = null;
+	for (let at = start; kinds[at] === "prose" && at < start + LONGEST_HEADER; at++) {
+		const line = lines[at] ?? "";
+		if (header && isBlank(line)) continue;
+		const banner = bannerOn(line.trim());
+		if (!banner) break;
+		if (banner.rest && !isGluedBanner(banner)) break;
+		// A second language, or one that has buttons of its own, belongs to the next widget.
+		if (header && banner.language !== null) {
+			const below = bannerOn(lines[nearestFilled(lines, at + 1, 1)]?.trim() ?? "");
+			if (header.language !== null || banner.labels.length > 0 || below?.rest === "") break;
+		}
+		header ??= {
+			start,
+			end: at,
+			indent: /^ */.exec(line)?.[0] ?? "",
+			...banner,
+			labels: [],
+			glued: "",
+		};
+		header.language ??= banner.language;
+		header.labels.push(...banner.labels);
+		header.end = at + 1;
+		header.glued = banner.rest;
+		if (banner.rest) break;
+	}
+	return header;
+}
+
+/** No list holds every language, so a lone word between a gap and a copy button counts as one. */
+function withUnlistedLanguage({ lines, kinds }: Page, header: Header): Header {
+	const at = header.start - 1;
+	const word = lines[at]?.trim() ?? "";
+	const isLanguage =
+		header.language === null &&
+		saysCopy(header.labels) &&
+		kinds[at] === "prose" &&
+		ANY_LANGUAGE.test(word) &&
+		isBlank(lines[at - 1]) &&
+		(header.labels.length > 1 || looksLikeCode(lines[header.end] ?? ""));
+	return isLanguage ? { ...header, start: at, language: word } : header;
+}
+
+export function findHeaders(page: Page): Header[] {
+	const headers: Header[] = [];
+	for (let at = 0; at < page.lines.length; at++) {
+		const header = headerAt(page, at);
+		if (!header) continue;
+		headers.push(withUnlistedLanguage(page, header));
+		at = header.end - 1;
+	}
+	return headers;
+}
+
+interface Stretch {
+	/** Without the header's indentation. */
+	code: string[];
+	/** The line that `code` starts on. */
+	first: number;
+	hasFooter: boolean;
+}
+
+/** All that could be a header's code: up to `limit`, a fence, a caution or the end of its list item. */
+export function stretchBelow({ lines, kinds }: Page, header: Header, limit: number): Stretch {
+	const { end, glued } = header;
+	const first = glued ? end - 1 : nearestFilled(lines, end, 1);
+	const indent = lines[first]?.startsWith(header.indent) ? header.indent : "";
+	const code = glued ? [glued] : [];
+	let at = first + code.length;
+	for (; at < limit && kinds[at] !== "open"; at++) {
+		const line = lines[at] ?? "";
+		if (isCaution(line) || !(line.startsWith(indent) || isBlank(line))) break;
+		code.push(line.slice(indent.length));
+	}
+	return { code, first, hasFooter: at < limit && isCaution(lines[at] ?? "") };
+}
