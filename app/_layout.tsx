@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { PreparationDialog } from "@/components/block-controls/preparation-dialog";
 import { LockGate } from "@/components/lock/lock-gate";
 import { AppFrame } from "@/components/root/app-frame";
 import { OpeningScreen } from "@/components/root/opening-screen";
@@ -25,6 +26,7 @@ export default function RootLayout(): ReactNode {
 					<LockGate>
 						<OverlayHost>
 							<ScreenStack />
+							<PreparationDialog />
 						</OverlayHost>
 						<ToastHost />
 					</LockGate>

@@ -1,17 +1,18 @@
 import { useEffect, useState } from "react";
 import { yieldToScreen } from "@/src/utils/pause";
+import { createQueue } from "@/src/utils/queue";
 
 type Outcome<Value> = { value: Value } | { error: unknown };
 
 const REMEMBERED = 200;
 const SLICE_MS = 8;
 
-let queue: Promise<void> = Promise.resolve();
+const inTurn = createQueue();
 let sliceStart = 0;
 
 /** A screen can ask for dozens at once, so they run one by one with frames in between. */
 function enqueue(work: () => Promise<void>): void {
-	queue = queue.then(async () => {
+	void inTurn(async () => {
 		if (performance.now() - sliceStart > SLICE_MS) {
 			await yieldToScreen();
 			sliceStart = performance.now();

@@ -8,11 +8,13 @@ import { diagramOf } from "@/src/markdown/drawing/on-demand";
 import { cutBetweenCharacters } from "@/src/utils/characters";
 import { RADIUS, SIZE, SPACE } from "@/theme/sizes";
 import { themedStyles, useTheme } from "@/theme/use-theme";
-import { DiagramViewer } from "./diagram-viewer";
 import { DrawingView, paintableScale } from "./drawing-view";
 import { Undrawn } from "./undrawn";
+import { ZoomViewer } from "./zoom-viewer";
 
 const MAX_SPOKEN = 500;
+/** Against the size at which its labels are as large as small text. */
+const MAX_ZOOM = 3;
 
 const useDiagram = slowValueHook(diagramOf);
 
@@ -35,6 +37,7 @@ export function Diagram({ source }: { source: string }): ReactNode {
 	if ("error" in outcome) return <Undrawn noun="diagram" source={source} error={outcome.error} />;
 
 	const drawing = outcome.value;
+	const large = paintableScale(drawing, 2);
 	return (
 		<>
 			<Touchable
@@ -50,7 +53,16 @@ export function Diagram({ source }: { source: string }): ReactNode {
 					scale={paintableScale(drawing, Math.min(1, room / drawing.width))}
 				/>
 			</Touchable>
-			{enlarged === source && <DiagramViewer drawing={drawing} onClose={() => setEnlarged(null)} />}
+			{enlarged === source && (
+				<ZoomViewer
+					label="Diagram"
+					content={{ width: drawing.width * large, height: drawing.height * large }}
+					maxZoom={MAX_ZOOM / large}
+					onClose={() => setEnlarged(null)}
+				>
+					<DrawingView drawing={drawing} scale={large} />
+				</ZoomViewer>
+			)}
 		</>
 	);
 }

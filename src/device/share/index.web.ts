@@ -1,5 +1,6 @@
 import type { PlainFile } from "@/src/types/plain-file";
 import { whilePrompting } from "../app-state/prompts";
+import { blobOf } from "../scratch/blobs";
 import type { Share } from "./contract";
 
 const hasSheet = "share" in navigator;
@@ -22,6 +23,9 @@ export const share: Share = {
 	isAvailable: async (): Promise<boolean> => true,
 	shareText: (text: string): Promise<void> => openSheet({ text }),
 	async shareFile(file: PlainFile): Promise<void> {
-		download(file);
+		const files = [new File([await blobOf(file)], file.name, { type: file.mimeType })];
+		if (!hasSheet || !navigator.canShare({ files })) return download(file);
+		// A browser refuses some kinds of file, and any sheet that opens long after the tap.
+		await openSheet({ files }).catch(() => download(file));
 	},
 };

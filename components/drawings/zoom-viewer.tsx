@@ -6,40 +6,37 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/ui/icon-button";
 import { Overlay } from "@/components/ui/overlay";
 import { usePanZoom } from "@/hooks/use-pan-zoom";
-import type { Drawing } from "@/src/markdown/drawing/drawing";
 import { SIZE, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
-import { DrawingView, paintableScale } from "./drawing-view";
 
-/** Against the diagram's own size, at which its labels are as large as small text. */
-const MAX_ZOOM = 3;
 const ZOOM_STEP = 1.6;
 const BAR_HEIGHT = SIZE.control + 2 * SPACE.sm;
 
-interface DiagramViewerProps {
-	drawing: Drawing;
+interface ZoomViewerProps {
+	label: string;
+	/** The size of the children. They are laid out once, and then only moved and scaled. */
+	content: { width: number; height: number };
+	maxZoom: number;
+	children: ReactNode;
 	onClose: () => void;
 }
 
-/** A diagram over the whole screen, to pan and zoom. */
-export function DiagramViewer(props: DiagramViewerProps): ReactNode {
+/** A picture over the whole screen, to pan and zoom. */
+export function ZoomViewer(props: ZoomViewerProps): ReactNode {
 	const { width } = useWindowDimensions();
 	return (
-		<Overlay label="Diagram" placement="fill" onClose={props.onClose}>
+		<Overlay label={props.label} placement="fill" onClose={props.onClose}>
 			<Stage key={width} {...props} />
 		</Overlay>
 	);
 }
 
-function Stage({ drawing, onClose }: DiagramViewerProps): ReactNode {
+function Stage({ content, maxZoom, onClose, children }: ZoomViewerProps): ReactNode {
 	const styles = useStyles();
 	const { width, height } = useWindowDimensions();
 	const { top, bottom, left, right } = useSafeAreaInsets();
-	// Painted once and large, then only moved, so that gestures cost no drawing.
-	const scale = paintableScale(drawing, 2);
-	const content = { width: drawing.width * scale, height: drawing.height * scale };
 	const frame = { width: width - left - right, height: height - top - bottom - BAR_HEIGHT };
-	const { gesture, style, zoomBy } = usePanZoom(content, frame, MAX_ZOOM / scale);
+	const { gesture, style, zoomBy } = usePanZoom(content, frame, maxZoom);
 	return (
 		<View style={[styles.stage, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
 			<View style={styles.bar}>
@@ -49,9 +46,7 @@ function Stage({ drawing, onClose }: DiagramViewerProps): ReactNode {
 			</View>
 			<GestureDetector gesture={gesture}>
 				<View collapsable={false} style={[styles.frame, frame]}>
-					<Animated.View style={[content, style]}>
-						<DrawingView drawing={drawing} scale={scale} />
-					</Animated.View>
+					<Animated.View style={[content, style]}>{children}</Animated.View>
 				</View>
 			</GestureDetector>
 		</View>

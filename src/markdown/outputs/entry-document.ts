@@ -1,0 +1,44 @@
+import { textToMarkdown } from "@/src/capture/html/escape";
+import type { Block } from "@/src/types/block";
+import type { Entry } from "@/src/types/entry";
+import { placeLines, voiceLine } from "./notebook-offers";
+
+function fileSection(noun: string, { fileName, ocrText }: Block): string {
+	const caption = textToMarkdown(fileName ? `${noun}: ${fileName}` : noun);
+	const text = ocrText === null ? "(Its text could not be read.)" : textToMarkdown(ocrText);
+	return [`**${caption}**`, text].filter(Boolean).join("\n\n");
+}
+
+function sectionOfBlock(block: Block): string {
+	switch (block.type) {
+		case "text":
+			return block.text?.trimEnd() ?? "";
+		case "image":
+			return fileSection("Image", block);
+		case "pdf":
+			return fileSection("PDF", block);
+		case "location":
+			return placeLines(block).map(textToMarkdown).join("\n");
+		case "voice":
+			return textToMarkdown(voiceLine(block));
+	}
+}
+
+/** A whole entry as one Markdown document. An answer is exactly its own text. */
+export function entryDocument(entry: Entry, blocks: Block[]): string {
+	const { kind, title, byline, sourceUrl, remark, bodyMd } = entry;
+	if (kind === "answer")
+		return sourceUrl ? `${bodyMd.trimEnd()}\n\nSource: <${sourceUrl}>` : bodyMd;
+	const heading = `# ${textToMarkdown(title)}`;
+	const body = `${bodyMd}\n`.startsWith(`${heading}\n`) ? bodyMd.slice(heading.length) : bodyMd;
+	return [
+		heading,
+		byline && textToMarkdown(byline),
+		sourceUrl && `Source: <${sourceUrl}>`,
+		remark && `> ${textToMarkdown(remark)}`,
+		body.replace(/^\n+/, ""),
+		...blocks.map(sectionOfBlock),
+	]
+		.filter(Boolean)
+		.join("\n\n");
+}

@@ -1,0 +1,65 @@
+import type { Definitions } from "../definitions";
+import { inlineText } from "../inline";
+import type { Container, Leaf } from "../leaves";
+import { cellsOf } from "../tables";
+
+function markerOf(container: Container): string {
+	switch (container.kind) {
+		case "bullet":
+			return "• ";
+		case "number":
+			return `${container.number}. `;
+		case "task":
+			return container.isDone ? "☑ " : "☐ ";
+		case "footnote":
+			return `[${container.label}] `;
+		case "quote":
+			return "";
+	}
+}
+
+function wordsOf(leaf: Leaf, definitions: Definitions): string {
+	switch (leaf.kind) {
+		case "paragraph":
+		case "heading":
+			return inlineText(leaf.text, definitions);
+		case "code":
+		case "diagram":
+			return leaf.code;
+		case "formula":
+			return leaf.tex.trim();
+		case "image":
+			return leaf.label;
+		case "table":
+			return leaf.table.lines
+				.map((line) =>
+					cellsOf(leaf.table, line)
+						.map((cell) => inlineText(cell, definitions))
+						.join("\t"),
+				)
+				.join("\n");
+		case "rule":
+			return "";
+	}
+}
+
+function isInList(leaf: Leaf | undefined): boolean {
+	return leaf?.containers.some(({ kind }) => kind !== "quote") ?? false;
+}
+
+/** Text for a place that knows no Markdown. Paragraphs stay apart and lists keep their numbers. */
+export function pastableText(leaves: Leaf[], definitions: Definitions): string {
+	const shown = leaves.filter(({ kind }) => kind !== "rule");
+	return shown
+		.map((leaf, index) => {
+			const markers = leaf.containers.map(markerOf);
+			const indents = markers.map((marker) => " ".repeat(marker.length));
+			const lead = leaf.containers.map(
+				({ isFirstLeaf }, depth) => (isFirstLeaf ? markers : indents)[depth],
+			);
+			const gap = isInList(leaf) && isInList(shown[index - 1]) ? "\n" : "\n\n";
+			const words = wordsOf(leaf, definitions).replaceAll("\n", `\n${indents.join("")}`);
+			return (index > 0 ? gap : "") + lead.join("") + words;
+		})
+		.join("");
+}

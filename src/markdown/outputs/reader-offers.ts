@@ -1,0 +1,112 @@
+import { fence } from "@/src/capture/html/code";
+import { isEmbeddedImage } from "../addresses";
+import type { MarkdownDocument, ReaderBlock } from "../blocks";
+import { definitionsUsedBy, sectionOf, tableTexts } from "../excerpts";
+import { inlineText } from "../inline";
+import type { Table } from "../tables";
+import { codeFileName } from "./code-file-name";
+import {
+	imageOffer,
+	linkOffer,
+	type Offer,
+	type Output,
+	offer,
+	textOutput,
+	toCopy,
+	toShare,
+} from "./output";
+import { pastableText } from "./pastable-text";
+import { toCsv, toTsv } from "./spreadsheet";
+
+/** A block's files are named after the nearest heading above it. */
+function stemOf(block: ReaderBlock, { blocks, definitions }: MarkdownDocument): string {
+	const heading = blocks
+		.filter(({ start }) => start <= block.start)
+		.flatMap(({ leaves }) => leaves)
+		.findLast((leaf) => leaf.kind === "heading");
+	return (
+		(heading && inlineText(heading.text, definitions)) ||
+		(block.kind === "prose" ? "text" : block.kind)
+	);
+}
+
+function withDefinitions(markdown: string, document: MarkdownDocument): string {
+	const definitions = definitionsUsedBy(markdown, document);
+	return definitions.length > 0 ? `${markdown}\n\n${definitions.join("\n")}` : markdown;
+}
+
+/** The table as it was written, less the indent or quote marks of what it stands in. */
+function tableMarkdown({ lines: [header, ...rows] }: Table, source: string): string {
+	const [, separator = ""] = source.split(/\r\n?|\n/, 2);
+	return [header, separator.replace(/^[\s>]+/, ""), ...rows].join("\n");
+}
+
+export function readerOffer(block: ReaderBlock, document: MarkdownDocument): Offer {
+	const stem = (): string => stemOf(block, document);
+	const text = (content: string, extension: string): Output =>
+		textOutput(content, `${stem()}.${extension}`);
+	const markdown = (source: string): Output => text(withDefinitions(source, document), "md");
+
+	function drawingOffer(of: "diagram" | "formula", source: string, extension: string): Offer {
+		return offer(of, {
+			copy: () => text(source, extension),
+			more: [
+				toShare("as SVG file", () => ({ kind: "svgFile", of, source, name: `${stem()}.svg` })),
+			],
+		});
+	}
+
+	switch (block.kind) {
+		case "prose": {
+			const plain = (): Output => text(pastableText(block.leaves, document.definitions), "txt");
+			const section = (): Output => markdown(sectionOf(block, document) ?? block.source);
+			const plainChoices = [toCopy("as plain text", plain), toShare("as plain text", plain)];
+			const sectionChoices = [toCopy("whole section", section), toShare("whole section", section)];
+			return offer("text", {
+				copy: () => markdown(block.source),
+				more: block.headingLevel ? [...plainChoices, ...sectionChoices] : plainChoices,
+			});
+		}
+		case "code": {
+			// The parser reads every line ending as a line feed.
+			const code = (): string =>
+				block.code.replaceAll("\n", block.source.includes("\r\n") ? "\r\n" : "\n");
+			const name = (): string => codeFileName(stem(), block.language);
+			return offer("code", {
+				copy: () => textOutput(code(), name()),
+				more: [
+					toCopy("as fenced Markdown", () => text(fence(block.code, block.language), "md")),
+					toShare("as a file", () => ({
+						kind: "textFile",
+						text: `${code()}\n`,
+						name: name(),
+						mimeType: "text/plain",
+					})),
+				],
+			});
+		}
+		case "table": {
+			const cells = (): string[][] => tableTexts(block.table, document);
+			return offer("table", {
+				copy: () => markdown(tableMarkdown(block.table, block.source)),
+				more: [
+					toCopy("for a spreadsheet", () => text(toTsv(cells()), "tsv")),
+					toShare("as CSV file", () => ({
+						kind: "textFile",
+						text: toCsv(cells()),
+						name: `${stem()}.csv`,
+						mimeType: "text/csv",
+					})),
+				],
+			});
+		}
+		case "diagram":
+			return drawingOffer("diagram", block.code, "mmd");
+		case "formula":
+			return drawingOffer("formula", block.tex.trim(), "tex");
+		case "image":
+			return isEmbeddedImage(block.address)
+				? imageOffer(() => ({ address: block.address, name: block.label || stem() }))
+				: linkOffer("image address", block.address, block.label);
+	}
+}
