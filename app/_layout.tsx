@@ -7,6 +7,7 @@ import { ScreenStack } from "@/components/root/screen-stack";
 import { TroubleScreen } from "@/components/root/trouble-screen";
 import { OverlayHost } from "@/components/ui/overlay";
 import { ToastHost } from "@/components/ui/toast";
+import { CapturesProvider } from "@/contexts/captures";
 import { LibraryProvider } from "@/contexts/library";
 import { LockProvider } from "@/contexts/lock";
 
@@ -22,15 +23,17 @@ export default function RootLayout(): ReactNode {
 				waiting={<OpeningScreen />}
 				renderTrouble={(trouble) => <TroubleScreen trouble={trouble} />}
 			>
-				<LockProvider>
-					<LockGate>
-						<OverlayHost>
-							<ScreenStack />
-							<PreparationDialog />
-						</OverlayHost>
-						<ToastHost />
-					</LockGate>
-				</LockProvider>
+				<CapturesProvider>
+					<LockProvider>
+						<LockGate>
+							<OverlayHost>
+								<ScreenStack />
+								<PreparationDialog />
+							</OverlayHost>
+							<ToastHost />
+						</LockGate>
+					</LockProvider>
+				</CapturesProvider>
 			</LibraryProvider>
 		</AppFrame>
 	);

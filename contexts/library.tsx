@@ -40,6 +40,8 @@ export function LibraryProvider({
 }: LibraryProviderProps): ReactNode {
 	const state = useSyncExternalStore(opening.subscribe, opening.get);
 	useEffect(() => {
+		// What an earlier run left decrypted goes, whether or not the library opens.
+		storage.scratch.sweep().catch(() => undefined);
 		void reopenLibrary();
 		return () => {
 			const last = opening.get();

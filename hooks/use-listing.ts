@@ -1,0 +1,59 @@
+import { useEffect, useRef, useState, useSyncExternalStore } from "react";
+import type { Listing } from "@/src/actions/listing";
+import type { Chip } from "@/src/types/entry";
+import { tagFilter } from "./handoff";
+
+const TYPING_PAUSE_MS = 250;
+
+export interface ListingControls {
+	listing: Listing;
+	typed: string;
+	setTyped(text: string): void;
+	setChip(chip: Chip): void;
+	clearTag(): void;
+	/** Goes up with each new entry, for which the list starts again from its top. */
+	additions: number;
+}
+
+function clearTag(): void {
+	tagFilter.set(null);
+}
+
+/** The home screen's search text and filters. The query follows the typing after a pause. */
+export function useListing(entryCount: number | undefined): ListingControls {
+	const [typed, setTyped] = useState("");
+	const [query, setQuery] = useState("");
+	const [chip, setChip] = useState<Chip>("all");
+	const tag = useSyncExternalStore(tagFilter.subscribe, tagFilter.get);
+
+	useEffect(() => {
+		const timer = setTimeout(() => setQuery(typed.trim()), typed ? TYPING_PAUSE_MS : 0);
+		return () => clearTimeout(timer);
+	}, [typed]);
+
+	// Choosing a tag lists all its entries, whatever was searched for before.
+	useEffect(
+		() =>
+			tagFilter.subscribe(() => {
+				if (tagFilter.get() === null) return;
+				setTyped("");
+				setChip("all");
+			}),
+		[],
+	);
+
+	// What was just added must be in sight when the owner comes back.
+	const [additions, setAdditions] = useState(0);
+	const lastCount = useRef(entryCount);
+	useEffect(() => {
+		const grew = (entryCount ?? 0) > (lastCount.current ?? Number.POSITIVE_INFINITY);
+		lastCount.current = entryCount;
+		if (!grew) return;
+		setTyped("");
+		setChip("all");
+		clearTag();
+		setAdditions((count) => count + 1);
+	}, [entryCount]);
+
+	return { listing: { query, chip, tag }, typed, setTyped, setChip, clearTag, additions };
+}

@@ -1,0 +1,50 @@
+import { useEffect, useRef, useState } from "react";
+import { useLibrary } from "@/contexts/library";
+import { type LibraryRow, type Listing, type RowPage, readRows } from "@/src/actions/listing";
+
+const PAGE_SIZE = 30;
+
+interface PagedRows {
+	/** What the rows answer. It lags behind the listing asked for, and is null before the first read. */
+	listing: Listing | null;
+	rows: LibraryRow[];
+	failed: boolean;
+}
+
+/** The library's rows or a search's results, a page at a time, kept current. */
+export function usePagedRows({ query, chip, tag }: Listing): PagedRows & { loadMore(): void } {
+	const library = useLibrary();
+	const [paged, setPaged] = useState<PagedRows>({ listing: null, rows: [], failed: false });
+	const more = useRef<() => void>(undefined);
+
+	useEffect(() => {
+		const listing = { query, chip, tag };
+		let shown: RowPage = { rows: [], readNext: null };
+		let latest = 0;
+		function show(reading: Promise<RowPage>, kept: LibraryRow[]): void {
+			latest += 1;
+			const turn = latest;
+			shown = { ...shown, readNext: null };
+			reading.then(
+				({ rows, readNext }) => {
+					if (turn !== latest) return;
+					shown = { rows: [...kept, ...rows], readNext };
+					setPaged({ listing, rows: shown.rows, failed: false });
+				},
+				() => turn === latest && setPaged({ listing, rows: shown.rows, failed: true }),
+			);
+		}
+		// As many rows as were shown, so that the list keeps its position.
+		const reload = (): void =>
+			show(readRows(library, listing, Math.max(PAGE_SIZE, shown.rows.length)), []);
+		more.current = () => shown.readNext && show(shown.readNext(PAGE_SIZE), shown.rows);
+		reload();
+		const unsubscribe = library.changes.subscribe(reload);
+		return () => {
+			latest += 1;
+			unsubscribe();
+		};
+	}, [library, query, chip, tag]);
+
+	return { ...paged, loadMore: () => more.current?.() };
+}

@@ -1,0 +1,85 @@
+import { joinBytes } from "@/src/device/files/bytes";
+import type { PageResponse, WebPage } from "@/src/device/web-page/contract";
+import type { Job } from "@/src/types/job";
+import { OwnerError, stopIfCancelled } from "@/src/utils/errors";
+
+const TIME_LIMIT_MS = 15_000;
+const MAX_PAGE_BYTES = 10 * 1024 * 1024;
+const LOOPBACK = /^http:\/\/(localhost|127(\.\d+){3}|\[::1\])(:\d+)?([/?#]|$)/i;
+const TEXT_TYPE = /^\s*(text\/(html|plain|(x-)?markdown)|application\/xhtml\+xml)\b/i;
+
+/** The page did not arrive, and another try may bring it. */
+export class FetchFailed extends OwnerError {}
+
+export interface Download {
+	/** Where the redirects ended. */
+	url: string;
+	contentType: string | null;
+	/** Null for a file that is no page or text, which is left unread. */
+	bytes: Uint8Array | null;
+}
+
+function secured(url: string): string {
+	return LOOPBACK.test(url) ? url : url.replace(/^http:/i, "https:");
+}
+
+function meaningOf(status: number): string {
+	if (status === 404 || status === 410) return "The page was not found";
+	return status >= 500 ? "The site has a problem" : "The site refused to send the page";
+}
+
+async function readBody({ body, length }: PageResponse, job: Job): Promise<Uint8Array> {
+	const reader = body?.getReader();
+	const chunks: Uint8Array[] = [];
+	let received = 0;
+	while (Math.max(received, length ?? 0) <= MAX_PAGE_BYTES) {
+		const chunk = (await reader?.read())?.value;
+		if (!chunk) return joinBytes(chunks);
+		chunks.push(chunk);
+		received += chunk.length;
+		if (length) job.onProgress?.(Math.min(1, received / length));
+	}
+	throw new OwnerError("The page is larger than 10 MB, so only its link was kept.");
+}
+
+async function receive(
+	webPage: WebPage,
+	url: string,
+	signal: AbortSignal,
+	job: Job,
+): Promise<Download> {
+	const response = await webPage.get(secured(url), signal);
+	const { status, contentType } = response;
+	if (status >= 300) throw new FetchFailed(`${meaningOf(status)} (error ${status}).`);
+	const readable = !contentType || TEXT_TYPE.test(contentType);
+	return { url: response.url, contentType, bytes: readable ? await readBody(response, job) : null };
+}
+
+/** The one GET, within 15 seconds for the whole body and 10 MB. */
+export async function downloadPage(webPage: WebPage, url: string, job: Job): Promise<Download> {
+	stopIfCancelled(job.signal);
+	const request = new AbortController();
+	const hangUp = (): void => request.abort();
+	const timer = setTimeout(hangUp, TIME_LIMIT_MS);
+	job.signal?.addEventListener("abort", hangUp);
+	// Raced, so that the limit holds even if a stalled read ignores the signal.
+	const hungUp = new Promise<never>((_, reject) =>
+		request.signal.addEventListener("abort", reject),
+	);
+	try {
+		return await Promise.race([hungUp, receive(webPage, url, request.signal, job)]);
+	} catch (error) {
+		stopIfCancelled(job.signal);
+		if (error instanceof OwnerError) throw error;
+		if (request.signal.aborted) throw new FetchFailed("The page took longer than 15 seconds.");
+		throw new FetchFailed(
+			(await webPage.isOffline())
+				? "You were offline."
+				: "The site could not be reached, or it refused the connection.",
+		);
+	} finally {
+		clearTimeout(timer);
+		job.signal?.removeEventListener("abort", hangUp);
+		hangUp();
+	}
+}

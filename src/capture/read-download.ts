@@ -1,0 +1,33 @@
+import { decodePage } from "./article/decode";
+import { type Article, extractArticle } from "./article/extract";
+import { textToMarkdown } from "./html/escape";
+import { titleOf } from "./title";
+
+/** Indentation or columns, which prose would collapse. */
+const LAID_OUT = /^[ \t]+\S|\S(\t| {3,})\S/m;
+
+function fenced(text: string): string {
+	let fence = "```";
+	for (const [run] of text.matchAll(/`{3,}/g)) if (run.length >= fence.length) fence = `${run}\``;
+	return `${fence}\n${text.replace(/\n$/, "")}\n${fence}`;
+}
+
+function readText(text: string, isMarkdown: boolean): Article {
+	const markdown = isMarkdown ? text : LAID_OUT.test(text) ? fenced(text) : textToMarkdown(text);
+	return {
+		title: titleOf(markdown),
+		byline: null,
+		description: null,
+		markdown,
+		outcome: "article",
+	};
+}
+
+/** What a fetched web page or text file holds. Throws `OwnerError` past the nesting limit. */
+export function readDownload(bytes: Uint8Array, contentType: string | null, url: string): Article {
+	const text = decodePage(bytes, contentType);
+	if (!contentType || /html/i.test(contentType) || !text.trim()) return extractArticle(text, url);
+	// Code hosts serve Markdown files as plain text.
+	const isMarkdown = /markdown/i.test(contentType) || /^[^?#]*\.(md|markdown)([?#]|$)/i.test(url);
+	return readText(text.replace(/\r\n?/g, "\n"), isMarkdown);
+}
