@@ -3,6 +3,7 @@ import { inlineText } from "@/src/markdown/inline";
 import { plainText } from "@/src/markdown/plain-text";
 import { MAX_TITLE_LENGTH } from "@/src/types/entry";
 import { cutBetweenCharacters } from "@/src/utils/characters";
+import { oneLine } from "@/src/utils/one-line";
 import { lineKinds } from "./paste/code-lines";
 
 const OPENING_LENGTH = 60;
@@ -11,8 +12,6 @@ const PARSED_LENGTH = 16_384;
 const HEADING_LINE = /^#{1,6} \S/m;
 /** A copied chat puts a heading over each turn. */
 const SPEAKER = /^\S+ said:?$/;
-
-const oneLine = (text: string): string => text.replace(/\s+/g, " ").trim();
 
 function firstHeading(markdown: string): string | undefined {
 	const { blocks, definitions } = splitBlocks(markdown.slice(0, PARSED_LENGTH));

@@ -23,7 +23,9 @@ const WORDS_SAMPLED = 200;
 
 /** Guards against HTML that holds only a part of the selection, or something else altogether. */
 function keepsTheWords(markdown: string, text: string): boolean {
-	const words = text.split(/[\s!-/:-@[-`{-~]+/).filter((word) => word.length > 2 && !/\d/.test(word));
+	const words = text
+		.split(/[\s!-/:-@[-`{-~]+/)
+		.filter((word) => word.length > 2 && !/\d/.test(word));
 	const step = Math.ceil(words.length / WORDS_SAMPLED);
 	const sample = words.filter((_, at) => at % step === 0);
 	return sample.filter((word) => markdown.includes(word)).length >= sample.length * 0.4;

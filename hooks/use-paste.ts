@@ -1,0 +1,48 @@
+import { router } from "expo-router";
+import { showToast } from "@/components/ui/toast";
+import { useCaptures } from "@/contexts/captures";
+import { type Pasted, routeOf } from "@/src/capture/paste/read-paste";
+import { clipboard } from "@/src/device/clipboard";
+import { messageFor } from "@/src/utils/errors";
+import { createSignal } from "@/src/utils/signal";
+
+export interface PasteRequest extends Pasted {
+	/** Shared text, unlike the clipboard's, cannot be had again with one tap. */
+	isShared?: boolean;
+	/** The link card that the text is for. */
+	cardId?: string;
+}
+
+/** What the preview shows, for as long as it is open. */
+export const previewed = createSignal<PasteRequest | null>(null);
+
+/** Sends a link to article capture and other text to the preview. */
+export function useTakeText(): (request: PasteRequest) => Promise<void> {
+	const { captureLink } = useCaptures();
+	return async (request) => {
+		const found = routeOf(request);
+		if (found.route === "empty") {
+			showToast(request.isShared ? "The share was empty" : "Clipboard is empty");
+		} else if (found.route !== "article") {
+			if (previewed.get()) return;
+			previewed.set(request);
+			router.push("/paste");
+		} else if (request.cardId) {
+			showToast("The clipboard holds a link. Copy the page's text first.");
+		} else {
+			await captureLink(found.url, found.remark).catch((error: unknown) =>
+				showToast(messageFor(error, "The link could not be saved")),
+			);
+		}
+	};
+}
+
+/** Reads the clipboard and routes it. With an id, its text fills that link card. */
+export function usePaste(): (cardId?: string) => Promise<void> {
+	const takeText = useTakeText();
+	return (cardId) =>
+		clipboard.read().then(
+			(content) => takeText({ ...content, cardId }),
+			(error: unknown) => showToast(messageFor(error, "The clipboard could not be read")),
+		);
+}
