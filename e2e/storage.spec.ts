@@ -1,6 +1,12 @@
 import type { Page } from "@playwright/test";
 import { buildSync } from "esbuild";
+import { requireLibrary } from "@/scripts/require-library";
+import { contentsOf, fillWithSamples } from "@/scripts/sample-library";
 import { STORAGE_CONTRACT } from "@/src/__tests__/support/storage-contract";
+import { exportArchive } from "@/src/actions/archive-export";
+import { importArchive } from "@/src/actions/archive-import";
+import { readAll } from "@/src/device/files/bytes";
+import { nodeStorage } from "@/src/device/storage/node";
 import { expect, test } from "./support/test";
 
 const [bundle] = buildSync({
@@ -8,6 +14,10 @@ const [bundle] = buildSync({
 		contents: `
 			export { STORAGE_CONTRACT } from "@/src/__tests__/support/storage-contract";
 			export { openLibrary } from "@/src/actions/open-library";
+			export { exportArchive } from "@/src/actions/archive-export";
+			export { importArchive } from "@/src/actions/archive-import";
+			export { contentsOf } from "@/scripts/sample-library";
+			export { readAll } from "@/src/device/files/bytes";
 			export { storage } from "@/src/device/storage";`,
 		resolveDir: ".",
 	},
@@ -50,4 +60,31 @@ test("a second tab is refused until the first has closed, and nothing is lost", 
 		expect(await ask(second, "SELECT * FROM t")).toEqual([{ word: "kept" }]);
 		await loadDevices(second);
 	}
+});
+
+test("an archive goes from SQLCipher to the browser and back", async ({ page }) => {
+	const storage = nodeStorage();
+	const [first, last] = [await requireLibrary(storage), await requireLibrary(nodeStorage())];
+	await fillWithSamples(first);
+	const sent = await readAll(storage.scratch.read(await exportArchive(first, storage, "there")));
+
+	await loadDevices(page);
+	const seen = await page.evaluate(async (bytes) => {
+		const { storage } = devices;
+		const { library } = await devices.openLibrary(storage);
+		const file = await storage.scratch.write("a", "", (sink) => sink.write(bytes));
+		const refusal = await devices.importArchive(library, storage, file, "wrong").catch(String);
+		await devices.importArchive(library, storage, file, "there");
+		const exported = await devices.exportArchive(library, storage, "back");
+		const archive = await devices.readAll(storage.scratch.read(exported));
+		const folders = await Array.fromAsync((await navigator.storage.getDirectory()).keys());
+		return { refusal, archive, folders, contents: await devices.contentsOf(library) };
+	}, sent);
+	expect(seen.refusal).toContain("passphrase does not open");
+	expect(seen.folders.sort()).toEqual(["database", "media"]);
+	expect(seen.contents).toEqual(await contentsOf(first));
+
+	const returned = await storage.scratch.write("a", "", (sink) => sink.write(seen.archive));
+	await importArchive(last, storage, returned, "back");
+	expect(await contentsOf(last)).toEqual(seen.contents);
 });

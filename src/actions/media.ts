@@ -1,6 +1,6 @@
 import type { Scratch } from "@/src/device/scratch/contract";
 import type { Library } from "@/src/stores/library";
-import { MediaDamaged } from "@/src/stores/media";
+import { extensionOf, MediaDamaged } from "@/src/stores/media";
 import type { Block } from "@/src/types/block";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
@@ -14,9 +14,10 @@ export async function decryptToScratch(
 ): Promise<PlainFile> {
 	if (!filePath) throw new MediaDamaged();
 	// Other apps go by the extension, and a picture's may have changed when it was compressed.
-	const extension = filePath.slice(filePath.lastIndexOf("."));
 	const stem = fileName?.replace(/\.[a-z][a-z\d]{1,4}$/i, "") ?? "";
-	return scratch.write(stem + extension, mimeType ?? "application/octet-stream", (sink) =>
-		library.media.readInto(filePath, sink, job),
+	return scratch.write(
+		`${stem}.${extensionOf(filePath)}`,
+		mimeType ?? "application/octet-stream",
+		(sink) => library.media.readInto(filePath, sink, job),
 	);
 }

@@ -9,6 +9,7 @@ import { createChangeFeed } from "@/src/stores/changes";
 import { DATABASE_FOLDER, type Library } from "@/src/stores/library";
 import { createMediaStore, MEDIA_FOLDER } from "@/src/stores/media";
 import { migrate, NewerLibraryError } from "@/src/stores/migrations";
+import { finishInterruptedWork } from "./tidy";
 
 export type Trouble =
 	| "keystore-error"
@@ -80,6 +81,8 @@ export async function openLibrary(storage: Storage): Promise<Opening> {
 		await migrate(db);
 		const changes = createChangeFeed();
 		const library = { db, media, cipher, files, changes, now: () => new Date(), close: db.close };
+		// A full disk or a damaged page must not keep the owner from the rest. The next launch tries again.
+		await finishInterruptedWork(library).catch(() => undefined);
 		return { status: "open", library };
 	} catch (cause) {
 		await db?.close().catch(() => undefined);

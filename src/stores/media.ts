@@ -24,6 +24,14 @@ export interface MediaStore {
 	remove(path: string): Promise<void>;
 }
 
+export function mediaPath(entryId: string, blockId: string, extension: string): string {
+	return `${MEDIA_FOLDER}/${entryId}/${blockId}.${extension}`;
+}
+
+export function extensionOf(path: string): string {
+	return path.slice(path.lastIndexOf(".") + 1);
+}
+
 function damaged(): never {
 	throw new MediaDamaged();
 }

@@ -1,4 +1,5 @@
 import { toHex } from "@exodus/bytes/hex.js";
+import { createQueue } from "@/src/utils/queue";
 import type { DatabaseKey, Db, Driver, Sql, SqlValue } from "./contract";
 import { explained, WrongKey } from "./errors";
 
@@ -38,14 +39,12 @@ async function transact<Result>(sql: Sql, work: (sql: Sql) => Promise<Result>): 
 
 function queued(driver: Driver): Db {
 	const direct = directSql(driver);
-	let last: Promise<unknown> = Promise.resolve();
+	const inTurn = createQueue();
 	let closing: Promise<void> | undefined;
 
 	function hold<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
 		if (closing) return Promise.reject(new Error("The database is closed"));
-		const turn = last.then(() => work(direct));
-		last = turn.catch(() => undefined);
-		return turn;
+		return inTurn(() => work(direct));
 	}
 
 	return {

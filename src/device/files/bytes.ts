@@ -1,4 +1,4 @@
-import type { ByteSource, Fill } from "./contract";
+import type { ByteSink, ByteSource, Fill } from "./contract";
 
 export function bytesSource(bytes: Uint8Array): ByteSource {
 	return {
@@ -64,3 +64,6 @@ export function sliceOf(source: ByteSource, start: number, size: number): ByteSo
 export function readAll(opening: Promise<ByteSource>): Promise<Uint8Array> {
 	return withSource(opening, (source) => source.read(0, source.size));
 }
+
+/** For reading something through only to learn whether it is sound. */
+export const NOWHERE: ByteSink = { write: async () => undefined };

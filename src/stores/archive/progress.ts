@@ -1,0 +1,30 @@
+import type { ByteSource } from "@/src/device/files/contract";
+import type { Job } from "@/src/types/job";
+import { stopIfCancelled } from "@/src/utils/errors";
+
+/** Finer steps than this would redraw the screen for nothing. */
+const STEP = 0.005;
+
+/** Reports one stage's own 0 to 1 as the job's `from` to `to`, and stops a cancelled job. */
+export function stageOf(job: Job, from: number, to: number): (share: number) => void {
+	let reported = from;
+	return (share) => {
+		stopIfCancelled(job.signal);
+		const overall = from + (to - from) * Math.min(1, share);
+		if (overall - reported < STEP) return;
+		reported = overall;
+		job.onProgress?.(overall);
+	};
+}
+
+/** A stage that consists of reading `source` from start to end. */
+export function readAsStage(source: ByteSource, job: Job, from: number, to: number): ByteSource {
+	const report = stageOf(job, from, to);
+	return {
+		...source,
+		async read(offset, length) {
+			report(offset / source.size);
+			return source.read(offset, length);
+		},
+	};
+}
