@@ -1,5 +1,5 @@
 import { disk } from "expo-file-system";
-import { contentsOf, fillWithSamples } from "@/scripts/sample-library";
+import { contentsOf, type EntryContents, fillWithSamples } from "@/scripts/sample-library";
 import { exportArchive } from "@/src/actions/archive-export";
 import { importArchive, restoreArchive } from "@/src/actions/archive-import";
 import { getBlocks, updateBlock } from "@/src/actions/blocks";
@@ -33,10 +33,10 @@ async function device(storage = nodeStorage()) {
 	};
 }
 
-let source;
-let notebookId;
-let archive;
-let exported;
+let source: Awaited<ReturnType<typeof device>>;
+let notebookId: string;
+let archive: Uint8Array;
+let exported: EntryContents[];
 
 beforeAll(async () => {
 	source = await device();

@@ -30,8 +30,8 @@ export async function eachRecord(
 	contents: ByteSource,
 	visit: (record: ReadRecord) => Promise<void>,
 ): Promise<void> {
-	// Loaded on first use, since the validator is large and most launches import nothing.
-	const { recordSchema } = await import("./record-schema");
+	// Loaded here, since the validator is slow to start and most launches need no archive.
+	const { recordSchema }: typeof import("./record-schema") = require("./record-schema");
 	let offset = 0;
 
 	function take(size: number): ByteSource {
