@@ -1,5 +1,1 @@
-import { View } from "react-native";
-
-export default function LibraryRoute() {
-	return <View />;
-}
+export { LibraryScreen as default } from "@/components/library/library-screen";

@@ -37,3 +37,9 @@ export async function saveAnswer(page: Page, markdown: string) {
 export async function search(page: Page, query: string) {
 	await page.getByRole("searchbox", { name: "Search" }).fill(query);
 }
+
+/** From the library: pastes an address, which opens its card. */
+export async function pasteLink(page: Page, url: string) {
+	await setClipboard(page, url);
+	await button(page, "Paste").click();
+}

@@ -1,19 +1,18 @@
 import { decodePage } from "./article/decode";
 import { type Article, extractArticle } from "./article/extract";
+import { fence } from "./html/code";
 import { textToMarkdown } from "./html/escape";
 import { titleOf } from "./title";
 
 /** Indentation or columns, which prose would collapse. */
 const LAID_OUT = /^[ \t]+\S|\S(\t| {3,})\S/m;
 
-function fenced(text: string): string {
-	let fence = "```";
-	for (const [run] of text.matchAll(/`{3,}/g)) if (run.length >= fence.length) fence = `${run}\``;
-	return `${fence}\n${text.replace(/\n$/, "")}\n${fence}`;
-}
-
 function readText(text: string, isMarkdown: boolean): Article {
-	const markdown = isMarkdown ? text : LAID_OUT.test(text) ? fenced(text) : textToMarkdown(text);
+	const markdown = isMarkdown
+		? text
+		: LAID_OUT.test(text)
+			? fence(text.replace(/\n$/, ""), "")
+			: textToMarkdown(text);
 	return {
 		title: titleOf(markdown),
 		byline: null,

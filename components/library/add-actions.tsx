@@ -1,0 +1,65 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { useAttempt } from "@/hooks/use-attempt";
+import { useNewNotebook } from "@/hooks/use-new-notebook";
+import { usePaste } from "@/hooks/use-paste";
+import { SPACE } from "@/theme/sizes";
+import { themedStyles } from "@/theme/use-theme";
+import { PasteButton } from "./paste-button";
+
+interface AddActionsProps {
+	/** One row over the list. Otherwise a column of named buttons, for the empty library. */
+	floating?: boolean;
+}
+
+/** The three ways to add something. */
+export function AddActions({ floating }: AddActionsProps): ReactNode {
+	const styles = useStyles();
+	const paste = usePaste();
+	const newNotebook = useNewNotebook();
+	const { busy, attempt } = useAttempt("");
+	const pasteButton = <PasteButton busy={busy} onPress={() => attempt(() => paste())} />;
+	const notebook = {
+		icon: "edit",
+		label: "New notebook",
+		onPress: () => void newNotebook(),
+	} as const;
+	const scan = {
+		icon: "maximize",
+		label: "Scan text",
+		onPress: () => router.navigate("/scan"),
+	} as const;
+	if (!floating) {
+		return (
+			<>
+				{pasteButton}
+				<Button variant="secondary" {...notebook} />
+				<Button variant="plain" {...scan} />
+			</>
+		);
+	}
+	return (
+		<View style={styles.bar}>
+			<IconButton filled style={styles.raised} {...scan} />
+			{pasteButton}
+			<IconButton filled style={styles.raised} {...notebook} />
+		</View>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	bar: {
+		position: "absolute",
+		left: SPACE.lg,
+		right: SPACE.lg,
+		bottom: SPACE.xl,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACE.md,
+		pointerEvents: "box-none",
+	},
+	raised: { borderWidth: 1, borderColor: colors.border },
+}));

@@ -1,0 +1,44 @@
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import { EntryMenu } from "@/components/entry-menu/entry-menu";
+import type { LibraryRow } from "@/src/actions/listing";
+import type { EntrySummary } from "@/src/types/entry";
+import { SIZE, SPACE } from "@/theme/sizes";
+import { EntryCard } from "./entry-card";
+
+/** Left on, it would hold a newly saved entry above the top edge. */
+const UNANCHORED = { disabled: true };
+
+interface EntryListProps {
+	rows: LibraryRow[];
+	query: string;
+	header: ReactElement | null;
+	onEndReached: () => void;
+}
+
+export function EntryList({ rows, query, header, onEndReached }: EntryListProps): ReactNode {
+	const [chosen, setChosen] = useState<EntrySummary | null>(null);
+	return (
+		<>
+			<FlashList
+				testID="entry-list"
+				data={rows}
+				keyExtractor={({ entry }) => entry.id}
+				renderItem={({ item }) => <EntryCard row={item} query={query} onMenu={setChosen} />}
+				ListHeaderComponent={header}
+				onEndReached={onEndReached}
+				onEndReachedThreshold={2}
+				maintainVisibleContentPosition={UNANCHORED}
+				keyboardDismissMode="on-drag"
+				keyboardShouldPersistTaps="handled"
+				contentContainerStyle={styles.content}
+			/>
+			<EntryMenu entry={chosen} onClose={() => setChosen(null)} />
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	content: { paddingTop: SPACE.lg, paddingBottom: SIZE.control + 2 * SPACE.xl },
+});
