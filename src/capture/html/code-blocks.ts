@@ -12,6 +12,7 @@ import {
 	rewrite,
 	type Tag,
 	textOf,
+	wordsOf,
 } from "./tree";
 import { isControl, isHidden } from "./visibility";
 
@@ -181,8 +182,4 @@ function takeBanner(banner: Tag, inWidget: boolean): string | undefined {
 	if (label !== "" && !(isLanguage && isBanner)) return undefined;
 	erase(banner);
 	return label === "" || label.includes(" ") ? undefined : label.toLowerCase();
-}
-
-function wordsOf(node: HtmlNode): string {
-	return isTag(node) ? node.children.map(wordsOf).filter(Boolean).join(" ") : node.trim();
 }

@@ -31,7 +31,7 @@ export const BLOCKS = names(`
 
 /** Builds the tree of a page or a fragment. Its depth is capped, so walks over it may recurse. */
 export function parseHtml(html: string): Tag {
-	const root = createTag("#root", {}, null);
+	const root = createTag("#root", []);
 	let open = root;
 	let depth = 0;
 	const parser = new Parser(
@@ -40,7 +40,14 @@ export function parseHtml(html: string): Tag {
 				if (++depth > MAX_DEPTH) {
 					throw new OwnerError(`This page is nested more than ${MAX_DEPTH} levels deep.`);
 				}
-				const tag = createTag(name, attributes, open);
+				const tag: Tag = {
+					name,
+					attributes,
+					children: [],
+					parent: open,
+					textLength: 0,
+					tagCount: 0,
+				};
 				open.children.push(tag);
 				open = tag;
 			},
@@ -65,8 +72,8 @@ export function parseHtml(html: string): Tag {
 	return root;
 }
 
-function createTag(name: string, attributes: Tag["attributes"], parent: Tag | null): Tag {
-	return { name, attributes, children: [], parent, textLength: 0, tagCount: 0 };
+export function createTag(name: string, children: HtmlNode[]): Tag {
+	return { name, attributes: {}, children, parent: null, textLength: 0, tagCount: 0 };
 }
 
 /** Turns a tag into another in place. */
@@ -100,6 +107,20 @@ export function textOf(node: HtmlNode): string {
 /** Its text on one line. */
 export function lineOf(node: HtmlNode): string {
 	return textOf(node).replace(/\s+/g, " ").trim();
+}
+
+/** Its text on one line, with a space wherever a tag begins or ends. */
+export function wordsOf(node: HtmlNode): string {
+	const texts: string[] = [];
+	const gather = (inner: HtmlNode): void => {
+		if (isTag(inner)) inner.children.forEach(gather);
+		else texts.push(inner);
+	};
+	gather(node);
+	return texts
+		.join(" ")
+		.replace(/\s{2,}|[^\S ]/g, " ")
+		.trim();
 }
 
 export function findTag(within: Tag, matches: (tag: Tag) => boolean): Tag | undefined {

@@ -5,7 +5,7 @@ const NEVER_TEXT = names(`
 	select textarea datalist rp noframes source`);
 
 const HIDING_CLASS =
-	/(?:^|\s)(?:[\w-]*(?:sr-only|visually-?hidden|screen-?reader[\w-]*)|offscreen|hidden|hide|d-none|is-hidden|invisible)(?:\s|$)/i;
+	/(?:^|\s)(?:[\w-]*(?:sr-only|visually-?hidden|screen-?reader[\w-]*|invisible)|offscreen|hidden|hide|d-none|is-hidden)(?:\s|$)/i;
 /** Utility classes that show it again on a wider screen. */
 const SHOWING_CLASS = /:(?:block|flex|grid|inline|table)|\bd-\w\w-(?!none)/;
 

@@ -1,0 +1,79 @@
+import {
+	ancestorsOf,
+	BLOCKS,
+	findTag,
+	findTags,
+	type HtmlNode,
+	hasClass,
+	isTag,
+	lineOf,
+	type Tag,
+} from "../html/tree";
+import { DATE } from "./furniture";
+import type { Metadata } from "./metadata";
+
+const MAX_BYLINE_LENGTH = 200;
+const MAX_LABEL_LENGTH = 60;
+const AUTHOR_CLASS = /author|byline|user-?_?name|creator|autor|auteur/i;
+const INTRODUCTION =
+	/^(?:(?:written|posted|published|text|words|about|the) ){0,2}(?:by|von|por|par|door|author|autor)\b:?\s*/i;
+const TYPED_BYLINE = /^(?:By|Von|Por|Par) [A-ZÀ-Þ]\S* [A-ZÀ-Þ].*[^.:]$/;
+
+/** The author that the page declares, or else the one that it shows near the title. */
+export function findByline(root: Tag, heading: Tag | undefined, metadata: Metadata): string {
+	const declared = metadata.author.replace(INTRODUCTION, "");
+	if (
+		/^[^,]/.test(declared) &&
+		declared !== metadata.siteName &&
+		declared.length <= MAX_BYLINE_LENGTH
+	) {
+		return declared;
+	}
+	for (const around of heading ? ancestorsOf(heading, 5) : [root]) {
+		const typed = (): string =>
+			lineOf(findTag(around, isTypedByline) ?? "").replace(INTRODUCTION, "");
+		const shown = findAuthor(around, /comment|related|sidebar/i) || typed();
+		if (shown) return shown;
+	}
+	return "";
+}
+
+function isTypedByline(tag: Tag): boolean {
+	const isLine = BLOCKS.has(tag.name) && tag.textLength < MAX_LABEL_LENGTH && tag.tagCount < 8;
+	return isLine && TYPED_BYLINE.test(lineOf(tag));
+}
+
+/** The first name that markup calls an author's, outside the parts whose class matches `skip`. */
+export function findAuthor(within: Tag, skip?: RegExp): string {
+	const isSkipped = (tag: Tag): boolean =>
+		skip !== undefined && hasClass(tag, skip) && tag.textLength < within.textLength / 2;
+	for (const tag of findTags(within, (one) => isSkipped(one) || isAuthor(one))) {
+		const name = isSkipped(tag) ? undefined : labelsIn(tag).find(isName);
+		if (name) return name;
+	}
+	return "";
+}
+
+function isAuthor(tag: Tag): boolean {
+	const { rel, itemprop } = tag.attributes;
+	if (tag.textLength > MAX_BYLINE_LENGTH || tag.tagCount > 60) return false;
+	return rel === "author" || itemprop === "author" || hasClass(tag, AUTHOR_CLASS);
+}
+
+export function isName(label: string): boolean {
+	return (
+		/[^\d\s#.,:/-]/.test(label) &&
+		!/^[A-Z]{2}$/.test(label) &&
+		label.split(" ").length <= 7 &&
+		!DATE.test(label)
+	);
+}
+
+/** The short texts in a node, without the signs between them or a leading "By". */
+export function labelsIn(node: HtmlNode): string[] {
+	if (isTag(node)) return node.children.flatMap(labelsIn);
+	const text = lineOf(node);
+	if (text.length > MAX_LABEL_LENGTH) return [];
+	const label = text.replace(/^[\s,·•»|-]+|[\s,·•»|-]+$/g, "").replace(INTRODUCTION, "");
+	return label.length > 1 ? [label] : [];
+}
