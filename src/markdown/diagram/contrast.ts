@@ -13,8 +13,9 @@ import { inherited } from "./for-phones";
 
 const BLACK: Rgba = [0, 0, 0, 1];
 const WHITE: Rgba = [255, 255, 255, 1];
-const TEXT_CONTRAST = 4.6;
-const LINE_CONTRAST = 3;
+const TEXT_CONTRAST = 4.5;
+const FAINTEST_LINE = 2.5;
+const LINE_CONTRAST = 7;
 /** Leaves room for coloured lines and labels on a panel. */
 const PANEL_CONTRAST = 12;
 
@@ -52,13 +53,15 @@ function mutePanel(group: Element, page: Rgba): void {
 }
 
 function inkLabels(group: Element, page: Rgba): void {
-	const parts = DomUtils.findAll(({ name }) => name !== "g", group.children);
-	const isText = ({ name }: Element): boolean => name === "text" || name === "tspan";
-	const fills = parts.filter((part) => !isText(part)).map((part) => paintOf(part, "fill", page));
-	const backdrop = fills.find(Boolean) ?? page;
-	for (const text of parts.filter(isText)) {
+	const shapes = DomUtils.findAll(
+		({ name }) => /^(rect|path|circle|ellipse|polygon)$/.test(name),
+		group.children,
+	);
+	const backdrop = shapes.map((shape) => paintOf(shape, "fill", page)).find(Boolean) ?? page;
+	for (const text of DomUtils.findAll(({ name }) => /^(text|tspan)$/.test(name), group.children)) {
 		const fill = paintOf(text, "fill", backdrop) ?? BLACK;
-		text.attribs.fill = setApart(fill, inkFor(backdrop), backdrop, TEXT_CONTRAST);
+		if (contrastRatio(fill, backdrop) < TEXT_CONTRAST)
+			text.attribs.fill = formatColor(inkFor(backdrop));
 	}
 }
 
@@ -66,8 +69,9 @@ function inkEdge(group: Element, page: Rgba): void {
 	for (const part of DomUtils.getElementsByTagName("path", group)) {
 		const name = inherited(part, "stroke") === "none" ? "fill" : "stroke";
 		const colour = paintOf(part, name, page);
-		// An edge that was made invisible only holds the layout together.
-		if (!colour || contrastRatio(colour, page) === 1) continue;
+		// A transparent edge only holds the layout together.
+		const isHidden = parseColor(inherited(part, name) ?? "")?.[3] === 0;
+		if (!colour || isHidden || contrastRatio(colour, page) >= FAINTEST_LINE) continue;
 		part.attribs[name] = setApart(colour, inkFor(page), page, LINE_CONTRAST);
 	}
 }

@@ -1,68 +1,18 @@
-import { type InitializeConfig, type Mermaid, MermaidError } from "@mermaid-js/mermaid-base";
+import { type Mermaid, MermaidError } from "@mermaid-js/mermaid-base";
 import { OwnerError } from "@/src/utils/errors";
 import type { Drawing } from "../drawing/drawing";
 import { parseSvg, readShapes } from "../drawing/read-svg";
 import { keepReadable } from "./contrast";
 import { startEngine } from "./engine";
-import { forPhones, lowerToBaseline } from "./for-phones";
-import { keepAllText, repairSlips, tidySource } from "./slips";
-
-export interface DiagramLook {
-	dark: boolean;
-	/** The colour that the diagram is drawn on. */
-	page: string;
-	width: number;
-}
+import { forPhones, lowerToBaseline, sinkBlendedLinks } from "./for-phones";
+import { configFor, type DiagramLook, turnedToFit } from "./look";
+import { mendSlips } from "./slips/mend";
 
 const MAX_LENGTH = 50_000;
-const MAX_REPAIR_ROUNDS = 20;
 /** Native code takes the first name only. Android maps it to its own sans-serif. */
 const FONT = "Arial, Helvetica, sans-serif";
 
 let engine: Promise<Mermaid> | undefined;
-
-function configFor({ dark, page, width }: DiagramLook): InitializeConfig {
-	const chartWidth = Math.max(width, 420);
-	return {
-		theme: dark ? "dark" : "default",
-		themeVariables: { background: page },
-		// The app's theme and font hold, whatever the diagram asks for.
-		secure: ["theme", "themeVariables", "themeCSS", "darkMode", "fontFamily", "look"],
-		deterministic: true,
-		output: { cssVariables: false },
-		// Mermaid's own sizes are for a desktop page, and shrink to specks on a phone.
-		flowchart: { minNodeWidth: 60, nodeSpacing: 30, rankSpacing: 40, wrappingWidth: 160 },
-		sequence: { width: 90, height: 40, actorMargin: 24, diagramMarginX: 8, mirrorActors: false },
-		gantt: { useWidth: Math.max(width, 560) },
-		pie: { legendPosition: "bottom" },
-		xyChart: { width: chartWidth, height: chartWidth * 0.75 },
-		sankey: { width: chartWidth, height: chartWidth * 0.75 },
-		radar: { width: 320, height: 320 },
-	};
-}
-
-/** The source as Mermaid can read it. When no repair helps, the first fault is the one reported. */
-async function readable(mermaid: Mermaid, original: string): Promise<string> {
-	const tidied = tidySource(original);
-	const type = mermaid.detectType(tidied);
-	let source = keepAllText(tidied, type);
-	let fault: unknown;
-	for (let round = 0; round < MAX_REPAIR_ROUNDS; round++) {
-		try {
-			await mermaid.parse(source);
-			return source;
-		} catch (error) {
-			if (!(error instanceof MermaidError)) throw error;
-			fault = error;
-			const offsets = error.diagnostics.map(({ range }) => range.start);
-			const isUnclosed = /^Unclosed.*Add `end`/.test(error.shortMessage);
-			const repaired = isUnclosed ? `${source}\nend` : repairSlips(source, type, offsets);
-			if (repaired === source) break;
-			source = repaired;
-		}
-	}
-	throw fault;
-}
 
 function reasonFor({ code, line, shortMessage }: MermaidError): string {
 	if (code === "UNSUPPORTED_DIAGRAM")
@@ -77,11 +27,12 @@ export async function drawDiagram(source: string, look: DiagramLook): Promise<Dr
 	engine ??= startEngine();
 	const mermaid = await engine;
 	try {
-		const { svg: markup } = await mermaid.render("diagram", await readable(mermaid, source), {
-			availableWidth: look.width,
-			config: configFor(look),
-		});
-		const svg = parseSvg(markup);
+		const text = turnedToFit(await mendSlips(mermaid, source), look);
+		const options = { availableWidth: look.width, config: configFor(look) };
+		// Unlike `render`, this pair needs no id and gives each diagram's gradients their own.
+		await mermaid.prepare(text, options);
+		const svg = parseSvg(mermaid.renderSync(text, options).svg);
+		sinkBlendedLinks(svg);
 		lowerToBaseline(svg);
 		keepReadable(svg, look.page);
 		const {

@@ -26,6 +26,12 @@ export function lowerToBaseline(svg: Element): void {
 	}
 }
 
+/** Native code cannot blend a Sankey diagram's links with its labels, so they go underneath. */
+export function sinkBlendedLinks(svg: Element): void {
+	const links = DomUtils.findOne(({ attribs }) => attribs.class === "links", svg.children, false);
+	if (links) DomUtils.prependChild(svg, links);
+}
+
 /** Native code centres each span by itself, so every line becomes a text that holds its spans. */
 function linesOf(text: Shape): Shape[] {
 	const lines: Shape[] = [];

@@ -1,4 +1,4 @@
-import type { DiagramLook } from "../diagram/draw";
+import type { DiagramLook } from "../diagram/look";
 import type { FormulaDrawing } from "../formula/draw";
 import type { Drawing } from "./drawing";
 

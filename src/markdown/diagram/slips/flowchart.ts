@@ -1,0 +1,58 @@
+import { quoteLabels } from "./flowchart-labels";
+import { quoted, quoting, type Repair, replacing } from "./repair";
+
+const KEYWORD = String.raw`\b(end|graph|class|style|call|click|default)\b`;
+
+function outsideQuotes(repair: Repair): Repair {
+	return (line: string, above: string): string => {
+		// Each quoted label is set aside, so that a pattern sees the line whole but not inside them.
+		const labels = line.match(/"[^"]*"/g) ?? [];
+		return repair(line.replace(/"[^"]*"/g, "\0"), above).replaceAll(
+			"\0",
+			() => labels.shift() ?? "",
+		);
+	};
+}
+
+/** A note, which only sequence and state diagrams have, becomes a node beside its subject. */
+function noteAsNode(line: string): string {
+	return line.replace(
+		/^\s*note (?:over|(?:left|right) of) (\w+)[\w, ]*:(.+)/i,
+		(_, subject, text) => `${subject} -.- note_${subject}_${text.length}[${quoted(text)}]`,
+	);
+}
+
+function nameSpacedNodes(line: string): string {
+	return line.replace(
+		/(?<=^\s*|[>|&]\s*|---\s*)(?!subgraph|title|note)\w+(?: \w+)+(?=\s*(?:$|;|&|[-=][-=.]))/gi,
+		(name) => `${name.replaceAll(" ", "_")}[${quoted(name)}]`,
+	);
+}
+
+/** A label after a colon, as state and sequence diagrams write it. */
+function labelAfterColon(line: string): string {
+	return line.replace(
+		/(-->|-\.->|==>)\s*(\w+(?:\["[^"]*"\])?)\s*:(?!:)(.+)$/,
+		(_, arrow, target, label) => `${arrow}|${quoted(label)}| ${target}`,
+	);
+}
+
+export const FLOWCHART_REPAIRS: Repair[] = [
+	// A style that cannot be read is left out, which costs only colour.
+	replacing(/^\s*(?:style|classDef|linkStyle|class|click) \w.*/, ""),
+	quoting(/^(\s*subgraph\s+)([^"[]+)$/),
+	noteAsNode,
+	quoteLabels,
+	outsideQuotes(replacing(/(?:%%|\/\/|(?<=^|\s)# ).*/, "")),
+	outsideQuotes(replacing(/(?<![-.=])(?:->|[→⟶]|[—–]-?>)|-->>/g, "-->")),
+	labelAfterColon,
+	outsideQuotes((line) => (/[-=][-=.][->]/.test(line) ? nameSpacedNodes(line) : line)),
+	// A keyword cannot name a node. Under another name it keeps its label.
+	outsideQuotes(replacing(new RegExp(`${KEYWORD}(?=[[({])`, "g"), "$1_")),
+	outsideQuotes(
+		replacing(
+			new RegExp(`(?<=[>|&]\\s*)${KEYWORD}|${KEYWORD}(?=\\s*[-=][-=.])`, "g"),
+			'$1$2_["$1$2"]',
+		),
+	),
+];

@@ -1,0 +1,58 @@
+import { type Mermaid, MermaidError } from "@mermaid-js/mermaid-base";
+import { MISREADINGS, REPAIRS } from "./by-type";
+import type { Repair } from "./repair";
+import { tidySource } from "./tidy";
+
+const MAX_ROUNDS = 20;
+/** A longer line is not prose with a slip in it, and the patterns would be slow on it. */
+const MAX_LINE = 500;
+/** Settings and comments, which are left alone, or else one line. */
+const PIECE = /(^\s*---\n[\s\S]*?\n\s*---|[ \t]*%%(?:\{[\s\S]{0,2000}?\}%%|.*)|\n)|.+/g;
+const LABEL_OVER_TWO_LINES = /\[([^[\]"\n]*)\n([^[\]"\n]*\].*)/g;
+
+/** Repairs the lines that hold one of the offsets in `faults`, or without it every line. */
+function repairLines(source: string, repairs: Repair[] = [], faults?: number[]): string {
+	let mended = "";
+	for (const { 0: piece, 1: leftAlone, index } of source.matchAll(PIECE)) {
+		const isFaulty = faults?.some((at) => at >= index && at <= index + piece.length) ?? true;
+		const chosen = isFaulty && !leftAlone && piece.length <= MAX_LINE ? repairs : [];
+		mended += chosen.reduce((line, repair) => repair(line, mended), piece);
+	}
+	return mended;
+}
+
+function repairFault(
+	source: string,
+	type: string,
+	{ shortMessage, diagnostics }: MermaidError,
+): string {
+	if (/^Unclosed.*Add `end`/.test(shortMessage)) return `${source}\nend`;
+	const joined =
+		type === "flowchart" ? source.replace(LABEL_OVER_TWO_LINES, "[$1<br>$2\n") : source;
+	if (joined !== source) return joined;
+	return repairLines(
+		source,
+		REPAIRS[type],
+		diagnostics.map(({ range }) => range.start),
+	);
+}
+
+/**
+ * The source with the slips of chat answers mended. Lines keep their numbers, and it throws the
+ * first fault that no repair mends.
+ */
+export async function mendSlips(mermaid: Mermaid, original: string): Promise<string> {
+	const tidied = tidySource(original);
+	const [type = ""] = mermaid.detectType(tidied).split("-");
+	let source = repairLines(tidied, MISREADINGS[type]);
+	for (let round = 1; ; round++) {
+		try {
+			await mermaid.parse(source);
+			return source;
+		} catch (error) {
+			const repaired = error instanceof MermaidError ? repairFault(source, type, error) : source;
+			if (repaired === source || round === MAX_ROUNDS) throw error;
+			source = repaired;
+		}
+	}
+}
