@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { PreparationDialog } from "@/components/block-controls/preparation-dialog";
+import { ShareReceiver } from "@/components/incoming/share-receiver";
 import { LockGate } from "@/components/lock/lock-gate";
 import { AppFrame } from "@/components/root/app-frame";
 import { OpeningScreen } from "@/components/root/opening-screen";
@@ -8,6 +9,7 @@ import { TroubleScreen } from "@/components/root/trouble-screen";
 import { OverlayHost } from "@/components/ui/overlay";
 import { ToastHost } from "@/components/ui/toast";
 import { CapturesProvider } from "@/contexts/captures";
+import { IncomingSharesProvider } from "@/contexts/incoming-shares";
 import { LibraryProvider } from "@/contexts/library";
 import { LockProvider } from "@/contexts/lock";
 
@@ -19,22 +21,25 @@ export const unstable_settings = { anchor: "index" };
 export default function RootLayout(): ReactNode {
 	return (
 		<AppFrame>
-			<LibraryProvider
-				waiting={<OpeningScreen />}
-				renderTrouble={(trouble) => <TroubleScreen trouble={trouble} />}
-			>
-				<CapturesProvider>
-					<LockProvider>
-						<LockGate>
-							<OverlayHost>
-								<ScreenStack />
-								<PreparationDialog />
-							</OverlayHost>
-							<ToastHost />
-						</LockGate>
-					</LockProvider>
-				</CapturesProvider>
-			</LibraryProvider>
+			<IncomingSharesProvider>
+				<LibraryProvider
+					waiting={<OpeningScreen />}
+					renderTrouble={(trouble) => <TroubleScreen trouble={trouble} />}
+				>
+					<CapturesProvider>
+						<LockProvider>
+							<LockGate>
+								<OverlayHost>
+									<ScreenStack />
+									<PreparationDialog />
+									<ShareReceiver />
+								</OverlayHost>
+								<ToastHost />
+							</LockGate>
+						</LockProvider>
+					</CapturesProvider>
+				</LibraryProvider>
+			</IncomingSharesProvider>
 		</AppFrame>
 	);
 }

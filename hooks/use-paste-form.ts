@@ -1,11 +1,11 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useState } from "react";
 import { useLibrary } from "@/contexts/library";
 import { wasSavedRecently } from "@/src/actions/entries";
 import { type PasteSource, savePaste } from "@/src/actions/paste";
 import type { Draft, Version } from "@/src/capture/paste/read-paste";
 import { haptics } from "@/src/device/haptics";
-import { messageFor } from "@/src/utils/errors";
 import { goBack, goToLibrary } from "./navigation";
+import { useAttempt } from "./use-attempt";
 
 interface Choices {
 	/** Null until the owner types, so that the title follows the version shown. */
@@ -14,7 +14,7 @@ interface Choices {
 	keepsAsPasted: boolean;
 }
 
-type Stage = "editing" | "saving" | "duplicate" | "saved";
+type Stage = "editing" | "duplicate" | "saved";
 
 export interface PasteForm {
 	choices: Choices;
@@ -22,6 +22,7 @@ export interface PasteForm {
 	isEdited: boolean;
 	shown: Version;
 	stage: Stage;
+	busy: boolean;
 	error: string | null;
 	/** Stops at the "duplicate" stage when the same text was just saved, unless already there. */
 	save(): void;
@@ -34,9 +35,7 @@ export function usePasteForm(draft: Draft, cardId: string | undefined): PasteFor
 	const library = useLibrary();
 	const [choices, setChoices] = useState(FIRST_CHOICES);
 	const [stage, setStage] = useState<Stage>("editing");
-	const [error, setError] = useState<string | null>(null);
-	// A second tap can arrive before the button redraws as busy.
-	const isSaving = useRef(false);
+	const { busy, error, attempt } = useAttempt("The text could not be saved. Try again.");
 	const shown = (choices.keepsAsPasted && draft.asPasted) || draft.cleaned;
 
 	// Leaving waits for a redraw, by which the question about unsaved edits is switched off.
@@ -47,28 +46,20 @@ export function usePasteForm(draft: Draft, cardId: string | undefined): PasteFor
 		else goToLibrary();
 	}, [stage, cardId]);
 
-	async function attempt(): Promise<Stage> {
-		if (stage !== "duplicate") {
-			for (const version of [draft.cleaned, draft.asPasted]) {
-				if (version && (await wasSavedRecently(library, version.markdown))) return "duplicate";
-			}
+	async function isDuplicate(): Promise<boolean> {
+		for (const version of [draft.cleaned, draft.asPasted]) {
+			if (version && (await wasSavedRecently(library, version.markdown))) return true;
 		}
-		const title = choices.title?.trim() || shown.title;
-		await savePaste(library, { markdown: shown.markdown, title, source: choices.source }, cardId);
-		return "saved";
+		return false;
 	}
 
 	async function save(): Promise<void> {
-		if (isSaving.current) return;
-		isSaving.current = true;
-		setStage("saving");
-		setError(null);
-		const next = await attempt().catch((failure: unknown): Stage => {
-			setError(messageFor(failure, "The text could not be saved. Try again."));
-			return "editing";
-		});
-		isSaving.current = next === "saved";
-		setStage(next);
+		if (stage === "saved") return;
+		if (stage === "editing" && (await isDuplicate())) return setStage("duplicate");
+		setStage("editing");
+		const title = choices.title?.trim() || shown.title;
+		await savePaste(library, { markdown: shown.markdown, title, source: choices.source }, cardId);
+		setStage("saved");
 	}
 
 	return {
@@ -77,8 +68,9 @@ export function usePasteForm(draft: Draft, cardId: string | undefined): PasteFor
 		isEdited: choices.title !== null && choices.title !== shown.title,
 		shown,
 		stage,
+		busy: busy || stage === "saved",
 		error,
-		save: () => void save(),
+		save: () => attempt(save),
 		resumeEditing: () => setStage("editing"),
 	};
 }

@@ -30,7 +30,7 @@ export function PastePreview({ request, draft }: PastePreviewProps): ReactNode {
 			/>
 			<View style={styles.footer}>
 				{form.error && <Notice tone="danger" message={form.error} />}
-				<Button label="Save" busy={form.stage === "saving"} onPress={form.save} />
+				<Button label="Save" busy={form.busy} onPress={form.save} />
 			</View>
 			{form.stage === "duplicate" && (
 				<Dialog

@@ -1,5 +1,10 @@
+import { saveLink } from "@/src/actions/capture-article";
+import { getEntry } from "@/src/actions/entries";
+import { savePaste } from "@/src/actions/paste";
 import { draftOf, routeOf } from "@/src/capture/paste/read-paste";
+import { nodeStorage } from "@/src/device/storage/node";
 import { finish } from "@/src/markdown/steps";
+import { requireLibrary } from "../require-library";
 import { answerCases } from "./cases";
 
 interface PasteCase {
@@ -8,10 +13,23 @@ interface PasteCase {
 	html?: string;
 }
 
-export function evaluate(path: string): Promise<Record<string, unknown>> {
-	return answerCases(path, ({ text = "", html }: PasteCase) => {
-		const pasted = { text, html: html ?? null };
+/** Pastes and saves each clipboard in a real library, and reads back what it stored. */
+export async function evaluate(path: string): Promise<Record<string, unknown>> {
+	const library = await requireLibrary(nodeStorage());
+	return answerCases(path, async ({ text, html }: PasteCase) => {
+		const pasted = { text: text ?? "", html: html ?? null };
 		const found = routeOf(pasted);
-		return found.route === "answer" ? { ...found, ...finish(draftOf(pasted)).cleaned } : found;
-	});
+		if (found.route === "empty") return found;
+		const id =
+			found.route === "article"
+				? await saveLink(library, found.url, found.remark)
+				: await savePaste(library, { ...finish(draftOf(pasted)).cleaned, source: "AI chat" });
+		const entry = await getEntry(library, id);
+		return {
+			route: found.route,
+			url: entry?.sourceUrl,
+			title: entry?.title,
+			markdown: entry?.bodyMd,
+		};
+	}).finally(() => library.close());
 }

@@ -14,12 +14,13 @@ export async function savePaste(
 	library: Library,
 	{ markdown, title, source }: ChosenText,
 	cardId?: string,
-): Promise<void> {
+): Promise<string> {
 	const text = { title, bodyMd: markdown };
 	if (cardId && (await getEntry(library, cardId))) {
 		const kind = source === "AI chat" ? "answer" : "article";
 		const filled = { ...text, kind, state: "ready", tries: 0, failureReason: null } as const;
-		return reviseEntry(library, cardId, () => filled);
+		await reviseEntry(library, cardId, () => filled);
+		return cardId;
 	}
-	await createEntry(library, { ...text, kind: "answer", sourceLabel: source });
+	return createEntry(library, { ...text, kind: "answer", sourceLabel: source });
 }

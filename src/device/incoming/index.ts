@@ -1,0 +1,53 @@
+import { addEventListener, getLinkingURL } from "expo-linking";
+import { getShareExtensionKey, ShareIntentModule } from "expo-share-intent";
+import { AppState, Platform } from "react-native";
+import { createQueue } from "@/src/utils/queue";
+import type { Incoming, Share } from "./contract";
+import { sharesIn } from "./payload";
+import { isShareLink } from "./share-link";
+
+const UNREADABLE: Share = { kind: "unreadable" };
+/** Android's own copy of a file failed. The share still follows, and we copy from its address. */
+const PATH_ERROR = /^cannot retreive absoluteFilePath/;
+
+/** Asks for a waiting share, which then arrives as an event. */
+async function askFor(link: string | null): Promise<void> {
+	if (Platform.OS === "android") await ShareIntentModule?.getShareIntent("");
+	if (Platform.OS !== "ios" || !link || !isShareLink(link)) return;
+	await ShareIntentModule?.getShareIntent(link);
+	// iOS keeps the share in its preferences, and would hand it over again.
+	await ShareIntentModule?.clearShareIntent(getShareExtensionKey());
+}
+
+// The library's hook is not used: it keeps only the later of two shares, forgets one when a
+// biometric prompt appears, and hides the addresses that tell equally named files apart.
+export const incoming: Incoming = {
+	watch(listener) {
+		const inOrder = createQueue();
+		const oneAtATime = createQueue();
+
+		function report(shares: Promise<Share[]>): void {
+			const settled = shares.catch(() => [UNREADABLE]);
+			void inOrder(async () => {
+				for (const share of await settled) listener(share);
+			});
+		}
+		const reportFailure = (): void => report(Promise.resolve([UNREADABLE]));
+		const collect = (link: string | null): void =>
+			void oneAtATime(() => askFor(link)).catch(reportFailure);
+
+		const subscriptions = [
+			ShareIntentModule?.addListener("onChange", ({ value }) => report(sharesIn(value))),
+			ShareIntentModule?.addListener("onError", ({ value }) => {
+				if (!PATH_ERROR.test(value)) reportFailure();
+			}),
+			addEventListener("url", ({ url }) => collect(url)),
+			// Android can start a new activity for a share while JavaScript goes on running.
+			AppState.addEventListener("change", (state) => state === "active" && collect(null)),
+		];
+		collect(getLinkingURL());
+		return () => {
+			for (const subscription of subscriptions) subscription?.remove();
+		};
+	},
+};
