@@ -1,40 +1,31 @@
 import { useEffect, useRef, useState } from "react";
 import type { Job } from "@/src/types/job";
-import { Cancelled } from "@/src/utils/errors";
+import { useAttempt } from "./use-attempt";
 
 interface JobRunner {
-	running: boolean;
+	busy: boolean;
 	/** From 0 to 1, or null until the job first reports. */
 	share: number | null;
-	/** Why the last run failed, or null. */
-	error: unknown;
-	/** Does nothing while a run is under way. */
+	error: string | null;
 	run(work: (job: Job) => Promise<void>): void;
 }
 
-/** Runs one piece of slow work at a time, and cancels it when the component goes away. */
-export function useJob(): JobRunner {
-	const [running, setRunning] = useState(false);
+/** An attempt that reports its progress, and is cancelled when the component goes away. */
+export function useJob(fallback: string): JobRunner {
+	const { busy, error, attempt } = useAttempt(fallback);
 	const [share, setShare] = useState<number | null>(null);
-	const [error, setError] = useState<unknown>(null);
-	const current = useRef<AbortController | null>(null);
+	const current = useRef<AbortController>(null);
 	useEffect(() => () => current.current?.abort(), []);
 
 	function run(work: (job: Job) => Promise<void>): void {
-		if (current.current) return;
-		current.current = new AbortController();
-		setRunning(true);
-		setShare(null);
-		setError(null);
-		// Whole percents, so that a job of many small steps draws a hundred times at most.
-		const onProgress = (done: number): void => setShare(Math.floor(done * 100) / 100);
-		void work({ signal: current.current.signal, onProgress })
-			.catch((failure: unknown) => failure instanceof Cancelled || setError(failure))
-			.then(() => {
-				current.current = null;
-				setRunning(false);
-			});
+		attempt(() => {
+			current.current = new AbortController();
+			setShare(null);
+			// Whole percents, so that a job of many small steps draws a hundred times at most.
+			const onProgress = (done: number): void => setShare(Math.floor(done * 100) / 100);
+			return work({ signal: current.current.signal, onProgress });
+		});
 	}
 
-	return { running, share, error, run };
+	return { busy, share, error, run };
 }

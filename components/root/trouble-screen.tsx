@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { ImportArchive } from "@/components/settings/import-archive";
 import { Button } from "@/components/ui/button";
 import { CenteredMessage } from "@/components/ui/centered-message";
 import { Dialog } from "@/components/ui/dialog";
@@ -7,9 +8,12 @@ import { OverlayHost } from "@/components/ui/overlay";
 import { Screen } from "@/components/ui/screen";
 import { showToast, ToastHost } from "@/components/ui/toast";
 import { reopenLibrary } from "@/contexts/library";
+import { restoreArchive } from "@/src/actions/archive-import";
 import { startFresh } from "@/src/actions/erase";
 import { isBeyondRetry, type Trouble } from "@/src/actions/open-library";
 import { storage } from "@/src/device/storage";
+import type { Job } from "@/src/types/job";
+import type { PlainFile } from "@/src/types/plain-file";
 
 const CAUSES: Record<Trouble, string> = {
 	"keystore-error": "The device did not hand over the key. Unlock the device, then try again.",
@@ -29,6 +33,11 @@ function setAside(): void {
 	);
 }
 
+async function restore(file: PlainFile, passphrase: string, job: Job): Promise<void> {
+	await restoreArchive(storage, file, passphrase, job);
+	await reopenLibrary();
+}
+
 export function TroubleScreen({ trouble }: { trouble: Trouble }): ReactNode {
 	const [confirming, setConfirming] = useState(false);
 	return (
@@ -41,6 +50,16 @@ export function TroubleScreen({ trouble }: { trouble: Trouble }): ReactNode {
 						hint={`${CAUSES[trouble]} Nothing has been changed.`}
 					>
 						<Button label="Try again" onPress={() => void reopenLibrary()} />
+						{isBeyondRetry(trouble) && (
+							<ImportArchive
+								consequence="It becomes your library. The old files are set aside on this device, still encrypted."
+								onImport={restore}
+							>
+								{(choose) => (
+									<Button label="Import a backup" variant="secondary" onPress={choose} />
+								)}
+							</ImportArchive>
+						)}
 						{isBeyondRetry(trouble) && (
 							<Button label="Start fresh" variant="secondary" onPress={() => setConfirming(true)} />
 						)}

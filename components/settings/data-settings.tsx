@@ -1,0 +1,66 @@
+import { type ReactNode, useState } from "react";
+import { Notice } from "@/components/ui/notice";
+import { ActionRow, RowGroup, ValueRow } from "@/components/ui/rows";
+import { Text } from "@/components/ui/text";
+import { showToast } from "@/components/ui/toast";
+import { useLibrary } from "@/contexts/library";
+import { useLibraryQuery } from "@/hooks/use-library-query";
+import { importArchive } from "@/src/actions/archive-import";
+import { storageUsed } from "@/src/actions/erase";
+import { storage } from "@/src/device/storage";
+import type { Job } from "@/src/types/job";
+import type { PlainFile } from "@/src/types/plain-file";
+import { formatBytes, formatCount } from "@/src/utils/format";
+import { DeleteAllData } from "./delete-all-data";
+import { ExportArchive } from "./export-archive";
+import { ImportArchive } from "./import-archive";
+
+export function DataSettings(): ReactNode {
+	const library = useLibrary();
+	const [flow, setFlow] = useState<"export" | "delete" | null>(null);
+	const close = (): void => setFlow(null);
+
+	async function addArchive(file: PlainFile, passphrase: string, job: Job): Promise<void> {
+		const { added, copies } = await importArchive(library, storage, file, passphrase, job);
+		const differing = copies > 0 ? `. ${copies} differed, so both versions are kept` : "";
+		showToast(
+			added + copies === 0
+				? "Nothing new in this archive"
+				: `Imported ${formatCount(added + copies, "entry", "entries")}${differing}`,
+		);
+	}
+
+	return (
+		<RowGroup label="Your data">
+			<StorageUsed />
+			<Notice tone="success" icon="lock" message="Encrypted, and kept only on this device" />
+			<ActionRow
+				icon="upload"
+				label="Export library"
+				hint="One file, sealed by a passphrase"
+				onPress={() => setFlow("export")}
+			/>
+			<ImportArchive
+				consequence="Its entries are added to your library. Nothing is removed."
+				onImport={addArchive}
+			>
+				{(choose) => <ActionRow icon="download" label="Import archive" onPress={choose} />}
+			</ImportArchive>
+			<ActionRow icon="trash-2" label="Delete all data" danger onPress={() => setFlow("delete")} />
+			{flow === "export" && <ExportArchive onClose={close} />}
+			{flow === "delete" && <DeleteAllData onClose={close} />}
+		</RowGroup>
+	);
+}
+
+function StorageUsed(): ReactNode {
+	const { value, error } = useLibraryQuery(storageUsed);
+	const unknown = error ? "Unknown" : "…";
+	return (
+		<ValueRow label="Storage used">
+			<Text variant="label" tone="quiet">
+				{value ? formatBytes(value.total) : unknown}
+			</Text>
+		</ValueRow>
+	);
+}

@@ -1,0 +1,67 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { View } from "react-native";
+import { SpeedStepper } from "@/components/listen/speed-stepper";
+import { Notice } from "@/components/ui/notice";
+import { ActionRow, RadioRow, RowGroup, ValueRow } from "@/components/ui/rows";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { useLock } from "@/contexts/lock";
+import { useSaveSettings } from "@/hooks/use-save-settings";
+import { listVoices, NO_VOICE } from "@/src/actions/voices";
+import { speech } from "@/src/device/speech";
+import type { Voice } from "@/src/device/speech/contract";
+
+const AUTOMATIC = "Automatic";
+
+export function ListeningSettings(): ReactNode {
+	const { ttsRate, ttsVoiceId } = useLock().settings;
+	const save = useSaveSettings();
+	const [voices, setVoices] = useState<Voice[] | null>(null);
+	const [choosing, setChoosing] = useState(false);
+	useEffect(() => {
+		listVoices(speech).then(setVoices, () => setVoices([]));
+	}, []);
+	const chosen = voices?.find(({ id }) => id === ttsVoiceId);
+
+	function choose(id: string | null): void {
+		save({ ttsVoiceId: id });
+		setChoosing(false);
+	}
+
+	return (
+		<RowGroup label="Read aloud">
+			<ValueRow label="Default speed">
+				<SpeedStepper rate={ttsRate} onChange={(rate) => save({ ttsRate: rate })} />
+			</ValueRow>
+			{voices?.length === 0 ? (
+				<Notice message={NO_VOICE} icon="volume-x" />
+			) : (
+				<ActionRow
+					icon="volume-2"
+					label="Voice"
+					hint={voices ? (chosen?.name ?? AUTOMATIC) : "Looking for voices…"}
+					onPress={() => setChoosing(true)}
+				/>
+			)}
+			{choosing && voices && (
+				<Sheet title="Voice" onClose={() => setChoosing(false)}>
+					<Text variant="small" tone="quiet">
+						Voices that are marked as using the network are left out, since they send the text away.
+					</Text>
+					<View role="radiogroup" aria-label="Voice">
+						<RadioRow label={AUTOMATIC} on={!chosen} onPress={() => choose(null)} />
+						{voices.map(({ id, name, language }) => (
+							<RadioRow
+								key={id}
+								label={name}
+								hint={language}
+								on={id === chosen?.id}
+								onPress={() => choose(id)}
+							/>
+						))}
+					</View>
+				</Sheet>
+			)}
+		</RowGroup>
+	);
+}
