@@ -1,0 +1,31 @@
+import { useEffect, useState } from "react";
+import { showToast } from "@/components/ui/toast";
+import { useLibrary } from "@/contexts/library";
+import { type BlockAdder, createBlockAdder } from "@/src/actions/notebook-adding";
+import type { NotebookEditor } from "@/src/actions/notebook-editor";
+import { locator } from "@/src/device/location";
+import { mediaDevices } from "@/src/device/media";
+import { pickers } from "@/src/device/pickers";
+import { recorder } from "@/src/device/recorder";
+
+const DEVICES = { ...mediaDevices, pickers, locator, recorder };
+
+/** What fails after the page has closed is told in a toast. */
+function toastFailure({ state }: BlockAdder): void {
+	const adding = state.get();
+	if (adding.step !== "failed") return;
+	showToast(adding.message, adding.retry && { action: { label: "Try again", onPress: adding.retry } });
+}
+
+export function useBlockAdder(editor: NotebookEditor): BlockAdder {
+	const library = useLibrary();
+	const [adder] = useState(() => createBlockAdder(library, DEVICES, editor));
+	useEffect(
+		() => () => {
+			adder.state.subscribe(() => toastFailure(adder));
+			adder.leave();
+		},
+		[adder],
+	);
+	return adder;
+}

@@ -1,0 +1,34 @@
+import { useEffect, useState, useSyncExternalStore } from "react";
+import { showToast } from "@/components/ui/toast";
+import { useLibrary } from "@/contexts/library";
+import {
+	createNotebookEditor,
+	type NotebookEditor,
+	type Typing,
+} from "@/src/actions/notebook-editor";
+import { appPresence } from "@/src/device/app-state";
+
+const RETRY_OFFER_MS = 60_000;
+
+/** The page is gone by the time this can fail, so a toast holds on to what was typed. */
+async function leave(editor: NotebookEditor): Promise<void> {
+	if (await editor.leave()) return;
+	showToast(editor.typing.get().failure ?? "", {
+		action: { label: "Save again", onPress: () => leave(editor) },
+		durationMs: RETRY_OFFER_MS,
+	});
+}
+
+/** Saves what is typed after a pause, when the app goes to the background, and on leaving. */
+export function useNotebookEditor(entryId: string, isNew: boolean): [NotebookEditor, Typing] {
+	const library = useLibrary();
+	const [editor] = useState(() => createNotebookEditor(library, entryId, isNew));
+	useEffect(() => {
+		const stopWatching = appPresence.watch(editor.save);
+		return () => {
+			stopWatching();
+			leave(editor).catch(() => {});
+		};
+	}, [editor]);
+	return [editor, useSyncExternalStore(editor.typing.subscribe, editor.typing.get)];
+}

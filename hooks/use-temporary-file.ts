@@ -1,0 +1,39 @@
+import { useEffect, useState } from "react";
+import { useLocked } from "@/contexts/lock";
+import { holdFile } from "@/src/actions/temporary-files";
+import { scratch } from "@/src/device/scratch";
+import type { Job } from "@/src/types/job";
+import type { PlainFile } from "@/src/types/plain-file";
+import { messageFor } from "@/src/utils/errors";
+
+interface TemporaryFile {
+	file?: PlainFile;
+	share?: number;
+	failure?: string;
+}
+
+/** A readable file that exists only while it is shown, and never while the app is locked. */
+export function useTemporaryFile(make: (job: Job) => Promise<PlainFile>): TemporaryFile {
+	const locked = useLocked();
+	const [state, setState] = useState<TemporaryFile>({});
+	useEffect(() => {
+		if (locked) return;
+		const stopper = new AbortController();
+		const { signal } = stopper;
+		const show = (next: TemporaryFile): unknown => signal.aborted || setState(next);
+		make({ signal, onProgress: (share) => show({ share }) }).then(
+			(file) => {
+				const discard = holdFile(scratch, file);
+				if (signal.aborted) return discard();
+				signal.addEventListener("abort", discard);
+				setState({ file });
+			},
+			(error) => show({ failure: messageFor(error, "This could not be shown") }),
+		);
+		return () => {
+			stopper.abort();
+			setState({});
+		};
+	}, [make, locked]);
+	return state;
+}
