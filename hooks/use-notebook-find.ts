@@ -7,6 +7,7 @@ import { useOpeningQuery } from "./handoff";
 
 /** The matches in one block, as offsets into all of its searchable text. */
 export interface Found {
+	query: string;
 	text: string;
 	marks: TextRange[];
 	/** The place in `marks` of the match that the find bar is on, when it is in this block. */
@@ -24,7 +25,7 @@ export interface NotebookFind {
 
 function findInBlock(block: Block, query: string): [blockId: string, Found] {
 	const text = [...blockPassages([block])].join("\n");
-	return [block.id, { text, marks: findMatches(text, query) }];
+	return [block.id, { query, text, marks: findMatches(text, query) }];
 }
 
 /** Steps through the matches of the search that opened the notebook. */

@@ -2,7 +2,19 @@ import type { Library } from "@/src/stores/library";
 import type { Block } from "@/src/types/block";
 import type { Coordinates } from "@/src/types/coordinates";
 import { toSixDecimals } from "@/src/utils/coordinates";
-import { addBlock } from "./blocks";
+import type { Entry } from "@/src/types/entry";
+import { addBlock, getBlocks } from "./blocks";
+import { getEntry } from "./entries";
+
+export interface Notebook {
+	entry: Entry | null;
+	blocks: Block[];
+}
+
+export async function getNotebook(library: Library, id: string): Promise<Notebook> {
+	const [entry, blocks] = await Promise.all([getEntry(library, id), getBlocks(library, id)]);
+	return { entry: entry?.kind === "notebook" ? entry : null, blocks };
+}
 
 export function addTextBlock(library: Library, entryId: string, text: string): Promise<Block> {
 	return addBlock(library, entryId, { type: "text", text });

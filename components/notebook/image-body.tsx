@@ -1,0 +1,42 @@
+import { type ReactNode, useState } from "react";
+import { ZoomViewer } from "@/components/drawings/zoom-viewer";
+import { Notice } from "@/components/ui/notice";
+import { Touchable } from "@/components/ui/touchable";
+import { useDecryptedFile } from "@/hooks/use-decrypted-file";
+import type { Block } from "@/src/types/block";
+import { RADIUS } from "@/theme/sizes";
+import { themedStyles } from "@/theme/use-theme";
+import { PrivateImage } from "./private-image";
+
+/** A tall screenshot is shown smaller, so that it does not fill the page. */
+const NARROWEST = 3 / 4;
+const MAX_ZOOM = 2;
+
+export function ImageBody({ block }: { block: Block }): ReactNode {
+	const styles = useStyles();
+	const { file, failure } = useDecryptedFile(block);
+	const [isOpen, setOpen] = useState(false);
+	if (failure) return <Notice tone="danger" message={failure} />;
+	const size = { width: block.width ?? 1, height: block.height ?? 1 };
+	const picture = file && <PrivateImage uri={file.uri} label={block.fileName ?? "Image"} />;
+	return (
+		<>
+			<Touchable
+				aria-label="Open image"
+				onPress={() => setOpen(true)}
+				style={[styles.frame, { aspectRatio: Math.max(NARROWEST, size.width / size.height) }]}
+			>
+				{picture}
+			</Touchable>
+			{isOpen && (
+				<ZoomViewer label="Image" content={size} maxZoom={MAX_ZOOM} onClose={() => setOpen(false)}>
+					{picture}
+				</ZoomViewer>
+			)}
+		</>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	frame: { width: "100%", overflow: "hidden", borderRadius: RADIUS.media, backgroundColor: colors.wash },
+}));

@@ -1,0 +1,95 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { StyleSheet } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { FindBar } from "@/components/markdown/find-bar";
+import { Button } from "@/components/ui/button";
+import { CenteredMessage } from "@/components/ui/centered-message";
+import { Header } from "@/components/ui/header";
+import { Screen } from "@/components/ui/screen";
+import { useLibrary } from "@/contexts/library";
+import { goToLibrary } from "@/hooks/navigation";
+import { useBlockAdder } from "@/hooks/use-block-adder";
+import { useBlockArranging } from "@/hooks/use-block-arranging";
+import { useEntryQuery } from "@/hooks/use-library-query";
+import { useNotebookEditor } from "@/hooks/use-notebook-editor";
+import { useNotebookFind } from "@/hooks/use-notebook-find";
+import { getNotebook, type Notebook } from "@/src/actions/notebook";
+import { recognisePicturesSoon } from "@/src/actions/recognise";
+import { mediaDevices } from "@/src/device/media";
+import { messageFor } from "@/src/utils/errors";
+import { AddBar } from "./add-bar";
+import { BlockList } from "./block-list";
+import { NotebookHeader } from "./notebook-header";
+import { NotebookTitle } from "./notebook-title";
+import { SaveFailure } from "./save-failure";
+
+interface NotebookScreenProps {
+	entryId: string;
+	/** Its entry may not exist yet. */
+	isNew: boolean;
+}
+
+export function NotebookScreen(props: NotebookScreenProps): ReactNode {
+	const { value, error } = useEntryQuery(getNotebook, props.entryId);
+	if (value && (value.entry || props.isNew)) return <NotebookPage {...props} notebook={value} />;
+	return (
+		<Screen>
+			<Header />
+			{value || error ? (
+				<CenteredMessage
+					title={value ? "This notebook no longer exists" : "This notebook cannot be opened"}
+					hint={messageFor(error, "")}
+				>
+					<Button label="Back to library" variant="secondary" onPress={goToLibrary} />
+				</CenteredMessage>
+			) : null}
+		</Screen>
+	);
+}
+
+function NotebookPage({
+	entryId,
+	isNew,
+	notebook: { entry, blocks },
+}: NotebookScreenProps & { notebook: Notebook }): ReactNode {
+	const library = useLibrary();
+	const [editor, typing] = useNotebookEditor(entryId, isNew);
+	const adder = useBlockAdder(editor);
+	const arranging = useBlockArranging(editor, blocks);
+	const find = useNotebookFind(entryId, blocks);
+	const [editingId, setEditingId] = useState<string | null>(null);
+	const [blocksAtOpening] = useState(blocks);
+	// The app may have been closed before it had read them all.
+	useEffect(() => recognisePicturesSoon(library, mediaDevices, blocksAtOpening), [library, blocksAtOpening]);
+
+	return (
+		<Screen>
+			<NotebookHeader entry={entry} editor={editor} hasBlocks={blocks.length > 0} />
+			{find.count > 0 && (
+				<FindBar
+					count={find.count}
+					index={find.index}
+					onPrevious={() => find.step(-1)}
+					onNext={() => find.step(1)}
+					onClose={find.close}
+				/>
+			)}
+			<KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+				<BlockList
+					header={<NotebookTitle entry={entry} typed={typing.title} onType={editor.typeTitle} />}
+					arranging={arranging}
+					editor={editor}
+					typed={typing.blocks}
+					find={find}
+					editingId={editingId}
+					onEdit={setEditingId}
+				/>
+				<AddBar adder={adder} isEditing={editingId !== null} onEdit={setEditingId}>
+					<SaveFailure editor={editor} failure={typing.failure} />
+				</AddBar>
+			</KeyboardAvoidingView>
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,81 @@
+import { lazy, type ReactNode, Suspense, useState } from "react";
+import { View } from "react-native";
+import { CenteredMessage } from "@/components/ui/centered-message";
+import { Header } from "@/components/ui/header";
+import { Overlay } from "@/components/ui/overlay";
+import { Progress } from "@/components/ui/progress";
+import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { useDecryptedFile } from "@/hooks/use-decrypted-file";
+import type { Block } from "@/src/types/block";
+import type { PlainFile } from "@/src/types/plain-file";
+import { SPACE } from "@/theme/sizes";
+import { themedStyles } from "@/theme/use-theme";
+
+const PdfPages = lazy(async () => ({ default: (await import("./pdf-pages")).PdfPages }));
+
+export interface PdfPagesProps {
+	file: PlainFile;
+	/** A page's width over its height. */
+	shape: number;
+	/** Where to start, from 0. Later changes are ignored. */
+	firstPage: number;
+	onPage: (page: number) => void;
+	onFailure: () => void;
+}
+
+interface PdfViewerProps extends Pick<PdfPagesProps, "shape" | "firstPage"> {
+	block: Block;
+	onClose: () => void;
+}
+
+export function PdfViewer({ block, shape, firstPage, onClose }: PdfViewerProps): ReactNode {
+	const styles = useStyles();
+	const { file, share, failure } = useDecryptedFile(block);
+	const [page, setPage] = useState(firstPage);
+	const [isBroken, setBroken] = useState(false);
+	const name = block.fileName ?? "PDF";
+	const waiting = (
+		<View style={styles.waiting}>
+			<Progress label="Opening PDF" share={share} />
+		</View>
+	);
+	return (
+		<Overlay label={name} placement="fill" onClose={onClose}>
+			<Screen>
+				<Header title={name} onBack={onClose} />
+				<View style={styles.desk}>
+					{failure || isBroken ? (
+						<CenteredMessage
+							title="This PDF cannot be shown"
+							hint={failure ?? "Share it to open it in another app."}
+						/>
+					) : (
+						<Suspense fallback={waiting}>
+							{file ? (
+								<PdfPages
+									file={file}
+									shape={shape}
+									firstPage={page}
+									onPage={setPage}
+									onFailure={() => setBroken(true)}
+								/>
+							) : (
+								waiting
+							)}
+						</Suspense>
+					)}
+				</View>
+				<Text variant="small" tone="quiet" centered style={styles.place}>
+					Page {page + 1} of {block.pageCount}
+				</Text>
+			</Screen>
+		</Overlay>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	desk: { flex: 1, backgroundColor: colors.card },
+	waiting: { flex: 1, justifyContent: "center", padding: SPACE.xxl },
+	place: { padding: SPACE.md },
+}));

@@ -1,0 +1,67 @@
+import { type ReactNode, useState } from "react";
+import { Pressable, StyleSheet } from "react-native";
+import { MarkdownText } from "@/components/markdown/markdown-text";
+import { Text } from "@/components/ui/text";
+import type { Found } from "@/hooks/use-notebook-find";
+import { plainText } from "@/src/markdown/plain-text";
+import { findMatches } from "@/src/search/matches";
+import { cutBetweenCharacters } from "@/src/utils/characters";
+import { SIZE } from "@/theme/sizes";
+import { GrowingField } from "./growing-field";
+
+const PLACEHOLDER = "Write something";
+/** A card draws all of its text at once, so a very long one shows only its start until tapped. */
+const DRAWN_LENGTH = 20_000;
+
+interface TextBodyProps {
+	text: string;
+	found: Found | undefined;
+	isEditing: boolean;
+	onEdit: () => void;
+	onType: (text: string) => void;
+}
+
+/** Rendered Markdown, which a tap turns into its source. Screen readers have Edit in the menu. */
+export function TextBody({ text, found, isEditing, onEdit, onType }: TextBodyProps): ReactNode {
+	if (isEditing) return <SourceField text={text} onType={onType} />;
+	const drawn = cutBetweenCharacters(text, DRAWN_LENGTH);
+	return (
+		<Pressable accessible={false} tabIndex={-1} onPress={onEdit} style={styles.text}>
+			{text.trim() ? (
+				<MarkdownText
+					markdown={drawn}
+					marks={found && findMatches(plainText(drawn), found.query)}
+					currentMark={found?.current}
+				/>
+			) : (
+				<Text tone="quiet">{PLACEHOLDER}</Text>
+			)}
+			{drawn.length < text.length && (
+				<Text variant="small" tone="quiet">
+					The text goes on. Tap to see all of it.
+				</Text>
+			)}
+		</Pressable>
+	);
+}
+
+function SourceField({ text, onType }: Pick<TextBodyProps, "text" | "onType">): ReactNode {
+	// The caret starts at the end, and is then left alone.
+	const [caret, setCaret] = useState<{ start: number } | undefined>({ start: text.length });
+	return (
+		<GrowingField
+			label="Text"
+			placeholder={PLACEHOLDER}
+			value={text}
+			autoFocus
+			selection={caret && { ...caret, end: caret.start }}
+			onSelectionChange={() => setCaret(undefined)}
+			onChangeText={(next) => {
+				setCaret(undefined);
+				onType(next);
+			}}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({ text: { minHeight: SIZE.target } });
