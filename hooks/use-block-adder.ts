@@ -14,7 +14,10 @@ const DEVICES = { ...mediaDevices, pickers, locator, recorder };
 function toastFailure({ state }: BlockAdder): void {
 	const adding = state.get();
 	if (adding.step !== "failed") return;
-	showToast(adding.message, adding.retry && { action: { label: "Try again", onPress: adding.retry } });
+	showToast(
+		adding.message,
+		adding.retry && { action: { label: "Try again", onPress: adding.retry } },
+	);
 }
 
 export function useBlockAdder(editor: NotebookEditor): BlockAdder {

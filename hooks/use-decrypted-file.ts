@@ -6,7 +6,10 @@ import type { Block } from "@/src/types/block";
 import type { Job } from "@/src/types/job";
 import { useTemporaryFile } from "./use-temporary-file";
 
-export function useDecryptedFile({ filePath, mimeType }: Block): ReturnType<typeof useTemporaryFile> {
+export function useDecryptedFile({
+	filePath,
+	mimeType,
+}: Block): ReturnType<typeof useTemporaryFile> {
 	const library = useLibrary();
 	return useTemporaryFile(
 		useCallback(

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import type { MenuItem } from "@/components/ui/menu";
 import type { Found } from "@/hooks/use-notebook-find";
 import type { NotebookEditor } from "@/src/actions/notebook-editor";
 import type { Block } from "@/src/types/block";
@@ -13,7 +14,6 @@ import { PdfBody } from "./pdf-body";
 import { SwipeToDelete } from "./swipe-to-delete";
 import { TextBody } from "./text-body";
 import { VoiceBody } from "./voice-body";
-import type { MenuItem } from "@/components/ui/menu";
 
 interface BlockCardProps {
 	block: Block;
@@ -53,8 +53,14 @@ export function BlockCard({
 
 	const actions: MenuItem[] = [];
 	if (type === "text") actions.push({ label: "Edit", icon: "edit-2", onPress: edit });
-	if (index > 0) actions.push({ label: "Move up", icon: "arrow-up", onPress: () => onMove(index, index - 1) });
-	if (index < count - 1) actions.push({ label: "Move down", icon: "arrow-down", onPress: () => onMove(index, index + 1) });
+	if (index > 0)
+		actions.push({ label: "Move up", icon: "arrow-up", onPress: () => onMove(index, index - 1) });
+	if (index < count - 1)
+		actions.push({
+			label: "Move down",
+			icon: "arrow-down",
+			onPress: () => onMove(index, index + 1),
+		});
 	actions.push({ label: "Delete", icon: "trash-2", onPress: remove, destructive: true });
 
 	return (

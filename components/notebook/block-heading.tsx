@@ -61,7 +61,13 @@ export function BlockHeading({ block, actions, onDrag }: BlockHeadingProps): Rea
 }
 
 const styles = StyleSheet.create({
-	heading: { flexDirection: "row", alignItems: "center", padding: SPACE.xs, paddingLeft: 2, paddingBottom: 0 },
+	heading: {
+		flexDirection: "row",
+		alignItems: "center",
+		padding: SPACE.xs,
+		paddingLeft: 2,
+		paddingBottom: 0,
+	},
 	handle: {
 		width: SIZE.target,
 		height: SIZE.target,

@@ -33,13 +33,19 @@ export function BlockList({
 	onEdit,
 }: BlockListProps): ReactNode {
 	const list = useRef<FlatList<Block>>(null);
-	const aim = useRef<{ blockId?: string | null; edge: 0 | 1; timer?: ReturnType<typeof setTimeout> }>({ edge: 0 });
+	const aim = useRef<{
+		blockId?: string | null;
+		edge: 0 | 1;
+		timer?: ReturnType<typeof setTimeout>;
+	}>({ edge: 0 });
 
 	/** Brings a block's top (0) or bottom (1) to that edge of the list. */
 	function reveal(blockId: string | null | undefined, edge: 0 | 1): void {
 		clearTimeout(aim.current.timer);
 		const timer = setTimeout(() => {
-			const index = Array.from(list.current?.props.data ?? []).findIndex(({ id }) => id === blockId);
+			const index = Array.from(list.current?.props.data ?? []).findIndex(
+				({ id }) => id === blockId,
+			);
 			if (index >= 0) list.current?.scrollToIndex({ index, viewPosition: edge, animated: false });
 		}, SETTLE_MS);
 		aim.current = { blockId, edge, timer };

@@ -38,5 +38,10 @@ export function ImageBody({ block }: { block: Block }): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-	frame: { width: "100%", overflow: "hidden", borderRadius: RADIUS.media, backgroundColor: colors.wash },
+	frame: {
+		width: "100%",
+		overflow: "hidden",
+		borderRadius: RADIUS.media,
+		backgroundColor: colors.wash,
+	},
 }));

@@ -60,7 +60,10 @@ function NotebookPage({
 	const [editingId, setEditingId] = useState<string | null>(null);
 	const [blocksAtOpening] = useState(blocks);
 	// The app may have been closed before it had read them all.
-	useEffect(() => recognisePicturesSoon(library, mediaDevices, blocksAtOpening), [library, blocksAtOpening]);
+	useEffect(
+		() => recognisePicturesSoon(library, mediaDevices, blocksAtOpening),
+		[library, blocksAtOpening],
+	);
 
 	return (
 		<Screen>

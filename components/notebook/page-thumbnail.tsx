@@ -30,7 +30,11 @@ export function PageThumbnail({ previews, page, width, onOpen }: PageThumbnailPr
 		return () => stopper.abort();
 	}, [previews, page, locked]);
 	return (
-		<Touchable aria-label={`Open page ${page + 1}`} onPress={() => onOpen(page)} style={styles.item}>
+		<Touchable
+			aria-label={`Open page ${page + 1}`}
+			onPress={() => onOpen(page)}
+			style={styles.item}
+		>
 			<View style={[styles.sheet, { width }]}>
 				{uri && <PrivateImage uri={uri} label={`Preview of page ${page + 1}`} />}
 				{uri === null && <Icon name="alert-circle" tone="quiet" />}

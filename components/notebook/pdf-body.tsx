@@ -50,7 +50,12 @@ export function PdfBody({ block }: { block: Block }): ReactNode {
 				</Text>
 			</View>
 			{openPage !== null && (
-				<PdfViewer block={block} shape={pageShape(block)} firstPage={openPage} onClose={() => setOpenPage(null)} />
+				<PdfViewer
+					block={block}
+					shape={pageShape(block)}
+					firstPage={openPage}
+					onClose={() => setOpenPage(null)}
+				/>
 			)}
 		</>
 	);

@@ -35,7 +35,9 @@ export function SwipeToDelete({ enabled, onDelete, children }: SwipeToDeleteProp
 			if (deletes) scheduleOnRN(finish);
 		});
 	const following = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
-	const showing = useAnimatedStyle(() => ({ opacity: Math.min(1, -shift.get() / DELETE_DISTANCE) }));
+	const showing = useAnimatedStyle(() => ({
+		opacity: Math.min(1, -shift.get() / DELETE_DISTANCE),
+	}));
 	return (
 		<View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
 			<Animated.View aria-hidden style={[styles.behind, showing]}>

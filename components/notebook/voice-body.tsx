@@ -25,7 +25,10 @@ export function VoiceBody({ block, onSeeking }: VoiceBodyProps): ReactNode {
 	const library = useLibrary();
 	const locked = useLocked();
 	const [player] = useState(() => createVoicePlayer(library, mediaDevices, block));
-	const { status, positionMs, failure } = useSyncExternalStore(player.state.subscribe, player.state.get);
+	const { status, positionMs, failure } = useSyncExternalStore(
+		player.state.subscribe,
+		player.state.get,
+	);
 	const [heldMs, setHeldMs] = useState<number | null>(null);
 	useEffect(() => (locked ? undefined : player.stop), [player, locked]);
 
@@ -81,7 +84,12 @@ const useStyles = themedStyles((colors) => ({
 	row: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
 	disc: { backgroundColor: colors.primary },
 	slider: { flex: 1, height: SIZE.target },
-	facts: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: SPACE.md },
+	facts: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		justifyContent: "space-between",
+		columnGap: SPACE.md,
+	},
 	name: { flexShrink: 1 },
 	digits: { fontVariant: ["tabular-nums"] },
 }));

@@ -72,13 +72,17 @@ export function createBlockAdder(
 		}
 	}
 
-	function addPicked(label: string, pick: () => Promise<PlainFile | Refusal | null>): Promise<void> {
+	function addPicked(
+		label: string,
+		pick: () => Promise<PlainFile | Refusal | null>,
+	): Promise<void> {
 		return attempt(async (stopper) => {
 			const file = await pick();
 			if (!file || "refused" in file) return file ?? IDLE;
 			const { signal } = stopper;
 			const onProgress = (share?: number): void => {
-				if (!signal.aborted) state.set({ step: "working", label, share, cancel: () => stopper.abort() });
+				if (!signal.aborted)
+					state.set({ step: "working", label, share, cancel: () => stopper.abort() });
 			};
 			onProgress();
 			await consumeFile(scratch, file, () =>
@@ -123,7 +127,11 @@ export function createBlockAdder(
 		pdf: () => addPicked("Adding PDF", pickers.pdf),
 		currentLocation: () =>
 			attempt(async (stopper) => {
-				state.set({ step: "working", label: "Finding your location", cancel: () => stopper.abort() });
+				state.set({
+					step: "working",
+					label: "Finding your location",
+					cancel: () => stopper.abort(),
+				});
 				const place = await locator.current();
 				stopIfCancelled(stopper.signal);
 				if (!place) return { step: "placing", afterNoFix: true };

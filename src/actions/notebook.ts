@@ -1,8 +1,8 @@
 import type { Library } from "@/src/stores/library";
 import type { Block } from "@/src/types/block";
 import type { Coordinates } from "@/src/types/coordinates";
-import { toSixDecimals } from "@/src/utils/coordinates";
 import type { Entry } from "@/src/types/entry";
+import { toSixDecimals } from "@/src/utils/coordinates";
 import { addBlock, getBlocks } from "./blocks";
 import { getEntry } from "./entries";
 
