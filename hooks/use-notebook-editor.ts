@@ -27,7 +27,9 @@ export function useNotebookEditor(entryId: string, isNew: boolean): [NotebookEdi
 		const stopWatching = appPresence.watch(editor.save);
 		return () => {
 			stopWatching();
-			leave(editor).catch(() => {});
+			// With a failure on show, the owner has already been asked and chose to leave.
+			const wasAsked = editor.typing.get().failure !== null;
+			(wasAsked ? editor.leave() : leave(editor)).catch(() => {});
 		};
 	}, [editor]);
 	return [editor, useSyncExternalStore(editor.typing.subscribe, editor.typing.get)];

@@ -5,6 +5,7 @@ import { FindBar } from "@/components/markdown/find-bar";
 import { Button } from "@/components/ui/button";
 import { CenteredMessage } from "@/components/ui/centered-message";
 import { Header } from "@/components/ui/header";
+import { LeaveGuard } from "@/components/ui/leave-guard";
 import { Screen } from "@/components/ui/screen";
 import { useLibrary } from "@/contexts/library";
 import { goToLibrary } from "@/hooks/navigation";
@@ -67,7 +68,12 @@ function NotebookPage({
 
 	return (
 		<Screen>
-			<NotebookHeader entry={entry} editor={editor} hasBlocks={blocks.length > 0} />
+			<NotebookHeader entry={entry} editor={editor} />
+			<LeaveGuard
+				when={typing.failure !== null}
+				title="Leave without saving?"
+				message="What you typed last could not be saved."
+			/>
 			{find.count > 0 && (
 				<FindBar
 					count={find.count}

@@ -48,6 +48,10 @@ export function VoiceBody({ block, onSeeking }: VoiceBodyProps): ReactNode {
 				/>
 				<Slider
 					aria-label="Position"
+					aria-valuemin={0}
+					aria-valuemax={durationMs}
+					aria-valuenow={Math.round(positionMs)}
+					aria-valuetext={`${position} of ${duration}`}
 					value={heldMs ?? positionMs}
 					maximumValue={durationMs}
 					tapToSeek

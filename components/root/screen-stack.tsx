@@ -1,10 +1,12 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { useHousekeeping } from "@/hooks/use-housekeeping";
+import { useMediaRecovery } from "@/hooks/use-media-recovery";
 import { useTheme } from "@/theme/use-theme";
 
 export function ScreenStack(): ReactNode {
 	useHousekeeping();
+	useMediaRecovery();
 	const { colors } = useTheme();
 	return (
 		<Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }} />

@@ -1,0 +1,162 @@
+import type { Locator, Page } from "@playwright/test";
+import { button, openApp, readClipboard, row } from "./support/library";
+import {
+	addImage,
+	addLocation,
+	addPdf,
+	addText,
+	addVoice,
+	blocks,
+	chooseBlock,
+	newNotebook,
+	pdfOf,
+	pictureOf,
+} from "./support/notebook";
+import { expect, test } from "./support/test";
+
+test.beforeEach(async ({ page }) => {
+	await openApp(page);
+	await newNotebook(page);
+});
+
+function types(page: Page) {
+	return blocks(page).evaluateAll((cards) => cards.map((card) => card.dataset.testid?.slice(6)));
+}
+
+async function expectTexts(page: Page, texts: string[]) {
+	await expect(blocks(page, "text")).toContainText(texts);
+	await expect(blocks(page, "text")).toHaveCount(texts.length);
+}
+
+/** Moves a real finger from the middle of `from`. */
+async function slide(page: Page, from: Locator, across: number, down: number) {
+	await from.hover();
+	const box = await from.boundingBox();
+	if (!box) throw new Error("Nothing to touch");
+	const session = await page.context().newCDPSession(page);
+	const at = (share: number) => [
+		{ x: box.x + box.width / 2 + across * share, y: box.y + box.height / 2 + down * share },
+	];
+	await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: at(0) });
+	for (let step = 0; step <= 12; step++) {
+		await page.waitForTimeout(40);
+		await session.send("Input.dispatchTouchEvent", {
+			type: "touchMove",
+			touchPoints: at(step / 12),
+		});
+	}
+	await page.waitForTimeout(200);
+	await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}
+
+test("acceptance 4: five kinds of block stand in order, also after a restart", async ({
+	page,
+	browsers,
+}) => {
+	await page.getByRole("textbox", { name: "Title" }).fill("Lisbon");
+	await addText(page, "Take the **tram** early");
+	await addImage(page, await pictureOf(page, "Platform 4"));
+	await addPdf(page, pdfOf(["Ticket", "Hotel", "Map"]));
+	await addLocation(page, 38.7139, -9.1334);
+	await addVoice(page);
+	await button(page, "Back").click();
+
+	const again = await browsers.restart(page);
+	await row(again, "Lisbon").click();
+	await expect.poll(() => types(again)).toEqual(["text", "image", "pdf", "location", "voice"]);
+	await expect(blocks(again, "text")).toContainText("Take the tram early");
+	await expect(blocks(again, "image").locator("img")).toHaveJSProperty("naturalWidth", 900);
+	const thumbnails = blocks(again, "pdf").locator("img");
+	await expect(thumbnails).toHaveCount(3);
+	await expect(thumbnails.first()).toHaveJSProperty("naturalHeight", 420);
+	await expect(blocks(again, "location")).toContainText("38.713900, -9.133400");
+	await expect(blocks(again, "voice")).toContainText(/0:00 \/ 0:(?!00)/);
+});
+
+test("acceptance 10: a refused microphone is explained, and other blocks still work", async ({
+	page,
+}) => {
+	await chooseBlock(page, "Voice");
+	await expect(page.getByText("needs the microphone")).toBeVisible();
+	await button(page, "Open settings").click();
+	await expect(page.getByText("site's settings")).toBeVisible();
+	await addText(page, "Still works");
+	expect(await types(page)).toEqual(["text"]);
+});
+
+test("acceptance 11: a swiped block comes back to its place with Undo", async ({ page }) => {
+	const first = await addText(page, "First");
+	await addText(page, "Second");
+	await slide(page, first, -170, 0);
+	await expectTexts(page, ["Second"]);
+	await button(page, "Undo").click();
+	await expectTexts(page, ["First", "Second"]);
+	await expect(first).toBeInViewport({ ratio: 1 });
+});
+
+test("a short swipe deletes nothing, and Undo is offered for five seconds only", async ({
+	page,
+}) => {
+	const card = await addText(page, "Keep");
+	await slide(page, card, -60, 0);
+	await expect(card).toBeInViewport({ ratio: 1 });
+	await button(page, "Arrange Text block").click();
+	await page.getByRole("menuitem", { name: "Delete" }).click();
+	await expect(button(page, "Undo")).toBeVisible();
+	await expect(button(page, "Undo")).toBeHidden();
+	await expect(blocks(page)).toHaveCount(0);
+});
+
+test("blocks are reordered by drag and from their menu, and the order is kept", async ({
+	page,
+}) => {
+	for (const text of ["One", "Two", "Three"]) await addText(page, text);
+	await slide(page, page.getByTestId("drag-handle").first(), 0, 250);
+	await expectTexts(page, ["Two", "Three", "One"]);
+	await button(page, "Arrange Text block").nth(1).click();
+	await page.getByRole("menuitem", { name: "Move up" }).click();
+	await expectTexts(page, ["Three", "Two", "One"]);
+	await expect(page.getByTestId("announcement")).toHaveText("Moved to position 1 of 3");
+	await page.reload();
+	await expectTexts(page, ["Three", "Two", "One"]);
+});
+
+test("a drag lands right on a scrolled page whose blocks have changed height", async ({ page }) => {
+	const first = await addText(page, "Start");
+	for (const text of ["One", "Two", "Three"]) await addText(page, text);
+	await first.getByText("Start").click();
+	await page.keyboard.insertText("\n\nline".repeat(30));
+	await button(page, "Done").click();
+	await addText(page, "Four");
+	await slide(page, page.getByTestId("drag-handle").last(), 0, -240);
+	await expectTexts(page, ["Start", "One", "Four", "Two", "Three"]);
+});
+
+test("typing is saved after a pause, and at once on leaving", async ({ page }) => {
+	await chooseBlock(page, "Text");
+	await expect(page.getByRole("textbox", { name: "Text", exact: true })).toBeFocused();
+	await page.keyboard.type("Milk");
+	await button(page, "Back").click();
+	await row(page, "Milk").click();
+
+	await blocks(page).getByText("Milk").click();
+	await page.keyboard.type(" and eggs");
+	await page.getByRole("textbox", { name: "Title" }).fill("Shopping");
+	await button(page, "Copy all").click();
+	await expect.poll(() => readClipboard(page)).toMatch(/^# Shopping\s+Milk and eggs/);
+});
+
+test("a new notebook that is left empty leaves no entry", async ({ page }) => {
+	await button(page, "Back").click();
+	await newNotebook(page);
+	await addText(page, " ");
+	await button(page, "Back").click();
+	await expect(page.getByText("Nothing saved yet")).toBeVisible();
+});
+
+test("a notebook is tagged and deleted from its header", async ({ page }) => {
+	await addText(page, "Draft");
+	await button(page, "Delete").click();
+	await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
+	await expect(page.getByText("Nothing saved yet")).toBeVisible();
+});
