@@ -22,7 +22,7 @@ module.exports = {
 	preset: "jest-expo",
 	resolver: "react-native-worklets/jest/resolver.js",
 	testMatch: ["<rootDir>/src/__tests__/**/*.test.ts?(x)"],
-	setupFiles: ["react-native-gesture-handler/jestSetup.js"],
+	setupFiles: ["react-native-gesture-handler/jestSetup.js", "./src/__tests__/support/setup.ts"],
 	transform: { "\\.mjs$": "babel-jest" },
 	transformIgnorePatterns: [
 		`/node_modules/(?!${transformed.join("|")})`,

@@ -6,6 +6,7 @@ import { Glow } from "@/components/ui/glow";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
+import { Wordmark } from "@/components/ui/wordmark";
 import { useLibraryQuery } from "@/hooks/use-library-query";
 import { useListing } from "@/hooks/use-listing";
 import { usePagedRows } from "@/hooks/use-paged-rows";
@@ -54,6 +55,7 @@ export function LibraryScreen(): ReactNode {
 				)}
 				{empty && (
 					<CenteredMessage
+						above={<Wordmark />}
 						title="Nothing saved yet"
 						hint="Copy an AI answer or a link, then paste it here. It stays on this device, encrypted."
 					>

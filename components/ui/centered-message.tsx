@@ -6,6 +6,8 @@ import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 
 interface CenteredMessageProps {
+	/** Drawn first, where there is no icon. */
+	above?: ReactNode;
 	icon?: IconName;
 	title: string;
 	hint?: string;
@@ -14,11 +16,18 @@ interface CenteredMessageProps {
 }
 
 /** An empty, locked or failed state that fills the space it is given. */
-export function CenteredMessage({ icon, title, hint, children }: CenteredMessageProps): ReactNode {
+export function CenteredMessage({
+	above,
+	icon,
+	title,
+	hint,
+	children,
+}: CenteredMessageProps): ReactNode {
 	const styles = useStyles();
 	return (
 		<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
 			<View style={styles.column}>
+				{above}
 				{icon && (
 					<View style={styles.disc}>
 						<Icon name={icon} size="hero" />
