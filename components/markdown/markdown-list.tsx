@@ -1,54 +1,77 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
+import { useFind } from "@/hooks/use-find";
 import { useReading } from "@/hooks/use-reading";
-import { NO_MARKS } from "@/src/markdown/marks";
 import type { Row } from "@/src/markdown/rows";
 import type { Sentence } from "@/src/markdown/sentences";
 import { SPACE } from "@/theme/sizes";
-import { MarkdownRow } from "./markdown-row";
+import { FindBar } from "./find-bar";
+import { ListRow } from "./list-row";
 import { useReveal } from "./use-reveal";
 
 interface MarkdownListProps {
 	markdown: string;
 	/** Scrolls with the text, inside the same gutters. */
 	header?: ReactElement;
-	footer?: ReactElement;
+	/** Gives each block its Copy and Share. */
+	hasControls?: boolean;
+	/** A search whose matches are marked and stepped through. */
+	find?: { query: string; onClose: () => void };
 	/** Highlighted and kept in view. */
 	spoken?: Sentence | null;
+	onScroll?: (offset: number) => void;
 }
 
-/** Draws a text of any length, only the rows that are on the screen. */
+/** Draws a text of any length: only the rows that are on the screen. */
 export function MarkdownList({
 	markdown,
 	header,
-	footer,
+	hasControls,
+	find,
 	spoken = null,
+	onScroll,
 }: MarkdownListProps): ReactNode {
 	const list = useRef<FlashListRef<Row>>(null);
 	const [isLoaded, setLoaded] = useState(false);
-	const { reading } = useReading(markdown);
-	useReveal(list, reading, isLoaded ? spoken : null);
+	const { reading, isWhole } = useReading(markdown);
+	const { count, index, current, marksOf, step } = useFind(reading, isWhole, find?.query ?? "");
+	useReveal(list, reading, isLoaded ? (spoken ?? current) : null);
+	const readiness = isWhole ? "ready" : "waiting";
 	return (
-		<FlashList
-			ref={list}
-			data={reading.rows}
-			getItemType={(row) => row.leaf.kind}
-			renderItem={({ item, index }) => (
-				<MarkdownRow
-					key={index}
-					row={item}
-					document={reading.document}
-					marks={spoken?.row === index ? [spoken] : NO_MARKS}
-					isFirst={index === 0}
+		<>
+			{find && count !== 0 && (
+				<FindBar
+					count={count}
+					index={index}
+					onPrevious={() => step(-1)}
+					onNext={() => step(1)}
+					onClose={find.onClose}
 				/>
 			)}
-			ListHeaderComponent={header}
-			ListFooterComponent={footer}
-			keyboardShouldPersistTaps="handled"
-			contentContainerStyle={styles.content}
-			onLoad={() => setLoaded(true)}
-		/>
+			<FlashList
+				ref={list}
+				testID="markdown"
+				data={reading.rows}
+				getItemType={(row) => row.leaf.kind}
+				renderItem={({ item, index: at }) => (
+					// The key stops a recycled cell from keeping another row's state.
+					<ListRow
+						key={at}
+						row={item}
+						document={reading.document}
+						marks={spoken?.row === at ? [spoken] : marksOf(at)}
+						isFirst={at === 0}
+						controls={hasControls ? readiness : "none"}
+					/>
+				)}
+				ListHeaderComponent={header}
+				keyboardShouldPersistTaps="handled"
+				contentContainerStyle={styles.content}
+				onLoad={() => setLoaded(true)}
+				onScroll={({ nativeEvent }) => onScroll?.(nativeEvent.contentOffset.y)}
+			/>
+		</>
 	);
 }
 

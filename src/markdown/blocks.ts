@@ -58,7 +58,7 @@ export function* readDocument(markdown: string, windowSize = WINDOW_SIZE): Steps
 	let start = 0;
 	let count = 0;
 	for (const whole of leaves) {
-		for (const leaf of splitAtFigures(whole, markdown, definitions)) {
+		for (const leaf of yield* splitAtFigures(whole, markdown, definitions)) {
 			if (!joins(run, leaf)) {
 				blocks.push(blockOf(run, { start, end: leaf.start }, markdown));
 				run = [];

@@ -2,6 +2,7 @@ import type { Definitions } from "./definitions";
 import { inlineEnv, inlineTokens, tokenText } from "./inline";
 import { continued, type Figure, type Leaf } from "./leaves";
 import { parser } from "./parser";
+import type { Steps } from "./steps";
 
 const FIGURE_START = /!\[|\$\$|\\\[/;
 
@@ -16,7 +17,11 @@ function figureOf(source: string, definitions: Definitions): Figure | null {
 }
 
 /** Takes the images and display formulas out of a paragraph, so that each can be a block. */
-export function splitAtFigures(leaf: Leaf, markdown: string, definitions: Definitions): Leaf[] {
+export function* splitAtFigures(
+	leaf: Leaf,
+	markdown: string,
+	definitions: Definitions,
+): Steps<Leaf[]> {
 	if (leaf.kind !== "paragraph" || !FIGURE_START.test(leaf.text)) return [leaf];
 	const { text } = leaf;
 	const source = markdown.slice(leaf.start, leaf.end);
@@ -39,6 +44,7 @@ export function splitAtFigures(leaf: Leaf, markdown: string, definitions: Defini
 	const state = new parser.inline.State(text, parser, inlineEnv(text, definitions), []);
 	let isEmphasised = false;
 	while (state.pos < text.length) {
+		yield;
 		const from = state.pos;
 		parser.inline.skipToken(state);
 		const piece = text.slice(from, state.pos);

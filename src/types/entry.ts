@@ -6,6 +6,7 @@ export type Chip = (typeof CHIPS)[number];
 
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_TAG_LENGTH = 40;
+export const MAX_BODY_BYTES = 2 * 1024 * 1024;
 
 /** What a library row shows. It is read without touching the body. */
 export interface EntrySummary {

@@ -66,7 +66,7 @@ function formulaEnd(
 		if (line >= limit) break;
 		if (state.isEmpty(line)) continue;
 		const text = lineText(state, line);
-		if ((state.sCount[line] ?? 0) < state.blkIndent || /^(```|#+ )/.test(text)) break;
+		if ((state.sCount[line] ?? 0) < state.blkIndent || /^(```|#+ |\\\[)/.test(text)) break;
 		if (text.includes(closer)) return text.indexOf(closer) === text.length - 2 ? line + 1 : null;
 	}
 	return null;

@@ -39,7 +39,9 @@ function refuseForeign(header: Uint8Array): void {
 	}
 	const format = header[SIGNATURE.length] ?? 0;
 	if (format > FORMAT) {
-		throw new OwnerError("This archive was made by a newer version of the app. Update the app to import it.");
+		throw new OwnerError(
+			"This archive was made by a newer version of the app. Update the app to import it.",
+		);
 	}
 	if (format < 1 || header.length < HEADER_BYTES) archiveDamaged();
 }

@@ -36,14 +36,22 @@ async function withSlot<Result>(
 	}
 }
 
-export function makeKeySlot(storage: Storage, passphrase: string, key: Uint8Array): Promise<Uint8Array> {
+export function makeKeySlot(
+	storage: Storage,
+	passphrase: string,
+	key: Uint8Array,
+): Promise<Uint8Array> {
 	return withSlot(storage, passphrase, undefined, async (slot) => {
 		await slot.exec(`CREATE TABLE slot AS SELECT x'${toHex(key)}' AS key`);
 		return slot.image();
 	});
 }
 
-export function openKeySlot(storage: Storage, passphrase: string, image: Uint8Array): Promise<Uint8Array> {
+export function openKeySlot(
+	storage: Storage,
+	passphrase: string,
+	image: Uint8Array,
+): Promise<Uint8Array> {
 	return withSlot(storage, passphrase, image, async (slot) => {
 		const query = `SELECT key FROM slot WHERE length(key) = ${KEY_BYTES} LIMIT 1`;
 		const [row] = await slot.all<{ key: Uint8Array }>(query, []).catch(archiveDamaged);

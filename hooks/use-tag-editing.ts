@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { useLibrary } from "@/contexts/library";
+import { listTags, setTags } from "@/src/actions/entries";
+import { cleanTags } from "@/src/stores/labels";
+import type { EntrySummary } from "@/src/types/entry";
+import { messageFor } from "@/src/utils/errors";
+import { useLibraryQuery } from "./use-library-query";
+
+const MAX_SUGGESTIONS = 12;
+
+interface TagEditing {
+	tags: string[];
+	/** Tags of other entries that hold what is typed, the most used first. */
+	suggestions: string[];
+	typed: string;
+	type(text: string): void;
+	error: string | null;
+	/** Adds the tags in `text`, which commas part. False when they could not be saved. */
+	add(text: string): Promise<boolean>;
+	remove(tag: string): void;
+}
+
+/** Every change shows at once and is saved at once. */
+export function useTagEditing(entry: Pick<EntrySummary, "id" | "tags">): TagEditing {
+	const library = useLibrary();
+	const known = useLibraryQuery(listTags).value ?? [];
+	const [tags, setShown] = useState(entry.tags);
+	const [typed, type] = useState("");
+	const [error, setError] = useState<string | null>(null);
+
+	async function save(wanted: string[]): Promise<boolean> {
+		try {
+			const clean = cleanTags(wanted);
+			setError(null);
+			setShown(clean);
+			await setTags(library, entry.id, clean);
+			return true;
+		} catch (failure) {
+			setShown(tags);
+			setError(messageFor(failure, "The tags could not be saved. Try again."));
+			return false;
+		}
+	}
+
+	async function add(text: string): Promise<boolean> {
+		type("");
+		const isSaved = await save([...tags, ...text.split(/[,，、]/)]);
+		if (!isSaved) type(typed);
+		return isSaved;
+	}
+
+	const sought = typed.replace(/^[\s#]+/, "").toLowerCase();
+	const suggestions = known
+		.map(({ name }) => name)
+		.filter((name) => !tags.includes(name) && name.includes(sought))
+		.slice(0, MAX_SUGGESTIONS);
+	const remove = (tag: string): void => void save(tags.filter((other) => other !== tag));
+	return { tags, suggestions, typed, type, error, add, remove };
+}
