@@ -5,7 +5,7 @@ import { oneLine } from "@/src/utils/one-line";
 import { yieldToScreen } from "@/src/utils/pause";
 import { blockPassages, sourcePassages, textOfPiece } from "./passages";
 import { cutPieces, type Piece } from "./pieces";
-import { filterToken, LABEL_SCOPE, Vocabulary } from "./tokens";
+import { filterToken, SIGNS, Vocabulary } from "./tokens";
 
 const PREVIEW_LENGTH = 160;
 /** How much text is tokenised before the screen gets a turn. */
@@ -64,9 +64,11 @@ export async function buildDocument(
 	labels.add(labelText);
 	vocabulary.add([labelText, ...sourcePassages(entry)].join("\n"));
 	const filters = [...chips.map(chipToken), ...entry.tags.map(tagToken)];
+	const labelTokens = labels.tokens().map((token) => SIGNS.label + token);
+	const subjects = vocabulary.subjects().map((word) => SIGNS.subject + word);
 	return {
 		pieces,
-		tokens: [...filters, labels.tokens(LABEL_SCOPE), vocabulary.tokens()].join(" "),
+		tokens: [filters, labelTokens, subjects, vocabulary.tokens()].flat().join(" "),
 		preview: previewOf(opening.trim() ? opening : (entry.remark ?? ""), entry.title),
 	};
 }

@@ -4,18 +4,6 @@ import { SEPARATORS, type Word, wordsOf } from "./words";
 
 const SEPARATOR = new RegExp(`[${SEPARATORS}]`);
 const NEXT_SEPARATOR = new RegExp(SEPARATOR, "g");
-const clues = new WeakMap<Term, RegExp>();
-
-/** Finds where a match is possible, so that most of a text is never folded. */
-function clueFor(term: Term): RegExp {
-	let clue = clues.get(term);
-	if (!clue) {
-		const letters = [...term.text.slice(0, 8)].map((letter) => letter.replace(/[.+]/, "\\$&"));
-		clue = new RegExp(`${letters.join("[-_.,']?")}|[^\\0-\\x7f]`, "gi");
-		clues.set(term, clue);
-	}
-	return clue;
-}
 
 function placesIn(word: Word, term: Term): number[] {
 	if (!word.unspaced) return word.parts.filter((part) => word.text.startsWith(term.text, part));
@@ -29,7 +17,7 @@ function placesIn(word: Word, term: Term): number[] {
 
 function matchTerm(text: string, term: Term, limit: number): TextRange[] {
 	const matches: TextRange[] = [];
-	const clue = clueFor(term);
+	const { clue } = term;
 	clue.lastIndex = 0;
 	while (matches.length < limit) {
 		const found = clue.exec(text);

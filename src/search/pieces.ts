@@ -1,64 +1,101 @@
+import { cutBetweenCharacters } from "@/src/utils/characters";
+
 /** A part of a Markdown body that can be turned into text without the rest. */
 export interface Piece {
-	/** Reopens the fence or table that `text` starts inside. It is not part of the body. */
+	/** Stands in for the rest: the link definitions that `text` uses, and its open fence or table. */
 	lead: string;
 	text: string;
 }
 
-const PIECE_LENGTH = 8000;
+const PIECE_LENGTH = 6000;
+/** The best place for a cut first: between blocks, between lines, then between words. */
+const CUTS = [/\n[ \t\r]*\n(?=\S)/, /\n(?=\S)/, /\n(?!\ufeff)/];
+const ANY_CUT = /\n(?!\ufeff)|[ 。，](?=[^\s#>=|`~*+\d-])/;
 
-const FENCE = /^[ \t>]*(?:[-*+] +|\d{1,9}[.)] +)?(`{3,}(?=[^`]*$)|~{3,})(.*)/s;
-const TABLE_RULE = /^ {0,3}\|? *:?-+:? *\|[-:| \r\n]*$/;
-const GAP_IN_LINE = /[ 。，](?=[^\s#>=|`~*+\d-])/g;
+const FENCE = /^([ \t>]*(?:[-*+] +|\d{1,9}[.)] +)?)(`{3,}(?!.*`)|~{3,})(.*)/gm;
+const TABLE_RULE = /^(?=.*\|)[ \t>]*[:|-][-:| \t]*-[:| \t]*$/m;
+const DEFINITION = /^ {0,3}(\[[^[\]\n]+\]):/gm;
+const LABEL = /\[[^[\]\n]+\]/g;
 
-function linesOf(markdown: string): string[] {
-	return markdown.match(/[^\n]*\n|[^\n]+/g) ?? [];
-}
-
-/** Cuts a very long line between words. One without gaps, such as an embedded image, stays whole. */
-function* sectionsOf(line: string, size: number): Generator<string> {
-	let start = 0;
-	while (line.length - start > 2 * size) {
-		GAP_IN_LINE.lastIndex = start + size;
-		const gap = GAP_IN_LINE.exec(line);
-		if (!gap) break;
-		yield line.slice(start, gap.index + 1);
-		start = gap.index + 1;
+/** An opening line for the code fence that `before` ends inside, if it does. */
+function openFence(before: string): string {
+	let open = "";
+	let line = "";
+	if (!before.includes("```") && !before.includes("~~~")) return "";
+	for (const [, indent = "", marker = "", rest = ""] of before.matchAll(FENCE)) {
+		if (!open) {
+			open = marker;
+			// List markers keep an indented fence a fence.
+			line = `${indent.replace(/^(?: {2})+/, (pad) => "- ".repeat(pad.length / 2))}${marker}\n`;
+		} else if (marker.startsWith(open) && !rest.trim()) {
+			open = line = "";
+		}
 	}
-	yield line.slice(start);
+	return line;
 }
 
-/** Cuts between blocks where it can, and inside one at twice the size. Joined, they are the body. */
+/** An empty header for the table that `before` ends inside, if it does. */
+function openTable(before: string): string {
+	const block = before.slice(Math.max(before.lastIndexOf("\n\n"), before.lastIndexOf("\n\r\n"), 0));
+	const rule = block.includes("|") && TABLE_RULE.exec(block)?.[0].replace(/^[ \t>]+/, "");
+	return rule ? `${rule.replace(/[-:]+/g, "&#32;")}\n${rule}\n` : "";
+}
+
+function labelsDefinedIn(markdown: string): Set<string> {
+	const definitions = markdown.includes("]:") ? markdown.matchAll(DEFINITION) : [];
+	return new Set(Array.from(definitions, ([, label = ""]) => label.toLowerCase()));
+}
+
+function definitionsFor(text: string, defined: Set<string>): string {
+	if (defined.size === 0) return "";
+	return [...new Set(text.toLowerCase().match(LABEL))]
+		.filter((label) => defined.has(label))
+		.map((label) => `${label}: ${label.startsWith("[^") ? "" : "#"}\n\n`)
+		.join("");
+}
+
+/** A line without gaps, such as an embedded image, is never cut however long it is. */
+function pieceEnd(markdown: string, start: number, size: number): number {
+	if (markdown.length - start <= 1.5 * size) return markdown.length;
+	const from = start + size;
+	const near = markdown.slice(from, from + size);
+	const cut =
+		CUTS.find((pattern) => pattern.test(near))?.exec(near) ?? ANY_CUT.exec(markdown.slice(from));
+	return cut ? from + cut.index + cut[0].length : markdown.length;
+}
+
+/** Joined in order, the pieces' texts are `markdown`. */
 export function* cutPieces(markdown: string, size = PIECE_LENGTH): Generator<Piece> {
-	if (markdown.length <= size) {
-		if (markdown) yield { lead: "", text: markdown };
-		return;
+	const defined = labelsDefinedIn(markdown);
+	let before = "";
+	for (let start = 0; start < markdown.length; ) {
+		const text = markdown.slice(start, pieceEnd(markdown, start, size));
+		const lead = definitionsFor(text, defined) + (openFence(before) || openTable(before));
+		yield { lead, text };
+		before = lead + text;
+		start += text.length;
 	}
-	let piece: Piece = { lead: "", text: "" };
-	let fence = "";
-	let reopening = "";
-	let previous = "";
-	for (const line of linesOf(markdown)) {
-		const startsBlock = !fence && previous.trim() === "" && /^\S/.test(line);
-		for (const section of sectionsOf(line, size)) {
-			if (piece.text.length >= (startsBlock ? size : 2 * size)) {
-				yield piece;
-				piece = { lead: reopening, text: "" };
-			}
-			piece.text += section;
-		}
-		const [, marker, rest] = FENCE.exec(line) ?? [];
-		if (fence) {
-			if (marker?.startsWith(fence) && !rest?.trim()) fence = reopening = "";
-		} else if (marker) {
-			fence = marker;
-			reopening = `${marker}\n`;
-		} else if (TABLE_RULE.test(line)) {
-			reopening = line.replace(/[-:]/g, " ") + line;
-		} else if (line.trim() === "") {
-			reopening = "";
-		}
-		previous = line;
-	}
-	yield piece;
+}
+
+const EXCERPT_LENGTH = 120;
+const EXCERPT_REACH = 1000;
+const EXCERPT_END = /\n(?![-:| \t>]+\r?\n)/;
+
+/** The line at `offset` and enough after it for a snippet, which is far quicker to parse. */
+export function excerptAt({ lead, text }: Piece, offset: number): Piece {
+	const lineStart = text.lastIndexOf("\n", offset) + 1;
+	const start =
+		offset - lineStart > EXCERPT_REACH
+			? cutBetweenCharacters(text, offset - EXCERPT_REACH / 2).length
+			: lineStart;
+	const least = offset + EXCERPT_LENGTH;
+	const lineEnd = text.slice(least, least + EXCERPT_REACH).search(EXCERPT_END);
+	const excerpt = cutBetweenCharacters(text, least + (lineEnd < 0 ? EXCERPT_REACH : lineEnd)).slice(
+		start,
+	);
+	const before = lead + text.slice(0, lineStart);
+	const fence = openFence(before);
+	if (fence) return { lead: fence, text: excerpt };
+	const definitions = definitionsFor(excerpt, labelsDefinedIn(`${lead}\n${text}`));
+	return { lead: definitions + openTable(before), text: excerpt.trimStart() };
 }

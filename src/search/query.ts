@@ -6,11 +6,15 @@ const MAX_QUERY_LENGTH = 1000;
 export interface Term {
 	text: string;
 	unspaced: boolean;
+	/** Finds wherever a match is possible, so that most of a text is never folded. */
+	clue: RegExp;
 }
 
 /** One word of a query. `e-mail` is found as `email`, or failing that as `e` and `mail`. */
 export interface QueryWord extends Term {
 	typed: string;
+	/** Finds the word where it is spelt as typed or as folded, which is the usual case. */
+	literal: RegExp;
 	/** Empty unless the word has joiners. */
 	parts: Term[];
 }
@@ -18,8 +22,18 @@ export interface QueryWord extends Term {
 /** Every word must match. */
 export type Query = QueryWord[];
 
-function prefixTerm(text: string): Term {
-	return { text: text.slice(0, MAX_WORD_LENGTH), unspaced: false };
+const JOINER = "[-_.,'’]?";
+/** All but ASCII, Han, and common punctuation, which fold to themselves or to nothing but a gap. */
+const MAY_FOLD = "[^\\0-\\x7f\\u4e00-\\u9fff“”’–—、。]";
+
+function escaped(text: string): string {
+	return text.replace(/[.+]/g, "\\$&");
+}
+
+function termOf(folded: string, unspaced: boolean): Term {
+	const text = unspaced ? folded : folded.slice(0, MAX_WORD_LENGTH);
+	const start = [...text].slice(0, 8).map(escaped).join(JOINER);
+	return { text, unspaced, clue: new RegExp(`${start}|${MAY_FOLD}`, "gi") };
 }
 
 /** The signs of `C++17` and `C#9` are part of a name, and those of `Ctrl+C` and `page#top` are not. */
@@ -34,10 +48,15 @@ function queryWordsOf(stretch: string): Query {
 		// A dot counts only in front of a name: `.NET`, but not `...and` or `node.js`.
 		if (word.text.startsWith(".") && word.starts[0] !== 0) return [];
 		const typed = stretch.slice(word.starts[0], word.ends.at(-1));
-		if (word.unspaced) return { text: word.text, unspaced: true, typed, parts: [] };
 		const text = withoutLinkingSign(word, words[index + 1]);
 		const parts = [0, ...word.joints].map((start, part) => text.slice(start, word.joints[part]));
-		return { ...prefixTerm(text), typed, parts: parts.length > 1 ? parts.map(prefixTerm) : [] };
+		const boundary = /^[a-z]/.test(text) ? "(?<![a-z])" : "";
+		return {
+			...termOf(text, word.unspaced),
+			typed,
+			literal: new RegExp(`${boundary}(?:${escaped(typed)}|${escaped(text)})`, "gi"),
+			parts: parts.length > 1 ? parts.map((part) => termOf(part, false)) : [],
+		};
 	});
 }
 

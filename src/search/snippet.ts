@@ -2,7 +2,7 @@ import type { TextRange } from "@/src/types/text-range";
 import { cutBetweenCharacters } from "@/src/utils/characters";
 import { oneLine } from "@/src/utils/one-line";
 import { matchQuery, matchWord, merged } from "./matches";
-import type { Query } from "./query";
+import type { Query, QueryWord } from "./query";
 
 /** Text with the matched characters marked. */
 export interface Snippet {
@@ -18,22 +18,32 @@ const ELLIPSIS = "…";
 /** Gathers the first match of each word of a query from an entry's passages. */
 export class SnippetBuilder {
 	/** The words that no passage has matched yet. */
-	missing: Query;
+	private missing: Query;
 	private readonly found: { text: string; matches: TextRange[] }[] = [];
 
 	constructor(private readonly query: Query) {
 		this.missing = query;
 	}
 
-	/** Reads passages only while a word is missing. */
-	offer(passages: Iterable<string>): void {
-		if (this.missing.length === 0) return;
+	lacks(word: QueryWord): boolean {
+		return this.missing.includes(word);
+	}
+
+	/** Stops looking for the words of a text that the row shows anyway. */
+	settleFor(shown: string): void {
+		this.missing = this.missing.filter((word) => matchWord(shown, word, 1).length === 0);
+	}
+
+	/** Reads passages only while a word is missing: any word, or the `wanted` one. */
+	offer(passages: Iterable<string>, wanted?: QueryWord): void {
+		const isDone = (): boolean => (wanted ? !this.lacks(wanted) : this.missing.length === 0);
+		if (isDone()) return;
 		for (const text of passages) {
 			const firsts = this.missing.map((word) => matchWord(text, word, 1));
 			this.missing = this.missing.filter((_, index) => firsts[index]?.length === 0);
 			const matches = firsts.flatMap((ranges) => ranges.slice(0, 3));
 			if (matches.length > 0) this.found.push({ text, matches });
-			if (this.missing.length === 0) return;
+			if (isDone()) return;
 		}
 	}
 

@@ -4,8 +4,9 @@ import type { Block } from "@/src/types/block";
 import type { Chip, Entry, EntryKind } from "@/src/types/entry";
 import { writeBlock } from "./blocks";
 import { cleanTags, cleanTitle } from "./labels";
+import { deletePieces, writePieces } from "./pieces";
 import { addToIndex, removeFromIndex } from "./search-index";
-import { placeholders, upsert } from "./sql";
+import { upsert } from "./sql";
 import { storable } from "./storable";
 
 const CHIP_OF_KIND: Record<EntryKind, Chip> = {
@@ -14,9 +15,13 @@ const CHIP_OF_KIND: Record<EntryKind, Chip> = {
 	link: "articles",
 	notebook: "notebooks",
 };
-const ROWS_PER_STATEMENT = 32;
 
 type EntryFields = Omit<Entry, "preview">;
+
+interface Place {
+	slot: number;
+	updatedAt: string;
+}
 
 /** An entry with the slow work of saving it done, so that its transaction is short. */
 interface PreparedEntry {
@@ -55,47 +60,43 @@ async function freeSlot(sql: Sql, updatedAt: string): Promise<number> {
 	return free?.slot ?? 1;
 }
 
-async function writeRow(sql: Sql, { entry, chips, document }: PreparedEntry): Promise<void> {
-	const slot = await freeSlot(sql, entry.updatedAt);
+export async function insertEntry(
+	sql: Sql,
+	prepared: PreparedEntry,
+	keptSlot?: number,
+): Promise<void> {
+	const { entry, chips, document } = prepared;
+	const slot = keptSlot ?? (await freeSlot(sql, entry.updatedAt));
 	const { bodyMd: _, ...fields } = entry;
 	await upsert(sql, "entries", {
 		...fields,
 		slot,
 		preview: document.preview,
+		pieceCount: document.pieces.length,
 		pinned: Number(entry.pinned),
 		tags: JSON.stringify(entry.tags),
 		hasPdf: Number(chips.includes("pdfs")),
 		hasMedia: Number(chips.includes("media")),
 	});
+	await writePieces(sql, slot, document);
 	await addToIndex(sql, slot, document.tokens);
 }
 
-async function insertRows(sql: Sql, table: string, rows: (string | number)[][]): Promise<void> {
-	for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-		const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
-		const values = batch.map((row) => `(${placeholders(row)})`);
-		await sql.run(`INSERT INTO ${table} VALUES ${values}`, batch.flat());
+/** Removes what is stored under an entry's slot, and returns where the entry stood. */
+async function vacate(sql: Sql, id: string): Promise<Place | undefined> {
+	const [place] = await sql.all<Place>("SELECT slot, updatedAt FROM entries WHERE id = ?", [id]);
+	if (place) {
+		await removeFromIndex(sql, place.slot);
+		await deletePieces(sql, place.slot);
 	}
+	return place;
 }
 
-export async function insertEntry(sql: Sql, prepared: PreparedEntry): Promise<void> {
-	const { id } = prepared.entry;
-	const { pieces } = prepared.document;
-	await writeRow(sql, prepared);
-	const texts = pieces.map(({ lead, text }, position) => [id, position, lead, text]);
-	await insertRows(sql, "pieces", texts);
-	// A search reads the first piece anyway.
-	const words = pieces.map((piece, position) => [id, position, piece.words]).slice(1);
-	await insertRows(sql, "piece_words", words);
-}
-
-/** Replaces a stored entry, and its place in the index, with `fields`. */
+/** Replaces a stored entry, and its row in the index, with `fields`. */
 export async function rewriteEntry(sql: Sql, fields: EntryFields, blocks: Block[]): Promise<void> {
 	const prepared = await prepareEntry(fields, blocks);
-	await removeFromIndex(sql, fields.id);
-	await sql.run("DELETE FROM pieces WHERE entryId = ?", [fields.id]);
-	await sql.run("DELETE FROM piece_words WHERE entryId = ?", [fields.id]);
-	await insertEntry(sql, prepared);
+	const place = await vacate(sql, fields.id);
+	await insertEntry(sql, prepared, place?.updatedAt === fields.updatedAt ? place.slot : undefined);
 }
 
 /** Adds an entry that the library does not have, keeping its ids and dates. Oldest first is best. */
@@ -109,7 +110,7 @@ export async function insertWholeEntry(
 }
 
 export async function removeEntry(sql: Sql, id: string): Promise<void> {
-	await removeFromIndex(sql, id);
+	await vacate(sql, id);
 	await sql.run("DELETE FROM entries WHERE id = ?", [id]);
 }
 

@@ -1,7 +1,7 @@
 import type { Sql, SqlValue } from "@/src/device/db/contract";
-import type { Piece } from "@/src/search/pieces";
 import { CHIPS, type Chip, type Entry, type EntrySummary } from "@/src/types/entry";
 import type { Page } from "@/src/types/page";
+import { readPieces } from "./pieces";
 
 export const SUMMARY_COLUMNS =
 	"id, kind, title, preview, sourceUrl, sourceLabel, state, pinned, tags, updatedAt";
@@ -66,19 +66,16 @@ export async function readCounts(sql: Sql): Promise<Record<Chip, number>> {
 	return counts as Record<Chip, number>;
 }
 
-export function readPieces(sql: Sql, entryId: string): Promise<Piece[]> {
-	return sql.all("SELECT lead, text FROM pieces WHERE entryId = ? ORDER BY position", [entryId]);
-}
-
 /** Call it inside a transaction or `hold`, so that the row and its body belong together. */
 export async function readEntry(sql: Sql, id: string): Promise<Entry | null> {
-	const [row] = await sql.all<Stored<Omit<Entry, "bodyMd">>>(
-		`SELECT ${SUMMARY_COLUMNS}, ${DETAIL_COLUMNS} FROM entries WHERE id = ?`,
+	const [row] = await sql.all<Stored<Omit<Entry, "bodyMd">> & { slot: number }>(
+		`SELECT slot, ${SUMMARY_COLUMNS}, ${DETAIL_COLUMNS} FROM entries WHERE id = ?`,
 		[id],
 	);
 	if (!row) return null;
-	const pieces = await readPieces(sql, id);
-	return { ...fromRow(row), bodyMd: pieces.map(({ text }) => text).join("") };
+	const { slot, ...fields } = row;
+	const pieces = await readPieces(sql, slot);
+	return { ...fromRow(fields), bodyMd: pieces.map(({ text }) => text).join("") };
 }
 
 /** Every entry's id, oldest first. */

@@ -13,6 +13,7 @@ CREATE TABLE entries (
 	tags TEXT NOT NULL,
 	hasPdf INTEGER NOT NULL,
 	hasMedia INTEGER NOT NULL,
+	pieceCount INTEGER NOT NULL,
 	byline TEXT,
 	remark TEXT,
 	tries INTEGER NOT NULL,
@@ -29,15 +30,8 @@ CREATE INDEX entries_pdfs ON entries (pinned, updatedAt) WHERE hasPdf;
 CREATE INDEX entries_media ON entries (pinned, updatedAt) WHERE hasMedia;
 CREATE INDEX entries_by_url ON entries (sourceUrl) WHERE sourceUrl IS NOT NULL;
 
--- A body is its pieces joined in order.
-CREATE TABLE pieces (
-	entryId TEXT NOT NULL REFERENCES entries (id) ON DELETE CASCADE,
-	position INTEGER NOT NULL,
-	-- Markdown that reopens the block which the piece starts inside, such as a code fence.
-	lead TEXT NOT NULL,
-	text TEXT NOT NULL,
-	UNIQUE (entryId, position)
-)`;
+-- A body is its pieces joined in order. A key is the entry's slot times 65,536, plus a position.
+CREATE TABLE pieces (key INTEGER PRIMARY KEY, lead TEXT NOT NULL, text TEXT NOT NULL)`;
 
 const COUNTS_AND_TAGS = `
 CREATE TABLE entry_counts (
@@ -121,16 +115,11 @@ END`;
 
 const SEARCH = `
 CREATE VIRTUAL TABLE search_index USING fts5 (
-	tokens, content = '', contentless_delete = 1, tokenize = "ascii tokenchars '+#.^=:'"
+	tokens, content = '', contentless_delete = 1, tokenize = "ascii tokenchars '+#.^=%:'"
 );
 
--- For a long entry, the words that each piece is the first to use.
-CREATE TABLE piece_words (
-	entryId TEXT NOT NULL REFERENCES entries (id) ON DELETE CASCADE,
-	position INTEGER NOT NULL,
-	words TEXT NOT NULL,
-	UNIQUE (entryId, position)
-);
+-- For each piece after an entry's first, the words that no piece before it has.
+CREATE TABLE piece_words (key INTEGER PRIMARY KEY, words TEXT NOT NULL);
 
 CREATE TABLE search_state (tokenizer INTEGER NOT NULL, holdsDeletedWords INTEGER NOT NULL);
 INSERT INTO search_state VALUES (1, 0)`;

@@ -1,11 +1,18 @@
 import type { Sql } from "@/src/device/db/contract";
-import { blockPassages, type Source, sourcePassages, textOfPiece } from "@/src/search/passages";
+import {
+	blockPassages,
+	likelyPassages,
+	type Source,
+	sourcePassages,
+	textsOf,
+} from "@/src/search/passages";
 import type { Piece } from "@/src/search/pieces";
-import type { Query, QueryWord } from "@/src/search/query";
+import type { Query } from "@/src/search/query";
 import { marked, type Snippet, SnippetBuilder } from "@/src/search/snippet";
 import type { EntrySummary } from "@/src/types/entry";
 import { readBlocks } from "./blocks";
-import { fromRow, readPieces, type Stored, SUMMARY_COLUMNS } from "./entry-reads";
+import { fromRow, type Stored, SUMMARY_COLUMNS } from "./entry-reads";
+import { KEYS_PER_SLOT, readPieces, readPieceWith } from "./pieces";
 import { placeholders } from "./sql";
 
 export interface SearchHit {
@@ -15,45 +22,34 @@ export interface SearchHit {
 	snippet: Snippet;
 }
 
-type HitRow = Stored<EntrySummary> & Source & { slot: number; opening: string; long: number };
-
-/** The first later piece with this word, found without reading the pieces before it. */
-function readPieceWith(sql: Sql, entryId: string, word: QueryWord): Promise<Piece[]> {
-	if (word.unspaced) {
-		return sql.all(
-			"SELECT lead, text FROM pieces WHERE entryId = ? AND instr(text, ?) ORDER BY position LIMIT 1",
-			[entryId, word.typed],
-		);
-	}
-	const first = `(SELECT position FROM piece_words
-		WHERE entryId = pieces.entryId AND instr(words, ?) ORDER BY position LIMIT 1)`;
-	const longestPart = [...word.parts].sort((a, b) => b.text.length - a.text.length)[0] ?? word;
-	return sql.all(
-		`SELECT lead, text FROM pieces WHERE entryId = ? AND position =
-		(SELECT ifnull(${first}, ${first}) FROM (SELECT ? AS entryId) AS pieces)`,
-		[entryId, ` ${word.text}`, ` ${longestPart.text}`, entryId],
-	);
+interface HitRow extends Stored<EntrySummary>, Source, Piece {
+	slot: number;
+	pieceCount: number;
 }
 
-function* textsOf(pieces: Piece[]): Generator<string> {
-	for (const piece of pieces) yield textOfPiece(piece);
-}
-
+/** Tries the quick ways to find each word first, and parses whole pieces only for what is left. */
 async function hitFor(sql: Sql, row: HitRow, query: Query): Promise<SearchHit> {
-	const { slot: _, opening, long, remark, byline, ...summary } = row;
+	const { slot, lead, text, pieceCount, remark: _remark, byline: _byline, ...summary } = row;
+	const isLong = pieceCount > 1;
 	const entry = fromRow(summary);
-	const title = marked(entry.title, query);
 	const builder = new SnippetBuilder(query);
-	builder.offer(textsOf([{ lead: "", text: opening }]));
-	for (const word of long ? query : []) {
-		if (builder.missing.includes(word))
-			builder.offer(textsOf(await readPieceWith(sql, entry.id, word)));
+	const blocks = entry.kind === "notebook" ? await readBlocks(sql, entry.id) : [];
+	const pieces = [{ lead, text }, ...blocks.map((block) => ({ lead: "", text: block.text ?? "" }))];
+	for (const word of query) builder.offer(likelyPassages(pieces, word), word);
+	const title = marked(entry.title, query);
+	builder.settleFor(entry.title);
+	for (const word of isLong ? query : []) {
+		if (!builder.lacks(word)) continue;
+		const later = await readPieceWith(sql, slot, word);
+		builder.offer(likelyPassages(later, word), word);
+		builder.offer(textsOf(later), word);
 	}
-	if (entry.kind === "notebook") builder.offer(blockPassages(await readBlocks(sql, entry.id)));
 	builder.offer([...sourcePassages(row), ...entry.tags.map((tag) => `#${tag}`)]);
+	builder.offer(textsOf(pieces.slice(0, 1)));
+	builder.offer(blockPassages(blocks));
 	// Unspaced text may be spelt otherwise than it was typed, which only folding all of it shows.
-	if (long && title.marks.length === 0 && builder.missing.length === query.length) {
-		builder.offer(textsOf(await readPieces(sql, entry.id)));
+	if (isLong && query.every((word) => builder.lacks(word))) {
+		builder.offer(textsOf(await readPieces(sql, slot)));
 	}
 	return { entry, title, snippet: builder.build() ?? { text: entry.preview, marks: [] } };
 }
@@ -61,10 +57,10 @@ async function hitFor(sql: Sql, row: HitRow, query: Query): Promise<SearchHit> {
 /** The rows to show for ranked slots, in their order. */
 export async function readHits(sql: Sql, slots: number[], query: Query): Promise<SearchHit[]> {
 	const rows = await sql.all<HitRow>(
-		`SELECT slot, ${SUMMARY_COLUMNS}, remark, byline,
-			ifnull((SELECT text FROM pieces WHERE entryId = id AND position = 0), '') AS opening,
-			EXISTS (SELECT 1 FROM pieces WHERE entryId = id AND position = 1) AS long
-		FROM entries WHERE slot IN (${placeholders(slots)})`,
+		`SELECT slot, ${SUMMARY_COLUMNS}, remark, byline, ifnull(lead, '') AS lead, ifnull(text, '') AS text,
+			pieceCount
+		FROM entries LEFT JOIN pieces ON key = slot * ${KEYS_PER_SLOT}
+		WHERE slot IN (${placeholders(slots)})`,
 		slots,
 	);
 	const rowAt = new Map(rows.map((row) => [row.slot, row]));

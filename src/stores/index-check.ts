@@ -36,7 +36,7 @@ export async function indexAgreesWithEntries(sql: Sql): Promise<boolean> {
 		const entry = id && (await readEntry(sql, id));
 		if (!entry) return false;
 		const { document } = await prepareEntry(entry, await readBlocks(sql, entry.id));
-		if (document.tokens.replace(/ +/g, " ").trim() !== tokens) return false;
+		if (document.tokens !== tokens) return false;
 	}
 	return true;
 }

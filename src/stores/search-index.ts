@@ -22,10 +22,8 @@ export function noteDeletedWords(sql: Sql, held = true): Promise<void> {
 }
 
 /** The entry stops matching at once, but its words stay in the file until the index is merged. */
-export async function removeFromIndex(sql: Sql, entryId: string): Promise<void> {
-	await sql.run("DELETE FROM search_index WHERE rowid = (SELECT slot FROM entries WHERE id = ?)", [
-		entryId,
-	]);
+export async function removeFromIndex(sql: Sql, slot: number): Promise<void> {
+	await sql.run("DELETE FROM search_index WHERE rowid = CAST(? AS INTEGER)", [slot]);
 	await noteDeletedWords(sql);
 }
 
