@@ -1,9 +1,10 @@
 import { type ReactNode, useEffect, useState } from "react";
-import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { Glow } from "@/components/ui/glow";
 import { Screen } from "@/components/ui/screen";
 import { unreachable } from "@/components/ui/unreachable";
 import { useLock, useLocked } from "@/contexts/lock";
+import { InputTrap } from "./input-trap";
 import { LockScreen } from "./lock-screen";
 
 /** Hides its children while locked. They mount at the first unlock and then keep their state. */
@@ -40,16 +41,6 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
 				</View>
 			)}
 		</View>
-	);
-}
-
-/** On Android only a window of its own keeps Back and a hardware keyboard from hidden views. */
-function InputTrap({ children }: { children: ReactNode }): ReactNode {
-	if (Platform.OS !== "android") return children;
-	return (
-		<Modal statusBarTranslucent navigationBarTranslucent onRequestClose={BackHandler.exitApp}>
-			{children}
-		</Modal>
 	);
 }
 

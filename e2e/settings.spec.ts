@@ -1,0 +1,104 @@
+import { readFileSync } from "node:fs";
+import { button, openApp, row, saveAnswer, search } from "./support/library";
+import { enterPin, turnLockOn } from "./support/lock";
+import { expect, test } from "./support/test";
+
+const PASSPHRASE = "seven quiet herons";
+const field = (page, label) => page.getByLabel(label, { exact: true });
+const action = (page, label) => page.getByRole("button", { name: label });
+
+/** From Settings. */
+async function exportLibrary(page) {
+	await action(page, "Export library").click();
+	await button(page, "Export").click();
+	await expect(page.getByRole("alert")).toHaveText("Enter a passphrase");
+	await field(page, "Passphrase").fill(PASSPHRASE);
+	await expect(page.getByRole("alert")).toHaveText("The two passphrases differ");
+	await field(page, "Repeat passphrase").fill(PASSPHRASE);
+	await button(page, "Export").click();
+	const downloading = page.waitForEvent("download");
+	await button(page, "Save or share").click({ timeout: 60_000 });
+	const download = await downloading;
+	const buffer = readFileSync(await download.path());
+	return { name: download.suggestedFilename(), mimeType: "application/octet-stream", buffer };
+}
+
+async function chooseArchive(page, label, file) {
+	const choosing = page.waitForEvent("filechooser");
+	await action(page, label).click();
+	await (await choosing).setFiles(file);
+}
+
+async function importWith(page, passphrase) {
+	await field(page, "Passphrase").fill(passphrase);
+	await button(page, "Import").click();
+}
+
+test("an export opens on another device, adds to its library and leaves its lock alone", async ({
+	page,
+	browsers,
+}) => {
+	await openApp(page);
+	await saveAnswer(page, "# Quaternions\n\nThey rotate without gimbal lock.");
+	await turnLockOn(page, "2580");
+	const archive = await exportLibrary(page);
+	expect(archive.buffer.includes("gimbal")).toBe(false);
+
+	const other = await browsers.launch();
+	await openApp(other);
+	await saveAnswer(other, "# Already here");
+	await button(other, "Settings").click();
+	await chooseArchive(other, "Import archive", archive);
+	await importWith(other, "eight loud geese");
+	await expect(other.getByRole("alert")).toContainText(/passphrase/i);
+	await importWith(other, PASSPHRASE);
+	await expect(other.getByText("Imported 1 entry")).toBeVisible();
+	await chooseArchive(other, "Import archive", archive);
+	await importWith(other, PASSPHRASE);
+	await expect(other.getByText("Nothing new in this archive")).toBeVisible();
+
+	await openApp(other);
+	await expect(other.getByTestId("entry-row")).toHaveCount(2);
+	await search(other, "gimb");
+	await expect(other.getByTestId("entry-row")).toHaveText([/Quaternions/]);
+});
+
+test("a library whose key is lost comes back from its archive", async ({ page }) => {
+	await openApp(page);
+	await saveAnswer(page, "# Quaternions\n\nThey rotate without gimbal lock.");
+	await button(page, "Settings").click();
+	const archive = await exportLibrary(page);
+	await page.evaluate(
+		() =>
+			new Promise((done) =>
+				indexedDB.deleteDatabase("library-keys").addEventListener("success", done),
+			),
+	);
+
+	await page.goto("/");
+	await expect(page.getByText("Library cannot be unlocked")).toBeVisible();
+	await chooseArchive(page, "Import a backup", archive);
+	await importWith(page, PASSPHRASE);
+	await expect(row(page, "Quaternions")).toBeVisible();
+});
+
+test("Delete all data takes the PIN and a typed word, and leaves a new, empty library", async ({
+	page,
+	browsers,
+}) => {
+	await openApp(page);
+	await saveAnswer(page, "# Quaternions");
+	await turnLockOn(page, "2580");
+	await action(page, "Delete all data").click();
+	await enterPin(page, "1111", "Continue");
+	await expect(page.getByRole("alert")).toContainText("Wrong PIN");
+	await enterPin(page, "2580", "Continue");
+	await expect(button(page, "Delete")).toBeDisabled();
+	await field(page, "Type DELETE to confirm").fill("DELETE");
+	await button(page, "Delete").click();
+	await expect(page.getByText("All data deleted")).toBeVisible();
+	await expect(page.getByText("Nothing saved yet")).toBeVisible();
+
+	const restarted = await browsers.restart(page);
+	await expect(restarted.getByText("Nothing saved yet")).toBeVisible();
+});
