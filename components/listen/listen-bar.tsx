@@ -44,12 +44,15 @@ export function ListenBar({ listening }: { listening: Listening }): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
 	bar: {
-		paddingVertical: SPACE.sm,
-		borderTopLeftRadius: RADIUS.card,
-		borderTopRightRadius: RADIUS.card,
+		alignSelf: "center",
+		width: "100%",
+		maxWidth: SIZE.dialogWidth,
+		marginVertical: SPACE.sm,
+		paddingVertical: SPACE.xs,
+		borderRadius: RADIUS.card,
 		backgroundColor: colors.card,
 	},
-	problem: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.sm },
+	problem: { padding: SPACE.sm },
 	controls: {
 		flexDirection: "row",
 		flexWrap: "wrap",

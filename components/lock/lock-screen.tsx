@@ -18,9 +18,7 @@ export function LockScreen(): ReactNode {
 					submitLabel="Unlock"
 					onSubmit={(pin) => guard.checkPin(pin).then(unlock)}
 				/>
-				{promptBiometrics && (
-					<Button label="Use face or fingerprint" variant="secondary" onPress={promptBiometrics} />
-				)}
+				{promptBiometrics && <Button label="Use face or fingerprint" onPress={promptBiometrics} />}
 			</CenteredMessage>
 		</Screen>
 	);

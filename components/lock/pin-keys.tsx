@@ -12,19 +12,23 @@ interface PinKeysProps {
 	submitLabel: string;
 	disabled: boolean;
 	canSubmit: boolean;
+	/** Solid keys, whose digits keep their contrast over the glow. */
+	opaque?: boolean;
 	/** Given a digit, "Backspace" or "Enter". */
 	onKey: (key: string) => void;
 }
 
-export function PinKeys({ submitLabel, disabled, canSubmit, onKey }: PinKeysProps): ReactNode {
+export function PinKeys({
+	submitLabel,
+	disabled,
+	canSubmit,
+	opaque,
+	onKey,
+}: PinKeysProps): ReactNode {
 	const styles = useStyles();
+	const key = [styles.key, opaque && styles.opaque];
 	const digitKey = (digit: string): ReactNode => (
-		<Touchable
-			key={digit}
-			disabled={disabled}
-			onPress={() => onKey(digit)}
-			style={[styles.key, styles.digit]}
-		>
+		<Touchable key={digit} disabled={disabled} onPress={() => onKey(digit)} style={key}>
 			<Text variant="title">{digit}</Text>
 		</Touchable>
 	);
@@ -42,7 +46,7 @@ export function PinKeys({ submitLabel, disabled, canSubmit, onKey }: PinKeysProp
 					size="large"
 					disabled={disabled}
 					onPress={() => onKey("Backspace")}
-					style={styles.key}
+					style={key}
 				/>
 				{digitKey("0")}
 				<IconButton
@@ -67,7 +71,8 @@ const useStyles = themedStyles((colors) => ({
 		alignItems: "center",
 		minHeight: SIZE.control + SPACE.sm,
 		borderRadius: RADIUS.pill,
+		backgroundColor: colors.wash,
 	},
-	digit: { backgroundColor: colors.wash },
+	opaque: { backgroundColor: colors.card },
 	submit: { backgroundColor: colors.primary },
 }));

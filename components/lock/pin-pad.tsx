@@ -75,7 +75,13 @@ export function PinPad({ submitLabel, onLockScreen, onSubmit }: PinPadProps): Re
 					</Text>
 				)}
 			</View>
-			<PinKeys submitLabel={submitLabel} disabled={disabled} canSubmit={canSubmit} onKey={press} />
+			<PinKeys
+				submitLabel={submitLabel}
+				disabled={disabled}
+				canSubmit={canSubmit}
+				opaque={onLockScreen}
+				onKey={press}
+			/>
 		</View>
 	);
 }

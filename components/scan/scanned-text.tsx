@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Button } from "@/components/ui/button";
 import { LeaveGuard } from "@/components/ui/leave-guard";
 import { Notice } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { showToast } from "@/components/ui/toast";
 import { useLibrary } from "@/contexts/library";
@@ -41,6 +42,9 @@ export function ScannedText({ recognised }: { recognised: string }): ReactNode {
 	return (
 		<KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
 			<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+				<Text aria-hidden variant="section" tone="quiet">
+					Recognised text · tap to edit
+				</Text>
 				<TextField
 					bare
 					multiline

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from "react";
-import { Notice } from "@/components/ui/notice";
 import { ActionRow, RowGroup, ValueRow } from "@/components/ui/rows";
 import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
@@ -33,7 +32,6 @@ export function DataSettings(): ReactNode {
 	return (
 		<RowGroup label="Your data">
 			<StorageUsed />
-			<Notice tone="success" icon="lock" message="Encrypted, and kept only on this device" />
 			<ActionRow
 				icon="upload"
 				label="Export library"
@@ -57,7 +55,7 @@ function StorageUsed(): ReactNode {
 	const { value, error } = useLibraryQuery(storageUsed);
 	const unknown = error ? "Unknown" : "…";
 	return (
-		<ValueRow label="Storage used">
+		<ValueRow label="Storage used" hint="Encrypted on this device">
 			<Text variant="label" tone="quiet">
 				{value ? formatBytes(value.total) : unknown}
 			</Text>

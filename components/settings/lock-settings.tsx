@@ -53,12 +53,13 @@ function BiometricSwitch({ on }: { on: boolean }): ReactNode {
 	useEffect(() => {
 		biometrics.isAvailable().then(setAvailable, () => setAvailable(false));
 	}, []);
+	if (!available && !on)
+		return <ValueRow label="Face or fingerprint" hint="Not set up on this device" />;
 	return (
 		<SwitchRow
 			label="Face or fingerprint"
-			hint={available ? "The PIN still works" : "Not set up on this device"}
+			hint="The PIN still works"
 			on={on}
-			disabled={!available && !on}
 			onPress={() => save({ biometricEnabled: !on })}
 		/>
 	);
@@ -83,5 +84,5 @@ function TimeoutChoice({ chosen }: { chosen: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	choices: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, columnGap: SPACE.sm },
+	choices: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, gap: SPACE.sm },
 });

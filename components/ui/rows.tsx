@@ -40,7 +40,7 @@ function Words({ label, hint, danger }: Labelled & { danger?: boolean }): ReactN
 }
 
 /** A label with its value or control beside it, or beneath when there is no room. */
-export function ValueRow({ children, ...words }: Labelled & { children: ReactNode }): ReactNode {
+export function ValueRow({ children, ...words }: Labelled & { children?: ReactNode }): ReactNode {
 	const styles = useStyles();
 	return (
 		<View style={[styles.row, styles.wrapping]}>
@@ -71,21 +71,14 @@ export function ActionRow({ icon, onPress, ...words }: ActionRowProps): ReactNod
 
 interface ChoiceProps extends Labelled {
 	on: boolean;
-	disabled?: boolean;
 	onPress: () => void;
 }
 
 /** The whole row is the switch, and it moves only once the change has been allowed and saved. */
-export function SwitchRow({ on, disabled, onPress, ...words }: ChoiceProps): ReactNode {
+export function SwitchRow({ on, onPress, ...words }: ChoiceProps): ReactNode {
 	const styles = useStyles();
 	return (
-		<Touchable
-			role="switch"
-			aria-checked={on}
-			disabled={disabled}
-			onPress={onPress}
-			style={styles.row}
-		>
+		<Touchable role="switch" aria-checked={on} onPress={onPress} style={styles.row}>
 			<Words {...words} />
 			<View style={[styles.track, on && styles.trackOn]}>
 				<View style={styles.thumb} />
@@ -97,7 +90,7 @@ export function SwitchRow({ on, disabled, onPress, ...words }: ChoiceProps): Rea
 export function RadioRow({ on, onPress, ...words }: ChoiceProps): ReactNode {
 	const styles = useStyles();
 	return (
-		<Touchable role="radio" aria-checked={on} onPress={onPress} style={styles.row}>
+		<Touchable role="radio" aria-checked={on} onPress={onPress} style={[styles.row, styles.ruled]}>
 			<Words {...words} />
 			{on && <Icon name="check" />}
 		</Touchable>
@@ -107,7 +100,8 @@ export function RadioRow({ on, onPress, ...words }: ChoiceProps): ReactNode {
 const useStyles = themedStyles((colors) => ({
 	group: { gap: SPACE.md },
 	row: { flexDirection: "row", alignItems: "center", gap: SPACE.md, minHeight: SIZE.target },
-	wrapping: { flexWrap: "wrap", rowGap: 0 },
+	ruled: { paddingVertical: SPACE.sm, borderTopWidth: 1, borderTopColor: colors.rule },
+	wrapping: { flexWrap: "wrap", rowGap: SPACE.xs },
 	wrappingWords: { flexGrow: 1, maxWidth: "100%", flexDirection: "row" },
 	words: { flexGrow: 1, flexShrink: 1 },
 	card: {
