@@ -15,10 +15,13 @@ export class DatabaseDamaged extends OwnerError {
 	}
 }
 
+/** SQLCipher reports a page that fails authentication as a bare "logic error". */
+const DAMAGE = /image is malformed|malformed database|not a database|SQL logic error|vtable constructor failed|fts5: (corrupt|missing)/;
+
 /** The three engines share SQLite's wording of errors, and no codes. */
 export function explained(error: unknown): unknown {
 	const message = String(error);
 	if (/disk is full|SQLITE_FULL/.test(message)) return new NotEnoughStorage();
-	if (/malformed|not a database|SQLITE_CORRUPT/.test(message)) return new DatabaseDamaged();
+	if (DAMAGE.test(message)) return new DatabaseDamaged();
 	return error;
 }

@@ -1,7 +1,7 @@
 import { toHex } from "@exodus/bytes/hex.js";
 import { createQueue } from "@/src/utils/queue";
 import type { DatabaseKey, Db, Driver, Sql, SqlValue } from "./contract";
-import { explained, WrongKey } from "./errors";
+import { DatabaseDamaged, explained, WrongKey } from "./errors";
 
 const CONNECTION_SETTINGS = `
 	PRAGMA journal_mode = WAL;
@@ -10,17 +10,45 @@ const CONNECTION_SETTINGS = `
 	PRAGMA secure_delete = ON;
 	PRAGMA temp_store = MEMORY;`;
 
-function rethrow(error: unknown): never {
-	throw explained(error);
+/** Any key is accepted, so only a read can prove it. */
+export async function proveKey(driver: Driver, key: DatabaseKey): Promise<void> {
+	await driver.applyKey(key);
+	await driver.all("SELECT count(*) FROM sqlite_schema", []).catch((error: unknown) => {
+		throw /not a database/.test(String(error)) ? new WrongKey() : error;
+	});
 }
 
-function directSql(driver: Driver): Sql {
+interface Connection {
+	sql: Sql;
+	/** After one page has failed authentication, SQLCipher refuses every page on that connection. */
+	isSpent(): boolean;
+	close(): Promise<void>;
+}
+
+async function keyedConnection(driver: Driver, key: Uint8Array): Promise<Connection> {
+	try {
+		await proveKey(driver, { form: "raw", hex: toHex(key) });
+		await driver.exec(CONNECTION_SETTINGS);
+	} catch (error) {
+		await driver.close().catch(() => undefined);
+		throw explained(error);
+	}
+	let spent = false;
+	function rethrow(cause: unknown): never {
+		const error = explained(cause);
+		spent ||= error instanceof DatabaseDamaged;
+		throw error;
+	}
 	const all = <Row>(sql: string, params: SqlValue[] = []): Promise<Row[]> =>
 		driver.all<Row>(sql, params).catch(rethrow);
 	return {
-		all,
-		run: async (sql, params) => void (await all(sql, params)),
-		exec: (script) => driver.exec(script).catch(rethrow),
+		sql: {
+			all,
+			run: async (sql, params) => void (await all(sql, params)),
+			exec: (script) => driver.exec(script).catch(rethrow),
+		},
+		isSpent: () => spent,
+		close: driver.close,
 	};
 }
 
@@ -37,16 +65,30 @@ async function transact<Result>(sql: Sql, work: (sql: Sql) => Promise<Result>): 
 	}
 }
 
-function queued(driver: Driver): Db {
-	const direct = directSql(driver);
+/** On any failure to open, nothing is written and nothing is left open. */
+export async function openDb(connect: () => Promise<Driver>, key: Uint8Array): Promise<Db> {
 	const inTurn = createQueue();
+	let connection: Connection | undefined;
 	let closing: Promise<void> | undefined;
+
+	async function disconnect(): Promise<void> {
+		const last = connection;
+		connection = undefined;
+		await last?.close();
+	}
+
+	async function workingSql(): Promise<Sql> {
+		if (connection?.isSpent()) await disconnect();
+		connection ??= await keyedConnection(await connect(), key);
+		return connection.sql;
+	}
 
 	function hold<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
 		if (closing) return Promise.reject(new Error("The database is closed"));
-		return inTurn(() => work(direct));
+		return inTurn(async () => work(await workingSql()));
 	}
 
+	await workingSql();
 	return {
 		hold,
 		run: (statement, params) => hold((sql) => sql.run(statement, params)),
@@ -54,29 +96,8 @@ function queued(driver: Driver): Db {
 		exec: (script) => hold((sql) => sql.exec(script)),
 		transaction: (work) => hold((sql) => transact(sql, work)),
 		close: () => {
-			closing ??= hold(() => driver.close());
+			closing ??= inTurn(disconnect);
 			return closing;
 		},
 	};
-}
-
-/** Any key is accepted, so only a read can prove it. */
-export async function proveKey(driver: Driver, key: DatabaseKey): Promise<void> {
-	await driver.applyKey(key);
-	await driver.all("SELECT count(*) FROM sqlite_schema", []).catch((error: unknown) => {
-		throw /not a database/.test(String(error)) ? new WrongKey() : explained(error);
-	});
-}
-
-/** On any failure the connection is closed, with nothing written. */
-export async function openDb(driver: Driver, key: Uint8Array): Promise<Db> {
-	const db = queued(driver);
-	try {
-		await proveKey(driver, { form: "raw", hex: toHex(key) });
-		await db.exec(CONNECTION_SETTINGS);
-		return db;
-	} catch (error) {
-		await db.close().catch(() => undefined);
-		throw error;
-	}
 }
