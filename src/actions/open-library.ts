@@ -61,12 +61,10 @@ async function obtainKey({ keyStore, files, cipher }: Storage): Promise<Uint8Arr
 	return created;
 }
 
-/** An emptied database file opens under any key, and would pass for a new library. */
-async function refuseEmptied(db: Db, { files }: Storage): Promise<void> {
-	const tables = await db.all("SELECT 1 FROM sqlite_schema LIMIT 1");
-	if (tables.length === 0 && (await files.list(MEDIA_FOLDER)).length > 0) {
-		throw new DatabaseDamaged();
-	}
+/** An emptied database opens under any key, and would pass for a new library but for its media. */
+async function refuseEmptied({ files }: Storage): Promise<void> {
+	const isEmpty = (await files.list(DATABASE_FOLDER)).every(({ size }) => size === 0);
+	if (isEmpty && (await files.list(MEDIA_FOLDER)).length > 0) throw new DatabaseDamaged();
 }
 
 /** Opens the library, creating it on the first run. In any trouble, what is stored stays as it is. */
@@ -74,10 +72,10 @@ export async function openLibrary(storage: Storage): Promise<Opening> {
 	const { files, cipher, sqlite } = storage;
 	let db: Db | undefined;
 	try {
+		await refuseEmptied(storage);
 		const key = await obtainKey(storage);
 		const media = createMediaStore(files, await cipher.sealerFor(key));
-		db = await openDb(await sqlite.connect(DATABASE_FOLDER), key);
-		await refuseEmptied(db, storage);
+		db = await openDb(() => sqlite.connect(DATABASE_FOLDER), key);
 		await migrate(db);
 		const changes = createChangeFeed();
 		const library = { db, media, cipher, files, changes, now: () => new Date(), close: db.close };

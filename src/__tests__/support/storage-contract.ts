@@ -34,7 +34,7 @@ async function failHalfway(sink: ByteSink) {
 }
 
 async function withDb<Result>({ sqlite }: Storage, work: (db: Db) => Promise<Result>) {
-	const db = await openDb(await sqlite.connect("database"), KEY);
+	const db = await openDb(() => sqlite.connect("database"), KEY);
 	return work(db).finally(db.close);
 }
 

@@ -16,7 +16,8 @@ export class DatabaseDamaged extends OwnerError {
 }
 
 /** SQLCipher reports a page that fails authentication as a bare "logic error". */
-const DAMAGE = /image is malformed|malformed database|not a database|SQL logic error|vtable constructor failed|fts5: (corrupt|missing)/;
+const DAMAGE =
+	/image is malformed|malformed database|not a database|SQL logic error|vtable constructor failed|fts5: (corrupt|missing)/;
 
 /** The three engines share SQLite's wording of errors, and no codes. */
 export function explained(error: unknown): unknown {
