@@ -34,7 +34,9 @@ abstract class Item {
 
 	constructor(...parts: (string | Item)[]) {
 		const [first, ...names] = parts.map((part) => (typeof part === "string" ? part : part.uri));
-		this.path = join(fileURLToPath(first), ...names).replace(/\/$/, "");
+		// What another app shares on Android.
+		const uri = first.replace("content://other.app", pathToFileURL(join(root, "Other apps")).href);
+		this.path = join(fileURLToPath(uri), ...names).replace(/\/$/, "");
 	}
 	abstract get uri(): string;
 	get name() {

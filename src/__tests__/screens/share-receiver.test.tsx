@@ -1,0 +1,222 @@
+import { readFileSync, rmSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { disk } from "expo-file-system";
+import { systemLinks } from "expo-linking";
+import { ExpoRoot } from "expo-router";
+import { getMockContext } from "expo-router/build/testing-library/mock-config";
+import { otherApp } from "expo-share-intent";
+import { AppState, Platform } from "react-native";
+import { requireLibrary } from "@/scripts/require-library";
+import { getBlocks } from "@/src/actions/blocks";
+import { getEntry, listEntries } from "@/src/actions/entries";
+import { createLockGuard } from "@/src/actions/lock";
+import { appPresence } from "@/src/device/app-state";
+import { biometrics } from "@/src/device/biometrics";
+import { scratch } from "@/src/device/scratch";
+import { webPage } from "@/src/device/web-page";
+import { freshPhoneStorage } from "../support/phone";
+import { responseOf, TIDE_PAGE } from "../support/web-page";
+
+const PATIENCE = { timeout: 60_000 };
+const PHOTO = { name: "Pond.jpg", mimeType: "image/jpeg", width: 40, height: 30, text: "heron" };
+const PDF = { name: "Lease 100%.pdf", mimeType: "application/pdf", pages: ["heron"] };
+const MEMO = { name: "Memo.m4a", mimeType: "audio/mp4", seconds: 4, text: "heron" };
+const VIDEO = { name: "Trip.mp4", mimeType: "video/mp4", text: "heron" };
+
+const stateListeners = new Set<(state: string) => void>();
+/** A second connection to the app's library, to see what was stored. */
+let library;
+
+const launch = () => render(<ExpoRoot context={getMockContext("./app")} location="/" />);
+const seen = (text: string | RegExp) => screen.findByText(text, {}, PATIENCE);
+const tap = async (name: string) =>
+	fireEvent.press(await screen.findByRole("button", { name }, PATIENCE));
+const titleField = (title: string) => screen.findByDisplayValue(title, {}, PATIENCE);
+const share = (send: () => void) => act(async () => send());
+const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+const entries = async () => (await listEntries(library)).items;
+const plaintextCopies = () =>
+	disk.paths().filter((path) => !path.includes("Other apps") && readFileSync(path).includes("heron"));
+
+async function running() {
+	launch();
+	await seen("Nothing saved yet");
+}
+
+async function moveThrough(...states: string[]) {
+	for (const state of states) {
+		await act(async () => {
+			for (const listener of stateListeners) listener(state);
+		});
+	}
+}
+
+describe.each(["ios", "android"])("on %s", (platform) => {
+	beforeEach(async () => {
+		jest.replaceProperty(Platform, "OS", platform);
+		jest.spyOn(AppState, "addEventListener").mockImplementation((_, listener) => {
+			stateListeners.add(listener);
+			return { remove: () => stateListeners.delete(listener) };
+		});
+		jest.spyOn(webPage, "get").mockRejectedValue(new TypeError("Network request failed"));
+		jest.spyOn(webPage, "isOffline").mockResolvedValue(true);
+		otherApp.reset();
+		disk.freeBytes = 2 ** 32;
+		library = await requireLibrary(freshPhoneStorage());
+	});
+
+	afterEach(async () => {
+		await settle();
+		screen.unmount();
+		await library.close();
+	});
+
+	test("a link shared offline is a pending card, and Fetch again makes it an article", async () => {
+		otherApp.shareLink("https://example.org/tides");
+		launch();
+		await seen(/^Pending\..*offline/i);
+		const [card] = await entries();
+		expect(card).toMatchObject({ kind: "link", state: "pending" });
+
+		webPage.get.mockImplementation(async (url) => responseOf(TIDE_PAGE, { url }));
+		await tap("Fetch again");
+		await seen(/A tide table lists the times/);
+		expect(await getEntry(library, card.id)).toMatchObject({ kind: "article", state: "ready" });
+	});
+
+	test("a link in a sentence arrives whole, and an answer with links stays an answer", async () => {
+		await running();
+		await share(() => otherApp.shareText("Look: https://example.org/Ærø_(a,b)."));
+		await seen(/^Pending/);
+		expect(await entries()).toMatchObject([{ sourceUrl: "https://example.org/Ærø_(a,b)" }]);
+		await share(() => otherApp.shareText("# Moss\nSee https://example.org/a\nIt is soft."));
+		await titleField("Moss");
+	});
+
+	test("two shares that arrive together are each previewed once, in order", async () => {
+		await running();
+		await share(() => otherApp.shareText("# First"));
+		await share(() => otherApp.shareText("# Second"));
+		for (const title of ["First", "Second"]) {
+			await titleField(title);
+			await moveThrough("background", "active");
+			await tap("Save");
+		}
+		await waitFor(() => expect(screen.queryByText("Preview")).toBeNull(), PATIENCE);
+		await moveThrough("background", "active");
+		await settle();
+		expect((await entries()).map(({ title }) => title)).toEqual(["Second", "First"]);
+		expect([screen.queryByText("Preview"), otherApp.isStored()]).toEqual([null, false]);
+	});
+
+	test("shared text is not thrown away without a question", async () => {
+		otherApp.shareText("# Moss");
+		launch();
+		await titleField("Moss");
+		await tap("Back");
+		await tap("Discard");
+		await seen("Nothing saved yet");
+		expect(await entries()).toEqual([]);
+	});
+
+	test("files wait behind the lock, through its prompt and a sweep, and become one notebook", async () => {
+		await createLockGuard(library, appPresence, biometrics).setPin("1111", null);
+		otherApp.shareFiles(PHOTO, PDF, MEMO);
+		launch();
+		await seen("Library locked");
+		await moveThrough("inactive", "active");
+		jest.useFakeTimers();
+		await scratch.sweep();
+		jest.advanceTimersByTime(60_000);
+		jest.useRealTimers();
+		expect([await entries(), plaintextCopies().length]).toEqual([[], 3]);
+
+		for (const name of ["1", "1", "1", "1", "Unlock"]) await tap(name);
+		await seen("Saved 3 files");
+		const [notebook, ...others] = await entries();
+		const blocks = await getBlocks(library, notebook.id);
+		expect([blocks.map(({ type }) => type), others]).toEqual([["image", "pdf", "voice"], []]);
+	});
+
+	test("files of one name all arrive, and their plaintext copies go", async () => {
+		await running();
+		const named = (seconds: number) => ({ ...MEMO, name: "Memo #1 (50%).m4a", seconds });
+		await share(() => otherApp.shareFiles(named(1), named(2)));
+		await seen("Saved 2 files");
+		const blocks = await getBlocks(library, (await entries())[0].id);
+		expect(blocks.map(({ durationMs }) => durationMs)).toEqual([1000, 2000]);
+		expect(plaintextCopies()).toEqual([]);
+	});
+
+	test("an unsupported file is named while the others are saved", async () => {
+		await running();
+		await share(() => otherApp.shareFiles(VIDEO, MEMO));
+		await seen("Saved 1 of 2 files");
+		await seen(/^Trip\.mp4: Only pictures, PDFs and audio/);
+		expect(plaintextCopies()).toEqual([]);
+	});
+
+	test.each([
+		["nothing in it is supported", VIDEO, 2 ** 32, /^Trip\.mp4: Only/],
+		["the phone is full", MEMO, 1000, /^Memo\.m4a: Not enough storage/],
+	])("a share leaves no empty notebook when %s", async (_, file, freeBytes, reason) => {
+		await running();
+		disk.freeBytes = freeBytes;
+		await share(() => otherApp.shareFiles(file));
+		await seen(reason);
+		expect([await entries(), plaintextCopies()]).toEqual([[], []]);
+	});
+
+	test("a text file opens in the preview", async () => {
+		otherApp.shareFiles({ name: "Notes.md", mimeType: "text/markdown", text: "heron" });
+		for (const path of disk.paths().filter((path) => readFileSync(path).includes("heron"))) {
+			writeFileSync(path, "\ufeff# Héron\r\n", "utf16le");
+		}
+		launch();
+		await titleField("Héron");
+	});
+
+	test("an empty or failed share says so", async () => {
+		await running();
+		await share(() => otherApp.shareText(null));
+		await seen("The share was empty");
+		await share(() => otherApp.fail("empty uri for file sharing"));
+		await seen(/^The share could not be read/);
+	});
+
+	if (platform === "android") {
+		test("the owner's original is left where it is", async () => {
+			otherApp.shareFiles({ ...MEMO, isOriginal: true });
+			launch();
+			await seen("Saved 1 file");
+			expect(await entries()).toMatchObject([{ title: "Memo" }]);
+			expect(disk.paths().filter((path) => path.includes("Other apps"))).toHaveLength(1);
+		});
+
+		test("two shares in the same instant are both kept", async () => {
+			await running();
+			await share(() => {
+				otherApp.shareFiles(MEMO);
+				otherApp.shareText("# Second");
+			});
+			await titleField("Second");
+			expect(await entries()).toMatchObject([{ title: "Memo" }]);
+		});
+
+		test("a file that the other app withdrew is named", async () => {
+			otherApp.shareFiles(MEMO);
+			rmSync(join(disk.root, "Other apps"), { recursive: true });
+			launch();
+			await seen("Memo.m4a: It could not be read");
+		});
+	} else {
+		test("a malformed share link reaches neither the native module nor the router", async () => {
+			await running();
+			await share(() => systemLinks.open("privatelibrary://dataUrl=x"));
+			await settle();
+			expect(screen.queryByText(/could not be read/)).toBeNull();
+			await seen("Nothing saved yet");
+		});
+	}
+});
