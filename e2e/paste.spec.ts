@@ -21,7 +21,9 @@ async function paste(page: Page, text: string, html?: string) {
 
 test.beforeEach(({ page }) => openApp(page));
 
-test("a pasted four-column table is saved, and scrolls sideways in the reader", async ({ page }) => {
+test("a pasted four-column table is saved, and scrolls sideways in the reader", async ({
+	page,
+}) => {
 	await saveAnswer(page, KETTLES);
 	await expect(row(page, "Choosing a kettle")).toContainText("AI chat");
 	await row(page, "Choosing a kettle").click();
@@ -66,7 +68,8 @@ test("clutter is cleaned, unless the text is kept as pasted", async ({ page }) =
 });
 
 test("the clipboard's HTML supplies what its text lacks", async ({ page }) => {
-	const html = "<h2>Teas</h2><table><tr><td>Tea</td><td>Heat</td></tr><tr><td>Green</td><td>75</td></tr></table>";
+	const html =
+		"<h2>Teas</h2><table><tr><td>Tea</td><td>Heat</td></tr><tr><td>Green</td><td>75</td></tr></table>";
 	await paste(page, "Teas\nTea Heat\nGreen 75", html);
 	await expect(title(page)).toHaveValue("Teas");
 	await expect(page.getByRole("columnheader")).toHaveText(["Tea", "Heat"]);
@@ -124,7 +127,10 @@ test("text over 2 MB is cut, with a notice", async ({ page }) => {
 });
 
 test("Paste the text fills a link card, which keeps its address", async ({ page, site }) => {
-	await pasteLink(page, site.publish("/chat", "<title>Chat</title><p>Please enable JavaScript.</p>"));
+	await pasteLink(
+		page,
+		site.publish("/chat", "<title>Chat</title><p>Please enable JavaScript.</p>"),
+	);
 	await button(page, "Paste the text").click();
 	await expect(page.getByText("The clipboard holds a link")).toBeVisible();
 	await setClipboard(page, KETTLES);

@@ -1,9 +1,9 @@
 import { decodePage } from "@/src/capture/article/decode";
-import { MOST_PASTED_BYTES } from "@/src/capture/paste/read-paste";
 import { withSource } from "@/src/device/files/bytes";
 import type { ReceivedFile } from "@/src/device/incoming/contract";
 import type { MediaDevices } from "@/src/device/media/contract";
 import type { Library } from "@/src/stores/library";
+import { MAX_BODY_BYTES } from "@/src/types/entry";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
 import { Cancelled, messageFor, stopIfCancelled } from "@/src/utils/errors";
@@ -24,7 +24,7 @@ const isText = ({ mimeType, name }: PlainFile): boolean =>
 
 function readText({ scratch }: MediaDevices, file: PlainFile): Promise<string> {
 	// Enough to pass the limit in any encoding, so that the preview can say the text was cut.
-	const enough = MOST_PASTED_BYTES * 2 + 8;
+	const enough = MAX_BODY_BYTES * 2 + 8;
 	return withSource(scratch.read(file), async (source) =>
 		decodePage(await source.read(0, Math.min(source.size, enough)), "text/plain; charset=utf-8"),
 	);

@@ -1,10 +1,11 @@
 import { splitBlocks } from "@/src/markdown/blocks";
 import { inlineText } from "@/src/markdown/inline";
 import { plainText } from "@/src/markdown/plain-text";
+import { finish } from "@/src/markdown/steps";
 import { MAX_TITLE_LENGTH } from "@/src/types/entry";
 import { cutBetweenCharacters } from "@/src/utils/characters";
 import { oneLine } from "@/src/utils/one-line";
-import { lineKinds } from "./paste/code-lines";
+import { pageOf } from "./paste/code-lines";
 
 const OPENING_LENGTH = 60;
 /** How much is parsed in full. Beyond it, only a `#` heading is looked for. */
@@ -23,8 +24,7 @@ function firstHeading(markdown: string): string | undefined {
 
 function lateHeading(markdown: string): string | undefined {
 	if (markdown.length <= PARSED_LENGTH || !HEADING_LINE.test(markdown)) return undefined;
-	const lines = markdown.split("\n");
-	const kinds = lineKinds(lines);
+	const { lines, kinds } = finish(pageOf(markdown));
 	return firstHeading(
 		lines.find((line, at) => kinds[at] === "prose" && HEADING_LINE.test(line)) ?? "",
 	);

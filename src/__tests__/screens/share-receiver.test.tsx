@@ -5,7 +5,7 @@ import { disk } from "expo-file-system";
 import { systemLinks } from "expo-linking";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
-import { otherApp } from "expo-share-intent";
+import { otherApp, ShareIntentModule } from "expo-share-intent";
 import { AppState, Platform } from "react-native";
 import { requireLibrary } from "@/scripts/require-library";
 import { getBlocks } from "@/src/actions/blocks";
@@ -15,6 +15,7 @@ import { appPresence } from "@/src/device/app-state";
 import { biometrics } from "@/src/device/biometrics";
 import { scratch } from "@/src/device/scratch";
 import { webPage } from "@/src/device/web-page";
+import type { Library } from "@/src/stores/library";
 import { freshPhoneStorage } from "../support/phone";
 import { responseOf, TIDE_PAGE } from "../support/web-page";
 
@@ -26,7 +27,7 @@ const VIDEO = { name: "Trip.mp4", mimeType: "video/mp4", text: "heron" };
 
 const stateListeners = new Set<(state: string) => void>();
 /** A second connection to the app's library, to see what was stored. */
-let library;
+let library: Library;
 
 const launch = () => render(<ExpoRoot context={getMockContext("./app")} location="/" />);
 const seen = (text: string | RegExp) => screen.findByText(text, {}, PATIENCE);
@@ -37,7 +38,9 @@ const share = (send: () => void) => act(async () => send());
 const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 50)));
 const entries = async () => (await listEntries(library)).items;
 const plaintextCopies = () =>
-	disk.paths().filter((path) => !path.includes("Other apps") && readFileSync(path).includes("heron"));
+	disk
+		.paths()
+		.filter((path) => !path.includes("Other apps") && readFileSync(path).includes("heron"));
 
 async function running() {
 	launch();
@@ -213,9 +216,10 @@ describe.each(["ios", "android"])("on %s", (platform) => {
 	} else {
 		test("a malformed share link reaches neither the native module nor the router", async () => {
 			await running();
+			const asked = jest.spyOn(ShareIntentModule, "getShareIntent");
 			await share(() => systemLinks.open("privatelibrary://dataUrl=x"));
 			await settle();
-			expect(screen.queryByText(/could not be read/)).toBeNull();
+			expect(asked).not.toHaveBeenCalled();
 			await seen("Nothing saved yet");
 		});
 	}

@@ -17,7 +17,7 @@ import { dropTableButtons, joinSpacedRows, splitFlatTables } from "./rules/table
 import { dropTracking } from "./rules/tracking";
 
 /** The first rules settle what is code, which the later ones then leave alone. */
-const RULES: ((text: string) => string)[] = [
+const RULES: ((text: string) => string | Steps<string>)[] = [
 	unifyLineEndings,
 	exposeFences,
 	unglueClosingFences,
@@ -52,7 +52,8 @@ export function* cleanUp(pasted: string): Steps<string> {
 	for (let round = 0; round < MOST_ROUNDS; round++) {
 		const before = text;
 		for (const rule of RULES) {
-			text = rule(text);
+			const work = rule(text);
+			text = typeof work === "string" ? work : yield* work;
 			yield;
 		}
 		if (text === before) return text;

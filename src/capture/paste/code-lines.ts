@@ -1,5 +1,13 @@
+import type { Steps } from "@/src/markdown/steps";
+import { mapInSteps } from "./pacing";
+
 /** `open` and `close` are the lines of a fence; `code` is what it holds, or an indented block. */
 export type LineKind = "prose" | "open" | "code" | "close";
+
+export interface Page {
+	lines: string[];
+	kinds: LineKind[];
+}
 
 export interface Fence {
 	/** Indentation, quote marks and a list marker. */
@@ -13,6 +21,7 @@ const LIST_ITEM = /^[ \t]*(?:[-*+]|\d{1,9}[.)])[ \t]/;
 const QUOTE = /^[ \t>]*> ?/;
 const TABBED_LIST_ITEM = /^\t+(?:[•◦▪][ \t]|\d{1,9}[.)]\t)|^ +[•◦▪] {2}/;
 const TABBED_ROW = /^\S[^\t]*\t\S/;
+const PLAIN_START = /^[^-\s\d*+>#`~]/;
 const CODE_INDENT = 4;
 
 export const isBlank = (line: string | undefined): boolean => !line?.trim();
@@ -45,7 +54,8 @@ function isTabbedLayout(line: string, next = ""): boolean {
 }
 
 /** Finds the code in Markdown in one pass. Where CommonMark is subtler, it errs towards code. */
-export function lineKinds(lines: string[]): LineKind[] {
+export function* pageOf(text: string): Steps<Page> {
+	const lines = text.split("\n");
 	const listIndents: number[] = [];
 	let open: Fence | null = null;
 	let inParagraph = false;
@@ -63,18 +73,25 @@ export function lineKinds(lines: string[]): LineKind[] {
 		return open ? "open" : "prose";
 	}
 
-	return lines.map((line, at) => {
+	const kinds = yield* mapInSteps(lines, (line, at): LineKind => {
 		if (open?.lead.includes(">") && !QUOTE.test(line)) open = null;
 		if (open) {
-			const fence = fenceOn(line);
+			const fence = line.includes(open.marker) && fenceOn(line);
 			if (!fence || fence.info || !matchesFence(fence, open)) return "code";
 			open = null;
 			return "close";
+		}
+		// Most lines are empty or start a sentence, and need none of the tests.
+		if (!line || PLAIN_START.test(line)) {
+			inParagraph = line !== "";
+			if (line) listIndents.length = 0;
+			return "prose";
 		}
 		const kind = kindOutsideFence(line, lines[at + 1]);
 		inParagraph = kind === "prose" && !/^[\s>]*(?:#{1,6} |$)/.test(line);
 		return kind;
 	});
+	return { lines, kinds };
 }
 
 /** The nearest line from `from` onwards, or backwards, that is not blank. */

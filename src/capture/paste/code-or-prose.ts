@@ -1,4 +1,6 @@
+import type { Steps } from "@/src/markdown/steps";
 import { isBlank, nearestFilled } from "./code-lines";
+import { isPause } from "./pacing";
 
 /** Each test reads no further into a line than this. */
 const SAMPLE = 400;
@@ -82,11 +84,12 @@ const continuesCode = (line: string, language: string): boolean =>
 	CONTINUES_CODE.test(line) || (KEYED.test(language) && /^ +- /.test(line));
 
 /** Guesses where unfenced code that begins at `lines[0]` ends, and gives its number of lines. */
-export function codeLength(lines: string[], language: string): number {
+export function* codeLength(lines: string[], language: string): Steps<number> {
 	let end = 0;
 	let awaited: string | null = null;
 	let endIfUnclosed: number | null = null;
 	for (const [at, line] of lines.entries()) {
+		if (isPause(at)) yield;
 		if (isBlank(line)) continue;
 		const afterBlank = at > end;
 		// After a gap, `# Words` is a heading when prose follows it, and otherwise a comment.

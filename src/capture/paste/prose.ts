@@ -1,5 +1,7 @@
+import type { Steps } from "@/src/markdown/steps";
 import type { TextRange } from "@/src/types/text-range";
-import { isBlank, lineKinds } from "./code-lines";
+import { isBlank, pageOf } from "./code-lines";
+import { isPause, mapInSteps } from "./pacing";
 
 /** The inline code of one paragraph: each run of backticks pairs with the next of its length. */
 export function codeSpans(paragraph: string): TextRange[] {
@@ -22,13 +24,12 @@ export function codeSpans(paragraph: string): TextRange[] {
 
 const STARTS_BLOCK = /^\s*(?:[-*+|]|#{1,6}|\d{1,9}[.)]) /;
 
-function codeRanges(text: string): TextRange[] {
-	const lines = text.split("\n");
-	const kinds = lineKinds(lines);
+function* codeRanges(text: string): Steps<TextRange[]> {
+	const { lines, kinds } = yield* pageOf(text);
 	const ranges: TextRange[] = [];
 	let blockStart = 0;
 	let end = -1;
-	lines.forEach((line, at) => {
+	yield* mapInSteps(lines, (line, at) => {
 		end += line.length + 1;
 		const next = lines[at + 1] ?? "";
 		if (kinds[at] !== "prose") ranges.push({ start: blockStart, end });
@@ -44,19 +45,21 @@ function codeRanges(text: string): TextRange[] {
 }
 
 /** Like `replace` with a global pattern, but a match that starts in code of any kind stays. */
-export function replaceInProse(
+export function* replaceInProse(
 	text: string,
 	pattern: RegExp,
 	replacement: (match: RegExpExecArray) => string,
-): string {
+): Steps<string> {
 	let code: TextRange[] | undefined;
 	let ahead = 0;
 	let copied = 0;
 	let result = "";
+	let count = 0;
 	for (const match of text.matchAll(pattern)) {
+		if (isPause(count++)) yield;
 		const replaced = replacement(match);
 		if (replaced === match[0]) continue;
-		code ??= codeRanges(text);
+		code ??= yield* codeRanges(text);
 		while ((code[ahead]?.end ?? Infinity) <= match.index) ahead++;
 		if ((code[ahead]?.start ?? Infinity) <= match.index) continue;
 		result += text.slice(copied, match.index) + replaced;
@@ -65,16 +68,23 @@ export function replaceInProse(
 	return result + text.slice(copied);
 }
 
-/** Rewrites each run of lines that has no blank line and no code block in it. */
-export function mapParagraphs(text: string, rewrite: (lines: string[]) => string[]): string {
-	const lines = text.split("\n");
-	const kinds = lineKinds(lines);
+/** Rewrites each run of lines that has no blank line or code block in it, and that shows `sign`. */
+export function* mapParagraphs(
+	text: string,
+	sign: RegExp,
+	rewrite: (lines: string[]) => Steps<string[]>,
+): Steps<string> {
+	if (!sign.test(text)) return text;
+	const { lines, kinds } = yield* pageOf(text);
 	const isText = (at: number): boolean => kinds[at] === "prose" && !isBlank(lines[at]);
 	const result: string[] = [];
 	for (let start = 0, end = 1; start < lines.length; start = end++) {
-		while (isText(start) && isText(end)) end++;
+		if (isPause(result.length)) yield;
+		const isParagraph = isText(start);
+		while (isParagraph && isText(end)) end++;
 		const run = lines.slice(start, end);
-		result.push((isText(start) ? rewrite(run) : run).join("\n"));
+		const written = run.join("\n");
+		result.push(isParagraph && sign.test(written) ? (yield* rewrite(run)).join("\n") : written);
 	}
 	return result.join("\n");
 }

@@ -1,11 +1,11 @@
 import type { Steps } from "@/src/markdown/steps";
+import { MAX_BODY_BYTES } from "@/src/types/entry";
 import { cutBetweenCharacters } from "@/src/utils/characters";
 import { titleOf } from "../title";
 import { cleanUp } from "./clean-up";
 import { richerMarkdown } from "./rich-text";
 import { type SharedLink, sharedLinkIn } from "./shared-link";
 
-export const MOST_PASTED_BYTES = 2 * 1024 * 1024;
 const VISIBLE = /[^\s\0\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufffc]/;
 
 /** Text from the clipboard or the share sheet. */
@@ -39,13 +39,13 @@ export function routeOf({ text, html }: Pasted): PasteRoute {
 
 /** The limit counts UTF-8 bytes, of which a UTF-16 unit takes one to three. */
 function* withinLimit(text: string): Steps<string> {
-	if (text.length * 3 <= MOST_PASTED_BYTES) return text;
+	if (text.length * 3 <= MAX_BODY_BYTES) return text;
 	let bytes = 0;
 	for (let at = 0; at < text.length; at++) {
 		const unit = text.charCodeAt(at);
 		const isHalfOfPair = unit >= 0xd800 && unit <= 0xdfff;
 		bytes += unit < 0x80 ? 1 : unit < 0x800 || isHalfOfPair ? 2 : 3;
-		if (bytes > MOST_PASTED_BYTES) return cutBetweenCharacters(text, at);
+		if (bytes > MAX_BODY_BYTES) return cutBetweenCharacters(text, at);
 		if (at % 65_536 === 0) yield;
 	}
 	return text;
@@ -63,9 +63,11 @@ export function* draftOf({ text, html }: Pasted): Steps<Draft> {
 	// Text that is nothing but clutter is better kept than emptied.
 	const markdown = VISIBLE.test(cleaned) ? cleaned : source;
 	const isChanged = markdown !== pasted && VISIBLE.test(pasted);
+	const asPasted = isChanged ? versionOf(pasted) : null;
+	yield;
 	return {
 		cleaned: versionOf(markdown),
-		asPasted: isChanged ? versionOf(pasted) : null,
+		asPasted,
 		isTruncated,
 	};
 }

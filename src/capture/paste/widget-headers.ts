@@ -1,11 +1,8 @@
-import { isBlank, type LineKind, nearestFilled } from "./code-lines";
+import type { Steps } from "@/src/markdown/steps";
+import { isBlank, nearestFilled, type Page } from "./code-lines";
 import { looksLikeCode } from "./code-or-prose";
+import { isPause } from "./pacing";
 import { bannerOn, isCaution, isGluedBanner, saysCopy } from "./widget-words";
-
-export interface Page {
-	lines: string[];
-	kinds: LineKind[];
-}
 
 /** What may be the language and buttons of a code widget, which a selection leaves as text. */
 export interface Header {
@@ -66,10 +63,11 @@ function withUnlistedLanguage({ lines, kinds }: Page, header: Header): Header {
 	return isLanguage ? { ...header, start: at, language: word } : header;
 }
 
-export function findHeaders(page: Page): Header[] {
+export function* findHeaders(page: Page): Steps<Header[]> {
 	const headers: Header[] = [];
 	for (let at = 0; at < page.lines.length; at++) {
-		const header = headerAt(page, at);
+		if (isPause(at)) yield;
+		const header = page.lines[at] ? headerAt(page, at) : null;
 		if (!header) continue;
 		headers.push(withUnlistedLanguage(page, header));
 		at = header.end - 1;

@@ -94,7 +94,7 @@ export function isGluedBanner({ language, labels, rest }: Banner): boolean {
 }
 
 const CAUTION =
-	/^\s{0,12}(?:Use code with caution|Verwende Code mit Vorsicht|Utilisez [lc]e code avec précaution|Usa el código con precaución|Use o código com cuidado|请谨慎使用代码)[.。]? ?(?:Learn more)?(?:content_copy)? ?$/;
+	/^[ \t\u00a0]{0,12}(?:Use code with caution|Verwende Code mit Vorsicht|Utilisez [lc]e code avec précaution|Usa el código con precaución|Use o código com cuidado|请谨慎使用代码)[.。]? ?(?:Learn more)?(?:content_copy)? ?$/m;
 
-/** Whether a line is the warning that one assistant prints under each piece of code. */
+/** Whether a line, or any line of a text, is the warning that one assistant prints under each piece of code. */
 export const isCaution = (line: string): boolean => CAUTION.test(line);

@@ -1,3 +1,5 @@
+import type { Steps } from "@/src/markdown/steps";
+import { mapInSteps } from "../pacing";
 import { mapParagraphs, replaceInProse } from "../prose";
 
 const DOT_ITEM = /^([ \t>]*)([•●·‣∙◦○▪■])[ \t\u00a0]+(?=\S)/;
@@ -10,11 +12,11 @@ const LEVEL = "   ";
 const itemOn = (line: string): RegExpExecArray | null =>
 	DOT_ITEM.exec(line) ?? TABBED_NUMBER.exec(line);
 
-function asList(lines: string[]): string[] {
+function asList(lines: string[]): Steps<string[]> {
 	const first = lines.find((line) => itemOn(line) || ANY_ITEM.test(line)) ?? "";
 	const margin = /^\t+|^ +(?=\S {2})/.exec(first)?.[0] ?? "";
 	let solidIndent: string | null = null;
-	return lines.flatMap((line, at) => {
+	return mapInSteps(lines, (line, at) => {
 		const item = itemOn(line);
 		if (!item) return line;
 		const [whole, indent = "", marker = ""] = item;
@@ -27,16 +29,16 @@ function asList(lines: string[]): string[] {
 		const converted = `${lead}${/\d/.test(marker) ? marker : "-"} ${line.slice(whole.length)}`;
 		const next = lines[at + 1] ?? " ";
 		const endsList = /^[^\s>]/.test(next) && !itemOn(next) && !ANY_ITEM.test(next);
-		return endsList ? [converted, ""] : converted;
+		return endsList ? `${converted}\n` : converted;
 	});
 }
 
-export function dotBulletsToLists(text: string): string {
-	return /[•●·‣∙◦○▪■][ \t\u00a0]|\d[.)]\t/.test(text) ? mapParagraphs(text, asList) : text;
+export function dotBulletsToLists(text: string): Steps<string> {
+	return mapParagraphs(text, /[•●·‣∙◦○▪■][ \t\u00a0]|\d[.)]\t/, asList);
 }
 
 /** Asterisks, since dashes directly under a line of text would make it a heading. */
-export function longDashesToRules(text: string): string {
+export function longDashesToRules(text: string): Steps<string> {
 	return replaceInProse(text, /^[⸻⸺] ?$/gm, ({ index }) =>
 		index < 2 || text[index - 2] === "\n" ? "---" : "***",
 	);

@@ -1,3 +1,4 @@
+import type { Steps } from "@/src/markdown/steps";
 import { replaceInProse } from "../prose";
 
 /** Markers that mean nothing outside the chat that made them. Some arrive with brackets escaped. */
@@ -27,14 +28,14 @@ const LINKED =
 	/\ue200(?:url|link|video)\ue202([^\ue200-\ue202\n]{1,300})\ue202([^\ue200\ue201\n]{0,2000})\ue201/g;
 const LINK_LABEL = /\[oai_citation:\d{1,4}‡|[\ue203\ue204\ue206]/g;
 
-export function unwrapNames(text: string): string {
-	const named = replaceInProse(text, NAMED, ([, name, bare = ""]) =>
+export function* unwrapNames(text: string): Steps<string> {
+	const named = yield* replaceInProse(text, NAMED, ([, name, bare = ""]) =>
 		(name ?? bare).replaceAll('\\"', '"'),
 	);
-	const linked = replaceInProse(named, LINKED, ([, label = "", target = ""]) =>
+	const linked = yield* replaceInProse(named, LINKED, ([, label = "", target = ""]) =>
 		/^https?:\/\/\S+$/.test(target) ? `[${label}](${target})` : label,
 	);
-	return replaceInProse(linked, LINK_LABEL, ([found]) => (found[0] === "[" ? "[" : ""));
+	return yield* replaceInProse(linked, LINK_LABEL, ([found]) => (found[0] === "[" ? "[" : ""));
 }
 
 /** What stands in for removed markers, so that words neither touch nor drift from a full stop. */
@@ -47,10 +48,10 @@ function gapFor(run: string, before: string, after: string): string {
 	return hadSpace || partsSentences ? " " : "";
 }
 
-export function dropDeadCitations(text: string): string {
+export function* dropDeadCitations(text: string): Steps<string> {
 	if (!QUICK_SIGN.test(text)) return text;
 	const sources = new Set([...text.matchAll(SOURCE_LINE)].map((line) => line[1]));
-	return replaceInProse(text, MARKER_RUN, ({ 0: run, index }) => {
+	return yield* replaceInProse(text, MARKER_RUN, ({ 0: run, index }) => {
 		if (sources.size > 0 && run.match(MARKER)?.some((marker) => sources.has(marker))) return run;
 		const end = index + run.length;
 		return gapFor(run, text.charAt(index - 1), text.slice(end, end + 4));

@@ -1,6 +1,8 @@
-import { fenceOn, isBlank, lineKinds, nearestFilled } from "../code-lines";
+import type { Steps } from "@/src/markdown/steps";
+import { fenceOn, isBlank, nearestFilled, type Page, pageOf } from "../code-lines";
 import { codeLength, looksLikeCode } from "../code-or-prose";
-import { findHeaders, type Header, type Page, stretchBelow } from "../widget-headers";
+import { isPause, mapInSteps } from "../pacing";
+import { findHeaders, type Header, stretchBelow } from "../widget-headers";
 import { isCaution, saysCopy, saysCopyCode } from "../widget-words";
 
 /** Lines `start` up to `end` give way to `lines`. */
@@ -45,18 +47,19 @@ function opensBareCode(page: Page, header: Header, limit: number): boolean {
 	if (glued || (language !== null && saysCopy(labels))) return true;
 	const hasCode =
 		hasFooter || looksLikeCode(code.find((line) => !/^(?:#|\/\/|--) /.test(line)) ?? "");
-	if (language === null)
-		return hasCode && (saysCopyCode(labels) || (saysCopy(labels) && labels.length > 1));
-	return hasCode && /^\s*$|^\s*[^\sa-z]|[.:]$/.test(page.lines[start - 1] ?? "");
+	if (!hasCode) return false;
+	if (language === null) return saysCopyCode(labels) || (saysCopy(labels) && labels.length > 1);
+	// Below other code, `python` or `env` alone is a command.
+	return /^\s*$|^\s*[^\sa-z]|[.:]$/.test(page.lines[start - 1] ?? "");
 }
 
-function fenceBareCode(page: Page, header: Header, limit: number): Edit | null {
+function* fenceBareCode(page: Page, header: Header, limit: number): Steps<Edit | null> {
 	const { lines } = page;
 	const { start, indent, language } = header;
 	const { code, first, hasFooter } = stretchBelow(page, header, limit);
 	const length = hasFooter
 		? nearestFilled(code, code.length - 1, -1) + 1
-		: codeLength(code, language ?? "");
+		: yield* codeLength(code, language ?? "");
 	if (length === 0) return null;
 	const kept = code.slice(0, length);
 	const longest = kept.reduce((most, line) => Math.max(most, fenceOn(line)?.marker.length ?? 0), 2);
@@ -69,33 +72,35 @@ function fenceBareCode(page: Page, header: Header, limit: number): Edit | null {
 }
 
 /** Fences the code of each widget, and drops its language line and buttons. */
-export function fenceCodeWidgets(text: string): string {
-	const lines = text.split("\n");
-	const page = { lines, kinds: lineKinds(lines) };
-	const widgets = findHeaders(page).flatMap((header, at, all) => {
+export function* fenceCodeWidgets(text: string): Steps<string> {
+	const page = yield* pageOf(text);
+	const { lines } = page;
+	const headers = yield* findHeaders(page);
+	const judged = yield* mapInSteps(headers, (header, at) => {
 		const edit = aboveFence(page, header) ?? belowCode(page, header);
-		const isWidget = edit || opensBareCode(page, header, all[at + 1]?.start ?? lines.length);
-		return isWidget ? { header, edit } : [];
+		const isWidget = edit || opensBareCode(page, header, headers[at + 1]?.start ?? lines.length);
+		return isWidget ? { header, edit } : null;
 	});
+	const widgets = judged.filter((widget) => widget !== null);
 	const result: string[][] = [];
 	let copied = 0;
-	widgets.forEach((widget, at) => {
+	for (const [at, widget] of widgets.entries()) {
+		if (isPause(at)) yield;
 		const limit = widgets[at + 1]?.header.start ?? lines.length;
-		const edit = widget.edit ?? fenceBareCode(page, widget.header, limit);
-		if (!edit) return;
+		const edit = widget.edit ?? (yield* fenceBareCode(page, widget.header, limit));
+		if (!edit) continue;
 		result.push(lines.slice(copied, edit.start), edit.lines);
 		copied = edit.end;
-	});
+	}
 	return copied === 0 ? text : [...result, lines.slice(copied)].flat().join("\n");
 }
 
 /** Drops "Use code with caution." from under code, with the blank line above it. */
-export function dropCautions(text: string): string {
-	const lines = text.split("\n");
-	if (!lines.some(isCaution)) return text;
-	const kinds = lineKinds(lines);
+export function* dropCautions(text: string): Steps<string> {
+	if (!isCaution(text)) return text;
+	const { lines, kinds } = yield* pageOf(text);
 	const dropped = new Set<number>();
-	lines.forEach((line, at) => {
+	yield* mapInSteps(lines, (line, at) => {
 		if (kinds[at] !== "prose" || !isCaution(line)) return;
 		const above = nearestFilled(lines, at - 1, -1);
 		if (kinds[above] !== "close" && !looksLikeCode(lines[above] ?? "")) return;

@@ -1,4 +1,6 @@
-import { type Fence, fenceOn, isBlank, lineKinds, matchesFence } from "../code-lines";
+import type { Steps } from "@/src/markdown/steps";
+import { type Fence, fenceOn, isBlank, matchesFence, pageOf } from "../code-lines";
+import { isPause, mapInSteps } from "../pacing";
 import { bannerOn, isGluedBanner, saysCopyCode } from "../widget-words";
 
 /** A label stuck to a closing fence stops it closing. */
@@ -15,12 +17,13 @@ function opensSample(outer: Fence, above = "", below = ""): boolean {
 }
 
 /** Lengthens a fence that holds fences of its own length, provided that all of them pair up. */
-export function lengthenOuterFences(text: string): string {
+export function* lengthenOuterFences(text: string): Steps<string> {
 	if (!/```|~~~/.test(text)) return text;
 	const lines = text.split("\n");
 	let outer: { fence: Fence; at: number; longest: number } | null = null;
 	let depth = 0;
 	for (const [at, line] of lines.entries()) {
+		if (isPause(at)) yield;
 		const fence = fenceOn(line);
 		if (!fence) continue;
 		if (!outer) {
@@ -47,12 +50,11 @@ export function lengthenOuterFences(text: string): string {
 }
 
 /** Takes the language and button labels off a fence's first line: `bashCopyEditdf -h`. */
-export function unglueLabels(text: string): string {
+export function* unglueLabels(text: string): Steps<string> {
 	if (!/```|~~~/.test(text)) return text;
-	const lines = text.split("\n");
-	const kinds = lineKinds(lines);
+	const { lines, kinds } = yield* pageOf(text);
 	const emptied = new Set<number>();
-	kinds.forEach((kind, at) => {
+	yield* mapInSteps(kinds, (kind, at) => {
 		const fence = kind === "open" && kinds[at + 1] === "code" && fenceOn(lines[at] ?? "");
 		if (!fence) return;
 		const line = lines[at + 1] ?? "";

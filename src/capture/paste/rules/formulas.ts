@@ -1,3 +1,4 @@
+import type { Steps } from "@/src/markdown/steps";
 import { replaceInProse } from "../prose";
 
 // Each pattern first steps over formulas that are already between dollars.
@@ -14,7 +15,7 @@ function isFormula(body: string): boolean {
 	return TEX_COMMAND.test(body) || (/=|\w[\^_][\w{]/.test(body) && !/[a-z]{4}|["']|,$/m.test(body));
 }
 
-function restoreDisplays(text: string): string {
+function restoreDisplays(text: string): Steps<string> {
 	return replaceInProse(text, BARE_DISPLAY, ([whole, indent, lines, line]) => {
 		if (lines && isFormula(lines)) return `${indent}$$\n${lines}${indent}$$`;
 		return line && isFormula(line) && TEX_COMMAND.test(line) ? `${indent}$$${line}$$` : whole;
@@ -22,11 +23,12 @@ function restoreDisplays(text: string): string {
 }
 
 /** One Copy button drops the backslashes from `\[ … \]` and `\( … \)`. */
-export function restoreFormulaBrackets(text: string): string {
-	const restored = text.includes("[\n") || text.includes("[ ") ? restoreDisplays(text) : text;
+export function* restoreFormulaBrackets(text: string): Steps<string> {
+	const restored =
+		text.includes("[\n") || text.includes("[ ") ? yield* restoreDisplays(text) : text;
 	const lostDisplays = restored !== text;
 	if (/\\[([]/.test(text) || !(lostDisplays || TEX_COMMAND.test(text))) return restored;
-	return replaceInProse(restored, BARE_INLINE, ([whole, body = ""]) => {
+	return yield* replaceInProse(restored, BARE_INLINE, ([whole, body = ""]) => {
 		// Two of these three signs tell a formula from a remark in brackets.
 		const isPadded = /^ \S(?:.*\S)? $/.test(body);
 		const signs = [lostDisplays, isPadded, TEX_COMMAND.test(body)].filter(Boolean);

@@ -1,3 +1,4 @@
+import type { Steps } from "@/src/markdown/steps";
 import { replaceInProse } from "../prose";
 
 // Joiners and direction marks carry meaning, and so does the zero-width space that parts the
@@ -14,25 +15,25 @@ export function unifyLineEndings(text: string): string {
 }
 
 /** A fence behind an invisible character is no fence, so its code would be cleaned as prose. */
-export function exposeFences(text: string): string {
+export function* exposeFences(text: string): Steps<string> {
 	const hidden = /^[\ufeff\u200b\u200e\u200f\u2060]{1,4}(?=```)/gm;
 	const isPlainFence = /^```/m;
 	// Beside plain fences, the character may be there on purpose, to show a fence inside another.
-	if (isPlainFence.test(text)) return replaceInProse(text, hidden, () => "");
+	if (isPlainFence.test(text)) return yield* replaceInProse(text, hidden, () => "");
 	return text.replace(hidden, "");
 }
 
-export function dropInvisibles(text: string): string {
-	const visible = replaceInProse(text, MEANINGLESS, ({ 0: run, index }) =>
+export function* dropInvisibles(text: string): Steps<string> {
+	const visible = yield* replaceInProse(text, MEANINGLESS, ({ 0: run, index }) =>
 		run[0] === "\u200b" && UNSPACED_SCRIPT.test(text.charAt(index - 1)) ? run : "",
 	);
-	return replaceInProse(visible, /[\u2028\u2029]/g, () => "\n");
+	return yield* replaceInProse(visible, /[\u2028\u2029]/g, () => "\n");
 }
 
 /** A no-break space stays in "10 km", but after `##` or `-` it stops the marker being one. */
-export function plainSpacesAtMarkers(text: string): string {
+export function* plainSpacesAtMarkers(text: string): Steps<string> {
 	if (!/[\u00a0\u2002-\u200a\u202f\u200e\u200f]/.test(text)) return text;
-	return replaceInProse(text, BLOCK_START, ([start]) =>
+	return yield* replaceInProse(text, BLOCK_START, ([start]) =>
 		start.replace(/^[\u200e\u200f](?=.)/, "").replace(ODD_SPACE, " "),
 	);
 }

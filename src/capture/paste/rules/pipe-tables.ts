@@ -1,7 +1,10 @@
+import type { Steps } from "@/src/markdown/steps";
 import { looksLikeCode } from "../code-or-prose";
+import { isPause, mapInSteps } from "../pacing";
 import { codeSpans, mapParagraphs } from "../prose";
 import { cellsOf, isBordered, isSeparator, leadOf, PIPE, tableRow } from "../table-rows";
 
+const ROWS_JUDGED = 50;
 const SOUND_MARK = /^\s*:?-+:?\s*$/;
 const STARTS_BLOCK = /^[ \t>]*(?:$|#{1,6} |[-*+] |\d{1,9}[.)] |-{3}|\*{3})/;
 const DRAWN_BORDER = /^\s*\+[-=]{2}/;
@@ -28,7 +31,8 @@ function fitRow(row: string, columns: number): string {
 }
 
 /** Without a separator row, only lines that could be nothing else are a table. */
-function looksLikeTable(rows: string[]): boolean {
+function looksLikeTable(all: string[]): boolean {
+	const rows = all.slice(0, ROWS_JUDGED);
 	const [header = [], ...body] = rows.map((row) => cellsOf(escapeInnerPipes(row)));
 	if (header.length < 2 || body.length === 0) return false;
 	// The bars of |x| + |y| leave an operator where a heading would be.
@@ -44,14 +48,15 @@ function looksLikeTable(rows: string[]): boolean {
 }
 
 /** `rows` starts with the header, and holds the separator if there is one. */
-function repairTable([first = "", ...rest]: string[]): string[] {
+function* repairTable([first = "", ...rest]: string[]): Steps<string[]> {
 	const separator = isSeparator(rest[0]) ? rest.shift() : undefined;
 	const marks = cellsOf(separator ?? "");
 	const header = fitRow(first, marks.length);
 	const named = cellsOf(header).length;
-	const body = rest.map((row) => fitRow(row, named));
+	const body = yield* mapInSteps(rest, (row) => fitRow(row, named));
+	const widths = yield* mapInSteps(body, (row) => cellsOf(row).length);
 	// A reader drops the cells that have no heading, so the header grows to the widest row.
-	const columns = body.reduce((most, row) => Math.max(most, cellsOf(row).length), named);
+	const columns = widths.reduce((most, width) => Math.max(most, width), named);
 	const lead = leadOf(header);
 	const widened = [
 		...cellsOf(header).map((cell) => cell.trim()),
@@ -70,7 +75,7 @@ function repairTable([first = "", ...rest]: string[]): string[] {
 }
 
 /** The line after the table whose header is at `start`, or `start` when none begins there. */
-function tableEnd(lines: string[], start: number): number {
+function* tableEnd(lines: string[], start: number): Steps<number> {
 	const header = lines[start] ?? "";
 	if (!header.includes("|") || isSeparator(header)) return start;
 	const above = lines[start - 1] ?? "";
@@ -78,22 +83,23 @@ function tableEnd(lines: string[], start: number): number {
 	const followsRow = isBordered(header) ? isBordered(above) : above.includes("|");
 	const isDrawn = DRAWN_BORDER.test(above) || DRAWN_BORDER.test(lines[start + 1] ?? "");
 	if (isDrawn || (followsRow && !hasSeparator)) return start;
-	const isRow = (line: string): boolean =>
-		isBordered(header) && !hasSeparator
-			? isBordered(line)
-			: escapeInnerPipes(line).search(PIPE) >= 0;
+	const hasPipe = (line: string): boolean => escapeInnerPipes(line).search(PIPE) >= 0;
+	const isRow = isBordered(header) && !hasSeparator ? isBordered : hasPipe;
 	const startsNext = (below = ""): boolean => below.includes("---") && isSeparator(below);
 	let end = start + (hasSeparator ? 2 : 1);
-	while (isRow(lines[end] ?? "") && !startsNext(lines[end + 1])) end++;
+	while (isRow(lines[end] ?? "") && !startsNext(lines[end + 1])) {
+		if (isPause(end++)) yield;
+	}
 	return hasSeparator || looksLikeTable(lines.slice(start, end)) ? end : start;
 }
 
-function repairTables(lines: string[]): string[] {
+function* repairTables(lines: string[]): Steps<string[]> {
 	const result: string[][] = [];
 	let inContainer = false;
 	for (let at = 0; at < lines.length; at++) {
 		const line = lines[at] ?? "";
-		const end = tableEnd(lines, at);
+		if (isPause(at)) yield;
+		const end = yield* tableEnd(lines, at);
 		if (end === at) {
 			inContainer ||= /^\s*(?:>|[-*+] |\d{1,9}[.)] )/.test(line);
 			result.push([line]);
@@ -104,7 +110,7 @@ function repairTables(lines: string[]): string[] {
 			.trimEnd();
 		// A table may interrupt a paragraph, but not one in a list or quote that it stands outside.
 		if (inContainer && !leadOf(line)) result.push([gap]);
-		result.push(repairTable(lines.slice(at, end)));
+		result.push(yield* repairTable(lines.slice(at, end)));
 		// A line of text directly below would become its last row.
 		if (!STARTS_BLOCK.test(lines[end] ?? "")) result.push([gap]);
 		inContainer = false;
@@ -113,6 +119,6 @@ function repairTables(lines: string[]): string[] {
 	return result.flat();
 }
 
-export function repairPipeTables(text: string): string {
-	return text.includes("|") ? mapParagraphs(text, repairTables) : text;
+export function repairPipeTables(text: string): Steps<string> {
+	return mapParagraphs(text, /\|/, repairTables);
 }

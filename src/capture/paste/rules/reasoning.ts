@@ -1,3 +1,4 @@
+import type { Steps } from "@/src/markdown/steps";
 import { replaceInProse } from "../prose";
 
 const TAG = /<(\/?)(?:think|thinking|thought|reasoning)>/gi;
@@ -5,7 +6,7 @@ const TAG = /<(\/?)(?:think|thinking|thought|reasoning)>/gi;
 const OPENING = "\0(";
 const CLOSING = "\0)";
 
-function markRealTags(text: string): string {
+function markRealTags(text: string): Steps<string> {
 	let isOpen = false;
 	return replaceInProse(text, TAG, ({ 0: tag, 1: slash, index }) => {
 		const startsLine = index === 0 || text[index - 1] === "\n";
@@ -23,8 +24,8 @@ const withoutGap = (text: string): string => text.replace(/^ ?\n*/, "");
  * Drops a model's reasoning from ahead of its answer. Reasoning with no answer after it, or with
  * only one of its tags, loses the tags alone. A tag that a sentence mentions stays.
  */
-export function dropReasoning(text: string): string {
-	const marked = markRealTags(text);
+export function* dropReasoning(text: string): Steps<string> {
+	const marked = yield* markRealTags(text);
 	if (marked === text) return text;
 	const [before = "", ...turns] = marked.split(OPENING);
 	const answers = turns.map((turn) => {

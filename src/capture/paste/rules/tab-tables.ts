@@ -1,4 +1,6 @@
+import type { Steps } from "@/src/markdown/steps";
 import { looksLikeCode } from "../code-or-prose";
+import { isPause, mapInSteps } from "../pacing";
 import { mapParagraphs } from "../prose";
 import { tableRow } from "../table-rows";
 
@@ -20,7 +22,7 @@ function isHeader(cells: string[]): boolean {
 
 function tableEnd(rows: string[][], start: number): number {
 	const header = rows[start] ?? [];
-	if (!isHeader(header) || (rows[start - 1]?.length ?? 0) > 1) return start;
+	if ((rows[start - 1]?.length ?? 0) > 1 || !isHeader(header)) return start;
 	// A row may have lost its empty last cells, but one that starts with a tab must be whole.
 	const isRow = (cells: string[] = []): boolean =>
 		cells.length === header.length
@@ -33,12 +35,15 @@ function tableEnd(rows: string[][], start: number): number {
 	return hasWholeRow && !isRagged ? end : start;
 }
 
-function convertTables(lines: string[]): string[] {
+function* convertTables(lines: string[]): Steps<string[]> {
 	// Some apps end every row with a tab.
 	const endInTabs = lines.every((line) => !line.includes("\t") || line.endsWith("\t"));
-	const rows = lines.map((line) => (endInTabs ? line.replace(/\t$/, "") : line).split("\t"));
+	const rows = yield* mapInSteps(lines, (line) =>
+		(endInTabs ? line.replace(/\t$/, "") : line).split("\t"),
+	);
 	const result: string[] = [];
 	for (let at = 0; at < lines.length; at++) {
+		if (isPause(at)) yield;
 		const end = tableEnd(rows, at);
 		if (end === at) {
 			result.push(lines[at] ?? "");
@@ -46,7 +51,7 @@ function convertTables(lines: string[]): string[] {
 		}
 		const indent = /^ */.exec(lines[at] ?? "")?.[0];
 		if (at > 0) result.push("");
-		rows.slice(at, end).forEach((cells, row) => {
+		yield* mapInSteps(rows.slice(at, end), (cells, row) => {
 			result.push(indent + tableRow(cells.map((cell) => cell.trim().replace(/\\?\|/g, "\\|"))));
 			if (row === 0) result.push(indent + tableRow(cells.map(() => "---")));
 		});
@@ -56,6 +61,6 @@ function convertTables(lines: string[]): string[] {
 	return result;
 }
 
-export function tabsToTables(text: string): string {
-	return text.includes("\t") ? mapParagraphs(text, convertTables) : text;
+export function tabsToTables(text: string): Steps<string> {
+	return mapParagraphs(text, /\t/, convertTables);
 }

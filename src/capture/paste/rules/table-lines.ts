@@ -1,3 +1,4 @@
+import type { Steps } from "@/src/markdown/steps";
 import { replaceInProse } from "../prose";
 import { cellsOf, isSeparator, leadOf } from "../table-rows";
 
@@ -7,7 +8,7 @@ const BUTTON =
 	/\|\n{1,3} {0,12}(?:Export to Sheets|Copy table|Download CSV|In Google (?:Tabellen|Sheets) exportieren|Exporter vers Sheets|Exportar a Hojas de cálculo|Exportar para as Planilhas|导出到 Google 表格|Google スプレッドシートにエクスポート) ?(?:\n{1,2}|$)/g;
 
 /** Closes up a table that has a blank line after each of its rows. */
-export function joinSpacedRows(text: string): string {
+export function joinSpacedRows(text: string): Steps<string> {
 	let tableEnd = -1;
 	return replaceInProse(text, SPACED_ROW, ({ 0: gap, 1: row = "", index }) => {
 		const end = index + gap.length + row.length;
@@ -19,7 +20,7 @@ export function joinSpacedRows(text: string): string {
 }
 
 /** Parts the rows of a table whose line breaks became spaces. */
-export function splitFlatTables(text: string): string {
+export function splitFlatTables(text: string): Steps<string> {
 	return replaceInProse(text, /^[ \t>]{0,12}\|.*/gm, ([line]) => {
 		const columns = cellsOf(FLAT_SEPARATOR.exec(line)?.[1] ?? "").length;
 		const cells = columns > 0 ? cellsOf(line) : [];
@@ -36,6 +37,6 @@ export function splitFlatTables(text: string): string {
 }
 
 /** Drops the button that a chat app shows under a table. */
-export function dropTableButtons(text: string): string {
+export function dropTableButtons(text: string): Steps<string> {
 	return replaceInProse(text, BUTTON, ([found]) => (found.endsWith("\n") ? "|\n\n" : "|"));
 }

@@ -1,3 +1,4 @@
+import type { Steps } from "@/src/markdown/steps";
 import { stripTracking } from "../../links";
 import { ADDRESS_RUN, addressIn } from "../addresses";
 import { replaceInProse } from "../prose";
@@ -10,7 +11,7 @@ function untracked(part: string): string {
 	return /^https?:/i.test(address) ? stripTracking(address) + part.slice(address.length) : part;
 }
 
-export function dropTracking(text: string): string {
+export function dropTracking(text: string): Steps<string> {
 	return replaceInProse(text, ADDRESS_RUN, ([run]) =>
 		run.includes("?") ? run.split(LINK_BOUNDARY).map(untracked).join("") : run,
 	);
