@@ -2,6 +2,7 @@ import { useNavigation } from "expo-router";
 import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
 import { type ReactNode, useState } from "react";
 import { Dialog } from "./dialog";
+import { useUnloadQuestion } from "./use-unload-question";
 
 interface LeaveGuardProps {
 	when: boolean;
@@ -14,6 +15,7 @@ export function LeaveGuard({ when, title, message }: LeaveGuardProps): ReactNode
 	const navigation = useNavigation();
 	const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 	usePreventRemove(when, ({ data }) => setLeaving(data.action));
+	useUnloadQuestion(when);
 	if (!leaving) return null;
 	const discard = (): void => {
 		setLeaving(null);
