@@ -1,0 +1,55 @@
+import { mustLockAfter, watchAbsences } from "@/src/actions/lock-timeout";
+import { appPresence } from "@/src/device/app-state";
+import { whilePrompting } from "@/src/device/app-state/prompts";
+import { controlAppState } from "../support/presence";
+
+test.each`
+	stay                               | byDate  | steady | prompted | timeout | locks
+	${"within the timeout"}            | ${59}   | ${59}  | ${false} | ${60}   | ${false}
+	${"as long as the timeout"}        | ${60}   | ${60}  | ${false} | ${60}   | ${true}
+	${"of no length, on Immediately"}  | ${0}    | ${0}   | ${false} | ${0}    | ${true}
+	${"with the phone asleep"}         | ${3600} | ${5}   | ${false} | ${300}  | ${true}
+	${"with the clock set back a day"} | ${-9e4} | ${5}   | ${false} | ${300}  | ${true}
+	${"with the clock set back a bit"} | ${10}   | ${40}  | ${false} | ${60}   | ${true}
+	${"with the clock nudged"}         | ${9}    | ${10}  | ${false} | ${60}   | ${false}
+	${"in a picker"}                   | ${200}  | ${200} | ${true}  | ${0}    | ${false}
+	${"in a picker that was left"}     | ${300}  | ${300} | ${true}  | ${0}    | ${true}
+	${"in a picker, clock set back"}   | ${-60}  | ${20}  | ${true}  | ${0}    | ${true}
+`("a stay $stay locks: $locks", ({ byDate, steady, prompted, timeout, locks }) => {
+	const absence = { byDateMs: byDate * 1000, steadyMs: steady * 1000, prompted };
+	expect(mustLockAfter(absence, timeout)).toBe(locks);
+});
+
+test("only the background counts as a stay, and the app's own prompts are told apart", async () => {
+	jest.useFakeTimers();
+	const become = controlAppState();
+	const stays = [];
+	const stop = watchAbsences(appPresence, () => new Date(), {
+		onLeave() {},
+		onReturn: (stay) => stays.push(stay),
+	});
+	function leaveFor(ms, state = "background") {
+		become(state);
+		jest.advanceTimersByTime(ms);
+		become("active");
+	}
+
+	leaveFor(1000, "inactive");
+	leaveFor(2000);
+	await whilePrompting(async () => leaveFor(3000));
+	// Android's text share has resolved by the time its sheet shows.
+	await whilePrompting(async () => {});
+	leaveFor(4000);
+	await whilePrompting(() => Promise.reject(new Error())).catch(() => {});
+	jest.advanceTimersByTime(1000);
+	leaveFor(5000);
+	stop();
+	leaveFor(6000);
+
+	expect(stays).toEqual([
+		{ byDateMs: 2000, steadyMs: 2000, prompted: false },
+		{ byDateMs: 3000, steadyMs: 3000, prompted: true },
+		{ byDateMs: 4000, steadyMs: 4000, prompted: true },
+		{ byDateMs: 5000, steadyMs: 5000, prompted: false },
+	]);
+});
