@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { Container } from "@/src/markdown/leaves";
-import { RADIUS, SPACE } from "@/theme/sizes";
+import { SPACE } from "@/theme/sizes";
 import { TYPE } from "@/theme/typography";
 import { themedStyles } from "@/theme/use-theme";
 import { variantOf } from "./prose-part";
@@ -80,7 +80,7 @@ export function Gutter({ row, document, gap, isFromRight }: GutterProps): ReactN
 }
 
 const useStyles = themedStyles((colors) => ({
-	bar: { width: SPACE.xs, borderRadius: RADIUS.inline / 4, backgroundColor: colors.border },
+	bar: { width: SPACE.xs, backgroundColor: colors.border },
 	barAtLeft: { marginRight: SPACE.md },
 	barAtRight: { marginLeft: SPACE.md },
 	fromRight: { alignItems: "flex-end" },

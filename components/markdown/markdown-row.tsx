@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { isProse } from "@/src/markdown/leaves";
 import { isRightToLeft } from "@/src/markdown/measures";
 import type { Row } from "@/src/markdown/rows";
@@ -7,14 +7,15 @@ import { SIZE, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 import { FigurePart } from "./figure-part";
 import { Gutter } from "./gutter";
-import { ProsePart } from "./prose-part";
+import { ProsePart, variantOf } from "./prose-part";
 import { RowBoundary } from "./row-boundary";
 import type { RowProps } from "./row-props";
+import { useCharacterWidth } from "./use-character-width";
 
-/** Text up to this long makes room for the controls beside it. Longer text starts under them. */
-const SHORT_TEXT = 110;
+const CONTROLS_WIDTH = 2 * SIZE.target - SPACE.xs;
 /** Centres the controls on the first line. */
 const CONTROLS_RISE = 9;
+const FEWEST_COLUMNS = 13;
 
 interface MarkdownRowProps extends RowProps {
 	/** The block's Copy and Share, given to its first row. */
@@ -29,7 +30,16 @@ function gapAbove({ leaf, startsLeaf, startsBlock }: Row): number {
 	if (!isProse(leaf)) return SPACE.md;
 	if (startsBlock) return SPACE.lg;
 	const item = leaf.containers.at(-1);
+	if (item?.isFirstLeaf && item.kind === "footnote") return SPACE.lg;
 	return item?.isFirstLeaf && item.kind !== "quote" ? SPACE.sm : SPACE.md;
+}
+
+/** Headings and short text make room for the controls. Other text starts under them. */
+function useFitsBesideControls({ leaf, content }: Row): boolean {
+	const width = Math.min(useWindowDimensions().width, SIZE.contentWidth);
+	const room = width - CONTROLS_WIDTH - SPACE.xxl * (1 + leaf.containers.length);
+	const columns = room / useCharacterWidth(variantOf(leaf));
+	return columns >= FEWEST_COLUMNS && (leaf.kind === "heading" || content.length <= 3 * columns);
 }
 
 export function MarkdownRow({ controls, isFirst, ...props }: MarkdownRowProps): ReactNode {
@@ -37,7 +47,7 @@ export function MarkdownRow({ controls, isFirst, ...props }: MarkdownRowProps): 
 	const { row, document } = props;
 	const { leaf } = row;
 	const floatsControls = Boolean(controls) && isProse(leaf);
-	const isBeside = floatsControls && (leaf.kind === "heading" || row.content.length <= SHORT_TEXT);
+	const isBeside = useFitsBesideControls(row) && floatsControls;
 	const usualGap = isFirst ? (floatsControls ? SPACE.md : 0) : gapAbove(row);
 	const gap = floatsControls && !isBeside ? SIZE.target : usualGap;
 	const isFromRight = isProse(leaf) && isRightToLeft(row.content);
@@ -52,7 +62,7 @@ export function MarkdownRow({ controls, isFirst, ...props }: MarkdownRowProps): 
 		<View>
 			<View style={[styles.row, isFromRight && styles.fromRight, isBeside && styles.beside]}>
 				<Gutter row={row} document={document} gap={gap} isFromRight={isFromRight} />
-				<View style={[styles.content, { marginTop: gap }]}>
+				<View style={[styles.content, { marginTop: gap }, isBeside && styles.underControls]}>
 					<RowBoundary source={row.content} controls={floatsControls ? null : controls}>
 						{content()}
 					</RowBoundary>
@@ -70,8 +80,9 @@ export function MarkdownRow({ controls, isFirst, ...props }: MarkdownRowProps): 
 const useStyles = themedStyles((colors) => ({
 	row: { flexDirection: "row" },
 	fromRight: { flexDirection: "row-reverse" },
-	beside: { paddingRight: 2 * SIZE.target - SPACE.xs, paddingBottom: 2 },
+	beside: { paddingRight: CONTROLS_WIDTH },
 	content: { flex: 1 },
+	underControls: { minHeight: SIZE.target - CONTROLS_RISE - SPACE.xs },
 	controls: { position: "absolute", right: 0 },
-	rule: { height: 1, backgroundColor: colors.rule },
+	rule: { height: 1, marginBottom: SPACE.sm, backgroundColor: colors.rule },
 }));

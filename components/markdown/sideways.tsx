@@ -1,8 +1,11 @@
-import { type ReactNode, useEffect, useId, useRef, useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { LinearGradient } from "expo-linear-gradient";
+import { type ReactNode, useEffect, useId, useRef, useState, useSyncExternalStore } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import type { Row } from "@/src/markdown/rows";
 import { onceEach } from "@/src/utils/once-each";
 import { createSignal } from "@/src/utils/signal";
+import { SPACE } from "@/theme/sizes";
+import { useTheme } from "@/theme/use-theme";
 
 const positionOf = onceEach(() => createSignal({ x: 0, movedBy: "" }));
 
@@ -18,7 +21,11 @@ export function Sideways({ row, reveal, children }: SidewaysProps): ReactNode {
 	const id = useId();
 	const scroller = useRef<ScrollView>(null);
 	const [width, setWidth] = useState(0);
+	const [contentWidth, setContentWidth] = useState(0);
+	const { colors } = useTheme();
 	const position = positionOf(row.leaf);
+	const goesOn = (): boolean => width > 0 && contentWidth - width - position.get().x > SPACE.lg;
+	const hasMore = useSyncExternalStore(position.subscribe, goesOn, goesOn);
 
 	useEffect(() => {
 		if (width === 0) return;
@@ -36,26 +43,48 @@ export function Sideways({ row, reveal, children }: SidewaysProps): ReactNode {
 	// Only the row under the finger reports, or the others' late echoes would pull it back.
 	const takeLead = (): void => position.set({ ...position.get(), movedBy: id });
 	return (
-		<ScrollView
-			ref={scroller}
-			horizontal
-			testID="sideways"
-			tabIndex={0}
-			showsHorizontalScrollIndicator={row.endsLeaf}
-			scrollEventThrottle={16}
-			contentContainerStyle={styles.content}
-			onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-			onTouchStart={takeLead}
-			onPointerEnter={takeLead}
-			onFocus={takeLead}
-			onScroll={({ nativeEvent }) => {
-				if (position.get().movedBy !== id) return;
-				position.set({ x: nativeEvent.contentOffset.x, movedBy: id });
-			}}
-		>
-			{children}
-		</ScrollView>
+		<View>
+			<ScrollView
+				ref={scroller}
+				horizontal
+				testID="sideways"
+				tabIndex={0}
+				showsHorizontalScrollIndicator={row.endsLeaf}
+				scrollEventThrottle={16}
+				contentContainerStyle={styles.content}
+				onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+				onContentSizeChange={setContentWidth}
+				onTouchStart={takeLead}
+				onPointerEnter={takeLead}
+				onFocus={takeLead}
+				onScroll={({ nativeEvent }) => {
+					if (position.get().movedBy !== id) return;
+					position.set({ x: nativeEvent.contentOffset.x, movedBy: id });
+				}}
+			>
+				{children}
+			</ScrollView>
+			{hasMore && (
+				<LinearGradient
+					colors={[`${colors.rule.slice(0, 7)}00`, colors.rule]}
+					start={[0, 0]}
+					end={[1, 0]}
+					style={styles.shade}
+				/>
+			)}
+		</View>
 	);
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+	content: { flexGrow: 1 },
+	// Says that there is more, also where the edge happens to fall between two columns.
+	shade: {
+		position: "absolute",
+		top: 0,
+		right: 0,
+		bottom: 0,
+		width: SPACE.lg,
+		pointerEvents: "none",
+	},
+});

@@ -38,5 +38,5 @@ export function TagChips({ tags, action = LIST_ENTRIES }: TagChipsProps): ReactN
 }
 
 const styles = StyleSheet.create({
-	chips: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.sm },
+	chips: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.sm, rowGap: 2 },
 });
