@@ -12,9 +12,6 @@ const transformed = [
 	"dom(handler|utils|elementtype|-serializer)",
 	"markdown-it-",
 	"get-east-asian-width",
-	"lowlight",
-	"devlop",
-	"mermaid",
 	"@mermaid-js",
 ];
 

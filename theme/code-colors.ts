@@ -21,3 +21,20 @@ const dark: typeof light = {
 };
 
 export const CODE_COLORS: Record<Scheme, typeof light> = { light, dark };
+
+function inksOf(colors: typeof light): Record<string, string> & { other: string } {
+	return {
+		black: "currentColor",
+		white: "currentColor",
+		red: colors.removed,
+		green: colors.string,
+		blue: colors.value,
+		orange: colors.type,
+		purple: colors.name,
+		gray: colors.comment,
+		other: colors.keyword,
+	};
+}
+
+/** What a formula's named colours are drawn in. */
+export const FORMULA_INKS = { light: inksOf(light), dark: inksOf(dark) };

@@ -4,6 +4,8 @@ import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
 import { slowValueHook } from "@/hooks/use-slow-value";
 import { formulaOf } from "@/src/markdown/drawing/on-demand";
+import { FORMULA_INKS } from "@/theme/code-colors";
+import type { Scheme } from "@/theme/palette";
 import { SIZE, SPACE } from "@/theme/sizes";
 import { MONOSPACE, TYPE } from "@/theme/typography";
 import { useTheme } from "@/theme/use-theme";
@@ -15,7 +17,9 @@ const LETTER_MATCH = 1.12;
 /** How far below the baseline a formula may hang, in ems, before it would touch the next line. */
 const MAX_OVERHANG = 0.45;
 
-const useFormula = slowValueHook(formulaOf);
+const useFormula = slowValueHook((tex: string, display: boolean, scheme: Scheme) =>
+	formulaOf(tex, display, FORMULA_INKS[scheme]),
+);
 
 interface FormulaProps {
 	tex: string;
@@ -30,9 +34,9 @@ export function Formula({
 	display = false,
 	fontSize = TYPE.body.fontSize,
 }: FormulaProps): ReactNode {
-	const { colors } = useTheme();
+	const { scheme, colors } = useTheme();
 	const { width, fontScale } = useWindowDimensions();
-	const outcome = useFormula(tex, display);
+	const outcome = useFormula(tex, display, scheme);
 
 	if (!outcome) {
 		return display ? (

@@ -1,3 +1,5 @@
+import { decodeXML } from "entities";
+import hljs from "highlight.js/lib/common";
 import dart from "highlight.js/lib/languages/dart";
 import dockerfile from "highlight.js/lib/languages/dockerfile";
 import dos from "highlight.js/lib/languages/dos";
@@ -8,11 +10,10 @@ import latex from "highlight.js/lib/languages/latex";
 import nginx from "highlight.js/lib/languages/nginx";
 import powershell from "highlight.js/lib/languages/powershell";
 import scala from "highlight.js/lib/languages/scala";
-import { common, createLowlight } from "lowlight";
 
-export type CodeRole = "keyword" | "string" | "value" | "name" | "type" | "comment" | "removed";
+type CodeRole = "keyword" | "string" | "value" | "name" | "type" | "comment" | "removed";
 
-export interface CodeRun {
+interface CodeRun {
 	text: string;
 	role: CodeRole | null;
 }
@@ -36,42 +37,26 @@ const ROLES = new Map<string, CodeRole | null>([
 	["hljs-subst", null],
 ]);
 
-const lowlight = createLowlight(common);
-lowlight.register({
-	dart,
-	dockerfile,
-	dos,
-	elixir,
-	haskell,
-	http,
-	latex,
-	nginx,
-	powershell,
-	scala,
-});
-lowlight.registerAlias({
-	xml: ["vue", "svelte"],
-	sql: ["postgresql", "mysql", "sqlite"],
-	ini: ["env"],
-});
+const FURTHER = { dart, dockerfile, dos, elixir, haskell, http, latex, nginx, powershell, scala };
+for (const [name, grammar] of Object.entries(FURTHER)) hljs.registerLanguage(name, grammar);
+hljs.registerAliases(["vue", "svelte"], { languageName: "xml" });
+hljs.registerAliases(["postgresql", "mysql", "sqlite"], { languageName: "sql" });
 
-type Branch = ReturnType<typeof lowlight.highlight>["children"][number];
-
-function addRuns(runs: CodeRun[], node: Branch, role: CodeRole | null): void {
-	if (node.type === "element") {
-		const own = ROLES.get(String(node.properties.className).split(",")[0] ?? "");
-		for (const child of node.children) addRuns(runs, child, own === undefined ? role : own);
-	} else if (node.type === "text") {
-		const last = runs.at(-1);
-		if (last?.role === role) last.text += node.value;
-		else runs.push({ text: node.value, role });
-	}
-}
+/** highlight.js answers in HTML that holds nothing but these. */
+const PIECE = /<span class="([\w-]+)[^>]*>|<\/span>|([^<]+)/g;
 
 /** Runs that join to exactly `code`. A language is never guessed. */
 export function highlight(code: string, language: string): CodeRun[] {
-	if (!lowlight.registered(language) || LONG_LINE.test(code)) return [{ text: code, role: null }];
+	if (!hljs.getLanguage(language) || LONG_LINE.test(code)) return [{ text: code, role: null }];
 	const runs: CodeRun[] = [];
-	for (const node of lowlight.highlight(language, code).children) addRuns(runs, node, null);
+	const open: CodeRun["role"][] = [];
+	for (const [, scope, escaped] of hljs.highlight(code, { language }).value.matchAll(PIECE)) {
+		const role = open.at(-1) ?? null;
+		const last = runs.at(-1);
+		if (scope) open.push(ROLES.has(scope) ? (ROLES.get(scope) ?? null) : role);
+		else if (!escaped) open.pop();
+		else if (last?.role === role) last.text += decodeXML(escaped);
+		else runs.push({ text: decodeXML(escaped), role });
+	}
 	return runs;
 }

@@ -1,5 +1,6 @@
 import type { DiagramLook } from "../diagram/look";
 import type { FormulaDrawing } from "../formula/draw";
+import type { Inks } from "../formula/paint";
 import type { Drawing } from "./drawing";
 
 // Mermaid and MathJax are large, so nothing else imports them: they load when first needed.
@@ -8,6 +9,10 @@ export async function diagramOf(source: string, look: DiagramLook): Promise<Draw
 	return (await import("../diagram/draw")).drawDiagram(source, look);
 }
 
-export async function formulaOf(tex: string, display: boolean): Promise<FormulaDrawing> {
-	return (await import("../formula/draw")).drawFormula(tex, display);
+export async function formulaOf(
+	tex: string,
+	display: boolean,
+	inks?: Inks,
+): Promise<FormulaDrawing> {
+	return (await import("../formula/draw")).drawFormula(tex, display, inks);
 }

@@ -10,6 +10,8 @@ const KEPT_ATTRIBUTES = new Set(
 	offset stop-color stop-opacity gradientUnits xml:space`.split(/\s+/),
 );
 
+const OUTSIDE_PAINT = /url\((?!#)|\\/i;
+
 export function parseSvg(markup: string): Element {
 	const document = parseDocument(markup, { xmlMode: true });
 	const svg = DomUtils.findOne(({ name }) => name === "svg", document.children);
@@ -48,8 +50,10 @@ function shapesOf(element: Element): Shape["children"] {
 	const tag = TAGS.find((name) => name === element.name);
 	if (!tag) return [];
 	const attributes = Object.fromEntries(
-		Object.entries(element.attribs).filter(
-			([name]) => KEPT_ATTRIBUTES.has(name) || (name === "id" && tag === "linearGradient"),
+		Object.entries(element.attribs).filter(([name, value]) =>
+			name === "id"
+				? tag === "linearGradient"
+				: KEPT_ATTRIBUTES.has(name) && !OUTSIDE_PAINT.test(value),
 		),
 	);
 	// Each group is a native view, and formulas have many that do nothing.

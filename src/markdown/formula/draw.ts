@@ -17,12 +17,13 @@ import { liteAdaptor } from "@mathjax/src/js/adaptors/liteAdaptor.js";
 import { HTMLDocument } from "@mathjax/src/js/handlers/html/HTMLDocument.js";
 import { TeX } from "@mathjax/src/js/input/tex.js";
 import { SVG } from "@mathjax/src/js/output/svg.js";
-import type { Element } from "domhandler";
-import { DomUtils } from "htmlparser2";
+
 import { OwnerError } from "@/src/utils/errors";
 import type { Drawing } from "../drawing/drawing";
-import { classesOf, parseSvg, readShapes } from "../drawing/read-svg";
+import { parseSvg, readShapes } from "../drawing/read-svg";
 import { MACROS } from "./macros";
+import { mendTex } from "./mend";
+import { type Inks, recolour, strokeRules } from "./paint";
 
 /** A formula's sizes are for text of this size. */
 const FONT_SIZE = 20;
@@ -57,36 +58,15 @@ function startTypesetter(): HTMLDocument<unknown, unknown, unknown> {
 
 let typesetter = startTypesetter();
 
-/** Numbered and full-width forms need a page's width, which a drawing of its own does not have. */
-function withoutPageWidth(tex: string): string {
-	return tex
-		.replace(/\\tag(\*?)\s*\{((?:[^{}]|\{[^{}]*\})*)\}/g, (_, bare, tag) =>
-			bare ? `\\qquad\\text{${tag}}` : `\\qquad\\text{(${tag})}`,
-		)
-		.replace(/(\\(?:begin|end)\{)multline/g, "$1gather")
-		.replace(/(\\(?:begin|end)\{)flalign/g, "$1align");
-}
-
-/** MathJax leaves the rules of an array to a style sheet. */
-function strokeRules(svg: Element): void {
-	const isRule = ({ attribs }: Element): boolean =>
-		"data-line" in attribs || "data-frame" in attribs;
-	for (const rule of DomUtils.findAll(isRule, svg.children)) {
-		Object.assign(rule.attribs, { "stroke-width": "70", fill: "none" });
-		if (!classesOf(rule).includes("mjx-solid")) rule.attribs["stroke-dasharray"] = "140";
-	}
-}
-
 /** Draws TeX in `currentColor`, or throws an `OwnerError` that says why it cannot. */
-export function drawFormula(tex: string, display: boolean): FormulaDrawing {
+export function drawFormula(tex: string, display: boolean, inks?: Inks): FormulaDrawing {
 	if (tex.length > MAX_LENGTH) throw new OwnerError("It is longer than 5,000 characters.");
 	try {
-		const svg = parseSvg(
-			adaptor.serializeXML(typesetter.convert(withoutPageWidth(tex), { display })),
-		);
+		const svg = parseSvg(adaptor.serializeXML(typesetter.convert(mendTex(tex), { display })));
 		const { viewBox } = svg.attribs;
 		if (!viewBox) throw new OwnerError("It needs the width of a page.");
 		strokeRules(svg);
+		if (inks) recolour(svg, inks);
 		const [, top = 0, width = 0, height = 0] = viewBox
 			.split(" ")
 			.map((units) => (Number(units) * FONT_SIZE) / UNITS_PER_EM);

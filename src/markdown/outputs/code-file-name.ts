@@ -47,9 +47,10 @@ const WHOLE_NAMES = new Map([
 
 export function codeFileName(stem: string, language: string): string {
 	// Some editors write the file after the language, as in `ts:src/main.ts`.
-	const [name = "", path = ""] = language.split(":");
-	const known = name.toLowerCase();
-	const ownName = /[^/\\]+\.[a-z\d]+$/i.exec(path || name)?.[0] ?? WHOLE_NAMES.get(known);
+	const [known = ""] = language.toLowerCase().split(":");
+	const ownName = /\.[a-z\d]+$/i.test(language)
+		? language.split(/[/\\:]/).at(-1)
+		: WHOLE_NAMES.get(known);
 	const extension = EXTENSIONS.get(known) ?? (/^[a-z][a-z\d]{0,9}$/.test(known) ? known : "txt");
 	return ownName ?? `${stem}.${extension}`;
 }

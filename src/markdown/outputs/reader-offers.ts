@@ -69,8 +69,8 @@ export function readerOffer(block: ReaderBlock, document: MarkdownDocument): Off
 		}
 		case "code": {
 			// The parser reads every line ending as a line feed.
-			const code = (): string =>
-				block.code.replaceAll("\n", block.source.includes("\r\n") ? "\r\n" : "\n");
+			const lineEnd = (): string => (block.source.includes("\r\n") ? "\r\n" : "\n");
+			const code = (): string => block.code.replaceAll("\n", lineEnd());
 			const name = (): string => codeFileName(stem(), block.language);
 			return offer("code", {
 				copy: () => textOutput(code(), name()),
@@ -78,7 +78,7 @@ export function readerOffer(block: ReaderBlock, document: MarkdownDocument): Off
 					toCopy("as fenced Markdown", () => text(fence(block.code, block.language), "md")),
 					toShare("as a file", () => ({
 						kind: "textFile",
-						text: `${code()}\n`,
+						text: code() + lineEnd(),
 						name: name(),
 						mimeType: "text/plain",
 					})),

@@ -9,19 +9,6 @@ function quoteCategories(line: string): string {
 	);
 }
 
-/** A state's name is one word, so one with a space or hyphen is declared under another. */
-function declareStates(line: string, above: string): string {
-	const [, from = "", to = "", label = ""] =
-		/^([^:"{};%>]+)-->([^:"{};%>]+)(:.*)?$/.exec(line) ?? [];
-	const names = [from.trim(), to.trim()];
-	const idOf = (name: string): string => name.replace(/[ -]/g, "_");
-	if (names.every((name) => idOf(name) === name)) return line;
-	const declarations = [...new Set(names)]
-		.filter((name) => idOf(name) !== name && !above.includes(`"${name}" as `))
-		.map((name) => `state "${name}" as ${idOf(name)};`);
-	return `${declarations.join("")}${names.map(idOf).join(" --> ")}${label}`;
-}
-
 const asMindmapNode = (line: string): string => line.replace(/\S.*/, (text) => `[${quoted(text)}]`);
 const COLONS_IN_SECTION = escaping(/:/g, /^(\s*section )(.*)/);
 
@@ -59,7 +46,8 @@ export const MISREADINGS: Record<string, Repair[]> = {
 	flowchart: [replacing(/\bfa[bsrl]?:fa-[\w-]+ +(?=\S)/g, "")],
 	// After `#` it reads a comment.
 	sequence: [escaping(/#(?!\w+;)/g, /^([^:]*:)(.*)/)],
-	stateDiagram: [declareStates],
+	// After `;` it reads another state.
+	stateDiagram: [escaping(/(?<!#\w+);(?=.)(?!.*-->)/g, /^([^:]*-->[^:]*:)(.*)/)],
 	// Of `Scripts (JS)` it draws only what is in the brackets.
 	mindmap: [
 		(line) =>
@@ -77,3 +65,18 @@ export const MISREADINGS: Record<string, Repair[]> = {
 	journey: [COLONS_IN_SECTION, escaping(/:/g, /^()(.*)(?=:\s*\d\s*:)/)],
 	timeline: [COLONS_IN_SECTION],
 };
+
+/** A state's name is one word, so one with a space or hyphen gets another, declared at the end. */
+export function declareStates(source: string): string {
+	const declarations = new Set<string>();
+	const idOf = (name: string): string => {
+		const id = name.replace(/[ -]/g, "_");
+		if (id !== name) declarations.add(`state "${name}" as ${id}`);
+		return id;
+	};
+	const renamed = source.replace(
+		/^([^\n:"{};%>]+)-->([^\n:"{};%>]+)(?=:|$)/gm,
+		(_, from, to) => `${idOf(from.trim())} --> ${idOf(to.trim())}`,
+	);
+	return [renamed, ...declarations].join("\n");
+}

@@ -8,16 +8,8 @@ const SHAPES = String.raw`((( ))),([ ]),[[ ]],[( )],(( )),{{ }},[/ /],[/ \],[\ \
 /** What may follow a node: the line's end, a class, a comment, another node or any kind of arrow. */
 const AFTER_NODE = /^\s*(?:$|[;&:→⟶—–]|%%|\/\/|#|[<ox]?[-=~][-=~.>])/;
 
-const PART = new RegExp(
-	[
-		/\|(?<piped>[^|]+)\|>?/,
-		/(?<tail>(?:--|==|-\.) )(?<between>.+?)(?<head> (?:--|==|\.-))/,
-		/"[^"]*"|@\{[^}]*\}/,
-		/ *(?<bracket>[[({])/,
-	]
-		.map(({ source }) => source)
-		.join("|"),
-);
+/** An edge's label between pipes or inside its arrow, what is quoted already, or a node's bracket. */
+const PART = /\|([^|]+)\|>?|((?:--|==|-\.) )(.+?)( (?:--|==|\.-))|"[^"]*"|@\{[^}]*\}| *([[({])/;
 
 interface Reading {
 	label: string;
@@ -50,8 +42,8 @@ function nodeAt(text: string): Reading | undefined {
 /** Puts the label of every node and edge in quotes. */
 export function quoteLabels(line: string): string {
 	const match = PART.exec(line);
-	if (!match?.groups) return line;
-	const { piped, tail, between, head, bracket } = match.groups;
+	if (!match) return line;
+	const [, piped, tail, between, head, bracket] = match;
 	const last = match.index + match[0].length - 1;
 	const reading = bracket ? nodeAt(line.slice(last)) : undefined;
 	const edge = piped ? `|${quoted(piped)}|` : between && tail + quoted(between) + head;

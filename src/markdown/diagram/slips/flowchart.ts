@@ -4,13 +4,10 @@ import { quoted, quoting, type Repair, replacing } from "./repair";
 const KEYWORD = String.raw`\b(end|graph|class|style|call|click|default)\b`;
 
 function outsideQuotes(repair: Repair): Repair {
-	return (line: string, above: string): string => {
+	return (line: string): string => {
 		// Each quoted label is set aside, so that a pattern sees the line whole but not inside them.
 		const labels = line.match(/"[^"]*"/g) ?? [];
-		return repair(line.replace(/"[^"]*"/g, "\0"), above).replaceAll(
-			"\0",
-			() => labels.shift() ?? "",
-		);
+		return repair(line.replace(/"[^"]*"/g, "\0")).replaceAll("\0", () => labels.shift() ?? "");
 	};
 }
 

@@ -1,5 +1,5 @@
 import { type Mermaid, MermaidError } from "@mermaid-js/mermaid-base";
-import { MISREADINGS, REPAIRS } from "./by-type";
+import { declareStates, MISREADINGS, REPAIRS } from "./by-type";
 import type { Repair } from "./repair";
 import { tidySource } from "./tidy";
 
@@ -16,7 +16,7 @@ function repairLines(source: string, repairs: Repair[] = [], faults?: number[]):
 	for (const { 0: piece, 1: leftAlone, index } of source.matchAll(PIECE)) {
 		const isFaulty = faults?.some((at) => at >= index && at <= index + piece.length) ?? true;
 		const chosen = isFaulty && !leftAlone && piece.length <= MAX_LINE ? repairs : [];
-		mended += chosen.reduce((line, repair) => repair(line, mended), piece);
+		mended += chosen.reduce((line, repair) => repair(line), piece);
 	}
 	return mended;
 }
@@ -44,7 +44,10 @@ function repairFault(
 export async function mendSlips(mermaid: Mermaid, original: string): Promise<string> {
 	const tidied = tidySource(original);
 	const [type = ""] = mermaid.detectType(tidied).split("-");
-	let source = repairLines(tidied, MISREADINGS[type]);
+	let source = repairLines(
+		type === "stateDiagram" ? declareStates(tidied) : tidied,
+		MISREADINGS[type],
+	);
 	for (let round = 1; ; round++) {
 		try {
 			await mermaid.parse(source);

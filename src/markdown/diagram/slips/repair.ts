@@ -1,5 +1,5 @@
-/** Rewrites one line of a diagram, given the mended text above it. */
-export type Repair = (line: string, above: string) => string;
+/** Rewrites one line of a diagram. */
+export type Repair = (line: string) => string;
 
 /** In quotes, brackets and other signs are plain text. */
 export function quoted(label: string): string {

@@ -1,0 +1,131 @@
+import { contrastRatio, parseColor } from "@mermaid-js/core/theme";
+import fc from "fast-check";
+import { drawDiagram } from "@/src/markdown/diagram/draw";
+import { type Shape, textsOf } from "@/src/markdown/drawing/drawing";
+import { withSystemLayout } from "@/src/markdown/drawing/joined-scripts";
+import { svgFile } from "@/src/markdown/drawing/svg-file";
+import { OwnerError } from "@/src/utils/errors";
+// Invented, model-labelled diagrams. Those named `slip-` are not valid Mermaid as they stand.
+import cases from "./cases.json";
+
+const LIGHT = { dark: false, page: "#FFFFFF", width: 340 };
+const DARK = { dark: true, page: "#000000", width: 340 };
+
+const squash = (text: string) => text.replace(/\s/g, "");
+const contrast = (a: string, b: string) => contrastRatio(parseColor(a), parseColor(b));
+
+function shapesIn(node: Shape | string): Shape[] {
+	return typeof node === "string" ? [] : [node, ...node.children.flatMap(shapesIn)];
+}
+
+async function drawnShapes(source: string, tag: string, look = LIGHT) {
+	return shapesIn((await drawDiagram(source, look)).root).filter((shape) => shape.tag === tag);
+}
+
+test.each(cases)(
+	"$id shows every label in both themes, in forms a phone draws",
+	async ({ source, labels }) => {
+		for (const look of [LIGHT, DARK]) {
+			const { root, width, height } = await drawDiagram(source, look);
+			const drawn = squash(textsOf(root).join(""));
+			expect(labels.filter((label) => !drawn.includes(squash(label)))).toEqual([]);
+			expect(drawn).not.toMatch(/#\w+;/);
+			expect(width * height).toBeGreaterThan(0);
+			const unfit = shapesIn(root).filter(
+				({ tag, attributes }) =>
+					/var\(|color-mix|https?:|NaN|filter|baseline/.test(JSON.stringify(attributes)) ||
+					(tag === "g" && "opacity" in attributes) ||
+					(tag === "tspan" && "x" in attributes),
+			);
+			expect(unfit).toEqual([]);
+		}
+	},
+);
+
+test("a mended name is one node, and a mended line leaves the others as they were", async () => {
+	const states = "stateDiagram-v2\n[*] --> Logged Out\nLogged Out --> in-use: a; b\nin-use --> [*]";
+	expect(textsOf((await drawDiagram(states, LIGHT)).root).sort()).toEqual([
+		"Logged Out",
+		"a; b",
+		"in-use",
+	]);
+	const flow = 'graph TD\nA["a -> b // c"] --> B[f(x)]\nB --> end\nA --> end';
+	expect(textsOf((await drawDiagram(flow, LIGHT)).root).sort()).toEqual([
+		"a -> b // c",
+		"end",
+		"f(x)",
+	]);
+});
+
+test("a line of several styles is one text, so that a phone centres it whole", async () => {
+	const texts = await drawnShapes('graph TD\nA["`**Bold** and plain\nnext`"]', "text");
+	expect(texts.flatMap(textsOf)).toEqual(["Bold and plain", "next"]);
+	expect(Number(texts[1].attributes.y)).toBeGreaterThan(Number(texts[0].attributes.y));
+});
+
+test("a diagram's own colours stay readable on a dark page", async () => {
+	const source = `%%{init: {'theme': 'neutral'}}%%
+		graph TD
+		subgraph S[Panel]
+		A[Inked] --> B
+		end
+		style S fill:#eef
+		style A fill:#222,color:#000
+		linkStyle 0 stroke:#111`;
+	const texts = await drawnShapes(source, "text", DARK);
+	const [panel] = await drawnShapes(source, "rect", DARK);
+	const [edge] = await drawnShapes(source, "path", DARK);
+	const fillOf = (label: string) =>
+		texts.find((text) => textsOf(text)[0] === label).attributes.fill;
+	expect(contrast(fillOf("Inked"), "#222")).toBeGreaterThan(4.5);
+	expect(contrast(fillOf("Panel"), panel.attributes.fill)).toBeGreaterThan(4.5);
+	expect(contrast(edge.attributes.stroke, panel.attributes.fill)).toBeGreaterThan(3);
+});
+
+test("Android is given joined scripts to lay out, around the same anchor", async () => {
+	const [arabic, latin] = await drawnShapes("graph TD\nA[مرحبا] --> B[Hello]", "text");
+	const { attributes, children } = withSystemLayout(arabic);
+	const boxWidth = Number((children[0] as Shape).attributes["inline-size"]);
+	expect(Number(attributes.x) + boxWidth / 2).toBe(Number(arabic.attributes.x));
+	expect(withSystemLayout(latin)).toBe(latin);
+});
+
+test("the SVG file keeps labels as text and names no address", async () => {
+	const source =
+		'graph TD\nA["<script>x & y"] --> B@{ img: "https://example.com/a.png" }\nclick A "https://example.com"';
+	const file = svgFile(await drawDiagram(source, LIGHT));
+	expect(file).toContain("&lt;script&gt;x &amp; y");
+	expect(file).not.toMatch(/<script|href|example\.com/);
+});
+
+test.each([
+	["graph TD\nA --> B\nB --> --> ]", /^Line 3: /],
+	["mermaid\ngraph TD\nA[f(x)] --> B\n--> ]", /^Line 4: /],
+	["a shopping list", /names no diagram type/],
+	["", /names no diagram type/],
+	[`graph TD\n${"A --> B\n".repeat(6250)}`, /longer than 50,000 characters/],
+	[`graph TD\n${"subgraph s\n".repeat(500)}`, /too many parts/],
+])("what cannot be drawn says why (%#)", async (source, reason) => {
+	await expect(drawDiagram(source, LIGHT)).rejects.toThrow(reason);
+});
+
+test("a damaged diagram is drawn or refused with a reason", async () => {
+	const damage = fc.constantFrom("", '"', "[", ")", "|", ":", ";", "\n", "-->", "%%{", "end", "\0");
+	await fc.assert(
+		fc.asyncProperty(
+			fc.constantFrom(...cases),
+			fc.nat(),
+			fc.nat(3),
+			damage,
+			async ({ source }, at, cut, text) => {
+				const from = at % source.length;
+				const outcome = await drawDiagram(
+					source.slice(0, from) + text + source.slice(from + cut),
+					LIGHT,
+				).catch((error) => error);
+				return outcome instanceof OwnerError || outcome.width >= 0;
+			},
+		),
+		{ seed: 3, numRuns: 200 },
+	);
+});

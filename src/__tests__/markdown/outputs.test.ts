@@ -1,0 +1,113 @@
+import fc from "fast-check";
+import MarkdownIt from "markdown-it";
+import { splitBlocks } from "@/src/markdown/blocks";
+import { codeFileName } from "@/src/markdown/outputs/code-file-name";
+import { offerOf } from "@/src/markdown/outputs/offers";
+import { toCsv, toTsv } from "@/src/markdown/outputs/spreadsheet";
+
+/** What the first block of a kind gives, by the label of each choice. */
+function outputs(markdown: string, kind: string) {
+	const document = splitBlocks(markdown);
+	const block = document.blocks.find((block) => block.kind === kind);
+	const { copy, share, more } = offerOf({ kind: "reader", block, document });
+	return Object.fromEntries([copy, share, ...more].map(({ label, output }) => [label, output()]));
+}
+
+const nestings = {
+	alone: (text: string) => text,
+	quoted: (text: string) => text.replace(/^/gm, "> "),
+	listed: (text: string) => `1. Step\n\n${text.replace(/^/gm, "   ")}`,
+	"first in an item": (text: string) => `- ${text.replaceAll("\n", "\n  ")}`,
+};
+
+test.each(Object.entries(nestings))(
+	"a table that stands %s is copied as a table of its own",
+	(_, nest) => {
+		const table = "| a | b \\| c |\n|:--|--:|\n| `x` | [y][ref] |";
+		const { text } = outputs(`${nest(table)}\n\n[ref]: https://example.com`, "table")["Copy table"];
+		expect(text).toBe(`${table}\n\n[ref]: https://example.com`);
+		expect(new MarkdownIt().render(text)).toMatch(/^<table>.*b \| c.*example\.com.*<\/table>\n$/s);
+	},
+);
+
+test("code is copied to the byte, wherever it stands, and fenced so that it reads back", () => {
+	const piece = fc.constantFrom(
+		"a",
+		" ",
+		"\t",
+		"\n",
+		"```",
+		"$x$",
+		"\\",
+		"&amp;",
+		"😀",
+		"\u00a0",
+		"> ",
+	);
+	fc.assert(
+		fc.property(
+			fc.array(piece, { maxLength: 20 }),
+			fc.constantFrom(...Object.values(nestings)),
+			(pieces, nest) => {
+				const code = `x${pieces.join("")}`;
+				const given = outputs(nest(`~~~js\n${code}\n~~~`), "code");
+				expect(given["Copy code"].text).toBe(code);
+				expect(new MarkdownIt().parse(given["Copy as fenced Markdown"].text, {})).toMatchObject([
+					{ info: "js", content: `${code}\n` },
+				]);
+			},
+		),
+		{ seed: 11, numRuns: 300 },
+	);
+});
+
+test("code keeps the line endings it was saved with", () => {
+	const given = outputs("```bat\r\necho a\r\necho b\r\n```", "code");
+	expect(given["Copy code"].text).toBe("echo a\r\necho b");
+	expect(given["Share as a file"].text).toBe("echo a\r\necho b\r\n");
+});
+
+test("plain text keeps paragraphs, numbers and nesting", () => {
+	const markdown =
+		"## A **plan**\n\nSee [this](https://example.com).\n\n3. One\n   - [x] done\n4. Two\n   lines\n\n> Said";
+	expect(outputs(markdown, "prose")["Copy as plain text"].text).toBe(
+		"A plan\n\nSee this.\n\n3. One\n   ☑ done\n4. Two\n   lines\n\nSaid",
+	);
+});
+
+test("only a block with a heading offers its section", () => {
+	expect(Object.keys(outputs("Just words", "prose"))).not.toContain("Copy whole section");
+});
+
+test.each(["=1+1", "+SUM(A1)", "-2+3", "@cmd", "-5 kg", "＝1", "+1 555 0100", "-1e3+A1", "--x"])(
+	"%s stays text in a spreadsheet",
+	(cell) => {
+		expect(toTsv([[cell]])).toBe(`'${cell}`);
+	},
+);
+
+test.each(["-5", "-0.25", "+3.2%", "-$1,200.50", "-1e-3", "-.5", "-4,5 %", "-", "a=b", "5"])(
+	"%s is left as it is",
+	(cell) => {
+		expect(toTsv([[cell]])).toBe(cell);
+	},
+);
+
+test("separators, quotes and line breaks stay inside their cell", () => {
+	const rows = [["a,b", '"=1"', "x\ny", "k;=1", "−7"]];
+	expect(toCsv(rows)).toBe('\ufeff"a,b","""=1""","x\ny","k;=1",-7\r\n');
+	expect(toTsv(rows)).toBe('a,b\t"""=1"""\t"x\ny"\tk;=1\t-7');
+});
+
+test.each([
+	["Python", "Setup.py"],
+	["c++", "Setup.cpp"],
+	["tsx", "Setup.tsx"],
+	["", "Setup.txt"],
+	["{r}", "Setup.txt"],
+	["dockerfile", "Dockerfile"],
+	["ts:src/main.ts", "main.ts"],
+	["12:30:src/app.py", "app.py"],
+])("code in %j is shared as %s", (language, name) => {
+	expect(codeFileName("Setup", language)).toBe(name);
+});
