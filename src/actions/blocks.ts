@@ -13,7 +13,7 @@ import { rewriteEntry } from "@/src/stores/entries";
 import { readEntry } from "@/src/stores/entry-reads";
 import { type Library, requireSpace } from "@/src/stores/library";
 import { deleteLooseFiles, noteLooseFile } from "@/src/stores/loose-files";
-import { MEDIA_FOLDER } from "@/src/stores/media";
+import { mediaPath } from "@/src/stores/media";
 import { noteDeletedWords } from "@/src/stores/search-index";
 import type { Block } from "@/src/types/block";
 import type { Job } from "@/src/types/job";
@@ -84,7 +84,7 @@ export async function addBlock(
 	await requireSpace(library, media?.source.size);
 	const id = library.cipher.randomId();
 	const extension = media?.extension.match(/^\.?([a-z\d]{1,8})$/i)?.[1]?.toLowerCase() ?? "bin";
-	const filePath = `${MEDIA_FOLDER}/${entryId}/${id}.${extension}`;
+	const filePath = mediaPath(entryId, id, extension);
 	const file = { filePath: media ? filePath : null, sizeBytes: media?.source.size ?? null };
 	try {
 		if (media) {

@@ -1,6 +1,6 @@
 import type { TextRange } from "@/src/types/text-range";
 import { parseQuery, type Query, type QueryWord, type Term } from "./query";
-import { SEPARATORS, type Word, wordsOf } from "./words";
+import { ordinaryWord, SEPARATORS, type Word, wordsOf } from "./words";
 
 const SEPARATOR = new RegExp(`[${SEPARATORS}]`);
 const NEXT_SEPARATOR = new RegExp(SEPARATOR, "g");
@@ -26,7 +26,10 @@ function matchTerm(text: string, term: Term, limit: number): TextRange[] {
 		while (start > 0 && !SEPARATOR.test(text.charAt(start - 1))) start--;
 		NEXT_SEPARATOR.lastIndex = found.index;
 		const end = NEXT_SEPARATOR.exec(text)?.index ?? text.length;
-		for (const word of wordsOf(text.slice(start, end))) {
+		const stretch = text.slice(start, end);
+		const ordinary = ordinaryWord(stretch);
+		if (ordinary?.startsWith(term.text)) matches.push({ start, end: start + term.text.length });
+		for (const word of ordinary ? [] : wordsOf(stretch)) {
 			for (const place of placesIn(word, term)) {
 				matches.push({
 					start: start + (word.starts[place] ?? 0),

@@ -1,7 +1,5 @@
-import { cutBetweenCharacters } from "@/src/utils/characters";
-
 /** A part of a Markdown body that can be turned into text without the rest. */
-export interface Piece {
+interface Piece {
 	/** Stands in for the rest: the link definitions that `text` uses, and its open fence or table. */
 	lead: string;
 	text: string;
@@ -75,27 +73,4 @@ export function* cutPieces(markdown: string, size = PIECE_LENGTH): Generator<Pie
 		before = lead + text;
 		start += text.length;
 	}
-}
-
-const EXCERPT_LENGTH = 120;
-const EXCERPT_REACH = 1000;
-const EXCERPT_END = /\n(?![-:| \t>]+\r?\n)/;
-
-/** The line at `offset` and enough after it for a snippet, which is far quicker to parse. */
-export function excerptAt({ lead, text }: Piece, offset: number): Piece {
-	const lineStart = text.lastIndexOf("\n", offset) + 1;
-	const start =
-		offset - lineStart > EXCERPT_REACH
-			? cutBetweenCharacters(text, offset - EXCERPT_REACH / 2).length
-			: lineStart;
-	const least = offset + EXCERPT_LENGTH;
-	const lineEnd = text.slice(least, least + EXCERPT_REACH).search(EXCERPT_END);
-	const excerpt = cutBetweenCharacters(text, least + (lineEnd < 0 ? EXCERPT_REACH : lineEnd)).slice(
-		start,
-	);
-	const before = lead + text.slice(0, lineStart);
-	const fence = openFence(before);
-	if (fence) return { lead: fence, text: excerpt };
-	const definitions = definitionsFor(excerpt, labelsDefinedIn(`${lead}\n${text}`));
-	return { lead: definitions + openTable(before), text: excerpt.trimStart() };
 }

@@ -13,8 +13,6 @@ export interface Term {
 /** One word of a query. `e-mail` is found as `email`, or failing that as `e` and `mail`. */
 export interface QueryWord extends Term {
 	typed: string;
-	/** Finds the word where it is spelt as typed or as folded, which is the usual case. */
-	literal: RegExp;
 	/** Empty unless the word has joiners. */
 	parts: Term[];
 }
@@ -23,17 +21,18 @@ export interface QueryWord extends Term {
 export type Query = QueryWord[];
 
 const JOINER = "[-_.,'’]?";
-/** All but ASCII, Han, and common punctuation, which fold to themselves or to nothing but a gap. */
-const MAY_FOLD = "[^\\0-\\x7f\\u4e00-\\u9fff“”’–—、。]";
-
-function escaped(text: string): string {
-	return text.replace(/[.+]/g, "\\$&");
-}
+/** Characters that folding changes in case at most: ASCII, plain Greek and Cyrillic, Thai, kana, Han and Hangul. */
+const STEADY =
+	"\\0-\\x7fΑ-Ωα-ρσ-ωА-ИК-ик-я\\u0e01-\\u0e32\\u0e34-\\u0e4eぁ-ゖァ-ー一-\\u9fff가-힣“”’–—、。，：；！？（）「」";
 
 function termOf(folded: string, unspaced: boolean): Term {
 	const text = unspaced ? folded : folded.slice(0, MAX_WORD_LENGTH);
-	const start = [...text].slice(0, 8).map(escaped).join(JOINER);
-	return { text, unspaced, clue: new RegExp(`${start}|${MAY_FOLD}`, "gi") };
+	const letters = text.slice(0, 8).split("");
+	// A small letter starts nothing in the middle of a word.
+	const boundary = /^[a-z]/.test(text) ? `(?<![a-zA-Z]${text.charAt(0)})` : "";
+	const [first, ...rest] = letters.map((letter) => `[${letter}${letter.toUpperCase()}]`);
+	const spelling = [first + boundary, ...rest].join(JOINER);
+	return { text, unspaced, clue: new RegExp(`${spelling}|[^${STEADY}]`, "g") };
 }
 
 /** The signs of `C++17` and `C#9` are part of a name, and those of `Ctrl+C` and `page#top` are not. */
@@ -50,11 +49,9 @@ function queryWordsOf(stretch: string): Query {
 		const typed = stretch.slice(word.starts[0], word.ends.at(-1));
 		const text = withoutLinkingSign(word, words[index + 1]);
 		const parts = [0, ...word.joints].map((start, part) => text.slice(start, word.joints[part]));
-		const boundary = /^[a-z]/.test(text) ? "(?<![a-z])" : "";
 		return {
 			...termOf(text, word.unspaced),
 			typed,
-			literal: new RegExp(`${boundary}(?:${escaped(typed)}|${escaped(text)})`, "gi"),
 			parts: parts.length > 1 ? parts.map((part) => termOf(part, false)) : [],
 		};
 	});

@@ -1,7 +1,7 @@
 import type { TextRange } from "@/src/types/text-range";
 import { cutBetweenCharacters } from "@/src/utils/characters";
-import { oneLine } from "@/src/utils/one-line";
 import { matchQuery, matchWord, merged } from "./matches";
+import { runTogether } from "./passages";
 import type { Query, QueryWord } from "./query";
 
 /** Text with the matched characters marked. */
@@ -34,16 +34,14 @@ export class SnippetBuilder {
 		this.missing = this.missing.filter((word) => matchWord(shown, word, 1).length === 0);
 	}
 
-	/** Reads passages only while a word is missing: any word, or the `wanted` one. */
-	offer(passages: Iterable<string>, wanted?: QueryWord): void {
-		const isDone = (): boolean => (wanted ? !this.lacks(wanted) : this.missing.length === 0);
-		if (isDone()) return;
+	/** Reads passages only while a word is missing. */
+	offer(passages: string[]): void {
 		for (const text of passages) {
+			if (this.missing.length === 0) return;
 			const firsts = this.missing.map((word) => matchWord(text, word, 1));
 			this.missing = this.missing.filter((_, index) => firsts[index]?.length === 0);
 			const matches = firsts.flatMap((ranges) => ranges.slice(0, 3));
 			if (matches.length > 0) this.found.push({ text, matches });
-			if (isDone()) return;
 		}
 	}
 
@@ -61,7 +59,7 @@ export class SnippetBuilder {
 			const to = cutNear(text, last ? Math.max(end, from + SNIPPET_LENGTH - snippet.length) : end);
 			if (index > 0) snippet += ` ${ELLIPSIS} `;
 			else if (from > 0) snippet += ELLIPSIS;
-			snippet += oneLine(text.slice(from, to));
+			snippet += runTogether(text.slice(from, to));
 			if (last && to < text.trimEnd().length) snippet += ELLIPSIS;
 		}
 		return snippet ? marked(snippet, this.query) : null;

@@ -1,4 +1,4 @@
-import { MAX_WORD_LENGTH, STRETCH, wordsOf } from "./words";
+import { MAX_WORD_LENGTH, ordinaryWord, STRETCH, wordsOf } from "./words";
 
 /** Raise this when any text would give other tokens. Each library then rebuilds its index. */
 export const TOKENIZER_VERSION = 1;
@@ -8,8 +8,6 @@ export const SHORT_PREFIX = 2;
 
 /** What a token starts with, unless it is simply a word of the entry. */
 export const SIGNS = { prefix: "^", label: "=", subject: "%", filter: ":" };
-
-const ORDINARY_WORD = /^[A-Z]?[a-z]{1,40}[.,]?$/;
 
 /** A run is indexed as its overlapping pairs in order, so a phrase of pairs finds any part of it. */
 export function pairsOf(run: string): string[] {
@@ -51,11 +49,8 @@ export class Vocabulary {
 	}
 
 	private learn(stretch: string, fresh: string[]): Counter[] {
-		if (ORDINARY_WORD.test(stretch)) {
-			const punctuated = stretch.charAt(stretch.length - 1) < "a";
-			const word = (punctuated ? stretch.slice(0, -1) : stretch).toLowerCase();
-			return [counterFor(word, this.words, fresh)];
-		}
+		const word = ordinaryWord(stretch);
+		if (word) return [counterFor(word, this.words, fresh)];
 		return wordsOf(stretch).flatMap(({ text, unspaced, parts }) => {
 			if (!unspaced) {
 				return parts.map((part) =>
@@ -91,7 +86,8 @@ export class Vocabulary {
 		const subjects: string[] = [];
 		for (const counted of [this.words, this.pairs]) {
 			counted.forEach(({ uses }, word) => {
-				if (uses >= enough) subjects.push(word);
+				if (uses >= enough && (counted === this.pairs || word.length > SHORT_PREFIX))
+					subjects.push(word);
 			});
 		}
 		return subjects;

@@ -17,6 +17,7 @@ export interface Word extends Omit<Folded, "shape"> {
 	joints: number[];
 }
 
+const ORDINARY = /^[A-Z]?[a-z]{1,40}[.,]?$/;
 const WORD = /u[u~]*|e~*|[aAk0][aAk0~]*(?:[-.':][aAk0][aAk0~]*){0,200}(?:\+\+?|#)?/g;
 /** `.NET` or `.env`, kept as a word of its own beside `net` or `env`. */
 const DOTTED_NAME = /\.[aA][aA0~]*/g;
@@ -66,6 +67,13 @@ function compoundWord(folded: Folded, start: number, shape: string): Word {
 		word.ends.push(folded.ends[start + index] ?? 0);
 	}
 	return word;
+}
+
+/** A short cut for most stretches of English: the folded word, when that is all there is to it. */
+export function ordinaryWord(stretch: string): string | null {
+	if (!ORDINARY.test(stretch)) return null;
+	const isPunctuated = stretch.charAt(stretch.length - 1) < "a";
+	return (isPunctuated ? stretch.slice(0, -1) : stretch).toLowerCase();
 }
 
 /** The words of one stretch, with offsets into it. */

@@ -1,7 +1,7 @@
 import type { Sql, SqlValue } from "@/src/device/db/contract";
 import { CHIPS, type Chip, type Entry, type EntrySummary } from "@/src/types/entry";
 import type { Page } from "@/src/types/page";
-import { readPieces } from "./pieces";
+import { readBody } from "./pieces";
 
 export const SUMMARY_COLUMNS =
 	"id, kind, title, preview, sourceUrl, sourceLabel, state, pinned, tags, updatedAt";
@@ -74,8 +74,7 @@ export async function readEntry(sql: Sql, id: string): Promise<Entry | null> {
 	);
 	if (!row) return null;
 	const { slot, ...fields } = row;
-	const pieces = await readPieces(sql, slot);
-	return { ...fromRow(fields), bodyMd: pieces.map(({ text }) => text).join("") };
+	return { ...fromRow(fields), bodyMd: await readBody(sql, slot) };
 }
 
 /** Every entry's id, oldest first. */

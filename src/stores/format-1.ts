@@ -31,7 +31,8 @@ CREATE INDEX entries_media ON entries (pinned, updatedAt) WHERE hasMedia;
 CREATE INDEX entries_by_url ON entries (sourceUrl) WHERE sourceUrl IS NOT NULL;
 
 -- A body is its pieces joined in order. A key is the entry's slot times 65,536, plus a position.
-CREATE TABLE pieces (key INTEGER PRIMARY KEY, lead TEXT NOT NULL, text TEXT NOT NULL)`;
+-- The recipe makes plain text of the piece. A notebook's pieces have only that, for its blocks.
+CREATE TABLE pieces (key INTEGER PRIMARY KEY, text TEXT NOT NULL, recipe TEXT NOT NULL)`;
 
 const COUNTS_AND_TAGS = `
 CREATE TABLE entry_counts (
@@ -118,7 +119,7 @@ CREATE VIRTUAL TABLE search_index USING fts5 (
 	tokens, content = '', contentless_delete = 1, tokenize = "ascii tokenchars '+#.^=%:'"
 );
 
--- For each piece after an entry's first, the words that no piece before it has.
+-- For a long entry, a line for each piece with the words that it is the first to use.
 CREATE TABLE piece_words (key INTEGER PRIMARY KEY, words TEXT NOT NULL);
 
 CREATE TABLE search_state (tokenizer INTEGER NOT NULL, holdsDeletedWords INTEGER NOT NULL);

@@ -1,18 +1,11 @@
 import type { Sql } from "@/src/device/db/contract";
-import {
-	blockPassages,
-	likelyPassages,
-	type Source,
-	sourcePassages,
-	textsOf,
-} from "@/src/search/passages";
-import type { Piece } from "@/src/search/pieces";
+import { type Source, sourcePassages, withoutTitle } from "@/src/search/passages";
 import type { Query } from "@/src/search/query";
+import { followRecipe } from "@/src/search/recipe";
 import { marked, type Snippet, SnippetBuilder } from "@/src/search/snippet";
 import type { EntrySummary } from "@/src/types/entry";
-import { readBlocks } from "./blocks";
 import { fromRow, type Stored, SUMMARY_COLUMNS } from "./entry-reads";
-import { KEYS_PER_SLOT, readPieces, readPieceWith } from "./pieces";
+import { KEYS_PER_SLOT, readLaterPassages, readPassageWith } from "./pieces";
 import { placeholders } from "./sql";
 
 export interface SearchHit {
@@ -22,43 +15,35 @@ export interface SearchHit {
 	snippet: Snippet;
 }
 
-interface HitRow extends Stored<EntrySummary>, Source, Piece {
+interface HitRow extends Stored<EntrySummary>, Source {
 	slot: number;
 	pieceCount: number;
+	/** The first piece, if there is one. */
+	text: string | null;
+	recipe: string | null;
 }
 
-/** Tries the quick ways to find each word first, and parses whole pieces only for what is left. */
 async function hitFor(sql: Sql, row: HitRow, query: Query): Promise<SearchHit> {
-	const { slot, lead, text, pieceCount, remark: _remark, byline: _byline, ...summary } = row;
-	const isLong = pieceCount > 1;
+	const { slot, pieceCount, text, recipe, remark: _remark, byline: _byline, ...summary } = row;
 	const entry = fromRow(summary);
 	const builder = new SnippetBuilder(query);
-	const blocks = entry.kind === "notebook" ? await readBlocks(sql, entry.id) : [];
-	const pieces = [{ lead, text }, ...blocks.map((block) => ({ lead: "", text: block.text ?? "" }))];
-	for (const word of query) builder.offer(likelyPassages(pieces, word), word);
-	const title = marked(entry.title, query);
+	builder.offer([withoutTitle(followRecipe(text ?? "", recipe ?? ""), entry.title)]);
 	builder.settleFor(entry.title);
-	for (const word of isLong ? query : []) {
-		if (!builder.lacks(word)) continue;
-		const later = await readPieceWith(sql, slot, word);
-		builder.offer(likelyPassages(later, word), word);
-		builder.offer(textsOf(later), word);
+	for (const word of query) {
+		if (builder.lacks(word)) builder.offer(await readPassageWith(sql, row, word));
 	}
 	builder.offer([...sourcePassages(row), ...entry.tags.map((tag) => `#${tag}`)]);
-	builder.offer(textsOf(pieces.slice(0, 1)));
-	builder.offer(blockPassages(blocks));
-	// Unspaced text may be spelt otherwise than it was typed, which only folding all of it shows.
-	if (isLong && query.every((word) => builder.lacks(word))) {
-		builder.offer(textsOf(await readPieces(sql, slot)));
+	if (pieceCount > 1 && query.some((word) => builder.lacks(word))) {
+		builder.offer(await readLaterPassages(sql, slot));
 	}
-	return { entry, title, snippet: builder.build() ?? { text: entry.preview, marks: [] } };
+	const snippet = builder.build() ?? { text: entry.preview, marks: [] };
+	return { entry, title: marked(entry.title, query), snippet };
 }
 
 /** The rows to show for ranked slots, in their order. */
 export async function readHits(sql: Sql, slots: number[], query: Query): Promise<SearchHit[]> {
 	const rows = await sql.all<HitRow>(
-		`SELECT slot, ${SUMMARY_COLUMNS}, remark, byline, ifnull(lead, '') AS lead, ifnull(text, '') AS text,
-			pieceCount
+		`SELECT slot, ${SUMMARY_COLUMNS}, remark, byline, pieceCount, text, recipe
 		FROM entries LEFT JOIN pieces ON key = slot * ${KEYS_PER_SLOT}
 		WHERE slot IN (${placeholders(slots)})`,
 		slots,
