@@ -32,7 +32,7 @@ test("a redirect is followed, and the article is found after a restart", async (
 		response.writeHead(301, { Location: "/tides" }).end(),
 	);
 	await pasteLink(page, `Worth a read: ${short}.`);
-	await expect(page.getByText("Worth a read")).toBeVisible();
+	await expect(page.getByTestId("markdown").getByText("Worth a read")).toBeVisible();
 	await expect(page.getByText("Coast Notes desk")).toBeVisible();
 	const restarted = await browsers.restart(page);
 	await search(restarted, "harbou");

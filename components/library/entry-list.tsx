@@ -1,14 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import { EntryMenu } from "@/components/entry-menu/entry-menu";
 import type { LibraryRow } from "@/src/actions/listing";
 import type { EntrySummary } from "@/src/types/entry";
 import { SIZE, SPACE } from "@/theme/sizes";
 import { EntryCard } from "./entry-card";
-
-/** Left on, it would hold a newly saved entry above the top edge. */
-const UNANCHORED = { disabled: true };
 
 interface EntryListProps {
 	rows: LibraryRow[];
@@ -21,7 +17,8 @@ export function EntryList({ rows, query, header, onEndReached }: EntryListProps)
 	const [chosen, setChosen] = useState<EntrySummary | null>(null);
 	return (
 		<>
-			<FlashList
+			{/* Not a recycling list, whose rows a screen reader meets out of order. */}
+			<FlatList
 				testID="entry-list"
 				data={rows}
 				keyExtractor={({ entry }) => entry.id}
@@ -29,7 +26,8 @@ export function EntryList({ rows, query, header, onEndReached }: EntryListProps)
 				ListHeaderComponent={header}
 				onEndReached={onEndReached}
 				onEndReachedThreshold={2}
-				maintainVisibleContentPosition={UNANCHORED}
+				initialNumToRender={8}
+				windowSize={7}
 				keyboardDismissMode="on-drag"
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={styles.content}

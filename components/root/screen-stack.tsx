@@ -3,12 +3,20 @@ import type { ReactNode } from "react";
 import { useHousekeeping } from "@/hooks/use-housekeeping";
 import { useMediaRecovery } from "@/hooks/use-media-recovery";
 import { useTheme } from "@/theme/use-theme";
+import { COVERING } from "./covering";
 
 export function ScreenStack(): ReactNode {
 	useHousekeeping();
 	useMediaRecovery();
 	const { colors } = useTheme();
 	return (
-		<Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }} />
+		<Stack
+			screenLayout={COVERING.layout}
+			screenOptions={{
+				presentation: COVERING.presentation,
+				headerShown: false,
+				contentStyle: { backgroundColor: colors.page },
+			}}
+		/>
 	);
 }

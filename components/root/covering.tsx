@@ -1,0 +1,2 @@
+/** How one screen covers another. A phone's own stack needs no help. */
+export const COVERING = { presentation: "card", layout: undefined } as const;
