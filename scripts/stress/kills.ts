@@ -1,7 +1,8 @@
-import { execFileSync, spawnSync } from "node:child_process";
+import { spawnSync } from "node:child_process";
 import { rmSync } from "node:fs";
 import { join } from "node:path";
 import { seededRandom } from "@/bench/seeded";
+import { bundle } from "./bundle";
 import { demand, inspectFolder, passes } from "./inspect";
 import { type Model, type Operation, predict, type SampleArchive } from "./operations";
 import type { Orders } from "./victim";
@@ -9,21 +10,8 @@ import type { Orders } from "./victim";
 const STAGES = ["migration", "save", "media", "edit", "import", "delete"] as const;
 type Stage = (typeof STAGES)[number];
 
-const VICTIM = "build/stress/victim.cjs";
 /** Long enough for any stage to finish and be timed. */
 const UNTIMED_MS = 60_000;
-
-/** Bundled, since hundreds of starts through the TypeScript loader would take minutes. */
-function buildVictim(): void {
-	const options = [
-		"--bundle",
-		"--platform=node",
-		"--external:@signalapp/sqlcipher",
-		"--log-level=error",
-	];
-	const args = ["esbuild", "scripts/stress/victim.ts", `--outfile=${VICTIM}`, ...options];
-	execFileSync("npx", args, { stdio: "inherit" });
-}
 
 /** Acknowledged work that the kill must not lose, then the operation that it interrupts. */
 function operationsFor(
@@ -51,8 +39,8 @@ function operationsFor(
 }
 
 /** The times that the victim printed, one for each step that it acknowledged. */
-function runVictim(orders: Orders): number[] {
-	const { stdout, stderr, signal } = spawnSync(process.execPath, [VICTIM, JSON.stringify(orders)], {
+function runVictim(victim: string, orders: Orders): number[] {
+	const { stdout, stderr, signal } = spawnSync(process.execPath, [victim, JSON.stringify(orders)], {
 		encoding: "utf8",
 	});
 	demand(signal === "SIGKILL", `the process failed by itself: ${stderr}`);
@@ -68,7 +56,7 @@ export async function stressKills(
 	workFolder: string,
 	archive: SampleArchive,
 ): Promise<{ kills: number; lost: number }> {
-	buildVictim();
+	const victim = bundle("victim");
 	const random = seededRandom(1);
 	const folder = join(workFolder, "killed");
 	const lastsMs: Partial<Record<Stage, number>> = {};
@@ -87,7 +75,12 @@ export async function stressKills(
 			states.push(predict(states.at(-1) ?? model, operation, archive));
 		const lasts = lastsMs[stage];
 		const delayMs = lasts === undefined ? UNTIMED_MS : random() * lasts * 1.1;
-		const acknowledged = runVictim({ folder, archivePath: archive.path, operations, delayMs });
+		const acknowledged = runVictim(victim, {
+			folder,
+			archivePath: archive.path,
+			operations,
+			delayMs,
+		});
 		const wasInterrupted = acknowledged.length <= operations.length;
 		if (wasInterrupted) kills++;
 		else lastsMs[stage] = acknowledged.at(-1);

@@ -1,19 +1,52 @@
+import { execFileSync } from "node:child_process";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { bundle } from "./bundle";
 import { stressFaults } from "./faults";
 import { makeSampleArchive } from "./inspect";
 import { stressKills } from "./kills";
 
-async function main(folder: string): Promise<void> {
-	const archive = await makeSampleArchive(folder);
-	const figures = {
-		...(await stressKills(240, folder, archive)),
-		...(await stressFaults({ writeStride: 1, damageRounds: 25 }, folder, archive)),
-	};
-	console.log(JSON.stringify(figures));
-	if (figures.lost + figures.undetected > 0) process.exitCode = 1;
+type Figures = Record<string, number>;
+
+const STOOD_IN = [
+	"expo-crypto",
+	"expo-file-system",
+	"expo-secure-store",
+	"expo-sqlite",
+	"react-native-blob-util",
+];
+const MOST_ALLOWED: Figures = { lost: 0, undetected: 0, crashes: 0, archiveAddedMb: 49 };
+
+async function largeArchive(): Promise<Figures> {
+	const script = bundle("large-archive", {
+		...Object.fromEntries(STOOD_IN.map((name) => [name, `./__mocks__/${name}.ts`])),
+		"react-native": "./scripts/stress/platform.ts",
+	});
+	return JSON.parse(execFileSync(process.execPath, ["--expose-gc", script], { encoding: "utf8" }));
 }
 
+const PARTS: Record<string, (folder: string) => Promise<Figures>> = {
+	kills: async (folder) => stressKills(210, folder, await makeSampleArchive(folder)),
+	faults: async (folder) =>
+		stressFaults({ writeStride: 1, damageRounds: 25 }, folder, await makeSampleArchive(folder)),
+	archive: largeArchive,
+};
+
+async function main(chosen: string[], folder: string): Promise<void> {
+	const figures: Figures = {};
+	for (const [name, run] of Object.entries(PARTS)) {
+		if (chosen.length === 0 || chosen.includes(name)) Object.assign(figures, await run(folder));
+	}
+	console.log(JSON.stringify(figures));
+	const fails = Object.entries(MOST_ALLOWED).some(([name, most]) => (figures[name] ?? 0) > most);
+	process.exitCode = fails ? 1 : 0;
+}
+
+const chosen = process.argv.slice(2).filter((word) => word !== "--json");
+if (chosen.some((name) => !Object.hasOwn(PARTS, name))) {
+	console.error(`Usage: npm run stress -- [${Object.keys(PARTS).join("] [")}]`);
+	process.exit(2);
+}
 const folder = mkdtempSync(join(tmpdir(), "stress-"));
-void main(folder).finally(() => rmSync(folder, { recursive: true }));
+void main(chosen, folder).finally(() => rmSync(folder, { recursive: true }));

@@ -1,0 +1,2 @@
+/** All that the phone's storage code takes from React Native. */
+export const Platform = { OS: "android" };
