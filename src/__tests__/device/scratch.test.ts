@@ -87,6 +87,7 @@ test("discarding never deletes outside the temporary folders", async () => {
 });
 
 test("any name becomes one that can be written, and keeps its extension", () => {
+	expect(safeFileName("Report [final] 2^8.pdf")).toBe("Report (final) 2 8.pdf");
 	const hostile = fc.constantFrom("/", "..", "\0", "\u202e", "%2F", "🙂".repeat(70), "\ud83d", " ");
 	fc.assert(
 		fc.property(fc.array(fc.oneof(hostile, fc.string({ unit: "binary" }))), (parts) => {
