@@ -2,7 +2,7 @@ import { useNavigation } from "expo-router";
 import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
 import { type ReactNode, useState } from "react";
 import { Dialog } from "./dialog";
-import { useUnloadQuestion } from "./use-unload-question";
+import { useBrowserExits } from "./use-browser-exits";
 
 interface LeaveGuardProps {
 	when: boolean;
@@ -15,7 +15,7 @@ export function LeaveGuard({ when, title, message }: LeaveGuardProps): ReactNode
 	const navigation = useNavigation();
 	const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 	usePreventRemove(when, ({ data }) => setLeaving(data.action));
-	useUnloadQuestion(when);
+	useBrowserExits(when);
 	if (!leaving) return null;
 	const discard = (): void => {
 		setLeaving(null);
