@@ -13,8 +13,12 @@ export function stripTracking(url: string): string {
 	return url.slice(0, queryAt) + query + url.slice(fragmentAt);
 }
 
+/** A base, or a link around many paragraphs, is written out again for each use. */
+const MAX_ADDRESS_LENGTH = 2000;
+
 /** The full form of an address found in a page, or null when it has none. */
 export function resolveAddress(address: string, base: string | undefined): string | null {
+	if (address.length > MAX_ADDRESS_LENGTH) return null;
 	// The phone's URL is written in JavaScript, and most addresses have no need of it.
 	if (/^https?:\/\/[^\s/]\S*$/.test(address)) return address;
 	try {

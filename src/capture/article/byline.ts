@@ -38,7 +38,7 @@ export function findByline(root: Tag, heading: Tag | undefined, metadata: Metada
 	return "";
 }
 
-function isTypedByline(tag: Tag): boolean {
+export function isTypedByline(tag: Tag): boolean {
 	const isLine = BLOCKS.has(tag.name) && tag.textLength < MAX_LABEL_LENGTH && tag.tagCount < 8;
 	return isLine && TYPED_BYLINE.test(lineOf(tag));
 }

@@ -1,56 +1,67 @@
-import { ancestorsOf, erase, type HtmlNode, type Tag, textOf } from "../html/tree";
-import type { Headline } from "./headline";
+import { ancestorsOf, erase, type HtmlNode, type Tag } from "../html/tree";
 import { findLead } from "./lead";
 import { findMainPart } from "./main-part";
 import { prune, pruneFurniture } from "./prune";
 import { type Part, survey } from "./survey";
 import { findPosts, postNodes } from "./thread";
+import { trimEdges } from "./trim";
+
+/** A simplified page, and what is known of it so far. */
+interface Page {
+	root: Tag;
+	url: string;
+	title: string;
+	heading: Tag | undefined;
+	description: string;
+}
 
 interface Content {
 	nodes: HtmlNode[];
-	/** The part that holds most of it. */
+	/** The part that holds the most of it, or its start. */
 	main: Part;
 	/** Who began a thread. */
 	author?: string;
 }
 
-/** The article of a simplified page, without its title. */
-export function articleContent(root: Tag, { heading, title }: Headline, url: string): Content {
-	const parts = survey(root, { url, aroundTitle: around(heading), keepsComments: false });
-	const top = parts.find(({ tag }) => tag === heading);
+const MIN_OPENING_LENGTH = 80;
+
+/** The page's article, without its title. */
+export function articleContent(page: Page): Content {
+	const { parts, top } = surveyPage(page, false);
 	const main = findMainPart(parts, top) ?? parts[0];
-	prune(main, top, title);
-	const lead = top ? findLead(parts, top, main, textOf(main.tag)) : [];
-	if (heading) erase(heading);
+	trimEdges(prune(main), main, top, page.title);
+	const lead = top ? findLead(parts, top, main, page.description) : [];
+	if (page.heading) erase(page.heading);
 	return { nodes: [...lead, main.tag], main };
 }
 
 /** The posts of a thread, or undefined when none are found. */
-export function threadContent(
-	root: Tag,
-	{ heading, title }: Headline,
-	url: string,
-): Content | undefined {
-	const parts = survey(root, { url, aroundTitle: around(heading), keepsComments: true });
+export function threadContent(page: Page): Content | undefined {
+	const { parts, top } = surveyPage(page, true);
 	const posts = findPosts(parts);
 	const [first] = posts;
 	if (!first) return undefined;
-	// The opening post may be built unlike the replies.
-	const top = parts.find(({ tag }) => tag === heading);
-	const above = parts.slice(top?.end ?? first.body.order, first.body.order);
-	const opening = findMainPart(
-		above.filter((part) => part.end <= first.body.order),
-		top,
-	);
-	const hasOpening = opening !== undefined && opening.prose >= 200;
-	if (hasOpening) prune(opening, undefined, title);
 	for (const { body } of posts) pruneFurniture(body);
-	if (heading) erase(heading);
+	if (page.heading) erase(page.heading);
 	const nodes = posts.flatMap(postNodes);
-	if (hasOpening) return { nodes: [opening.tag, ...nodes], main: opening };
-	return { nodes, main: first.body, author: first.author };
+
+	// The opening post may be built unlike the replies.
+	const start = first.frame.order;
+	const above = parts.slice(top?.end ?? start, start).filter(({ end }) => end <= start);
+	const opening = findMainPart(above, top);
+	if (!opening || opening.prose * opening.trust < MIN_OPENING_LENGTH) {
+		return { nodes, main: first.body, author: first.author };
+	}
+	prune(opening);
+	return { nodes: [opening.tag, ...nodes], main: opening };
 }
 
-function around(heading: Tag | undefined): Set<Tag> {
-	return new Set(heading ? [heading, ...ancestorsOf(heading)] : []);
+/** `top` is the part that shows the title. */
+function surveyPage(
+	{ root, url, heading }: Page,
+	keepsComments: boolean,
+): { parts: [Part, ...Part[]]; top: Part | undefined } {
+	const aroundTitle = new Set(heading ? [heading, ...ancestorsOf(heading)] : []);
+	const parts = survey(root, { url, aroundTitle, keepsComments });
+	return { parts, top: parts.find(({ tag }) => tag === heading) };
 }

@@ -2,17 +2,18 @@ import { legacyHookDecode, normalizeEncoding } from "@exodus/bytes/encoding.js";
 import sniffEncoding from "html-encoding-sniffer";
 
 const CHARSET = /charset\s*=\s*["']?([\w:-]+)/i;
-const META_CHARSET = new RegExp(`<meta\\s[^<>]*?${CHARSET.source}`, "i");
+const META_CHARSET = new RegExp(`<meta\\s[^<>]{0,200}?${CHARSET.source}`, "i");
 /** The sniffer reads 1 KB. Browsers also obey a declaration that comes after a long head. */
-const HEAD_BYTES = 32_768;
+const HEAD_BYTES = 65_536;
 
 /** A response's text, in the encoding that its mark, its header or its own markup names. */
 export function decodePage(bytes: Uint8Array, contentType?: string | null): string {
+	const transportLayerEncodingLabel = contentType?.match(CHARSET)?.[1];
+	const encoding = sniffEncoding(bytes, { transportLayerEncodingLabel, defaultEncoding: "" });
+	return legacyHookDecode(bytes, encoding || declaredLate(bytes) || "utf-8");
+}
+
+function declaredLate(bytes: Uint8Array): string | null {
 	const head = legacyHookDecode(bytes.subarray(0, HEAD_BYTES), "windows-1252");
-	const declared = normalizeEncoding(META_CHARSET.exec(head)?.[1] ?? "");
-	const encoding = sniffEncoding(bytes, {
-		transportLayerEncodingLabel: contentType?.match(CHARSET)?.[1],
-		defaultEncoding: declared && !declared.startsWith("utf-16") ? declared : "UTF-8",
-	});
-	return legacyHookDecode(bytes, encoding);
+	return normalizeEncoding(META_CHARSET.exec(head)?.[1]?.replace(/^utf-16.*/i, "") ?? "");
 }

@@ -1,5 +1,5 @@
 import { simplify } from "../html/simplify";
-import { ancestorsOf, createTag, parseHtml, type Tag, wordsOf } from "../html/tree";
+import { createTag, parseHtml, wordsOf } from "../html/tree";
 import { writeMarkdown } from "../html/writer";
 import { findByline } from "./byline";
 import { articleContent, threadContent } from "./content";
@@ -7,7 +7,7 @@ import { findHeadline } from "./headline";
 import { readMetadata } from "./metadata";
 import { placeStreamedParts } from "./streamed";
 import { isThread } from "./thread";
-import { isWall } from "./walls";
+import { isWall, speaksAsWall } from "./walls";
 
 export interface Article {
 	/** Plain text, like the byline and the description. Empty when the page names none. */
@@ -26,47 +26,29 @@ const MIN_ARTICLE_LENGTH = 200;
 export function extractArticle(html: string, url: string): Article {
 	const root = parseHtml(html);
 	const metadata = readMetadata(root, url);
-	const thread = isThread(root, metadata.types, url);
+	const mayBeThread = isThread(root, metadata.types, url);
 	if (html.includes('<template id="')) placeStreamedParts(root);
 	const footnotes = simplify(root);
-	const headline = findHeadline(root, metadata, url);
-	const { title, heading } = headline;
-	const byline = findByline(root, heading, metadata);
-	const { nodes, main, author } =
-		(thread && threadContent(root, headline, url)) || articleContent(root, headline, url);
+	const { title, heading } = findHeadline(root, metadata, url);
+	const pageByline = findByline(root, heading, metadata);
+	const page = { root, url, title, heading, description: metadata.description };
+	const { nodes, main, author } = (mayBeThread && threadContent(page)) || articleContent(page);
 
+	const byline = (metadata.author ? pageByline : author) || pageByline || null;
+	const about = { title, byline, description: metadata.description || null };
 	const text = wordsOf(createTag("div", nodes));
-	const around = [main.tag, ...ancestorsOf(main.tag)];
-	const hasArticleMarks =
-		heading !== undefined &&
-		main.trust === 1 &&
-		(metadata.isArticle ||
-			byline !== "" ||
-			author !== undefined ||
-			around.some(({ name }) => name === "article"));
-	const description = metadata.description || null;
-	const isNotice = main.trust < 1 && around.some(isConsentNotice);
-	if (text === "" || isNotice || isWall(text, hasArticleMarks)) {
+	const isSigned = byline !== null || metadata.isArticle;
+	if (isWall({ html, text, main, hasHeading: heading !== undefined, isSigned })) {
 		return {
-			title: isWall(title, false) ? "" : title,
-			byline: null,
-			description,
+			...about,
+			title: speaksAsWall(title) ? "" : title,
 			markdown: "",
-			outcome: "blocked",
+			outcome: metadata.isPlayer ? "short" : "blocked",
 		};
 	}
 	return {
-		title,
-		byline: (metadata.author && byline) || author || byline || null,
-		description,
+		...about,
 		markdown: writeMarkdown(nodes, footnotes, metadata.baseUrl),
 		outcome: text.length < MIN_ARTICLE_LENGTH ? "short" : "article",
 	};
-}
-
-function isConsentNotice(tag: Tag): boolean {
-	return (
-		tag.name !== "body" &&
-		/cookie|consent|gdpr|onetrust/i.test(`${tag.attributes.class} ${tag.attributes.id}`)
-	);
 }

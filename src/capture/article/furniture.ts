@@ -1,61 +1,80 @@
 import { names, type Tag } from "../html/tree";
 
-/**
- * How sure a tag's markup makes it that this is a site's furniture and not its article. What is
- * only "suspect" stays if it reads like prose.
- */
-export type Furniture = "certain" | "suspect" | null;
+/** How sure a tag's markup makes it that this is a site's furniture and not its article. */
+export const Furniture = {
+	none: 0,
+	/** It stays if it reads like prose. */
+	suspect: 1,
+	/** It goes, unless it turns out to be a badly named wrapper of the article. */
+	likely: 2,
+	certain: 3,
+} as const;
+
+export type FurnitureLevel = (typeof Furniture)[keyof typeof Furniture];
+
+/** A year, a time of day, or "3 days ago". */
+export const DATE = /\b(?:19|20)\d\d\b|\b\d\d?:\d\d\b|\d \w+ ago$/;
 
 const CERTAIN_TAGS = names("nav footer");
 const SUSPECT_TAGS = names("aside form header menu label");
-const CERTAIN_ROLES = names(
-	"navigation banner contentinfo complementary search dialog alertdialog menu menubar toolbar",
-);
+const CERTAIN_ROLES = names("navigation contentinfo search dialog alertdialog menu menubar");
+const LIKELY_ROLES = names("banner complementary toolbar");
 
-const CERTAIN_WORDS = names(`
+const COMMENT_WORDS = names("comment comments commentlist disqus kommentar kommentare comentarios");
+const CONSENT_WORDS = names("cookie cookies consent gdpr onetrust");
+
+const LIKELY_WORDS = names(`
 	ad ads advert advertisement advertising adsense sponsor sponsored promo promotion
 	related recommended recommendations recirculation recirc trending popular outbrain taboola teaser
 	share sharing sharedaddy newsletter subscribe subscription signup optin cta donate
-	cookie cookies consent gdpr onetrust respond modal popup login
+	modal popup login respond
 	nav navbar navigation breadcrumb breadcrumbs pagination pager toc sidebar footer
 	byline bio signature nocontent noprint editsection`);
-
-const COMMENT_WORDS = names("comment comments commentlist disqus kommentar kommentare comentarios");
 
 const SUSPECT_WORDS = names(`
 	author meta metadata date time timestamp dateline published tags tag category categories social
 	menu toolbar tools actions widget banner header rating feedback print more next prev previous
 	video player gallery caption credit copyright disclaimer skip search expand`);
 
-/** A year, a time of day, or "3 days ago". */
-export const DATE = /\b(?:19|20)\d\d\b|\b\d\d?:\d\d\b|\d \w+ ago$/;
+/** Remarks that an author sets beside the text. */
+const NOTE_WORDS = names("note admonition callout tip warning caution footnote sidenote");
+
+/** Classes that say what a part has, as `has-sidebar` does, or how it looks on some screen. */
+const DESCRIBING_CLASS = /\b(?:has|with|no|is)[-_]\S+|(?:^|\s)[^\s:[]*[:[]\S*/g;
+/** A blog post is also classed by its subjects, which may be any word. */
+const POST_CLASS = /(?:^|\s)(?:hentry|type-\w+|post-\d+)(?:\s|$)/;
+const MAX_LABEL_LENGTH = 1000;
 
 /** Judges tags by their names. A page repeats its classes, so each is read once. */
-export function furnitureJudge(keepsComments: boolean): (tag: Tag) => Furniture {
-	const judged = new Map<string, Furniture>();
-	return ({ name, attributes }) => {
-		if (CERTAIN_TAGS.has(name) || CERTAIN_ROLES.has(attributes.role ?? "")) return "certain";
-		const label = labelOf(name, attributes);
-		if (label && !judged.has(label)) judged.set(label, judgeWords(label, keepsComments));
-		return judged.get(label) ?? (SUSPECT_TAGS.has(name) ? "suspect" : null);
+export function furnitureJudge(keepsComments: boolean): (tag: Tag) => FurnitureLevel {
+	const judged = new Map<string, FurnitureLevel | undefined>();
+	return (tag) => {
+		const { role = "" } = tag.attributes;
+		if (CERTAIN_TAGS.has(tag.name) || CERTAIN_ROLES.has(role)) return Furniture.certain;
+		if (LIKELY_ROLES.has(role)) return Furniture.likely;
+		const label = labelOf(tag);
+		if (!judged.has(label)) judged.set(label, judgeLabel(label, keepsComments));
+		return judged.get(label) ?? (SUSPECT_TAGS.has(tag.name) ? Furniture.suspect : Furniture.none);
 	};
 }
 
-function labelOf(name: string, { class: classes = "", id, itemprop }: Tag["attributes"]): string {
+function labelOf({ name, attributes: { class: classes = "", id, itemprop } }: Tag): string {
 	// The id of a section or a heading is made from its title.
-	const isNamedByAuthor = id && !/^(?:section|h\d)$/.test(name) && id.length < 30;
-	return classes + (isNamedByAuthor ? ` ${id}` : "") + (itemprop ? ` ${itemprop}` : "");
+	const isChosen = id && id.length < 30 && !/^(?:section|h\d)$/.test(name);
+	return classes + (isChosen ? ` ${id}` : "") + (itemprop ? ` ${itemprop}` : "");
 }
 
-function judgeWords(label: string, keepsComments: boolean): Furniture {
-	const isPost = /(?:^|\s)(?:hentry|type-\w+|post-\d+)(?:\s|$)/.test(label);
-	if (isPost) return null;
+function judgeLabel(label: string, keepsComments: boolean): FurnitureLevel | undefined {
+	if (POST_CLASS.test(label)) return Furniture.none;
 	const words = label
-		.replace(/\b(?:has|with|no|is)[-_]\S+|(?:^|\s)\S*[:[]\S*/g, "")
+		.slice(0, MAX_LABEL_LENGTH)
+		.replace(DESCRIBING_CLASS, "")
 		.replace(/([a-z])([A-Z])/g, "$1 $2")
 		.toLowerCase()
 		.split(/[^a-z]+/);
-	if (words.some((word) => CERTAIN_WORDS.has(word))) return "certain";
-	if (!keepsComments && words.some((word) => COMMENT_WORDS.has(word))) return "certain";
-	return words.some((word) => SUSPECT_WORDS.has(word)) ? "suspect" : null;
+	const has = (list: Set<string>): boolean => words.some((word) => list.has(word));
+	if (has(CONSENT_WORDS) || (!keepsComments && has(COMMENT_WORDS))) return Furniture.certain;
+	if (has(LIKELY_WORDS)) return Furniture.likely;
+	if (has(SUSPECT_WORDS)) return Furniture.suspect;
+	return has(NOTE_WORDS) ? Furniture.none : undefined;
 }

@@ -1,13 +1,14 @@
 import { findTags, HEADINGS, hasClass, lineOf, type Tag } from "../html/tree";
 import type { Metadata } from "./metadata";
 
-export interface Headline {
+interface Headline {
 	title: string;
 	/** The heading that shows the title on the page. */
 	heading: Tag | undefined;
 }
 
 const SEPARATOR = /(\s+(?:[-–—·•»«›/~]|::?)\s+|\s*[|｜]\s*|\s*_(?=[^ -~]))/;
+const NAME_AFTER_DASH = /(?<=.{10}) [-–—](?: [A-ZÀ-ÞА-Я][^\s?!]*){1,3}$/;
 const MAX_HEADING_LENGTH = 300;
 
 /** The page's own heading is the best title, when its metadata confirms it. */
@@ -44,7 +45,10 @@ export function findHeadline(root: Tag, metadata: Metadata, url: string): Headli
 		(titles.length === 0 || (tops.length === 1 && sharesWords(lineOf(top), metadata.titles)))
 	)
 		return { title: lineOf(top), heading: top };
-	return { title: titles[0] ?? "", heading: undefined };
+	// With nothing to confirm it, a name after a dash in the browser's title is the site's.
+	const [title = ""] = titles;
+	const isUncut = titles.length === 1 && title === metadata.titles[0];
+	return { title: isUncut ? title.replace(NAME_AFTER_DASH, "") : title, heading: undefined };
 }
 
 function isHeadline(tag: Tag): boolean {

@@ -1,47 +1,50 @@
-import { findTag, HEADINGS, lineOf, type Tag } from "../html/tree";
+import { createTag, findTag, hasClass, lineOf, type Tag, textOf } from "../html/tree";
+import { Furniture } from "./furniture";
 import { keyOf } from "./headline";
-import { contains, type Part } from "./survey";
+import { contains, isSetAside, type Part } from "./survey";
 
 const MIN_LEAD_LENGTH = 70;
 /** Further from the title than this many parts, text belongs to something else. */
 const MAX_DISTANCE = 150;
+const LEAD_CLASS =
+	/sub-?_?(?:title|head)|standfirst|\bde?c?k\b|\blead\b|summary|intro|chapo|vorspann/i;
+const KEY_LENGTH = 60;
 
 /** The opening paragraphs and picture, which pages often set apart between the title and the body. */
-export function findLead(parts: Part[], heading: Part, main: Part, body: string): Tag[] {
+export function findLead(parts: Part[], top: Part, main: Part, description: string): Tag[] {
 	const lead: Tag[] = [];
-	const opening = keyOf(body.slice(0, 3000));
-	const seen = [opening, keyOf(lineOf(heading.tag))];
-	let hasPicture = false;
+	const said = [keyOf(textOf(main.tag).slice(0, 3000)), keyOf(lineOf(top.tag))];
+	const descriptionKey = keyOf(description).slice(0, KEY_LENGTH);
+	let picture: Tag | undefined;
 	let skipUntil = 0;
-	for (const part of parts.slice(heading.end, Math.min(main.order, heading.end + MAX_DISTANCE))) {
+	let asideUntil = 0;
+	for (const part of parts.slice(top.end, Math.min(main.order, top.end + MAX_DISTANCE))) {
 		if (part.order < skipUntil || contains(part, main)) continue;
-		const isAside =
-			part.isTeaser ||
-			part.furniture === "certain" ||
-			part.tag.name === "aside" ||
-			(part.furniture === "suspect" && !/head/i.test(part.tag.name + part.tag.attributes.class));
-		if (isAside) {
+		if (isAside(part)) asideUntil = Math.max(asideUntil, part.end);
+		const inAside = part.order < asideUntil;
+		if (part.tag.name === "figure") {
 			skipUntil = part.end;
-		} else if (
-			part.ownText >= MIN_LEAD_LENGTH &&
-			part.links < part.text / 3 &&
-			part.prose >= MIN_LEAD_LENGTH
-		) {
-			skipUntil = part.end;
-			const key = keyOf(lineOf(part.tag)).slice(0, 60);
-			if (!seen.some((text) => text.includes(key)))
-				lead.push(
-					HEADINGS.has(part.tag.name) || part.tag.name === "li"
-						? { ...part.tag, name: "p" }
-						: part.tag,
-				);
-			seen.push(key);
-		} else if (part.tag.name === "figure" && !hasPicture) {
-			const picture = findTag(part.tag, ({ name }) => name === "img");
-			if (picture) lead.push({ ...part.tag, children: [picture] });
-			hasPicture = picture !== undefined;
+			if (picture || inAside) continue;
+			picture = findTag(part.tag, ({ name }) => name === "img");
+			if (picture) lead.push(createTag("p", [picture]));
+		} else if (part.ownText > 0 && part.tag.tagCount < 100) {
+			const key = keyOf(lineOf(part.tag)).slice(0, KEY_LENGTH);
+			const isDescription = key.length === KEY_LENGTH && key === descriptionKey;
+			if (!isDescription && (inAside || !readsAsLead(part))) continue;
+			if (!said.some((text) => text.includes(key))) lead.push(createTag("p", part.tag.children));
+			said.push(key);
 			skipUntil = part.end;
 		}
 	}
 	return lead;
+}
+
+function isAside(part: Part): boolean {
+	const isHeader = part.tag.name === "header" || hasClass(part.tag, /head/i);
+	return isSetAside(part) || (part.furniture === Furniture.suspect && !isHeader);
+}
+
+function readsAsLead({ tag, text, ownText, links, prose }: Part): boolean {
+	if (links >= text / 3) return false;
+	return hasClass(tag, LEAD_CLASS) || Math.min(ownText, prose) >= MIN_LEAD_LENGTH;
 }

@@ -1,5 +1,5 @@
 import { hasClass, names, type Tag } from "../html/tree";
-import type { Part } from "./survey";
+import { isSetAside, type Part } from "./survey";
 
 const BODY_CLASS =
 	/(?:article|entry|post|story|blog|news)[-_]*(?:body|content|text)|markdown|\bprose\b/i;
@@ -23,12 +23,7 @@ function narrow(outer: Part): Part {
 	let main = outer;
 	for (let part = outer; part.children.length > 0; ) {
 		const inner = part.children.reduce((a, b) => (weightOf(b) > weightOf(a) ? b : a));
-		if (
-			inner.prose <= outer.prose * 0.55 ||
-			PIECES.has(inner.tag.name) ||
-			inner.furniture === "certain"
-		)
-			break;
+		if (inner.prose <= outer.prose * 0.55 || PIECES.has(inner.tag.name) || isSetAside(inner)) break;
 		if (continuesBeside(inner, part)) break;
 		const isNamed = isNamedBody(inner.tag);
 		if (isNamed || inner.prose >= main.prose * (isNamedBody(main.tag) ? 0.95 : 0.8)) main = inner;
@@ -38,7 +33,7 @@ function narrow(outer: Part): Part {
 }
 
 function weightOf(part: Part): number {
-	return part.furniture === "certain" || part.isTeaser ? 0 : part.prose;
+	return isSetAside(part) ? 0 : part.prose;
 }
 
 function isNamedBody(tag: Tag): boolean {
@@ -55,6 +50,13 @@ function continuesBeside(inner: Part, parent: Part): boolean {
 		const { name, attributes } = other.tag;
 		if (/^(?:h[2-6]|pre)$/.test(name) && inner.tag.name === "table") return true;
 		if (other.prose < 80 || other.noise > other.prose / 4) return false;
+		if (
+			other.order > inner.order &&
+			other.linkedHeading === false &&
+			other.noise === 0 &&
+			!isNamedBody(inner.tag)
+		)
+			return true;
 		if (name === "pre" || (name === "p" && !attributes.class)) return true;
 		return (
 			kindOf(other.tag) === kindOf(inner.tag) && (attributes.class !== undefined || name !== "div")

@@ -14,6 +14,8 @@ export interface Metadata {
 	types: string[];
 	/** Whether it calls itself an article. */
 	isArticle: boolean;
+	/** Whether it calls itself a video or a sound, which has no text to miss. */
+	isPlayer: boolean;
 }
 
 type Thing = Record<string, unknown>;
@@ -55,6 +57,8 @@ export function readMetadata(root: Tag, url: string): Metadata {
 			all("og:description", "description", "twitter:description")[0] ?? plain(work.description),
 		baseUrl: resolveAddress(meta.get("<base>") ?? url, url) ?? url,
 		isArticle: meta.get("og:type") === "article" || /Article|Posting/.test(String(work["@type"])),
+		isPlayer:
+			/^(?:video|music)/.test(meta.get("og:type") ?? "") || meta.get("twitter:card") === "player",
 		types: things.map((thing) => String(thing["@type"])),
 	};
 }

@@ -1,125 +1,82 @@
-import { erase, findTag, HEADINGS, lineOf, names, type Tag } from "../html/tree";
-import { DATE } from "./furniture";
-import { keyOf } from "./headline";
-import { contains, type Part } from "./survey";
+import { erase, findTag, HEADINGS, hasClass, lineOf, names, type Tag } from "../html/tree";
+import { Furniture } from "./furniture";
+import type { Part } from "./survey";
 
-/** What keeps its items together, however short or linked they are. */
+/** What keeps its pieces together, however short or linked they are. */
 const WHOLES = names("table pre blockquote");
-const STRUCTURE = names("ul ol dl table pre blockquote");
-const MAX_LABEL_LENGTH = 100;
+const ITEMS = names("table tbody tr td li dt dd blockquote");
+const WITHIN_SENTENCES = names("a span time em strong b i");
+/** With this much prose a part is more than a label or a list of links. */
+const MIN_PROSE = 100;
 const ADVERT_LABEL =
-	/^\W*(?:advert(?:isement|ising)?|ads?|sponsored(?: content)?|anzeige|werbung|publicidade?|publicité|pubblicità|reklama|advertentie|annonse?|реклама|广告|広告|광고|(?:story|article) continues.{0,30}|continue reading.{0,20})[\s.:–—-]*$/i;
+	/^[\s–—-]*(?:advert(?:isement|ising)?|ads?|sponsored(?: content)?|anzeige|werbung|publicidade?|publicité|pubblicità|reklama|advertentie|annonse?|реклама|广告|広告|광고|(?:story|article) continues.{0,30}|continue reading.{0,20})[\s.:–—-]*$/i;
 
-/** Erases what is not the article's own from the part that holds it. */
-export function prune(main: Part, heading: Part | undefined, title: string): void {
+/** Erases what is not the article's own from the part that holds it. Gives the parts that stay. */
+export function prune(main: Part): Part[] {
 	// Where cards outweigh the rest, they are the content: a guide's chapters, or a list of picks.
 	const keepsCards = teaserText(main) > main.prose * 1.5;
 	const kept: Part[] = [];
 	const visit = (parent: Part): void => {
 		for (const part of parent.children) {
-			if (part.isTeaser && keepsCards) {
-				kept.push(part);
-				continue;
-			}
-			if (part.isTeaser || isClutter(part, main)) {
+			if (part.isTeaser ? !keepsCards : isClutter(part, main)) {
 				erase(part.tag);
 				continue;
 			}
-			if (part.ownText > 0 || STRUCTURE.has(part.tag.name)) kept.push(part);
-			if (!WHOLES.has(part.tag.name) || part.prose > main.prose / 2) visit(part);
+			kept.push(part);
+			const isWhole = part.isTeaser || (WHOLES.has(part.tag.name) && part.prose <= main.prose / 2);
+			if (!isWhole) visit(part);
 		}
 	};
 	visit(main);
-	if (main.ownText > main.prose / 2) return;
-	const blocks = outermost(kept);
-	trimStart(blocks, heading && contains(main, heading) ? heading : undefined, title);
-	trimEnd(blocks);
+	return kept;
 }
 
 /** A post is what its author wrote, links and all, so only named furniture goes. */
 export function pruneFurniture(post: Part): void {
 	for (const part of post.children) {
-		const isControl = part.furniture && part.links === part.text && part.text > 0;
-		if (isControl || (part.furniture === "certain" && isClutter(part, post))) erase(part.tag);
+		const isControl = part.furniture && part.text > 0 && part.links === part.text;
+		if (isControl || (part.furniture >= Furniture.likely && isClutter(part, post))) erase(part.tag);
 		else pruneFurniture(part);
 	}
 }
 
 function teaserText(part: Part): number {
 	if (part.isTeaser) return part.text - part.links;
-	return part.children.reduce((sum, child) => sum + (child.furniture ? 0 : teaserText(child)), 0);
+	let text = 0;
+	for (const child of part.children) if (!child.furniture) text += teaserText(child);
+	return text;
 }
 
 function isClutter(part: Part, main: Part): boolean {
 	const { tag, text, prose, furniture, parent } = part;
-	if (prose > main.prose / 2 && (furniture !== "certain" || prose > main.prose * 2)) return false;
+	const isWrapper = prose > main.prose * (furniture === Furniture.likely ? 2 : 0.5);
+	if (isWrapper && furniture !== Furniture.certain) return false;
 	// A name or a date within a sentence is part of it.
-	if (parent && parent.ownText > 40 && /^(?:a|span|time|em|strong|b|i)$/.test(tag.name))
-		return false;
-	if (HEADINGS.has(tag.name)) return furniture === "certain";
-	if (furniture === "certain") return true;
-	if (furniture === "suspect" && text > 0 && (prose < 100 || prose < text * 0.6))
+	if (parent && parent.ownText > 40 && WITHIN_SENTENCES.has(tag.name)) return false;
+	if (furniture >= Furniture.likely) return true;
+	if (HEADINGS.has(tag.name)) return false;
+	if (furniture === Furniture.suspect && text > 0 && prose < Math.max(MIN_PROSE, text * 0.6)) {
 		return !holdsContent(part);
+	}
 	if (part.ownText > 0 && text < 50 && ADVERT_LABEL.test(lineOf(tag))) return true;
 	return isSignpost(part);
 }
 
-function holdsContent({ tag, text }: Part): boolean {
+/** Code, tables and a gallery's pictures are content, though none of them is prose. */
+function holdsContent({ tag, text, links }: Part): boolean {
+	const isGallery = hasClass(tag, /caption|gallery|figure/i);
 	const isContent = ({ name }: Tag): boolean =>
-		name === "pre" || name === "table" || (name === "img" && tag.name !== "aside");
-	return (
-		text < 1000 &&
-		findTag(tag, isContent) !== undefined &&
-		/caption|gallery|figure/.test(tag.attributes.class ?? "")
-	);
+		name === "pre" || name === "table" || (isGallery && name === "img");
+	return links <= text / 2 && findTag(tag, isContent, 8) !== undefined;
 }
 
-/** Links to elsewhere with next to no text of their own. */
-function isSignpost(part: Part): boolean {
-	const { tag, text, links, siteLinks, prose } = part;
-	if (links === 0 || prose >= 100 || /^(?:table|tbody|tr|td|li|dt|dd|blockquote)$/.test(tag.name))
+/** Links to elsewhere with next to no text of their own. A list of outside sources is not one. */
+function isSignpost({ tag, parent, text, ownText, links, siteLinks, prose }: Part): boolean {
+	if (links === 0 || prose >= MIN_PROSE || ITEMS.has(tag.name) || parent?.tag.name === "li") {
 		return false;
-	if (part.parent?.tag.name === "li") return false;
-	if (tag.name !== "p")
-		return tag.name === "ul" || tag.name === "ol"
-			? siteLinks > text * 0.7
-			: links > text * 0.6 && (part.ownText > 0 || siteLinks > 0 || text < 100);
-	// "Read also: …"
-	return siteLinks > text * 0.9 || (siteLinks > text * 0.5 && /^[^.:]{2,30}:/.test(lineOf(tag)));
-}
-
-function outermost(parts: Part[]): Part[] {
-	let end = 0;
-	return parts.filter((part) => {
-		if (part.order < end) return false;
-		end = part.end;
-		return true;
-	});
-}
-
-function isLabel(part: Part): boolean {
-	if (STRUCTURE.has(part.tag.name) || part.text > MAX_LABEL_LENGTH) return false;
-	const isFormula = ({ name }: Tag): boolean => name === "#formula" || name === "img";
-	return !/[.!?:。！？…]["'”’»)]?$/.test(lineOf(part.tag)) && !findTag(part.tag, isFormula);
-}
-
-/** Drops what stands above the title, and the dates and labels between it and the text. */
-function trimStart(blocks: Part[], heading: Part | undefined, title: string): void {
-	for (const part of blocks) {
-		const isAboveTitle = heading !== undefined && part.end <= heading.order;
-		if (part.prose >= (isAboveTitle ? 200 : MAX_LABEL_LENGTH)) return;
-		if (isAboveTitle || (title && keyOf(lineOf(part.tag)) === keyOf(title))) erase(part.tag);
-		else if (HEADINGS.has(part.tag.name)) continue;
-		else if (isLabel(part) && (part.tag.name !== "p" || DATE.test(lineOf(part.tag))))
-			erase(part.tag);
 	}
-}
-
-/** Drops the labels after the last of the text, and headings whose sections were clutter. */
-function trimEnd(blocks: Part[]): void {
-	const last = blocks.findLastIndex(
-		(part) => !HEADINGS.has(part.tag.name) && (part.tag.name === "p" || !isLabel(part)),
-	);
-	if (last < 0) return;
-	for (const part of blocks.slice(last + 1)) erase(part.tag);
+	if (tag.name === "ul" || tag.name === "ol") return siteLinks > text * 0.7;
+	if (tag.name !== "p") return links > text * 0.6 && (ownText > 0 || siteLinks > 0 || text < 100);
+	const isReadAlso = siteLinks > text * 0.5 && /^[^.:]{2,30}:/.test(lineOf(tag));
+	return isReadAlso || siteLinks > text * 0.9;
 }

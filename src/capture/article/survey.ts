@@ -1,12 +1,12 @@
 import { BLOCKS, HEADINGS, type Tag } from "../html/tree";
-import { type Furniture, furnitureJudge } from "./furniture";
+import { Furniture, type FurnitureLevel, furnitureJudge } from "./furniture";
 
 /** A block of the page, weighed in characters. */
 export interface Part {
 	tag: Tag;
 	parent: Part | null;
 	children: Part[];
-	furniture: Furniture;
+	furniture: FurnitureLevel;
 	/** 1, or less for each piece of furniture that it lies in: a wrapper may only be badly named. */
 	trust: number;
 	/** Its place in the page's order. The parts inside it follow, up to `end`. */
@@ -42,10 +42,12 @@ interface Run {
 	last: string;
 }
 
-type Lead = "nowhere" | "site" | "outside";
+/** Where a link leads. */
+type Reach = "nowhere" | "site" | "outside";
 
-const LONG_LINE = 80;
+export const LONG_LINE = 80;
 const SHORT_SENTENCE = 25;
+const TRUST = [1, 1, 0.25, 0.05] as const;
 const MAX_TEASER_LENGTH = 600;
 const SENTENCE_END = /[.!?:;…。！？؟।]["'”’»)\]]?$/;
 /** Chinese, Japanese and Korean say in one character what takes others two or three. */
@@ -57,45 +59,45 @@ export function survey(root: Tag, { url, aroundTitle, keepsComments }: Page): [P
 	const host = hostOf(url);
 	const parts: Part[] = [];
 
-	function leadOf({ attributes: { href } }: Tag, part: Part): Lead {
+	function reachOf({ attributes: { href } }: Tag, part: Part): Reach {
 		if (href === undefined) return "nowhere";
 		if (HEADINGS.has(part.tag.name) && href.includes("#")) return "nowhere";
 		return /^(?:https?:)?\/\//.test(href) && hostOf(href) !== host ? "outside" : "site";
 	}
 
-	function weigh(tag: Tag, parent: Part | null, furniture: Furniture, lead: Lead): Part {
+	function weigh(tag: Tag, parent: Part | null, furniture: FurnitureLevel, reach: Reach): Part {
 		const part = emptyPart(tag, parent, furniture, parts.length);
 		parts.push(part);
 		const run: Run = { text: 0, links: 0, siteLinks: 0, last: "" };
-		gather(tag, part, run, lead);
+		gather(tag, part, run, reach);
 		addRun(part, run);
 		part.end = parts.length;
 		part.isTeaser = isTeaser(part) && !aroundTitle.has(tag);
 		return part;
 	}
 
-	function gather(tag: Tag, part: Part, run: Run, outerLead: Lead): void {
-		const lead = tag.name === "a" ? leadOf(tag, part) : outerLead;
+	function gather(tag: Tag, part: Part, run: Run, outerReach: Reach): void {
+		const reach = tag.name === "a" ? reachOf(tag, part) : outerReach;
 		for (const child of tag.children) {
 			if (typeof child === "string") {
-				addText(run, child.trim(), lead);
+				addText(run, child.trim(), reach);
 			} else if (child.textLength > 0 || child.tagCount > 0) {
-				const furniture = aroundTitle.has(child) ? null : judge(child);
+				const furniture = aroundTitle.has(child) ? Furniture.none : judge(child);
 				const isPart = furniture || BLOCKS.has(child.name) || child.name.includes("-");
-				if (isPart) addPart(part, weigh(child, part, furniture, lead));
-				else gather(child, part, run, lead);
+				if (isPart) addPart(part, weigh(child, part, furniture, reach));
+				else gather(child, part, run, reach);
 			}
 		}
 	}
 
-	return [weigh(root, null, null, "nowhere"), ...parts.slice(1)];
+	return [weigh(root, null, Furniture.none, "nowhere"), ...parts.slice(1)];
 }
 
 function hostOf(address: string): string | undefined {
 	return /\/\/(?:www\.)?([^/:?#]*)/.exec(address)?.[1];
 }
 
-function emptyPart(tag: Tag, parent: Part | null, furniture: Furniture, order: number): Part {
+function emptyPart(tag: Tag, parent: Part | null, furniture: FurnitureLevel, order: number): Part {
 	return {
 		tag,
 		parent,
@@ -103,7 +105,7 @@ function emptyPart(tag: Tag, parent: Part | null, furniture: Furniture, order: n
 		furniture,
 		order,
 		end: order,
-		trust: (parent?.trust ?? 1) * (furniture === "certain" ? 0.25 : 1),
+		trust: (parent?.trust ?? 1) * TRUST[furniture],
 		text: 0,
 		ownText: 0,
 		links: 0,
@@ -115,15 +117,15 @@ function emptyPart(tag: Tag, parent: Part | null, furniture: Furniture, order: n
 	};
 }
 
-function addText(run: Run, words: string, lead: Lead): void {
+function addText(run: Run, words: string, reach: Reach): void {
 	if (words === "") return;
 	const length = words.length * (DENSE_SCRIPT.test(words) ? 2 : 1);
 	run.text += length;
 	run.last = words;
 	// An address written out is a source, never an item of a menu.
-	if (lead === "nowhere" || /^(?:https?:|www\.)/.test(words)) return;
+	if (reach === "nowhere" || /^(?:https?:|www\.)/.test(words)) return;
 	run.links += length;
-	if (lead === "site") run.siteLinks += length;
+	if (reach === "site") run.siteLinks += length;
 }
 
 function addRun(part: Part, { text, links, siteLinks, last }: Run): void {
@@ -155,7 +157,7 @@ function addPart(parent: Part, child: Part): void {
 	parent.links += child.links;
 	parent.siteLinks += child.siteLinks;
 	parent.linkedHeading ??= child.linkedHeading;
-	if (child.furniture === "certain" || child.isTeaser) {
+	if (isSetAside(child)) {
 		parent.noise += Math.min(child.text, 100);
 	} else {
 		parent.prose += child.prose;
@@ -168,6 +170,11 @@ function isTeaser(part: Part): boolean {
 	return (
 		part.linkedHeading === true && part.text < MAX_TEASER_LENGTH && !HEADINGS.has(part.tag.name)
 	);
+}
+
+/** Whether its text counts for nothing in the parts around it. */
+export function isSetAside(part: Part): boolean {
+	return part.isTeaser || part.furniture >= Furniture.likely;
 }
 
 export function contains(outer: Part, inner: Part): boolean {

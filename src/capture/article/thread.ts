@@ -11,8 +11,10 @@ import { findAuthor, isName, labelsIn } from "./byline";
 import { DATE } from "./furniture";
 import type { Part } from "./survey";
 
-export interface Post {
+interface Post {
 	body: Part;
+	/** The body with what belongs to it, such as its author's details. */
+	frame: Part;
 	author: string;
 	date: string;
 }
@@ -70,20 +72,21 @@ function findBodies(parts: Part[]): Part[] {
 function signed(body: Part, previous: Part | undefined, next: Part | undefined): Post {
 	const around: HtmlNode[] = [];
 	let named = "";
-	for (let inner = body; inner.parent; inner = inner.parent) {
-		const { order, end, text, tag } = inner.parent;
+	let frame = body;
+	for (; frame.parent; frame = frame.parent) {
+		const { order, end, text, tag } = frame.parent;
 		const holdsAnother = (previous && order <= previous.order) || (next && end > next.order);
 		if (holdsAnother || text > body.text + 2000) break;
 		named ||= attributeOf(tag, "data-author");
-		around.push(...tag.children.filter((child) => child !== inner.tag).slice(0, 50));
+		around.push(...tag.children.filter((child) => child !== frame.tag).slice(0, 50));
 	}
-	const frame = createTag("div", around);
-	const labels = labelsIn(frame);
-	const time = findTag(frame, ({ name, textLength }) => name === "time" && textLength > 0);
+	const details = createTag("div", around);
+	const labels = labelsIn(details);
+	const time = findTag(details, ({ name, textLength }) => name === "time" && textLength > 0);
 	const dateAt = labels.findIndex((label) => DATE.test(label));
 	const author =
-		named || findAuthor(frame) || labels.slice(0, Math.max(0, dateAt)).findLast(isName);
-	return { body, author: author ?? "", date: time ? lineOf(time) : (labels[dateAt] ?? "") };
+		named || findAuthor(details) || labels.slice(0, Math.max(0, dateAt)).findLast(isName);
+	return { body, frame, author: author ?? "", date: time ? lineOf(time) : (labels[dateAt] ?? "") };
 }
 
 /** A post as it is saved: a rule, who wrote it and when, then its text. */

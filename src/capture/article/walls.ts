@@ -1,40 +1,46 @@
+import { ancestorsOf, type Tag } from "../html/tree";
+import type { Part } from "./survey";
+import { WALL_PHRASE } from "./wall-phrases";
+
+/** What was taken for a page's article. */
+interface Found {
+	html: string;
+	text: string;
+	main: Part;
+	hasHeading: boolean;
+	/** Whether it has a byline, or calls itself an article. */
+	isSigned: boolean;
+}
+
 /** Walls are short. A longer text is an article, whatever it mentions. */
 const MAX_WALL_LENGTH = 6000;
-/** How many characters of a page one phrase accounts for. */
+/** How many characters of a wall one of its phrases accounts for. */
 const REACH = 500;
-/** A page with the marks of an article may quote a wall, so it must consist of little else. */
+/** A page with the marks of an article may be about walls, so it must consist of little else. */
 const REACH_IN_ARTICLE = 150;
-
-const COOKIES = "(?:cookie|ciastecz|çerez|куки|쿠키|クッキー|eväste|kakor|informasjonskaps)";
-
-/** What walls say to the visitor. An article about the same things speaks of others. */
-const PHRASES = [
-	// Asking for consent
-	String.raw`\b(?:we|wir|nous|noi|wij|vi|(?:this|our) (?:web)?site|diese (?:web)?(?:seite|site)|ce site|este si\w+|questo sito|deze (?:web)?site|ta strona)\b[^.]{0,80}${COOKIES}`,
-	`(?:utilizamos|usamos|utilizziamo|używamy|wykorzystujemy|používáme|мы используем|сайт использует|我们使用|本网站使用|我們使用|当サイト|このサイト)[^.。]{0,60}${COOKIES}`,
-	`${COOKIES}[^.。]{0,30}(?:kullanıyoruz|を使用し(?:てい)?ます|사용합니다)`,
-	"(?:accept|reject|allow|decline) all|alle (?:akzeptieren|ablehnen|accepteren)|tout (?:accepter|refuser)|(?:acepta|rechaza|aceita|rejeita)r (?:tod|tudo)|(?:accetta|rifiuta) tutt|akceptuj|принять все|全部接受|すべて(?:同意|許可)",
-	"(?:and|und|et|y|e|en|i) (?:our|unsere|nos|nuestros|i nostri|nossos|onze|nasi) (?:\\d+ )?(?:partner|partenaires|socios|parceiros)",
-	"your (?:consent|privacy|cookie)|(?:ihre|deine) (?:einwilligung|zustimmung)|votre (?:consentement|accord)|[ts]u consentimiento|tuo consenso|seu consentimento|uw toestemming|twoj[aą] zgod|ваше согласие",
-	"(?:cookie|privacy)[- ](?:settings|preferences|einstellungen)|datenschutzeinstellungen|personali[sz]ed (?:ads|content)|personalisierte (?:werbung|anzeigen)|publicités? personnalisées?",
-	// Asking for JavaScript
-	"(?:enable|turn on|activate|requires?|needs?|without|aktivieren sie|aktiviere|activer|activez|activ[ae]r?|habilit[ae]r?|abilita(?:re)?|attiva(?:re)?|ativ[ae]r?|włącz|включит[еь]|启用|开启|啟用)[^.。]{0,20}javascript",
-	"javascript[^.。]{0,30}(?:disabled|required|not available|enabled|turned off|aktivier|désactivé|requis|desactivado|deshabilitado|disabilitato|desativado|uitgeschakeld|wyłącz|отключ|有効|無効|활성화)",
-	"(?:unsupported|supported|update your|upgrade your) browser|browser is (?:not|no longer) supported|(?:disable|turn off) (?:your|any) ad ?block",
-	// Challenging or refusing
-	"(?:you(?: a|'|’)re|are you|i(?: a|'|’)m) (?:not )?(?:a )?(?:human|robot|bot|real person)|ein mensch sind|kein roboter|êtes (?:un )?humain|pas un robot|(?:eres|es) (?:un )?(?:ser )?humano|no (?:eres|es|soy) un robot|(?:sei|essere) un (?:essere umano|robot)|você (?:é humano|não é um rob)|jesteś człowiekiem|вы (?:не робот|человек)|人間であること|ロボットではない|您是真人|人机验证|安全验证|사람인지",
-	"checking (?:your browser|if the site)|just a moment|security of your connection|unusual (?:traffic|activity) from your|(?:complete|solve) the (?:security check|captcha|challenge)|press (?:&|and) hold|ray id|incident id|security (?:service|verification)|sicherheit ihrer verbindung|sécurité de votre connexion|seguridad de [ts]u conexión",
-	"you(?: have|'ve|’ve) been blocked|why have i been blocked|your (?:request|access|ip)[^.]{0,30}(?:blocked|denied)|access (?:to this page has been )?denied|you don.t have permission to access|zugriff verweigert|accès refusé|acceso denegado|доступ запрещ|pardon our interruption|made us think you were a bot",
-	"(?:log|sign) in to (?:continue|view|see)",
-];
-
-const WALL_PHRASE = new RegExp(PHRASES.join("|"), "g");
 const QUOTATION = /[“„«"][^“”„«»"]{0,300}[”“»"]/g;
+const CHALLENGE_WIDGET =
+	/(?:class|id)=["'][^"'<>]{0,60}(?:captcha|turnstile|challenge-(?:form|stage))/i;
 
-/** Whether a page's main text is a consent wall, a bot challenge or a plea for JavaScript. */
-export function isWall(text: string, hasArticleMarks: boolean): boolean {
-	if (text.length > MAX_WALL_LENGTH) return false;
-	const spoken = hasArticleMarks ? text.replace(QUOTATION, "") : text;
-	const phrases = spoken.toLowerCase().match(WALL_PHRASE)?.length ?? 0;
-	return phrases > 0 && phrases * (hasArticleMarks ? REACH_IN_ARTICLE : REACH) >= text.length;
+/** Whether it is a consent wall, a bot challenge or the shell of a page that a script would fill. */
+export function isWall({ html, text, main, hasHeading, isSigned }: Found): boolean {
+	const around = [main.tag, ...ancestorsOf(main.tag)];
+	if (text.length > MAX_WALL_LENGTH)
+		return speaksAsWall(text.slice(0, MAX_WALL_LENGTH)) && main.trust < 1;
+	if (text === "" || (main.trust < 1 && around.some(isNotice))) return true;
+	if (!hasHeading && !isSigned && text.length < REACH && CHALLENGE_WIDGET.test(html)) return true;
+	const isArticle = hasHeading && (isSigned || around.some(({ name }) => name === "article"));
+	return speaksAsWall(text, isArticle ? REACH_IN_ARTICLE : REACH);
+}
+
+/** Whether a text has a wall's phrase for every `reach` characters, quotations aside. */
+export function speaksAsWall(text: string, reach = REACH): boolean {
+	const phrases = text.replace(QUOTATION, "").toLowerCase().match(WALL_PHRASE)?.length ?? 0;
+	return phrases > 0 && phrases * reach >= text.length;
+}
+
+function isNotice({ name, attributes }: Tag): boolean {
+	const label = `${attributes.class} ${attributes.id}`;
+	if (name === "footer" || name === "nav") return true;
+	return name !== "body" && name !== "html" && /cookie|consent|gdpr|onetrust/i.test(label);
 }

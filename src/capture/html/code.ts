@@ -10,13 +10,7 @@ export function codeSpan(code: string): string {
 	return ticks + padding + code + padding + ticks;
 }
 
-export function fence(code: string, language: string): string {
+export function fence(code: string, language = ""): string {
 	const ticks = backticksFor(code, 3);
 	return code && `${ticks}${language}\n${code}\n${ticks}`;
-}
-
-/** A block of code where no fence can stand, such as in a table's cell. */
-export function codeLines(code: string): string {
-	const lines = code.split("\n").filter((line) => line.trim() !== "");
-	return lines.map(codeSpan).join("\n");
 }

@@ -8,13 +8,13 @@ const ANY_SYNTAX = /[\\`*_~^\]<&!]/;
 
 const INLINE_SYNTAX = new RegExp(
 	[
-		String.raw`\\(?=[!-/:-@[-\x60{-~\n${MARKUP}])`,
+		String.raw`\\(?=[!-/:-@[-\x60{-~\n${MARKUP}]|$)`,
 		"`",
-		String.raw`(?<!\s)\*|\*(?!\s)`,
+		String.raw`(?<! )\*|\*(?! )`,
 		String.raw`(?<![A-Za-z\d])_|_(?![A-Za-z\d])`,
 		`~(?=[~${MARKUP}])|(?<=[~${MARKUP}])~`,
 		// `\[` and `\(` would open a formula, so a link is broken at its closing bracket.
-		String.raw`\](?=\()`,
+		String.raw`\](?=\()|(?<=^\[[ xX])\](?= )`,
 		String.raw`\^(?=[[${MARKUP}])|(?<=\[)\^`,
 		String.raw`<(?=[A-Za-z/!?]|[^\s<>@]{1,64}@)`,
 		String.raw`&(?=#?\w{1,32};)`,
@@ -24,25 +24,24 @@ const INLINE_SYNTAX = new RegExp(
 );
 
 /** A dollar that could end a formula. Prices, as in "$5 and $10", have none. */
-const CLOSING_DOLLAR = /\$\$|\$[^$]*[^\s$]\$(?!\d)/;
+const CLOSING_DOLLAR = /\$\$|\$[^$]*[^ $]\$(?!\d)|\$\s[^$]* \$(?!\d)/;
 
-const BLOCK_MARKER = /^(?:#{1,6}(?= |$)|>|[-+*](?= |$)|[-=:|](?=[-=:| ]*$))/gm;
+const BLOCK_MARKER = /^(?:#{1,6}(?= |$)|>|[-+](?= |$)|[-=:|](?=[-=:| ]*$))/gm;
 
 /** Escapes only what the reader would take for syntax within a line. */
-export function escapeInline(text: string, besideFormula = false): string {
+export function escapeInline(text: string, besideDollars = false): string {
 	const escaped = ANY_SYNTAX.test(text) ? text.replace(INLINE_SYNTAX, "\\$&") : text;
 	if (!text.includes("$")) return escaped;
-	const risky = besideFormula || CLOSING_DOLLAR.test(text);
+	const risky = besideDollars || CLOSING_DOLLAR.test(text);
 	return risky ? escaped.replaceAll("$", "\\$") : escaped;
 }
 
-/** Keeps a paragraph's lines from becoming a heading, list, quote, table, task or definition. */
+/** Keeps a paragraph's lines from becoming a heading, list, quote, table or definition. */
 export function escapeLineStarts(paragraph: string): string {
 	return paragraph
 		.replace(BLOCK_MARKER, "\\$&")
 		.replace(/^(\d{1,9})([.)])(?= |$)/gm, "$1\\$2")
-		.replace(/^(\[(?:\\.|[^\\[\]])*\]):/gm, "$1\\:")
-		.replace(/^(\[[ xX])\](?= )/, "$1\\]");
+		.replace(/^\[(?=(?:\\.|[^\\[\]])*\]:)/, "&#91;");
 }
 
 export function withoutInvisibles(text: string): string {

@@ -13,7 +13,6 @@ import {
 const TEX_ATTRIBUTES = ["data-math", "data-latex", "data-tex"];
 /** Typesetters wrap a formula's source together with one or two drawings of it. */
 const WRAPPER_CLASS = /(?:^|[\s-])(?:katex|math(?:jax)?)(?:[\s_-]|$)/i;
-const MAX_WRAPPER_TAGS = 5000;
 /** TeX as an author types it for a script to typeset: display forms first, then inline ones. */
 const TYPED_TEX =
 	/\$\$([^$]{1,2000})\$\$|\\\[((?:(?!\\\[)[\s\S]){1,2000}?)\\\]|\\\(((?:(?!\\\()[\s\S]){1,500}?)\\\)|(?<!\w)\$(?!\s)([^$\n]{1,300})(?<!\s)\$(?!\w)/g;
@@ -52,8 +51,8 @@ function texOf(tag: Tag): string | undefined {
 		if (attributes[attribute]) return attributeOf(tag, attribute);
 	}
 	const isWrapper = name === "mjx-container" || (name === "span" && hasClass(tag, WRAPPER_CLASS));
-	if (!isWrapper || tag.tagCount > MAX_WRAPPER_TAGS || isMathJaxDrawing(tag)) return undefined;
-	const math = findTag(tag, (inner) => inner.name === "math");
+	if (!isWrapper || isMathJaxDrawing(tag)) return undefined;
+	const math = findTag(tag, (inner) => inner.name === "math", 4);
 	if (math) return texOf(math);
 	// KaTeX can be told to draw without a source. Its glyphs are then all there is.
 	return hasClass(tag, /^katex$/) ? lineOf(tag).replaceAll("\u200B", "") : undefined;

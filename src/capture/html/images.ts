@@ -68,7 +68,7 @@ function largestOf(sourceSet: string | undefined): string | undefined {
 
 /** Hands the addresses of a picture's sources, which are not kept, to its image. */
 export function notePictureSource(picture: Tag): void {
-	const { attributes } = findTag(picture, ({ name }) => name === "source") ?? picture;
+	const { attributes } = findTag(picture, ({ name }) => name === "source", 1) ?? picture;
 	picture.attributes.srcset = attributes["data-srcset"] ?? attributes.srcset;
 }
 
@@ -83,7 +83,8 @@ export function isCaption(tag: Tag): boolean {
 export function attachCaption(caption: Tag, imageBefore: Tag | null): void {
 	const around = ancestorsOf(caption, 4);
 	const figure = around.find(({ name, tagCount }) => name === "figure" && tagCount < 100);
-	const image = imageBefore ?? (figure && findTag(figure, ({ name }) => name === "img"));
+	const isBeside = imageBefore && (!figure || ancestorsOf(imageBefore, 12).includes(figure));
+	const image = isBeside ? imageBefore : figure && findTag(figure, ({ name }) => name === "img");
 	if (!image) return;
 	const { attributes } = image;
 	const text = spacedText(caption).replace(/\s+/g, " ").trim();

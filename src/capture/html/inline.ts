@@ -1,6 +1,7 @@
 import { resolveAddress, stripTracking } from "../links";
+import { codeSpan } from "./code";
 import { escapeAddress, escapeBrackets, escapeInline, withoutInvisibles } from "./escape";
-import { BOLD, ITALIC, LINK, STRUCK, type Style } from "./paragraph";
+import { BOLD, ITALIC, LINK, type Paragraph, STRUCK, type Style } from "./paragraph";
 import { attributeOf, lineOf, type Tag } from "./tree";
 
 const TAG_STYLES = new Map([
@@ -14,6 +15,8 @@ const TAG_STYLES = new Map([
 	["del", STRUCK],
 	["strike", STRUCK],
 ]);
+
+const SCRIPTS = { plain: "0123456789+-−=()", sup: "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁼⁽⁾", sub: "₀₁₂₃₄₅₆₇₈₉₊₋₋₌₍₎" };
 
 /** The style that a tag gives its text, if any. */
 export function styleOf(tag: Tag, baseUrl: string | undefined): Style | undefined {
@@ -34,20 +37,29 @@ function linkStyle(href: string, baseUrl: string | undefined): Style | undefined
 	return { ...LINK, target: escapeAddress(stripTracking(address)) };
 }
 
-/** An image's Markdown, or null when its address leads nowhere. */
-export function imageMarkup(image: Tag, baseUrl: string | undefined): string | null {
+export function withoutLink(styles: readonly Style[]): Style[] {
+	return styles.filter(({ open }) => open !== LINK.open);
+}
+
+export function addCode(paragraph: Paragraph, text: string, styles: readonly Style[]): void {
+	const code = lineOf(text);
+	if (/^\s/.test(text)) paragraph.addText(" ", styles);
+	if (code === "") return;
+	// In a link's label, `]:` would make the line a definition.
+	paragraph.addMarkup(codeSpan(code), code.includes("]:") ? withoutLink(styles) : styles);
+	if (text.trimEnd() !== text) paragraph.addText(" ", styles);
+}
+
+/** An image stands outside any link, since the reader opens it by itself. */
+export function addImage(paragraph: Paragraph, image: Tag, baseUrl: string | undefined): void {
 	const source = attributeOf(image, "src");
 	const address = source.startsWith("data:image/")
 		? source.replace(/\s/g, "")
 		: resolveAddress(source, baseUrl);
-	if (!address || !/^(?:https?|data):/i.test(address)) return null;
-	const label = escapeInline(
-		withoutInvisibles(lineOf(image.attributes.caption ?? attributeOf(image, "alt"))),
-	);
-	return `![${escapeBrackets(label.replace(/\\$/, "$& "))}](${escapeAddress(address)})`;
+	if (!address || !/^(?:https?:|data:image\/)/i.test(address)) return;
+	const label = withoutInvisibles(lineOf(image.attributes.caption ?? attributeOf(image, "alt")));
+	paragraph.addMarkup(`![${escapeBrackets(escapeInline(label))}](${escapeAddress(address)})`, []);
 }
-
-const SCRIPTS = { plain: "0123456789+-−=()", sup: "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁼⁽⁾", sub: "₀₁₂₃₄₅₆₇₈₉₊₋₋₌₍₎" };
 
 /** Markdown cannot raise or lower text, and 10⁶ must not read as 106. */
 export function scriptDigits(tag: Tag): string | null {

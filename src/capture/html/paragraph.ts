@@ -1,4 +1,5 @@
 import { escapeBrackets, escapeInline, MARKUP, withoutInvisibles } from "./escape";
+import { singleSpaced } from "./tree";
 
 /** What encloses a stretch of text. Until the paragraph is finished, both ends are placeholders. */
 export interface Style {
@@ -27,6 +28,7 @@ const EDGE_PUNCTUATION = /^([\s\p{P}]{0,4})(.*?)([\s\p{P}]{0,4})$/su;
 export class Paragraph {
 	private text = "";
 	private gap = "";
+	private bullet = "";
 	private written: readonly Style[] = [];
 	/** What the `MARKUP` placeholders and the ends of links stand for, in order. */
 	private markup: string[] = [];
@@ -41,7 +43,7 @@ export class Paragraph {
 	}
 
 	addText(text: string, styles: readonly Style[]): void {
-		const spaced = withoutInvisibles(text).replace(/\s{2,}|[^\S ]/g, " ");
+		const spaced = singleSpaced(withoutInvisibles(text));
 		const words = spaced.trim();
 		// A footnote's mark followed by a bracket would be a link, and followed by a colon its text.
 		const joinsNote = this.lastMarkup.startsWith("[^") && /^[(:]/.test(words);
@@ -59,6 +61,11 @@ export class Paragraph {
 		this.lastMarkup = markup;
 	}
 
+	/** Starts the next text as a list's item, where no list can stand. */
+	addBullet(): void {
+		this.bullet = "• ";
+	}
+
 	addBreak(): void {
 		this.gap = "\n";
 	}
@@ -71,15 +78,18 @@ export class Paragraph {
 		const italic = this.text.includes(BOLD.open) ? "_" : "*";
 		const text = keepReadableEmphasis(this.text, italic);
 		const placeholders = text.match(PLACEHOLDERS) ?? [];
-		const hasFormula = this.markup.some((markup) => markup.startsWith("$"));
+		const hasDollars = this.markup.some((markup) => markup.includes("$"));
 		let at = 0;
 		let markupAt = 0;
-		return escapeInline(text.replace(PLACEHOLDERS, MARKUP), hasFormula)
+		return escapeInline(text.replace(PLACEHOLDERS, MARKUP), hasDollars)
 			.replace(PLACEHOLDERS, () => placeholders[at++] ?? "")
 			.replace(LINK_LABEL, (_, label: string) => LINK.open + escapeBrackets(label))
-			.replace(PLACEHOLDERS, (placeholder) => {
+			.replace(PLACEHOLDERS, (placeholder, place: number, whole: string) => {
 				if (placeholder === MARKUP || placeholder === LINK.close) {
-					return this.markup[markupAt++] ?? "";
+					return delimited(
+						this.markup[markupAt++] ?? "",
+						whole.charAt(place - 1) + whole.charAt(place + 1),
+					);
 				}
 				if (placeholder === LINK.open) return "[";
 				if (placeholder <= BOLD.close) return "**";
@@ -91,11 +101,12 @@ export class Paragraph {
 		let shared = 0;
 		while (shared < styles.length && styles[shared] === this.written[shared]) shared++;
 		this.closeStyles(shared);
-		if (!this.isEmpty) this.text += this.gap;
+		this.text += (this.isEmpty ? "" : this.gap) + this.bullet;
 		for (let at = shared; at < styles.length; at++) this.text += styles[at]?.open;
 		this.text += content;
 		this.written = styles;
 		this.gap = "";
+		this.bullet = "";
 		this.lastMarkup = "";
 	}
 
@@ -106,6 +117,12 @@ export class Paragraph {
 			if (style?.target) this.markup.push(`](${style.target})`);
 		}
 	}
+}
+
+/** Dollars that touch a word are not read as a formula. */
+function delimited(markup: string, neighbours: string): string {
+	const isUnclear = markup.startsWith("$") && /[A-Za-z\d$]/.test(neighbours);
+	return isUnclear ? `\\(${markup.slice(1, -1)}\\)` : markup;
 }
 
 /**

@@ -29,20 +29,23 @@ export function simplify(root: Tag): Map<Tag, Tag> {
 			);
 		}
 		if (!showsText) tag.children = tag.children.filter((child) => typeof child !== "string");
+		let previous: Tag | undefined;
 		for (const child of tag.children) {
-			if (typeof child !== "string") visit(child, showsText);
-			else if (openImage && child.trim() !== "") openImage = null;
+			if (typeof child !== "string") {
+				visit(child, showsText, previous);
+				previous = child;
+			} else if (openImage && child.trim() !== "") openImage = null;
 		}
 	}
 
-	function visit(tag: Tag, showsText: boolean): void {
+	function visit(tag: Tag, showsText: boolean, previous: Tag | undefined): void {
 		if (simplifyFormula(tag)) return;
 		if (tag.name === "img") {
 			visitImage(tag);
 		} else if (isUnseen(tag)) {
 			erase(tag);
 		} else if (isCodeBlock(tag)) {
-			simplifyCodeBlock(tag);
+			simplifyCodeBlock(tag, previous);
 			openImage = null;
 		} else if (isCaption(tag)) {
 			const image = openImage;
@@ -85,7 +88,7 @@ export function simplify(root: Tag): Map<Tag, Tag> {
 
 /** The sign beside a heading that links to it. */
 function isPermalink(tag: Tag): boolean {
-	if (tag.name !== "a" || tag.textLength > 2 || tag.tagCount > 5) return false;
+	if (!tag.attributes.href?.includes("#") || tag.textLength > 2 || tag.tagCount > 5) return false;
 	return HEADINGS.has(tag.parent?.name ?? "")
 		? /^[#¶§🔗]$/u.test(lineOf(tag))
 		: lineOf(tag) === "¶";

@@ -29,47 +29,61 @@ export const BLOCKS = names(`
 	figure footer form h1 h2 h3 h4 h5 h6 header hgroup hr legend li main menu nav noscript ol p pre
 	section summary table tbody td tfoot th thead tr ul`);
 
+const ENDED_BY_NEXT = names("p li td tr");
+
 /** Builds the tree of a page or a fragment. Its depth is capped, so walks over it may recurse. */
 export function parseHtml(html: string): Tag {
 	const root = createTag("#root", []);
+	/** The tags that the parser holds open. Some have been closed here already. */
+	const unclosed: Tag[] = [];
 	let open = root;
 	let depth = 0;
-	const parser = new Parser(
-		{
-			onopentag(name, attributes): void {
-				if (++depth > MAX_DEPTH) {
-					throw new OwnerError(`This page is nested more than ${MAX_DEPTH} levels deep.`);
-				}
-				const tag: Tag = {
-					name,
-					attributes,
-					children: [],
-					parent: open,
-					textLength: 0,
-					tagCount: 0,
-				};
-				open.children.push(tag);
-				open = tag;
-			},
-			ontext(text): void {
-				const isProse = open.name !== "script" && open.name !== "style";
-				open.children.push(isProse && text.includes("&") ? decodeHTML(text) : text);
-				if (isProse) open.textLength += text.trim().length;
-			},
-			onclosetag(): void {
-				const { parent } = open;
-				if (!parent) return;
-				parent.textLength += open.textLength;
-				parent.tagCount += open.tagCount + 1;
-				open = parent;
-				depth--;
-			},
-		},
-		// Left to itself, the tokenizer would inspect every character in search of entities.
-		{ decodeEntities: false, detachStrings: false },
-	);
-	parser.end(html.replace(/\r\n?/g, "\n"));
+
+	function close(): void {
+		const { parent } = open;
+		if (!parent) return;
+		parent.textLength += open.textLength;
+		parent.tagCount += open.tagCount + 1;
+		open = parent;
+		depth--;
+	}
+
+	function onopentag(name: string, attributes: Tag["attributes"]): void {
+		if (ENDED_BY_NEXT.has(name))
+			for (let count = unendedSince(open, name); count > 0; count--) close();
+		if (++depth > MAX_DEPTH) {
+			throw new OwnerError(`This page is nested more than ${MAX_DEPTH} levels deep.`);
+		}
+		const tag: Tag = { name, attributes, children: [], parent: open, textLength: 0, tagCount: 0 };
+		open.children.push(tag);
+		unclosed.push(tag);
+		open = tag;
+	}
+
+	function ontext(text: string): void {
+		const isProse = open.name !== "script" && open.name !== "style";
+		open.children.push(isProse && text.includes("&") ? decodeHTML(text) : text);
+		if (isProse) open.textLength += text.trim().length;
+	}
+
+	function onclosetag(): void {
+		if (unclosed.pop() === open) close();
+	}
+
+	// Left to itself, the tokenizer would inspect every character in search of entities.
+	const options = { decodeEntities: false, detachStrings: false };
+	new Parser({ onopentag, ontext, onclosetag }, options).end(html.replace(/\r\n?/g, "\n"));
 	return root;
+}
+
+/** How many tags a new paragraph, item or cell closes. The parser misses the last one behind a `<font>`. */
+function unendedSince(open: Tag, name: string): number {
+	let count = 1;
+	for (let tag: Tag | null = open; tag && count <= 8; tag = tag.parent, count++) {
+		if (tag.name === name) return count;
+		if (BLOCKS.has(tag.name) && tag.name !== "p" && !(name === "tr" && tag.name === "td")) break;
+	}
+	return 0;
 }
 
 export function createTag(name: string, children: HtmlNode[]): Tag {
@@ -99,34 +113,38 @@ export function hasClass(tag: Tag, pattern: RegExp): boolean {
 	return classes !== undefined && pattern.test(classes);
 }
 
-export function textOf(node: HtmlNode): string {
-	if (!isTag(node)) return node;
-	return node.name === "br" ? "\n" : node.children.map(textOf).join("");
+/** `edge` is put wherever a tag begins or ends. */
+export function textOf(node: HtmlNode, edge = ""): string {
+	if (typeof node === "string") return node;
+	if (node.name === "br") return "\n";
+	let text = edge;
+	for (const child of node.children) text += textOf(child, edge);
+	return text + edge;
 }
 
-/** Its text on one line. */
 export function lineOf(node: HtmlNode): string {
-	return textOf(node).replace(/\s+/g, " ").trim();
+	return singleSpaced(textOf(node)).trim();
 }
 
 /** Its text on one line, with a space wherever a tag begins or ends. */
 export function wordsOf(node: HtmlNode): string {
-	const texts: string[] = [];
-	const gather = (inner: HtmlNode): void => {
-		if (isTag(inner)) inner.children.forEach(gather);
-		else texts.push(inner);
-	};
-	gather(node);
-	return texts
-		.join(" ")
-		.replace(/\s{2,}|[^\S ]/g, " ")
-		.trim();
+	return singleSpaced(textOf(node, " ")).trim();
 }
 
-export function findTag(within: Tag, matches: (tag: Tag) => boolean): Tag | undefined {
+export function singleSpaced(text: string): string {
+	return text.replace(/\s{2,}|[^\S ]/g, " ");
+}
+
+/** The first matching tag, at most `levels` down. A rule that every tag may trigger sets a limit. */
+export function findTag(
+	within: Tag,
+	matches: (tag: Tag) => boolean,
+	levels = Number.POSITIVE_INFINITY,
+): Tag | undefined {
+	if (levels === 0) return undefined;
 	for (const child of within.children) {
 		if (typeof child === "string") continue;
-		const found = matches(child) ? child : findTag(child, matches);
+		const found = matches(child) ? child : findTag(child, matches, levels - 1);
 		if (found) return found;
 	}
 	return undefined;

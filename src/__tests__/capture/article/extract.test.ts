@@ -1,0 +1,233 @@
+import { OwnerError } from "@/src/utils/errors";
+import { BODY, BODY_TEXT, extract, MENU, paragraphs, sentence } from "./pages";
+
+const TITLE = "<title>The tide turns - Gazette</title>";
+const HEADING = "<h1>The tide turns</h1>";
+
+describe("the body", () => {
+	test("leaves out the site around it", () => {
+		const teaser = `<div><h3><a href="/other">Another story</a></h3>${paragraphs("Teaser")}</div>`;
+		const { markdown, outcome } = extract(
+			`<div>${MENU}</div>
+			<div class="layout has-sidebar"><div>
+				<p>Local</p>${HEADING}<div>3 May 2024, 10:15</div>
+				${paragraphs("First")}<div>Advertisement</div>
+				<p>Read also: <a href="/other">Another story about the harbour</a></p>
+				${paragraphs("Second")}<div class="newsletter-box">${paragraphs("Newsletter")}</div>
+				${paragraphs("Third")}<h2>More stories</h2>${teaser}
+			</div><aside>${MENU}</aside></div>
+			<div id="comments">${paragraphs(..."ABCDEFGH")}</div><footer>${paragraphs("Footer")}</footer>`,
+			TITLE,
+		);
+		expect(markdown).toBe(BODY_TEXT);
+		expect(outcome).toBe("article");
+	});
+
+	test("keeps a lead and a picture that stand apart, once", () => {
+		const lead = `<p class="standfirst">${sentence("Lead")}</p>`;
+		const picture = '<figure><img src="/a.jpg"><figcaption>The bay</figcaption></figure>';
+		const page = `<header>${HEADING}${lead}${lead}${picture}</header>${MENU}<div class="article-body">${BODY}</div>`;
+		expect(extract(page, TITLE).markdown).toBe(
+			`${sentence("Lead")}\n\n![The bay](https://www.gazette.example/a.jpg)\n\n${BODY_TEXT}`,
+		);
+	});
+
+	test("keeps a short lead that the page names as one", () => {
+		const page = `<header>${HEADING}<p class="subtitle">It was overdue</p></header><div class="article-body">${BODY}</div>`;
+		expect(extract(page, TITLE).markdown).toBe(`It was overdue\n\n${BODY_TEXT}`);
+	});
+
+	test("keeps later sections, however they are wrapped", () => {
+		const { markdown } = extract(
+			`${HEADING}<main><div class="text">${BODY.repeat(4)}</div><div class="ad">Buy now</div>
+			<div class="text"><h2 id="comments-and-sharing">Later</h2>${paragraphs("Late")}</div>
+			<section><h2>Last</h2><ul><li>one</li></ul><pre>end()</pre></section></main>`,
+		);
+		expect(markdown).toContain(
+			`## Later\n\n${sentence("Late")}\n\n## Last\n\n- one\n\n\`\`\`\nend()`,
+		);
+		expect(markdown).not.toContain("Buy now");
+	});
+
+	test("keeps a closing section that is built unlike the first", () => {
+		const { markdown } = extract(
+			`<main>${HEADING}<div class="intro">${BODY.repeat(4)}</div><div class="outro"><h2>Verdict</h2>${paragraphs("Late", "Later")}</div></main>`,
+		);
+		expect(markdown).toContain(`## Verdict\n\n${sentence("Late")}`);
+	});
+
+	test("keeps notes, tables, sources and pictures whose classes sound like furniture", () => {
+		const { markdown } = extract(
+			`<article>${HEADING}${BODY}<aside class="note">${paragraphs("Note")}</aside>
+			<div class="widget"><table><tr><th>a<th>b<tr><td>1<td>2</table></div>
+			<div class="code-toolbar"><pre><span class="comment"># why</span></pre></div>
+			<div class="gallery"><img src="/a.jpg"><span>1 of 2</span></div>
+			<ul><li><a href="https://source.example/a">A source</a></li></ul></article>`,
+		);
+		for (const kept of [sentence("Note"), "| 1 | 2 |", "# why", "/a.jpg", "[A source]"]) {
+			expect(markdown).toContain(kept);
+		}
+	});
+
+	test("unwraps a page laid out with a table", () => {
+		const text = ["First", "Second", "Third"].map(sentence).join("<br><br>");
+		const page = `<table><tr><td>${MENU}</td><td><font>${text}</font></td></tr><tr><td>©</td><td>Top</td></tr></table>`;
+		expect(extract(page).markdown).toBe(BODY_TEXT);
+	});
+
+	test("keeps footnotes that stand outside it", () => {
+		const { markdown } = extract(
+			`<article>${BODY}<p>Noted.<sup><a href="#n1">1</a></sup></p></article><footer><ol><li id="n1">By the pilot.</li></ol></footer>`,
+		);
+		expect(markdown).toBe(`${BODY_TEXT}\n\nNoted.[^1]\n\n[^1]: By the pilot.`);
+	});
+
+	test("is found in a wrapper with a misleading name", () => {
+		expect(extract(`${MENU}<div class="sticky-sidebar">${BODY}</div>`).markdown).toBe(BODY_TEXT);
+	});
+
+	test("is put together when it is streamed", () => {
+		const page = `<main>${paragraphs("First")}<template id="B:0"></template>${paragraphs("Third")}</main><div hidden id="S:0">${paragraphs("Second")}</div>`;
+		expect(extract(page).markdown).toBe(BODY_TEXT);
+	});
+
+	test("resolves links against the address and the base", () => {
+		const body = `${BODY}<p>It is all in <a href="chart">the chart</a> for this year.</p>`;
+		expect(extract(body).markdown).toContain("(https://www.gazette.example/news/chart)");
+		expect(extract(body, '<base href="/data/">').markdown).toContain(
+			"(https://www.gazette.example/data/chart)",
+		);
+	});
+});
+
+describe("a thread", () => {
+	const post = (name: string, text: string) =>
+		`<div class="comment"><div><a class="username">${name}</a> Joined 2011 <time>3 May</time></div><div class="said">${text}</div><div class="signature">${sentence("Motto")}</div></div>`;
+	const posts =
+		post("ann", paragraphs("First", "Second")) +
+		post("bo", "Yes") +
+		post("ann", paragraphs("Third"));
+
+	test("keeps every post with its author, also inside noscript", () => {
+		const { markdown, byline } = extract(
+			`<noscript>${HEADING}${posts}</noscript>`,
+			TITLE,
+			"https://gazette.example/t/tides/12",
+		);
+		expect(markdown.split("\n\n---\n\n")).toEqual([
+			`**ann** · 3 May\n\n${sentence("First")}\n\n${sentence("Second")}`,
+			"**bo** · 3 May\n\nYes",
+			`**ann** · 3 May\n\n${sentence("Third")}`,
+		]);
+		expect(byline).toBe("ann");
+	});
+
+	test("keeps an opening post that is built unlike the replies", () => {
+		const head = `${TITLE}<script type="application/ld+json">{"@type":"QAPage"}</script>`;
+		const { markdown } = extract(`${HEADING}<div>${paragraphs("Question")}</div>${posts}`, head);
+		expect(markdown).toContain(`${sentence("Question")}\n\n---\n\n**ann**`);
+	});
+
+	test("is not made of an article's comments", () => {
+		expect(extract(`<div>${HEADING}${BODY}</div>${posts}`, TITLE).markdown).toBe(BODY_TEXT);
+	});
+});
+
+describe("the title", () => {
+	test.each([
+		["The tide turns | News | Coast Daily", "", "The tide turns"],
+		["The tide turns – Gazette.example", "", "The tide turns"],
+		["Gazette » The tide turns", "", "The tide turns"],
+		["The tide turns - Coast Daily", HEADING, "The tide turns"],
+		[
+			"The tide turns - Coast Daily",
+			"<h1>Coast Daily</h1><h2>The tide turns</h2>",
+			"The tide turns",
+		],
+		["The tide turns - Coast Daily", "", "The tide turns"],
+		["Tides - and why they turn", "", "Tides - and why they turn"],
+		["潮が変わる｜沿岸新聞", "", "潮が変わる"],
+		["Tides &amp; &quot;moons&quot;", "", 'Tides & "moons"'],
+		["", HEADING, "The tide turns"],
+	])("of %s", (title, heading, expected) => {
+		expect(extract(`${heading}<div>${BODY}</div>`, `<title>${title}</title>`).title).toBe(expected);
+	});
+
+	test("is not repeated in the body", () => {
+		const page = `<article>${HEADING}<h2>The Tide Turns</h2>${BODY}</article>`;
+		expect(extract(page, TITLE).markdown).toBe(BODY_TEXT);
+	});
+});
+
+describe("the byline", () => {
+	const data = (json: object) =>
+		`<script type="application/ld+json">${JSON.stringify(json)}</script>`;
+	const graph = [
+		{ "@type": "NewsArticle", author: [{ "@id": "#a" }, { name: "Bo Ek" }] },
+		{ "@type": "Person", "@id": "#a", name: "Ann Lee" },
+	];
+	test.each([
+		["linked data", data({ "@graph": graph }), "", "Ann Lee, Bo Ek"],
+		["a meta tag", '<meta name="author" content="By Ann Lee">', "", "Ann Lee"],
+		[
+			"a class",
+			"",
+			'<div class="byline">By <a href="/a">Ann Lee</a> | 3 May 2024</div>',
+			"Ann Lee",
+		],
+		[
+			"a plain line",
+			'<script type="application/ld+json">{oops</script>',
+			"<p>By Ann Lee</p>",
+			"Ann Lee",
+		],
+		[
+			"no profile address",
+			'<meta property="article:author" content="https://a.example">',
+			"",
+			null,
+		],
+		["no commenter", "", '<div class="comments"><b class="author">Bo</b></div>', null],
+	])("from %s", (_, head, shown, byline) => {
+		const article = extract(`<article>${HEADING}${shown}${BODY}</article>`, TITLE + head);
+		expect(article).toMatchObject({ byline, markdown: BODY_TEXT });
+	});
+});
+
+describe("a page with little text", () => {
+	test("is short under 200 characters, however long its addresses", () => {
+		const page = (length: number) =>
+			`<p>${"a".repeat(length)}</p><img src="/${"b".repeat(300)}.jpg">`;
+		expect(extract(page(199)).outcome).toBe("short");
+		expect(extract(page(200)).outcome).toBe("article");
+	});
+
+	test("gives a video's description from 700 KB in", () => {
+		const late = `<script>${"var a = '<b>';".repeat(50_000)}</script><title>Tides - Gazette</title>
+			<meta property="og:type" content="video.other"><meta name="description" content="Why it turns">`;
+		expect(extract(late + MENU)).toMatchObject({
+			title: "Tides",
+			description: "Why it turns",
+			outcome: "short",
+		});
+	});
+});
+
+describe("nesting", () => {
+	// Inside html and body, with a paragraph at the bottom.
+	const nested = (levels: number, tag: string) => `<${tag}>`.repeat(levels - 3) + BODY;
+
+	test.each(["div", "blockquote", "b", "ul"])("is read to 512 levels of %s", (tag) => {
+		expect(extract(nested(512, tag)).markdown).toContain(sentence("Third"));
+	});
+
+	test("is refused beyond", () => {
+		expect(() => extract(nested(513, "div"))).toThrow(OwnerError);
+		expect(() => extract(nested(100_000, "b"))).toThrow("more than 512 levels");
+	});
+
+	test("is not what thousands of unclosed paragraphs and items are", () => {
+		const page = `<p><font>${sentence("Old")}`.repeat(1000) + "<li><span>item".repeat(1000);
+		expect(extract(page).markdown.match(/Old/g)).toHaveLength(1000);
+	});
+});

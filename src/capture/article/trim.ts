@@ -1,0 +1,53 @@
+import { erase, findTag, HEADINGS, lineOf, names, type Tag } from "../html/tree";
+import { isTypedByline } from "./byline";
+import { DATE } from "./furniture";
+import { keyOf } from "./headline";
+import { contains, LONG_LINE, type Part } from "./survey";
+
+const STRUCTURES = names("ul ol dl table pre blockquote");
+const MAX_LABEL_LENGTH = 100;
+
+/** Drops the labels that stand before an article's first text and after its last. */
+export function trimEdges(kept: Part[], main: Part, top: Part | undefined, title: string): void {
+	// Text that stands loose in the main part has no place in this order.
+	if (main.ownText > main.prose / 2) return;
+	const blocks = textBlocks(kept);
+	trimStart(blocks, top && contains(main, top) ? top : undefined, keyOf(title));
+	trimEnd(blocks);
+}
+
+function textBlocks(parts: Part[]): Part[] {
+	let end = 0;
+	return parts.filter((part) => {
+		const isBlock = part.ownText > 0 || part.isTeaser || STRUCTURES.has(part.tag.name);
+		if (!isBlock || part.order < end) return false;
+		end = part.end;
+		return true;
+	});
+}
+
+function trimStart(blocks: Part[], top: Part | undefined, titleKey: string): void {
+	for (const part of blocks) {
+		const { tag } = part;
+		const isAboveTitle = top !== undefined && part.end <= top.order;
+		const isTitle = part.text < 300 && titleKey !== "" && keyOf(lineOf(tag)) === titleKey;
+		if (isTitle || (isAboveTitle && part.prose < 2 * MAX_LABEL_LENGTH)) erase(tag);
+		else if (part.prose >= LONG_LINE || tag.name === "pre") return;
+		else if (HEADINGS.has(tag.name) || !isLabel(part)) continue;
+		else if (tag.name !== "p" || DATE.test(lineOf(tag)) || isTypedByline(tag)) erase(tag);
+	}
+}
+
+/** Headings at the very end stood over clutter. */
+function trimEnd(blocks: Part[]): void {
+	const last = blocks.findLastIndex(
+		(part) => part.tag.name === "p" || !(HEADINGS.has(part.tag.name) || isLabel(part)),
+	);
+	if (last >= 0) for (const part of blocks.slice(last + 1)) erase(part.tag);
+}
+
+function isLabel({ tag, text }: Part): boolean {
+	if (STRUCTURES.has(tag.name) || text > MAX_LABEL_LENGTH) return false;
+	const isDrawn = ({ name }: Tag): boolean => name === "#formula" || name === "img";
+	return !/[.!?:。！？…]["'”’»)]?$/.test(lineOf(tag)) && !findTag(tag, isDrawn);
+}
