@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
+import { Icon } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
@@ -31,45 +31,56 @@ export function PasteFields({ form, draft }: PasteFieldsProps): ReactNode {
 				returnKeyType="done"
 				onChangeText={(typed) => form.choose({ title: typed })}
 			/>
-			<View role="radiogroup" aria-label="Source" style={styles.sources}>
-				<Text aria-hidden variant="section" tone="quiet" style={styles.sourceLabel}>
+			<View style={styles.row}>
+				<Text aria-hidden variant="section" tone="quiet">
 					Source
 				</Text>
-				{PASTE_SOURCES.map((label) => (
-					<Chip
-						key={label}
-						label={label}
-						selected={label === source}
-						onPress={() => form.choose({ source: label })}
-					/>
-				))}
+				<View role="radiogroup" aria-label="Source" style={styles.group}>
+					{PASTE_SOURCES.map((label) => (
+						<Chip
+							key={label}
+							label={label}
+							selected={label === source}
+							onPress={() => form.choose({ source: label })}
+						/>
+					))}
+				</View>
 			</View>
-			{draft.isTruncated && <Notice tone="warning" message="Text truncated at 2 MB" />}
 			{draft.asPasted && (
-				<Notice
-					icon={keepsAsPasted ? "clipboard" : "check-circle"}
-					message={keepsAsPasted ? "Shown exactly as it was pasted." : "Formatting was cleaned up."}
-				>
-					<Button
-						small
-						variant="outline"
+				<View style={styles.row}>
+					<View role="status" style={styles.group}>
+						<Icon name={keepsAsPasted ? "clipboard" : "check-circle"} size="small" tone="quiet" />
+						<Text variant="small" tone="quiet" style={styles.status}>
+							{keepsAsPasted ? "Exactly as pasted" : "Formatting cleaned up"}
+						</Text>
+					</View>
+					<Chip
 						label={keepsAsPasted ? "Clean up" : "Keep as pasted"}
 						onPress={() => form.choose({ keepsAsPasted: !keepsAsPasted })}
 					/>
-				</Notice>
+				</View>
 			)}
+			{draft.isTruncated && <Notice tone="warning" message="Text truncated at 2 MB" />}
 		</View>
 	);
 }
 
 const useStyles = themedStyles((colors) => ({
 	fields: {
-		gap: SPACE.md,
+		gap: SPACE.sm,
 		marginBottom: SPACE.lg,
-		paddingVertical: SPACE.lg,
+		paddingTop: SPACE.lg,
+		paddingBottom: SPACE.sm,
 		borderBottomWidth: 1,
 		borderBottomColor: colors.rule,
 	},
-	sources: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.sm },
-	sourceLabel: { flexGrow: 1 },
+	row: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "space-between",
+		gap: SPACE.sm,
+	},
+	group: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, maxWidth: "100%" },
+	status: { flexShrink: 1 },
 }));

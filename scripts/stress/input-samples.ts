@@ -27,7 +27,8 @@ const BITS: Record<InputKind, string[]> = {
 	query: QUERY_BITS.split("¦"),
 };
 
-const PARAGRAPH = "<p>A tide table lists the times of high and low water, <a href=b>port by port</a>.</p>";
+const PARAGRAPH =
+	"<p>A tide table lists the times of high and low water, <a href=b>port by port</a>.</p>";
 const PAGE = `<!doctype html><title>Tides | Coast</title><meta name="author" content="Coast desk">
 <script type="application/ld+json">{"@type":"Article","headline":"Tides","author":[{"name":"Desk"}]}</script>
 <nav><a href="/">Home</a></nav><article><h1>Tides</h1>${PARAGRAPH.repeat(4)}CONTENT

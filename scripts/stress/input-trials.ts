@@ -22,7 +22,8 @@ import { demand } from "./inspect";
 async function draw(block: ReaderBlock): Promise<void> {
 	if (block.kind === "code") highlight(block.code, block.language);
 	if (block.kind === "formula") drawFormula(block.tex, true);
-	if (block.kind === "diagram") await drawDiagram(block.code, { dark: false, page: "white", width: 340 });
+	if (block.kind === "diagram")
+		await drawDiagram(block.code, { dark: false, page: "white", width: 340 });
 }
 
 /** A message written for the owner is a proper answer to bad input. Any other error is a crash. */

@@ -1,18 +1,17 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { createInterface } from "node:readline";
-import { buildSync } from "esbuild";
+import { bundle } from "./bundle";
 import { inputFor } from "./input-samples";
 
-const RUNNER = "build/stress/input-runner.cjs";
 const MOST_MS_AN_INPUT = 10_000;
 const MOST_HEAP_MB = 512;
 
 /** Runs inputs in a process of their own, and gives the number of the one that ended it, if any. */
-async function firstCrash(from: number, to: number): Promise<number | null> {
+async function firstCrash(script: string, from: number, to: number): Promise<number | null> {
 	const runner = spawn(
 		process.execPath,
-		[`--max-old-space-size=${MOST_HEAP_MB}`, RUNNER, String(from), String(to)],
+		[`--max-old-space-size=${MOST_HEAP_MB}`, script, String(from), String(to)],
 		{ stdio: ["ignore", "pipe", "inherit"] },
 	);
 	const watchdog = setTimeout(() => runner.kill("SIGKILL"), MOST_MS_AN_INPUT);
@@ -27,19 +26,12 @@ async function firstCrash(from: number, to: number): Promise<number | null> {
 	return exitCode === 0 ? null : current;
 }
 
-/** An unexpected error, a broken promise of the code's, or passing a cap each count as a crash. */
+/** An unexpected error, a result that fails its check, or passing a cap each count as a crash. */
 export async function stressInputs(count: number): Promise<{ inputs: number; crashes: number }> {
-	buildSync({
-		entryPoints: ["scripts/stress/input-runner.ts"],
-		outfile: RUNNER,
-		bundle: true,
-		platform: "node",
-		external: ["@signalapp/sqlcipher"],
-		logLevel: "error",
-	});
+	const script = bundle("input-runner");
 	let crashes = 0;
 	for (let from = 0; from < count; ) {
-		const crashed = await firstCrash(from, count);
+		const crashed = await firstCrash(script, from, count);
 		if (crashed === null) break;
 		console.error(`Input ${crashed} (${inputFor(crashed).kind}) crashed or passed a cap`);
 		crashes++;

@@ -4,6 +4,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { bundle } from "./bundle";
 import { stressFaults } from "./faults";
+import { stressInputs } from "./inputs";
 import { makeSampleArchive } from "./inspect";
 import { stressKills } from "./kills";
 
@@ -30,6 +31,7 @@ const PARTS: Record<string, (folder: string) => Promise<Figures>> = {
 	kills: async (folder) => stressKills(210, folder, await makeSampleArchive(folder)),
 	faults: async (folder) =>
 		stressFaults({ writeStride: 1, damageRounds: 25 }, folder, await makeSampleArchive(folder)),
+	inputs: () => stressInputs(12_000),
 	archive: largeArchive,
 };
 

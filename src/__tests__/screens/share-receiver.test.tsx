@@ -1,12 +1,10 @@
 import { readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { disk } from "expo-file-system";
 import { systemLinks } from "expo-linking";
-import { ExpoRoot } from "expo-router";
-import { getMockContext } from "expo-router/build/testing-library/mock-config";
 import { otherApp, ShareIntentModule } from "expo-share-intent";
-import { AppState, Platform } from "react-native";
+import { Platform } from "react-native";
 import { requireLibrary } from "@/scripts/require-library";
 import { getBlocks } from "@/src/actions/blocks";
 import { getEntry, listEntries } from "@/src/actions/entries";
@@ -16,26 +14,22 @@ import { biometrics } from "@/src/device/biometrics";
 import { scratch } from "@/src/device/scratch";
 import { webPage } from "@/src/device/web-page";
 import type { Library } from "@/src/stores/library";
+import { enterPin, eventually, launch, seen, settle, tap } from "../support/app";
 import { freshPhoneStorage } from "../support/phone";
+import { controlAppState } from "../support/presence";
 import { responseOf, TIDE_PAGE } from "../support/web-page";
 
-const PATIENCE = { timeout: 60_000 };
 const PHOTO = { name: "Pond.jpg", mimeType: "image/jpeg", width: 40, height: 30, text: "heron" };
 const PDF = { name: "Lease 100%.pdf", mimeType: "application/pdf", pages: ["heron"] };
 const MEMO = { name: "Memo.m4a", mimeType: "audio/mp4", seconds: 4, text: "heron" };
 const VIDEO = { name: "Trip.mp4", mimeType: "video/mp4", text: "heron" };
 
-const stateListeners = new Set<(state: string) => void>();
+let become: (state: string) => void;
 /** A second connection to the app's library, to see what was stored. */
 let library: Library;
 
-const launch = () => render(<ExpoRoot context={getMockContext("./app")} location="/" />);
-const seen = (text: string | RegExp) => screen.findByText(text, {}, PATIENCE);
-const tap = async (name: string) =>
-	fireEvent.press(await screen.findByRole("button", { name }, PATIENCE));
-const titleField = (title: string) => screen.findByDisplayValue(title, {}, PATIENCE);
+const titleField = (title: string) => eventually(() => screen.getByDisplayValue(title));
 const share = (send: () => void) => act(async () => send());
-const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 50)));
 const entries = async () => (await listEntries(library)).items;
 const plaintextCopies = () =>
 	disk
@@ -48,20 +42,13 @@ async function running() {
 }
 
 async function moveThrough(...states: string[]) {
-	for (const state of states) {
-		await act(async () => {
-			for (const listener of stateListeners) listener(state);
-		});
-	}
+	for (const state of states) await act(async () => become(state));
 }
 
 describe.each(["ios", "android"])("on %s", (platform) => {
 	beforeEach(async () => {
 		jest.replaceProperty(Platform, "OS", platform);
-		jest.spyOn(AppState, "addEventListener").mockImplementation((_, listener) => {
-			stateListeners.add(listener);
-			return { remove: () => stateListeners.delete(listener) };
-		});
+		become = controlAppState();
 		jest.spyOn(webPage, "get").mockRejectedValue(new TypeError("Network request failed"));
 		jest.spyOn(webPage, "isOffline").mockResolvedValue(true);
 		otherApp.reset();
@@ -106,7 +93,7 @@ describe.each(["ios", "android"])("on %s", (platform) => {
 			await moveThrough("background", "active");
 			await tap("Save");
 		}
-		await waitFor(() => expect(screen.queryByText("Preview")).toBeNull(), PATIENCE);
+		await eventually(() => expect(screen.queryByText("Preview")).toBeNull());
 		await moveThrough("background", "active");
 		await settle();
 		expect((await entries()).map(({ title }) => title)).toEqual(["Second", "First"]);
@@ -135,7 +122,7 @@ describe.each(["ios", "android"])("on %s", (platform) => {
 		jest.useRealTimers();
 		expect([await entries(), plaintextCopies().length]).toEqual([[], 3]);
 
-		for (const name of ["1", "1", "1", "1", "Unlock"]) await tap(name);
+		await enterPin("1111", "Unlock");
 		await seen("Saved 3 files");
 		const [notebook, ...others] = await entries();
 		const blocks = await getBlocks(library, notebook.id);

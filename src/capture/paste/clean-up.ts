@@ -2,7 +2,7 @@ import type { Steps } from "@/src/markdown/steps";
 import { dotBulletsToLists, longDashesToRules } from "./rules/bullets";
 import { dropDeadCitations, unwrapNames } from "./rules/citations";
 import { dropCautions, fenceCodeWidgets } from "./rules/code-widgets";
-import { lengthenOuterFences, unglueClosingFences, unglueLabels } from "./rules/fences";
+import { lengthenOuterFences, unglueFenceLines, unglueLabels } from "./rules/fences";
 import { restoreFormulaBrackets } from "./rules/formulas";
 import {
 	dropInvisibles,
@@ -20,7 +20,7 @@ import { dropTracking } from "./rules/tracking";
 const RULES: ((text: string) => string | Steps<string>)[] = [
 	unifyLineEndings,
 	exposeFences,
-	unglueClosingFences,
+	unglueFenceLines,
 	lengthenOuterFences,
 	unglueLabels,
 	fenceCodeWidgets,

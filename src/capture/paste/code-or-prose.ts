@@ -11,15 +11,19 @@ const CODE_SIGNS = [
 	/^(?:await |new )?[\w$.:!>-]+\(.*\)$|\) :- |^\S+-[->]>/,
 	/^(?:def|class|import|from|const|let|var|val|func|function|fn|fun|package|using|public|private|export|interface|struct|enum|async|local|library|require|resource|graph|flowchart)\b.*[^.!?]$/,
 	/^(?:for|if|while|with) .*(?::|; ?(?:do|then))$/,
-	/^(?:SELECT|INSERT|UPDATE|DELETE|CREATE|ALTER|DROP|WITH|FROM|RUN|COPY)\b/,
+	/^(?:SELECT|INSERT|UPDATE|DELETE|CREATE|ALTER|DROP|WITH|FROM|RUN|COPY)\b(?!.*[a-z]\.$)/,
 	/^(?:\$|sudo|apt|apt-get|brew|npm|npx|yarn|pnpm|pip3?|python3?|node|cargo|git|docker|kubectl|curl|wget|ssh|cd|ls|cp|mv|rm|mkdir|chmod|tar|cat|grep|find|echo) .*[^.!?]$/,
 	/^[a-z][\w.-]* (?:\S+ )*--?[a-z].*[^.!?]$/,
 	/^(?:#!|#include|<[!?a-z]|@\w+|\\[a-z]+[{[]|[A-Z][a-z]+-[A-Z][a-z]+[A-Za-z]*(?: [-|$]|$)|\$\w+ ?=|[{[]\s*")/,
 ];
 
+const SHELL = /^(?:bash|sh|shell|zsh|console|cmd|powershell)$/;
+
 /** Whether a line shows positive signs of being code. */
-export function looksLikeCode(line: string): boolean {
+export function looksLikeCode(line: string, language: string | null = null): boolean {
 	const sample = line.trim().slice(0, SAMPLE);
+	// No list holds every command.
+	if (SHELL.test(language ?? "") && /^[a-z.~/]\S* .*[^.!?:]$/.test(sample)) return true;
 	return CODE_SIGNS.some((sign) => sign.test(sample));
 }
 
@@ -33,10 +37,9 @@ const ONLY_WORDS = /^[^=<>{}[\]|\\$;_@]*$/;
 const STATEMENT =
 	/^(?:End|Next|Dim|Sub|Set|Select|From|Where|Host)\b(?! [sS]teps| up)|^\w+[.(-](?!js )\w|,$/;
 
-const MARKDOWN = /^(?:markdown|md)$/;
 /** Languages whose lines may be mere words. */
 const WORDY =
-	/^(?:|text|txt|plaintext|markdown|md|csv|mermaid|gherkin|vb|vba|vbnet|applescript|apache|conf|gitignore|console|http|diff|latex|tex)$/;
+	/^(?:|text|txt|plaintext|csv|mermaid|gherkin|vb|vba|vbnet|applescript|apache|conf|gitignore|console|http|diff|latex|tex)$/;
 /** Languages with `Key: value` lines. */
 const KEYED = /^(?:yaml|yml|http|makefile|properties|asm|assembly)$/;
 
@@ -51,7 +54,6 @@ function isSentence(words: string, language: string, afterBlank: boolean): boole
 
 /** A heading or list item, which has no full stop to show what it is. */
 function isCaption(words: string, language: string, afterBlank: boolean): boolean {
-	if (MARKDOWN.test(language)) return false;
 	if (WORDY.test(language) && !afterBlank) return /^[^ -~─-╿]{1,3} .* .* |^\d\. /.test(words);
 	if (words.startsWith("- ")) return afterBlank && !/^(?:yaml|yml|diff)$/.test(language);
 	return OPENS_LIKE_PROSE.test(words) && ONLY_WORDS.test(words) && !STATEMENT.test(words);
@@ -61,7 +63,11 @@ function readsAsProse(line: string, language: string, afterBlank: boolean): bool
 	if (BULLET.test(line)) return true;
 	if (NOT_PROSE.test(line)) return false;
 	const words = line.slice(0, SAMPLE).replace(/`[^`]*`/g, "Name");
-	if (KEYED.test(language) && /^(?!Note|Tip)[\w.-]+: \S/.test(words)) return false;
+	if (
+		KEYED.test(language) &&
+		/^(?!Note|Tip|Example|Explanation|Important|Warning)[\w.-]+: \S/.test(words)
+	)
+		return false;
 	const endsSentence = SENTENCE_END.test(line.trimEnd().slice(-12));
 	// Where a long line was cut for reading, it may end like code by chance.
 	if (looksLikeCode(line.length > SAMPLE && endsSentence ? `${words.slice(0, 80)}.` : words))
@@ -83,8 +89,20 @@ const CONTINUES_CODE = /^(?:[ \t]+[^\s•◦\d*-]|<\/|[}\])]|(?:end|fi|done)$)/;
 const continuesCode = (line: string, language: string): boolean =>
 	CONTINUES_CODE.test(line) || (KEYED.test(language) && /^ +- /.test(line));
 
+export const isMarkdown = (language: string | null): boolean =>
+	/^(?:markdown|mdx?)$/i.test(language ?? "");
+
+/** A selection shows Markdown's marks only in a sample of it, so that ends with the last mark. */
+function markdownLength(lines: string[]): number {
+	const last = lines.findLastIndex((line) => /^\s*(?:#{1,6} |[-*>] |\||```)|\*\*|\]\(/.test(line));
+	if (last >= 0 && !lines[last]?.startsWith("#")) return last + 1;
+	// A heading keeps the paragraph under it.
+	return Math.min(lines.length, nearestFilled(lines, last + 1, 1) + 1);
+}
+
 /** Guesses where unfenced code that begins at `lines[0]` ends, and gives its number of lines. */
 export function* codeLength(lines: string[], language: string): Steps<number> {
+	if (isMarkdown(language)) return markdownLength(lines);
 	let end = 0;
 	let awaited: string | null = null;
 	let endIfUnclosed: number | null = null;
@@ -93,7 +111,7 @@ export function* codeLength(lines: string[], language: string): Steps<number> {
 		if (isBlank(line)) continue;
 		const afterBlank = at > end;
 		// After a gap, `# Words` is a heading when prose follows it, and otherwise a comment.
-		const isHash = afterBlank && /^#{1,6} /.test(line) && !MARKDOWN.test(language);
+		const isHash = afterBlank && /^#{1,6} /.test(line);
 		const judged = isHash ? nearestFilled(lines, at + 1, 1) : at;
 		const isProse =
 			at > 0 &&

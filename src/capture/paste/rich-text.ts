@@ -1,11 +1,12 @@
 import { OwnerError } from "@/src/utils/errors";
 import { htmlToMarkdown } from "../html/to-markdown";
 import { looksLikeCode } from "./code-or-prose";
+import { bannerOn } from "./widget-words";
 
 /** Each kind of structure, as HTML writes it and as Markdown does. */
 const STRUCTURES: [html: RegExp, markdown: RegExp][] = [
 	[/<pre[\s>]/i, /^[ >]{0,40}(?:```|~~~)/m],
-	[/<table[\s>]/i, /\| ?:?-{2}|-{2}:? ?\|/],
+	[/<table[\s>]/i, /\| ?:?-[-:|]|-{2}:? ?\||\| - \|/],
 	[
 		/<math[\s>]|data-(?:math|latex|tex)|math\/tex/i,
 		/\$\$|\\[([]|\$[^\s$][^$\n]{0,200}(?<!\s)\$(?!\d)/,
@@ -17,6 +18,9 @@ const STRUCTURES: [html: RegExp, markdown: RegExp][] = [
 	[/<a\s/i, /\[(?!http|www\.)[^[\]\n]{1,200}\](?:\(|: ?http)/],
 ];
 
+/** Text with these is Markdown already, unless they are inside code, where they survive. */
+const SOURCE_MARKS = /^ {0,12}(?:#{1,6} |```)/m;
+
 /** Converting is one step that cannot pause, so more than this would freeze the screen. */
 const LONGEST_HTML = 3_000_000;
 const WORDS_SAMPLED = 200;
@@ -27,8 +31,9 @@ function keepsTheWords(markdown: string, text: string): boolean {
 		.split(/[\s!-/:-@[-`{-~]+/)
 		.filter((word) => word.length > 2 && !/\d/.test(word));
 	const step = Math.ceil(words.length / WORDS_SAMPLED);
-	const sample = words.filter((_, at) => at % step === 0);
-	return sample.filter((word) => markdown.includes(word)).length >= sample.length * 0.4;
+	const sample = words.filter((word, at) => at % step === 0 && bannerOn(word)?.rest !== "");
+	const missing = sample.filter((word) => !markdown.includes(word));
+	return missing.length <= Math.max(2, sample.length * 0.6);
 }
 
 /** Terminals and file viewers put whatever they show, prose too, in one bare `<pre>`. */
@@ -54,10 +59,12 @@ export function richerMarkdown(pasted: string, html: string | null): string | nu
 	// Asked for HTML when there is none, a phone hands back the text.
 	if (html.replace(/\r\n?/g, "\n").includes(text.trim()) && /<[a-z]/i.test(text)) return null;
 	const lacking = STRUCTURES.filter(([tag, syntax]) => tag.test(html) && !syntax.test(text));
-	if (lacking.length === 0) return null;
+	// Beside a code widget's button, any fences in the text are part of the code.
+	const hasWidget = /<pre[\s>]/i.test(html) && /<button[\s>]/i.test(html) && /^Copy/m.test(text);
+	if (lacking.length === 0 && !hasWidget) return null;
 	const markdown = convert(html);
-	const isRicher = lacking.some(([, syntax]) => syntax.test(markdown));
-	return isRicher && keepsTheWords(markdown, text) && !isOnlyPreformatted(markdown, text)
-		? markdown
-		: null;
+	const gains = hasWidget || lacking.some(([, syntax]) => syntax.test(markdown));
+	const loses = SOURCE_MARKS.test(text) && !SOURCE_MARKS.test(markdown);
+	const isFaithful = !loses && keepsTheWords(markdown, text) && !isOnlyPreformatted(markdown, text);
+	return gains && isFaithful ? markdown : null;
 }

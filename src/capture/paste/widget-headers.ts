@@ -1,6 +1,6 @@
 import type { Steps } from "@/src/markdown/steps";
 import { isBlank, nearestFilled, type Page } from "./code-lines";
-import { looksLikeCode } from "./code-or-prose";
+import { isMarkdown, looksLikeCode } from "./code-or-prose";
 import { isPause } from "./pacing";
 import { bannerOn, isCaution, isGluedBanner, saysCopy } from "./widget-words";
 
@@ -90,7 +90,7 @@ export function stretchBelow({ lines, kinds }: Page, header: Header, limit: numb
 	const indent = lines[first]?.startsWith(header.indent) ? header.indent : "";
 	const code = glued ? [glued] : [];
 	let at = first + code.length;
-	for (; at < limit && kinds[at] !== "open"; at++) {
+	for (; at < limit && (kinds[at] !== "open" || isMarkdown(header.language)); at++) {
 		const line = lines[at] ?? "";
 		if (isCaution(line) || !(line.startsWith(indent) || isBlank(line))) break;
 		code.push(line.slice(indent.length));

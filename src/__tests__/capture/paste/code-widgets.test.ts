@@ -101,6 +101,7 @@ describe("the end of bare code is found", () => {
 		"Step 2: Install the tools",
 		"Using std::vector instead",
 		"Node.js version",
+		"UPDATE your settings afterwards.",
 		"## Next steps\n\nRead the manual.",
 		"- It is short\n- It is quick",
 		"**Note:** it is slow",
@@ -111,6 +112,13 @@ describe("the end of bare code is found", () => {
 		expect(clean(`python\nCopy\nEdit\nx = 1\n\n${prose}`)).toBe(
 			`${fence("python", "x = 1")}\n\n${prose}`,
 		);
+	});
+
+	test("a Markdown sample ends with its last mark", () => {
+		const sample = `# Birdlog\n\nIt counts birds.\n\n${fence("sh", "birdlog")}\n\n## Licence\n\nFree to use.`;
+		expect(fencesOf(clean(`markdown\nCopy code\n${sample}\n\nSave it.`))).toEqual([
+			["markdown", sample],
+		]);
 	});
 
 	test("one widget ends at the next", () => {
@@ -164,6 +172,8 @@ test.each([
 		`${fence("sql", "SELECT 1")}\n\nDone.`,
 	],
 	["total = add(1, 2)\nCopy code\n\nDone.", "total = add(1, 2)\n\nDone."],
+	["```sql Copy code\nSELECT 1\n```", fence("sql", "SELECT 1")],
+	["Bash\n\nsystemctl restart web\nDone.", `${fence("bash", "systemctl restart web")}\n\nDone.`],
 	["```\nsqlCopy codeSELECT 1\n```", fence("sql", "SELECT 1")],
 	["```sql\nsqlCopySELECT 1\n```", fence("sql", "SELECT 1")],
 	["```\ncCopyEdit#include <a.h>\n```", fence("c", "#include <a.h>")],

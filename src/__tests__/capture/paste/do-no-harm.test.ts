@@ -44,6 +44,7 @@ const CLEAN = [
 	"Before:\n| A | B |\n|:-:|--:|\n| `a \\| b` | 2 |\n## After",
 	"| A | B |\n|---|---|\n| 1 | 2 |\n\n| C | D |\n|---|---|\n| 3 | 4 |",
 	"| Key | Name |\n|---|---|\n| ` | backtick ` |",
+	"| A | B |\n|---|---|\n| 1 | 2 |\n> A note",
 	"A | B\n--|--\n1 | 2",
 	"This | that\n---",
 	"Name:\tAnn\nTown:\tOslo",

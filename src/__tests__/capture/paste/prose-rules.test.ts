@@ -31,6 +31,7 @@ test.each([
 	["[span_0](start_span)Cork floats[span_0](end_span).", "Cork floats."],
 	["Cork floats[citation:3][citation:7].", "Cork floats."],
 	["Cork floats.[web:1][web:2]", "Cork floats."],
+	["Cork floats.\ue200cite\ue202turn0search1", "Cork floats."],
 	["Cork floats[^1^].", "Cork floats."],
 	["It costs $5[cite: 1] or $10.", "It costs $5 or $10."],
 	["Use `a[cite: 1]`[cite: 2].", "Use `a[cite: 1]`."],
@@ -67,7 +68,7 @@ test.each([
 
 test.each([
 	["<thinking>\nShort.\n\n# Plan\n</thinking>\nUse two cups.", "Use two cups."],
-	["<think>Short.</think>Use two cups.", "Use two cups."],
+	["  <think>Short.</think>Use two cups.", "Use two cups."],
 	["<think> Short. </think> Use two cups.", "Use two cups."],
 	["<think>\n\n</think>\n\nUse two cups.", "Use two cups."],
 	["<think>\n```js\ngo()\n```\n</think>\nUse two cups.", "Use two cups."],
@@ -135,6 +136,7 @@ describe("tables", () => {
 			`Before:\n\n${table}\n\nAfter.`,
 			`Before:\n${table}\nAfter.`,
 			`- Before:\n${table}\nAfter.`,
+			`1. Before:\n${within("  ")}\n\nAfter.`,
 			`1. Before:\n${within("   ")}\n   After.\n2. More`,
 			`1. Before:\n\n${within("    ")}\n\nAfter.`,
 		]) {
@@ -256,6 +258,14 @@ describe("tables", () => {
 		],
 	])("%j", (pasted, rows) => {
 		expect(tablesOf(clean(pasted))).toEqual([rows]);
+	});
+
+	test.each([
+		["name | qty\npear | 3", "name,qty;pear,3"],
+		["| a | b |\n| 1 | 2\n| 3 | 4", "a,b;1,2;3,4"],
+		['A\tB\tC\n1\t"two\nlines"\t3', "A,B,C;1,two<br>lines,3"],
+	])("%j", (pasted, rows) => {
+		expect(tablesOf(clean(pasted))[0].join(";")).toBe(rows);
 	});
 
 	test("two tables that touch are parted", () => {

@@ -116,6 +116,11 @@ describe("the clipboard's HTML", () => {
 			"One.\nTwo at https://a.org/x",
 			'<p>One.<br>Two at <a href="https://a.org/x">https://a.org/x</a></p>',
 		],
+		[
+			"source lines in a table",
+			"# Moss\n- *soft*",
+			"<table><tr><td>1<td># Moss<tr><td>2<td>- *soft*</table>",
+		],
 		["something else", "Moss grows on north roofs", "<h1>Sign in</h1>"],
 		["nested past the limit", "Moss", `${"<div>".repeat(600)}<h1>Moss</h1>`],
 	])("is ignored when it is %s", (_, text, html) => {
@@ -149,6 +154,11 @@ describe("the clipboard's HTML", () => {
 			fence("rust", "let a = 1;"),
 		],
 		["软木很轻\n它会浮起来", "<h3>软木很轻</h3><p>它会浮起来</p>", "### 软木很轻\n\n它会浮起来"],
+		[
+			"md\nCopy code\n```sh\nls\n```",
+			'<pre><button>Copy code</button><code class="language-md">```sh\nls\n```</code></pre>',
+			"````md\n```sh\nls\n```\n````",
+		],
 		["", "<p>Only <b>here</b></p>", "Only **here**"],
 	])("is used for the structure that %j lacks", (text, html, markdown) => {
 		expect(draft(text, html).cleaned.markdown.trim()).toBe(markdown);

@@ -4,6 +4,7 @@ import { replaceInProse } from "../prose";
 /** Markers that mean nothing outside the chat that made them. Some arrive with brackets escaped. */
 const DEAD_MARKERS = [
 	/\ue200[^\ue200\ue201\n]{0,2000}\ue201/,
+	/\ue200(?:file)?cite(?:\ue202turn\w{1,20}){1,40}/,
 	/(?:file)?cite ?(?:turn\d{1,3}[a-z]{1,12}\d{1,4}(?:L\d+-L\d+)?){1,40}/,
 	/(?:&#8203;)?:?contentReference\\?\[oaicite:\d{1,4}\\?\]\{index=\d{1,4}\}/,
 	/【[^【】†\n]{1,60}†[^【】\n]{0,200}】(?!\()/,

@@ -46,7 +46,7 @@ function opensBareCode(page: Page, header: Header, limit: number): boolean {
 	const { code, hasFooter } = stretchBelow(page, header, limit);
 	if (glued || (language !== null && saysCopy(labels))) return true;
 	const hasCode =
-		hasFooter || looksLikeCode(code.find((line) => !/^(?:#|\/\/|--) /.test(line)) ?? "");
+		hasFooter || looksLikeCode(code.find((line) => !/^(?:#|\/\/|--) /.test(line)) ?? "", language);
 	if (!hasCode) return false;
 	if (language === null) return saysCopyCode(labels) || (saysCopy(labels) && labels.length > 1);
 	// Below other code, `python` or `env` alone is a command.

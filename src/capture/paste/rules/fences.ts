@@ -1,19 +1,21 @@
 import type { Steps } from "@/src/markdown/steps";
 import { type Fence, fenceOn, isBlank, matchesFence, pageOf } from "../code-lines";
+import { isMarkdown } from "../code-or-prose";
 import { isPause, mapInSteps } from "../pacing";
-import { bannerOn, isGluedBanner, saysCopyCode } from "../widget-words";
+import { bannerOn, isGluedBanner } from "../widget-words";
 
-/** A label stuck to a closing fence stops it closing. */
-export function unglueClosingFences(text: string): string {
-	return text.replace(/^( {0,12}`{3,9}) ?([^`\n]{4,20})$/gm, (line, fence, words) =>
-		saysCopyCode([words]) ? fence : line,
-	);
+/** A label stuck to a fence's own line stops it closing, or spoils its language. */
+export function unglueFenceLines(text: string): string {
+	return text.replace(/^( {0,12}`{3,9}) ?([^`\n]{4,30})$/gm, (line, fence, words) => {
+		const banner = bannerOn(words);
+		return banner?.rest === "" && isGluedBanner(banner) ? fence + (banner.language ?? "") : line;
+	});
 }
 
 /** In a Markdown sample, a bare fence with a gap above it and code below it starts a block. */
 function opensSample(outer: Fence, above = "", below = ""): boolean {
 	const isIntroduced = isBlank(above) || above.endsWith(":");
-	return /^(?:markdown|md|mdx)$/i.test(outer.info) && isIntroduced && !isBlank(below);
+	return isMarkdown(outer.info) && isIntroduced && !isBlank(below);
 }
 
 /** Lengthens a fence that holds fences of its own length, provided that all of them pair up. */

@@ -7,6 +7,7 @@ import { cellsOf, isBordered, isSeparator, leadOf, PIPE, tableRow } from "../tab
 const ROWS_JUDGED = 50;
 const SOUND_MARK = /^\s*:?-+:?\s*$/;
 const STARTS_BLOCK = /^[ \t>]*(?:$|#{1,6} |[-*+] |\d{1,9}[.)] |-{3}|\*{3})/;
+const CONTAINER = /^\s*(?:>|[-*+] |\d{1,9}[.)] )/;
 const DRAWN_BORDER = /^\s*\+[-=]{2}/;
 
 /** A table splits its rows before it reads code or formulas, so their pipes need a backslash. */
@@ -37,14 +38,15 @@ function looksLikeTable(all: string[]): boolean {
 	if (header.length < 2 || body.length === 0) return false;
 	// The bars of |x| + |y| leave an operator where a heading would be.
 	if (header.some((cell) => /^\s*[-+=<>≤≥×·](?:\s|$)/.test(cell))) return false;
-	if (rows.every(isBordered)) return body.some((row) => row.length === header.length);
+	if (isBordered(rows[0] ?? "")) return body.some((row) => row.length === header.length);
 	const isHeading = (cell: string): boolean =>
 		/^\s*(?:\*\*)?[^\sa-z$./-].{0,40}$/.test(cell) &&
 		!/=|\([^)]*$/.test(cell) &&
 		!looksLikeCode(cell);
-	return (
-		body.length > 1 && header.every(isHeading) && body.every((row) => row.length === header.length)
-	);
+	if (body.some((row) => row.length !== header.length)) return false;
+	const hasFigures = body.every((row) => row.some((cell) => /^ ?[$€£]?\d[\d.,]*%? ?$/.test(cell)));
+	if (header.every(isHeading)) return hasFigures || body.length > 1;
+	return hasFigures && header.every((cell) => /^ ?[a-z_]{2,30} ?$/.test(cell));
 }
 
 /** `rows` starts with the header, and holds the separator if there is one. */
@@ -74,17 +76,19 @@ function* repairTable([first = "", ...rest]: string[]): Steps<string[]> {
 	];
 }
 
+const startsWithPipe = (line: string): boolean => line[leadOf(line).length] === "|";
+const hasPipe = (line: string): boolean => escapeInnerPipes(line).search(PIPE) >= 0;
+
 /** The line after the table whose header is at `start`, or `start` when none begins there. */
 function* tableEnd(lines: string[], start: number): Steps<number> {
 	const header = lines[start] ?? "";
 	if (!header.includes("|") || isSeparator(header)) return start;
 	const above = lines[start - 1] ?? "";
 	const hasSeparator = isSeparator(lines[start + 1]);
-	const followsRow = isBordered(header) ? isBordered(above) : above.includes("|");
+	const followsRow = isBordered(header) ? startsWithPipe(above) : above.includes("|");
 	const isDrawn = DRAWN_BORDER.test(above) || DRAWN_BORDER.test(lines[start + 1] ?? "");
 	if (isDrawn || (followsRow && !hasSeparator)) return start;
-	const hasPipe = (line: string): boolean => escapeInnerPipes(line).search(PIPE) >= 0;
-	const isRow = isBordered(header) && !hasSeparator ? isBordered : hasPipe;
+	const isRow = isBordered(header) && !hasSeparator ? startsWithPipe : hasPipe;
 	const startsNext = (below = ""): boolean => below.includes("---") && isSeparator(below);
 	let end = start + (hasSeparator ? 2 : 1);
 	while (isRow(lines[end] ?? "") && !startsNext(lines[end + 1])) {
@@ -95,13 +99,13 @@ function* tableEnd(lines: string[], start: number): Steps<number> {
 
 function* repairTables(lines: string[]): Steps<string[]> {
 	const result: string[][] = [];
-	let inContainer = false;
+	let containerWidth = 0;
 	for (let at = 0; at < lines.length; at++) {
 		const line = lines[at] ?? "";
 		if (isPause(at)) yield;
 		const end = yield* tableEnd(lines, at);
 		if (end === at) {
-			inContainer ||= /^\s*(?:>|[-*+] |\d{1,9}[.)] )/.test(line);
+			containerWidth = CONTAINER.exec(line)?.[0].length ?? containerWidth;
 			result.push([line]);
 			continue;
 		}
@@ -109,11 +113,12 @@ function* repairTables(lines: string[]): Steps<string[]> {
 			.replace(/[^\s>]/g, " ")
 			.trimEnd();
 		// A table may interrupt a paragraph, but not one in a list or quote that it stands outside.
-		if (inContainer && !leadOf(line)) result.push([gap]);
+		if (leadOf(line).length < containerWidth) result.push([gap]);
 		result.push(yield* repairTable(lines.slice(at, end)));
 		// A line of text directly below would become its last row.
-		if (!STARTS_BLOCK.test(lines[end] ?? "")) result.push([gap]);
-		inContainer = false;
+		const below = lines[end] ?? "";
+		if (!STARTS_BLOCK.test(below) && !below.startsWith(`${gap}>`)) result.push([gap]);
+		containerWidth = 0;
 		at = end - 1;
 	}
 	return result.flat();

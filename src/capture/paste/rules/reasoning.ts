@@ -1,7 +1,7 @@
 import type { Steps } from "@/src/markdown/steps";
 import { replaceInProse } from "../prose";
 
-const TAG = /<(\/?)(?:think|thinking|thought|reasoning)>/gi;
+const TAG = /(?:^ {1,3})?<(\/?)(?:think|thinking|thought|reasoning)>/gim;
 // Invisible characters are gone from the prose by now, so a NUL can mark each real tag.
 const OPENING = "\0(";
 const CLOSING = "\0)";

@@ -35,7 +35,18 @@ function tableEnd(rows: string[][], start: number): number {
 	return hasWholeRow && !isRagged ? end : start;
 }
 
-function* convertTables(lines: string[]): Steps<string[]> {
+/** A spreadsheet puts a cell that has several lines between quotes. */
+function joinQuotedCells(lines: string[]): string[] {
+	return lines
+		.join("\n")
+		.replace(/(?<=\t)"([^"\t\n]{0,500}\n[^"\t]{0,2000})"(?=\t|\n|$)/g, (_, cell) =>
+			cell.replaceAll("\n", "<br>"),
+		)
+		.split("\n");
+}
+
+function* convertTables(written: string[]): Steps<string[]> {
+	const lines = joinQuotedCells(written);
 	// Some apps end every row with a tab.
 	const endInTabs = lines.every((line) => !line.includes("\t") || line.endsWith("\t"));
 	const rows = yield* mapInSteps(lines, (line) =>
@@ -58,7 +69,7 @@ function* convertTables(lines: string[]): Steps<string[]> {
 		if (end < lines.length) result.push("");
 		at = end - 1;
 	}
-	return result;
+	return result.some((line, at) => line !== lines[at]) ? result : written;
 }
 
 export function tabsToTables(text: string): Steps<string> {
