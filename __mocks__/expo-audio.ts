@@ -57,6 +57,7 @@ class AudioRecorder extends EventEmitter {
 class AudioPlayer extends EventEmitter {
 	isLoaded = false;
 	playing = false;
+	timeControlStatus = "paused";
 	duration = 0;
 	currentTime = 0;
 
@@ -68,12 +69,12 @@ class AudioPlayer extends EventEmitter {
 			.then(({ seconds }) => seconds ?? Promise.reject())
 			.then(
 				(duration) => this.report({ isLoaded: true, duration }),
-				() => this.emit("playbackStatusUpdate", { error: "Source error" }),
+				() => this.emit("playbackStatusUpdate", { ...this, error: "Source error" }),
 			);
 	}
 
 	report(change: object) {
-		this.emit("playbackStatusUpdate", { ...Object.assign(this, change), didJustFinish: false });
+		this.emit("playbackStatusUpdate", { didJustFinish: false, ...Object.assign(this, change) });
 	}
 
 	play = () => this.report({ playing: true });

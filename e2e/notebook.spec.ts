@@ -1,5 +1,6 @@
 import type { Locator, Page } from "@playwright/test";
 import { button, openApp, readClipboard, row } from "./support/library";
+import { setTabVisible } from "./support/lock";
 import {
 	addImage,
 	addLocation,
@@ -132,7 +133,7 @@ test("a drag lands right on a scrolled page whose blocks have changed height", a
 	await expectTexts(page, ["Start", "One", "Four", "Two", "Three"]);
 });
 
-test("typing is saved after a pause, and at once on leaving", async ({ page }) => {
+test("typing is saved at once on leaving, and before Copy all", async ({ page }) => {
 	await chooseBlock(page, "Text");
 	await expect(page.getByRole("textbox", { name: "Text", exact: true })).toBeFocused();
 	await page.keyboard.type("Milk");
@@ -156,7 +157,24 @@ test("a new notebook that is left empty leaves no entry", async ({ page }) => {
 
 test("a notebook is tagged and deleted from its header", async ({ page }) => {
 	await addText(page, "Draft");
+	await button(page, "Tags").click();
+	await page.getByRole("dialog").getByRole("textbox").fill("Travel");
+	await page.keyboard.press("Enter");
+	await button(page, "Close").click();
+	await expect(button(page, "Show entries tagged travel")).toBeVisible();
 	await button(page, "Delete").click();
 	await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
 	await expect(page.getByText("Nothing saved yet")).toBeVisible();
+});
+
+test("typing is saved when the app goes to the background, before the pause is over", async ({
+	page,
+}) => {
+	const card = await addText(page, "Milk");
+	await card.getByText("Milk").click();
+	await page.clock.install();
+	await page.clock.pauseAt(Date.now() + 5000);
+	await page.keyboard.type(" and eggs");
+	await setTabVisible(page, false);
+	await expect(page.getByTestId("entry-row")).toContainText("Milk and eggs");
 });

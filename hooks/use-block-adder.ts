@@ -1,4 +1,5 @@
-import { useEffect, useState } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useEffect, useState } from "react";
 import { showToast } from "@/components/ui/toast";
 import { useLibrary } from "@/contexts/library";
 import { type BlockAdder, createBlockAdder } from "@/src/actions/notebook-adding";
@@ -23,12 +24,12 @@ function toastFailure({ state }: BlockAdder): void {
 export function useBlockAdder(editor: NotebookEditor): BlockAdder {
 	const library = useLibrary();
 	const [adder] = useState(() => createBlockAdder(library, DEVICES, editor));
-	useEffect(
-		() => () => {
-			adder.state.subscribe(() => toastFailure(adder));
-			adder.leave();
-		},
-		[adder],
+	useFocusEffect(
+		useCallback(() => {
+			adder.setInSight(true);
+			return () => adder.setInSight(false);
+		}, [adder]),
 	);
+	useEffect(() => () => void adder.state.subscribe(() => toastFailure(adder)), [adder]);
 	return adder;
 }

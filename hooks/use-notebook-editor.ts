@@ -20,7 +20,7 @@ async function leave(editor: NotebookEditor): Promise<void> {
 }
 
 /** Saves what is typed after a pause, when the app goes to the background, and on leaving. */
-export function useNotebookEditor(entryId: string, isNew: boolean): [NotebookEditor, Typing] {
+export function useNotebookEditor(entryId: string, isNew: boolean): NotebookEditor {
 	const library = useLibrary();
 	const [editor] = useState(() => createNotebookEditor(library, entryId, isNew));
 	useEffect(() => {
@@ -32,5 +32,10 @@ export function useNotebookEditor(entryId: string, isNew: boolean): [NotebookEdi
 			(wasAsked ? editor.leave() : leave(editor)).catch(() => {});
 		};
 	}, [editor]);
-	return [editor, useSyncExternalStore(editor.typing.subscribe, editor.typing.get)];
+	return editor;
+}
+
+/** Watches one part of the typing, so that a key redraws its own field and not the page. */
+export function useTyping<Part>({ typing }: NotebookEditor, pick: (all: Typing) => Part): Part {
+	return useSyncExternalStore(typing.subscribe, () => pick(typing.get()));
 }

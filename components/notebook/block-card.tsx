@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import type { MenuItem } from "@/components/ui/menu";
+import { useTyping } from "@/hooks/use-notebook-editor";
 import type { Found } from "@/hooks/use-notebook-find";
 import type { NotebookEditor } from "@/src/actions/notebook-editor";
 import type { Block } from "@/src/types/block";
@@ -16,7 +17,7 @@ import { TextBody } from "./text-body";
 import { VoiceBody } from "./voice-body";
 
 interface BlockCardProps {
-	block: Block;
+	stored: Block;
 	index: number;
 	count: number;
 	found: Found | undefined;
@@ -30,7 +31,7 @@ interface BlockCardProps {
 }
 
 export function BlockCard({
-	block,
+	stored,
 	index,
 	count,
 	found,
@@ -44,7 +45,9 @@ export function BlockCard({
 }: BlockCardProps): ReactNode {
 	const styles = useStyles();
 	const [isSeeking, setSeeking] = useState(false);
-	const { id, type } = block;
+	const { id, type } = stored;
+	const typed = useTyping(editor, ({ blocks }) => blocks[id]);
+	const block = { ...stored, ...typed };
 	const edit = (): void => onEdit(id);
 	function remove(): Promise<boolean> {
 		if (isEditing) onEdit(null);

@@ -4,7 +4,7 @@ import DraggableFlatList from "react-native-draggable-flatlist";
 import { Text } from "@/components/ui/text";
 import type { Arranging } from "@/hooks/use-block-arranging";
 import type { NotebookFind } from "@/hooks/use-notebook-find";
-import type { NotebookEditor, Typing } from "@/src/actions/notebook-editor";
+import type { NotebookEditor } from "@/src/actions/notebook-editor";
 import { SPACE } from "@/theme/sizes";
 import { BlockCard } from "./block-card";
 import { useBlockReveal } from "./use-block-reveal";
@@ -13,7 +13,6 @@ interface BlockListProps {
 	header: ReactElement;
 	arranging: Arranging;
 	editor: NotebookEditor;
-	typed: Typing["blocks"];
 	find: NotebookFind;
 	editingId: string | null;
 	onEdit: (blockId: string | null) => void;
@@ -23,7 +22,6 @@ export function BlockList({
 	header,
 	arranging: { blocks, move, remove },
 	editor,
-	typed,
 	find,
 	editingId,
 	onEdit,
@@ -38,7 +36,7 @@ export function BlockList({
 				const index = blocks.findIndex(({ id }) => id === item.id);
 				return (
 					<BlockCard
-						block={typed[item.id] ? { ...item, ...typed[item.id] } : item}
+						stored={item}
 						index={index}
 						count={blocks.length}
 						found={find.foundIn(item.id)}

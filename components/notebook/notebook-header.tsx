@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { DeleteDialog } from "@/components/entry-menu/delete-dialog";
+import { TagsSheet } from "@/components/reader/tags-sheet";
 import { Header } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
 import { goBack } from "@/hooks/navigation";
@@ -43,6 +44,7 @@ export function NotebookHeader({ entry, editor }: NotebookHeaderProps): ReactNod
 				disabled={!entry}
 				onPress={() => setOpen("delete")}
 			/>
+			{entry && open === "tags" && <TagsSheet entry={entry} onClose={close} />}
 			{entry && open === "delete" && (
 				<DeleteDialog entry={entry} onClose={close} onDeleted={goBack} />
 			)}

@@ -5,7 +5,6 @@ import { FindBar } from "@/components/markdown/find-bar";
 import { Button } from "@/components/ui/button";
 import { CenteredMessage } from "@/components/ui/centered-message";
 import { Header } from "@/components/ui/header";
-import { LeaveGuard } from "@/components/ui/leave-guard";
 import { Screen } from "@/components/ui/screen";
 import { useLibrary } from "@/contexts/library";
 import { goToLibrary } from "@/hooks/navigation";
@@ -54,7 +53,7 @@ function NotebookPage({
 	notebook: { entry, blocks },
 }: NotebookScreenProps & { notebook: Notebook }): ReactNode {
 	const library = useLibrary();
-	const [editor, typing] = useNotebookEditor(entryId, isNew);
+	const editor = useNotebookEditor(entryId, isNew);
 	const adder = useBlockAdder(editor);
 	const arranging = useBlockArranging(editor, blocks);
 	const find = useNotebookFind(entryId, blocks);
@@ -69,11 +68,6 @@ function NotebookPage({
 	return (
 		<Screen>
 			<NotebookHeader entry={entry} editor={editor} />
-			<LeaveGuard
-				when={typing.failure !== null}
-				title="Leave without saving?"
-				message="What you typed last could not be saved."
-			/>
 			{find.count > 0 && (
 				<FindBar
 					count={find.count}
@@ -85,16 +79,15 @@ function NotebookPage({
 			)}
 			<KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
 				<BlockList
-					header={<NotebookTitle entry={entry} typed={typing.title} onType={editor.typeTitle} />}
+					header={<NotebookTitle entry={entry} editor={editor} />}
 					arranging={arranging}
 					editor={editor}
-					typed={typing.blocks}
 					find={find}
 					editingId={editingId}
 					onEdit={setEditingId}
 				/>
 				<AddBar adder={adder} isEditing={editingId !== null} onEdit={setEditingId}>
-					<SaveFailure editor={editor} failure={typing.failure} />
+					<SaveFailure editor={editor} />
 				</AddBar>
 			</KeyboardAvoidingView>
 		</Screen>

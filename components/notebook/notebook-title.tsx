@@ -1,17 +1,19 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { UNTITLED } from "@/src/actions/notebook-editor";
+import { TagChips } from "@/components/reader/tag-chips";
+import { useTyping } from "@/hooks/use-notebook-editor";
+import { type NotebookEditor, UNTITLED } from "@/src/actions/notebook-editor";
 import { type Entry, MAX_TITLE_LENGTH } from "@/src/types/entry";
 import { SPACE } from "@/theme/sizes";
 import { GrowingField } from "./growing-field";
 
 interface NotebookTitleProps {
 	entry: Entry | null;
-	typed: string | undefined;
-	onType: (title: string) => void;
+	editor: NotebookEditor;
 }
 
-export function NotebookTitle({ entry, typed, onType }: NotebookTitleProps): ReactNode {
+export function NotebookTitle({ entry, editor }: NotebookTitleProps): ReactNode {
+	const typed = useTyping(editor, ({ title }) => title);
 	const stored = !entry || entry.title === UNTITLED ? "" : entry.title;
 	return (
 		<View style={styles.title}>
@@ -23,8 +25,9 @@ export function NotebookTitle({ entry, typed, onType }: NotebookTitleProps): Rea
 				maxLength={MAX_TITLE_LENGTH}
 				returnKeyType="done"
 				blurOnSubmit
-				onChangeText={(title) => onType(title.replace(/[\r\n]+/g, " "))}
+				onChangeText={(title) => editor.typeTitle(title.replace(/[\r\n]+/g, " "))}
 			/>
+			{entry && <TagChips tags={entry.tags} />}
 		</View>
 	);
 }

@@ -77,5 +77,5 @@ export function PdfViewer({ block, shape, firstPage, onClose }: PdfViewerProps):
 const useStyles = themedStyles((colors) => ({
 	desk: { flex: 1, backgroundColor: colors.card },
 	waiting: { flex: 1, justifyContent: "center", padding: SPACE.xxl },
-	place: { padding: SPACE.md },
+	place: { padding: SPACE.md, borderTopWidth: 1, borderTopColor: colors.rule },
 }));

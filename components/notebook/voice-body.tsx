@@ -1,4 +1,5 @@
 import Slider from "@react-native-community/slider";
+import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect, useState, useSyncExternalStore } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
@@ -30,7 +31,8 @@ export function VoiceBody({ block, onSeeking }: VoiceBodyProps): ReactNode {
 		player.state.get,
 	);
 	const [heldMs, setHeldMs] = useState<number | null>(null);
-	useEffect(() => (locked ? undefined : player.stop), [player, locked]);
+	const isInSight = useIsFocused() && !locked;
+	useEffect(() => (isInSight ? player.stop : undefined), [player, isInSight]);
 
 	const durationMs = block.durationMs ?? 0;
 	const isStopped = status === "stopped";

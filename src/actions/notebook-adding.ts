@@ -11,7 +11,7 @@ import { createSignal, type Signal } from "@/src/utils/signal";
 import { addLocationBlock, addTextBlock } from "./notebook";
 import type { NotebookEditor } from "./notebook-editor";
 import { addFileBlock } from "./notebook-files";
-import { stopPlayback } from "./notebook-playback";
+import { inSilence } from "./notebook-playback";
 import { saveRecording, startRecording } from "./recording";
 import { consumeFile } from "./temporary-files";
 
@@ -40,8 +40,8 @@ export interface BlockAdder {
 	pin(place: Coordinates): Promise<void>;
 	voice(): Promise<void>;
 	dismiss(): void;
-	/** A running recording is stopped and saved. A file that is being stored is finished. */
-	leave(): void;
+	/** Out of sight, a recording is stopped and saved. A file that is being stored is finished. */
+	setInSight(inSight: boolean): void;
 }
 
 const IDLE: Adding = { step: "idle" };
@@ -141,15 +141,14 @@ export function createBlockAdder(
 		askForPin: () => state.set({ step: "placing", afterNoFix: false }),
 		voice: () =>
 			attempt(() => {
-				stopPlayback();
 				state.set({ step: "working", label: "Starting the microphone" });
-				return write(record);
+				return inSilence(() => write(record));
 			}),
 		dismiss: () => state.set(IDLE),
-		leave() {
-			hasLeft = true;
+		setInSight(inSight) {
+			hasLeft = !inSight;
 			const current = state.get();
-			if (current.step === "recording") current.recording.stop();
+			if (hasLeft && current.step === "recording") current.recording.stop();
 		},
 	};
 }

@@ -3,6 +3,7 @@ import type { Block } from "@/src/types/block";
 import { messageFor } from "@/src/utils/errors";
 import { createQueue } from "@/src/utils/queue";
 import { createSignal, type Signal } from "@/src/utils/signal";
+import { requireFit } from "@/src/utils/text-limit";
 import { getBlocks, updateBlock } from "./blocks";
 import { createEntry, deleteEntry, getEntry, renameEntry } from "./entries";
 
@@ -101,7 +102,10 @@ export function createNotebookEditor(
 		typeInBlock(blockId, field, value) {
 			const fields = { [field]: value };
 			const blocks = { ...typing.get().blocks, [blockId]: fields };
-			typed(blockId, { blocks }, () => updateBlock(library, blockId, fields));
+			typed(blockId, { blocks }, () => {
+				requireFit("A block", value);
+				return updateBlock(library, blockId, fields);
+			});
 		},
 		async leave() {
 			const saved = await save();

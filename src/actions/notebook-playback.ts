@@ -21,11 +21,19 @@ export interface VoicePlayer {
 	seek(positionMs: number): Promise<void>;
 }
 
+/** One memo plays at a time. */
 let stopCurrent: (() => void) | undefined;
+let isSilenced = false;
 
-/** One memo plays at a time, and none while a new one is recorded. */
-export function stopPlayback(): void {
+/** Nothing plays during `work`. On iOS, playing would end a recording. */
+export async function inSilence<Result>(work: () => Promise<Result>): Promise<Result> {
 	stopCurrent?.();
+	isSilenced = true;
+	try {
+		return await work();
+	} finally {
+		isSilenced = false;
+	}
 }
 
 export function createVoicePlayer(
@@ -39,17 +47,20 @@ export function createVoicePlayer(
 	let playback: Playback | null = null;
 
 	function stop(): void {
-		run?.abort();
 		playback = null;
+		run?.abort();
 		update({ status: "stopped" });
 	}
 
 	function follow({ playing, positionMs, finished }: PlaybackState): void {
 		if (!playback) return;
-		if (playing) update({ status: "playing", positionMs });
-		// Also when the system pauses it, for a call or for headphones that were pulled out.
-		else if (finished || state.get().status === "playing") stop();
-		if (finished) update({ positionMs: 0 });
+		if (finished) {
+			stop();
+			update({ positionMs: 0 });
+		} else if (playing || state.get().status === "playing") {
+			// The system pauses it too: for a call, or when headphones are pulled out.
+			update({ status: playing ? "playing" : "stopped", positionMs });
+		}
 	}
 
 	async function start(signal: AbortSignal): Promise<void> {
@@ -73,7 +84,8 @@ export function createVoicePlayer(
 		state,
 		stop,
 		async play() {
-			stopPlayback();
+			if (isSilenced) return update({ failure: "Stop the recording to listen to this" });
+			stopCurrent?.();
 			stopCurrent = stop;
 			run = new AbortController();
 			const { signal } = run;

@@ -59,7 +59,7 @@ export async function recoverRecordings(
 	const { recordingEntryId } = await getSettings(library);
 	let outcome: "saved" | "lost" | null = recordingEntryId ? "lost" : null;
 	for (const file of await recorder.leftovers()) {
-		const playback = await devices.player.open(file);
+		const playback = await devices.player.open(file).catch(() => null);
 		playback?.close();
 		if (playback) {
 			const stillThere = recordingEntryId && (await getEntry(library, recordingEntryId));

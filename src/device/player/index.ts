@@ -1,6 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
-import { withinTime } from "@/src/utils/within-time";
-import { LOAD_LIMIT_MS, type Player } from "./contract";
+import type { Player } from "./contract";
+import { loadedDurationMs } from "./loading";
 
 export const player: Player = {
 	async open({ uri }, onChange) {
@@ -9,12 +9,13 @@ export const player: Player = {
 			{ uri },
 			{ updateInterval: 250, keepAudioSessionActive: true },
 		);
-		const loaded = new Promise<number | null>((resolve) => {
+		const loaded = new Promise<number | "failed">((resolve) => {
 			native.addListener("playbackStatusUpdate", (status) => {
-				if (status.error) resolve(null);
+				if (status.error) resolve("failed");
 				else if (status.isLoaded) resolve(status.duration);
 				onChange?.({
-					playing: status.playing,
+					// While it seeks, iOS is waiting to play.
+					playing: status.playing || status.timeControlStatus.startsWith("waiting"),
 					positionMs: status.currentTime * 1000,
 					finished: status.didJustFinish,
 				});
@@ -27,18 +28,14 @@ export const player: Player = {
 			native.release();
 		};
 
-		const seconds = await withinTime(LOAD_LIMIT_MS, loaded);
-		if (seconds === null) {
-			close();
-			return null;
-		}
+		const durationMs = await loadedDurationMs(loaded, close);
+		if (durationMs === null) return null;
 		return {
-			durationMs: Math.max(0, Math.round(seconds * 1000)),
+			durationMs,
 			async play() {
 				await setAudioModeAsync({ playsInSilentMode: true });
 				native.play();
 			},
-			pause: () => native.pause(),
 			seek: (positionMs) => native.seekTo(positionMs / 1000),
 			close,
 		};

@@ -1,9 +1,9 @@
-import { withinTime } from "@/src/utils/within-time";
-import { LOAD_LIMIT_MS, type Player } from "./contract";
+import type { Player } from "./contract";
+import { loadedDurationMs } from "./loading";
 
-function measure(audio: HTMLAudioElement): Promise<number | null> {
+function measure(audio: HTMLAudioElement): Promise<number | "failed"> {
 	return new Promise((resolve) => {
-		audio.onerror = () => resolve(null);
+		audio.onerror = () => resolve("failed");
 		audio.ondurationchange = () => {
 			// A browser's own recordings may state no length until their end has been sought.
 			if (Number.isFinite(audio.duration)) resolve(audio.duration);
@@ -15,8 +15,13 @@ function measure(audio: HTMLAudioElement): Promise<number | null> {
 export const player: Player = {
 	async open({ uri }, onChange) {
 		const audio = new Audio(uri);
-		const seconds = await withinTime(LOAD_LIMIT_MS, measure(audio));
-		if (seconds === null) return null;
+		const close = (): void => {
+			audio.onplay = audio.onpause = audio.ontimeupdate = null;
+			audio.removeAttribute("src");
+			audio.load();
+		};
+		const durationMs = await loadedDurationMs(measure(audio), close);
+		if (durationMs === null) return null;
 		audio.currentTime = 0;
 		const report = (): void =>
 			onChange?.({
@@ -26,17 +31,12 @@ export const player: Player = {
 			});
 		audio.onplay = audio.onpause = audio.ontimeupdate = report;
 		return {
-			durationMs: Math.round(seconds * 1000),
+			durationMs,
 			play: () => audio.play(),
-			pause: () => audio.pause(),
 			async seek(positionMs) {
 				audio.currentTime = positionMs / 1000;
 			},
-			close() {
-				audio.onplay = audio.onpause = audio.ontimeupdate = null;
-				audio.removeAttribute("src");
-				audio.load();
-			},
+			close,
 		};
 	},
 };
