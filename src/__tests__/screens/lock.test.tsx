@@ -1,0 +1,137 @@
+import { existsSync } from "node:fs";
+import { fileURLToPath } from "node:url";
+import { act, screen } from "@testing-library/react-native";
+import { SecurityLevel, sensor } from "expo-local-authentication";
+import { switcher } from "expo-screen-capture";
+import { engine } from "expo-speech";
+import { Modal, Platform } from "react-native";
+import { createEntry } from "@/src/actions/entries";
+import { createLockGuard } from "@/src/actions/lock";
+import { updateSettings } from "@/src/actions/settings";
+import { appPresence } from "@/src/device/app-state";
+import { whilePrompting } from "@/src/device/app-state/prompts";
+import { biometrics } from "@/src/device/biometrics";
+import { scratch } from "@/src/device/scratch";
+import type { Library } from "@/src/stores/library";
+import { enterPin, eventually, fill, launch, seen, settle, tap } from "../support/app";
+import { openTestLibrary } from "../support/library";
+import { freshPhoneStorage } from "../support/phone";
+import { controlAppState } from "../support/presence";
+
+const PIN = "2580";
+const SECRET = "A heron nests here.";
+const RealDate = Date;
+
+let library: Library;
+let entryId = "";
+let become: ReturnType<typeof controlAppState>;
+let skippedMs = 0;
+
+class SkippingDate extends RealDate {
+	constructor(moment = RealDate.now() + skippedMs) {
+		super(moment);
+	}
+}
+
+async function leaveFor(ms: number) {
+	await act(async () => become("background"));
+	expect(screen.queryAllByText(/heron/)).toEqual([]);
+	skippedMs += ms;
+	await act(async () => become("active"));
+}
+
+async function unlockedAt(location: string) {
+	launch(location);
+	await enterPin(PIN, "Unlock");
+}
+
+describe.each(["ios", "android"])("on %s", (platform) => {
+	beforeEach(async () => {
+		jest.spyOn(performance, "now").mockImplementation(() => RealDate.now() + skippedMs);
+		globalThis.Date = SkippingDate;
+		skippedMs += 60_000;
+		jest.replaceProperty(Platform, "OS", platform);
+		become = controlAppState();
+		sensor.reset();
+		engine.reset();
+		library = await openTestLibrary(freshPhoneStorage());
+		entryId = await createEntry(library, { kind: "answer", title: "Nest", bodyMd: SECRET });
+		await createLockGuard(library, appPresence, biometrics).setPin(PIN, null);
+	});
+
+	afterEach(async () => {
+		await settle();
+		screen.unmount();
+		await library.close();
+		globalThis.Date = RealDate;
+	});
+
+	test("a cold start mounts no content, and five wrong PINs earn a wait", async () => {
+		launch(`/entry/${entryId}`);
+		for (let i = 0; i < 5; i++) await enterPin("1111", "Unlock");
+		await seen(/^Try again in 0:(30|2\d)/);
+		expect(screen.getByRole("button", { name: "2" })).toBeDisabled();
+		expect(JSON.stringify(screen.toJSON())).not.toMatch(/heron|Nest/);
+		expect(platform === "ios" ? switcher.blur === 1 : switcher.secure).toBe(true);
+		expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(platform === "android" ? 1 : 0);
+
+		skippedMs += 30_000;
+		await enterPin(PIN, "Unlock");
+		await seen(SECRET);
+	});
+
+	test("the timeout locks and sweeps, and unsaved typing survives", async () => {
+		await unlockedAt(`/entry/${entryId}/edit`);
+		await fill("Markdown", "Half a thought");
+		await leaveFor(30_000);
+		expect(screen.getByDisplayValue("Half a thought")).toBeVisible();
+
+		const leftover = await scratch.write("Page.jpg", "image/jpeg", async () => {});
+		await leaveFor(60_000);
+		await seen("Library locked");
+		expect(screen.queryByDisplayValue("Half a thought")).toBeNull();
+		expect(existsSync(fileURLToPath(leftover.uri))).toBe(false);
+		await enterPin(PIN, "Unlock");
+		expect(screen.getByDisplayValue("Half a thought")).toBeVisible();
+	});
+
+	test("Immediately locks on any return, but not from the app's own picker", async () => {
+		await updateSettings(library, { lockTimeoutSec: 0 });
+		await unlockedAt(`/entry/${entryId}`);
+		await seen(SECRET);
+		await whilePrompting(() => leaveFor(90_000));
+		expect(screen.getByText(SECRET)).toBeVisible();
+		await leaveFor(0);
+		await seen("Library locked");
+	});
+
+	test("speech stops under the lock and waits to be played again", async () => {
+		await unlockedAt(`/entry/${entryId}`);
+		await tap("Listen");
+		await eventually(() => expect(engine.queue).toHaveLength(1));
+		await leaveFor(60_000);
+		expect(engine.queue).toEqual([]);
+		await enterPin(PIN, "Unlock");
+		expect(engine.queue).toEqual([]);
+		await tap("Play");
+		expect(engine.asked.map(({ text }) => text)).toEqual([SECRET, SECRET]);
+	});
+
+	test("biometrics prompt by themselves, and three failures leave only the PIN", async () => {
+		await updateSettings(library, { biometricEnabled: true });
+		Object.assign(sensor, { level: SecurityLevel.BIOMETRIC_STRONG, matches: true });
+		launch(`/entry/${entryId}`);
+		await seen(SECRET);
+
+		sensor.matches = false;
+		skippedMs += 5000;
+		await leaveFor(60_000);
+		for (const prompts of [2, 3]) {
+			await eventually(() => expect(sensor.prompts).toHaveLength(prompts));
+			await tap("Use face or fingerprint");
+		}
+		await eventually(() => expect(screen.queryAllByText("Use face or fingerprint").length).toBe(0));
+		await enterPin(PIN, "Unlock");
+		await seen(SECRET);
+	});
+});
