@@ -23,7 +23,7 @@ function remarkAround(before: string, after: string): string {
 export function sharedLinkIn(pasted: string): SharedLink | null {
 	if (pasted.length > LONGEST_LINK) return null;
 	const text = pasted
-		.replace(/[\u200b\u200e\u200f\u2060\ufeff\ufffc\u202a-\u202e\u2066-\u2069]/g, "")
+		.replace(/[\0\u200b\u200e\u200f\u2060\ufeff\ufffc\u202a-\u202e\u2066-\u2069]/g, "")
 		.trim()
 		.replace(MARKDOWN_LINK, (_, label, url) => (/^https?:/.test(label) ? url : `${label} (${url})`))
 		.replace(/^www\.\S+$/, "https://$&");

@@ -261,6 +261,7 @@ describe("tables", () => {
 	});
 
 	test.each([
+		["Report\t\t\nA\tB\tC\n1\t2\t3\n\t\t\n4\t5\t6", "A,B,C;1,2,3;4,5,6"],
 		["name | qty\npear | 3", "name,qty;pear,3"],
 		["| a | b |\n| 1 | 2\n| 3 | 4", "a,b;1,2;3,4"],
 		['A\tB\tC\n1\t"two\nlines"\t3', "A,B,C;1,two<br>lines,3"],

@@ -1,10 +1,11 @@
 import type { Steps } from "@/src/markdown/steps";
 import { looksLikeCode } from "../code-or-prose";
 import { isPause, mapInSteps } from "../pacing";
-import { mapParagraphs } from "../prose";
+import { mapParagraphs, replaceInProse } from "../prose";
 import { tableRow } from "../table-rows";
 
 const LONGEST_HEADING = 80;
+const ABOVE_EMPTY_ROW = /^(\S[^\t\n]*\t.*\n)\t{1,99}\n(?=\S[^\t\n]*\t)/gm;
 
 /** Tabs also indent code and line up forms, lists and comments; a table has headings. */
 function isHeader(cells: string[]): boolean {
@@ -22,7 +23,9 @@ function isHeader(cells: string[]): boolean {
 
 function tableEnd(rows: string[][], start: number): number {
 	const header = rows[start] ?? [];
-	if ((rows[start - 1]?.length ?? 0) > 1 || !isHeader(header)) return start;
+	// A sheet's title is a row with only its first cell filled.
+	const followsRow = rows[start - 1]?.slice(1).some((cell) => cell !== "");
+	if (followsRow || !isHeader(header)) return start;
 	// A row may have lost its empty last cells, but one that starts with a tab must be whole.
 	const isRow = (cells: string[] = []): boolean =>
 		cells.length === header.length
@@ -72,6 +75,8 @@ function* convertTables(written: string[]): Steps<string[]> {
 	return result.some((line, at) => line !== lines[at]) ? result : written;
 }
 
-export function tabsToTables(text: string): Steps<string> {
-	return mapParagraphs(text, /\t/, convertTables);
+export function* tabsToTables(text: string): Steps<string> {
+	if (!text.includes("\t")) return text;
+	const closedUp = yield* replaceInProse(text, ABOVE_EMPTY_ROW, ([, row = ""]) => row);
+	return yield* mapParagraphs(closedUp, /\t/, convertTables);
 }
