@@ -54,6 +54,10 @@ export const otherApp = {
 		const stray = sent.length === 1 ? [["type", "file"]] : [];
 		deliver({ files: [...sent.map(onAndroid), ...stray] }, "file");
 	},
+	/** Android only: no event comes, though JavaScript may still be running. */
+	startNewActivity(text: string) {
+		stored = { text };
+	},
 	fail: (message: string) => events.emit("onError", { value: message }),
 	isStored: () => stored !== null,
 	reset() {

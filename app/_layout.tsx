@@ -1,3 +1,5 @@
+// Its listener has to be added before the router's.
+import "@/components/ui/use-browser-exits";
 import type { ReactNode } from "react";
 import { PreparationDialog } from "@/components/block-controls/preparation-dialog";
 import { ShareReceiver } from "@/components/incoming/share-receiver";

@@ -1,25 +1,27 @@
 import { useEffect } from "react";
 import { goBack } from "@/hooks/navigation";
 
+/** The history entry of the screen that has work to lose. */
+let guarded: { state: unknown; href: string } | null = null;
+
+window.addEventListener("beforeunload", (event) => guarded && event.preventDefault());
+
+// Added as the app loads, so that it runs before the router's own listener. The address is put
+// back unseen, and the router is then asked to leave in the way that a screen can refuse.
+window.addEventListener("popstate", (event) => {
+	if (!guarded || guarded.href === location.href) return;
+	event.stopImmediatePropagation();
+	history.pushState(guarded.state, "", guarded.href);
+	goBack();
+});
+
 /** Guards the two ways out that the navigator cannot stop: a reload, and the browser's Back. */
 export function useBrowserExits(isGuarded: boolean): void {
 	useEffect(() => {
 		if (!isGuarded) return;
-		const { state } = history;
-		const { href } = location;
-		const ask = (event: Event): void => event.preventDefault();
-		// The address is put back unseen by the router, which is then asked to leave in its own way.
-		const turnBack = (event: Event): void => {
-			if (location.href === href) return;
-			event.stopImmediatePropagation();
-			history.pushState(state, "", href);
-			goBack();
-		};
-		window.addEventListener("beforeunload", ask);
-		window.addEventListener("popstate", turnBack, true);
+		guarded = { state: history.state, href: location.href };
 		return () => {
-			window.removeEventListener("beforeunload", ask);
-			window.removeEventListener("popstate", turnBack, true);
+			guarded = null;
 		};
 	}, [isGuarded]);
 }

@@ -194,6 +194,13 @@ describe.each(["ios", "android"])("on %s", (platform) => {
 			expect(await entries()).toMatchObject([{ title: "Memo" }]);
 		});
 
+		test("a share that starts a new activity is collected on the return", async () => {
+			await running();
+			otherApp.startNewActivity("# Moss");
+			await moveThrough("background", "active");
+			await titleField("Moss");
+		});
+
 		test("a file that the other app withdrew is named", async () => {
 			otherApp.shareFiles(MEMO);
 			rmSync(join(disk.root, "Other apps"), { recursive: true });
