@@ -1,6 +1,7 @@
 import { type ReactNode, useState, useSyncExternalStore } from "react";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
 import { Menu, type MenuItem } from "@/components/ui/menu";
 import { Notice } from "@/components/ui/notice";
 import { Progress } from "@/components/ui/progress";
@@ -35,6 +36,11 @@ export function AddBar({ adder, isEditing, onEdit, children }: AddBarProps): Rea
 		Keyboard.dismiss();
 		onEdit(null);
 	}
+	function choose(): void {
+		stopEditing();
+		setChoosing(true);
+	}
+	const isFree = adding.step !== "recording" && adding.step !== "working";
 
 	return (
 		<View style={styles.bar}>
@@ -58,21 +64,13 @@ export function AddBar({ adder, isEditing, onEdit, children }: AddBarProps): Rea
 						{adding.cancel && <Button variant="secondary" label="Cancel" onPress={adding.cancel} />}
 					</View>
 				)}
-				{adding.step !== "recording" && adding.step !== "working" && (
+				{isFree && isEditing && (
 					<View style={styles.row}>
-						<Button
-							label="Add block"
-							icon="plus"
-							variant={isEditing ? "secondary" : "primary"}
-							style={styles.grow}
-							onPress={() => {
-								stopEditing();
-								setChoosing(true);
-							}}
-						/>
-						{isEditing && <Button label="Done" onPress={stopEditing} />}
+						<IconButton filled icon="plus" label="Add block" onPress={choose} />
+						<Button label="Done" onPress={stopEditing} style={styles.grow} />
 					</View>
 				)}
+				{isFree && !isEditing && <Button label="Add block" icon="plus" onPress={choose} />}
 			</ScrollView>
 			{choosing && <Menu title="Add block" items={choices} onClose={() => setChoosing(false)} />}
 			{adding.step === "placing" && (

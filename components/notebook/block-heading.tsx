@@ -41,7 +41,7 @@ export function BlockHeading({ block, actions, onDrag }: BlockHeadingProps): Rea
 			>
 				<Icon name="menu" size="small" tone="quiet" />
 			</Pressable>
-			<Text variant="section" tone="quiet" numberOfLines={1} style={styles.name}>
+			<Text variant="chip" tone="quiet" numberOfLines={1} style={styles.name}>
 				{NAMES[block.type]}
 			</Text>
 			<IconButton

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
-import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { MAX_VOICE_MS } from "@/src/actions/notebook-files";
 import type { Recording } from "@/src/device/recorder/contract";
@@ -28,7 +28,14 @@ export function RecordingBar({ recording }: { recording: Recording }): ReactNode
 					Recording, up to {MAX_VOICE_MS / 60_000} minutes
 				</Text>
 			</View>
-			<Button label="Stop" aria-label="Stop recording" icon="square" onPress={recording.stop} />
+			<IconButton
+				filled
+				icon="square"
+				tone="onDanger"
+				label="Stop recording"
+				onPress={recording.stop}
+				style={styles.stop}
+			/>
 		</View>
 	);
 }
@@ -49,6 +56,7 @@ const useStyles = themedStyles((colors) => ({
 		borderRadius: RADIUS.pill,
 		backgroundColor: colors.danger,
 	},
+	stop: { backgroundColor: colors.danger },
 	words: { flex: 1 },
 	digits: { fontVariant: ["tabular-nums"] },
 }));

@@ -1,9 +1,6 @@
-import { act, fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { audio } from "expo-audio";
 import { disk } from "expo-file-system";
-import { ExpoRoot } from "expo-router";
-import { getMockContext } from "expo-router/build/testing-library/mock-config";
-import { AppState } from "react-native";
 import { getBlocks } from "@/src/actions/blocks";
 import { createLockGuard } from "@/src/actions/lock";
 import { addTextBlock } from "@/src/actions/notebook";
@@ -14,23 +11,19 @@ import { appPresence } from "@/src/device/app-state";
 import { biometrics } from "@/src/device/biometrics";
 import { mediaDevices } from "@/src/device/media";
 import type { Library } from "@/src/stores/library";
+import { enterPin, eventually, launch, seen, tap } from "../support/app";
 import { cachedFiles, openPhoneNotebook, until } from "../support/notebook";
+import { controlAppState } from "../support/presence";
 import { leaveInCache, sampleFile } from "../support/sample-media";
 
-const PATIENCE = { timeout: 60_000 };
-const stateListeners = new Set<(state: string) => void>();
+let become: ReturnType<typeof controlAppState>;
 /** A second connection to the app's library. */
 let library: Library;
 let entryId: string;
 
-const eventually = (check: () => unknown) => waitFor(check, PATIENCE);
-const control = (name: string, role = "button") => screen.findByRole(role, { name }, PATIENCE);
-const tap = async (name: string, role?: string) => fireEvent.press(await control(name, role));
 const stored = () => getBlocks(library, entryId);
-const moveTo = (state: string) =>
-	act(async () => {
-		for (const listener of stateListeners) listener(state);
-	});
+const moveTo = (state: "active" | "background") => act(async () => become(state));
+const openPage = () => launch(`/notebook/${entryId}`);
 
 function addFile(name: string, mimeType: string, sample: object) {
 	return consumeFile(mediaDevices.scratch, sampleFile(name, mimeType, sample), (file) =>
@@ -38,32 +31,28 @@ function addFile(name: string, mimeType: string, sample: object) {
 	);
 }
 
-async function openPage() {
-	render(<ExpoRoot context={getMockContext("./app")} location={`/notebook/${entryId}`} />);
-}
-
 async function unlock() {
-	await screen.findByText("Library locked", {}, PATIENCE);
-	for (const name of ["1", "1", "1", "1", "Unlock"]) await tap(name);
+	await seen("Library locked");
+	await enterPin("1111", "Unlock");
 }
 
 async function openLockedPage() {
 	await createLockGuard(library, appPresence, biometrics).setPin("1111", null);
 	await updateSettings(library, { lockTimeoutSec: 0 });
-	await openPage();
+	openPage();
 	await unlock();
 }
 
-async function choose(action: string, block: string, place = 0) {
-	const menus = await screen.findAllByRole("button", { name: `Arrange ${block} block` }, PATIENCE);
-	fireEvent(menus[place], "accessibilityAction", { nativeEvent: { actionName: action } });
+async function choose(action: string, block: string) {
+	const menus = await eventually(() =>
+		screen.getAllByRole("button", { name: `Arrange ${block} block` }),
+	);
+	fireEvent(menus[0], "accessibilityAction", { nativeEvent: { actionName: action } });
 }
 
 beforeEach(async () => {
-	jest.spyOn(AppState, "addEventListener").mockImplementation((_, listener) => {
-		stateListeners.add(listener);
-		return { remove: () => stateListeners.delete(listener) };
-	});
+	become = controlAppState();
+	become("active");
 	disk.freeBytes = 2 ** 32;
 	({ library, entryId } = await openPhoneNotebook());
 });
@@ -78,7 +67,7 @@ test("a screen reader moves, deletes and restores a block", async () => {
 			expect(cards).toHaveLength(texts.length);
 			for (const [index, text] of texts.entries()) within(cards[index]).getByText(text);
 		});
-	await openPage();
+	openPage();
 	await choose("Move down", "Text");
 	await expectOrder(["Two", "One"]);
 	await choose("Delete", "Text");
@@ -97,7 +86,7 @@ test("a lock stops playback and removes the decrypted files of the page", async 
 	await tap("Play");
 	await eventually(() => expect([...audio.players]).toMatchObject([{ playing: true }]));
 	await tap("Open page 2");
-	await screen.findByText("Page 2 of 2", {}, PATIENCE);
+	await seen("Page 2 of 2");
 	await eventually(() => expect(screen.UNSAFE_getByType("Pdf").props.page).toBe(2));
 
 	await moveTo("background");
@@ -113,7 +102,7 @@ test("a running recording and typing that could not be saved outlive a lock", as
 	await openLockedPage();
 	await tap("Add block");
 	await tap("Voice", "menuitem");
-	await control("Stop recording");
+	await seen(/^Recording/);
 	await choose("Edit", "Text");
 	disk.freeBytes = 0;
 	fireEvent.changeText(screen.getByDisplayValue("Old"), "New");
@@ -125,19 +114,19 @@ test("a running recording and typing that could not be saved outlive a lock", as
 	});
 	await unlock();
 
-	await screen.findByText(/Not enough storage/, {}, PATIENCE);
+	await seen(/Not enough storage/);
 	expect(screen.getByDisplayValue("New")).toBeTruthy();
 	disk.freeBytes = 2 ** 32;
 	await tap("Save again");
 	await tap("Stop recording");
-	await control("Play");
+	await seen("0:00 / 0:03");
 	expect(await stored()).toMatchObject([{ text: "New" }, { type: "voice" }]);
 });
 
 test("a recording that the closing app cut short is removed with a notice", async () => {
 	await updateSettings(library, { recordingEntryId: entryId });
 	leaveInCache("ExpoAudio", "m4a", {});
-	await openPage();
-	await screen.findByText(/A recording was cut short/, {}, PATIENCE);
+	openPage();
+	await seen(/A recording was cut short/);
 	expect(cachedFiles()).toEqual([]);
 });
