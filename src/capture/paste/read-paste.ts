@@ -38,26 +38,19 @@ export function routeOf({ text, html }: Pasted): PasteRoute {
 }
 
 /** The limit counts UTF-8 bytes, of which a UTF-16 unit takes one to three. */
-function* withinLimit(text: string): Steps<string> {
+function withinLimit(text: string): string {
 	if (text.length * 3 <= MAX_BODY_BYTES) return text;
-	let bytes = 0;
-	for (let at = 0; at < text.length; at++) {
-		const unit = text.charCodeAt(at);
-		const isHalfOfPair = unit >= 0xd800 && unit <= 0xdfff;
-		bytes += unit < 0x80 ? 1 : unit < 0x800 || isHalfOfPair ? 2 : 3;
-		if (bytes > MAX_BODY_BYTES) return cutBetweenCharacters(text, at);
-		if (at % 65_536 === 0) yield;
-	}
-	return text;
+	const { read } = new TextEncoder().encodeInto(text, new Uint8Array(MAX_BODY_BYTES));
+	return cutBetweenCharacters(text, read);
 }
 
 const versionOf = (markdown: string): Version => ({ markdown, title: titleOf(markdown) });
 
 export function* draftOf({ text, html }: Pasted): Steps<Draft> {
-	const pasted = yield* withinLimit(text);
+	const pasted = withinLimit(text);
 	const rich = richerMarkdown(pasted, html);
 	yield;
-	const source = rich === null ? pasted : yield* withinLimit(rich);
+	const source = rich === null ? pasted : withinLimit(rich);
 	const cleaned = yield* cleanUp(source);
 	const isTruncated = source.length < (rich ?? text).length;
 	// Text that is nothing but clutter is better kept than emptied.
