@@ -139,3 +139,25 @@ test("a search lands on matches in a long text, a picture and a PDF", async ({ p
 		await button(page, "Next match").click();
 	}
 });
+
+test("a photo is turned upright and loses its tags", async ({ page }) => {
+	const photo = await pictureOf(page, "Harbour", {
+		width: 600,
+		height: 400,
+		mimeType: "image/jpeg",
+	});
+	// An Exif segment that says "turn a quarter", with a place after it.
+	const tags = Buffer.concat([
+		Buffer.from("4578696600004d4d002a00000008000101120003000000010006000000000000", "hex"),
+		Buffer.from("GPS 38.7139"),
+	]);
+	const marker = Buffer.from([0xff, 0xd8, 0xff, 0xe1, 0, tags.length + 2]);
+	const buffer = Buffer.concat([marker, tags, photo.buffer.subarray(2)]);
+	const card = await addImage(page, { ...photo, buffer });
+	await expect(card.locator("img")).toHaveJSProperty("naturalHeight", 600);
+	const stored = await card
+		.locator("img")
+		.evaluate(async (image: HTMLImageElement) => (await fetch(image.src)).text());
+	expect(stored).toContain("JFIF");
+	expect(stored).not.toMatch(/GPS|Exif/);
+});

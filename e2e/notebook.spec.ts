@@ -178,3 +178,35 @@ test("typing is saved when the app goes to the background, before the pause is o
 	await setTabVisible(page, false);
 	await expect(page.getByTestId("entry-row")).toContainText("Milk and eggs");
 });
+
+test("a finger scrolls the page and the thumbnails without moving or deleting a block", async ({
+	page,
+}) => {
+	const text = await addText(page, "Line\n\n".repeat(20));
+	await addPdf(page, pdfOf(Array(12).fill("Sheet")));
+	await slide(page, button(page, "Open page 3"), -220, 0);
+	await expect(button(page, "Open page 1")).not.toBeInViewport();
+	await page.getByTestId("drag-handle").last().tap();
+	await slide(page, page.getByText("Report.pdf", { exact: true }).last(), 0, 90);
+	await slide(page, text, 0, 400);
+	await expect(page.getByRole("textbox", { name: "Title" })).toBeInViewport();
+	expect(await types(page)).toEqual(["text", "pdf"]);
+});
+
+test("a mouse drags and swipes too", async ({ page }) => {
+	async function pull(from: Locator, across: number, down: number) {
+		await from.hover();
+		const { x = 0, y = 0, width = 0, height = 0 } = (await from.boundingBox()) ?? {};
+		await page.mouse.down();
+		await page.waitForTimeout(200);
+		await page.mouse.move(x + width / 2 + across, y + height / 2 + down, { steps: 20 });
+		await page.waitForTimeout(200);
+		await page.mouse.up();
+	}
+	for (const text of ["One", "Two"]) await addText(page, text);
+	await pull(page.getByTestId("drag-handle").first(), 0, 130);
+	await expectTexts(page, ["Two", "One"]);
+	await pull(blocks(page).first(), -170, 0);
+	await expectTexts(page, ["One"]);
+	await expect(button(page, "Done")).toBeHidden();
+});
