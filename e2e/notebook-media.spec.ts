@@ -161,3 +161,33 @@ test("a photo is turned upright and loses its tags", async ({ page }) => {
 	expect(stored).toContain("JFIF");
 	expect(stored).not.toMatch(/GPS|Exif/);
 });
+
+test("a busy picture without words is copied as a picture", async ({ page }) => {
+	const address = await page.evaluate(() => {
+		const canvas = Object.assign(document.createElement("canvas"), { width: 1170, height: 1400 });
+		const context = canvas.getContext("2d") as CanvasRenderingContext2D;
+		context.fillRect(0, 0, 1170, 1400);
+		for (let i = 0; i < 900; i++) {
+			context.fillStyle = `hsl(${(i * 37) % 360} 50% ${(i * 13) % 90}% / .7)`;
+			context.beginPath();
+			context.ellipse(
+				(i * 131) % 1170,
+				(i * 277) % 1400,
+				5 + ((i * 7) % 80),
+				5 + ((i * 11) % 60),
+				i,
+				0,
+				7,
+			);
+			context.fill();
+		}
+		return canvas.toDataURL();
+	});
+	const buffer = Buffer.from(address.split(",")[1] ?? "", "base64");
+	await addImage(page, { name: "Pebbles.png", mimeType: "image/png", buffer });
+	await button(page, "Copy image").click();
+	await expect(page.getByTestId("copied")).toBeVisible({ timeout: 60_000 });
+	expect(await page.evaluate(async () => (await navigator.clipboard.read())[0]?.types)).toEqual([
+		"image/png",
+	]);
+});

@@ -24,7 +24,7 @@ export interface NotebookFind {
 }
 
 function findInBlock(block: Block, query: string): [blockId: string, Found] {
-	const text = [...blockPassages([block])].join("\n");
+	const text = [...blockPassages([block])].join("\n· ");
 	return [block.id, { query, text, marks: findMatches(text, query) }];
 }
 

@@ -7,6 +7,7 @@ import type { Block } from "@/src/types/block";
 import { RADIUS } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 import { PrivateImage } from "./private-image";
+import { useStillPress } from "./use-still-press";
 
 /** A tall screenshot is shown smaller, so that it does not fill the page. */
 const NARROWEST = 3 / 4;
@@ -16,6 +17,7 @@ export function ImageBody({ block }: { block: Block }): ReactNode {
 	const styles = useStyles();
 	const { file, failure } = useDecryptedFile(block);
 	const [isOpen, setOpen] = useState(false);
+	const press = useStillPress(() => setOpen(true));
 	if (failure) return <Notice tone="danger" message={failure} />;
 	const size = { width: block.width ?? 1, height: block.height ?? 1 };
 	const picture = file && <PrivateImage uri={file.uri} label={block.fileName ?? "Image"} />;
@@ -23,7 +25,7 @@ export function ImageBody({ block }: { block: Block }): ReactNode {
 		<>
 			<Touchable
 				aria-label="Open image"
-				onPress={() => setOpen(true)}
+				{...press}
 				style={[styles.frame, { aspectRatio: Math.max(NARROWEST, size.width / size.height) }]}
 			>
 				{picture}

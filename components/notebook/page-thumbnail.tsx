@@ -8,6 +8,7 @@ import type { PagePreviews } from "@/src/actions/notebook-pdf";
 import { RADIUS, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 import { PrivateImage } from "./private-image";
+import { useStillPress } from "./use-still-press";
 
 export const THUMBNAIL_HEIGHT = 132;
 
@@ -20,6 +21,7 @@ interface PageThumbnailProps {
 
 export function PageThumbnail({ previews, page, width, onOpen }: PageThumbnailProps): ReactNode {
 	const styles = useStyles();
+	const press = useStillPress(() => onOpen(page));
 	const locked = useLocked();
 	/** Null when the page could not be drawn. */
 	const [uri, setUri] = useState<string | null>();
@@ -30,11 +32,7 @@ export function PageThumbnail({ previews, page, width, onOpen }: PageThumbnailPr
 		return () => stopper.abort();
 	}, [previews, page, locked]);
 	return (
-		<Touchable
-			aria-label={`Open page ${page + 1}`}
-			onPress={() => onOpen(page)}
-			style={styles.item}
-		>
+		<Touchable aria-label={`Open page ${page + 1}`} {...press} style={styles.item}>
 			<View style={[styles.sheet, { width }]}>
 				{uri && <PrivateImage uri={uri} label={`Preview of page ${page + 1}`} />}
 				{uri === null && <Icon name="alert-circle" tone="quiet" />}

@@ -8,6 +8,7 @@ import { findMatches } from "@/src/search/matches";
 import { cutBetweenCharacters } from "@/src/utils/characters";
 import { SIZE } from "@/theme/sizes";
 import { GrowingField } from "./growing-field";
+import { useStillPress } from "./use-still-press";
 
 const PLACEHOLDER = "Write something";
 /** A card draws all of its text at once, so a very long one shows only its start until tapped. */
@@ -23,10 +24,11 @@ interface TextBodyProps {
 
 /** Rendered Markdown, which a tap turns into its source. Screen readers have Edit in the menu. */
 export function TextBody({ text, found, isEditing, onEdit, onType }: TextBodyProps): ReactNode {
+	const press = useStillPress(onEdit);
 	if (isEditing) return <SourceField text={text} onType={onType} />;
 	const drawn = cutBetweenCharacters(text, DRAWN_LENGTH);
 	return (
-		<Pressable accessible={false} tabIndex={-1} onPress={onEdit} style={styles.text}>
+		<Pressable accessible={false} tabIndex={-1} {...press} style={styles.text}>
 			{text.trim() ? (
 				<MarkdownText
 					markdown={drawn}

@@ -1,9 +1,14 @@
-import type { Worker } from "tesseract.js";
+import type { Word, Worker } from "tesseract.js";
 import type { Recogniser } from "./contract";
 
 const VENDOR = "/vendor/tesseract";
-/** Tesseract finds a few stray letters in any photo, but is not sure of them. */
 const MIN_CONFIDENCE = 45;
+
+/** Tesseract finds stray letters in any photo, but hardly ever a whole word that it is sure of. */
+function isSureWord({ text, confidence }: Word): boolean {
+	const letters = text.replace(/[^a-z\d]/gi, "").length;
+	return letters > 1 && confidence >= (letters > 2 ? 70 : 90);
+}
 
 async function startWorker(): Promise<Worker> {
 	const { createWorker, OEM } = await import("tesseract.js");
@@ -25,11 +30,13 @@ export const recogniser: Recogniser = {
 		const worker = await startWorker();
 		try {
 			const { data } = await worker.recognize(uri, {}, { blocks: true });
-			return (data.blocks ?? [])
+			const paragraphs = (data.blocks ?? [])
 				.flatMap((block) => block.paragraphs)
-				.filter((paragraph) => paragraph.confidence >= MIN_CONFIDENCE)
-				.map((paragraph) => paragraph.text.trim())
-				.join("\n\n");
+				.filter((paragraph) => paragraph.confidence >= MIN_CONFIDENCE);
+			const hasText = paragraphs.some(({ lines }) =>
+				lines.some(({ words }) => words.some(isSureWord)),
+			);
+			return hasText ? paragraphs.map(({ text }) => text.trim()).join("\n\n") : "";
 		} finally {
 			await worker.terminate();
 		}
