@@ -1,4 +1,3 @@
-import { fromBase64any } from "@exodus/bytes/base64.js";
 import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
 import type { MediaDevices } from "@/src/device/media/contract";
 import type { Scratch } from "@/src/device/scratch/contract";
@@ -12,6 +11,7 @@ import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
 import { OwnerError, stopIfCancelled } from "@/src/utils/errors";
 import { getBlocks } from "./blocks";
+import { embeddedPicture } from "./embedded-picture";
 import { getEntry } from "./entries";
 import { decryptToScratch } from "./media";
 import { recogniseBlock, recognisePicture } from "./recognise";
@@ -37,15 +37,9 @@ async function fileOf(
 	media: Media,
 	job: Job,
 ): Promise<PlainFile> {
-	const { scratch, images } = devices;
-	if ("block" in media) return decryptToScratch(library, scratch, media.block, job);
-	const [, mimeType, data] = /^data:([^;,]+)[^,]*;base64,(.*)/is.exec(media.address) ?? [];
-	if (!mimeType || !data) throw new OwnerError("This picture is in a format that cannot be read");
-	const embedded = await scratch.write(`${media.name}.img`, mimeType, (sink) =>
-		sink.write(fromBase64any(decodeURIComponent(data).replace(/\s/g, ""))),
-	);
-	// Stored pictures lost their GPS tags when they were added. An embedded one loses them here.
-	return (await consumeFile(scratch, embedded, images.prepare)).file;
+	return "block" in media
+		? decryptToScratch(library, devices.scratch, media.block, job)
+		: embeddedPicture(devices, media.address, media.name);
 }
 
 async function recognised(

@@ -1,6 +1,7 @@
 import { textToMarkdown } from "@/src/capture/html/escape";
 import type { Block } from "@/src/types/block";
 import type { Entry } from "@/src/types/entry";
+import { parser } from "../parser";
 import { placeLines, voiceLine } from "./notebook-offers";
 
 function fileSection(noun: string, { fileName, ocrText }: Block): string {
@@ -9,10 +10,16 @@ function fileSection(noun: string, { fileName, ocrText }: Block): string {
 	return [`**${caption}**`, text].filter(Boolean).join("\n\n");
 }
 
+/** A fence left open in one block would swallow all the blocks after it. */
+function withFenceClosed(markdown: string): string {
+	const last = parser.parse(`${markdown}\n\nend`, {}).at(-1);
+	return last?.type === "fence" ? `${markdown}\n${last.markup}` : markdown;
+}
+
 function sectionOfBlock(block: Block): string {
 	switch (block.type) {
 		case "text":
-			return block.text?.trimEnd() ?? "";
+			return withFenceClosed(block.text?.trimEnd() ?? "");
 		case "image":
 			return fileSection("Image", block);
 		case "pdf":

@@ -1,0 +1,66 @@
+import type { Page } from "@playwright/test";
+import { button, openApp, row, saveAnswer } from "./support/library";
+import { expect, test } from "./support/test";
+
+const fenced = (language: string, code: string) => `\`\`\`${language}\n${code}\n\`\`\``;
+
+async function read(page: Page, ...blocks: string[]) {
+	await openApp(page);
+	await saveAnswer(page, ["# Drawn", ...blocks].join("\n\n"));
+	await row(page, "Drawn").click();
+}
+
+test("a diagram is drawn without a request, and enlarges to pan and zoom", async ({ page }) => {
+	const source =
+		'graph TD\nA[Load (cold)] --> B@{ img: "https://example.com/a.png", label: "Logo" }';
+	await read(page, fenced("mermaid", source));
+	await page.getByRole("button", { name: "Enlarge diagram: Load (cold), Logo" }).click();
+	const label = page.getByRole("dialog").getByText("Load (cold)");
+	const box = async () => (await label.boundingBox()) ?? { y: 0, width: 0 };
+	const whole = await box();
+	await button(page, "Zoom in").click();
+	await button(page, "Zoom in").click();
+	await expect.poll(async () => (await box()).width).toBeGreaterThan(whole.width * 1.9);
+	const zoomed = await box();
+	await page.mouse.move(200, 300);
+	await page.mouse.down();
+	await page.mouse.move(200, 600, { steps: 10 });
+	await page.mouse.up();
+	await expect.poll(async () => (await box()).y).toBeGreaterThan(zoomed.y + 10);
+	await button(page, "Close").click();
+	await expect(page.getByRole("dialog")).toHaveCount(0);
+});
+
+test("formulas are drawn in and between lines, and code is coloured", async ({ page }) => {
+	await read(
+		page,
+		"With $x_1$ it costs $5 and $10.",
+		"$$\n\\frac{a}{b}\n$$",
+		fenced("js", "return 1"),
+	);
+	await expect(page.getByRole("img", { name: "x_1" }).locator("path")).toHaveCount(2);
+	await expect(page.getByRole("img", { name: "\\frac{a}{b}" }).locator("path")).toHaveCount(2);
+	await expect(page.getByText("it costs $5 and $10.").last()).toBeVisible();
+	await expect(page.getByText("return", { exact: true })).toHaveCSS("color", "rgb(163, 33, 142)");
+});
+
+test("what cannot be drawn shows its source and the reason", async ({ page }) => {
+	await read(page, fenced("mermaid", "graph TD\n--> ]"), "$$\n\\frac{a}\n$$", "And $\\oops$ here.");
+	await expect(page.getByText("This diagram cannot be drawn. Line 2:")).toBeVisible();
+	await expect(page.getByText("graph TD\n--> ]", { exact: true })).toBeVisible();
+	await expect(page.getByText("This formula cannot be drawn. Missing argument")).toBeVisible();
+	await button(page, "\\oops").click();
+	await expect(page.getByText("Undefined control sequence \\oops")).toBeVisible();
+});
+
+test("plain reading loads no code for diagrams, formulas or colours", async ({ page }) => {
+	const scripts: Promise<string>[] = [];
+	page.on("response", (response) => {
+		if (response.url().includes("/_expo/")) scripts.push(response.text());
+	});
+	await read(page, "Only words.");
+	await expect(button(page, "Copy text")).toBeVisible();
+	const loaded = (await Promise.all(scripts)).join("");
+	const marks = ["Enlarge diagram", "data-mermaid-version", "data-mml-node", "highlightAuto"];
+	expect(marks.map((mark) => loaded.includes(mark))).toEqual([true, false, false, false]);
+});

@@ -1,0 +1,38 @@
+import { pasteboard } from "expo-clipboard";
+import { Platform } from "react-native";
+import { copyParcel } from "@/src/actions/copy";
+import { clipboard } from "@/src/device/clipboard";
+import { scratch } from "@/src/device/scratch";
+
+function readOn(system: string, held, denied = false) {
+	jest.replaceProperty(Platform, "OS", system);
+	Object.assign(pasteboard, { held, denied });
+	return clipboard.read();
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each(["ios", "android"])(
+	"on %s, HTML is given only when the clipboard has some",
+	async (system) => {
+		expect(await readOn(system, {})).toEqual({ text: "", html: null });
+		expect(await readOn(system, { text: "a <b>" })).toEqual({ text: "a <b>", html: null });
+		expect(await readOn(system, { text: "a", html: "<p>a</p>" })).toEqual({
+			text: "a",
+			html: "<p>a</p>",
+		});
+	},
+);
+
+test("on iOS, a bare link is text and a denied prompt is not an empty clipboard", async () => {
+	expect((await readOn("ios", { url: "https://example.com" })).text).toBe("https://example.com");
+	await expect(readOn("ios", { text: "a" }, true)).rejects.toThrow("Pasting was not allowed");
+});
+
+test("a copy too long for Android points to Share", async () => {
+	jest.replaceProperty(Platform, "OS", "android");
+	const parcel = { text: "a".repeat(2_000_000), name: "Answer.md" };
+	await expect(copyParcel({ clipboard, scratch }, parcel)).rejects.toThrow(
+		"Share sends it as a file",
+	);
+});
