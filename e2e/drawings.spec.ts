@@ -12,9 +12,9 @@ async function read(page: Page, ...blocks: string[]) {
 
 test("a diagram is drawn without a request, and enlarges to pan and zoom", async ({ page }) => {
 	const source =
-		'graph TD\nA[Load (cold)] --> B@{ img: "https://example.com/a.png", label: "Logo" }';
+		'graph TD\nA[Load (cold)] --> B@{ img: "https://example.com/a.png", label: "Logo" }\nB --> C --> D --> E';
 	await read(page, fenced("mermaid", source));
-	await page.getByRole("button", { name: "Enlarge diagram: Load (cold), Logo" }).click();
+	await page.getByRole("button", { name: "Enlarge diagram: Load (cold), Logo, C" }).click();
 	const label = page.getByRole("dialog").getByText("Load (cold)");
 	const box = async () => (await label.boundingBox()) ?? { y: 0, width: 0 };
 	const whole = await box();
@@ -45,9 +45,9 @@ test("formulas are drawn in and between lines, and code is coloured", async ({ p
 });
 
 test("what cannot be drawn shows its source and the reason", async ({ page }) => {
-	await read(page, fenced("mermaid", "graph TD\n--> ]"), "$$\n\\frac{a}\n$$", "And $\\oops$ here.");
+	await read(page, fenced("mermaid", "graph TD\nA --> ]"),  "$$\n\\frac{a}\n$$", "And $\\oops$ here.");
 	await expect(page.getByText("This diagram cannot be drawn. Line 2:")).toBeVisible();
-	await expect(page.getByText("graph TD\n--> ]", { exact: true })).toBeVisible();
+	await expect(page.getByText("graph TD\nA --> ]", { exact: true })).toBeVisible();
 	await expect(page.getByText("This formula cannot be drawn. Missing argument")).toBeVisible();
 	await button(page, "\\oops").click();
 	await expect(page.getByText("Undefined control sequence \\oops")).toBeVisible();

@@ -90,7 +90,9 @@ describe("a shared file", () => {
 		const held: number[] = [];
 		const onProgress = (done: number) =>
 			Math.round(done * 100) % 25 === 0 && held.push(heldBytes());
-		const before = heldBytes();
+		// Node drops unused compiled code over several collections, which would blur the baseline.
+for (let round = 0; round < 6; round++) heldBytes();
+const before = heldBytes();
 		const parcel = await prepare(output, { onProgress });
 		const baseline = Math.min(before, heldBytes());
 		jest.useFakeTimers();
