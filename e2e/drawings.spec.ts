@@ -45,7 +45,12 @@ test("formulas are drawn in and between lines, and code is coloured", async ({ p
 });
 
 test("what cannot be drawn shows its source and the reason", async ({ page }) => {
-	await read(page, fenced("mermaid", "graph TD\nA --> ]"),  "$$\n\\frac{a}\n$$", "And $\\oops$ here.");
+	await read(
+		page,
+		fenced("mermaid", "graph TD\nA --> ]"),
+		"$$\n\\frac{a}\n$$",
+		"And $\\oops$ here.",
+	);
 	await expect(page.getByText("This diagram cannot be drawn. Line 2:")).toBeVisible();
 	await expect(page.getByText("graph TD\nA --> ]", { exact: true })).toBeVisible();
 	await expect(page.getByText("This formula cannot be drawn. Missing argument")).toBeVisible();

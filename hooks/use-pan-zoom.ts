@@ -60,15 +60,18 @@ export function usePanZoom(content: Size, frame: Size, maxZoom: number): PanZoom
 	const pan = Gesture.Pan()
 		.averageTouches(true)
 		.onChange(({ changeX, changeY }) => {
+			"worklet";
 			const { zoom, x, y } = camera.get();
 			camera.set(bounded({ zoom, x: x + changeX, y: y + changeY }));
 		});
 	const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+		"worklet";
 		camera.set(zoomed(scaleChange, focalX, focalY));
 	});
 	const doubleTap = Gesture.Tap()
 		.numberOfTaps(2)
 		.onEnd(({ x, y }) => {
+			"worklet";
 			const isWhole = camera.get().zoom < whole * 1.05;
 			glideTo(zoomed(isWhole ? Math.max(2, maxZoom / 3 / whole) : 0, x, y));
 		});

@@ -91,14 +91,13 @@ describe("a shared file", () => {
 		const onProgress = (done: number) =>
 			Math.round(done * 100) % 25 === 0 && held.push(heldBytes());
 		// Node drops unused compiled code over several collections, which would blur the baseline.
-for (let round = 0; round < 6; round++) heldBytes();
-const before = heldBytes();
+		for (let round = 0; round < 6; round++) heldBytes();
+		const before = heldBytes();
 		const parcel = await prepare(output, { onProgress });
 		const baseline = Math.min(before, heldBytes());
 		jest.useFakeTimers();
 		await shareParcel({ share, scratch }, parcel);
 		jest.useRealTimers();
-		console.log(held.map((n) => (n - baseline) / MB));
 		expect(held).toHaveLength(4);
 		expect(Math.max(...held) - baseline).toBeLessThan(20 * MB);
 		expect(createHash("sha256").update(readFileSync(sheet.files[0].path)).digest("hex")).toBe(
