@@ -1,6 +1,14 @@
 import { readFileSync } from "node:fs";
 import type { Locator, Page } from "@playwright/test";
-import { button, openApp, readClipboard, row, saveAnswer, setClipboard } from "./support/library";
+import {
+	button,
+	openApp,
+	pasteLink,
+	readClipboard,
+	row,
+	saveAnswer,
+	setClipboard,
+} from "./support/library";
 import {
 	addImage,
 	addLocation,
@@ -11,7 +19,8 @@ import {
 	pdfOf,
 	pictureOf,
 } from "./support/notebook";
-import { expect, test } from "./support/test";
+import { test } from "./support/site";
+import { expect } from "./support/test";
 
 const PROSE = "# Prices\n\nSee **the** [list][l].";
 const CODE = "if x:\n\tprint('é')";
@@ -238,4 +247,15 @@ test("a long Copy shows progress, and Cancel leaves the clipboard alone", async 
 	await expect(page.getByRole("dialog")).toHaveCount(0);
 	await expect(page.getByTestId("copied")).toHaveCount(0);
 	expect(await readClipboard(page)).toBe("before");
+});
+
+test("a link card gives its address, and with its title to Share", async ({ page, site }) => {
+	const shared = await withShareSheet(page);
+	const address = site.publish("/clip", "<title>A short clip</title>");
+	await openApp(page);
+	await pasteLink(page, address);
+	await expect(page.getByRole("heading", { name: "A short clip" })).toBeVisible();
+	await expectCopy(page, button(page, "Copy link"), address);
+	await button(page, "Share link").click();
+	await expect.poll(() => shared).toEqual([`A short clip\n${address}`]);
 });

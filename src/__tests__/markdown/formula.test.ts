@@ -70,6 +70,7 @@ test.each([
 	[r`\nosuchthing`, /Undefined control sequence \\nosuchthing/],
 	[r`\href{https://example.com}{x}`, /Undefined control sequence/],
 	[r`\def\a{\a\a}\a`, /exceeded/],
+	["{".repeat(2400) + "}".repeat(2400), /nested too deeply/],
 	["x+".repeat(2501), /longer than 5,000 characters/],
 ])("what cannot be drawn says why (%#)", (tex, reason) => {
 	expect(() => drawFormula(tex, true)).toThrow(OwnerError);

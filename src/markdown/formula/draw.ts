@@ -72,6 +72,8 @@ export function drawFormula(tex: string, display: boolean, inks?: Inks): Formula
 			.map((units) => (Number(units) * FONT_SIZE) / UNITS_PER_EM);
 		const root = readShapes(svg, { "font-family": "Times New Roman, serif" });
 		return { width, height, depth: top + height, fontSize: FONT_SIZE, viewBox, root };
+	} catch (error) {
+		throw error instanceof RangeError ? new OwnerError("It is nested too deeply.") : error;
 	} finally {
 		// What one formula defines must not change another, which may be in another entry.
 		if (/\\(?:(?:re)?new[a-z]+|def|let|Declare[A-Za-z]+|mathtoolsset)/.test(tex))

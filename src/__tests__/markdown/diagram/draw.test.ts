@@ -57,6 +57,17 @@ test("a mended name is one node, and a mended line leaves the others as they wer
 	]);
 });
 
+test("more slips than Mermaid lists at once are all mended", async () => {
+	const steps = Array.from({ length: 100 }, (_, step) => `Step (${step})`);
+	const source = [
+		"graph TD",
+		"subgraph All",
+		...steps.map((step, id) => `N${id}[${step}]`),
+		"end",
+	].join("\n");
+	expect(textsOf((await drawDiagram(source, LIGHT)).root)).toEqual(["All", ...steps]);
+});
+
 test("a line of several styles is one text, so that a phone centres it whole", async () => {
 	const texts = await drawnShapes('graph TD\nA["`**Bold** and plain\nnext`"]', "text");
 	expect(texts.flatMap(textsOf)).toEqual(["Bold and plain", "next"]);

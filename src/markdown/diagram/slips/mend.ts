@@ -3,7 +3,11 @@ import { declareStates, MISREADINGS, REPAIRS } from "./by-type";
 import type { Repair } from "./repair";
 import { tidySource } from "./tidy";
 
+/** Each round parses the whole source again, so a long one gets fewer. */
 const MAX_ROUNDS = 20;
+const MAX_PARSED_CHARACTERS = 150_000;
+/** Mermaid stops listing faults at about this many. Every line is then taken to have one. */
+const MANY_FAULTS = 60;
 /** A longer line is not prose with a slip in it, and the patterns would be slow on it. */
 const MAX_LINE = 500;
 /** Settings and comments, which are left alone, or else one line. */
@@ -33,7 +37,7 @@ function repairFault(
 	return repairLines(
 		source,
 		REPAIRS[type],
-		diagnostics.map(({ range }) => range.start),
+		diagnostics.length < MANY_FAULTS ? diagnostics.map(({ range }) => range.start) : undefined,
 	);
 }
 
@@ -54,7 +58,8 @@ export async function mendSlips(mermaid: Mermaid, original: string): Promise<str
 			return source;
 		} catch (error) {
 			const repaired = error instanceof MermaidError ? repairFault(source, type, error) : source;
-			if (repaired === source || round === MAX_ROUNDS) throw error;
+			const isSpent = round === MAX_ROUNDS || round * source.length > MAX_PARSED_CHARACTERS;
+			if (repaired === source || isSpent) throw error;
 			source = repaired;
 		}
 	}
