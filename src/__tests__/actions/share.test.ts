@@ -90,16 +90,17 @@ describe("a shared file", () => {
 		const held: number[] = [];
 		const onProgress = (done: number) =>
 			Math.round(done * 100) % 25 === 0 && held.push(heldBytes());
-		// Node drops unused compiled code over several collections, which would blur the baseline.
-		for (let round = 0; round < 6; round++) heldBytes();
+
 		const before = heldBytes();
 		const parcel = await prepare(output, { onProgress });
-		const baseline = Math.min(before, heldBytes());
+		const after = heldBytes();
 		jest.useFakeTimers();
 		await shareParcel({ share, scratch }, parcel);
 		jest.useRealTimers();
 		expect(held).toHaveLength(4);
-		expect(Math.max(...held) - baseline).toBeLessThan(20 * MB);
+		expect(Math.max(...held) - before).toBeLessThan(20 * MB);
+		// What earlier tests left is freed meanwhile and could hide growth, but not between these two.
+		expect(held[3] - after).toBeLessThan(20 * MB);
 		expect(createHash("sha256").update(readFileSync(sheet.files[0].path)).digest("hex")).toBe(
 			digest,
 		);
