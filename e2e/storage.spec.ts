@@ -77,6 +77,7 @@ test("an archive goes from SQLCipher to the browser and back", async ({ page }) 
 		await devices.importArchive(library, storage, file, "there");
 		const exported = await devices.exportArchive(library, storage, "back");
 		const archive = await devices.readAll(storage.scratch.read(exported));
+		await storage.scratch.clear();
 		const folders = await Array.fromAsync((await navigator.storage.getDirectory()).keys());
 		return { refusal, archive, folders, contents: await devices.contentsOf(library) };
 	}, sent);

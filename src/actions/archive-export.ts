@@ -69,8 +69,11 @@ export async function exportArchive(
 ): Promise<PlainFile> {
 	const { scratch } = storage;
 	const name = `Library ${library.now().toISOString().slice(0, 10)}.pdlarchive`;
-	const file = await scratch.write(name, "application/octet-stream", (out) =>
-		writeEnvelope(storage, passphrase, out, (sink) => writeContents(library, sink, job)),
+	const file = await scratch.write(
+		name,
+		"application/octet-stream",
+		(out) => writeEnvelope(storage, passphrase, out, (sink) => writeContents(library, sink, job)),
+		{ isEncrypted: true },
 	);
 	const release = scratch.spare(file);
 	try {

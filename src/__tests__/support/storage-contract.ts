@@ -148,6 +148,19 @@ export const STORAGE_CONTRACT: Record<string, Check> = {
 		},
 		expected: ["a b 100.txt", "refused", "swept", "refused", "kept", "refused"],
 	},
+	"an encrypted scratch file is swept like any other": {
+		async run({ scratch, files }) {
+			const fill = (sink: ByteSink) => writing("sealed")(sink).then(scratch.sweep);
+			const file = await scratch.write("a", "text/plain", fill, { isEncrypted: true });
+			const release = scratch.spare(file);
+			await scratch.sweep();
+			const kept = await textOf(scratch.read(file));
+			release();
+			await scratch.sweep();
+			return [kept, await outcome(textOf(scratch.read(file))), await files.list("scratch")];
+		},
+		expected: ["sealed", "refused", []],
+	},
 	"a sweep leaves a scratch file that is still being written": {
 		async run({ scratch }) {
 			const file = await scratch.write("a.txt", "text/plain", async (sink) => {

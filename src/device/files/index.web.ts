@@ -13,7 +13,7 @@ async function placeOf(path: string, create = false): Promise<[FileSystemDirecto
 	return [await folderAt(path.slice(0, nameStart), create), path.slice(nameStart)];
 }
 
-async function fileAt(path: string, create = false): Promise<MovableFile> {
+export async function fileAt(path: string, create = false): Promise<MovableFile> {
 	const [folder, name] = await placeOf(path, create);
 	return (await folder.getFileHandle(name, { create })) as MovableFile;
 }

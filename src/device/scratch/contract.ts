@@ -9,6 +9,8 @@ export interface Scratch {
 		name: string,
 		mimeType: string,
 		fill: (sink: ByteSink) => Promise<void>,
+		/** Encrypted content may lie on a browser's disk, where there is room for an archive. */
+		options?: { isEncrypted: boolean },
 	): Promise<PlainFile>;
 	/** Deletes a file that lies in the app's temporary folders, and never any other. */
 	discard(file: PlainFile): Promise<void>;

@@ -3,7 +3,10 @@ const MAX_STEM_CHARACTERS = 60;
 /** A name that every file system takes: no separators, controls or leading dots, under 255 bytes. */
 export function safeFileName(name: string): string {
 	const cleaned = name
-		.replace(/[^ -~\u00a0-\ud7ff\ue000-\u{10ffff}]|[\\/:*?"<>|%#^\u202a-\u202e\u2066-\u2069]/gu, " ")
+		.replace(
+			/[^ -~\u00a0-\ud7ff\ue000-\u{10ffff}]|[\\/:*?"<>|%#^\u202a-\u202e\u2066-\u2069]/gu,
+			" ",
+		)
 		// expo-file-system leaves square brackets unescaped, and Android then cannot parse the address.
 		.replace(/[[\]]/g, (bracket) => (bracket === "[" ? "(" : ")"))
 		.replace(/\s+/g, " ");
