@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useLock } from "@/contexts/lock";
 
 const TICK_MS = 250;
@@ -21,11 +21,14 @@ export function usePinWait(): PinWait {
 	}
 
 	const waiting = waitSec > 0 || settings.lockoutRemainingMs > 0;
+	const tick = useEffectEvent(() => void recheck());
 	useEffect(() => {
 		if (!waiting) return;
-		const timer = setInterval(recheck, TICK_MS);
+		// After a restart, the first reading is what sets the stored wait running.
+		tick();
+		const timer = setInterval(tick, TICK_MS);
 		return () => clearInterval(timer);
-	});
+	}, [waiting]);
 
 	return { waitSec, recheck };
 }
