@@ -40,7 +40,7 @@ export function modelOf(contents: EntryContents[]): Model {
 }
 
 /** Demands a sound library that holds one of `allowed`, and resolves with that one. */
-export async function inspect(library: Library, allowed: Model[]): Promise<Model> {
+async function inspect(library: Library, allowed: Model[]): Promise<Model> {
 	const { db, files } = library;
 	const contents = await contentsOf(library);
 	const held = modelOf(contents);
