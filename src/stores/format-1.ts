@@ -118,6 +118,8 @@ const SEARCH = `
 CREATE VIRTUAL TABLE search_index USING fts5 (
 	tokens, content = '', contentless_delete = 1, tokenize = "ascii tokenchars '+#.^=%:'"
 );
+-- Small enough to fit an encrypted page, which the default is not.
+INSERT INTO search_index (search_index, rank) VALUES ('pgsz', 3940);
 
 -- For a long entry, a line for each piece with the words that it is the first to use.
 CREATE TABLE piece_words (key INTEGER PRIMARY KEY, words TEXT NOT NULL);

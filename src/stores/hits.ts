@@ -1,8 +1,9 @@
 import type { Sql } from "@/src/device/db/contract";
+import { matchWord } from "@/src/search/matches";
 import { type Source, sourcePassages, withoutTitle } from "@/src/search/passages";
 import type { Query } from "@/src/search/query";
 import { followRecipe } from "@/src/search/recipe";
-import { marked, type Snippet, SnippetBuilder } from "@/src/search/snippet";
+import { marked, type Snippet, snippetOf } from "@/src/search/snippet";
 import type { EntrySummary } from "@/src/types/entry";
 import { fromRow, type Stored, SUMMARY_COLUMNS } from "./entry-reads";
 import { KEYS_PER_SLOT, readLaterPassages, readPassageWith } from "./pieces";
@@ -23,21 +24,41 @@ interface HitRow extends Stored<EntrySummary>, Source {
 	recipe: string | null;
 }
 
+/** The texts in which a word may be, the quickest to read first. */
+async function* textsToTry(
+	sql: Sql,
+	row: HitRow,
+	entry: EntrySummary,
+	wanted: Query,
+): AsyncGenerator<string> {
+	yield [...sourcePassages(row), ...entry.tags.map((tag) => `#${tag}`)].join("\n");
+	for (const word of wanted) yield* await readPassageWith(sql, row, word);
+	if (row.pieceCount > 1) yield* await readLaterPassages(sql, row.slot);
+}
+
 async function hitFor(sql: Sql, row: HitRow, query: Query): Promise<SearchHit> {
-	const { slot, pieceCount, text, recipe, remark: _remark, byline: _byline, ...summary } = row;
+	const {
+		slot: _slot,
+		pieceCount: _count,
+		remark: _remark,
+		byline: _byline,
+		text,
+		recipe,
+		...summary
+	} = row;
 	const entry = fromRow(summary);
-	const builder = new SnippetBuilder(query);
-	builder.offer([withoutTitle(followRecipe(text ?? "", recipe ?? ""), entry.title)]);
-	builder.settleFor(entry.title);
-	for (const word of query) {
-		if (builder.lacks(word)) builder.offer(await readPassageWith(sql, row, word));
+	const title = marked(entry.title, query);
+	const opening = withoutTitle(followRecipe(text ?? "", recipe ?? ""), entry.title);
+	// The snippet is for the words that the title does not show, if there are any.
+	const unseen = query.filter((word) => matchWord(entry.title, word, 1).length === 0);
+	let snippet = snippetOf(opening, unseen.length > 0 ? unseen : query, query);
+	if (!snippet && unseen.length > 0) {
+		for await (const other of textsToTry(sql, row, entry, unseen)) {
+			snippet = snippetOf(other, unseen, query);
+			if (snippet) break;
+		}
 	}
-	builder.offer([...sourcePassages(row), ...entry.tags.map((tag) => `#${tag}`)]);
-	if (pieceCount > 1 && query.some((word) => builder.lacks(word))) {
-		builder.offer(await readLaterPassages(sql, slot));
-	}
-	const snippet = builder.build() ?? { text: entry.preview, marks: [] };
-	return { entry, title: marked(entry.title, query), snippet };
+	return { entry, title, snippet: snippet ?? { text: entry.preview, marks: [] } };
 }
 
 /** The rows to show for ranked slots, in their order. */
