@@ -21,9 +21,9 @@ export interface QueryWord extends Term {
 export type Query = QueryWord[];
 
 const JOINER = "[-_.,'’]?";
-/** Characters that folding changes in case at most: ASCII, plain Greek and Cyrillic, Thai, kana, Han and Hangul. */
+/** Characters that folding changes in case at most: plain Greek and Cyrillic, Thai, kana, Han and Hangul. */
 const STEADY =
-	"\\0-\\x7fΑ-Ωα-ρσ-ωА-ИК-ик-я\\u0e01-\\u0e32\\u0e34-\\u0e4eぁ-ゖァ-ー一-\\u9fff가-힣“”’–—、。，：；！？（）「」";
+	"Α-Ωα-ρσ-ωА-ИК-ик-я\\u0e01-\\u0e32\\u0e34-\\u0e4eぁ-ゖァ-ー一-\\u9fff가-힣“”’–—、。，：；！？（）「」";
 
 function termOf(folded: string, unspaced: boolean): Term {
 	const text = unspaced ? folded : folded.slice(0, MAX_WORD_LENGTH);
@@ -32,7 +32,7 @@ function termOf(folded: string, unspaced: boolean): Term {
 	const boundary = /^[a-z]/.test(text) ? `(?<![a-zA-Z]${text.charAt(0)})` : "";
 	const [first, ...rest] = letters.map((letter) => `[${letter}${letter.toUpperCase()}]`);
 	const spelling = [first + boundary, ...rest].join(JOINER);
-	return { text, unspaced, clue: new RegExp(`${spelling}|[^${STEADY}]`, "g") };
+	return { text, unspaced, clue: new RegExp(`${spelling}|[^\\0-\\x7f](?<![${STEADY}])`, "g") };
 }
 
 /** The signs of `C++17` and `C#9` are part of a name, and those of `Ctrl+C` and `page#top` are not. */

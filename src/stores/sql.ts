@@ -1,19 +1,18 @@
 import type { Sql, SqlValue } from "@/src/device/db/contract";
 
+type Row = Record<string, SqlValue>;
+
 /** `?, ?, ?` for three values. */
 export function placeholders(values: unknown[]): string {
 	return values.map(() => "?").join(", ");
 }
 
-/** Inserts a row, or updates the one with its `id`. Unlike REPLACE, that keeps the row's children. */
-export function upsert(sql: Sql, table: string, row: Record<string, SqlValue>): Promise<void> {
+export function insertRow(sql: Sql, table: string, row: Row): Promise<void> {
 	const columns = Object.keys(row).map((name) => `"${name}"`);
-	const updates = columns
-		.filter((name) => name !== '"id"')
-		.map((name) => `${name} = excluded.${name}`);
-	return sql.run(
-		`INSERT INTO ${table} (${columns}) VALUES (${placeholders(columns)})
-		ON CONFLICT (id) DO UPDATE SET ${updates}`,
-		Object.values(row),
-	);
+	return sql.run(`INSERT INTO ${table} (${columns}) VALUES (${placeholders(columns)})`, Object.values(row));
+}
+
+export function updateRow(sql: Sql, table: string, { id = null, ...fields }: Row): Promise<void> {
+	const updates = Object.keys(fields).map((name) => `"${name}" = ?`);
+	return sql.run(`UPDATE ${table} SET ${updates} WHERE id = ?`, [...Object.values(fields), id]);
 }
