@@ -1,6 +1,7 @@
 import type { Sql } from "@/src/device/db/contract";
 import type { ByteSource } from "@/src/device/files/contract";
 import {
+	insertBlock,
 	nextOrder,
 	purgeRemovedBlocks,
 	readBlock,
@@ -97,7 +98,7 @@ export async function addBlock(
 			const now = library.now();
 			const place = { id, entryId, order: await nextOrder(sql, entryId) };
 			const added = { ...BLANK_BLOCK, ...fields, ...file, ...place, createdAt: now.toISOString() };
-			await writeBlock(sql, added);
+			await insertBlock(sql, added);
 			await refreshNotebook(sql, entryId, now);
 			return added;
 		});

@@ -1,6 +1,6 @@
 import type { Sql } from "@/src/device/db/contract";
 import type { Block } from "@/src/types/block";
-import { upsert } from "./sql";
+import { insertRow, updateRow } from "./sql";
 import { storable } from "./storable";
 
 const COLUMNS = `id, entryId, "order", type, text, filePath, fileName, mimeType, sizeBytes, width, height,
@@ -19,8 +19,12 @@ export async function readBlock(sql: Sql, id: string): Promise<Block | null> {
 	return block ?? null;
 }
 
+export function insertBlock(sql: Sql, block: Block): Promise<void> {
+	return insertRow(sql, "blocks", { ...storable(block) });
+}
+
 export function writeBlock(sql: Sql, block: Block): Promise<void> {
-	return upsert(sql, "blocks", { ...storable(block) });
+	return updateRow(sql, "blocks", { ...storable(block) });
 }
 
 export async function nextOrder(sql: Sql, entryId: string): Promise<number> {

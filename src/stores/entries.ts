@@ -2,11 +2,11 @@ import type { Sql } from "@/src/device/db/contract";
 import { buildDocument, type SearchDocument } from "@/src/search/document";
 import type { Block } from "@/src/types/block";
 import type { Chip, Entry, EntryKind } from "@/src/types/entry";
-import { writeBlock } from "./blocks";
+import { insertBlock } from "./blocks";
 import { cleanTags, cleanTitle } from "./labels";
 import { deletePieces, writePieces } from "./pieces";
 import { addToIndex, removeFromIndex } from "./search-index";
-import { upsert } from "./sql";
+import { insertRow, updateRow } from "./sql";
 import { storable } from "./storable";
 
 const CHIP_OF_KIND: Record<EntryKind, Chip> = {
@@ -60,15 +60,14 @@ async function freeSlot(sql: Sql, updatedAt: string): Promise<number> {
 	return free?.slot ?? 1;
 }
 
-export async function insertEntry(
+async function store(
 	sql: Sql,
-	prepared: PreparedEntry,
-	keptSlot?: number,
+	{ entry, chips, document }: PreparedEntry,
+	slot: number,
+	writeRow: typeof insertRow,
 ): Promise<void> {
-	const { entry, chips, document } = prepared;
-	const slot = keptSlot ?? (await freeSlot(sql, entry.updatedAt));
 	const { bodyMd: _, ...fields } = entry;
-	await upsert(sql, "entries", {
+	await writeRow(sql, "entries", {
 		...fields,
 		slot,
 		preview: document.preview,
@@ -80,6 +79,10 @@ export async function insertEntry(
 	});
 	await writePieces(sql, slot, document);
 	await addToIndex(sql, slot, document.tokens);
+}
+
+export async function insertEntry(sql: Sql, prepared: PreparedEntry): Promise<void> {
+	await store(sql, prepared, await freeSlot(sql, prepared.entry.updatedAt), insertRow);
 }
 
 /** Removes what is stored under an entry's slot, and returns where the entry stood. */
@@ -96,7 +99,9 @@ async function vacate(sql: Sql, id: string): Promise<Place | undefined> {
 export async function rewriteEntry(sql: Sql, fields: EntryFields, blocks: Block[]): Promise<void> {
 	const prepared = await prepareEntry(fields, blocks);
 	const place = await vacate(sql, fields.id);
-	await insertEntry(sql, prepared, place?.updatedAt === fields.updatedAt ? place.slot : undefined);
+	const slot =
+		place?.updatedAt === fields.updatedAt ? place.slot : await freeSlot(sql, fields.updatedAt);
+	await store(sql, prepared, slot, updateRow);
 }
 
 /** Adds an entry that the library does not have, keeping its ids and dates. Oldest first is best. */
@@ -106,7 +111,7 @@ export async function insertWholeEntry(
 	blocks: Block[],
 ): Promise<void> {
 	await insertEntry(sql, await prepareEntry(entry, blocks));
-	for (const block of blocks) await writeBlock(sql, block);
+	for (const block of blocks) await insertBlock(sql, block);
 }
 
 export async function removeEntry(sql: Sql, id: string): Promise<void> {

@@ -9,7 +9,10 @@ export function placeholders(values: unknown[]): string {
 
 export function insertRow(sql: Sql, table: string, row: Row): Promise<void> {
 	const columns = Object.keys(row).map((name) => `"${name}"`);
-	return sql.run(`INSERT INTO ${table} (${columns}) VALUES (${placeholders(columns)})`, Object.values(row));
+	return sql.run(
+		`INSERT INTO ${table} (${columns}) VALUES (${placeholders(columns)})`,
+		Object.values(row),
+	);
 }
 
 export function updateRow(sql: Sql, table: string, { id = null, ...fields }: Row): Promise<void> {
