@@ -8,9 +8,17 @@ const HEAD_BYTES = 65_536;
 
 /** A response's text, in the encoding that its mark, its header or its own markup names. */
 export function decodePage(bytes: Uint8Array, contentType?: string | null): string {
-	const transportLayerEncodingLabel = contentType?.match(CHARSET)?.[1];
-	const encoding = sniffEncoding(bytes, { transportLayerEncodingLabel, defaultEncoding: "" });
-	return legacyHookDecode(bytes, encoding || declaredLate(bytes) || "utf-8");
+	const encoding = sniff(bytes, contentType?.match(CHARSET)?.[1]) || declaredLate(bytes);
+	return legacyHookDecode(bytes, encoding || "utf-8");
+}
+
+function sniff(bytes: Uint8Array, transportLayerEncodingLabel: string | undefined): string {
+	try {
+		return sniffEncoding(bytes, { transportLayerEncodingLabel, defaultEncoding: "" });
+	} catch {
+		// It throws on a `meta` tag whose content ends in the word "charset".
+		return "";
+	}
 }
 
 function declaredLate(bytes: Uint8Array): string | null {

@@ -1,6 +1,6 @@
 import { erase, findTag, HEADINGS, hasClass, lineOf, names, type Tag } from "../html/tree";
 import { Furniture } from "./furniture";
-import type { Part } from "./survey";
+import { isSetAside, type Part } from "./survey";
 
 /** What keeps its pieces together, however short or linked they are. */
 const WHOLES = names("table pre blockquote");
@@ -8,6 +8,7 @@ const ITEMS = names("table tbody tr td li dt dd blockquote");
 const WITHIN_SENTENCES = names("a span time em strong b i");
 /** With this much prose a part is more than a label or a list of links. */
 const MIN_PROSE = 100;
+const MIN_COPY_LENGTH = 2000;
 const ADVERT_LABEL =
 	/^[\s–—-]*(?:advert(?:isement|ising)?|ads?|sponsored(?: content)?|anzeige|werbung|publicidade?|publicité|pubblicità|reklama|advertentie|annonse?|реклама|广告|広告|광고|(?:story|article) continues.{0,30}|continue reading.{0,20})[\s.:–—-]*$/i;
 
@@ -16,9 +17,10 @@ export function prune(main: Part): Part[] {
 	// Where cards outweigh the rest, they are the content: a guide's chapters, or a list of picks.
 	const keepsCards = teaserText(main) > main.prose * 1.5;
 	const kept: Part[] = [];
+	const isCopy = copyFinder();
 	const visit = (parent: Part): void => {
 		for (const part of parent.children) {
-			if (part.isTeaser ? !keepsCards : isClutter(part, main)) {
+			if (isCopy(part) || (part.isTeaser ? !keepsCards : isClutter(part, main))) {
 				erase(part.tag);
 				continue;
 			}
@@ -38,6 +40,28 @@ export function pruneFurniture(post: Part): void {
 		if (isControl || (part.furniture >= Furniture.likely && isClutter(part, post))) erase(part.tag);
 		else pruneFurniture(part);
 	}
+}
+
+/** Pages hold a long part twice to lay it out for two sizes of screen. Call in the page's order. */
+function copyFinder(): (part: Part) => boolean {
+	const byLength = new Map<number, Part>();
+	return (part) => {
+		if (part.prose < MIN_COPY_LENGTH || part.ownText > 0 || isSetAside(part)) return false;
+		const earlier = byLength.get(part.text);
+		if (!earlier) byLength.set(part.text, part);
+		return (
+			earlier !== undefined &&
+			earlier.end <= part.order &&
+			earlier.prose === part.prose &&
+			openingOf(earlier) === openingOf(part)
+		);
+	};
+}
+
+/** The first text of a part, which pruning may have changed further on. */
+function openingOf(part: Part): string {
+	const inner = part.children.find((child) => child.prose > 0 && !child.furniture);
+	return inner ? openingOf(inner) : lineOf(part.tag);
 }
 
 function teaserText(part: Part): number {

@@ -7,7 +7,7 @@ export interface Part {
 	parent: Part | null;
 	children: Part[];
 	furniture: FurnitureLevel;
-	/** 1, or less for each piece of furniture that it lies in: a wrapper may only be badly named. */
+	/** 1, or less inside furniture. Never 0, since a wrapper may only be badly named. */
 	trust: number;
 	/** Its place in the page's order. The parts inside it follow, up to `end`. */
 	order: number;
@@ -49,6 +49,7 @@ export const LONG_LINE = 80;
 const SHORT_SENTENCE = 25;
 const TRUST = [1, 1, 0.25, 0.05] as const;
 const MAX_TEASER_LENGTH = 600;
+const CUT_SHORT = /(?:…|\.{3})\]?$/;
 const SENTENCE_END = /[.!?:;…。！？؟।]["'”’»)\]]?$/;
 /** Chinese, Japanese and Korean say in one character what takes others two or three. */
 const DENSE_SCRIPT = /^.{0,12}[\u3040-\u9FFF\uAC00-\uD7AF]/;
@@ -105,7 +106,7 @@ function emptyPart(tag: Tag, parent: Part | null, furniture: FurnitureLevel, ord
 		furniture,
 		order,
 		end: order,
-		trust: (parent?.trust ?? 1) * TRUST[furniture],
+		trust: Math.min(parent?.trust ?? 1, TRUST[furniture]),
 		text: 0,
 		ownText: 0,
 		links: 0,
@@ -138,6 +139,9 @@ function addRun(part: Part, { text, links, siteLinks, last }: Run): void {
 	if (HEADINGS.has(name)) {
 		part.linkedHeading = siteLinks > text * 0.8;
 	}
+	// In a list of excerpts, the link serves as the heading.
+	if (name === "li" && siteLinks >= SHORT_SENTENCE && CUT_SHORT.test(last.slice(-4)))
+		part.linkedHeading = true;
 	if (links > text * 0.6) {
 		part.noise += text;
 	} else if (

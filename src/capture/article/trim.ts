@@ -32,8 +32,9 @@ function trimStart(blocks: Part[], top: Part | undefined, titleKey: string): voi
 		const isAboveTitle = top !== undefined && part.end <= top.order;
 		const isTitle = part.text < 300 && titleKey !== "" && keyOf(lineOf(tag)) === titleKey;
 		if (isTitle || (isAboveTitle && part.prose < 2 * MAX_LABEL_LENGTH)) erase(tag);
+		else if (HEADINGS.has(tag.name)) continue;
 		else if (part.prose >= LONG_LINE || tag.name === "pre") return;
-		else if (HEADINGS.has(tag.name) || !isLabel(part)) continue;
+		else if (!isLabel(part)) continue;
 		else if (tag.name !== "p" || DATE.test(lineOf(tag)) || isTypedByline(tag)) erase(tag);
 	}
 }

@@ -28,3 +28,8 @@ test("a byte-order mark outranks the header", () => {
 test("a page that names no known encoding is UTF-8", () => {
 	expect(decodePage(page("", "c3a9"), "text/html; charset=unheard-of")).toBe("é");
 });
+
+test.each(["charset", "charset="])("a description that ends in %s does no harm", (word) => {
+	const head = `<meta name="description" content="On ${word}"><meta charset="gbk">`;
+	expect(decodePage(page(head, "d6d0"))).toBe(`${head}中`);
+});

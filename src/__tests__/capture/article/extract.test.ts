@@ -83,7 +83,21 @@ describe("the body", () => {
 	});
 
 	test("is found in a wrapper with a misleading name", () => {
-		expect(extract(`${MENU}<div class="sticky-sidebar">${BODY}</div>`).markdown).toBe(BODY_TEXT);
+		expect(
+			extract(
+				`${MENU}<p>Open daily.</p><div class="sidebar"><div class="sidebar__row"><div class="sidebar__main">${BODY}</div></div></div>`,
+			).markdown,
+		).toBe(BODY_TEXT);
+	});
+
+	test("is kept once when the page holds it twice", () => {
+		const copy = `<div class="text">${BODY.repeat(10)}</div>`;
+		expect(extract(copy + copy).markdown.match(/First/g)).toHaveLength(10);
+	});
+
+	test("leaves out a list of excerpts", () => {
+		const item = `<li><a href="/other">Another story about the harbour</a> ${sentence("Excerpt")}..</li>`;
+		expect(extract(`<ul>${item.repeat(9)}</ul><div>${BODY}</div>`).markdown).toBe(BODY_TEXT);
 	});
 
 	test("is put together when it is streamed", () => {
