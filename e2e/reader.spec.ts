@@ -63,10 +63,33 @@ test("a table of 5,000 rows is drawn in parts that scroll sideways together and 
 
 	await text.getByRole("cell", { name: "row 1", exact: true }).hover();
 	await page.mouse.wheel(2000, 0);
-	await expect(text.getByRole("cell", { name: "13", exact: true })).toBeInViewport({ ratio: 0.9 });
+	await expect(text.getByRole("cell", { name: "1", exact: true })).toBeInViewport({ ratio: 0.9 });
+	await expect(text.getByText("1", { exact: true })).toHaveCSS("text-align", "right");
 	await page.mouse.wheel(0, 3000);
-	await expect(text.getByRole("cell", { name: "80", exact: true })).toBeInViewport({ ratio: 0.9 });
-	await expect(text.getByText("80", { exact: true })).toHaveCSS("text-align", "right");
+	await expect(text.getByRole("cell", { name: "row 1", exact: true })).toHaveCount(0);
+	const offsets = () =>
+		text
+			.getByTestId("sideways")
+			.evaluateAll((parts) => [...new Set(parts.map((part) => part.scrollLeft > 100))]);
+	await expect.poll(offsets).toEqual([true]);
+});
+
+test("rows stay in reading order after scrolling down and back", async ({ page }) => {
+	const paragraphs = Array.from(
+		{ length: 300 },
+		(_, n) => `Paragraph ${n}.${" Word".repeat(n % 30)}`,
+	);
+	const text = await openAnswer(page, `# Order\n\n${paragraphs.join("\n\n")}`);
+	const numbers = async () =>
+		Array.from((await text.innerText()).matchAll(/Paragraph (\d+)/g), ([, n]) => Number(n));
+	await text.hover();
+	for (const distance of [3000, 900, -700, -700]) {
+		const [before] = await numbers();
+		await page.mouse.wheel(0, distance);
+		await expect.poll(async () => (await numbers())[0]).not.toBe(before);
+		const shown = await numbers();
+		expect(shown).toEqual(shown.map((_, at) => shown[0] + at));
+	}
 });
 
 test("tags are added and removed, and a tap on one lists its entries", async ({ page }) => {

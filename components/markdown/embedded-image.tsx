@@ -26,7 +26,8 @@ export function EmbeddedImage({ address, label, isInline }: EmbeddedImageProps):
 	return (
 		<Image
 			source={{ uri: address }}
-			alt={label || "Image"}
+			accessible
+			accessibilityLabel={label || "Image"}
 			cachePolicy="memory"
 			contentFit="contain"
 			onLoad={({ source }) => source.width > 0 && source.height > 0 && setSize(source)}

@@ -55,7 +55,7 @@ export function FigurePart({
 }
 
 const useStyles = themedStyles((colors) => ({
-	card: { backgroundColor: colors.card, overflow: "hidden" },
+	card: { backgroundColor: colors.wash, overflow: "hidden" },
 	top: { borderTopLeftRadius: RADIUS.media, borderTopRightRadius: RADIUS.media },
 	bottom: { borderBottomLeftRadius: RADIUS.media, borderBottomRightRadius: RADIUS.media },
 	banner: { flexDirection: "row", alignItems: "center", minHeight: SIZE.target },

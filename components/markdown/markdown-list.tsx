@@ -53,11 +53,12 @@ export function MarkdownList({
 				ref={list}
 				testID="markdown"
 				data={reading.rows}
+				keyExtractor={(_, at) => String(at)}
+				// Rows are not recycled: they keep their own state and their reading order (see patches/).
+				maxItemsInRecyclePool={0}
 				getItemType={(row) => row.leaf.kind}
 				renderItem={({ item, index: at }) => (
-					// The key stops a recycled cell from keeping another row's state.
 					<ListRow
-						key={at}
 						row={item}
 						document={reading.document}
 						marks={spoken?.row === at ? [spoken] : marksOf(at)}

@@ -25,22 +25,22 @@ export function useReveal(
 		const depth = depthOf(row, rowText(row, document.definitions), start);
 		let isLatest = true;
 
-		const settle = (): void => {
+		const settle = (animated: boolean): void => {
 			const layout = isLatest && list.getLayout(index);
 			if (!layout) return;
 			const { height } = list.getWindowSize();
 			const y = list.getFirstItemOffset() + layout.y + layout.height * depth;
 			const share = (y - list.getAbsoluteLastScrollOffset()) / height;
 			if (share > COMFORTABLE.from && share < COMFORTABLE.to) return;
-			list.scrollToOffset({ offset: Math.max(0, y - height * RESTING), animated: !isStill });
+			list.scrollToOffset({ offset: Math.max(0, y - height * RESTING), animated });
 		};
 
 		// A row that is far away has only an estimated place until the list has drawn it.
 		const { startIndex, endIndex } = list.computeVisibleIndices();
-		if (index >= startIndex - 1 && index <= endIndex + 1) settle();
+		if (index >= startIndex - 1 && index <= endIndex + 1) settle(!isStill);
 		else {
 			const viewPosition = Math.min(Math.max(depth, 0.2), 0.6);
-			void list.scrollToIndex({ index, viewPosition }).then(settle);
+			void list.scrollToIndex({ index, viewPosition, animated: false }).then(() => settle(false));
 		}
 		return () => {
 			isLatest = false;
