@@ -15,7 +15,6 @@ import { readEntry } from "@/src/stores/entry-reads";
 import { type Library, requireSpace } from "@/src/stores/library";
 import { deleteLooseFiles, noteLooseFile } from "@/src/stores/loose-files";
 import { mediaPath } from "@/src/stores/media";
-import { noteDeletedWords } from "@/src/stores/search-index";
 import type { Block } from "@/src/types/block";
 import type { Job } from "@/src/types/job";
 import { OwnerError, stopIfCancelled } from "@/src/utils/errors";
@@ -152,10 +151,7 @@ export async function removeBlock(
 	await changeBlock(library, id, now, (sql) => writeRemovedAt(sql, id, removedAt));
 	const timer = setTimeout(() => {
 		library.db
-			.transaction(async (sql) => {
-				await noteDeletedWords(sql);
-				return purgeRemovedBlocks(sql, { id, removedAt });
-			})
+			.transaction((sql) => purgeRemovedBlocks(sql, { id, removedAt }))
 			.then((paths) => deleteLooseFiles(library, paths))
 			.catch(() => undefined);
 	}, UNDO_MS + UNDO_GRACE_MS);

@@ -32,7 +32,7 @@ async function rebuildIndex({ db }: Library): Promise<void> {
 /** Run on opening, before any other work: it deletes media that is still being written. */
 export async function finishInterruptedWork(library: Library): Promise<void> {
 	const { db } = library;
-	await purgeRemovedBlocks(db);
+	await db.transaction(purgeRemovedBlocks);
 	await deleteLooseFiles(library, await readLooseFiles(db));
 	if ((await readIndexState(db)).tokenizer !== TOKENIZER_VERSION) await rebuildIndex(library);
 }

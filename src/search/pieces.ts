@@ -10,7 +10,7 @@ const PIECE_LENGTH = 6000;
 const CUTS = [/\n[ \t\r]*\n(?=\S)/, /\n(?=\S)/, /\n(?!\ufeff)/];
 const ANY_CUT = /\n(?!\ufeff)|[ 。，](?=[^\s#>=|`~*+\d-])/;
 
-const FENCE = /^([ \t>]*(?:[-*+] +|\d{1,9}[.)] +)?)(`{3,}(?!.*`)|~{3,})(.*)/gm;
+const FENCE = /^([ \t>]*(?:[-*+] +|\d{1,9}[.)] +)?)(`{3,}(?=[^`\n]*$)|~{3,})(.*)/gm;
 const TABLE_RULE = /^(?=.*\|)[ \t>]*[:|-][-:| \t]*-[:| \t]*$/m;
 const DEFINITION = /^ {0,3}(\[[^[\]\n]+\]):/gm;
 const LABEL = /\[[^[\]\n]+\]/g;

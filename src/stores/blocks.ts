@@ -1,5 +1,6 @@
 import type { Sql } from "@/src/device/db/contract";
 import type { Block } from "@/src/types/block";
+import { noteDeletedWords } from "./search-index";
 import { insertRow, updateRow } from "./sql";
 import { storable } from "./storable";
 
@@ -66,5 +67,6 @@ export async function purgeRemovedBlocks(
 		RETURNING filePath`,
 		only ? [only.id, only.removedAt] : [],
 	);
+	if (rows.length > 0) await noteDeletedWords(sql);
 	return rows.flatMap(({ filePath }) => filePath ?? []);
 }

@@ -1,0 +1,72 @@
+import { createDecipheriv } from "node:crypto";
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+import { createEntry, deleteEntry, reviseEntry } from "@/src/actions/entries";
+import { searchLibrary } from "@/src/actions/search";
+import { tidyLibrary } from "@/src/actions/tidy";
+import { DATABASE_FILE } from "@/src/device/db/contract";
+import { nodeStorage } from "@/src/device/storage/node";
+import { DATABASE_FOLDER } from "@/src/stores/library";
+import { temporaryFolder } from "../support/folders";
+import { openTestLibrary } from "../support/library";
+
+const PAGE = 4096;
+const RESERVED = 80;
+const LOG_HEADER = 32;
+const FRAME_HEADER = 24;
+
+/** Every page of the database and its log, free ones too, as someone with the key reads them. */
+function decryptAll(path, key) {
+	const pages = [];
+	const database = readFileSync(path);
+	const log = readFileSync(`${path}-wal`);
+	for (let at = 0; at < database.length; at += PAGE) pages.push(database.subarray(at, at + PAGE));
+	for (let at = LOG_HEADER + FRAME_HEADER; at < log.length; at += FRAME_HEADER + PAGE) {
+		pages.push(log.subarray(at, at + PAGE));
+	}
+	const decrypt = (page) =>
+		createDecipheriv("aes-256-cbc", key, page.subarray(-RESERVED, 16 - RESERVED))
+			.setAutoPadding(false)
+			.update(page.subarray(0, -RESERVED));
+	return Buffer.concat(pages.map(decrypt));
+}
+
+test.each([0, 1, 150])(
+	"deleted and edited-away words are in no page after the idle clean-up, among %i entries",
+	async (others) => {
+		const folder = temporaryFolder();
+		const storage = nodeStorage(folder);
+		const library = await openTestLibrary(storage);
+		const key = await storage.keyStore.read();
+		const save = (title, bodyMd, tags = []) =>
+			createEntry(library, { kind: "answer", title, bodyMd, tags });
+		// The index stores only the part of a word that differs from the one before, so look for endings.
+		const left = () => {
+			const pages = decryptAll(join(folder, DATABASE_FOLDER, DATABASE_FILE), key);
+			return ["ebrafinch", "uokkabane", "ylographs", "ttriumfog"].filter((end) =>
+				pages.includes(end),
+			);
+		};
+		const deleted = await save("Zebrafinch", `${"Some words.\n\n".repeat(4000)}quokkabane`, [
+			"xylographs",
+		]);
+		const edited = await save("Edited", "yttriumfog");
+		for (let n = 0; n < others; n++) await save(`Other ${n}`, `kept ${n * 7919} words`);
+		await reviseEntry(library, edited, () => ({ bodyMd: "yttriumfog kept" }));
+		await tidyLibrary(library);
+		expect(left()).toHaveLength(4);
+
+		// The index is one segment now, which a merge could take for finished.
+		await deleteEntry(library, deleted);
+		await tidyLibrary(library);
+		expect(left()).toEqual(["ttriumfog"]);
+
+		await reviseEntry(library, edited, () => ({ bodyMd: "kept" }));
+		await tidyLibrary(library);
+		expect(left()).toEqual([]);
+		expect((await searchLibrary(library, { query: "kept", limit: 200 })).items).toHaveLength(
+			others + 1,
+		);
+		await library.close();
+	},
+);
