@@ -36,7 +36,7 @@ export function Sideways({ row, reveal, children }: SidewaysProps): ReactNode {
 		if (reveal !== undefined) {
 			position.set({ x: reveal < width * 0.75 ? 0 : reveal - width / 2, movedBy: "" });
 		}
-		follow();
+		scroller.current?.scrollTo({ x: position.get().x, animated: false });
 		return position.subscribe(follow);
 	}, [position, id, reveal, width]);
 
@@ -58,7 +58,8 @@ export function Sideways({ row, reveal, children }: SidewaysProps): ReactNode {
 				onPointerEnter={takeLead}
 				onFocus={takeLead}
 				onScroll={({ nativeEvent }) => {
-					if (position.get().movedBy !== id) return;
+					// The browser reports once more after a row has left the page, at offset 0.
+					if (!scroller.current || position.get().movedBy !== id) return;
 					position.set({ x: nativeEvent.contentOffset.x, movedBy: id });
 				}}
 			>
