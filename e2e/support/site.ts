@@ -3,7 +3,7 @@ import { createServer, type IncomingMessage, type RequestListener } from "node:h
 import type { AddressInfo } from "node:net";
 import { test as base } from "./test";
 
-interface Site {
+export interface Site {
 	/** Serves `page` at `path` and returns its address. */
 	publish(path: string, page: string | RequestListener): string;
 	requests: IncomingMessage[];
