@@ -151,7 +151,7 @@ async function notebooks(page: Page, visit: Visit) {
 	await button(page, "Open page 1").click();
 	await expect(page.getByRole("dialog").locator("img, canvas").first()).toBeVisible(SLOW);
 	await visit("pdf");
-	await button(page, "Close").click();
+	await page.keyboard.press("Escape");
 	await chooseBlock(page, "Place a pin");
 	await visit("pin");
 	await button(page, "Close").click();
