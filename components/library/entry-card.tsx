@@ -38,12 +38,10 @@ export function EntryCard({ row, query, onMenu }: EntryCardProps): ReactNode {
 	const state = STATES[entry.state];
 	const when = formatWhen(entry.updatedAt, new Date());
 	const facts = [entry.sourceLabel ?? kind.name, when, ...entry.tags.map((tag) => `#${tag}`)];
-	const spoken = [title.text, entry.pinned && "Pinned", kind.name, state, ...facts, snippet.text];
 	return (
 		<View style={styles.slot}>
 			<Touchable
 				testID="entry-row"
-				aria-label={[...new Set(spoken)].filter(Boolean).join(", ")}
 				onPress={() => openEntry(entry, query)}
 				onLongPress={() => onMenu(entry)}
 				style={styles.card}
@@ -66,7 +64,7 @@ export function EntryCard({ row, query, onMenu }: EntryCardProps): ReactNode {
 							{state}
 						</Text>
 					)}
-					{entry.pinned && <Icon name="bookmark" size="small" />}
+					{entry.pinned && <Text variant="caption">Pinned</Text>}
 				</View>
 			</Touchable>
 			<IconButton

@@ -42,8 +42,8 @@ const useStyles = themedStyles((colors) => ({
 		borderBottomWidth: 1,
 		borderBottomColor: colors.rule,
 	},
-	side: { flexGrow: 1, flexShrink: 0, flexDirection: "row", minWidth: SIZE.target },
+	side: { flexGrow: 1, flexShrink: 0, flexDirection: "row" },
 	end: { justifyContent: "flex-end" },
-	controls: { flexDirection: "row", alignItems: "center" },
+	controls: { flexDirection: "row", alignItems: "center", minWidth: SIZE.target },
 	title: { flexShrink: 1 },
 }));
