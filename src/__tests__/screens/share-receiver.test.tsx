@@ -4,7 +4,7 @@ import { act, screen } from "@testing-library/react-native";
 import { disk } from "expo-file-system";
 import { systemLinks } from "expo-linking";
 import { otherApp, ShareIntentModule } from "expo-share-intent";
-import { Platform } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 import { requireLibrary } from "@/scripts/require-library";
 import { getBlocks } from "@/src/actions/blocks";
 import { getEntry, listEntries } from "@/src/actions/entries";
@@ -123,7 +123,10 @@ describe.each(["ios", "android"])("on %s", (platform) => {
 		expect([await entries(), plaintextCopies().length]).toEqual([[], 3]);
 
 		await enterPin("1111", "Unlock");
-		await seen("Saved 3 files");
+		// The toast itself may come and go while the notebook's code is first loaded.
+		await eventually(() =>
+			expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Saved 3 files"),
+		);
 		const [notebook, ...others] = await entries();
 		const blocks = await getBlocks(library, notebook.id);
 		expect([blocks.map(({ type }) => type), others]).toEqual([["image", "pdf", "voice"], []]);
