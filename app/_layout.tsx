@@ -9,7 +9,6 @@ import { OpeningScreen } from "@/components/root/opening-screen";
 import { ScreenStack } from "@/components/root/screen-stack";
 import { TroubleScreen } from "@/components/root/trouble-screen";
 import { OverlayHost } from "@/components/ui/overlay";
-import { ToastHost } from "@/components/ui/toast";
 import { CapturesProvider } from "@/contexts/captures";
 import { IncomingSharesProvider } from "@/contexts/incoming-shares";
 import { LibraryProvider } from "@/contexts/library";
@@ -36,7 +35,6 @@ export default function RootLayout(): ReactNode {
 									<PreparationDialog />
 									<ShareReceiver />
 								</OverlayHost>
-								<ToastHost />
 							</LockGate>
 						</LockProvider>
 					</CapturesProvider>

@@ -33,6 +33,8 @@ test("a long press pins, renames and deletes", async ({ page }) => {
 
 	await chooseFromMenu(page, "Newer", "Rename");
 	await page.getByRole("textbox", { name: "Title" }).fill("Renamed");
+	// A tap outside a dialog keeps what was typed.
+	await page.mouse.click(4, 4);
 	await button(page, "Save").click();
 	await expect(row(page, "Renamed")).toBeVisible();
 

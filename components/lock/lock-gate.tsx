@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Glow } from "@/components/ui/glow";
 import { Screen } from "@/components/ui/screen";
+import { ToastHost } from "@/components/ui/toast";
 import { unreachable } from "@/components/ui/unreachable";
 import { useLock, useLocked } from "@/contexts/lock";
 import { InputTrap } from "./input-trap";
@@ -28,6 +29,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
 				aria-hidden={covered}
 			>
 				{admitted && children}
+				<ToastHost held={covered} />
 			</View>
 			{covered && (
 				<View style={StyleSheet.absoluteFill}>

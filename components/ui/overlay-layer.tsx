@@ -44,7 +44,10 @@ export function OverlayLayer({ layer, active }: { layer: Layer; active: boolean 
 			style={[styles.layer, closing && styles.closing, fading]}
 			{...unreachable(!active)}
 		>
-			<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+			{/* A dialog may hold typed text or running work, which a stray tap must not throw away. */}
+			{placement !== "center" && (
+				<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+			)}
 			<KeyboardAvoidingView behavior="padding" style={styles.frame} pointerEvents="box-none">
 				<Animated.View
 					pointerEvents="box-none"

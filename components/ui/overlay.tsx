@@ -28,6 +28,10 @@ export function Overlay(props: Omit<Layer, "id" | "closing">): null {
 	return null;
 }
 
+export function useHasOverlay(): boolean {
+	return useSyncExternalStore(layers.subscribe, () => layers.get().some(({ closing }) => !closing));
+}
+
 /** Draws overlays in the app's own tree, where the lock covers them; a native modal would not be. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
 	const shown = useSyncExternalStore(layers.subscribe, layers.get);

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createSignal } from "@/src/utils/signal";
 import { RADIUS, SIZE, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
+import { useHasOverlay } from "./overlay";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -20,6 +21,7 @@ interface Toast {
 }
 
 const current = createSignal<Toast | null>(null);
+const spokenToasts = new WeakSet<Toast>();
 const announcement = createSignal({ message: "", serial: 0 });
 
 /** Tells a screen reader, without showing anything. */
@@ -30,26 +32,39 @@ export function announce(message: string): void {
 
 export function showToast(message: string, options?: Omit<Toast, "message">): void {
 	current.set({ message, ...options });
-	AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function ToastHost(): ReactNode {
+/** While `held`, a message waits, neither shown nor spoken. */
+export function ToastHost({ held = false }: { held?: boolean }): ReactNode {
 	const styles = useStyles();
-	const { bottom } = useSafeAreaInsets();
+	const { top, bottom } = useSafeAreaInsets();
+	// Sheets and dialogs have their buttons where a toast would stand.
+	const atTop = useHasOverlay();
 	const toast = useSyncExternalStore(current.subscribe, current.get);
 	const spoken = useSyncExternalStore(announcement.subscribe, announcement.get);
 	useEffect(() => {
 		if (!toast) return;
+		if (held) {
+			// What it offers would have run out by then.
+			if (toast.action) current.set(null);
+			return;
+		}
+		if (!spokenToasts.has(toast)) AccessibilityInfo.announceForAccessibility(toast.message);
+		spokenToasts.add(toast);
 		const timer = setTimeout(
 			() => current.set(null),
 			toast.durationMs ?? Math.max(SHORTEST_MS, toast.message.length * MS_A_CHARACTER),
 		);
 		return () => clearTimeout(timer);
-	}, [toast]);
+	}, [toast, held]);
 	return (
-		<KeyboardStickyView pointerEvents="box-none" style={[styles.host, { bottom: bottom + LIFT }]}>
+		<KeyboardStickyView
+			enabled={!atTop}
+			pointerEvents="box-none"
+			style={[styles.host, atTop ? { top: top + SPACE.sm } : { bottom: bottom + LIFT }]}
+		>
 			<View role="status" pointerEvents="box-none">
-				{toast && (
+				{toast && !held && (
 					<View pointerEvents={toast.action ? "auto" : "none"} style={styles.toast}>
 						<Text variant="label" tone="onPrimary" style={styles.message}>
 							{toast.message}

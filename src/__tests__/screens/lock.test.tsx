@@ -4,7 +4,8 @@ import { act, screen } from "@testing-library/react-native";
 import { SecurityLevel, sensor } from "expo-local-authentication";
 import { switcher } from "expo-screen-capture";
 import { engine } from "expo-speech";
-import { Modal, Platform } from "react-native";
+import { AccessibilityInfo, Modal, Platform } from "react-native";
+import { showToast } from "@/components/ui/toast";
 import { createEntry } from "@/src/actions/entries";
 import { createLockGuard } from "@/src/actions/lock";
 import { updateSettings } from "@/src/actions/settings";
@@ -78,6 +79,19 @@ describe.each(["ios", "android"])("on %s", (platform) => {
 		skippedMs += 30_000;
 		await enterPin(PIN, "Unlock");
 		await seen(SECRET);
+	});
+
+	test("a message raised behind the lock is spoken and shown only after it", async () => {
+		await unlockedAt("/");
+		await leaveFor(60_000);
+		const message = `Saved on ${platform}`;
+		act(() => showToast(message));
+		expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(message);
+		expect(screen.queryByText(message, { includeHiddenElements: true })).toBeNull();
+		await enterPin(PIN, "Unlock");
+		await eventually(() =>
+			expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(message),
+		);
 	});
 
 	test("the timeout locks and sweeps, and unsaved typing survives", async () => {
