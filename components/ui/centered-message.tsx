@@ -1,9 +1,13 @@
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { RADIUS, SIZE, SPACE } from "@/theme/sizes";
+import { TYPE } from "@/theme/typography";
 import { themedStyles } from "@/theme/use-theme";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
+
+/** On a screen with room for fewer lines, a picture would push the buttons out of sight. */
+const LINES_FOR_A_PICTURE = 20;
 
 interface CenteredMessageProps {
 	/** Drawn first, where there is no icon. */
@@ -24,16 +28,18 @@ export function CenteredMessage({
 	children,
 }: CenteredMessageProps): ReactNode {
 	const styles = useStyles();
+	const { height, fontScale } = useWindowDimensions();
+	const roomy = height >= LINES_FOR_A_PICTURE * TYPE.body.lineHeight * fontScale;
 	return (
 		<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
 			<View style={styles.column}>
-				{above}
-				{icon && (
+				{roomy && above}
+				{roomy && icon && (
 					<View style={styles.disc}>
 						<Icon name={icon} size="hero" />
 					</View>
 				)}
-				<Text role="heading" variant={icon ? "title" : "subtitle"} centered>
+				<Text role="heading" variant={roomy && icon ? "title" : "subtitle"} centered>
 					{title}
 				</Text>
 				{hint ? (
