@@ -43,7 +43,7 @@ export function TroubleScreen({ trouble }: { trouble: Trouble }): ReactNode {
 	return (
 		<>
 			<OverlayHost>
-				<Screen backdrop={<Glow vivid />}>
+				<Screen backdrop={<Glow />}>
 					<CenteredMessage
 						icon="lock"
 						title="Library cannot be unlocked"
