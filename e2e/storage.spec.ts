@@ -62,6 +62,114 @@ test("a second tab is refused until the first has closed, and nothing is lost", 
 	}
 });
 
+/** In a new page: opens the library and lists its words, or gives the trouble. */
+async function wordsAfterReload(page: Page) {
+	await loadDevices(page);
+	return page.evaluate(async () => {
+		const { status, library } = await devices.openLibrary(devices.storage);
+		return library?.db.all("SELECT word FROM t").finally(library.close) ?? status;
+	});
+}
+
+/** Leaves one word in the database's own file and one in its log, as a closed tab does. */
+async function storeTwoWords(page: Page) {
+	await loadDevices(page);
+	await page.evaluate(async () => {
+		const { db } = (await devices.openLibrary(devices.storage)).library;
+		await db.exec(`CREATE TABLE t AS SELECT 'old' AS word; PRAGMA wal_checkpoint(TRUNCATE);
+			INSERT INTO t VALUES ('new')`);
+	});
+	await loadDevices(page);
+	await page.evaluate(() => navigator.locks.request("database", () => undefined));
+}
+
+/** Overwrites bytes of the pool's file of that name, or with no `value` cuts it there. */
+function harmPoolFile(page: Page, name: string, [from, to, value]: number[]) {
+	return expect(() =>
+		page.evaluate(
+			async ({ name, from, to, value }) => {
+				const { files } = devices.storage;
+				for (const { path } of await files.list("database")) {
+					const bytes = await devices.readAll(files.read(path));
+					if (!new TextDecoder().decode(bytes.subarray(0, 99)).startsWith(`${name}\0`)) continue;
+					const harmed =
+						value === undefined ? bytes.subarray(0, from) : bytes.fill(value, from, to);
+					return files.write(path, (sink) => sink.write(harmed));
+				}
+				throw new Error("No such file in the pool");
+			},
+			{ name, from, to, value },
+		),
+	).toPass({ timeout: 10_000 });
+}
+
+function storedDigests(page: Page) {
+	return page.evaluate(async () => {
+		const { files, cipher } = devices.storage;
+		const digestOf = async ({ path }) =>
+			`${await cipher.sha256(await devices.readAll(files.read(path)))}`;
+		const stored = (await files.list("database")).filter(({ size }) => size > 4096);
+		return (await Promise.all(stored.map(digestOf))).sort();
+	});
+}
+
+for (const [part, harm] of Object.entries({
+	name: [3, 4, 1],
+	flags: [512, 516, 8],
+	checksum: [516, 524, 7],
+	"whole header": [0, 4096, 0],
+})) {
+	test(`damage to the ${part} of the pool's files loses nothing`, async ({ page }) => {
+		await storeTwoWords(page);
+		await harmPoolFile(page, "/library.db", harm);
+		await harmPoolFile(page, "/library.db-wal", harm);
+		expect(await wordsAfterReload(page)).toEqual([{ word: "old" }, { word: "new" }]);
+	});
+}
+
+test("pool files that cannot be told apart are reported and left as they are", async ({ page }) => {
+	await storeTwoWords(page);
+	for (const name of ["/library.db", "/library.db-wal"])
+		await harmPoolFile(page, name, [0, 5000, 9]);
+	const before = await storedDigests(page);
+	expect(await wordsAfterReload(page)).toBe("damaged");
+	expect(await storedDigests(page)).toEqual(before);
+});
+
+test("a pool file that was cut to nothing does not pass for a new library", async ({ page }) => {
+	await storeTwoWords(page);
+	await harmPoolFile(page, "/library.db", [100]);
+	const before = await storedDigests(page);
+	expect(await wordsAfterReload(page)).toBe("damaged");
+	expect(await storedDigests(page)).toEqual(before);
+	await harmPoolFile(page, "/library.db-wal", [100]);
+	expect(await wordsAfterReload(page)).toBe("damaged");
+});
+
+test("a second tab's sweep takes the first tab's files only once that has closed", async ({
+	page,
+}) => {
+	const second = await page.context().newPage();
+	await loadDevices(page);
+	await loadDevices(second);
+	const sweep = () =>
+		second.evaluate(async ({ scratch, files } = devices.storage) => {
+			await scratch.sweep();
+			return (await files.list("scratch")).length;
+		});
+	await page.exposeFunction("sweepElsewhere", sweep);
+	const size = await page.evaluate(async () => {
+		const { scratch } = devices.storage;
+		const fill = (sink) => sink.write(new Uint8Array(9)).then(() => sweepElsewhere());
+		const file = await scratch.write("a", "", fill, { isEncrypted: true });
+		await sweepElsewhere();
+		return (await devices.readAll(scratch.read(file))).length;
+	});
+	expect([size, await sweep()]).toEqual([9, 1]);
+	await page.close();
+	await expect.poll(sweep).toBe(0);
+});
+
 test("an archive goes from SQLCipher to the browser and back", async ({ page }) => {
 	const storage = nodeStorage();
 	const [first, last] = [await requireLibrary(storage), await requireLibrary(nodeStorage())];

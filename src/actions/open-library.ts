@@ -3,12 +3,14 @@ import type { Db } from "@/src/device/db/contract";
 import { CipherMissing, DatabaseDamaged, DatabaseInUse, WrongKey } from "@/src/device/db/errors";
 import { openDb } from "@/src/device/db/open";
 import { sameBytes } from "@/src/device/files/bytes";
+import type { StoredFile } from "@/src/device/files/contract";
 import { NotEnoughStorage } from "@/src/device/files/errors";
 import type { Storage } from "@/src/device/storage/contract";
 import { createChangeFeed } from "@/src/stores/changes";
 import { DATABASE_FOLDER, type Library } from "@/src/stores/library";
 import { createMediaStore, MEDIA_FOLDER } from "@/src/stores/media";
 import { migrate, NewerLibraryError } from "@/src/stores/migrations";
+import { readSettings } from "@/src/stores/settings";
 import { finishInterruptedWork } from "./tidy";
 
 export type Trouble =
@@ -61,10 +63,16 @@ async function obtainKey({ keyStore, files, cipher }: Storage): Promise<Uint8Arr
 	return created;
 }
 
-/** An emptied database opens under any key, and would pass for a new library but for its media. */
-async function refuseEmptied({ files }: Storage): Promise<void> {
-	const isEmpty = (await files.list(DATABASE_FOLDER)).every(({ size }) => size === 0);
-	if (isEmpty && (await files.list(MEDIA_FOLDER)).length > 0) throw new DatabaseDamaged();
+/** An emptied database opens under any key, so only this file or media tells it from a new one. */
+const MARK = `${DATABASE_FOLDER}/made`;
+
+/** Connecting to an empty file would write to it, and delete its log. */
+function isEmptied(stored: StoredFile[]): boolean {
+	return stored.every(({ path, size }) => size === 0 || /-(wal|shm)$/.test(path));
+}
+
+async function hasTables(db: Db): Promise<boolean> {
+	return (await db.all("SELECT 1 FROM sqlite_schema LIMIT 1")).length > 0;
 }
 
 /** Opens the library, creating it on the first run. In any trouble, what is stored stays as it is. */
@@ -72,15 +80,22 @@ export async function openLibrary(storage: Storage): Promise<Opening> {
 	const { files, cipher, sqlite } = storage;
 	let db: Db | undefined;
 	try {
-		await refuseEmptied(storage);
+		const stored = await files.list(DATABASE_FOLDER);
+		const isMarked = stored.some(({ path }) => path === MARK);
+		const wasMade = isMarked || (await files.list(MEDIA_FOLDER)).length > 0;
+		if (wasMade && isEmptied(stored)) throw new DatabaseDamaged();
 		const key = await obtainKey(storage);
 		const media = createMediaStore(files, await cipher.sealerFor(key));
 		db = await openDb(() => sqlite.connect(DATABASE_FOLDER), key);
+		if (wasMade && !(await hasTables(db))) throw new DatabaseDamaged();
 		await migrate(db);
+		// No screen shows without the settings, since they hold the lock.
+		await readSettings(db);
 		const changes = createChangeFeed();
 		const library = { db, media, cipher, files, changes, now: () => new Date(), close: db.close };
 		// A full disk or a damaged page must not keep the owner from the rest. The next launch tries again.
 		await finishInterruptedWork(library).catch(() => undefined);
+		if (!isMarked) await files.write(MARK, async () => undefined).catch(() => undefined);
 		return { status: "open", library };
 	} catch (cause) {
 		await db?.close().catch(() => undefined);

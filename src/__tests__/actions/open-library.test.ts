@@ -1,4 +1,4 @@
-import { readFileSync, writeFileSync } from "node:fs";
+import { readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { provider } from "expo-crypto";
 import { disk } from "expo-file-system";
@@ -58,6 +58,36 @@ test.each([
 	expect(isBeyondRetry(status)).toBe(beyondRetry);
 });
 
+test.each([
+	["emptied", () => writeFileSync(DATABASE, "")],
+	["deleted", () => rmSync(DATABASE)],
+])("a database that was %s does not pass for a new library, and keeps its log", async (_, harm) => {
+	const library = await openTestLibrary(storage);
+	await createEntry(library, { kind: "answer", title: "Only text" });
+	const log = readFileSync(`${DATABASE}-wal`);
+	await library.close();
+	harm();
+	expect((await openLibrary(storage)).status).toBe("damaged");
+	writeFileSync(`${DATABASE}-wal`, log);
+	const before = everyFile();
+	expect((await openLibrary(storage)).status).toBe("damaged");
+	expect(everyFile()).toEqual(before);
+});
+
+async function damageTable(name) {
+	const [{ rootpage }] = await closedLibrary(
+		`SELECT rootpage FROM sqlite_schema WHERE name = '${name}'`,
+	);
+	const bytes = readFileSync(DATABASE);
+	bytes[rootpage * 4096 - 100] ^= 1;
+	writeFileSync(DATABASE, bytes);
+}
+
+test("damaged settings lead to the screen that offers an import", async () => {
+	await damageTable("settings");
+	expect((await openLibrary(storage)).status).toBe("damaged");
+});
+
 test("no library is made under a key that the keystore did not keep, or without a cipher", async () => {
 	keychain.dropsWrites = true;
 	expect((await openLibrary(storage)).status).toBe("keystore-error");
@@ -69,12 +99,7 @@ test("no library is made under a key that the keystore did not keep, or without 
 });
 
 test("one damaged page leaves the rest readable and writable", async () => {
-	const [{ rootpage }] = await closedLibrary(
-		"SELECT rootpage FROM sqlite_schema WHERE name = 'blocks'",
-	);
-	const bytes = readFileSync(DATABASE);
-	bytes[rootpage * 4096 - 100] ^= 1;
-	writeFileSync(DATABASE, bytes);
+	await damageTable("blocks");
 	const library = await openTestLibrary(storage);
 	await expect(contentsOf(library)).rejects.toThrow("damaged");
 	expect((await listEntries(library)).items).toHaveLength(4);

@@ -1,8 +1,13 @@
 import type { Sqlite, TemporaryDriver } from "./contract";
-import { CipherMissing, DatabaseInUse } from "./errors";
-import { IN_USE, type WorkerReply, type WorkerRequest } from "./worker-messages";
+import { CipherMissing, DatabaseDamaged, DatabaseInUse } from "./errors";
+import { DAMAGED, IN_USE, type WorkerReply, type WorkerRequest } from "./worker-messages";
 
 type Ask = <Result>(request: WorkerRequest) => Promise<Result>;
+
+function errorFor(message: string): Error {
+	if (message === IN_USE) return new DatabaseInUse();
+	return message === DAMAGED ? new DatabaseDamaged() : new Error(message);
+}
 
 /** One request is under way at a time, since the connection's queue sees to that. */
 function askerOf(worker: Worker): Ask {
@@ -11,7 +16,7 @@ function askerOf(worker: Worker): Ask {
 			worker.onerror = () => reject(new Error("The database worker failed"));
 			worker.onmessage = ({ data }: MessageEvent<WorkerReply<Result>>) => {
 				if ("result" in data) resolve(data.result);
-				else reject(data.error === IN_USE ? new DatabaseInUse() : new Error(data.error));
+				else reject(errorFor(data.error));
 			};
 			worker.postMessage(request);
 		});

@@ -1,13 +1,14 @@
 import type { Database, SAHPoolUtil, Sqlite3Static } from "@evolu/sqlite-wasm";
-import { filesUnder } from "../files/opfs";
+import { filesUnder, SCRATCH_FOLDER } from "../files/opfs";
 import { DATABASE_FILE, type DatabaseKey } from "./contract";
+import { mendHeaders, type PoolFile } from "./pool-headers";
 import { IN_USE, type WorkerRequest } from "./worker-messages";
 
 declare function importScripts(path: string): void;
 declare function sqlite3InitModule(): Promise<Sqlite3Static>;
 
 interface WorkerFile extends FileSystemFileHandle {
-	createSyncAccessHandle(): Promise<{ close(): void }>;
+	createSyncAccessHandle(): Promise<PoolFile>;
 }
 
 /** A reloaded page's old worker needs a moment to let go. */
@@ -32,14 +33,31 @@ function takeLock(folder: string): Promise<void> {
 	});
 }
 
-/** The pool deletes its whole folder when it fails to open a file, so each is tried here first. */
-async function waitUntilFree(file: WorkerFile): Promise<void> {
+async function openWhenFree(file: WorkerFile): Promise<PoolFile> {
 	for (let waited = 0; waited < HANDOVER_MS; waited += RETRY_MS) {
 		const handle = await file.createSyncAccessHandle().catch(() => null);
-		if (handle) return handle.close();
+		if (handle) return handle;
 		await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
 	}
 	throw new Error(IN_USE);
+}
+
+async function checkPool(folder: string): Promise<void> {
+	const found = await filesUnder(`${folder}/.opaque`);
+	const files = await Promise.all(found.map(([, file]) => openWhenFree(file as WorkerFile)));
+	try {
+		mendHeaders(files);
+	} finally {
+		for (const file of files) file.close();
+	}
+}
+
+/** After any error in starting, the pool deletes its whole folder, and has no option not to. */
+function forbidDeletingFolders(): void {
+	const { removeEntry } = FileSystemDirectoryHandle.prototype;
+	FileSystemDirectoryHandle.prototype.removeEntry = function (name) {
+		return removeEntry.call(this, name, { recursive: false });
+	};
 }
 
 function loadEngine(): Promise<Sqlite3Static> {
@@ -49,7 +67,8 @@ function loadEngine(): Promise<Sqlite3Static> {
 
 async function connect(folder: string): Promise<void> {
 	const [engine] = await Promise.all([loadEngine(), takeLock(folder)]);
-	for (const [, file] of await filesUnder(folder)) await waitUntilFree(file as WorkerFile);
+	await checkPool(folder);
+	if (!isTemporary) forbidDeletingFolders();
 	pool = await engine.installOpfsSAHPoolVfs({ directory: folder });
 	database = new engine.oo1.DB(PATH, "c", "multipleciphers-opfs-sahpool");
 }
@@ -57,7 +76,7 @@ async function connect(folder: string): Promise<void> {
 /** The pool can hand out an encrypted file but not take one in. The engine's memory does the reverse. */
 async function connectTemporary(image: Uint8Array | undefined): Promise<void> {
 	isTemporary = true;
-	if (!image) return connect(`temporary-${crypto.randomUUID()}`);
+	if (!image) return connect(`${SCRATCH_FOLDER}/${crypto.randomUUID()}`);
 	const engine = await loadEngine();
 	engine.capi.sqlite3_js_posix_create_file(PATH, image);
 	database = new engine.oo1.DB(PATH, "w", "multipleciphers-unix-none");

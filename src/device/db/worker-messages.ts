@@ -12,3 +12,4 @@ export type WorkerRequest =
 export type WorkerReply<Result> = { result: Result } | { error: string };
 
 export const IN_USE = "The database is open in another tab";
+export const DAMAGED = "The database's files are damaged";

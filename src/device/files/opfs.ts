@@ -1,3 +1,6 @@
+/** Each folder in it is in use while some tab or worker holds the lock named after its path. */
+export const SCRATCH_FOLDER = "scratch";
+
 export async function folderAt(path: string, create = false): Promise<FileSystemDirectoryHandle> {
 	let folder = await navigator.storage.getDirectory();
 	for (const name of path.split("/").filter(Boolean)) {

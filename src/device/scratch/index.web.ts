@@ -1,16 +1,15 @@
 import { blobSource } from "../files/bytes";
 import type { Fill } from "../files/contract";
 import { fileAt, files } from "../files/index.web";
+import { folderAt, SCRATCH_FOLDER, unlessMissing } from "../files/opfs";
 import { blobOf, madeBlobs } from "./blobs";
 import type { Scratch } from "./contract";
 import { safeFileName } from "./safe-name";
 import { sparedFiles } from "./spared";
 
-const FOLDER = "scratch";
-
 const { spare, uris } = sparedFiles();
-/** The names of this page's files on disk, from the moment that writing starts. */
-const liveNames = new Set<string>();
+/** What deletes each of this page's files on disk, by its id. */
+const removers = new Map<string, () => Promise<void>>();
 
 async function inMemory(fill: Fill): Promise<Blob[]> {
 	// Each part becomes a blob at once, which takes it out of the page's own memory.
@@ -21,19 +20,46 @@ async function inMemory(fill: Fill): Promise<Blob[]> {
 	return parts;
 }
 
+/** Resolves with what lets go of the lock, which also ends with the page. */
+function claim(folder: string): Promise<() => void> {
+	return new Promise((granted) => {
+		void navigator.locks.request(folder, () => new Promise<void>((release) => granted(release)));
+	});
+}
+
 /** Chromium may hold as little as 500 MB of blobs in memory. */
-async function onDisk(name: string, fill: Fill): Promise<Blob[]> {
-	liveNames.add(name);
-	await files.write(`${FOLDER}/${name}`, fill);
-	return [await (await fileAt(`${FOLDER}/${name}`)).getFile()];
+async function onDisk(id: string, fill: Fill): Promise<Blob[]> {
+	const folder = `${SCRATCH_FOLDER}/${id}`;
+	const release = await claim(folder);
+	const remove = (): Promise<void> => files.remove(folder).finally(release);
+	try {
+		await files.write(`${folder}/file`, fill);
+	} catch (error) {
+		await remove().catch(() => undefined);
+		throw error;
+	}
+	removers.set(id, remove);
+	return [await (await fileAt(`${folder}/file`)).getFile()];
 }
 
 async function revoke(uri: string): Promise<void> {
 	const blob = madeBlobs.get(uri);
 	URL.revokeObjectURL(uri);
 	madeBlobs.delete(uri);
-	if (blob instanceof File && liveNames.delete(blob.name)) {
-		await files.remove(`${FOLDER}/${blob.name}`);
+	if (!(blob instanceof File)) return;
+	const remove = removers.get(blob.name);
+	removers.delete(blob.name);
+	await remove?.();
+}
+
+/** What closed pages left. A file that is busy waits for the next sweep. */
+async function removeUnclaimed(): Promise<void> {
+	const parent = await folderAt(SCRATCH_FOLDER).catch(unlessMissing);
+	for await (const name of parent?.keys() ?? []) {
+		const folder = `${SCRATCH_FOLDER}/${name}`;
+		await navigator.locks
+			.request(folder, { ifAvailable: true }, (lock) => lock && files.remove(folder))
+			.catch(() => undefined);
 	}
 }
 
@@ -56,14 +82,10 @@ export const scratch: Scratch = {
 	discard: ({ uri }) => revoke(uri),
 	async sweep() {
 		await revokeAllBut(uris());
-		// What an earlier page left. A file that is busy waits for the next sweep.
-		for (const { path } of await files.list(FOLDER).catch(() => [])) {
-			const isLive = [...liveNames].some((name) => path.includes(name));
-			if (!isLive) await files.remove(path).catch(() => undefined);
-		}
+		await removeUnclaimed();
 	},
 	async clear() {
 		await revokeAllBut([]);
-		await files.remove(FOLDER);
+		await files.remove(SCRATCH_FOLDER);
 	},
 };
