@@ -18,7 +18,7 @@ export function useLibrary(): Library {
  * Takes every screen away, runs `whileAway` (which closes the library, if one is open) and opens
  * whatever is then stored. It rejects when `whileAway` does.
  */
-export async function reopenLibrary(whileAway?: () => Promise<void>): Promise<void> {
+export async function reopenLibrary(whileAway?: () => Promise<unknown>): Promise<void> {
 	opening.set(null);
 	try {
 		await whileAway?.();

@@ -1,51 +1,65 @@
-import { NOWHERE, withSource } from "@/src/device/files/bytes";
+import { withSource } from "@/src/device/files/bytes";
 import type { ByteSource } from "@/src/device/files/contract";
 import type { Storage } from "@/src/device/storage/contract";
 import { openEnvelope } from "@/src/stores/archive/envelope";
 import { createPlacer, type Placement, placed } from "@/src/stores/archive/placement";
-import { readAsStage } from "@/src/stores/archive/progress";
-import { eachRecord, type ReadRecord, verifyContents } from "@/src/stores/archive/records";
+import { countedStage, readAsStage } from "@/src/stores/archive/progress";
+import {
+	eachRecord,
+	type ReadRecord,
+	storedBytes,
+	verifyContents,
+} from "@/src/stores/archive/records";
+import { isSound } from "@/src/stores/archive/salvage";
 import { insertWholeEntry } from "@/src/stores/entries";
 import { type Library, requireSpace } from "@/src/stores/library";
 import { deleteLooseFiles, noteLooseFile } from "@/src/stores/loose-files";
-import { MediaDamaged } from "@/src/stores/media";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
 import { OwnerError } from "@/src/utils/errors";
+import { createQueue } from "@/src/utils/queue";
 import { startFresh } from "./erase";
 import { openLibrary } from "./open-library";
 
 /** Entries: new ones, second versions of ones that differ, and ones that were already there. */
-export type ImportSummary = Record<Placement["outcome"], number>;
+export interface ImportSummary extends Record<Placement["outcome"], number> {
+	/** Files of unchanged entries that had been damaged or lost. */
+	repaired: number;
+}
 
-async function plan(library: Library, contents: ByteSource): Promise<Placement[]> {
+/** The shares of the progress bar that planning takes, and checking an archive before a restore. */
+const PLANNED = 0.05;
+const VERIFIED = 0.1;
+/** Storing and indexing a byte of text takes about as long as this many bytes of media. */
+const TEXT_WEIGHT = 40;
+
+interface Plan {
+	placements: Placement[];
+	newTextBytes: number;
+}
+
+async function makePlan(library: Library, contents: ByteSource, job: Job): Promise<Plan> {
 	const place = createPlacer(library);
-	const placements: Placement[] = [];
+	const plan: Plan = { placements: [], newTextBytes: 0 };
 	let needed = 0;
-	await eachRecord(contents, async (record) => {
+	await eachRecord(readAsStage(contents, job, 0, PLANNED), async (record) => {
 		const placement = await place(record);
-		placements.push(placement);
-		if (placement.outcome !== "unchanged") needed += record.storedBytes;
+		plan.placements.push(placement);
+		if (placement.outcome === "unchanged") return;
+		needed += storedBytes(record);
+		plan.newTextBytes += record.textBytes;
 	});
 	await requireSpace(library, needed);
-	return placements;
+	return plan;
 }
 
 function eachPlaced(
 	contents: ByteSource,
-	placements: Placement[],
+	{ placements }: Plan,
 	visit: (record: ReadRecord, placement: Placement) => Promise<void>,
 ): Promise<void> {
 	let index = 0;
 	return eachRecord(contents, (record) => visit(record, placements[index++] as Placement));
-}
-
-/** An entry that is already there gets back any file that has been damaged since the export. */
-async function repairFile({ media }: Library, path: string, file: ByteSource): Promise<void> {
-	await media.readInto(path, NOWHERE).catch((error: unknown) => {
-		if (!(error instanceof MediaDamaged)) throw error;
-		return media.write(path, file);
-	});
 }
 
 /** Files go first, noted as loose. One transaction then adds every row, which claims them. */
@@ -55,30 +69,38 @@ async function importContents(
 	job: Job,
 ): Promise<ImportSummary> {
 	const { db, media } = library;
-	const placements = await plan(library, readAsStage(contents, job, 0, 0.1));
+	const plan = await makePlan(library, contents, job);
+	const filesDone =
+		PLANNED +
+		((1 - PLANNED) * contents.size) / Math.max(1, contents.size + plan.newTextBytes * TEXT_WEIGHT);
+	const advance = countedStage(job, filesDone, 1, plan.newTextBytes);
+	const summary = { added: 0, copies: 0, unchanged: 0, repaired: 0 };
 	const written: string[] = [];
+
+	async function writeFiles(record: ReadRecord, placement: Placement): Promise<void> {
+		for (const [index, { filePath }] of placed(record, placement).blocks.entries()) {
+			const file = record.files[index];
+			if (!filePath || !file) continue;
+			if (placement.outcome !== "unchanged") {
+				written.push(filePath);
+				await noteLooseFile(db, filePath);
+				await media.write(filePath, file);
+			} else if (!(await isSound(library, filePath, { signal: job.signal }))) {
+				await media.write(filePath, file);
+				summary.repaired++;
+			}
+		}
+	}
+
 	try {
-		await eachPlaced(
-			readAsStage(contents, job, 0.1, 0.6),
-			placements,
-			async (record, placement) => {
-				for (const [index, { filePath }] of placed(record, placement).blocks.entries()) {
-					const file = record.files[index];
-					if (!filePath || !file) continue;
-					if (placement.outcome === "unchanged") {
-						await repairFile(library, filePath, file);
-						continue;
-					}
-					written.push(filePath);
-					await noteLooseFile(db, filePath);
-					await media.write(filePath, file);
-				}
-			},
-		);
+		await eachPlaced(readAsStage(contents, job, PLANNED, filesDone), plan, writeFiles);
 		await db.transaction((sql) =>
-			eachPlaced(readAsStage(contents, job, 0.6, 1), placements, async (record, placement) => {
+			eachPlaced(contents, plan, async (record, placement) => {
+				summary[placement.outcome]++;
+				if (placement.outcome === "unchanged") return advance(0);
 				const { entry, blocks } = placed(record, placement);
-				if (placement.outcome !== "unchanged") await insertWholeEntry(sql, entry, blocks);
+				await insertWholeEntry(sql, entry, blocks);
+				advance(record.textBytes);
 			}),
 		);
 	} catch (error) {
@@ -87,10 +109,11 @@ async function importContents(
 	}
 	library.changes.announce(null);
 	job.onProgress?.(1);
-	const summary = { added: 0, copies: 0, unchanged: 0 };
-	for (const { outcome } of placements) summary[outcome]++;
 	return summary;
 }
+
+/** A cancelled import is still deleting its files, whose paths the next one would use. */
+const inTurn = createQueue();
 
 function withContents<Result>(
 	storage: Storage,
@@ -98,8 +121,10 @@ function withContents<Result>(
 	passphrase: string,
 	work: (contents: ByteSource) => Promise<Result>,
 ): Promise<Result> {
-	return withSource(storage.scratch.read(file), async (source) =>
-		work(await openEnvelope(storage, passphrase, source)),
+	return inTurn(() =>
+		withSource(storage.scratch.read(file), async (source) =>
+			work(await openEnvelope(storage, passphrase, source)),
+		),
 	).finally(storage.scratch.spare(file));
 }
 
@@ -118,7 +143,7 @@ export function importArchive(
 
 /**
  * For a library that cannot be opened. Its files are set aside only once the archive has proved
- * sound and small enough, and from then on the job cannot be cancelled. Open the library afterwards.
+ * sound and small enough, and are put back if it then fails or is cancelled. Open the library afterwards.
  */
 export function restoreArchive(
 	storage: Storage,
@@ -127,12 +152,19 @@ export function restoreArchive(
 	job: Job = {},
 ): Promise<ImportSummary> {
 	return withContents(storage, file, passphrase, async (contents) => {
-		await requireSpace(storage, await verifyContents(readAsStage(contents, job, 0, 0.25)));
-		await startFresh(storage);
-		const opening = await openLibrary(storage);
-		if (opening.status !== "open")
-			throw new OwnerError("A new library could not be made. Try again.");
-		const onProgress = (share: number): void => job.onProgress?.(0.25 + 0.75 * share);
-		return importContents(opening.library, contents, { onProgress }).finally(opening.library.close);
+		await requireSpace(storage, await verifyContents(readAsStage(contents, job, 0, VERIFIED)));
+		const { undo } = await startFresh(storage);
+		try {
+			const opening = await openLibrary(storage);
+			if (opening.status !== "open")
+				throw new OwnerError("A new library could not be made. Try again.");
+			const { library } = opening;
+			const onProgress = (share: number): void =>
+				job.onProgress?.(VERIFIED + (1 - VERIFIED) * share);
+			return await importContents(library, contents, { ...job, onProgress }).finally(library.close);
+		} catch (error) {
+			await undo();
+			throw error;
+		}
 	});
 }

@@ -1,3 +1,4 @@
+import type { Files } from "@/src/device/files/contract";
 import type { Storage } from "@/src/device/storage/contract";
 import { DATABASE_FOLDER, type Library } from "@/src/stores/library";
 import { MEDIA_FOLDER } from "@/src/stores/media";
@@ -6,20 +7,42 @@ const SET_ASIDE_FOLDER = "set-aside";
 /** The database comes last: while it is there, an interrupted run is noticed and can be repeated. */
 const LIBRARY_FOLDERS = [MEDIA_FOLDER, DATABASE_FOLDER];
 
-/** Sets aside a library that cannot be opened, so that the next `openLibrary` makes a new one. */
-export async function startFresh({ files, cipher }: Storage): Promise<void> {
-	const place = `${SET_ASIDE_FOLDER}/${cipher.randomId()}`;
+async function moveLibrary(files: Files, from: string, to: string): Promise<void> {
 	for (const folder of LIBRARY_FOLDERS) {
-		for (const { path } of await files.list(folder)) await files.move(path, `${place}/${path}`);
-		await files.remove(folder);
+		for (const { path } of await files.list(from + folder)) {
+			await files.move(path, to + path.slice(from.length));
+		}
+		await files.remove(from + folder);
 	}
+}
+
+/**
+ * Sets aside a library that cannot be opened, so that the next `openLibrary` makes a new one.
+ * `undo` deletes that new one, which must be closed, and puts the old files back.
+ */
+export async function startFresh({
+	files,
+	cipher,
+	keyStore,
+}: Storage): Promise<{ undo(): Promise<void> }> {
+	const place = `${SET_ASIDE_FOLDER}/${cipher.randomId()}/`;
+	const hadKey = (await keyStore.read()) !== null;
+	await moveLibrary(files, "", place);
+	return {
+		async undo() {
+			for (const folder of LIBRARY_FOLDERS) await files.remove(folder);
+			if (!hadKey) await keyStore.remove();
+			await moveLibrary(files, place, "");
+		},
+	};
 }
 
 /** Closes the library and leaves no key, database, media or temporary file. */
 export async function eraseEverything(library: Library, storage: Storage): Promise<void> {
+	// A damaged library may fail to close, and must be deleted all the same.
+	await library.close().catch(() => undefined);
 	// With the key gone first, whatever an interruption leaves behind is unreadable.
 	await storage.keyStore.remove();
-	await library.close();
 	for (const folder of [SET_ASIDE_FOLDER, ...LIBRARY_FOLDERS]) await storage.files.remove(folder);
 	await storage.scratch.clear();
 }

@@ -1,3 +1,5 @@
+import { readFileSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
 import { disk } from "expo-file-system";
 import { contentsOf, type EntryContents, fillWithSamples } from "@/scripts/sample-library";
 import { exportArchive } from "@/src/actions/archive-export";
@@ -14,6 +16,7 @@ import { writeRecord } from "@/src/stores/archive/records";
 import { indexAgreesWithEntries } from "@/src/stores/index-check";
 import { CHUNK_BYTES } from "@/src/stores/sealed-stream";
 import { Cancelled } from "@/src/utils/errors";
+import { temporaryFolder } from "../support/folders";
 import { openTestLibrary } from "../support/library";
 import { freshPhoneStorage } from "../support/phone";
 
@@ -52,7 +55,7 @@ test("a phone that never had the key gets an equal library, and its lock stays i
 	const summary = await phone.take(archive, " cafe\u0301 'x' 🙂\n", {
 		onProgress: (share) => shares.push(share),
 	});
-	expect(summary).toEqual({ added: 4, copies: 0, unchanged: 0 });
+	expect(summary).toEqual({ added: 4, copies: 0, unchanged: 0, repaired: 0 });
 	expect(await contentsOf(phone.library)).toEqual(exported);
 	expect(await getSettings(phone.library)).toMatchObject({ lockEnabled: false, pinHash: null });
 	expect((await searchLibrary(phone.library, { query: "ferry" })).items).toHaveLength(1);
@@ -72,29 +75,68 @@ test("an entry that differs is kept in both versions, once", async () => {
 	await updateBlock(library, (await getBlocks(library, notebookId))[0].id, { text: "Changed" });
 	const mine = await contentsOf(library);
 
-	expect(await take(archive)).toEqual({ added: 0, copies: 1, unchanged: 3 });
+	expect(await take(archive)).toEqual({ added: 0, copies: 1, unchanged: 3, repaired: 0 });
 	const both = await contentsOf(library);
 	expect(both).toEqual(expect.arrayContaining(mine));
 	const shown = ({ blocks }) => blocks.map(({ text, fileDigest }) => text ?? fileDigest);
 	const copy = both.find(({ id }) => !mine.some((entry) => entry.id === id));
 	expect(shown(copy)).toEqual(shown(exported.find(({ id }) => id === notebookId)));
 
-	expect(await take(archive)).toEqual({ added: 0, copies: 0, unchanged: 4 });
+	expect(await take(archive)).toEqual({ added: 0, copies: 0, unchanged: 4, repaired: 0 });
 	expect(await contentsOf(library)).toEqual(both);
 	await renameEntry(library, copy.id, "Edited copy");
 	expect(await take(archive)).toMatchObject({ copies: 1 });
 	expect(await indexAgreesWithEntries(library.db)).toBe(true);
 });
 
-test("a damaged file is named on export, and an import brings it back", async () => {
-	const { library, take, give, storage } = await device();
+test("an export leaves out only damaged files and names them, and an earlier one restores them", async () => {
+	const { library, take, storage } = await device();
 	await take(archive);
-	await storage.scratch.sweep();
-	await storage.files.remove((await getBlocks(library, notebookId))[2].filePath);
-	await expect(give()).rejects.toThrow("A file in “Harbour walk” is damaged");
-	expect(await storage.files.list("scratch")).toEqual([]);
-	await take(archive);
-	expect(await contentsOf(library)).toEqual(exported);
+	const [, picture, pdf] = await getBlocks(library, notebookId);
+	await storage.files.remove(picture.filePath);
+	const bytes = await readAll(storage.files.read(pdf.filePath));
+	bytes[1.5 * CHUNK_BYTES] ^= 1;
+	await storage.files.write(pdf.filePath, (sink) => sink.write(bytes));
+
+	const partial = await exportArchive(library, storage, PASSPHRASE);
+	expect(partial.leftOut).toEqual([
+		{ title: "Harbour walk", file: { type: "image", fileName: null, position: 2 } },
+		{ title: "Harbour walk", file: { type: "pdf", fileName: "Tides.pdf", position: 3 } },
+	]);
+	const partialBytes = await readAll(storage.scratch.read(partial));
+	expect(await take(partialBytes)).toMatchObject({ unchanged: 4, repaired: 0 });
+
+	const next = await device();
+	await next.take(partialBytes);
+	expect(await next.storage.files.list("media")).toHaveLength(1);
+	await expect(contentsOf(next.library)).rejects.toThrow("damaged or missing");
+	expect(await next.take(archive)).toMatchObject({ unchanged: 4, repaired: 2 });
+	expect(await contentsOf(next.library)).toEqual(exported);
+});
+
+test.each([
+	["blocks", [{ title: "Harbour walk" }]],
+	["entries_all", []],
+	["entries", Array(4).fill({ title: null })],
+])("an export gets past a damaged page of %s", async (name, leftOut) => {
+	const folder = temporaryFolder();
+	const first = await device(nodeStorage(folder));
+	await first.take(archive);
+	const query = "SELECT rootpage FROM sqlite_schema WHERE name = ?";
+	const [{ rootpage }] = await first.library.db.all(query, [name]);
+	await first.library.close();
+	const bytes = readFileSync(join(folder, "database/library.db"));
+	bytes[rootpage * 4096 - 100] ^= 1;
+	writeFileSync(join(folder, "database/library.db"), bytes);
+
+	const { library, storage } = await device(nodeStorage(folder));
+	const partial = await exportArchive(library, storage, PASSPHRASE).finally(library.close);
+	expect(partial.leftOut).toEqual(leftOut);
+	const next = await device();
+	await next.take(await readAll(storage.scratch.read(partial)));
+	const kept = await contentsOf(next.library);
+	expect(kept).toHaveLength(4 - leftOut.length);
+	expect(exported).toEqual(expect.arrayContaining(kept));
 });
 
 const changed = (at, value?) =>
@@ -130,12 +172,47 @@ test("too little space refuses import and export before anything is written", as
 	expect(await take(archive)).toMatchObject({ added: 4 });
 });
 
+function cancelAt(late, onCancel = () => {}) {
+	const control = new AbortController();
+	control.signal.addEventListener("abort", onCancel);
+	return { signal: control.signal, onProgress: (share) => share > late && control.abort() };
+}
+
+test("an import that starts while a cancelled one is clearing up keeps its files", async () => {
+	const { library, storage, fileOf } = await device(nodeStorage(temporaryFolder()));
+	const { remove } = library.media;
+	library.media.remove = (path) =>
+		new Promise((go) => setTimeout(go, 400)).then(() => remove(path));
+	const file = await fileOf(archive);
+	const start = (job) => importArchive(library, storage, file, PASSPHRASE, job);
+	let again: Promise<unknown>;
+	await expect(
+		start(
+			cancelAt(0.8, () => {
+				again = start();
+			}),
+		),
+	).rejects.toThrow(Cancelled);
+	await again;
+	expect(await contentsOf(library)).toEqual(exported);
+	await library.close();
+});
+
+test("progress follows the entries of an archive of text, and Cancel works among them", async () => {
+	const many = await device();
+	for (let index = 0; index < 60; index++)
+		await createEntry(many.library, { kind: "answer", title: `Answer ${index}` });
+	const bytes = await many.give();
+	const { library, take } = await device();
+	await expect(take(bytes, PASSPHRASE, cancelAt(0.95))).rejects.toThrow(Cancelled);
+	expect((await countEntries(library)).all).toBe(0);
+	const shares = [0];
+	await take(bytes, PASSPHRASE, { onProgress: (share) => shares.push(share) });
+	expect(Math.max(...shares.slice(1).map((share, at) => share - shares[at]))).toBeLessThan(0.03);
+});
+
 test("cancelling late leaves nothing behind", async () => {
 	const { library, take, storage } = await device();
-	const cancelAt = (late) => {
-		const control = new AbortController();
-		return { signal: control.signal, onProgress: (share) => share > late && control.abort() };
-	};
 	await expect(take(archive, PASSPHRASE, cancelAt(0.3))).rejects.toThrow(Cancelled);
 	expect([await contentsOf(library), await storage.files.list("media")]).toEqual([[], []]);
 	await source.storage.scratch.sweep();
@@ -183,7 +260,18 @@ test("after a lost key, the old files are set aside only for a sound archive", a
 	await expect(restoreArchive(storage, altered, PASSPHRASE)).rejects.toThrow(/damaged/);
 	expect((await openLibrary(storage)).status).toBe("lost-key");
 
-	await restoreArchive(storage, await fileOf(archive), PASSPHRASE);
+	const before = await storage.files.list("database");
+	const sound = await fileOf(archive);
+	await expect(restoreArchive(storage, sound, PASSPHRASE, cancelAt(0.8))).rejects.toThrow(
+		Cancelled,
+	);
+	expect((await openLibrary(storage)).status).toBe("lost-key");
+	expect([await storage.files.list("database"), await storage.files.list("media")]).toEqual([
+		before,
+		[],
+	]);
+
+	await restoreArchive(storage, sound, PASSPHRASE);
 	expect(await contentsOf(await openTestLibrary(storage))).toEqual(exported);
-	expect(await storage.files.list("set-aside")).toHaveLength(1);
+	expect(await storage.files.list("set-aside")).toHaveLength(before.length);
 });

@@ -118,6 +118,16 @@ test("a file that the phone's cipher would garble is not saved", async () => {
 	await library.close();
 });
 
+test("a keystore that refuses to delete the key leaves the library closed and whole", async () => {
+	const library = await openTestLibrary(storage);
+	await fillWithSamples(library);
+	const keyStore = { ...storage.keyStore, remove: () => Promise.reject(new Error("Locked")) };
+	await expect(eraseEverything(library, { ...storage, keyStore })).rejects.toThrow();
+	await expect(listEntries(library)).rejects.toThrow("closed");
+	const reopened = await openTestLibrary(storage);
+	expect(await contentsOf(reopened).finally(reopened.close)).toHaveLength(4);
+});
+
 test("deleting all data leaves no key and no file, spared or not", async () => {
 	const library = await openTestLibrary(storage);
 	await fillWithSamples(library, 3000);

@@ -20,9 +20,12 @@ export interface PlacedEntry {
 	blocks: Block[];
 }
 
-function placeBlock({ file, ...fields }: ArchivedBlock, entryId: string, id: string): Block {
-	const filePath = file && mediaPath(entryId, id, file.extension);
-	return { ...fields, id, entryId, filePath, sizeBytes: file?.size ?? null };
+function placeBlock(block: ArchivedBlock, entryId: string, id: string): Block {
+	const { file, lostFile, ...fields } = block;
+	// A lost file keeps its place, where importing an earlier archive can put it back.
+	const named = file ?? lostFile;
+	const filePath = named ? mediaPath(entryId, id, named.extension) : null;
+	return { ...fields, id, entryId, filePath, sizeBytes: named?.size ?? null };
 }
 
 export function placed(

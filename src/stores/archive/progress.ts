@@ -6,7 +6,7 @@ import { stopIfCancelled } from "@/src/utils/errors";
 const STEP = 0.005;
 
 /** Reports one stage's own 0 to 1 as the job's `from` to `to`, and stops a cancelled job. */
-export function stageOf(job: Job, from: number, to: number): (share: number) => void {
+function stageOf(job: Job, from: number, to: number): (share: number) => void {
 	let reported = from;
 	return (share) => {
 		stopIfCancelled(job.signal);
@@ -14,6 +14,21 @@ export function stageOf(job: Job, from: number, to: number): (share: number) => 
 		if (overall - reported < STEP) return;
 		reported = overall;
 		job.onProgress?.(overall);
+	};
+}
+
+/** A stage of `total` units of work. The returned function counts some as done. */
+export function countedStage(
+	job: Job,
+	from: number,
+	to: number,
+	total: number,
+): (units: number) => void {
+	const report = stageOf(job, from, to);
+	let done = 0;
+	return (units) => {
+		done += units;
+		report(done / Math.max(1, total));
 	};
 }
 

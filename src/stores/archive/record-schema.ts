@@ -7,13 +7,16 @@ const date = z.iso.datetime({ precision: 3 });
 const count = z.int().check(z.nonnegative());
 const text = z.nullable(z.string());
 const number = z.nullable(z.number());
+const file = z.object({ extension, size: count });
 
 const block = z.object({
 	id,
 	order: count,
 	type: z.enum(["text", "image", "pdf", "location", "voice"]),
 	text,
-	file: z.nullable(z.object({ extension, size: count })),
+	file: z.nullable(file),
+	/** In place of `file`, when that was damaged. Its bytes do not follow. */
+	lostFile: z.optional(file),
 	fileName: text,
 	mimeType: text,
 	width: number,

@@ -19,10 +19,15 @@ export async function writeRecord(sink: ByteSink, record: ArchiveRecord): Promis
 }
 
 export interface ReadRecord extends ArchiveRecord {
-	/** For each block, its file. Empty for a block that has none. */
-	files: ByteSource[];
-	/** About how much room it will take in a library. */
-	storedBytes: number;
+	/** For each block, its file if it has one. */
+	files: (ByteSource | null)[];
+	textBytes: number;
+	fileBytes: number;
+}
+
+/** About how much room a record will take in a library. */
+export function storedBytes({ textBytes, fileBytes }: ReadRecord): number {
+	return textBytes * STORED_PER_TEXT_BYTE + fileBytes;
 }
 
 /** Reads and checks each record in turn, passing over the files. */
@@ -52,21 +57,18 @@ export async function eachRecord(
 		const length = await take(LENGTH_BYTES).read(0, LENGTH_BYTES);
 		const jsonBytes = new DataView(length.buffer, length.byteOffset).getUint32(0);
 		const record = parse(await take(jsonBytes).read(0, jsonBytes));
-		const files = record.blocks.map(({ file }) => take(file?.size ?? 0));
-		const storedBytes = files.reduce(
-			(sum, { size }) => sum + size,
-			jsonBytes * STORED_PER_TEXT_BYTE,
-		);
-		await visit({ ...record, files, storedBytes });
+		const files = record.blocks.map(({ file }) => file && take(file.size));
+		const fileBytes = files.reduce((sum, file) => sum + (file?.size ?? 0), 0);
+		await visit({ ...record, files, textBytes: jsonBytes, fileBytes });
 	}
 }
 
 /** Authenticates every byte and checks every record. Resolves with the room they need. */
 export async function verifyContents(contents: ByteSource): Promise<number> {
 	let needed = 0;
-	await eachRecord(contents, async ({ files, storedBytes }) => {
-		for (const file of files) await copyBytes(file, NOWHERE);
-		needed += storedBytes;
+	await eachRecord(contents, async (record) => {
+		for (const file of record.files) if (file) await copyBytes(file, NOWHERE);
+		needed += storedBytes(record);
 	});
 	return needed;
 }

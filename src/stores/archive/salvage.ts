@@ -1,0 +1,56 @@
+import { DatabaseDamaged } from "@/src/device/db/errors";
+import { NOWHERE } from "@/src/device/files/bytes";
+import type { Block } from "@/src/types/block";
+import type { Entry } from "@/src/types/entry";
+import type { Job } from "@/src/types/job";
+import { stopIfCancelled } from "@/src/utils/errors";
+import { readBlocks } from "../blocks";
+import { readEntry, readEntryIds } from "../entry-reads";
+import type { Library } from "../library";
+
+/* Reads that get what they can out of a library that may be damaged in places. */
+
+function unlessDamaged(error: unknown): null {
+	if (error instanceof DatabaseDamaged) return null;
+	throw error;
+}
+
+/** Oldest first, or when a page of the list is damaged, as the index of ids has them. */
+export async function salvageIds({ db }: Library): Promise<string[]> {
+	const ordered = await readEntryIds(db).catch(unlessDamaged);
+	if (ordered) return ordered;
+	const rows = await db.all<{ id: string }>("SELECT id FROM entries ORDER BY id");
+	return rows.map(({ id }) => id);
+}
+
+/** Null when any of it is damaged. `entry` is null when it has been deleted. */
+export function salvageEntry(
+	{ db }: Library,
+	id: string,
+): Promise<{ entry: Entry | null; blocks: Block[] } | null> {
+	return db
+		.hold(async (sql) => {
+			const entry = await readEntry(sql, id);
+			const blocks = await readBlocks(sql, id).catch(unlessDamaged);
+			// Damage among the blocks must not cost an entry of a kind that has none.
+			return blocks || entry?.kind !== "notebook" ? { entry, blocks: blocks ?? [] } : null;
+		})
+		.catch(unlessDamaged);
+}
+
+export async function salvageTitle({ db }: Library, id: string): Promise<string | null> {
+	const query = "SELECT title FROM entries WHERE id = ?";
+	const rows = await db.all<{ title: string }>(query, [id]).catch(unlessDamaged);
+	return rows?.[0]?.title ?? null;
+}
+
+/** Whether a media file reads to its end. A disk's refusal counts as damage. */
+export async function isSound({ media }: Library, path: string, job?: Job): Promise<boolean> {
+	try {
+		await media.readInto(path, NOWHERE, job);
+		return true;
+	} catch {
+		stopIfCancelled(job?.signal);
+		return false;
+	}
+}
