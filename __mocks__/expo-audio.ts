@@ -40,6 +40,11 @@ class AudioRecorder extends EventEmitter {
 		this.limitSeconds = forDuration;
 	}
 
+	/** As iOS does after an interruption. */
+	resume() {
+		this.limitSeconds = Number.POSITIVE_INFINITY;
+	}
+
 	getStatus() {
 		return { durationMillis: audio.seconds * 1000 };
 	}

@@ -14,6 +14,7 @@ import { BIT_RATE, RECORDING_NAME, type Recorder } from "./contract";
 
 const FOLDERS = ["Audio", "ExpoAudio"];
 const AWAKE_TAG = "recording";
+const LIMIT_CHECK_MS = 1000;
 
 /** Mono AAC. The native constructor takes the platform's options at the top level. */
 function createRecorder(): AudioRecorder {
@@ -70,16 +71,17 @@ export const recorder: Recorder = {
 			};
 		});
 		native.addListener("recordingStatusUpdate", ({ isFinished }) => isFinished && end());
-		return {
-			elapsedMs() {
-				if (running) elapsed = Math.max(elapsed, native.getStatus().durationMillis);
-				return elapsed;
-			},
-			stop() {
-				if (running) native.stop().then(end, end);
-			},
-			finished: ended.then(() => cleanUp(native)).then(() => file),
-		};
+		function elapsedMs(): number {
+			if (running) elapsed = Math.max(elapsed, native.getStatus().durationMillis);
+			return elapsed;
+		}
+		function stop(): void {
+			if (running) native.stop().then(end, end);
+		}
+		// After a call or a spell in the background, iOS records on without the limit.
+		const watch = setInterval(() => elapsedMs() >= limitMs && stop(), LIMIT_CHECK_MS);
+		void ended.then(() => clearInterval(watch));
+		return { elapsedMs, stop, finished: ended.then(() => cleanUp(native)).then(() => file) };
 	},
 
 	leftovers: async () =>
