@@ -11,10 +11,14 @@ function setBlur(blur) {
 export const enableAppSwitcherProtectionAsync = async (blur = 0.5) => setBlur(blur);
 export const disableAppSwitcherProtectionAsync = async () => setBlur(0);
 
-export async function preventScreenCaptureAsync() {
-	switcher.secure = true;
+const keys = new Set<string>();
+
+export async function preventScreenCaptureAsync(key = "default") {
+	if (!keys.has(key)) switcher.secure = true;
+	keys.add(key);
 }
 
-export async function allowScreenCaptureAsync() {
-	switcher.secure = false;
+export async function allowScreenCaptureAsync(key = "default") {
+	keys.delete(key);
+	if (keys.size === 0) switcher.secure = false;
 }
