@@ -106,7 +106,9 @@ export class File extends Item {
 		return target.path;
 	}
 	async copy(destination: Item, options?: { overwrite?: boolean }) {
-		fs.copyFileSync(this.path, await this.targetFor(destination, options?.overwrite));
+		const target = await this.targetFor(destination, options?.overwrite);
+		// Android copies as many bytes as the source says it has, and a pipe says none.
+		fs.writeFileSync(target, this.extension === ".pipe" ? "" : fs.readFileSync(this.path));
 	}
 	async move(destination: Item, options?: { overwrite?: boolean }) {
 		const target = await this.targetFor(destination, options?.overwrite);

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { EventEmitter } from "node:events";
+import { writeFileSync } from "node:fs";
 import { extname, join } from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
 import { disk, Paths } from "expo-file-system";
@@ -10,58 +11,53 @@ import { type Sample, writeSample } from "@/src/__tests__/support/sample-media";
 interface SentFile extends Sample {
 	name: string;
 	mimeType: string;
-	/** On Android, a document from the phone's own storage is not copied. */
-	isOriginal?: boolean;
+	/** On Android, mail and cloud apps send a file through a pipe. */
+	isStreamed?: boolean;
 }
 
 const KEY = "privatelibraryShareKey";
 const events = new EventEmitter();
-/** iOS's app-group preferences, or the intent that started Android's activity. */
-let stored: object | null = null;
-
-function deliver(payload: object, type: string) {
-	if (Platform.OS === "ios") {
-		stored = payload;
-		systemLinks.open(`privatelibrary://dataUrl=${KEY}?nonce=${randomUUID()}#${type}`);
-	} else if (!events.emit("onChange", { value: payload })) {
-		stored = payload;
-	}
-}
+/** The one slot in iOS's app-group preferences, or Android's queue of intents. */
+let stored: object[] = [];
 
 function onApple({ name, mimeType, ...sample }: SentFile) {
 	const path = `${Object.values(Paths.appleSharedContainers)[0].uri}${randomUUID()}${extname(name)}`;
 	writeSample(path, sample);
-	const thumbnail = mimeType.startsWith("video/") ? `${path}.jpg` : undefined;
-	if (thumbnail) writeSample(thumbnail, sample);
-	return { path, thumbnail, fileName: name, mimeType };
+	return { path, fileName: name, mimeType };
 }
 
-function onAndroid({ name, mimeType, isOriginal, ...sample }: SentFile) {
-	const id = randomUUID();
-	const original = join(disk.root, "Other apps", id);
-	const filePath = isOriginal ? original : join(fileURLToPath(Paths.cache.uri), name);
-	for (const path of [original, filePath]) writeSample(pathToFileURL(path).href, sample);
-	return { contentUri: `content://other.app/${id}`, filePath, fileName: name, mimeType };
+function onAndroid({ name, mimeType, isStreamed, ...sample }: SentFile) {
+	const id = randomUUID() + (isStreamed ? ".pipe" : "");
+	writeSample(pathToFileURL(join(disk.root, "Other apps", id)).href, sample);
+	return { contentUri: `content://other.app/${id}`, fileName: name, mimeType };
 }
 
-/** Another app's share sheet. Before anything listens, a share waits as it does on a cold start. */
+function openApp(payload: object, type: string) {
+	stored = [payload];
+	systemLinks.open(`privatelibrary://dataUrl=${KEY}?nonce=${randomUUID()}#${type}`);
+}
+
+/** Another app's share sheet, and the patched library. On Android, the test then resumes the app. */
 export const otherApp = {
-	shareText: (text: string | null) => deliver({ text }, "text"),
-	shareLink: (url: string) =>
-		deliver(Platform.OS === "ios" ? { weburls: [{ url, meta: "" }] } : { text: url }, "weburl"),
-	shareFiles(...sent: SentFile[]) {
-		if (Platform.OS === "ios") return deliver({ files: sent.map(onApple) }, "file");
-		const stray = sent.length === 1 ? [["type", "file"]] : [];
-		deliver({ files: [...sent.map(onAndroid), ...stray] }, "file");
+	share(text: string | null, ...sent: SentFile[]) {
+		if (Platform.OS !== "ios") return void stored.push({ text, files: sent.map(onAndroid) });
+		if (sent.length === 0) return openApp({ text: text ?? "" }, "text");
+		const files = sent.map(onApple);
+		if (text) {
+			const note = onApple({ name: "Shared text.txt", mimeType: "text/plain" });
+			writeFileSync(fileURLToPath(note.path), text);
+			files.push(note);
+		}
+		openApp({ files }, "file");
 	},
-	/** Android only: no event comes, though JavaScript may still be running. */
-	startNewActivity(text: string) {
-		stored = { text };
-	},
-	fail: (message: string) => events.emit("onError", { value: message }),
-	isStored: () => stored !== null,
+	shareText: (text: string | null) => otherApp.share(text),
+	shareFiles: (...sent: SentFile[]) => otherApp.share(null, ...sent),
+	/** Android only. */
+	shareAddress: (contentUri: string) => stored.push({ files: [{ contentUri, fileName: "a.txt" }] }),
+	fail: () => events.emit("onError", { value: "Cannot read the share" }),
+	isStored: () => stored.length > 0,
 	reset() {
-		stored = null;
+		stored = [];
 		systemLinks.latest = null;
 	},
 };
@@ -77,10 +73,11 @@ export const ShareIntentModule = {
 		const isApple = Platform.OS === "ios";
 		if (isApple && !link.includes("#")) throw new Error("The real module crashes the app here");
 		await Promise.resolve();
-		if (stored) events.emit("onChange", { value: isApple ? JSON.stringify(stored) : stored });
-		if (!isApple) stored = null;
+		for (const payload of isApple ? stored : stored.splice(0)) {
+			events.emit("onChange", { value: isApple ? JSON.stringify(payload) : payload });
+		}
 	},
 	clearShareIntent(key: string) {
-		if (key === KEY) stored = null;
+		if (key === KEY) stored = [];
 	},
 };

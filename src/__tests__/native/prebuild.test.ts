@@ -2,6 +2,7 @@ import { execFileSync } from "node:child_process";
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
+import { runInNewContext } from "node:vm";
 import { DomUtils, parseDocument } from "htmlparser2";
 
 const project = mkdtempSync(join(tmpdir(), "prebuild-"));
@@ -91,6 +92,7 @@ test("with every linked library's merged in, Android asks only for permissions i
 		"USE_BIOMETRIC",
 		"USE_FINGERPRINT",
 		"VIBRATE",
+		"WAKE_LOCK",
 		"WRITE_EXTERNAL_STORAGE",
 	]);
 	expect(declared.at(-1)).toMatchObject({
@@ -148,13 +150,42 @@ test("both share sheets offer the app for text, links and files, one or many", (
 			.map((filter) => DomUtils.findAll(() => true, filter.children).map((node) => node.attribs))
 			.find(([first]) => first["android:name"] === `android.intent.action.${action}`)
 			.flatMap((part) => part["android:mimeType"] ?? []);
-	const files = ["image/*", "audio/*", "application/pdf"];
-	expect(typesFor("SEND")).toEqual(["text/*", ...files]);
-	expect(typesFor("SEND_MULTIPLE")).toEqual(files);
+	for (const action of ["SEND", "SEND_MULTIPLE"]) {
+		expect(typesFor(action)).toEqual(["text/*", "image/*", "audio/*", "application/pdf"]);
+	}
 	expect(plist("ios/SavetoPrivateLibrary/ShareExtension-Info.plist")).toMatchObject({
 		NSExtensionActivationSupportsText: "true",
 		NSExtensionActivationSupportsWebURLWithMaxCount: "1",
 		NSExtensionActivationSupportsImageWithMaxCount: "50",
 		NSExtensionActivationSupportsFileWithMaxCount: "50",
 	});
+});
+
+test("the app and its iOS share extension meet in one group", () => {
+	const group = "com.apple.security.application-groups";
+	expect([
+		plist("ios/PrivateLibrary/PrivateLibrary.entitlements")[group],
+		plist("ios/SavetoPrivateLibrary/ShareExtension.entitlements")[group],
+		plist("ios/PrivateLibrary/Info.plist").AppGroupIdentifier,
+	]).toEqual(Array(3).fill("group.app.privatelibrary"));
+});
+
+test("Safari hands over the page's own address, not its <base>, and none of its text", () => {
+	const handed: unknown[] = [];
+	const script = read("ios/SavetoPrivateLibrary/ShareExtensionPreprocessor.js");
+	runInNewContext(`${script}; ExtensionPreprocessingJS.run({ completionFunction })`, {
+		location: { href: "https://example.org/tides" },
+		document: { title: "Tides", baseURI: "https://example.org/", querySelectorAll: () => [] },
+		completionFunction: (result: unknown) => handed.push(result),
+	});
+	expect(handed).toEqual([{ baseURI: "https://example.org/tides", meta: "" }]);
+});
+
+test("iOS fetches without a disk cache, and a rebuilt Android activity forgets its old share", () => {
+	expect(read("ios/PrivateLibrary/AppDelegate.swift")).toMatch(
+		/URLSessionConfiguration\.ephemeral[\s\S]+startReactNative/,
+	);
+	expect(read("android/app/src/main/java/app/privatelibrary/MainActivity.kt")).toMatch(
+		/savedInstanceState != null\) intent\.setType\(null\)[\s\S]+super\.onCreate/,
+	);
 });

@@ -7,8 +7,6 @@ import { sharesIn } from "./payload";
 import { isShareLink } from "./share-link";
 
 const UNREADABLE: Share = { kind: "unreadable" };
-/** Android's own copy of a file failed. The share still follows, and we copy from its address. */
-const PATH_ERROR = /^cannot retreive absoluteFilePath/;
 
 /** Asks for a waiting share, which then arrives as an event. */
 async function askFor(link: string | null): Promise<void> {
@@ -38,11 +36,9 @@ export const incoming: Incoming = {
 
 		const subscriptions = [
 			ShareIntentModule?.addListener("onChange", ({ value }) => report(sharesIn(value))),
-			ShareIntentModule?.addListener("onError", ({ value }) => {
-				if (!PATH_ERROR.test(value)) reportFailure();
-			}),
+			ShareIntentModule?.addListener("onError", reportFailure),
 			addEventListener("url", ({ url }) => collect(url)),
-			// Android can start a new activity for a share while JavaScript goes on running.
+			// Android keeps each share until it is asked, and resumes the app after every one.
 			AppState.addEventListener("change", (state) => state === "active" && collect(null)),
 		];
 		collect(getLinkingURL());

@@ -7,18 +7,15 @@ import type { ReceivedFile, Share } from "./contract";
 interface NativeFile {
 	fileName?: string | null;
 	mimeType?: string | null;
-	/** iOS: the extension's copy, and the still that it makes of a video. */
+	/** iOS: the share extension's copy. */
 	path?: string;
-	thumbnail?: string | null;
-	/** Android: where the file can be read, and the library's copy or the owner's original. */
+	/** Android: the other app's file, which may be the owner's original. */
 	contentUri?: string;
-	filePath?: string | null;
 }
 
-/** What the native module sends: as JSON on iOS, and as an object on Android. */
+/** What the patched native module sends: as JSON on iOS, and as an object on Android. */
 interface Payload {
 	text?: string | null;
-	weburls?: { url: string }[];
 	files?: NativeFile[];
 }
 
@@ -33,36 +30,30 @@ function held(file: PlainFile): ReceivedFile {
 	};
 }
 
-async function receive(native: NativeFile): Promise<ReceivedFile> {
-	const { path, thumbnail, contentUri, filePath } = native;
-	const named = { name: native.fileName || "Shared file", mimeType: native.mimeType ?? "" };
-	if (thumbnail) await scratch.discard({ ...named, uri: thumbnail });
-	if (path) return held({ ...named, uri: path });
+async function copyFromOtherApp(uri: string, copy: File): Promise<void> {
+	// A file: address is read with this app's own rights, and could name its private files.
+	if (!uri.startsWith("content:")) throw new Error("Not another app's file");
+	const source = new File(uri);
+	await source.copy(copy);
+	// A streamed file, as mail and cloud apps send, has no size, and `copy` takes it for empty.
+	if (copy.size === 0) copy.write(await source.bytes());
+}
 
-	// Android's copies go by their display names, so equal names have overwritten each other.
-	const extension = /\.\w{1,5}$/.exec(named.name)?.[0] ?? "";
-	const copy = new File(Paths.cache, randomUUID() + extension);
+async function receive(native: NativeFile): Promise<ReceivedFile> {
+	const named = { name: native.fileName || "Shared file", mimeType: native.mimeType ?? "" };
+	if (native.path) return held({ ...named, uri: native.path });
+	const copy = new File(Paths.cache, randomUUID());
 	const file = held({ ...named, uri: copy.uri });
-	try {
-		await new File(contentUri ?? "").copy(copy);
-	} catch {
-		// A part must not pass for the whole. The missing file is named when the share is saved.
-		await scratch.discard(file);
-	}
-	if (filePath) {
-		const uri = `file://${filePath.split("/").map(encodeURIComponent).join("/")}`;
-		await scratch.discard({ ...named, uri });
-	}
+	// A part must not pass for the whole. The missing file is named when the share is saved.
+	await copyFromOtherApp(native.contentUri ?? "", copy).catch(() => scratch.discard(file));
 	return file;
 }
 
-/** Text is passed on whole, since the library cuts the links that it finds in it. */
+/** Files come first, then any text that was sent with them. */
 export async function sharesIn(value: string | Payload): Promise<Share[]> {
-	const { text, weburls, files }: Payload = typeof value === "string" ? JSON.parse(value) : value;
-	if (weburls?.length) return weburls.map(({ url }) => ({ kind: "text", text: url }));
-	if (!files) return [{ kind: "text", text: text ?? "" }];
-	// On Android, a lone file comes with a second item that is no file.
-	const real = files.filter(({ path, contentUri }) => path || contentUri?.startsWith("content:"));
-	if (real.length === 0) return [{ kind: "unreadable" }];
-	return [{ kind: "files", files: await Promise.all(real.map(receive)) }];
+	const { text, files = [] }: Payload = typeof value === "string" ? JSON.parse(value) : value;
+	const words: Share = { kind: "text", text: text ?? "" };
+	if (files.length === 0) return [words];
+	const received: Share = { kind: "files", files: await Promise.all(files.map(receive)) };
+	return text?.trim() ? [received, words] : [received];
 }

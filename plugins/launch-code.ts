@@ -1,0 +1,39 @@
+import {
+	CodeGenerator,
+	type ConfigPlugin,
+	withAppDelegate,
+	withMainActivity,
+} from "expo/config-plugins";
+
+/** The default session writes pages, and the names of the hosts that sent them, to disk. */
+const FETCH_IN_MEMORY =
+	"ExpoFetchCustomExtension.setCustomURLSessionConfigurationProvider { URLSessionConfiguration.ephemeral }";
+
+/** Android rebuilds a closed activity with the share that first started it, which is saved already. */
+const FORGET_OLD_SHARE = "if (savedInstanceState != null) intent.setType(null)";
+
+/** Throws when Expo's template no longer has the anchor. */
+function insertAbove(anchor: RegExp, line: string, file: { contents: string }): void {
+	file.contents = CodeGenerator.mergeContents({
+		src: file.contents,
+		newSrc: `    ${line}`,
+		anchor,
+		offset: 0,
+		tag: "launch-code",
+		comment: "//",
+	}).contents;
+}
+
+/** Adds what has to happen before JavaScript runs. */
+const withLaunchCode: ConfigPlugin = (config) => {
+	const withIos = withAppDelegate(config, (mod) => {
+		insertAbove(/let delegate = ReactNativeDelegate\(\)/, FETCH_IN_MEMORY, mod.modResults);
+		return mod;
+	});
+	return withMainActivity(withIos, (mod) => {
+		insertAbove(/super\.onCreate\(null\)/, FORGET_OLD_SHARE, mod.modResults);
+		return mod;
+	});
+};
+
+export default withLaunchCode;
