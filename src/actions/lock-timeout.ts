@@ -4,11 +4,14 @@ import type { AppPresence } from "@/src/device/app-state/contract";
 const PROMPT_GRACE_SEC = 300;
 /** Phones nudge their clocks by a moment when they check the time. */
 const CLOCK_DRIFT_MS = 2000;
+const DATE_WATCH_MS = 1000;
 
-/** One stay outside the app, by both clocks: the date can be set, and the steady one sleeps. */
+/** One stay outside the app, by both clocks: the date can be set, and a browser's steady one sleeps. */
 export interface Absence {
 	byDateMs: number;
 	steadyMs: number;
+	/** How far the date went back from the latest that was seen. */
+	setBackMs: number;
 	prompted: boolean;
 }
 
@@ -24,23 +27,44 @@ export function watchAbsences(
 	{ onLeave, onReturn }: AbsenceListener,
 ): () => void {
 	let left: { date: number; steady: number; prompted: boolean } | null = null;
-	return presence.watch((state) => {
+	let latestDate = 0;
+	let dateWatch: ReturnType<typeof setInterval> | undefined;
+
+	function readDate(): number {
 		const date = now().getTime();
+		latestDate = left ? Math.max(latestDate, date) : date;
+		return date;
+	}
+
+	const stop = presence.watch((state) => {
+		const date = readDate();
 		const steady = presence.steadyNow();
+		clearInterval(dateWatch);
 		if (state !== "here") {
 			left ??= { date, steady, prompted: state === "prompting" };
+			// A hidden tab runs again as the computer wakes, and so sees the date before it can be set.
+			dateWatch = setInterval(readDate, DATE_WATCH_MS);
 			onLeave();
 		} else if (left) {
-			const { prompted } = left;
-			const absence = { byDateMs: date - left.date, steadyMs: steady - left.steady, prompted };
+			const absence = {
+				byDateMs: date - left.date,
+				steadyMs: steady - left.steady,
+				setBackMs: latestDate - date,
+				prompted: left.prompted,
+			};
 			left = null;
 			onReturn(absence);
 		}
 	});
+	return () => {
+		clearInterval(dateWatch);
+		stop();
+	};
 }
 
 export function mustLockAfter(absence: Absence, timeoutSec: number): boolean {
-	const clockSetBack = absence.byDateMs < absence.steadyMs - CLOCK_DRIFT_MS;
+	const clockSetBack =
+		Math.max(absence.setBackMs, absence.steadyMs - absence.byDateMs) > CLOCK_DRIFT_MS;
 	const allowedSec = absence.prompted ? PROMPT_GRACE_SEC : timeoutSec;
 	return clockSetBack || Math.max(absence.byDateMs, absence.steadyMs) >= allowedSec * 1000;
 }

@@ -44,7 +44,7 @@ function linked(platform: string) {
 }
 
 beforeAll(() => {
-	for (const name of ["app.json", "package.json", "assets", "plugins"]) {
+	for (const name of ["app.json", "package.json", "assets", "modules", "plugins"]) {
 		cpSync(name, join(project, name), { recursive: true });
 	}
 	symlinkSync(resolve("node_modules"), join(project, "node_modules"), "junction");
@@ -61,6 +61,10 @@ test("both platforms build SQLite with SQLCipher and full-text search", () => {
 	expect(JSON.parse(read("package.json")).expo.autolinking.ios.buildFromSource).toEqual([
 		"expo-sqlite",
 	]);
+});
+
+test.each(["android", "ios"])("the clock that counts sleep is linked on %s", (platform) => {
+	expect(linked(platform)).toContain("steady-clock");
 });
 
 test("Android neither backs the library up nor moves it to a new device", () => {

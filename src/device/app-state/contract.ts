@@ -1,5 +1,5 @@
 export interface SteadyClock {
-	/** Milliseconds that ignore changes to the date. They may stand still while the phone sleeps. */
+	/** Milliseconds that ignore changes to the date. In a browser they may stand still during sleep. */
 	steadyNow(): number;
 }
 
