@@ -66,6 +66,17 @@ test("a voice memo plays, pauses and seeks, and dragging its bar does not delete
 	await bar.hover({ position: { x: 2, y: 22 } });
 	await page.mouse.up();
 	await expect(card).toContainText("0:00 /");
+	await button(page, "Play").focus();
+	await page.keyboard.press("Tab");
+	for (const [key, shown] of [
+		["End", /(0:\d\d) \/ \1/],
+		["Home", /0:00 \//],
+		["ArrowRight", /0:0[45] \//],
+		["ArrowLeft", /0:00 \//],
+	]) {
+		await page.keyboard.press(key);
+		await expect(card).toContainText(shown);
+	}
 	await bar.click({ position: { x: width * 0.8, y: 22 } });
 	await expect(card).toContainText(/0:(0[3-9]|1.) \//);
 	await button(page, "Play").click();

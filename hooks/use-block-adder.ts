@@ -8,6 +8,7 @@ import { locator } from "@/src/device/location";
 import { mediaDevices } from "@/src/device/media";
 import { pickers } from "@/src/device/pickers";
 import { recorder } from "@/src/device/recorder";
+import { RETRY_OFFER_MS } from "./use-notebook-editor";
 
 const DEVICES = { ...mediaDevices, pickers, locator, recorder };
 
@@ -15,10 +16,8 @@ const DEVICES = { ...mediaDevices, pickers, locator, recorder };
 function toastFailure({ state }: BlockAdder): void {
 	const adding = state.get();
 	if (adding.step !== "failed") return;
-	showToast(
-		adding.message,
-		adding.retry && { action: { label: "Try again", onPress: adding.retry } },
-	);
+	const action = adding.retry && { label: "Try again", onPress: adding.retry };
+	showToast(adding.message, action && { action, durationMs: RETRY_OFFER_MS });
 }
 
 export function useBlockAdder(editor: NotebookEditor): BlockAdder {

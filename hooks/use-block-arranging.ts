@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { announce, showToast } from "@/components/ui/toast";
 import { useLibrary } from "@/contexts/library";
-import { moveBlock, removeBlock, UNDO_MS } from "@/src/actions/blocks";
+import { moveBlock, UNDO_MS } from "@/src/actions/blocks";
 import type { NotebookEditor } from "@/src/actions/notebook-editor";
 import type { Block } from "@/src/types/block";
 import { messageFor } from "@/src/utils/errors";
@@ -39,15 +39,12 @@ export function useBlockArranging(editor: NotebookEditor, stored: Block[]): Arra
 				},
 			);
 		},
-		// What was just typed is saved first, so that Undo brings it back too.
 		remove: ({ id }) =>
-			editor
-				.save()
-				.then(() => editor.write(() => removeBlock(library, id)))
-				.then(({ undo }) => {
-					const action = { label: "Undo", onPress: () => undo().catch(toastFailure) };
-					showToast("Block deleted", { action, durationMs: UNDO_MS });
-					return true;
-				}, toastFailure),
+			editor.remove(id).then(({ count, undo }) => {
+				const action = { label: "Undo", onPress: () => undo().catch(toastFailure) };
+				const message = count === 1 ? "Block deleted" : `${count} blocks deleted`;
+				showToast(message, { action, durationMs: UNDO_MS });
+				return true;
+			}, toastFailure),
 	};
 }

@@ -8,7 +8,7 @@ import {
 } from "@/src/actions/notebook-editor";
 import { appPresence } from "@/src/device/app-state";
 
-const RETRY_OFFER_MS = 60_000;
+export const RETRY_OFFER_MS = 60_000;
 
 /** The page is gone by the time this can fail, so a toast holds on to what was typed. */
 async function leave(editor: NotebookEditor): Promise<void> {

@@ -23,6 +23,9 @@ import { NotebookHeader } from "./notebook-header";
 import { NotebookTitle } from "./notebook-title";
 import { SaveFailure } from "./save-failure";
 
+/** Any app can send a link here, and an entry's id becomes the name of a folder. */
+const FRESH_ID = /^[\da-f-]{36}$/;
+
 interface NotebookScreenProps {
 	entryId: string;
 	/** Its entry may not exist yet. */
@@ -31,7 +34,8 @@ interface NotebookScreenProps {
 
 export function NotebookScreen(props: NotebookScreenProps): ReactNode {
 	const { value, error } = useEntryQuery(getNotebook, props.entryId);
-	if (value && (value.entry || props.isNew)) return <NotebookPage {...props} notebook={value} />;
+	const mayBeMade = props.isNew && FRESH_ID.test(props.entryId);
+	if (value && (value.entry || mayBeMade)) return <NotebookPage {...props} notebook={value} />;
 	return (
 		<Screen>
 			<Header />
@@ -87,7 +91,7 @@ function NotebookPage({
 					onEdit={setEditingId}
 				/>
 				<AddBar adder={adder} isEditing={editingId !== null} onEdit={setEditingId}>
-					<SaveFailure editor={editor} />
+					<SaveFailure editor={editor} adder={adder} />
 				</AddBar>
 			</KeyboardAvoidingView>
 		</Screen>

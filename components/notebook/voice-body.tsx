@@ -11,8 +11,9 @@ import { createVoicePlayer } from "@/src/actions/notebook-playback";
 import { mediaDevices } from "@/src/device/media";
 import type { Block } from "@/src/types/block";
 import { formatDate, formatDuration } from "@/src/utils/format";
-import { SIZE, SPACE } from "@/theme/sizes";
+import { RADIUS, SIZE, SPACE } from "@/theme/sizes";
 import { themedStyles, useTheme } from "@/theme/use-theme";
+import { seekKeys } from "./seek-keys";
 
 interface VoiceBodyProps {
 	block: Block;
@@ -70,6 +71,7 @@ export function VoiceBody({ block, onSeeking }: VoiceBodyProps): ReactNode {
 						setHeldMs(null);
 						onSeeking(false);
 					}}
+					{...seekKeys(positionMs, durationMs, player.seek)}
 					style={styles.slider}
 				/>
 			</View>
@@ -89,7 +91,7 @@ export function VoiceBody({ block, onSeeking }: VoiceBodyProps): ReactNode {
 const useStyles = themedStyles((colors) => ({
 	row: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
 	disc: { backgroundColor: colors.primary },
-	slider: { flex: 1, height: SIZE.target },
+	slider: { flex: 1, height: SIZE.target, borderRadius: RADIUS.pill },
 	facts: {
 		flexDirection: "row",
 		flexWrap: "wrap",

@@ -43,12 +43,7 @@ export function ToastHost({ held = false }: { held?: boolean }): ReactNode {
 	const toast = useSyncExternalStore(current.subscribe, current.get);
 	const spoken = useSyncExternalStore(announcement.subscribe, announcement.get);
 	useEffect(() => {
-		if (!toast) return;
-		if (held) {
-			// What it offers would have run out by then.
-			if (toast.action) current.set(null);
-			return;
-		}
+		if (!toast || held) return;
 		if (!spokenToasts.has(toast)) AccessibilityInfo.announceForAccessibility(toast.message);
 		spokenToasts.add(toast);
 		const timer = setTimeout(

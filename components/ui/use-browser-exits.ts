@@ -1,2 +1,2 @@
 /** On a phone, every way out of a screen passes through the navigator. */
-export function useBrowserExits(_isGuarded: boolean): void {}
+export function useBrowserExits(_isGuarded: boolean, _onBack?: () => void): void {}

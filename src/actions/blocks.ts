@@ -138,30 +138,50 @@ export async function moveBlock(library: Library, id: string, index: number): Pr
 	});
 }
 
+export interface Removal {
+	undo(): Promise<void>;
+	/** Starts the time to undo again. False when it is over. */
+	prolong(): boolean;
+	/** Resolves once the removal has been undone, or no longer can be. */
+	decided: Promise<void>;
+}
+
 /**
  * Hides a block at once, and deletes it with its media when it can no longer be undone.
  * If the app stops before then, the next launch does that.
  */
-export async function removeBlock(
-	library: Library,
-	id: string,
-): Promise<{ undo(): Promise<void> }> {
+export async function removeBlock(library: Library, id: string): Promise<Removal> {
 	const now = library.now();
 	const removedAt = now.toISOString();
 	await changeBlock(library, id, now, (sql) => writeRemovedAt(sql, id, removedAt));
-	const timer = setTimeout(() => {
+	const open = new AbortController();
+	let timer: ReturnType<typeof setTimeout> | undefined;
+
+	function purge(): void {
+		open.abort();
 		library.db
 			.transaction((sql) => purgeRemovedBlocks(sql, { id, removedAt }))
 			.then((paths) => deleteLooseFiles(library, paths))
 			.catch(() => undefined);
-	}, UNDO_MS + UNDO_GRACE_MS);
+	}
+
+	function prolong(): boolean {
+		clearTimeout(timer);
+		if (!open.signal.aborted) timer = setTimeout(purge, UNDO_MS + UNDO_GRACE_MS);
+		return !open.signal.aborted;
+	}
+
+	prolong();
 	return {
+		prolong,
+		decided: new Promise((resolve) => open.signal.addEventListener("abort", () => resolve())),
 		async undo() {
 			const restored = await changeBlock(library, id, library.now(), (sql) =>
 				writeRemovedAt(sql, id, null),
 			);
 			if (!restored) throw new OwnerError("It is too late to undo that.");
 			clearTimeout(timer);
+			open.abort();
 		},
 	};
 }

@@ -4,17 +4,20 @@ import { messageFor } from "@/src/utils/errors";
 import { createQueue } from "@/src/utils/queue";
 import { createSignal, type Signal } from "@/src/utils/signal";
 import { requireFit } from "@/src/utils/text-limit";
-import { getBlocks, updateBlock } from "./blocks";
+import { getBlocks, type Removal, removeBlock, updateBlock } from "./blocks";
 import { createEntry, deleteEntry, getEntry, renameEntry } from "./entries";
 
 export const UNTITLED = "Untitled notebook";
 const TYPING_PAUSE_MS = 600;
+/** Typing that never pauses is saved this often. */
+const LONGEST_UNSAVED_MS = 3000;
 
 type TypedField = "text" | "placeLabel";
 
 export interface Typing {
 	title?: string;
 	blocks: Record<string, Partial<Pick<Block, TypedField>>>;
+	isSaved: boolean;
 	/** Why the last save failed. What was typed stays, and is saved by the next try. */
 	failure: string | null;
 }
@@ -30,17 +33,20 @@ export interface NotebookEditor {
 	save(): Promise<boolean>;
 	/** Runs a change. A new notebook gets its entry only now, at the first one. */
 	write<Result>(change: () => Promise<Result>): Promise<Result>;
+	/** Removes a block. `undo` also brings back those removed just before, which `count` includes. */
+	remove(blockId: string): Promise<{ count: number; undo(): Promise<unknown> }>;
 	/** Saves, waits for running changes, and deletes a new notebook that holds nothing. */
 	leave(): Promise<boolean>;
 }
 
-async function deleteIfEmpty(library: Library, entryId: string): Promise<void> {
+/** Answers whether it did. */
+async function deleteIfEmpty(library: Library, entryId: string): Promise<boolean> {
 	const entry = await getEntry(library, entryId);
-	if (entry?.title !== UNTITLED || entry.tags.length > 0) return;
+	if (entry?.title !== UNTITLED || entry.tags.length > 0) return false;
 	const blocks = await getBlocks(library, entryId);
-	if (blocks.every(({ type, text }) => type === "text" && !text?.trim())) {
-		await deleteEntry(library, entryId);
-	}
+	const isEmpty = blocks.every(({ type, text }) => type === "text" && !text?.trim());
+	if (isEmpty) await deleteEntry(library, entryId);
+	return isEmpty;
 }
 
 export function createNotebookEditor(
@@ -48,12 +54,14 @@ export function createNotebookEditor(
 	entryId: string,
 	isNew: boolean,
 ): NotebookEditor {
-	const typing = createSignal<Typing>({ blocks: {}, failure: null });
+	const typing = createSignal<Typing>({ blocks: {}, isSaved: true, failure: null });
 	const unsaved = new Map<string, () => Promise<unknown>>();
 	const running = new Set<Promise<unknown>>();
 	const [creations, saves] = [createQueue(), createQueue()];
 	let exists = !isNew;
+	let removals: Removal[] = [];
 	let pause: ReturnType<typeof setTimeout> | undefined;
+	let deadline: typeof pause;
 
 	async function create(): Promise<void> {
 		if (!exists && !(await getEntry(library, entryId))) {
@@ -70,6 +78,8 @@ export function createNotebookEditor(
 
 	function save(): Promise<boolean> {
 		clearTimeout(pause);
+		clearTimeout(deadline);
+		deadline = undefined;
 		return saves(async () => {
 			let failure: string | null = null;
 			for (const [key, change] of [...unsaved]) {
@@ -80,16 +90,17 @@ export function createNotebookEditor(
 					failure = messageFor(error, "Your changes could not be saved");
 				}
 			}
-			if (failure !== typing.get().failure) typing.set({ ...typing.get(), failure });
+			typing.set({ ...typing.get(), isSaved: unsaved.size === 0, failure });
 			return failure === null;
 		});
 	}
 
 	function typed(key: string, shown: Partial<Typing>, change: () => Promise<unknown>): void {
-		typing.set({ ...typing.get(), ...shown });
+		typing.set({ ...typing.get(), ...shown, isSaved: false });
 		unsaved.set(key, change);
 		clearTimeout(pause);
 		pause = setTimeout(save, TYPING_PAUSE_MS);
+		deadline ??= setTimeout(save, LONGEST_UNSAVED_MS);
 	}
 
 	return {
@@ -107,10 +118,21 @@ export function createNotebookEditor(
 				return updateBlock(library, blockId, fields);
 			});
 		},
+		async remove(blockId) {
+			// What was just typed is saved first, so that Undo brings it back too.
+			await save();
+			const removal = await write(() => removeBlock(library, blockId));
+			const offered = [...removals.filter(({ prolong }) => prolong()), removal];
+			removals = offered;
+			return { count: offered.length, undo: () => Promise.all(offered.map(({ undo }) => undo())) };
+		},
 		async leave() {
 			const saved = await save();
+			if (isNew && saved) await Promise.all(removals.map(({ decided }) => decided));
 			while (running.size > 0) await Promise.allSettled(running);
-			if (isNew && exists && saved) await deleteIfEmpty(library, entryId);
+			if (!isNew || !exists || !saved) return saved;
+			// Trying a failed recording again then makes the notebook anew.
+			exists = !(await deleteIfEmpty(library, entryId));
 			return saved;
 		},
 	};

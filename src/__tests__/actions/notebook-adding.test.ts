@@ -215,6 +215,19 @@ describe("recordings", () => {
 		expect(cachedFiles()).toEqual([]);
 	});
 
+	test("another try still saves it after its new, empty notebook was left", async () => {
+		entryId = library.cipher.randomId();
+		const editor = createNotebookEditor(library, entryId, true);
+		adder = createBlockAdder(library, devices, editor);
+		const { done, stop } = await record();
+		disk.freeBytes = 0;
+		stop();
+		await Promise.all([done, editor.leave()]);
+		disk.freeBytes = PLENTY;
+		await adder.state.get().retry();
+		expect(await blocks()).toHaveLength(1);
+	});
+
 	test.each([
 		[{ seconds: 42 }, "saved", [{ durationMs: 42_000 }]],
 		[{}, "lost", []],

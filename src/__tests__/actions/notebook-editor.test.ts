@@ -14,7 +14,10 @@ beforeEach(async () => {
 	id = library.cipher.randomId();
 	editor = createNotebookEditor(library, id, true);
 });
-afterEach(() => library.close());
+afterEach(() => {
+	jest.useRealTimers();
+	return library.close();
+});
 
 const addText = (text = "") => editor.write(() => addTextBlock(library, id, text));
 const texts = async () => (await getBlocks(library, id)).map(({ text }) => text);
@@ -99,3 +102,45 @@ test("unsaved typing does not bring a deleted notebook back", async () => {
 	await editor.leave();
 	expect(await getEntry(library, id)).toBeNull();
 });
+
+test("typing that never pauses is saved all the same", async () => {
+	const block = await addText();
+	jest.useFakeTimers();
+	for (let length = 1; length <= 20; length++) {
+		editor.typeInBlock(block.id, "text", "a".repeat(length));
+		await jest.advanceTimersByTimeAsync(200);
+	}
+	expect([await texts(), editor.typing.get().isSaved]).toEqual([["a".repeat(15)], false]);
+	await editor.save();
+	expect(editor.typing.get().isSaved).toBe(true);
+});
+
+test("one Undo brings back blocks that were deleted in quick succession, and no others", async () => {
+	const blocks = [await addText("Gone"), await addText("First"), await addText("Second")];
+	jest.useFakeTimers();
+	let offer = null;
+	for (const [index, waitMs] of [7000, 4000, 4000].entries()) {
+		offer = await editor.remove(blocks[index].id);
+		await jest.advanceTimersByTimeAsync(waitMs);
+	}
+	await offer.undo();
+	expect([offer.count, await texts()]).toEqual([2, ["First", "Second"]]);
+});
+
+test.each([
+	[true, 1],
+	[false, 0],
+])(
+	"a new notebook outlasts the time to undo its only block (undone: %s)",
+	async (undone, count) => {
+		const block = await addText("Words");
+		jest.useFakeTimers();
+		const { undo } = await editor.remove(block.id);
+		const leaving = editor.leave();
+		await jest.advanceTimersByTimeAsync(3000);
+		if (undone) await undo();
+		await jest.advanceTimersByTimeAsync(4000);
+		await leaving;
+		expect((await countEntries(library)).all).toBe(count);
+	},
+);

@@ -97,6 +97,27 @@ test("a lock stops playback and removes the decrypted files of the page", async 
 	expect(audio.players.size).toBe(0);
 });
 
+test("a link cannot make a notebook whose id is a path", async () => {
+	launch("/notebook/..%2Fdatabase?new=1");
+	expect(await seen("This notebook no longer exists")).toBeVisible();
+});
+
+test("a recording that could not be saved is not left behind without a question", async () => {
+	launch("/");
+	await tap("New notebook");
+	await tap("Add block");
+	await tap("Voice", "menuitem");
+	await seen(/^Recording/);
+	disk.freeBytes = 0;
+	await tap("Stop recording");
+	await seen(/Not enough storage/);
+	await tap("Back");
+	await tap("Keep editing");
+	disk.freeBytes = 2 ** 32;
+	await tap("Try again");
+	expect(await seen("0:00 / 0:03")).toBeVisible();
+});
+
 test("a running recording and typing that could not be saved outlive a lock", async () => {
 	await addTextBlock(library, entryId, "Old");
 	await openLockedPage();
