@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { button, openApp, row, saveAnswer, search } from "./support/library";
-import { enterPin, turnLockOn } from "./support/lock";
+import { enterPin, setTabVisible, turnLockOn } from "./support/lock";
+import { addPdf, addText, newNotebook, pdfOf } from "./support/notebook";
 import { expect, test } from "./support/test";
 
 const PASSPHRASE = "seven quiet herons";
@@ -61,6 +62,80 @@ test("an export opens on another device, adds to its library and leaves its lock
 	await expect(other.getByTestId("entry-row")).toHaveCount(2);
 	await search(other, "gimb");
 	await expect(other.getByTestId("entry-row")).toHaveText([/Quaternions/]);
+});
+
+/** Holds up the next export or import at its first digest, until the returned function is called. */
+async function stallJob(page) {
+	await page.evaluate(() => {
+		const { subtle } = crypto;
+		const resumed = new Promise((resume) => addEventListener("resume-job", resume));
+		subtle.digest = (...call) =>
+			resumed.then(() => SubtleCrypto.prototype.digest.apply(subtle, call));
+	});
+	return () => page.evaluate(() => dispatchEvent(new Event("resume-job")));
+}
+
+async function startExport(page) {
+	await action(page, "Export library").click();
+	await field(page, "Passphrase").fill(PASSPHRASE);
+	await field(page, "Repeat passphrase").fill(PASSPHRASE);
+	await button(page, "Export").click();
+}
+
+test("only its buttons stop an export or discard its archive, which names what was damaged", async ({
+	page,
+}) => {
+	async function strayFrom(shown) {
+		await expect(shown).toBeVisible();
+		await page.mouse.click(3, 3);
+		await page.keyboard.press("Escape");
+		await page.evaluate(() => history.back());
+		await page.waitForTimeout(500);
+		await expect(shown).toBeVisible();
+	}
+	await openApp(page);
+	await newNotebook(page, "Harbour");
+	await addText(page, "Tides");
+	await addPdf(page, pdfOf(["One"]));
+	await button(page, "Back").click();
+	await button(page, "Settings").click();
+	await page.evaluate(async () =>
+		(await navigator.storage.getDirectory()).removeEntry("media", { recursive: true }),
+	);
+
+	let resume = await stallJob(page);
+	await startExport(page);
+	await button(page, "Cancel").click();
+	await expect(page.getByRole("progressbar", { name: "Stopping" })).toBeVisible();
+	await resume();
+	await expect(page.getByRole("dialog")).toHaveCount(0);
+
+	resume = await stallJob(page);
+	await startExport(page);
+	await strayFrom(page.getByRole("progressbar", { name: /^Sealing/ }));
+	await resume();
+	await strayFrom(page.getByText("Block 2: Report.pdf"));
+	await button(page, "Discard").click();
+	await button(page, "Back").click();
+	await expect(row(page, "Harbour")).toBeVisible();
+});
+
+test("the lock shows a running import, and takes the PIN once that has ended", async ({ page }) => {
+	await openApp(page);
+	await turnLockOn(page, "2580");
+	await page.getByRole("radio", { name: "Immediately" }).click();
+	await chooseArchive(page, "Import archive", await exportLibrary(page));
+	const resume = await stallJob(page);
+	await importWith(page, PASSPHRASE);
+	// The file picker that has only just closed excuses a departure.
+	await expect(async () => {
+		await setTabVisible(page, false);
+		await setTabVisible(page, true);
+		await expect(button(page, "Cancel the import")).toBeVisible({ timeout: 500 });
+	}).toPass();
+	await resume();
+	await enterPin(page, "2580", "Unlock");
+	await expect(page.getByText("Nothing new in this archive")).toBeVisible();
 });
 
 test("a library whose key is lost comes back from its archive", async ({ page }) => {

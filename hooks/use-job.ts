@@ -1,31 +1,47 @@
 import { useEffect, useRef, useState } from "react";
+import { whileAwake } from "@/src/device/app-state/awake";
 import type { Job } from "@/src/types/job";
+import { Cancelled } from "@/src/utils/errors";
 import { useAttempt } from "./use-attempt";
 
-interface JobRunner {
+export interface JobRunner {
 	busy: boolean;
+	/** Cancelled, and still clearing up. */
+	stopping: boolean;
 	/** From 0 to 1, or null until the job first reports. */
 	share: number | null;
 	error: string | null;
 	run(work: (job: Job) => Promise<void>): void;
+	cancel(): void;
 }
 
-/** An attempt that reports its progress, and is cancelled when the component goes away. */
-export function useJob(fallback: string): JobRunner {
+/** A long attempt that reports its progress. It is also cancelled when the component goes away. */
+export function useJob(fallback: string, onCancelled: () => void): JobRunner {
 	const { busy, error, attempt } = useAttempt(fallback);
 	const [share, setShare] = useState<number | null>(null);
+	const [stopping, setStopping] = useState(false);
 	const current = useRef<AbortController>(null);
 	useEffect(() => () => current.current?.abort(), []);
 
 	function run(work: (job: Job) => Promise<void>): void {
 		attempt(() => {
 			current.current = new AbortController();
+			const { signal } = current.current;
 			setShare(null);
+			setStopping(false);
 			// Whole percents, so that a job of many small steps draws a hundred times at most.
 			const onProgress = (done: number): void => setShare(Math.floor(done * 100) / 100);
-			return work({ signal: current.current.signal, onProgress });
+			return whileAwake(() => work({ signal, onProgress })).catch((failure: unknown) => {
+				if (!(failure instanceof Cancelled)) throw failure;
+				onCancelled();
+			});
 		});
 	}
 
-	return { busy, share, error, run };
+	function cancel(): void {
+		setStopping(true);
+		current.current?.abort();
+	}
+
+	return { busy, stopping, share, error, run, cancel };
 }

@@ -52,7 +52,7 @@ export function TroubleScreen({ trouble }: { trouble: Trouble }): ReactNode {
 						<Button label="Try again" onPress={() => void reopenLibrary()} />
 						{isBeyondRetry(trouble) && (
 							<ImportArchive
-								consequence="It becomes your library. The old files are set aside on this device, still encrypted."
+								consequence="becomes your library. The old files are set aside on this device, still encrypted."
 								onImport={restore}
 							>
 								{(choose) => (

@@ -4,7 +4,7 @@ import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
 import { useLibrary } from "@/contexts/library";
 import { useLibraryQuery } from "@/hooks/use-library-query";
-import { importArchive } from "@/src/actions/archive-import";
+import { type ImportSummary, importArchive } from "@/src/actions/archive-import";
 import { storageUsed } from "@/src/actions/erase";
 import { storage } from "@/src/device/storage";
 import type { Job } from "@/src/types/job";
@@ -14,19 +14,22 @@ import { DeleteAllData } from "./delete-all-data";
 import { ExportArchive } from "./export-archive";
 import { ImportArchive } from "./import-archive";
 
+function describe({ added, copies, repaired }: ImportSummary): string {
+	const parts = [
+		added + copies > 0 && `Imported ${formatCount(added + copies, "entry", "entries")}`,
+		copies > 0 && `${copies} differed, so both versions are kept`,
+		repaired > 0 && `Restored ${formatCount(repaired, "damaged file")}`,
+	];
+	return parts.filter(Boolean).join(". ") || "Nothing new in this archive";
+}
+
 export function DataSettings(): ReactNode {
 	const library = useLibrary();
 	const [flow, setFlow] = useState<"export" | "delete" | null>(null);
 	const close = (): void => setFlow(null);
 
 	async function addArchive(file: PlainFile, passphrase: string, job: Job): Promise<void> {
-		const { added, copies } = await importArchive(library, storage, file, passphrase, job);
-		const differing = copies > 0 ? `. ${copies} differed, so both versions are kept` : "";
-		showToast(
-			added + copies === 0
-				? "Nothing new in this archive"
-				: `Imported ${formatCount(added + copies, "entry", "entries")}${differing}`,
-		);
+		showToast(describe(await importArchive(library, storage, file, passphrase, job)));
 	}
 
 	return (
@@ -39,7 +42,7 @@ export function DataSettings(): ReactNode {
 				onPress={() => setFlow("export")}
 			/>
 			<ImportArchive
-				consequence="Its entries are added to your library. Nothing is removed."
+				consequence="is added to your library. Nothing is removed."
 				onImport={addArchive}
 			>
 				{(choose) => <ActionRow icon="download" label="Import archive" onPress={choose} />}

@@ -42,7 +42,7 @@ export function DeleteAllData({ onClose }: { onClose: () => void }): ReactNode {
 	return (
 		<Dialog
 			title={`${TITLE}?`}
-			message="Every entry, file and setting is deleted from this device, along with the key. This cannot be undone."
+			message="Every entry, file and setting is erased. This cannot be undone."
 			confirm={{
 				label: "Delete",
 				destructive: true,

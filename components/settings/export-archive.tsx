@@ -1,18 +1,11 @@
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import type { TextInput } from "react-native";
-import { Dialog } from "@/components/ui/dialog";
-import { Notice } from "@/components/ui/notice";
-import { Progress } from "@/components/ui/progress";
-import { showToast } from "@/components/ui/toast";
 import { useLibrary } from "@/contexts/library";
 import { useJob } from "@/hooks/use-job";
-import { exportArchive } from "@/src/actions/archive-export";
-import { shareFile } from "@/src/actions/share";
-import { scratch } from "@/src/device/scratch";
-import { share } from "@/src/device/share";
+import { type Archive, exportArchive } from "@/src/actions/archive-export";
 import { storage } from "@/src/device/storage";
-import type { PlainFile } from "@/src/types/plain-file";
-import { messageFor } from "@/src/utils/errors";
+import { ArchiveReady } from "./archive-ready";
+import { JobDialog } from "./job-dialog";
 import { PassphraseField } from "./passphrase-field";
 
 interface Closable {
@@ -21,7 +14,7 @@ interface Closable {
 
 /** The share sheet waits for a tap, since a long export may end while the app is locked. */
 export function ExportArchive({ onClose }: Closable): ReactNode {
-	const [archive, setArchive] = useState<PlainFile | null>(null);
+	const [archive, setArchive] = useState<Archive | null>(null);
 	return archive ? (
 		<ArchiveReady archive={archive} onClose={onClose} />
 	) : (
@@ -32,9 +25,9 @@ export function ExportArchive({ onClose }: Closable): ReactNode {
 function SealArchive({
 	onSealed,
 	onClose,
-}: Closable & { onSealed: (archive: PlainFile) => void }): ReactNode {
+}: Closable & { onSealed: (archive: Archive) => void }): ReactNode {
 	const library = useLibrary();
-	const job = useJob("The export failed. Try again.");
+	const job = useJob("The export failed. Try again.", onClose);
 	const repeatField = useRef<TextInput>(null);
 	const [passphrase, setPassphrase] = useState("");
 	const [repeated, setRepeated] = useState("");
@@ -49,62 +42,31 @@ function SealArchive({
 	}
 
 	return (
-		<Dialog
+		<JobDialog
+			job={job}
+			activity="Sealing and checking the archive"
 			title="Export library"
-			message="The archive opens only with this passphrase, and nobody can recover it."
-			confirm={job.busy ? undefined : { label: "Export", onPress: seal }}
+			message="Only this passphrase opens the archive. It cannot be reset."
+			confirm={{ label: "Export", onPress: seal }}
 			onCancel={onClose}
 		>
-			{job.busy ? (
-				<Progress label="Sealing and checking the archive" share={job.share} />
-			) : (
-				<>
-					<PassphraseField
-						label="Passphrase"
-						autoFocus
-						returnKeyType="next"
-						value={passphrase}
-						onChangeText={setPassphrase}
-						onSubmitEditing={() => repeatField.current?.focus()}
-						error={tried && blank ? "Enter a passphrase" : null}
-					/>
-					<PassphraseField
-						ref={repeatField}
-						label="Repeat passphrase"
-						value={repeated}
-						onChangeText={setRepeated}
-						onSubmitEditing={seal}
-						error={tried && differs ? "The two passphrases differ" : null}
-					/>
-				</>
-			)}
-			{job.error && <Notice tone="danger" message={job.error} />}
-		</Dialog>
-	);
-}
-
-function ArchiveReady({ archive, onClose }: Closable & { archive: PlainFile }): ReactNode {
-	useEffect(() => scratch.spare(archive), [archive]);
-
-	function offer(): void {
-		shareFile({ share, scratch }, archive).catch((error) =>
-			showToast(messageFor(error, "The archive could not be shared. Export it again.")),
-		);
-		onClose();
-	}
-
-	function discard(): void {
-		void scratch.discard(archive);
-		onClose();
-	}
-
-	return (
-		<Dialog
-			title="Archive ready"
-			message="It was read back and is complete. Now save it somewhere outside this app."
-			confirm={{ label: "Save or share", onPress: offer }}
-			cancelLabel="Discard"
-			onCancel={discard}
-		/>
+			<PassphraseField
+				label="Passphrase"
+				autoFocus
+				returnKeyType="next"
+				value={passphrase}
+				onChangeText={setPassphrase}
+				onSubmitEditing={() => repeatField.current?.focus()}
+				error={tried && blank ? "Enter a passphrase" : null}
+			/>
+			<PassphraseField
+				ref={repeatField}
+				label="Repeat passphrase"
+				value={repeated}
+				onChangeText={setRepeated}
+				onSubmitEditing={seal}
+				error={tried && differs ? "The two passphrases differ" : null}
+			/>
+		</JobDialog>
 	);
 }

@@ -1,7 +1,6 @@
 import { type ReactNode, useEffect, useState } from "react";
-import { Dialog } from "@/components/ui/dialog";
-import { Progress } from "@/components/ui/progress";
 import { showToast } from "@/components/ui/toast";
+import { runningImport } from "@/hooks/running-import";
 import { useJob } from "@/hooks/use-job";
 import { holdFile } from "@/src/actions/temporary-files";
 import { pickers } from "@/src/device/pickers";
@@ -9,10 +8,11 @@ import { scratch } from "@/src/device/scratch";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
 import { messageFor } from "@/src/utils/errors";
+import { JobDialog } from "./job-dialog";
 import { PassphraseField } from "./passphrase-field";
 
 interface Importing {
-	/** What importing does to the library that is there. */
+	/** Follows the file's name, and says what importing does to the library that is there. */
 	consequence: string;
 	onImport: (file: PlainFile, passphrase: string, job: Job) => Promise<void>;
 }
@@ -50,33 +50,35 @@ interface ImportDialogProps extends Importing {
 }
 
 function ImportDialog({ file, consequence, onImport, onClose }: ImportDialogProps): ReactNode {
-	const job = useJob("The import failed. Try again.");
+	const job = useJob("The import failed. Try again.", onClose);
 	const [passphrase, setPassphrase] = useState("");
 	const blank = passphrase.trim() === "";
+	useEffect(() => {
+		if (!job.busy) return;
+		runningImport.set(job);
+		return () => runningImport.set(null);
+	}, [job]);
 
 	function start(): void {
 		if (!blank) job.run((progress) => onImport(file, passphrase, progress).then(onClose));
 	}
 
 	return (
-		<Dialog
+		<JobDialog
+			job={job}
+			activity="Checking and importing"
 			title="Import archive"
-			message={`${file.name}\n${consequence}`}
-			confirm={job.busy ? undefined : { label: "Import", disabled: blank, onPress: start }}
+			message={`“${file.name}” ${consequence}`}
+			confirm={{ label: "Import", disabled: blank, onPress: start }}
 			onCancel={onClose}
 		>
-			{job.busy ? (
-				<Progress label="Checking and importing" share={job.share} />
-			) : (
-				<PassphraseField
-					label="Passphrase"
-					autoFocus
-					value={passphrase}
-					onChangeText={setPassphrase}
-					onSubmitEditing={start}
-					error={job.error}
-				/>
-			)}
-		</Dialog>
+			<PassphraseField
+				label="Passphrase"
+				autoFocus
+				value={passphrase}
+				onChangeText={setPassphrase}
+				onSubmitEditing={start}
+			/>
+		</JobDialog>
 	);
 }

@@ -5,6 +5,7 @@ import { themedStyles } from "@/theme/use-theme";
 import { Button } from "./button";
 import { Overlay } from "./overlay";
 import { Text } from "./text";
+import { useBrowserExits } from "./use-browser-exits";
 
 interface DialogProps {
 	title: string;
@@ -21,7 +22,11 @@ interface DialogProps {
 	};
 	cancelLabel?: string;
 	onCancel: () => void;
+	/** Only its buttons close it, and a browser asks before a reload. */
+	holdsWork?: boolean;
 }
+
+function stay(): void {}
 
 /** A question in the middle of the screen, open while it is mounted. */
 export function Dialog({
@@ -31,10 +36,12 @@ export function Dialog({
 	confirm,
 	cancelLabel = "Cancel",
 	onCancel,
+	holdsWork = false,
 }: DialogProps): ReactNode {
 	const styles = useStyles();
+	useBrowserExits(holdsWork, stay);
 	return (
-		<Overlay label={title} placement="center" onClose={onCancel}>
+		<Overlay label={title} placement="center" onClose={holdsWork ? stay : onCancel}>
 			<View style={styles.dialog}>
 				<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
 					<Text role="heading" variant="subtitle">

@@ -106,6 +106,9 @@ async function importContents(
 	} catch (error) {
 		await deleteLooseFiles(library, written);
 		throw error;
+	} finally {
+		// The log has grown to the size of all that was added, and would stay so.
+		await db.all("PRAGMA wal_checkpoint(TRUNCATE)").catch(() => undefined);
 	}
 	library.changes.announce(null);
 	job.onProgress?.(1);

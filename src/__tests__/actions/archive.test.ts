@@ -61,6 +61,8 @@ test("a phone that never had the key gets an equal library, and its lock stays i
 	expect((await searchLibrary(phone.library, { query: "ferry" })).items).toHaveLength(1);
 	expect(shares).toEqual([...shares].sort((a, b) => a - b));
 	expect(shares.at(-1)).toBe(1);
+	const log = { path: "database/library.db-wal", size: 0 };
+	expect(await phone.storage.files.list("database")).toContainEqual(log);
 
 	const next = await device();
 	await next.take(await phone.give());
