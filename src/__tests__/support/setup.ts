@@ -1,3 +1,25 @@
+// Node has these and the phone's engine does not, so code that leans on one must fail here too.
+for (const [owner, names] of [
+	[Array, ["fromAsync"]],
+	[Array.prototype, ["toSorted"]],
+	[Object.getPrototypeOf(Uint8Array.prototype), ["toSorted"]],
+	[Object, ["groupBy"]],
+	[Map, ["groupBy"]],
+	[
+		Intl,
+		["DisplayNames", "ListFormat", "Locale", "PluralRules", "RelativeTimeFormat", "Segmenter"],
+	],
+]) {
+	for (const name of names) delete owner[name];
+}
+
+// All that React Native tells a library that looks for a browser.
+Object.defineProperty(globalThis, "navigator", {
+	value: { product: "ReactNative" },
+	configurable: true,
+	writable: true,
+});
+
 // @exodus/bytes takes Node's Buffer as a sign that TextDecoder is Node's too, but here it is Expo's.
 // Loaded without Buffer, it takes the path that it takes on a phone.
 const nodeBuffer = globalThis.Buffer;

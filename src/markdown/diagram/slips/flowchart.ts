@@ -21,7 +21,8 @@ function noteAsNode(line: string): string {
 
 function nameSpacedNodes(line: string): string {
 	return line.replace(
-		/(?<=^\s*|[>|&]\s*|---\s*)(?!subgraph|title|note)\w+(?: \w+)+(?=\s*(?:$|;|&|[-=][-=.]))/gi,
+		// Hermes never matches `^\s*` as one of a lookbehind's alternatives.
+		/(?:(?<=^\s*)|(?<=[>|&]\s*|---\s*))(?!subgraph|title|note)\w+(?: \w+)+(?=\s*(?:$|;|&|[-=][-=.]))/gi,
 		(name) => `${name.replaceAll(" ", "_")}[${quoted(name)}]`,
 	);
 }
