@@ -2,13 +2,17 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
+// Asked for by name, its phone twin is picked first and then not found among the package's exports.
+const UTF16 = `${__dirname}/node_modules/@exodus/bytes/utf16.js`;
+
 // Metro does not read the "imports" map through which MathJax names its font and chemistry parser.
 config.resolver.resolveRequest = (context, name, platform) =>
 	context.resolveRequest(
 		context,
 		name
 			.replace(/^#default-font\//, "@mathjax/mathjax-tex-font/js/")
-			.replace(/^#mhchem\//, "mhchemparser/dist/"),
+			.replace(/^#mhchem\//, "mhchemparser/dist/")
+			.replace(/^@exodus\/bytes\/utf16\.js$/, UTF16),
 		platform,
 	);
 
