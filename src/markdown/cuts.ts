@@ -1,4 +1,4 @@
-import type { Table } from "./tables";
+import { splitRow, type Table } from "./tables";
 
 const MAX_PROSE_LENGTH = 3000;
 const MAX_CODE_LENGTH = 6000;
@@ -8,6 +8,7 @@ const MAX_TABLE_LENGTH = 1000;
 const MAX_TRIES = 12;
 
 const PROSE_BREAKS = ["\n", ". ", "。", " ", "，", ","];
+const OPEN_IMAGE = /\]\(data:[^()]*$/;
 const CODE_BREAKS = [" ", ",", ";"];
 
 /** False when the text stops inside a link, code span, formula or emphasis. */
@@ -34,15 +35,19 @@ function cutLength(text: string, breaks: string[], suits: (part: string) => bool
 	return fallback || text.length - (/[\uD800-\uDBFF]/.test(text.slice(-1)) ? 1 : 0);
 }
 
-function cutAt(text: string, limit: number, lengthOf: (start: string) => number): string[] {
+function cutAt(
+	text: string,
+	limit: number,
+	lengthOf: (start: string, from: number) => number,
+): string[] {
 	const parts: string[] = [];
 	let from = 0;
 	while (text.length - from > limit) {
-		const to = from + lengthOf(text.slice(from, from + limit));
+		const to = from + lengthOf(text.slice(from, from + limit), from);
 		parts.push(text.slice(from, to).replace(/\n$/, ""));
 		from = to;
 	}
-	return [...parts, text.slice(from)];
+	return from > 0 && from === text.length ? parts : [...parts, text.slice(from)];
 }
 
 function inGroups(lines: string[], size: number): string[] {
@@ -52,9 +57,15 @@ function inGroups(lines: string[], size: number): string[] {
 }
 
 export function cutProse(text: string): string[] {
-	// An embedded image is long in the source but not on the page, and a cut would break it.
-	if (text.length <= MAX_PROSE_LENGTH || text.includes("](data:")) return [text];
-	return cutAt(text, MAX_PROSE_LENGTH, (start) => cutLength(start, PROSE_BREAKS, closesItsMarkup));
+	return cutAt(text, MAX_PROSE_LENGTH, (start, from) => {
+		// An embedded image is long in the source but not on the page, and a cut would break it.
+		const imageEnd = OPEN_IMAGE.test(start) ? text.indexOf(")", from + start.length) : -1;
+		if (imageEnd < 0) return cutLength(start, PROSE_BREAKS, closesItsMarkup);
+		// What closes the emphasis or link around it stays with it.
+		const after = text.slice(imageEnd, imageEnd + MAX_PROSE_LENGTH);
+		const isLast = after.length < MAX_PROSE_LENGTH;
+		return imageEnd - from + (isLast ? after.length : after.search(/\s|$/));
+	});
 }
 
 /** Parts are coloured one by one, so a cut falls between top-level statements where it can. */
@@ -70,7 +81,17 @@ export function cutCode(code: string): string[] {
 	);
 }
 
-export function cutTable({ lines, alignments }: Table): string[] {
+/** A cell too long to draw at once runs on in rows of its own. */
+function cutRow(line: string): string[] {
+	if (line.length <= MAX_PROSE_LENGTH) return [line];
+	const cells = splitRow(line).map((cell) => cutProse(cell.replaceAll("|", "\\|")));
+	const height = cells.reduce((most, parts) => Math.max(most, parts.length), 0);
+	const row = (at: number): string => cells.map((parts) => parts[at] ?? "").join(" | ");
+	return Array.from({ length: height }, (_, at) => `| ${row(at)} |`);
+}
+
+export function cutTable({ lines: whole, alignments }: Table): string[] {
+	const lines = whole.flatMap(cutRow);
 	const averageLength = lines.reduce((sum, line) => sum + line.length, 0) / lines.length;
 	const size = Math.min(MAX_TABLE_CELLS / alignments.length, MAX_TABLE_LENGTH / averageLength);
 	return inGroups(lines, Math.ceil(size));

@@ -60,20 +60,17 @@ function contentOf(token: Token, next: Token | undefined): Content | null {
 	}
 }
 
-/** Turns block tokens into leaves. It keeps count of a list that runs over several windows. */
+/** Turns block tokens into leaves. It keeps track of lists and quotes from window to window. */
 export class LeafReader {
 	readonly leaves: Leaf[] = [];
 	private containers: Container[] = [];
 	/** The next item's number, by the level of its list. */
 	private readonly numbers: number[] = [];
 
-	/** `continuesList` says that the tokens start in the middle of a list. */
-	read(tokens: Token[], rangeOf: (token: Token) => TextRange, continuesList: boolean): void {
+	read(tokens: Token[], rangeOf: (token: Token) => TextRange): void {
 		tokens.forEach((token, index) => {
 			const next = tokens[index + 1];
-			if (token.type === "ordered_list_open" && !(continuesList && index === 0)) {
-				this.numbers[token.level + 1] = Number(next?.info);
-			}
+			if (token.type === "ordered_list_open") this.numbers[token.level + 1] = Number(next?.info);
 			const container = this.containerOf(token);
 			if (container) this.containers = [...this.containers, container];
 			if (/^(list_item|blockquote|footnote_reference)_close$/.test(token.type)) {

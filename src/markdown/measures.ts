@@ -7,13 +7,14 @@ import { cellsOf, type Table } from "./tables";
 // must agree on their width, and text inside a paragraph cannot be measured on a phone.
 
 const SAMPLED_LINES = 40;
+const SAMPLED_LENGTH = 3000;
 const WIDEST_COLUMN = 30;
 const LONGEST_WORD = 44;
 const LONGEST_SCROLLING_LINE = 600;
 const PROSE_COLUMNS = 40;
 
 const RIGHT_TO_LEFT =
-	/^[^A-Za-z\u00C0-\u052F\u0900-\u1FFF\u3040-\uD7AF]*?[\u0590-\u08FF\uFB1D-\uFEFC]/;
+	/^[^A-Za-z\u00C0-\u052F\u0900-\u1FFF\u3040-\uD7AF]*?[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 
 /** Whether the first letter belongs to a script that runs from the right. */
 export function isRightToLeft(text: string): boolean {
@@ -35,7 +36,9 @@ export function columnWidths(table: Table, definitions: Definitions): number[] {
 		.filter((_, index) => index % step === 0 || index === table.lines.length - 1)
 		.map((line) => cellsOf(table, line));
 	return table.alignments.map((_, column) => {
-		const text = sample.map((cells) => inlineText(cells[column] ?? "", definitions)).join("\n");
+		const text = sample
+			.map((cells) => inlineText(cells[column]?.slice(0, SAMPLED_LENGTH) ?? "", definitions))
+			.join("\n");
 		const longestWord = longest(text.split(/[\s\u2E80-\uD7AF]/));
 		return Math.max(
 			Math.min(longest(text.split("\n")), WIDEST_COLUMN),

@@ -6,7 +6,7 @@ export interface Table {
 	lines: string[];
 }
 
-function splitRow(line: string): string[] {
+export function splitRow(line: string): string[] {
 	const cells = line.includes("\\|")
 		? line.split(/(?<!\\)\|/).map((cell) => cell.replaceAll("\\|", "|"))
 		: line.split("|");

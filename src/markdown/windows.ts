@@ -3,6 +3,7 @@ import type { TextRange } from "@/src/types/text-range";
 import { collectDefinitions, type Definitions, noDefinitions } from "./definitions";
 import { type Leaf, LeafReader } from "./leaves";
 import { parser } from "./parser";
+import { findStop, isLeafToken, type Stop } from "./resuming";
 import type { Steps } from "./steps";
 
 export const WINDOW_SIZE = 8192;
@@ -17,26 +18,6 @@ function lineStarts(text: string, offset: number): number[] {
 	return starts;
 }
 
-/**
- * The index of the token at which the next window starts, or 0 when this one is too small to
- * tell. The last block may be cut short, and what it turns out to be can change the one before.
- */
-function restartIndex(tokens: Token[], lineOf: (token: Token) => string): number {
-	let seen = 0;
-	for (let index = tokens.length - 1; index > 0; index--) {
-		const token = tokens[index];
-		const before = tokens[index - 1];
-		if (!token?.map || token.level > 1 || !before) continue;
-		// Read afresh, an item with a pipe could pass for a table's header.
-		const isItem = before.type === "list_item_close" && token.type === "list_item_open";
-		const isStart = token.level === 0 || (isItem && !lineOf(token).includes("|"));
-		const leansOnDefinition =
-			before.type === "reference_definition" && before.map?.[1] === token.map[0];
-		if (isStart && !leansOnDefinition && ++seen === 2) return index;
-	}
-	return 0;
-}
-
 /** Finds a text's leaves one window at a time, and yields after each. */
 export function* readLeaves(
 	markdown: string,
@@ -46,33 +27,54 @@ export function* readLeaves(
 	const definitions = noDefinitions();
 	let start = 0;
 	let size = windowSize;
-	let continuesList = false;
-	while (start < markdown.length) {
+	let leadIn: string[] = [];
+	/** What earlier windows held of a paragraph that runs on into this one. */
+	let unfinished: { start: number; text: string } | null = null;
+	while (true) {
 		const end = markdown.indexOf("\n", start + size) + 1 || markdown.length;
 		const text = markdown.slice(start, end);
 		const env: Env = { isCutShort: end < markdown.length };
 		const tokens: Token[] = [];
-		parser.block.parse(text.replace(/\r\n?/g, "\n"), parser, env, tokens);
+		parser.block.parse([...leadIn, text.replace(/\r\n?/g, "\n")].join("\n"), parser, env, tokens);
 
-		const starts = lineStarts(text, start);
+		const leadInStart: number = unfinished?.start ?? start;
+		const starts: number[] = [...leadIn.map(() => leadInStart), ...lineStarts(text, start)];
 		const rangeOf = ({ map }: Token): TextRange => ({
 			start: starts[map?.[0] ?? 0] ?? end,
 			end: starts[map?.[1] ?? 0] ?? end,
 		});
-		const lineOf = ({ map }: Token): string =>
-			markdown.slice(starts[map?.[0] ?? 0], starts[(map?.[0] ?? 0) + 1]);
-		const kept = env.isCutShort ? restartIndex(tokens, lineOf) : tokens.length;
-		if (env.isCutShort && kept === 0) {
+		const lineAt = (line: number): string =>
+			leadIn[line] ?? markdown.slice(starts[line], starts[line + 1]).replace(/\r?\n?$/, "");
+		const standIn = tokens.findLastIndex(
+			(token) => (token.map?.[0] ?? 0) < leadIn.length && isLeafToken(token),
+		);
+		const from: number = unfinished ? standIn : standIn + 1;
+		const stop: Stop | null = env.isCutShort ? findStop(tokens, from, lineAt) : null;
+		if (env.isCutShort && !stop) {
 			size = text.length * WINDOW_GROWTH;
-		} else {
-			const [restart] = tokens.splice(kept);
-			reader.read(tokens, rangeOf, continuesList);
-			collectDefinitions(definitions, tokens, env, rangeOf);
-			continuesList = restart?.type === "list_item_open";
-			start = restart ? rangeOf(restart).start : end;
-			size = windowSize;
+			yield;
+			continue;
 		}
+
+		const [last, lastText] = stop ? tokens.slice(stop.index) : [];
+		if (stop?.isUnfinished && last?.map && lastText) {
+			last.map[1]--;
+			lastText.content = lastText.content.slice(0, lastText.content.lastIndexOf("\n"));
+		}
+		const runOn = tokens[standIn + 1];
+		if (unfinished && runOn) runOn.content = unfinished.text + runOn.content.slice(1);
+		// A paragraph's or heading's text is in the token after it.
+		const leafLength = stop?.isUnfinished ? 0 : 1 + (last?.nesting ?? 0);
+		const kept = tokens.slice(from, stop ? stop.index + leafLength : undefined);
+		reader.read(kept, rangeOf);
+		collectDefinitions(definitions, kept, env, rangeOf);
+		if (!stop || !last) return { leaves: reader.leaves, definitions };
+
+		const range = rangeOf(last);
+		unfinished = stop.isUnfinished ? { start: range.start, text: lastText?.content ?? "" } : null;
+		({ leadIn } = stop);
+		start = range.end;
+		size = windowSize;
 		yield;
 	}
-	return { leaves: reader.leaves, definitions };
 }

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { readDocument, splitBlocks } from "@/src/markdown/blocks";
 import { definitionsUsedBy, sectionOf, tableTexts } from "@/src/markdown/excerpts";
+import { parser } from "@/src/markdown/parser";
 import { readOpening, readWhole } from "@/src/markdown/reading";
 import { finish } from "@/src/markdown/steps";
 
@@ -188,4 +189,33 @@ test.each([
 	expect(Math.max(...rows.map((row) => row.content.length))).toBeLessThanOrEqual(6000);
 	expect(rows.filter((row) => row.startsBlock)).toHaveLength(1);
 	expect(readOpening(text).rows[0].content).toBe(rows[0].content);
+});
+
+test.each([
+	["quoted paragraph", "", "> one line\n"],
+	["quote of paragraphs", "", "> one line\n>\n"],
+	["quoted list", "", "> 1. one line\n"],
+	["list item", "- first\n", "  one line\n"],
+	["nested list", "1. first\n", "   - one line\n"],
+	["footnote", "[^a]: first\n", "\n    one line\n"],
+	["run of definitions", "", "[a]: https://a.test\n"],
+])("a giant %s is parsed a window at a time", (_, start, line) => {
+	const text = start + line.repeat(6000);
+	const parse = jest.spyOn(parser.block, "parse");
+	const document = splitBlocks(text);
+	const longest = Math.max(...parse.mock.calls.map(([window]) => window.length));
+	parse.mockRestore();
+	expect(longest).toBeLessThan(9000);
+	expect(JSON.stringify(document)).toBe(JSON.stringify(finish(readDocument(text, text.length))));
+});
+
+test("a giant cell, or a giant line with an embedded image, is drawn in short rows", () => {
+	const words = "some words ".repeat(5000);
+	const image = `![dot](data:image/png;base64,${"A".repeat(5000)})`;
+	for (const text of [`| a | b |\n|---|---|\n| ${words}| x |`, `**${image}** ${words}`]) {
+		const contents = finish(readWhole(text)).rows.map((row) => row.content);
+		expect(Math.max(...contents.map(({ length }) => length))).toBeLessThan(6000);
+		expect(contents.join("").match(/some/g)).toHaveLength(5000);
+		expect(contents.some((content) => content.includes(`**${image}**`))).toBe(text.includes(image));
+	}
 });

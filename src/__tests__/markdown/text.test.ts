@@ -78,6 +78,7 @@ test("only web and mail addresses open", () => {
 });
 
 test("the first letter decides the direction", () => {
+	expect(isRightToLeft("⚡️ Fast")).toBe(false);
 	expect(["**שלום** world", "1. مرحبا", "Hi שלום", "你好", "12"].map(isRightToLeft)).toEqual([
 		true,
 		true,
