@@ -56,6 +56,17 @@ test("what cannot be drawn shows its source and the reason", async ({ page }) =>
 	await expect(page.getByText("This formula cannot be drawn. Missing argument")).toBeVisible();
 	await button(page, "\\oops").click();
 	await expect(page.getByText("Undefined control sequence \\oops")).toBeVisible();
+	for (const name of ["Share diagram", "Share formula"]) {
+		await button(page, name).click({ delay: 800 });
+		await expect(page.getByText("Share as SVG file")).toHaveCount(0);
+	}
+});
+
+test("a large diagram is drawn when it is asked for", async ({ page }) => {
+	const links = Array.from({ length: 150 }, (_, at) => `N${at >> 1} --> N${at + 1}`);
+	await read(page, fenced("mermaid", `graph LR\n${links.join("\n")}`));
+	await button(page, "Draw it").click();
+	await expect(page.getByRole("button", { name: /^Enlarge diagram/ })).toBeVisible();
 });
 
 test("plain reading loads no code for diagrams, formulas or colours", async ({ page }) => {

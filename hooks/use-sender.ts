@@ -17,6 +17,12 @@ import { createSignal } from "@/src/utils/signal";
 /** Android's text sheet reports success before it is on screen, so a second tap could open another. */
 const DOUBLE_TAP_MS = 700;
 
+const ACTIVITIES: Partial<Record<Output["kind"], string>> = {
+	recognised: "Recognising text",
+	entry: "Recognising text",
+	workedOut: "Reading the text",
+};
+
 interface Preparation {
 	title: string;
 	activity: string;
@@ -34,8 +40,7 @@ async function prepare(library: Library, title: string, output: Output): Promise
 	// The last tap wins, so a slow Copy never overwrites a later one.
 	preparation.get()?.job.abort();
 	const job = new AbortController();
-	const isReading = output.kind === "recognised" || output.kind === "entry";
-	const activity = isReading ? "Recognising text" : "Preparing the file";
+	const activity = ACTIVITIES[output.kind] ?? "Preparing the file";
 	const onProgress = (done: number | null): void => {
 		if (!job.signal.aborted) preparation.set({ title, activity, share: done, job });
 	};

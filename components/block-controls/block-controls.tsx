@@ -4,6 +4,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Menu } from "@/components/ui/menu";
 import { useSender } from "@/hooks/use-sender";
 import { useTick } from "@/hooks/use-tick";
+import { useUndrawn } from "@/hooks/use-undrawn";
 import { offerOf, type Subject } from "@/src/markdown/outputs/offers";
 import type { Choice } from "@/src/markdown/outputs/output";
 
@@ -11,7 +12,7 @@ const ICONS = { copy: "copy", share: "share" } as const;
 
 function identityOf(subject: Subject): unknown {
 	if (subject.kind === "link") return subject.url;
-	return subject.kind === "notebook" ? subject.block.id : subject.block;
+	return subject.kind === "notebook" ? subject.block.id : subject.block.start;
 }
 
 /** The Copy and Share pair of a block. A long press on either opens its other choices. */
@@ -19,7 +20,9 @@ export function BlockControls({ subject }: { subject: Subject }): ReactNode {
 	const send = useSender();
 	const { isTicked, tick } = useTick(identityOf(subject));
 	const [isMenuOpen, setMenuOpen] = useState(false);
-	const { title, copy, share, more } = offerOf(subject);
+	const { title, copy, share, more: allChoices } = offerOf(subject);
+	const undrawn = useUndrawn();
+	const more = allChoices.filter(({ draws }) => draws === undefined || !undrawn.includes(draws));
 
 	async function choose(choice: Choice): Promise<void> {
 		if ((await send(choice)) && choice.verb === "copy") tick();

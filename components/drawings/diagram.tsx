@@ -1,8 +1,11 @@
 import { type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { Button } from "@/components/ui/button";
 import { Progress } from "@/components/ui/progress";
+import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { slowValueHook } from "@/hooks/use-slow-value";
+import { isSlowToDraw } from "@/src/markdown/diagram/size";
 import { textsOf } from "@/src/markdown/drawing/drawing";
 import { diagramOf } from "@/src/markdown/drawing/on-demand";
 import { cutBetweenCharacters } from "@/src/utils/characters";
@@ -18,8 +21,23 @@ const MAX_ZOOM = 3;
 
 const useDiagram = slowValueHook(diagramOf);
 
-/** A Mermaid diagram on the page's colour, fitted to the width that it is given. */
+/** A layout cannot pause, so one that would hold up scrolling waits until it is asked for. */
 export function Diagram({ source }: { source: string }): ReactNode {
+	const styles = useStyles();
+	const [isAskedFor, setAskedFor] = useState(false);
+	if (isAskedFor || !isSlowToDraw(source)) return <DrawnDiagram source={source} />;
+	return (
+		<View style={[styles.waiting, styles.asking]}>
+			<Text variant="small" tone="quiet" centered>
+				This diagram is large and takes a moment to draw.
+			</Text>
+			<Button label="Draw it" variant="secondary" small onPress={() => setAskedFor(true)} />
+		</View>
+	);
+}
+
+/** A Mermaid diagram on the page's colour, fitted to the width that it is given. */
+function DrawnDiagram({ source }: { source: string }): ReactNode {
 	const styles = useStyles();
 	const { scheme, colors } = useTheme();
 	const column = Math.min(useWindowDimensions().width, SIZE.contentWidth) - 2 * SPACE.xl;
@@ -69,6 +87,7 @@ export function Diagram({ source }: { source: string }): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
 	waiting: { minHeight: 2 * SIZE.disc, justifyContent: "center" },
+	asking: { alignItems: "center", gap: SPACE.md, padding: SPACE.md },
 	frame: {
 		alignItems: "center",
 		padding: SPACE.sm,

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
+import { useReportUndrawn } from "@/hooks/use-undrawn";
 import { cutBetweenCharacters } from "@/src/utils/characters";
 import { messageFor } from "@/src/utils/errors";
 import { SPACE } from "@/theme/sizes";
@@ -20,6 +21,7 @@ export function whyUndrawn(noun: UndrawnProps["noun"], error: unknown): string {
 
 /** Stands in for a drawing that failed: the reason, then the source. */
 export function Undrawn({ noun, source, error }: UndrawnProps): ReactNode {
+	useReportUndrawn(source.trim());
 	const shown = cutBetweenCharacters(source, MAX_SHOWN);
 	return (
 		<View style={styles.undrawn}>

@@ -1,13 +1,14 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
+import { BlockControls } from "@/components/block-controls/block-controls";
 import { useFind } from "@/hooks/use-find";
 import { useReading } from "@/hooks/use-reading";
 import type { Row } from "@/src/markdown/rows";
 import type { Sentence } from "@/src/markdown/sentences";
 import { SPACE } from "@/theme/sizes";
 import { FindBar } from "./find-bar";
-import { ListRow } from "./list-row";
+import { MarkdownRow } from "./markdown-row";
 import { useReveal } from "./use-reveal";
 
 interface MarkdownListProps {
@@ -34,10 +35,15 @@ export function MarkdownList({
 }: MarkdownListProps): ReactNode {
 	const list = useRef<FlashListRef<Row>>(null);
 	const [isLoaded, setLoaded] = useState(false);
-	const { reading, isWhole } = useReading(markdown);
+	const { reading, isWhole, isOpening } = useReading(markdown);
 	const { count, index, current, marksOf, step } = useFind(reading, isWhole, find?.query ?? "");
 	useReveal(list, reading, isLoaded ? (spoken ?? current) : null);
-	const readiness = isWhole ? "ready" : "waiting";
+	const { document } = reading;
+	const controlsOf = ({ block }: Row): ReactNode => (
+		<BlockControls
+			subject={{ kind: "reader", block, document, whole: isOpening ? markdown : undefined }}
+		/>
+	);
 	return (
 		<>
 			{find && count !== 0 && (
@@ -58,12 +64,12 @@ export function MarkdownList({
 				maxItemsInRecyclePool={0}
 				getItemType={(row) => row.leaf.kind}
 				renderItem={({ item, index: at }) => (
-					<ListRow
+					<MarkdownRow
 						row={item}
-						document={reading.document}
+						document={document}
 						marks={spoken?.row === at ? [spoken] : marksOf(at)}
 						isFirst={at === 0}
-						controls={hasControls ? readiness : "none"}
+						controls={hasControls && item.startsBlock && controlsOf(item)}
 					/>
 				)}
 				ListHeaderComponent={header}

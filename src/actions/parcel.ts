@@ -5,6 +5,7 @@ import { diagramOf, formulaOf } from "@/src/markdown/drawing/on-demand";
 import { svgFile } from "@/src/markdown/drawing/svg-file";
 import { entryDocument } from "@/src/markdown/outputs/entry-document";
 import type { Media, Output } from "@/src/markdown/outputs/output";
+import { finishBetweenFrames } from "@/src/markdown/steps";
 import type { Library } from "@/src/stores/library";
 import type { Block } from "@/src/types/block";
 import type { Job } from "@/src/types/job";
@@ -111,6 +112,8 @@ async function make(
 			return { file: await fileOf(library, devices, output.media, job) };
 		case "recognised":
 			return recognised(library, devices, output.media, job);
+		case "workedOut":
+			return make(library, devices, await finishBetweenFrames(output.steps, job.signal), job);
 		case "entry": {
 			const entry = await getEntry(library, output.entryId);
 			if (!entry) throw new OwnerError("This entry has been deleted");

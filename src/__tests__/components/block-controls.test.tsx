@@ -14,6 +14,7 @@ import { searchLibrary } from "@/src/actions/search";
 import { mediaDevices } from "@/src/device/media";
 import { scratch } from "@/src/device/scratch";
 import { splitBlocks } from "@/src/markdown/blocks";
+import { readOpening } from "@/src/markdown/reading";
 import type { Library } from "@/src/stores/library";
 import { formatDate } from "@/src/utils/format";
 import { openTestLibrary } from "../support/library";
@@ -147,6 +148,25 @@ describe("in the reader", () => {
 		await tap("Share link");
 		expect(pasteboard.held.text).toBe("https://example.com/a");
 		expect(sharedTexts()).toEqual(["A page\nhttps://example.com/a"]);
+	});
+});
+
+describe("while only the opening of a long text is parsed", () => {
+	const code = "print(1)\n".repeat(3000).trim();
+	const body = `${PROSE}\n\n${TABLE}\n\n### Code\n\n\`\`\`py\n${code}\n\`\`\``;
+	const whole = `${body}\n\n${LINK}`;
+
+	test.each([
+		["table", "Copy table", TABLE],
+		["prose", "Copy text", `${PROSE}\n\n${LINK}`],
+		["prose", "Copy whole section", whole],
+		["code", "Copy code", code],
+	])("%s: %s gives all of it", async (kind, choice, text) => {
+		const { document } = readOpening(whole);
+		const block = document.blocks.find((block) => block.kind === kind);
+		show(<BlockControls subject={{ kind: "reader", block, document, whole }} />);
+		await tap(choice);
+		await waitFor(() => expect(pasteboard.held).toEqual({ text }));
 	});
 });
 

@@ -1,14 +1,15 @@
 import { type Mermaid, MermaidError } from "@mermaid-js/mermaid-base";
 import { OwnerError } from "@/src/utils/errors";
+import { yieldToScreen } from "@/src/utils/pause";
 import type { Drawing } from "../drawing/drawing";
 import { parseSvg, readShapes } from "../drawing/read-svg";
 import { keepReadable } from "./contrast";
 import { startEngine } from "./engine";
 import { forPhones, lowerToBaseline, sinkBlendedLinks } from "./for-phones";
 import { configFor, type DiagramLook, turnedToFit } from "./look";
+import { MAX_DIAGRAM_LENGTH } from "./size";
 import { mendSlips } from "./slips/mend";
 
-const MAX_LENGTH = 50_000;
 /** Native code takes the first name only. Android maps it to its own sans-serif. */
 const FONT = "Arial, Helvetica, sans-serif";
 
@@ -23,7 +24,8 @@ function reasonFor({ code, line, shortMessage }: MermaidError): string {
 
 /** Draws Mermaid source, or throws an `OwnerError` that says why it cannot. */
 export async function drawDiagram(source: string, look: DiagramLook): Promise<Drawing> {
-	if (source.length > MAX_LENGTH) throw new OwnerError("It is longer than 50,000 characters.");
+	if (source.length > MAX_DIAGRAM_LENGTH)
+		throw new OwnerError("It is longer than 50,000 characters.");
 	engine ??= startEngine();
 	const mermaid = await engine;
 	try {
@@ -31,10 +33,14 @@ export async function drawDiagram(source: string, look: DiagramLook): Promise<Dr
 		const options = { availableWidth: look.width, config: configFor(look) };
 		// Unlike `render`, this pair needs no id and gives each diagram's gradients their own.
 		await mermaid.prepare(text, options);
-		const svg = parseSvg(mermaid.renderSync(text, options).svg);
+		await yieldToScreen();
+		const { svg: markup } = mermaid.renderSync(text, options);
+		await yieldToScreen();
+		const svg = parseSvg(markup);
 		sinkBlendedLinks(svg);
 		lowerToBaseline(svg);
 		keepReadable(svg, look.page);
+		await yieldToScreen();
 		const {
 			viewBox = "",
 			fill = "black",

@@ -1,11 +1,13 @@
 import type { Block } from "@/src/types/block";
 import type { MarkdownDocument, ReaderBlock } from "../blocks";
 import { notebookOffer } from "./notebook-offers";
+import { openingOffer } from "./opening-offer";
 import { linkOffer, type Offer } from "./output";
 import { readerOffer } from "./reader-offers";
 
 export type Subject =
-	| { kind: "reader"; block: ReaderBlock; document: MarkdownDocument }
+	/** `whole` is the text of which `document` is only the opening, until it has all been parsed. */
+	| { kind: "reader"; block: ReaderBlock; document: MarkdownDocument; whole?: string }
 	| { kind: "notebook"; block: Block }
 	| { kind: "link"; url: string; title: string };
 
@@ -13,7 +15,9 @@ export type Subject =
 export function offerOf(subject: Subject): Offer {
 	switch (subject.kind) {
 		case "reader":
-			return readerOffer(subject.block, subject.document);
+			return subject.whole === undefined
+				? readerOffer(subject.block, subject.document)
+				: openingOffer(subject.block, subject.document, subject.whole);
 		case "notebook":
 			return notebookOffer(subject.block);
 		case "link":

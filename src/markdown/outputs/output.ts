@@ -1,4 +1,5 @@
 import type { Block } from "@/src/types/block";
+import type { Steps } from "../steps";
 
 /** What a tap asks for. Some of these take a device and some time to make. */
 export type Output =
@@ -9,7 +10,9 @@ export type Output =
 	| { kind: "file"; media: Media }
 	/** The text recognised in it. A picture that has none gives itself. */
 	| { kind: "recognised"; media: Media }
-	| { kind: "entry"; entryId: string };
+	| { kind: "entry"; entryId: string }
+	/** Known only after some work, which runs between frames. */
+	| { kind: "workedOut"; steps: Steps<Output> };
 
 /** A notebook block's file, or a picture embedded in Markdown as a `data:` address. */
 export type Media = { block: Block } | { address: string; name: string };
@@ -18,6 +21,8 @@ export interface Choice {
 	verb: "copy" | "share";
 	/** Begins with the verb. */
 	label: string;
+	/** The source that it draws. It is withdrawn when that turns out to fail. */
+	draws?: string;
 	/** Worked out only when chosen, since a page offers hundreds. */
 	output(): Output;
 }

@@ -48,11 +48,10 @@ export function readerOffer(block: ReaderBlock, document: MarkdownDocument): Off
 	const markdown = (source: string): Output => text(withDefinitions(source, document), "md");
 
 	function drawingOffer(of: "diagram" | "formula", source: string, extension: string): Offer {
+		const svg = (): Output => ({ kind: "svgFile", of, source, name: `${stem()}.svg` });
 		return offer(of, {
 			copy: () => text(source, extension),
-			more: [
-				toShare("as SVG file", () => ({ kind: "svgFile", of, source, name: `${stem()}.svg` })),
-			],
+			more: [{ ...toShare("as SVG file", svg), draws: source.trim() }],
 		});
 	}
 

@@ -1,4 +1,5 @@
 import { type Mermaid, MermaidError } from "@mermaid-js/mermaid-base";
+import { yieldToScreen } from "@/src/utils/pause";
 import { declareStates, MISREADINGS, REPAIRS } from "./by-type";
 import type { Repair } from "./repair";
 import { tidySource } from "./tidy";
@@ -61,6 +62,7 @@ export async function mendSlips(mermaid: Mermaid, original: string): Promise<str
 			const isSpent = round === MAX_ROUNDS || round * source.length > MAX_PARSED_CHARACTERS;
 			if (repaired === source || isSpent) throw error;
 			source = repaired;
+			await yieldToScreen();
 		}
 	}
 }
