@@ -1,4 +1,4 @@
-import { button } from "./support/library";
+import { button, openApp, row, setClipboard } from "./support/library";
 import { openAnswer } from "./support/reader";
 import { expect, test } from "./support/test";
 
@@ -49,4 +49,39 @@ test("a text past 2 MB is refused and stays in the editor", async ({ page }) => 
 	await button(page, "Save").click();
 	await expect(page.getByRole("alert")).toContainText("An entry holds up to 2 MB");
 	expect(await field.evaluate((input) => input.value.length)).toBe(long.length);
+});
+
+test("an edit outlives the browser being closed, until it is discarded", async ({
+	page,
+	browsers,
+}) => {
+	await edit(page, "Half a thought");
+	await page.waitForTimeout(1500);
+	const again = await browsers.restart(page);
+	await button(again, "Continue").click();
+	await expect(again.getByRole("textbox", { name: "Markdown" })).toHaveValue("Half a thought");
+	await button(again, "Cancel").click();
+	await button(again, "Discard").click();
+	await row(again, "Draft").click();
+	await button(again, "Edit").click();
+	await expect(again.getByRole("textbox", { name: "Markdown" })).toHaveValue(ORIGINAL);
+});
+
+test("a preview with a typed title opens again after a restart, until it is saved", async ({
+	page,
+	browsers,
+}) => {
+	await openApp(page);
+	await setClipboard(page, ORIGINAL);
+	await button(page, "Paste").click();
+	await page.getByRole("textbox", { name: "Title" }).fill("Mine");
+	await page.waitForTimeout(1500);
+	const again = await browsers.restart(page);
+	await expect(again.getByRole("textbox", { name: "Title" })).toHaveValue("Mine");
+	await button(again, "Save").click();
+	await expect(row(again, "Mine")).toContainText("First words.");
+	await again.waitForTimeout(500);
+	const last = await browsers.restart(again);
+	await row(last, "Mine").click();
+	await expect(button(last, "Copy all")).toBeVisible();
 });

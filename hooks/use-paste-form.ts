@@ -1,25 +1,22 @@
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useLibrary } from "@/contexts/library";
 import { wasSavedRecently } from "@/src/actions/entries";
-import { type PasteSource, savePaste } from "@/src/actions/paste";
+import { savePaste } from "@/src/actions/paste";
 import type { Draft, Version } from "@/src/capture/paste/read-paste";
 import { haptics } from "@/src/device/haptics";
 import { goBack, goToLibrary } from "./navigation";
 import { useAttempt } from "./use-attempt";
-
-interface Choices {
-	/** Null until the owner types, so that the title follows the version shown. */
-	title: string | null;
-	source: PasteSource;
-	keepsAsPasted: boolean;
-}
+import { useKeptDraft } from "./use-kept-draft";
+import type { PasteChoices, PasteRequest } from "./use-paste";
 
 type Stage = "editing" | "duplicate" | "saved";
 
 export interface PasteForm {
-	choices: Choices;
-	choose(change: Partial<Choices>): void;
-	isEdited: boolean;
+	choices: PasteChoices;
+	choose(change: Partial<PasteChoices>): void;
+	/** Leaving would lose more than what one tap on Paste brings back. */
+	hasWorkToLose: boolean;
+	discard(): void;
 	shown: Version;
 	stage: Stage;
 	busy: boolean;
@@ -29,14 +26,20 @@ export interface PasteForm {
 	resumeEditing(): void;
 }
 
-const FIRST_CHOICES: Choices = { title: null, source: "AI chat", keepsAsPasted: false };
+const FIRST_CHOICES: PasteChoices = { title: null, source: "AI chat", keepsAsPasted: false };
 
-export function usePasteForm(draft: Draft, cardId: string | undefined): PasteForm {
+export function usePasteForm(draft: Draft, request: PasteRequest): PasteForm {
+	const { cardId, draftId, isShared } = request;
 	const library = useLibrary();
-	const [choices, setChoices] = useState(FIRST_CHOICES);
+	const [choices, setChoices] = useState(request.choices ?? FIRST_CHOICES);
 	const [stage, setStage] = useState<Stage>("editing");
 	const { busy, error, attempt } = useAttempt("The text could not be saved. Try again.");
 	const shown = (choices.keepsAsPasted && draft.asPasted) || draft.cleaned;
+	const isEdited = choices.title !== null && choices.title !== shown.title;
+	const hasWorkToLose = stage !== "saved" && Boolean(isEdited || isShared || draftId);
+	const [id] = useState(() => draftId ?? library.cipher.randomId());
+	const kept = useMemo(() => ({ ...request, choices }), [request, choices]);
+	const discard = useKeptDraft(id, hasWorkToLose ? kept : null);
 
 	// Leaving waits for a redraw, by which the question about unsaved edits is switched off.
 	useEffect(() => {
@@ -65,7 +68,8 @@ export function usePasteForm(draft: Draft, cardId: string | undefined): PasteFor
 	return {
 		choices,
 		choose: (change) => setChoices({ ...choices, ...change }),
-		isEdited: choices.title !== null && choices.title !== shown.title,
+		hasWorkToLose,
+		discard,
 		shown,
 		stage,
 		busy: busy || stage === "saved",

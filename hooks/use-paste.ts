@@ -1,20 +1,38 @@
 import { router } from "expo-router";
 import { showToast } from "@/components/ui/toast";
 import { useCaptures } from "@/contexts/captures";
+import type { PasteSource } from "@/src/actions/paste";
 import { type Pasted, routeOf } from "@/src/capture/paste/read-paste";
 import { clipboard } from "@/src/device/clipboard";
 import { messageFor } from "@/src/utils/errors";
 import { createSignal } from "@/src/utils/signal";
+
+export interface PasteChoices {
+	/** Null until the owner types, so that the title follows the version shown. */
+	title: string | null;
+	source: PasteSource;
+	keepsAsPasted: boolean;
+}
 
 export interface PasteRequest extends Pasted {
 	/** Shared text, unlike the clipboard's, cannot be had again with one tap. */
 	isShared?: boolean;
 	/** The link card that the text is for. */
 	cardId?: string;
+	/** With `choices`, for a preview that was open when the app was closed. */
+	draftId?: string;
+	choices?: PasteChoices;
 }
 
 /** What the preview shows, for as long as it is open. */
 export const previewed = createSignal<PasteRequest | null>(null);
+
+/** Does nothing while another preview is open. */
+export function openPreview(request: PasteRequest): void {
+	if (previewed.get()) return;
+	previewed.set(request);
+	router.push("/paste");
+}
 
 /** Sends a link to article capture and other text to the preview. */
 export function useTakeText(): (request: PasteRequest) => Promise<void> {
@@ -24,9 +42,7 @@ export function useTakeText(): (request: PasteRequest) => Promise<void> {
 		if (found.route === "empty") {
 			showToast(request.isShared ? "The share was empty" : "Clipboard is empty");
 		} else if (found.route !== "article") {
-			if (previewed.get()) return;
-			previewed.set(request);
-			router.push("/paste");
+			openPreview(request);
 		} else if (request.cardId) {
 			showToast("The clipboard holds a link. Copy the page's text first.");
 		} else {

@@ -20,8 +20,7 @@ interface PastePreviewProps {
 
 export function PastePreview({ request, draft }: PastePreviewProps): ReactNode {
 	const styles = useStyles();
-	const form = usePasteForm(draft, request.cardId);
-	const hasMoreToLose = form.isEdited || request.isShared === true;
+	const form = usePasteForm(draft, request);
 	return (
 		<KeyboardAvoidingView automaticOffset behavior="padding" style={styles.page}>
 			<MarkdownList
@@ -41,7 +40,8 @@ export function PastePreview({ request, draft }: PastePreviewProps): ReactNode {
 				/>
 			)}
 			<LeaveGuard
-				when={hasMoreToLose && form.stage !== "saved"}
+				when={form.hasWorkToLose}
+				onDiscard={form.discard}
 				title="Discard this text?"
 				message="It has not been saved to your library."
 			/>

@@ -4,27 +4,43 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Button } from "@/components/ui/button";
 import { LeaveGuard } from "@/components/ui/leave-guard";
 import { Notice } from "@/components/ui/notice";
+import { Progress } from "@/components/ui/progress";
+import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useLibrary } from "@/contexts/library";
 import { goBack } from "@/hooks/navigation";
 import { useAttempt } from "@/hooks/use-attempt";
-import { editBody } from "@/src/actions/edit-body";
+import { useKeptDraft } from "@/hooks/use-kept-draft";
+import { useEntryQuery } from "@/hooks/use-library-query";
+import { getDraft } from "@/src/actions/drafts";
+import { type Edit, editBody } from "@/src/actions/edit-body";
 import type { Entry } from "@/src/types/entry";
 import { SIZE, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 import { RoutedEntry } from "./routed-entry";
 
 export function EditorScreen(): ReactNode {
-	return <RoutedEntry>{(entry) => <Editor entry={entry} />}</RoutedEntry>;
+	return <RoutedEntry>{(entry) => <DraftLoader entry={entry} />}</RoutedEntry>;
 }
 
-function Editor({ entry }: { entry: Entry }): ReactNode {
+function DraftLoader({ entry }: { entry: Entry }): ReactNode {
+	const { value: draft, error } = useEntryQuery(getDraft<Edit>, entry.id);
+	if (draft === undefined && !error) return <Progress label="Opening" />;
+	return <Editor entry={entry} draft={draft ?? null} />;
+}
+
+function Editor({ entry, draft }: { entry: Entry; draft: Edit | null }): ReactNode {
 	const styles = useStyles();
 	const library = useLibrary();
 	const [original] = useState(entry.bodyMd);
-	const [text, setText] = useState(original);
+	const [first] = useState(
+		draft ?? { text: original, cardText: entry.kind === "link" ? original : null },
+	);
+	const [edit, setEdit] = useState(first);
 	const [isSaved, setSaved] = useState(false);
 	const { busy, error, attempt } = useAttempt("Your changes could not be saved. Try again.");
+	const hasChanges = edit.text !== original && !isSaved;
+	const discardDraft = useKeptDraft(entry.id, hasChanges ? edit : null);
 
 	// Leaving waits for the redraw that switches the guard off.
 	useEffect(() => {
@@ -33,7 +49,7 @@ function Editor({ entry }: { entry: Entry }): ReactNode {
 
 	function save(): void {
 		attempt(async () => {
-			if (text !== original) await editBody(library, entry.id, text);
+			if (hasChanges) await editBody(library, entry.id, edit);
 			setSaved(true);
 		});
 	}
@@ -42,11 +58,17 @@ function Editor({ entry }: { entry: Entry }): ReactNode {
 		<KeyboardAvoidingView automaticOffset behavior="padding" style={styles.page}>
 			<View style={styles.bar}>
 				<Button label="Cancel" variant="plain" small onPress={goBack} />
+				<Text role="heading" variant="header" numberOfLines={1} style={styles.title}>
+					Edit
+				</Text>
 				<Button label="Save" small busy={busy} onPress={save} />
 			</View>
-			{error && (
-				<View style={styles.error}>
-					<Notice tone="danger" message={error} />
+			{(error || first.text !== original) && (
+				<View style={styles.notice}>
+					<Notice
+						tone={error ? "danger" : "quiet"}
+						message={error ?? "Your unsaved changes are back."}
+					/>
 				</View>
 			)}
 			{/* Uncontrolled, so that a long text is not sent back to the field at every key. */}
@@ -56,17 +78,18 @@ function Editor({ entry }: { entry: Entry }): ReactNode {
 				label="Markdown"
 				variant="code"
 				placeholder="Write in Markdown"
-				defaultValue={original}
+				defaultValue={first.text}
 				readOnly={busy}
 				autoCapitalize="none"
 				autoCorrect={false}
 				spellCheck={false}
 				smartInsertDelete={false}
-				onChangeText={setText}
+				onChangeText={(text) => setEdit({ ...first, text })}
 				style={styles.field}
 			/>
 			<LeaveGuard
-				when={text !== original && !isSaved}
+				when={hasChanges}
+				onDiscard={discardDraft}
 				title="Discard your changes?"
 				message="The entry will stay as it was."
 			/>
@@ -86,6 +109,7 @@ const useStyles = themedStyles((colors) => ({
 		borderBottomWidth: 1,
 		borderBottomColor: colors.rule,
 	},
-	error: { padding: SPACE.lg, paddingBottom: 0 },
+	title: { flexShrink: 1 },
+	notice: { padding: SPACE.lg, paddingBottom: 0 },
 	field: { flex: 1, padding: SPACE.lg },
 }));

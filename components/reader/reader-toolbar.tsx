@@ -45,13 +45,7 @@ export function ReaderToolbar({ entry, onListen }: ReaderToolbarProps): ReactNod
 			onPress: () => copyAll(entry.id),
 		},
 		{ label: "Share", icon: "share", onPress: () => shareEntry(entry.id) },
-		{
-			label: "Edit",
-			icon: "edit-3",
-			onPress: () => router.navigate(`/entry/${entry.id}/edit`),
-			// A fetch that is still to come would write over the edit.
-			disabled: entry.state !== "ready",
-		},
+		{ label: "Edit", icon: "edit-3", onPress: () => router.navigate(`/entry/${entry.id}/edit`) },
 		{ label: "Tags", icon: "tag", onPress: () => setOpen("tags") },
 		{ label: "Delete", icon: "trash-2", tone: "danger", onPress: () => setOpen("delete") },
 	];

@@ -8,10 +8,11 @@ interface LeaveGuardProps {
 	when: boolean;
 	title: string;
 	message: string;
+	onDiscard?: () => void;
 }
 
 /** Asks before its screen is left, by any button or gesture, while there is work to lose. */
-export function LeaveGuard({ when, title, message }: LeaveGuardProps): ReactNode {
+export function LeaveGuard({ when, title, message, onDiscard }: LeaveGuardProps): ReactNode {
 	const navigation = useNavigation();
 	const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 	usePreventRemove(when, ({ data }) => setLeaving(data.action));
@@ -19,6 +20,7 @@ export function LeaveGuard({ when, title, message }: LeaveGuardProps): ReactNode
 	if (!leaving) return null;
 	const discard = (): void => {
 		setLeaving(null);
+		onDiscard?.();
 		navigation.dispatch(leaving);
 	};
 	return (

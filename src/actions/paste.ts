@@ -19,7 +19,10 @@ export async function savePaste(
 	if (cardId && (await getEntry(library, cardId))) {
 		const kind = source === "AI chat" ? "answer" : "article";
 		const filled = { ...text, kind, state: "ready", tries: 0, failureReason: null } as const;
-		await reviseEntry(library, cardId, () => filled);
+		// Until its page has been fetched, a card's text can only be the owner's own.
+		await reviseEntry(library, cardId, ({ state, bodyMd: notes }) =>
+			state !== "ready" && notes ? { ...filled, bodyMd: `${notes}\n\n${markdown}` } : filled,
+		);
 		return cardId;
 	}
 	return createEntry(library, { ...text, kind: "answer", sourceLabel: source });

@@ -1,9 +1,10 @@
 import type { Db } from "@/src/device/db/contract";
 import { OwnerError } from "@/src/utils/errors";
+import { DRAFTS_TABLE } from "./drafts";
 import { FORMAT_1 } from "./format-1";
 
 /** Migration n takes a library to format n. A released migration is never edited. */
-const MIGRATIONS = [FORMAT_1];
+const MIGRATIONS = [FORMAT_1, DRAFTS_TABLE];
 
 export class NewerLibraryError extends OwnerError {
 	constructor() {

@@ -1,0 +1,38 @@
+import { router } from "expo-router";
+import { useEffect, useRef } from "react";
+import { showToast } from "@/components/ui/toast";
+import { useLibrary } from "@/contexts/library";
+import { useLocked } from "@/contexts/lock";
+import { getDraft, listDrafts } from "@/src/actions/drafts";
+import type { Library } from "@/src/stores/library";
+import { openPreview, type PasteRequest } from "./use-paste";
+
+const OFFER_MS = 15_000;
+
+/** A preview opens again by itself. An edit is offered, and also waits behind its entry's Edit. */
+async function recover(library: Library): Promise<void> {
+	const drafts = await listDrafts(library);
+	const preview = drafts.find(({ entryId }) => !entryId);
+	const edit = drafts.find(({ entryId }) => entryId);
+	if (preview) {
+		const request = await getDraft<PasteRequest>(library, preview.id);
+		if (request) openPreview({ ...request, draftId: preview.id });
+	} else if (edit) {
+		showToast("An edit was not saved", {
+			action: { label: "Continue", onPress: () => router.navigate(`/entry/${edit.id}/edit`) },
+			durationMs: OFFER_MS,
+		});
+	}
+}
+
+/** Brings back what was unsaved when the app was last closed, once the library is in sight. */
+export function useDraftRecovery(): void {
+	const library = useLibrary();
+	const locked = useLocked();
+	const started = useRef(false);
+	useEffect(() => {
+		if (locked || started.current) return;
+		started.current = true;
+		recover(library).catch(() => showToast("What you had not saved could not be read"));
+	}, [library, locked]);
+}

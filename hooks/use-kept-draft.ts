@@ -1,0 +1,34 @@
+import { useEffect, useRef } from "react";
+import { useLibrary } from "@/contexts/library";
+import { keepDraft } from "@/src/actions/drafts";
+import { appPresence } from "@/src/device/app-state";
+
+const WRITE_WITHIN_MS = 500;
+
+/**
+ * Keeps `draft` in the library while it is not null: soon after each change, and at once when the
+ * app goes to the background. It returns what removes the draft when the owner discards it.
+ */
+export function useKeptDraft(id: string, draft: object | null): () => void {
+	const library = useLibrary();
+	const due = useRef<{ draft: object | null } | null>(null);
+
+	function write(): void {
+		// Save reports a full disk. Until then the text is still on the screen.
+		if (due.current) keepDraft(library, id, due.current.draft).catch(() => undefined);
+		due.current = null;
+	}
+
+	useEffect(() => {
+		const isWaiting = due.current !== null;
+		due.current = { draft };
+		if (!draft) write();
+		else if (!isWaiting) setTimeout(write, WRITE_WITHIN_MS);
+		return appPresence.watch(write);
+	}, [draft]);
+
+	return () => {
+		due.current = { draft: null };
+		write();
+	};
+}

@@ -1,0 +1,49 @@
+import { saveLink } from "@/src/actions/capture-article";
+import { getDraft, keepDraft, listDrafts } from "@/src/actions/drafts";
+import { editBody } from "@/src/actions/edit-body";
+import { createEntry, deleteEntry, getEntry, reviseEntry, setTags } from "@/src/actions/entries";
+import { savePaste } from "@/src/actions/paste";
+import type { Library } from "@/src/stores/library";
+import { openTestLibrary } from "../support/library";
+
+let library: Library;
+beforeEach(async () => {
+	library = await openTestLibrary();
+});
+afterEach(() => library.close());
+
+const bodyOf = async (id) => (await getEntry(library, id)).bodyMd;
+
+test("a draft outlives other changes to its entry, and goes with it", async () => {
+	const id = await createEntry(library, { kind: "answer", title: "Tides", bodyMd: "Old" });
+	await keepDraft(library, id, { text: "First" });
+	await keepDraft(library, id, { text: "Second \0 \ud83d" });
+	await keepDraft(library, "preview", { text: "Shared" });
+	await setTags(library, id, ["sea"]);
+	expect(await getDraft(library, id)).toEqual({ text: "Second \0 \ud83d" });
+	await deleteEntry(library, id);
+	expect(await listDrafts(library)).toEqual([{ id: "preview", entryId: null }]);
+	await keepDraft(library, "preview", null);
+	expect(await listDrafts(library)).toEqual([]);
+});
+
+test.each([
+	["", "", "Notes"],
+	["", "The page", "Notes\n\nThe page"],
+	["Old", "Old\n\nThe page", "Notes\n\nThe page"],
+])(
+	"an edit of a card that held %j and now holds %j keeps both",
+	async (cardText, bodyMd, saved) => {
+		const id = await saveLink(library, "https://coast.example/", null);
+		await reviseEntry(library, id, () => ({ bodyMd }));
+		await editBody(library, id, { text: "Notes", cardText });
+		expect(await bodyOf(id)).toBe(saved);
+	},
+);
+
+test("text pasted into a pending card goes below the owner's notes", async () => {
+	const id = await saveLink(library, "https://coast.example/", null);
+	await editBody(library, id, { text: "Notes", cardText: "" });
+	await savePaste(library, { markdown: "The page", title: "Page", source: "Other" }, id);
+	expect(await bodyOf(id)).toBe("Notes\n\nThe page");
+});
