@@ -146,6 +146,18 @@ test("a pool file that was cut to nothing does not pass for a new library", asyn
 	expect(await wordsAfterReload(page)).toBe("damaged");
 });
 
+test("a damaged page at the end of a long text is refused, not read as zeros", async ({ page }) => {
+	await loadDevices(page);
+	const size = await page.evaluate(async () => {
+		const { db, files } = (await devices.openLibrary(devices.storage)).library;
+		await db.exec("CREATE TABLE t AS SELECT printf('%.9000c', 'x') AS word");
+		await db.close();
+		return Math.max(...(await files.list("database")).map((file) => file.size));
+	});
+	await harmPoolFile(page, "/library.db", [size - 900, size - 800, 1]);
+	await expect(wordsAfterReload(page)).rejects.toThrow("damaged and cannot be read");
+});
+
 test("a second tab's sweep takes the first tab's files only once that has closed", async ({
 	page,
 }) => {

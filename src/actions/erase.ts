@@ -2,6 +2,8 @@ import type { Files } from "@/src/device/files/contract";
 import type { Storage } from "@/src/device/storage/contract";
 import { DATABASE_FOLDER, type Library } from "@/src/stores/library";
 import { MEDIA_FOLDER } from "@/src/stores/media";
+import { OwnerError } from "@/src/utils/errors";
+import { isBeyondRetry, openLibrary } from "./open-library";
 
 const SET_ASIDE_FOLDER = "set-aside";
 /** The database comes last: while it is there, an interrupted run is noticed and can be repeated. */
@@ -16,15 +18,21 @@ async function moveLibrary(files: Files, from: string, to: string): Promise<void
 	}
 }
 
+/** Another tab may have made a good library since this one found none. */
+async function requireBeyondRetry(storage: Storage): Promise<void> {
+	const opening = await openLibrary(storage);
+	if (opening.status === "open") await opening.library.close();
+	else if (isBeyondRetry(opening.status)) return;
+	throw new OwnerError("The library has changed in the meantime. Cancel, then try again.");
+}
+
 /**
  * Sets aside a library that cannot be opened, so that the next `openLibrary` makes a new one.
  * `undo` deletes that new one, which must be closed, and puts the old files back.
  */
-export async function startFresh({
-	files,
-	cipher,
-	keyStore,
-}: Storage): Promise<{ undo(): Promise<void> }> {
+export async function startFresh(storage: Storage): Promise<{ undo(): Promise<void> }> {
+	const { files, cipher, keyStore } = storage;
+	await requireBeyondRetry(storage);
 	const place = `${SET_ASIDE_FOLDER}/${cipher.randomId()}/`;
 	const hadKey = (await keyStore.read()) !== null;
 	await moveLibrary(files, "", place);

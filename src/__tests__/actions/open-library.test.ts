@@ -7,8 +7,8 @@ import { build } from "expo-sqlite";
 import { excludedFromBackup } from "react-native-blob-util";
 import { contentsOf, fillWithSamples } from "@/scripts/sample-library";
 import { addBlock } from "@/src/actions/blocks";
-import { createEntry, listEntries } from "@/src/actions/entries";
-import { eraseEverything, storageUsed } from "@/src/actions/erase";
+import { createEntry, getEntry, listEntries, renameEntry } from "@/src/actions/entries";
+import { eraseEverything, startFresh, storageUsed } from "@/src/actions/erase";
 import { isBeyondRetry, openLibrary } from "@/src/actions/open-library";
 import { getSettings, updateSettings } from "@/src/actions/settings";
 import { bytesSource } from "@/src/device/files/bytes";
@@ -108,6 +108,32 @@ test("one damaged page leaves the rest readable and writable", async () => {
 	await library.close();
 });
 
+test("whichever page is damaged, a long text is read whole or refused, and never saved back wrong", async () => {
+	const bodyMd = Array.from({ length: 2800 }, (_, index) => `word${index} `).join("");
+	const first = await openTestLibrary(storage);
+	const id = await createEntry(first, { kind: "answer", title: "Long", bodyMd });
+	await first.close();
+	const sound = readFileSync(DATABASE);
+	const outcomes = new Set();
+	for (let at = 100; at < sound.length; at += 4096) {
+		writeFileSync(
+			DATABASE,
+			sound.map((byte, index) => (index === at ? byte ^ 1 : byte)),
+		);
+		const { library } = await openLibrary(storage);
+		if (!library) continue;
+		for (const title of ["Renamed", "Again"]) {
+			const isWhole = getEntry(library, id).then((entry) => entry.bodyMd === bodyMd);
+			outcomes.add(await isWhole.catch(({ message }) => message));
+			await renameEntry(library, id, title).catch(() => {});
+		}
+		await library.close();
+	}
+	expect(outcomes).toEqual(
+		new Set([true, "This part of the library is damaged and cannot be read."]),
+	);
+});
+
 test("a file that the phone's cipher would garble is not saved", async () => {
 	const library = await openTestLibrary(storage);
 	const id = await createEntry(library, { kind: "notebook", title: "Notes" });
@@ -116,6 +142,13 @@ test("a file that the phone's cipher would garble is not saved", async () => {
 	await expect(addBlock(library, id, { type: "image" }, media)).rejects.toThrow();
 	expect((await storageUsed(library)).media).toBe(0);
 	await library.close();
+});
+
+test("starting fresh never sets aside a library that opens", async () => {
+	await closedLibrary();
+	const before = disk.paths();
+	await expect(startFresh(storage)).rejects.toThrow("has changed");
+	expect(disk.paths()).toEqual(before);
 });
 
 test("a keystore that refuses to delete the key leaves the library closed and whole", async () => {

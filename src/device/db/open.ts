@@ -52,6 +52,14 @@ async function keyedConnection(driver: Driver, key: Uint8Array): Promise<Connect
 	};
 }
 
+/**
+ * SQLCipher hands over a page that fails authentication as zeros, and reports that only at the next
+ * page. A read that ended on one would pass for sound. A write needs no check, since it fails.
+ */
+function readChecked<Result>(sql: Sql, work: (sql: Sql) => Promise<Result>): Promise<Result> {
+	return work(sql).finally(() => sql.all("SELECT 1 FROM sqlite_schema LIMIT 1"));
+}
+
 async function transact<Result>(sql: Sql, work: (sql: Sql) => Promise<Result>): Promise<Result> {
 	await sql.exec("BEGIN IMMEDIATE");
 	try {
@@ -83,18 +91,18 @@ export async function openDb(connect: () => Promise<Driver>, key: Uint8Array): P
 		return connection.sql;
 	}
 
-	function hold<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
+	function take<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
 		if (closing) return Promise.reject(new Error("The database is closed"));
 		return inTurn(async () => work(await workingSql()));
 	}
 
 	await workingSql();
 	return {
-		hold,
-		run: (statement, params) => hold((sql) => sql.run(statement, params)),
-		all: (statement, params) => hold((sql) => sql.all(statement, params)),
-		exec: (script) => hold((sql) => sql.exec(script)),
-		transaction: (work) => hold((sql) => transact(sql, work)),
+		hold: (work) => take((sql) => readChecked(sql, work)),
+		run: (statement, params) => take((sql) => sql.run(statement, params)),
+		all: (statement, params) => take((sql) => readChecked(sql, () => sql.all(statement, params))),
+		exec: (script) => take((sql) => sql.exec(script)),
+		transaction: (work) => take((sql) => transact(sql, work)),
 		close: () => {
 			closing ??= inTurn(disconnect);
 			return closing;

@@ -24,18 +24,17 @@ export async function salvageIds({ db }: Library): Promise<string[]> {
 }
 
 /** Null when any of it is damaged. `entry` is null when it has been deleted. */
-export function salvageEntry(
+export async function salvageEntry(
 	{ db }: Library,
 	id: string,
 ): Promise<{ entry: Entry | null; blocks: Block[] } | null> {
-	return db
-		.hold(async (sql) => {
-			const entry = await readEntry(sql, id);
-			const blocks = await readBlocks(sql, id).catch(unlessDamaged);
-			// Damage among the blocks must not cost an entry of a kind that has none.
-			return blocks || entry?.kind !== "notebook" ? { entry, blocks: blocks ?? [] } : null;
-		})
+	const read = await db
+		.hold(async (sql) => ({ entry: await readEntry(sql, id) }))
 		.catch(unlessDamaged);
+	if (!read) return null;
+	const blocks = await readBlocks(db, id).catch(unlessDamaged);
+	// Damage among the blocks must not cost an entry of a kind that has none.
+	return blocks || read.entry?.kind !== "notebook" ? { ...read, blocks: blocks ?? [] } : null;
 }
 
 export async function salvageTitle({ db }: Library, id: string): Promise<string | null> {
