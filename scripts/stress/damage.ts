@@ -1,6 +1,8 @@
 import { cpSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { isDeepStrictEqual } from "node:util";
+import { exportArchive } from "@/src/actions/archive-export";
+import { getEntry } from "@/src/actions/entries";
 import { isBeyondRetry, openLibrary } from "@/src/actions/open-library";
 import { searchLibrary } from "@/src/actions/search";
 import { SEAL_OVERHEAD } from "@/src/device/cipher/contract";
@@ -13,12 +15,14 @@ import { OwnerError } from "@/src/utils/errors";
 import { requireLibrary } from "../require-library";
 import { contentsOfEntry } from "../sample-library";
 import { demand, inspectFolder, modelOf } from "./inspect";
-import { type Model, type Operation, perform, predict } from "./operations";
+import { type Model, type Operation, PASSPHRASE, perform, predict } from "./operations";
 import { copyOf, type Template } from "./write-faults";
 
 const DATABASE = "database/library.db";
 const PAGE_BYTES = 4096;
 const SEALED_CHUNK = CHUNK_BYTES + SEAL_OVERHEAD;
+/** Exports are slow, since each stretches its passphrase twice. */
+const EXPORTED_SHARE = 0.3;
 const REFUSED = Symbol();
 
 type Random = () => number;
@@ -66,11 +70,24 @@ function orRefused<Result>(work: Promise<Result>): Promise<Result | typeof REFUS
 async function refusedEntries(library: Library, model: Model): Promise<string[]> {
 	const refused: string[] = [];
 	for (const [id, expected] of Object.entries(model)) {
+		// Alone first, as the reader gets it: a later read can reveal damage that this one hid.
+		const alone = await orRefused(getEntry(library, id));
+		demand(alone === REFUSED || alone?.bodyMd === expected.body, "a wrong body");
 		const entry = await orRefused(contentsOfEntry(library, id));
 		if (entry === REFUSED) refused.push(id);
 		else demand(!!entry && isDeepStrictEqual(modelOf([entry])[id], expected), "wrong content");
 	}
 	return refused;
+}
+
+/** Demands that an export still works, and leaves out nothing but the refused entries. */
+async function demandExport(library: Library, refused: string[], random: Random): Promise<void> {
+	if (refused.length === 0 || random() > EXPORTED_SHARE) return;
+	const { leftOut } = await exportArchive(library, nodeStorage(), PASSPHRASE);
+	demand(
+		leftOut.length > 0 && leftOut.length <= refused.length,
+		"the export left out the wrong things",
+	);
 }
 
 async function damageDatabase(template: Template, harm: HarmName, random: Random): Promise<void> {
@@ -89,8 +106,10 @@ async function damageDatabase(template: Template, harm: HarmName, random: Random
 		demand(ids === REFUSED || isDeepStrictEqual(ids.sort(), expected.sort()), "a wrong list");
 		const hits = await orRefused(searchLibrary(library, { query: "lighthouse" }));
 		demand(hits === REFUSED || hits.items.length === 1, "wrong search results");
+		const refused = await refusedEntries(library, template.model);
+		if (ids !== REFUSED) await demandExport(library, refused, random);
 		// An entry that a fresh connection can read must not be refused because another one was.
-		for (const id of await refusedEntries(library, template.model)) {
+		for (const id of refused) {
 			const fresh = await requireLibrary(nodeStorage(folder));
 			const alone = await orRefused(contentsOfEntry(fresh, id)).finally(fresh.close);
 			demand(alone === REFUSED, "the damage spread");
@@ -117,6 +136,7 @@ async function damageMedia(template: Template, harm: HarmName, random: Random): 
 			isDeepStrictEqual(refused, [path.split("/")[1]]),
 			"not just the damaged file was refused",
 		);
+		await demandExport(library, refused, random);
 	} finally {
 		await library.close();
 	}

@@ -7,7 +7,14 @@ import { contentsOf, fillWithSamples } from "../sample-library";
 import { DAMAGE_TRIALS, HARM_NAMES } from "./damage";
 import { modelOf, passes } from "./inspect";
 import { type Operation, perform, type SampleArchive } from "./operations";
-import { FAILURES, type Failure, failWrite, fillDatabase, type Template } from "./write-faults";
+import {
+	FAILURES,
+	type Failure,
+	failMigration,
+	failWrite,
+	fillDatabase,
+	type Template,
+} from "./write-faults";
 
 const OPERATIONS: Operation[] = [
 	{ kind: "save", id: "new", seed: 1, size: 30_000 },
@@ -31,16 +38,33 @@ async function makeTemplate(folder: string, archive: SampleArchive): Promise<Tem
 	return { folder, model, archive };
 }
 
+/** A first run counts the writes. Then each is failed in each way. */
+async function atEachWrite(
+	name: string,
+	fail: (failure: Failure, nth: number) => Promise<number>,
+): Promise<Trial[]> {
+	const writes = await fail("I/O error", Number.POSITIVE_INFINITY);
+	return (Object.keys(FAILURES) as Failure[]).flatMap((failure) =>
+		Array.from(
+			{ length: writes },
+			(_, index): Trial => [
+				`${failure} at write ${index + 1} of ${name}`,
+				() => fail(failure, index + 1),
+			],
+		),
+	);
+}
+
 async function writeTrials(template: Template): Promise<Trial[]> {
-	const trials: Trial[] = [];
+	const trials = await atEachWrite("migration", (failure, nth) =>
+		failMigration(template, failure, nth),
+	);
 	for (const operation of OPERATIONS) {
-		const writes = await failWrite(template, operation, "I/O error", Number.POSITIVE_INFINITY);
-		for (const failure of Object.keys(FAILURES) as Failure[]) {
-			for (let nth = 1; nth <= writes; nth++) {
-				const label = `${failure} at write ${nth} of ${operation.kind}`;
-				trials.push([label, () => failWrite(template, operation, failure, nth)]);
-			}
-		}
+		trials.push(
+			...(await atEachWrite(operation.kind, (failure, nth) =>
+				failWrite(template, operation, failure, nth),
+			)),
+		);
 		for (const pages of SPARE_PAGES) {
 			const label = `${operation.kind} with ${pages} pages to spare`;
 			trials.push([label, () => fillDatabase(template, operation, pages)]);

@@ -1,4 +1,4 @@
-import { writeFileSync } from "node:fs";
+import { cpSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { isDeepStrictEqual } from "node:util";
 import { exportArchive } from "@/src/actions/archive-export";
@@ -63,6 +63,14 @@ async function inspect(library: Library, allowed: Model[]): Promise<Model> {
 export async function inspectFolder(folder: string, allowed: Model[]): Promise<Model> {
 	const library = await requireLibrary(nodeStorage(folder));
 	return inspect(library, allowed).finally(library.close);
+}
+
+/** Replaces `folder` with a library of the first format, and gives what that holds. */
+export function copyOldestLibrary(folder: string): Model {
+	const fixture = "src/__tests__/fixtures/format-1";
+	rmSync(folder, { recursive: true, force: true });
+	cpSync(fixture, folder, { recursive: true });
+	return modelOf(JSON.parse(readFileSync(join(fixture, "contents.json"), "utf8")));
 }
 
 export async function makeSampleArchive(folder: string): Promise<SampleArchive> {

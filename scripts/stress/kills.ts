@@ -3,11 +3,11 @@ import { rmSync } from "node:fs";
 import { join } from "node:path";
 import { seededRandom } from "@/bench/seeded";
 import { bundle } from "./bundle";
-import { demand, inspectFolder, passes } from "./inspect";
+import { copyOldestLibrary, demand, inspectFolder, passes } from "./inspect";
 import { type Model, type Operation, predict, type SampleArchive } from "./operations";
 import type { Orders } from "./victim";
 
-const STAGES = ["migration", "save", "media", "edit", "import", "delete"] as const;
+const STAGES = ["creation", "migration", "save", "media", "edit", "import", "delete"] as const;
 type Stage = (typeof STAGES)[number];
 
 /** Long enough for any stage to finish and be timed. */
@@ -20,7 +20,7 @@ function operationsFor(
 	archive: SampleArchive,
 	random: () => number,
 ): Operation[] {
-	if (stage === "migration") return [];
+	if (stage === "creation" || stage === "migration") return [];
 	const id = `entry-${Math.floor(random() * 2 ** 32)}`;
 	const make = (kind: Operation["kind"], target = id): Operation => ({
 		kind,
@@ -65,7 +65,8 @@ export async function stressKills(
 	let lost = 0;
 
 	async function trial(stage: Stage): Promise<void> {
-		if (stage === "migration") {
+		if (stage === "migration") model = copyOldestLibrary(folder);
+		if (stage === "creation") {
 			rmSync(folder, { recursive: true, force: true });
 			model = {};
 		}
@@ -89,7 +90,7 @@ export async function stressKills(
 
 	// A stage is tried until a kill lands in it. After a loss the next library starts afresh.
 	for (let at = 0; kills < count && lost < count; ) {
-		const stage = STAGES[at % STAGES.length] ?? "migration";
+		const stage = STAGES[at % STAGES.length] ?? "creation";
 		const killsBefore = kills;
 		if (await passes(`Kill during ${stage}`, () => trial(stage))) {
 			at += kills - killsBefore;

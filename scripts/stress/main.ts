@@ -10,6 +10,7 @@ import { stressKills } from "./kills";
 
 type Figures = Record<string, number>;
 
+const USUAL_PARTS = ["kills", "faults", "inputs"];
 const STOOD_IN = [
 	"expo-crypto",
 	"expo-file-system",
@@ -38,7 +39,7 @@ const PARTS: Record<string, (folder: string) => Promise<Figures>> = {
 async function main(chosen: string[], folder: string): Promise<void> {
 	const figures: Figures = {};
 	for (const [name, run] of Object.entries(PARTS)) {
-		if (chosen.length === 0 || chosen.includes(name)) Object.assign(figures, await run(folder));
+		if (chosen.includes(name)) Object.assign(figures, await run(folder));
 	}
 	console.log(JSON.stringify(figures));
 	const fails = Object.entries(MOST_ALLOWED).some(([name, most]) => (figures[name] ?? 0) > most);
@@ -51,4 +52,6 @@ if (chosen.some((name) => !Object.hasOwn(PARTS, name))) {
 	process.exit(2);
 }
 const folder = mkdtempSync(join(tmpdir(), "stress-"));
-void main(chosen, folder).finally(() => rmSync(folder, { recursive: true }));
+void main(chosen.length > 0 ? chosen : USUAL_PARTS, folder).finally(() =>
+	rmSync(folder, { recursive: true }),
+);

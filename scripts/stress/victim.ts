@@ -4,8 +4,9 @@ import { Worker } from "node:worker_threads";
 import { nodeStorage } from "@/src/device/storage/node";
 import { requireLibrary } from "../require-library";
 import { type Operation, perform } from "./operations";
+import { watchingWrites } from "./watch-writes";
 
-/** The process is killed `delayMs` into the last operation, or with none, into opening the library. */
+/** The process is killed `delayMs` into the last operation, or with none, after opening first writes. */
 export interface Orders {
 	folder: string;
 	archivePath: string;
@@ -34,8 +35,8 @@ async function run({ folder, archivePath, operations, delayMs }: Orders): Promis
 	}
 	const acknowledge = (): number => writeSync(1, `${performance.now() - armedAt}\n`);
 
-	const storage = nodeStorage(folder);
-	if (operations.length === 0) arm();
+	const real = nodeStorage(folder);
+	const storage = operations.length === 0 ? watchingWrites(real, arm) : real;
 	const library = await requireLibrary(storage);
 	acknowledge();
 	for (const operation of operations) {

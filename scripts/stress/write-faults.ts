@@ -1,15 +1,14 @@
 import { cpSync, rmSync } from "node:fs";
 import { join } from "node:path";
-import type { Driver } from "@/src/device/db/contract";
-import type { Files } from "@/src/device/files/contract";
+import { openLibrary } from "@/src/actions/open-library";
 import { NotEnoughStorage } from "@/src/device/files/errors";
-import { withWholeWrites } from "@/src/device/files/whole-write";
 import type { Storage } from "@/src/device/storage/contract";
 import { nodeStorage } from "@/src/device/storage/node";
 import type { Library } from "@/src/stores/library";
 import { requireLibrary } from "../require-library";
-import { demand, inspectFolder } from "./inspect";
+import { copyOldestLibrary, demand, inspectFolder } from "./inspect";
 import { type Model, type Operation, perform, predict, type SampleArchive } from "./operations";
+import { watchingWrites } from "./watch-writes";
 
 /** Each as SQLite words it, and as the file system does. */
 export const FAILURES = {
@@ -17,37 +16,6 @@ export const FAILURES = {
 	"I/O error": { sql: "disk I/O error", file: "EIO: i/o error" },
 };
 export type Failure = keyof typeof FAILURES;
-
-const WRITING_SQL = /^\s*(INSERT|UPDATE|DELETE|REPLACE|COMMIT)/;
-
-/** Calls `beforeWrite` ahead of every write to the database or a file. It may throw. */
-function watchingWrites(storage: Storage, beforeWrite: (to: "sql" | "file") => void): Storage {
-	const { files, sqlite } = storage;
-	const watched =
-		<Args extends unknown[]>(write: (...args: Args) => Promise<void>) =>
-		async (...args: Args): Promise<void> => {
-			beforeWrite("file");
-			await write(...args);
-		};
-	const watchedFiles: Files = withWholeWrites({
-		...files,
-		write: (path, fill) => files.write(path, (sink) => fill({ write: watched(sink.write) })),
-		move: watched(files.move),
-		remove: watched(files.remove),
-	});
-	async function connect(folder: string): Promise<Driver> {
-		const driver = await sqlite.connect(folder);
-		const check = async (sql: string): Promise<void> => {
-			if (WRITING_SQL.test(sql)) beforeWrite("sql");
-		};
-		return {
-			...driver,
-			all: (sql, params) => check(sql).then(() => driver.all(sql, params)),
-			exec: (script) => check(script).then(() => driver.exec(script)),
-		};
-	}
-	return { ...storage, files: watchedFiles, sqlite: { ...sqlite, connect } };
-}
 
 /** A closed library to start each trial from. */
 export interface Template {
@@ -83,7 +51,21 @@ async function judge(
 	await inspectFolder(folder, [error ? model : predict(model, operation, archive)]);
 }
 
-/** Fails the operation's `nth` write, and with a full disk every later one. Resolves with the writes tried. */
+/** Fails the `nth` write that is counted, and with a full disk every later one. */
+function failing(
+	folder: string,
+	failure: Failure,
+	nth: number,
+	count: { writes: number },
+): Storage {
+	return watchingWrites(nodeStorage(folder), (to) => {
+		count.writes++;
+		if (failure === "full disk" ? count.writes >= nth : count.writes === nth)
+			throw new Error(FAILURES[failure][to]);
+	});
+}
+
+/** Resolves with the number of writes that the operation tried. */
 export async function failWrite(
 	template: Template,
 	operation: Operation,
@@ -91,16 +73,29 @@ export async function failWrite(
 	nth: number,
 ): Promise<number> {
 	const folder = copyOf(template);
-	let writes = Number.NEGATIVE_INFINITY;
-	const storage = watchingWrites(nodeStorage(folder), (to) => {
-		writes++;
-		if (failure === "full disk" ? writes >= nth : writes === nth)
-			throw new Error(FAILURES[failure][to]);
-	});
+	const count = { writes: Number.NEGATIVE_INFINITY };
+	const storage = failing(folder, failure, nth, count);
 	const library = await requireLibrary(storage);
-	writes = 0;
+	count.writes = 0;
 	await judge(template, operation, folder, library, storage, failure);
-	return writes;
+	return count.writes;
+}
+
+/** The same for opening a library of the first format, which must open whole at the next try. */
+export async function failMigration(
+	template: Template,
+	failure: Failure,
+	nth: number,
+): Promise<number> {
+	const folder = copyOf(template);
+	const model = copyOldestLibrary(folder);
+	const count = { writes: 0 };
+	const opening = await openLibrary(failing(folder, failure, nth, count));
+	const expected = failure === "full disk" ? "no-space" : "storage-error";
+	if (opening.status === "open") await opening.library.close();
+	else demand(opening.status === expected, `unexplained: ${opening.cause}`);
+	await inspectFolder(folder, [model]);
+	return count.writes;
 }
 
 /** Here SQLite itself runs out of room, in the middle of a statement, after `pages` more pages. */
