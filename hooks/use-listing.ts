@@ -3,7 +3,7 @@ import type { Listing } from "@/src/actions/listing";
 import type { Chip } from "@/src/types/entry";
 import { tagFilter } from "./handoff";
 
-const TYPING_PAUSE_MS = 250;
+export const TYPING_PAUSE_MS = 250;
 
 export interface ListingControls {
 	listing: Listing;

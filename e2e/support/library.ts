@@ -16,10 +16,10 @@ export async function openApp(page: Page) {
 }
 
 export async function setClipboard(page: Page, text: string, html?: string) {
-	await page.evaluate(
-		(parts) => navigator.clipboard.write([new ClipboardItem(parts)]),
-		html ? { "text/plain": text, "text/html": html } : { "text/plain": text },
-	);
+	await page.evaluate((parts) => navigator.clipboard.write([new ClipboardItem(parts)]), {
+		"text/plain": text,
+		...(html && { "text/html": html }),
+	});
 }
 
 export function readClipboard(page: Page) {

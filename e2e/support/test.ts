@@ -46,7 +46,7 @@ export const test = base.extend<{ phone: Phone; browsers: Browsers }, { origin: 
 			context.on("console", (message) => {
 				if (message.text().includes("Content Security Policy")) faults.push(message.text());
 			});
-			return context.pages()[0];
+			return context.pages()[0] as Page;
 		}
 		async function restart(page: Page) {
 			await page.context().close();
