@@ -14,7 +14,7 @@ import { previewed, useTakeText } from "./use-paste";
 type Receiving =
 	| { step: "routing" }
 	| { step: "saving"; count: number; share: number | null; cancel(): void }
-	| { step: "reporting"; count: number; receipt: Receipt; close(): void };
+	| { step: "reporting"; receipt: Receipt; close(): void };
 
 export const countOfFiles = (count: number): string => (count === 1 ? "1 file" : `${count} files`);
 
@@ -42,11 +42,8 @@ export function useShareReceiver(): Receiving | null {
 		waiting.set([...texts, ...waiting.get()]);
 		if (receipt.notebookId) openEntry({ id: receipt.notebookId, kind: "notebook" });
 		if (receipt.refused.length > 0) {
-			await new Promise<void>((close) =>
-				setReceiving({ step: "reporting", count, receipt, close }),
-			);
+			await new Promise<void>((close) => setReceiving({ step: "reporting", receipt, close }));
 		} else if (receipt.saved > 0) {
-			// iOS can drop a slow attachment unnoticed, so the owner is told how many came.
 			showToast(`Saved ${countOfFiles(receipt.saved)}`);
 		}
 	}

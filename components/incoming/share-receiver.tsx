@@ -1,31 +1,46 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { Dialog } from "@/components/ui/dialog";
 import { Notice } from "@/components/ui/notice";
 import { Progress } from "@/components/ui/progress";
+import { Text } from "@/components/ui/text";
 import { countOfFiles, useShareReceiver } from "@/hooks/use-share-receiver";
+import type { Receipt } from "@/src/actions/receive-share";
 
 /** Acts on what other apps share, and shows how saving their files went. */
 export function ShareReceiver(): ReactNode {
 	const receiving = useShareReceiver();
-	if (receiving?.step === "saving") {
-		return (
-			<Dialog title={`Saving ${countOfFiles(receiving.count)}`} onCancel={receiving.cancel}>
-				<Progress label="Encrypting" share={receiving.share} />
-			</Dialog>
-		);
-	}
-	if (receiving?.step !== "reporting") return null;
-	const { saved, refused } = receiving.receipt;
+	if (receiving?.step === "reporting") return <Refusals {...receiving} />;
+	if (receiving?.step !== "saving") return null;
 	return (
-		<Dialog
-			title={saved > 0 ? `Saved ${saved} of ${countOfFiles(receiving.count)}` : "Not saved"}
-			cancelLabel="Close"
-			onCancel={receiving.close}
-		>
-			<Notice
-				tone="warning"
-				message={refused.map(({ name, reason }) => `${name}: ${reason}`).join("\n\n")}
-			/>
+		<Dialog holdsWork title={`Saving ${countOfFiles(receiving.count)}`} onCancel={receiving.cancel}>
+			<Progress label="Encrypting" share={receiving.share} />
 		</Dialog>
 	);
 }
+
+/** Gives each reason once, above the files that it concerns. */
+function Refusals({ receipt, close }: { receipt: Receipt; close: () => void }): ReactNode {
+	const { saved, refused } = receipt;
+	const reasons = [...new Set(refused.map(({ reason }) => reason))];
+	const namesFor = (wanted: string): string[] =>
+		refused.filter(({ reason }) => reason === wanted).map(({ name }) => name);
+	return (
+		<Dialog
+			title={saved > 0 ? `Saved ${saved} of ${countOfFiles(saved + refused.length)}` : "Not saved"}
+			message="Nothing has changed in the app that you shared from."
+			cancelLabel="Close"
+			onCancel={close}
+		>
+			{reasons.map((reason) => (
+				<Notice key={reason} tone="warning" message={reason}>
+					<Text variant="small" style={styles.names}>
+						{namesFor(reason).join(", ")}
+					</Text>
+				</Notice>
+			))}
+		</Dialog>
+	);
+}
+
+const styles = StyleSheet.create({ names: { flex: 1 } });

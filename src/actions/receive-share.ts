@@ -61,7 +61,10 @@ export async function receiveFiles(
 			receipt.saved++;
 		} catch (error) {
 			if (error instanceof Cancelled) continue;
-			receipt.refused.push({ name: file.name, reason: messageFor(error, "It could not be read") });
+			receipt.refused.push({
+				name: file.name,
+				reason: messageFor(error, "This file could not be read"),
+			});
 		} finally {
 			await file.discard();
 		}

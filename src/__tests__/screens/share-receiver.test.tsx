@@ -149,20 +149,22 @@ describe.each(["ios", "android"])("on %s", (platform) => {
 
 	test("an unsupported file is named while the others are saved", async () => {
 		await running();
-		await share(() => otherApp.shareFiles(VIDEO, MEMO));
-		await seen("Saved 1 of 2 files");
-		await seen(/^Trip\.mp4: Only pictures, PDFs and audio/);
+		await share(() => otherApp.shareFiles(VIDEO, MEMO, { ...VIDEO, name: "Walk.mp4" }));
+		await seen("Saved 1 of 3 files");
+		await seen(/^Only pictures, PDFs and audio/);
+		await seen("Trip.mp4, Walk.mp4");
 		expect(plaintextCopies()).toEqual([]);
 	});
 
 	test.each([
-		["nothing in it is supported", VIDEO, 2 ** 32, /^Trip\.mp4: Only/],
-		["the phone is full", MEMO, 1000, /^Memo\.m4a: Not enough storage/],
+		["nothing in it is supported", VIDEO, 2 ** 32, /^Only pictures/],
+		["the phone is full", MEMO, 1000, /^Not enough storage/],
 	])("a share leaves no empty notebook when %s", async (_, file, freeBytes, reason) => {
 		await running();
 		disk.freeBytes = freeBytes;
 		await share(() => otherApp.shareFiles(file));
 		await seen(reason);
+		await seen(file.name);
 		expect([await entries(), plaintextCopies()]).toEqual([[], []]);
 	});
 
@@ -221,14 +223,16 @@ describe.each(["ios", "android"])("on %s", (platform) => {
 		test("an address inside the app's own folders is refused by name", async () => {
 			otherApp.shareAddress(`${Paths.document.uri}library/database/library.db`);
 			launch();
-			await seen("a.txt: It could not be read");
+			await seen("This file could not be read");
+			await seen("a.txt");
 		});
 
 		test("a file that the other app withdrew is named", async () => {
 			otherApp.shareFiles(MEMO);
 			rmSync(join(disk.root, "Other apps"), { recursive: true });
 			launch();
-			await seen("Memo.m4a: It could not be read");
+			await seen("This file could not be read");
+			await seen("Memo.m4a");
 		});
 	} else {
 		test("a malformed share link reaches neither the native module nor the router", async () => {
