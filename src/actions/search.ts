@@ -18,7 +18,7 @@ export async function searchLibrary(
 	const query = parseQuery(typed);
 	if (query.length === 0) return { items: [], next: null };
 	return db.hold(async (sql) => {
-		const { items: slots, next } = await rankMatches(sql, query, filters, after, limit);
-		return { items: await readHits(sql, slots, query), next };
+		const { items, next } = await rankMatches(sql, query, filters, after, limit);
+		return { items: await readHits(sql, items, query), next };
 	});
 }

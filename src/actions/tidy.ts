@@ -1,56 +1,61 @@
-import { TOKENIZER_VERSION } from "@/src/search/tokens";
+import type { Db, Sql } from "@/src/device/db/contract";
+import { DatabaseDamaged } from "@/src/device/db/errors";
 import { purgeRemovedBlocks, readBlocks } from "@/src/stores/blocks";
 import { rewriteEntry } from "@/src/stores/entries";
-import { readEntry, readEntryIds } from "@/src/stores/entry-reads";
+import { readEntry } from "@/src/stores/entry-reads";
 import type { Library } from "@/src/stores/library";
 import { deleteLooseFiles, readLooseFiles } from "@/src/stores/loose-files";
 import {
+	holdsDeletedWords,
 	mergeStep,
 	noteDeletedWords,
-	readIndexState,
-	writeTokenizerVersion,
+	noteRenewedFrom,
+	noteTokenizer,
+	readNewestStale,
 } from "@/src/stores/search-index";
 import { yieldToScreen } from "@/src/utils/pause";
-
-const ENTRIES_PER_COMMIT = 50;
-
-/** The version is stored last, so a rebuild that was interrupted starts again. */
-async function rebuildIndex({ db }: Library): Promise<void> {
-	const ids = await readEntryIds(db);
-	for (let start = 0; start < ids.length; start += ENTRIES_PER_COMMIT) {
-		await db.transaction(async (sql) => {
-			for (const id of ids.slice(start, start + ENTRIES_PER_COMMIT)) {
-				const entry = await readEntry(sql, id);
-				if (entry) await rewriteEntry(sql, entry, await readBlocks(sql, id));
-			}
-		});
-		await yieldToScreen();
-	}
-	await writeTokenizerVersion(db, TOKENIZER_VERSION);
-}
 
 /** Run on opening, before any other work: it deletes media that is still being written. */
 export async function finishInterruptedWork(library: Library): Promise<void> {
 	const { db } = library;
 	await db.transaction(purgeRemovedBlocks);
 	await deleteLooseFiles(library, await readLooseFiles(db));
-	if ((await readIndexState(db)).tokenizer !== TOKENIZER_VERSION) await rebuildIndex(library);
+	await noteTokenizer(db);
+}
+
+/** Indexes one entry again for a new tokenizer. Until then, its old tokens find it. */
+async function renewStep(db: Db): Promise<boolean> {
+	const stale = await readNewestStale(db);
+	if (!stale) return false;
+	try {
+		await db.transaction(async (sql) => {
+			const entry = await readEntry(sql, stale.id);
+			if (entry) await rewriteEntry(sql, entry, await readBlocks(sql, entry.id));
+			await noteRenewedFrom(sql, stale.slot);
+		});
+	} catch (error) {
+		if (!(error instanceof DatabaseDamaged)) throw error;
+		// One entry that cannot be read must not hold up the rest.
+		await noteRenewedFrom(db, stale.slot);
+	}
+	return true;
+}
+
+async function cleanStep(sql: Sql): Promise<boolean> {
+	if (!(await holdsDeletedWords(sql))) return mergeStep(sql, "alike");
+	if (await mergeStep(sql, "all")) return true;
+	await sql.all("PRAGMA wal_checkpoint(TRUNCATE)");
+	await noteDeletedWords(sql, false);
+	return false;
 }
 
 /**
- * For idle time: clears deleted and edited-away words out of the index and the write-ahead log.
- * It works in short steps, stops quietly on `signal`, and carries on from there the next time.
+ * For idle time: brings the index up to date, keeps it compact, and clears deleted and edited-away
+ * words out of it and the write-ahead log. It works in short steps, stops quietly on `signal`, and
+ * carries on from there the next time.
  */
 export async function tidyLibrary({ db }: Library, signal?: AbortSignal): Promise<void> {
-	while (!signal?.aborted) {
-		const finished = await db.hold(async (sql) => {
-			if (!(await readIndexState(sql)).holdsDeletedWords) return true;
-			if (await mergeStep(sql)) return false;
-			await sql.all("PRAGMA wal_checkpoint(TRUNCATE)");
-			await noteDeletedWords(sql, false);
-			return true;
-		});
-		if (finished) return;
+	while (!signal?.aborted && ((await renewStep(db)) || (await db.hold(cleanStep)))) {
 		await yieldToScreen();
 	}
 }

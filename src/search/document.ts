@@ -3,8 +3,7 @@ import type { Chip, Entry } from "@/src/types/entry";
 import { cutBetweenCharacters } from "@/src/utils/characters";
 import { yieldToScreen } from "@/src/utils/pause";
 import { passagesOf, runTogether, sourcePassages, withoutTitle } from "./passages";
-import { recipeFor } from "./recipe";
-import { filterToken, SIGNS, Vocabulary } from "./tokens";
+import { filterToken, SIGNS, singularsOf, Vocabulary } from "./tokens";
 
 const PREVIEW_LENGTH = 160;
 /** How much text is tokenised before the screen gets a turn. */
@@ -26,6 +25,19 @@ export function tagToken(tag: string): string {
 	return filterToken(`#${tag}`);
 }
 
+/** The start of an entry's own words, ended at a word. File names would only be noise there. */
+function previewOf(opening: string, blocks: Block[]): string {
+	const names = `${blocks.flatMap(({ fileName }) => fileName ?? []).join("\n")}\n`;
+	const words = opening.endsWith(`\n${names}`) ? opening.slice(0, -names.length) : opening;
+	const line = runTogether(words.slice(0, 4 * PREVIEW_LENGTH));
+	if (line.length <= PREVIEW_LENGTH) return line;
+	return `${cutBetweenCharacters(line, PREVIEW_LENGTH).replace(/(?: ·)? \S{0,20}$/, "")}…`;
+}
+
+function signed(sign: string, tokens: string[]): string {
+	return tokens.map((token) => sign + token).join(" ");
+}
+
 export async function buildDocument(
 	entry: Omit<Entry, "preview">,
 	blocks: Block[],
@@ -35,27 +47,30 @@ export async function buildDocument(
 	const pieces: SearchDocument["pieces"] = [];
 	let opening = "";
 	let sinceTurn = 0;
-	for (const { markdown, plain } of passagesOf(entry.bodyMd, blocks)) {
-		const words = vocabulary.add(plain);
-		pieces.push({ text: markdown, recipe: recipeFor(markdown, plain), words });
-		opening ||= withoutTitle(plain, entry.title).trim();
-		sinceTurn += Math.max(markdown.length, plain.length);
+	for (const { text, recipe, plain } of passagesOf(entry.bodyMd, blocks)) {
+		pieces.push({ text, recipe, words: vocabulary.add(plain) });
+		opening ||= withoutTitle(plain, entry.title).trimStart();
+		sinceTurn += Math.max(text.length, plain.length);
 		if (sinceTurn < SLICE_LENGTH) continue;
 		sinceTurn = 0;
 		await yieldToScreen();
 	}
-	const preview = runTogether((opening || (entry.remark ?? "")).slice(0, 4 * PREVIEW_LENGTH));
 
 	const labels = new Vocabulary();
 	const labelText = [entry.title, ...entry.tags].join("\n");
 	labels.add(labelText);
 	vocabulary.add([labelText, ...sourcePassages(entry)].join("\n"));
-	const filters = [...chips.map(chipToken), ...entry.tags.map(tagToken)];
-	const labelTokens = labels.tokens().map((token) => SIGNS.label + token);
-	const subjects = vocabulary.subjects().map((word) => SIGNS.subject + word);
+	const subjects = vocabulary.subjects();
+	const tokens = [
+		[...chips.map(chipToken), ...entry.tags.map(tagToken)].join(" "),
+		signed(SIGNS.label, [...labels.words, ...singularsOf(labels.words), ...labels.prefixes()]),
+		signed(SIGNS.subject, [...subjects, ...singularsOf(subjects)]),
+		vocabulary.prefixes().join(" "),
+		vocabulary.words.join(" "),
+	];
 	return {
 		pieces,
-		tokens: [filters, labelTokens, subjects, vocabulary.tokens()].flat().join(" "),
-		preview: cutBetweenCharacters(preview, PREVIEW_LENGTH),
+		tokens: tokens.filter(Boolean).join(" "),
+		preview: previewOf(opening || (entry.remark ?? ""), blocks),
 	};
 }

@@ -1,50 +1,82 @@
 import type { Query, Term } from "./query";
-import { pairsOf, SHORT_PREFIX, SIGNS } from "./tokens";
+import { pairsOf, SHORT_PREFIX, SIGNS, SMALL_WORD } from "./tokens";
 
 // FTS5 expressions. Folded text holds no quote, so nothing that is typed can become syntax.
+
+type Express = (term: Term, sign: string) => string;
 
 function isShort({ text, unspaced }: Term): boolean {
 	return [...text].length <= (unspaced ? 1 : SHORT_PREFIX);
 }
 
-function anywhere(term: Term, sign = ""): string {
+function asPrefix(term: Term, sign: string): string {
 	if (isShort(term)) return `"${sign}${SIGNS.prefix}${term.text}"`;
 	return term.unspaced
 		? `"${sign}${pairsOf(term.text).join(` ${sign}`)}"`
 		: `"${sign}${term.text}"*`;
 }
 
-function inLabels(term: Term): string {
-	return anywhere(term, SIGNS.label);
+function asWhole(term: Term, sign: string): string {
+	return term.unspaced ? asPrefix(term, sign) : `"${sign}${term.text}"`;
 }
 
-function asSubject(term: Term): string {
-	if (isShort(term)) return anywhere(term);
-	if (!term.unspaced) return anywhere(term, SIGNS.subject);
-	return `(${anywhere(term)} AND "${SIGNS.subject}${pairsOf(term.text)[0]}")`;
+/** Subjects are a set, so a run's pairs are in no order there, and they have no short prefixes. */
+function asSubject(express: Express): Express {
+	return (term) => {
+		if (!term.unspaced && (express === asWhole || !isShort(term))) {
+			return express(term, SIGNS.subject);
+		}
+		if (isShort(term)) return express(term, "");
+		return `(${express(term, "")} AND "${SIGNS.subject}${pairsOf(term.text)[0]}")`;
+	};
 }
 
-function combine(query: Query, operator: "AND" | "OR", express: (term: Term) => string): string {
+function combine(query: Query, express: Express, sign = "", operator = "AND"): string {
 	const words = query.map((word) => {
-		const parts = word.parts.map((part) => express(part)).join(" AND ");
-		return parts ? `(${express(word)} OR (${parts}))` : express(word);
+		const parts = word.parts.map((part) => express(part, sign)).join(" AND ");
+		return parts ? `(${express(word, sign)} OR (${parts}))` : express(word, sign);
 	});
 	return `(${words.join(` ${operator} `)})`;
 }
 
-/**
- * The matches of a query in tiers, best first, with each entry in one: every word in its title or
- * tags; some there; every word a subject of its text; and the rest.
- */
-export function tiersOf(query: Query): string[] {
-	const matching = combine(query, "AND", anywhere);
-	const allInLabels = combine(query, "AND", inLabels);
-	const someInLabels = combine(query, "OR", inLabels);
-	const subjects = combine(query, "AND", asSubject);
-	return [
-		allInLabels,
-		...(query.length > 1 ? [`(${matching} AND ${someInLabels}) NOT ${allInLabels}`] : []),
-		`${subjects} NOT ${someInLabels}`,
-		...(subjects === matching ? [] : [`${matching} NOT (${someInLabels} OR ${subjects})`]),
+/** The words side by side, the last perhaps in the plural. Small words need only be somewhere. */
+function asPhrase(query: Query): string {
+	const large = query.filter(({ text, unspaced }) => unspaced || text.length > SMALL_WORD);
+	const placed = large.length > 1 ? large : query;
+	const phrases = placed.map((word) => asWhole(word, "")).join(" ");
+	const near = (words: string): string => `NEAR(${words}, ${query.length - 2})`;
+	const either = `(${near(phrases)} OR ${near(phrases.replace(/([a-z])"$/, '$1s"'))})`;
+	const others = query.filter((word) => !placed.includes(word));
+	return others.length > 0 ? `(${either} AND ${combine(others, asPrefix)})` : either;
+}
+
+export interface Ranking {
+	/** Best first. An entry belongs to the first that it matches, and the last holds every match. */
+	tiers: string[];
+	/** The tier in which the words stand together, if there are several. */
+	phrase: string | null;
+	/** The tier in which every word is a subject of the text. */
+	subjects: string;
+}
+
+export function rankingOf(query: Query): Ranking {
+	const matching = combine(query, asPrefix);
+	const several = query.length > 1;
+	const phrase = several ? asPhrase(query) : null;
+	const subjects = combine(query, asSubject(asWhole));
+	const tiers = [
+		combine(query, asWhole, SIGNS.label),
+		combine(query, asPrefix, SIGNS.label),
+		several && `(${combine(query, asPrefix, SIGNS.label, "OR")} AND ${matching})`,
+		phrase,
+		subjects,
+		combine(query, asWhole),
+		combine(query, asSubject(asPrefix)),
+		matching,
 	];
+	return {
+		tiers: [...new Set(tiers.filter((tier) => typeof tier === "string"))],
+		phrase,
+		subjects,
+	};
 }

@@ -4,6 +4,8 @@ import { ordinaryWord, SEPARATORS, type Word, wordsOf } from "./words";
 
 const SEPARATOR = new RegExp(`[${SEPARATORS}]`);
 const NEXT_SEPARATOR = new RegExp(SEPARATOR, "g");
+const SPACE = 32;
+const LAST_ASCII = 127;
 
 function placesIn(word: Word, term: Term): number[] {
 	if (!word.unspaced) return word.parts.filter((part) => word.text.startsWith(term.text, part));
@@ -15,6 +17,17 @@ function placesIn(word: Word, term: Term): number[] {
 	return places;
 }
 
+/** The usual match: plain letters after a space, and no accent to follow them. */
+function standsPlainlyAt(text: string, start: number, term: Term): boolean {
+	const end = start + term.text.length;
+	return (
+		term.isPlain &&
+		(start === 0 || text.charCodeAt(start - 1) <= SPACE) &&
+		!(text.charCodeAt(end) > LAST_ASCII) &&
+		text.slice(start, end).toLowerCase() === term.text
+	);
+}
+
 function matchTerm(text: string, term: Term, limit: number): TextRange[] {
 	const matches: TextRange[] = [];
 	const { clue } = term;
@@ -23,6 +36,11 @@ function matchTerm(text: string, term: Term, limit: number): TextRange[] {
 		const found = clue.exec(text);
 		if (!found) break;
 		let start = found.index;
+		if (standsPlainlyAt(text, start, term)) {
+			matches.push({ start, end: start + term.text.length });
+			clue.lastIndex = start + term.text.length;
+			continue;
+		}
 		while (start > 0 && !SEPARATOR.test(text.charAt(start - 1))) start--;
 		NEXT_SEPARATOR.lastIndex = found.index;
 		const end = NEXT_SEPARATOR.exec(text)?.index ?? text.length;
@@ -42,10 +60,15 @@ function matchTerm(text: string, term: Term, limit: number): TextRange[] {
 	return matches;
 }
 
-/** The matches of one word of a query, stopping once it has `limit` for each term. */
+/** The matches of one word of a query, or failing that of its parts, up to about `limit` each. */
 export function matchWord(text: string, word: QueryWord, limit = Infinity): TextRange[] {
 	const whole = matchTerm(text, word, limit);
 	return whole.length > 0 ? whole : word.parts.flatMap((part) => matchTerm(text, part, limit));
+}
+
+export function hasWord(text: string, word: QueryWord): boolean {
+	const has = (term: Term): boolean => matchTerm(text, term, 1).length > 0;
+	return has(word) || (word.parts.length > 0 && word.parts.every(has));
 }
 
 /** In order, with overlapping ranges made one. */

@@ -4,14 +4,17 @@ import type { Block } from "@/src/types/block";
 import type { Entry } from "@/src/types/entry";
 import { oneLine } from "@/src/utils/one-line";
 import { cutPieces } from "./pieces";
+import { recipeFor } from "./recipe";
 
-const PASSAGE_LENGTH = 6000;
+/** Small, so that a snippet costs one page of the database and little text to look through. */
+const STORED_LENGTH = 500;
 
 export type Source = Pick<Entry, "remark" | "byline" | "sourceUrl" | "sourceLabel">;
 
-/** Some of an entry's text, and the part of its body that it comes from, if it does. */
+/** Some of an entry's plain text, the part of its body that it comes from, if any, and the recipe. */
 export interface Passage {
-	markdown: string;
+	text: string;
+	recipe: string;
 	plain: string;
 }
 
@@ -25,19 +28,35 @@ export function* blockPassages(blocks: Block[]): Generator<string> {
 	for (const { fileName } of blocks) if (fileName) yield fileName;
 }
 
-/** The text of an entry's body and blocks, parsed only as it is asked for. */
+/** Cuts after a line if one ends soon, and otherwise between words. */
+function pieceLength(plain: string): number {
+	if (plain.length <= 1.5 * STORED_LENGTH) return plain.length;
+	const rest = plain.slice(STORED_LENGTH);
+	const lineEnd = rest.slice(0, STORED_LENGTH / 2).indexOf("\n");
+	const gap = lineEnd >= 0 ? lineEnd : rest.search(/[ \n。，]/);
+	return gap >= 0 ? STORED_LENGTH + gap + 1 : plain.length;
+}
+
+function* inPieces(markdown: string, plain: string): Generator<Passage> {
+	const length = pieceLength(plain);
+	const { recipe, used } = recipeFor(markdown, plain.slice(0, length));
+	if (length === plain.length) return yield { text: markdown, recipe, plain };
+	yield { text: markdown.slice(0, used), recipe, plain: plain.slice(0, length) };
+	yield* inPieces(markdown.slice(used), plain.slice(length));
+}
+
+/** The text of an entry's body and blocks as it is stored, parsed only as it is asked for. */
 export function* passagesOf(bodyMd: string, blocks: Block[]): Generator<Passage> {
-	for (const { lead, text } of cutPieces(bodyMd)) {
-		yield { markdown: text, plain: plainText(lead + text) };
-	}
+	for (const { lead, text } of cutPieces(bodyMd))
+		yield* inPieces(text, `${plainText(lead + text)}\n`);
 	let plain = "";
 	for (const text of blockPassages(blocks)) {
 		plain += `${text}\n`;
-		if (plain.length < PASSAGE_LENGTH) continue;
-		yield { markdown: "", plain };
+		if (plain.length < STORED_LENGTH) continue;
+		yield* inPieces("", plain);
 		plain = "";
 	}
-	if (plain) yield { markdown: "", plain };
+	if (plain) yield* inPieces("", plain);
 }
 
 /** What can be found about where an entry came from. "AI chat" and "Other" name no source. */

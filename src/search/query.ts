@@ -6,6 +6,8 @@ const MAX_QUERY_LENGTH = 1000;
 export interface Term {
 	text: string;
 	unspaced: boolean;
+	/** Only the letters a to z. */
+	isPlain: boolean;
 	/** Finds wherever a match is possible, so that most of a text is never folded. */
 	clue: RegExp;
 }
@@ -20,6 +22,8 @@ export interface QueryWord extends Term {
 /** Every word must match. */
 export type Query = QueryWord[];
 
+/** Each further letter makes the pattern slower to compile than it is quicker to run. */
+const CLUE_LENGTH = 4;
 const JOINER = "[-_.,'’]?";
 /** Characters that folding changes in case at most: plain Greek and Cyrillic, Thai, kana, Han and Hangul. */
 const STEADY =
@@ -27,12 +31,13 @@ const STEADY =
 
 function termOf(folded: string, unspaced: boolean): Term {
 	const text = unspaced ? folded : folded.slice(0, MAX_WORD_LENGTH);
-	const letters = text.slice(0, 8).split("");
+	const letters = text.slice(0, CLUE_LENGTH).split("");
 	// A small letter starts nothing in the middle of a word.
 	const boundary = /^[a-z]/.test(text) ? `(?<![a-zA-Z]${text.charAt(0)})` : "";
 	const [first, ...rest] = letters.map((letter) => `[${letter}${letter.toUpperCase()}]`);
 	const spelling = [first + boundary, ...rest].join(JOINER);
-	return { text, unspaced, clue: new RegExp(`${spelling}|[^\\0-\\x7f](?<![${STEADY}])`, "g") };
+	const clue = new RegExp(`${spelling}|[^\\0-\\x7f](?<![${STEADY}])`, "g");
+	return { text, unspaced, isPlain: /^[a-z]+$/.test(text), clue };
 }
 
 /** The signs of `C++17` and `C#9` are part of a name, and those of `Ctrl+C` and `page#top` are not. */

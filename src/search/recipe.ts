@@ -21,8 +21,14 @@ function step(keep: number, skip: number, added: string): string {
 	return String.fromCharCode(keep + 1, skip + 1, added.length + 1) + added;
 }
 
-/** Always exact. Where the two texts cannot be lined up, it is only longer. */
-export function recipeFor(markdown: string, plain: string): string {
+/** What a stored text must not start with: half a character, or a mark that some bindings drop. */
+const BAD_START = /[\udc00-\udfff\ufeff]*/y;
+
+/**
+ * A recipe that makes `plain` of the start of `markdown`, and how much of that it uses. It is always
+ * exact. Where the two texts cannot be lined up, it is only longer.
+ */
+export function recipeFor(markdown: string, plain: string): { recipe: string; used: number } {
 	let recipe = "";
 	let from = 0;
 	let at = 0;
@@ -39,7 +45,8 @@ export function recipeFor(markdown: string, plain: string): string {
 			from--;
 		}
 		if (from >= markdown.length || at === plain.length || misses > MAX_MISSES) {
-			return recipe + step(at - start, 0, plain.slice(at));
+			recipe += step(at - start, 0, plain.slice(at));
+			break;
 		}
 		NEXT_WORD.lastIndex = at;
 		const word = NEXT_WORD.exec(plain)?.[0];
@@ -53,7 +60,8 @@ export function recipeFor(markdown: string, plain: string): string {
 		from += Math.max(0, skip);
 		at += added.length;
 	}
-	return recipe;
+	BAD_START.lastIndex = from;
+	return { recipe, used: from + (BAD_START.exec(markdown)?.[0].length ?? 0) };
 }
 
 function isHighSurrogate(code: number): boolean {

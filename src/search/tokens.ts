@@ -1,10 +1,14 @@
 import { MAX_WORD_LENGTH, ordinaryWord, STRETCH, wordsOf } from "./words";
 
 /** Raise this when any text would give other tokens. Each library then rebuilds its index. */
-export const TOKENIZER_VERSION = 1;
+export const TOKENIZER_VERSION = 2;
 
 /** Prefixes up to this length have tokens of their own, as thousands of words share each. */
 export const SHORT_PREFIX = 2;
+
+/** Words up to this length fill a quarter of any text, so only their first uses are indexed. */
+export const SMALL_WORD = 3;
+const SMALL_WORD_USES = 2;
 
 /** What a token starts with, unless it is simply a word of the entry. */
 export const SIGNS = { prefix: "^", label: "=", subject: "%", filter: ":" };
@@ -20,86 +24,88 @@ export function filterToken(name: string): string {
 	return SIGNS.filter + Array.from(name, (point) => point.codePointAt(0)?.toString(36)).join(".");
 }
 
-interface Counter {
-	uses: number;
+/** Lets a title or subject such as `recipes` rank as a whole word for `recipe`. */
+export function singularsOf(words: string[]): string[] {
+	return words
+		.filter((word) => word.length > SMALL_WORD && word.endsWith("s"))
+		.map((word) => word.slice(0, -1));
 }
 
-/** Counts the words of an entry, a text at a time. */
+interface Tally {
+	token: string;
+	uses: number;
+	indexedUses: number;
+}
+
+/** Keeps the pairs of two runs from reading as one phrase. */
+const END_OF_RUN = SIGNS.filter;
+
+/** Gathers the words of an entry in their order, a text at a time. */
 export class Vocabulary {
-	private readonly words = new Map<string, Counter>();
-	private readonly pairs = new Map<string, Counter>();
-	private readonly runs = new Set<string>();
+	readonly words: string[] = [];
+	private readonly starts = new Set<string>();
+	private readonly tallies = new Map<string, Tally>();
 	/** Each stretch is taken apart once, and then only counted. */
-	private readonly countersOf = new Map<string, Counter[]>();
+	private readonly talliesOf = new Map<string, Tally[]>();
 	private total = 0;
 
 	/** Returns the words that no earlier text had. */
 	add(text: string): string[] {
 		const fresh: string[] = [];
 		for (const stretch of text.match(STRETCH) ?? []) {
-			let counters = this.countersOf.get(stretch);
-			if (!counters) {
-				counters = this.learn(stretch, fresh);
-				this.countersOf.set(stretch, counters);
+			let tallies = this.talliesOf.get(stretch);
+			if (!tallies) {
+				tallies = this.learn(stretch, fresh);
+				this.talliesOf.set(stretch, tallies);
 			}
-			for (const counter of counters) counter.uses++;
-			this.total += counters.length;
+			for (const tally of tallies) {
+				if (tally.uses++ < tally.indexedUses) this.words.push(tally.token);
+			}
+			this.total += tallies.length;
 		}
 		return fresh;
 	}
 
-	private learn(stretch: string, fresh: string[]): Counter[] {
+	private learn(stretch: string, fresh: string[]): Tally[] {
 		const word = ordinaryWord(stretch);
-		if (word) return [counterFor(word, this.words, fresh)];
+		if (word) return [this.wordTally(word, fresh)];
 		return wordsOf(stretch).flatMap(({ text, unspaced, parts }) => {
 			if (!unspaced) {
-				return parts.map((part) =>
-					counterFor(text.slice(part, part + MAX_WORD_LENGTH), this.words, fresh),
-				);
+				return parts.map((part) => this.wordTally(text.slice(part, part + MAX_WORD_LENGTH), fresh));
 			}
-			this.runs.add(text);
-			return pairsOf(text).map((pair) => counterFor(pair, this.pairs));
+			for (const letter of text) this.starts.add(letter);
+			return [...pairsOf(text), END_OF_RUN].map(
+				(pair) => this.tallies.get(pair) ?? this.newTally(pair, Infinity),
+			);
 		});
 	}
 
-	tokens(): string[] {
-		const tokens: string[] = [];
-		const prefixes = new Set<string>();
-		for (const word of this.words.keys()) {
-			const [first = "", second = "", third] = word;
-			prefixes.add(first).add(first + second);
-			if (third) tokens.push(word);
-		}
-		for (const run of this.runs) {
-			for (const letter of run) prefixes.add(letter);
-			for (const pair of pairsOf(run)) tokens.push(pair);
-			// Keeps the pairs of two runs from reading as one phrase.
-			tokens.push(SIGNS.filter);
-		}
-		for (const prefix of prefixes) tokens.push(SIGNS.prefix + prefix);
-		return tokens;
+	private wordTally(word: string, fresh: string[]): Tally {
+		const known = this.tallies.get(word);
+		if (known) return known;
+		const [first = "", second = ""] = word;
+		this.starts.add(first).add(first + second);
+		fresh.push(word);
+		return this.newTally(word, word.length > SMALL_WORD ? Infinity : SMALL_WORD_USES);
+	}
+
+	private newTally(token: string, indexedUses: number): Tally {
+		const tally = { token, uses: 0, indexedUses };
+		this.tallies.set(token, tally);
+		return tally;
+	}
+
+	prefixes(): string[] {
+		return Array.from(this.starts, (start) => SIGNS.prefix + start);
 	}
 
 	/** The words that the text dwells on: once in a short note, 3 times in 500 words, 40 in 100,000. */
 	subjects(): string[] {
 		const enough = Math.sqrt(this.total) / 8;
 		const subjects: string[] = [];
-		for (const counted of [this.words, this.pairs]) {
-			counted.forEach(({ uses }, word) => {
-				if (uses >= enough && (counted === this.pairs || word.length > SHORT_PREFIX))
-					subjects.push(word);
-			});
-		}
+		this.tallies.forEach(({ token, uses }) => {
+			if (uses >= enough) subjects.push(token);
+		});
 		return subjects;
 	}
-}
-
-function counterFor(word: string, counters: Map<string, Counter>, fresh?: string[]): Counter {
-	let counter = counters.get(word);
-	if (!counter) {
-		counter = { uses: 0 };
-		counters.set(word, counter);
-		fresh?.push(word);
-	}
-	return counter;
 }

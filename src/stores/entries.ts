@@ -47,6 +47,11 @@ export async function prepareEntry(fields: EntryFields, blocks: Block[]): Promis
  * of the clock, which leaves room for older entries to be imported in their place.
  */
 async function freeSlot(sql: Sql, updatedAt: string): Promise<number> {
+	const minute = Math.floor(Date.parse(updatedAt) / 60_000) || 0;
+	const [top] = await sql.all<Place>(
+		"SELECT slot, updatedAt FROM entries ORDER BY slot DESC LIMIT 1",
+	);
+	if (top && top.updatedAt <= updatedAt) return Math.max(minute, top.slot + 1);
 	const preceding = (pinned: number): string =>
 		`ifnull((SELECT slot + 1 FROM entries WHERE pinned = ${pinned} AND updatedAt <= ?
 		ORDER BY updatedAt DESC, slot DESC LIMIT 1), 1)`;
@@ -55,7 +60,7 @@ async function freeSlot(sql: Sql, updatedAt: string): Promise<number> {
 			SELECT max(CAST(? AS INTEGER), ${preceding(0)}, ${preceding(1)})
 			UNION ALL SELECT slot + 1 FROM tried JOIN entries USING (slot)
 		) SELECT max(slot) AS slot FROM tried`,
-		[Date.parse(updatedAt) / 60_000 || 0, updatedAt, updatedAt],
+		[minute, updatedAt, updatedAt],
 	);
 	return free?.slot ?? 1;
 }

@@ -1,13 +1,15 @@
 import type { Sql } from "@/src/device/db/contract";
-import { matchWord } from "@/src/search/matches";
+import { hasWord } from "@/src/search/matches";
 import { type Source, sourcePassages, withoutTitle } from "@/src/search/passages";
 import type { Query } from "@/src/search/query";
-import { followRecipe } from "@/src/search/recipe";
-import { marked, type Snippet, snippetOf } from "@/src/search/snippet";
+import { type Excerpt, joined, marked, type Snippet, snippetOf } from "@/src/search/snippet";
 import type { EntrySummary } from "@/src/types/entry";
 import { fromRow, type Stored, SUMMARY_COLUMNS } from "./entry-reads";
-import { KEYS_PER_SLOT, readLaterPassages, readPassageWith } from "./pieces";
-import { placeholders } from "./sql";
+import { readExcerpts, type Wanted } from "./excerpts";
+import type { Match } from "./ranking";
+
+/** A row has room for this many places in the text. */
+const SHOWN_WORDS = 3;
 
 export interface SearchHit {
 	entry: EntrySummary;
@@ -19,61 +21,78 @@ export interface SearchHit {
 interface HitRow extends Stored<EntrySummary>, Source {
 	slot: number;
 	pieceCount: number;
-	/** The first piece, if there is one. */
-	text: string | null;
-	recipe: string | null;
 }
 
-/** The texts in which a word may be, the quickest to read first. */
-async function* textsToTry(
-	sql: Sql,
-	row: HitRow,
-	entry: EntrySummary,
-	wanted: Query,
-): AsyncGenerator<string> {
-	yield [...sourcePassages(row), ...entry.tags.map((tag) => `#${tag}`)].join("\n");
-	for (const word of wanted) yield* await readPassageWith(sql, row, word);
-	if (row.pieceCount > 1) yield* await readLaterPassages(sql, row.slot);
+/** A hit whose snippet is being gathered. */
+interface Draft {
+	entry: EntrySummary;
+	/** Where the entry came from, and its tags. */
+	about: string;
+	/** The longest words that the title does not show, or if it shows them all, the longest. */
+	words: Query;
+	/** What is still to be looked for in the text, in turn. */
+	requests: Wanted[];
+	excerpts: Excerpt[];
+	slot: number;
 }
 
-async function hitFor(sql: Sql, row: HitRow, query: Query): Promise<SearchHit> {
-	const {
-		slot: _slot,
-		pieceCount: _count,
-		remark: _remark,
-		byline: _byline,
-		text,
-		recipe,
-		...summary
-	} = row;
+function draftOf(row: HitRow, query: Query, hasPhrase: boolean): Draft {
+	const { slot, pieceCount, remark: _remark, byline: _byline, ...summary } = row;
 	const entry = fromRow(summary);
-	const title = marked(entry.title, query);
-	const opening = withoutTitle(followRecipe(text ?? "", recipe ?? ""), entry.title);
-	// The snippet is for the words that the title does not show, if there are any.
-	const unseen = query.filter((word) => matchWord(entry.title, word, 1).length === 0);
-	let snippet = snippetOf(opening, unseen.length > 0 ? unseen : query, query);
-	if (!snippet && unseen.length > 0) {
-		for await (const other of textsToTry(sql, row, entry, unseen)) {
-			snippet = snippetOf(other, unseen, query);
-			if (snippet) break;
+	const about = [...sourcePassages(row), ...entry.tags.map((tag) => `#${tag}`)].join("\n");
+	const unseen = query.filter((word) => !hasWord(entry.title, word));
+	const words = [...(unseen.length > 0 ? unseen : query)]
+		.sort((a, b) => b.text.length - a.text.length)
+		.slice(0, SHOWN_WORDS);
+	const requests = words.map((word) => {
+		const isNeeded = unseen.length > 0 && !hasWord(about, word);
+		return { slot, pieceCount, words: [word], isNeeded };
+	});
+	if (hasPhrase) requests.unshift({ slot, pieceCount, words: query, isNeeded: false });
+	return { entry, about, words, requests, excerpts: [], slot };
+}
+
+function nextRequest({ requests, excerpts }: Draft): Wanted | undefined {
+	const isMet = ({ words }: Wanted): boolean =>
+		excerpts.some(({ plain }) => words.every((word) => hasWord(plain, word)));
+	while (requests[0] && isMet(requests[0])) requests.shift();
+	return requests.shift();
+}
+
+/** Each round asks once for all the hits, since every call to the database has its price. */
+async function gatherExcerpts(sql: Sql, drafts: Draft[]): Promise<void> {
+	while (drafts.some(({ requests }) => requests.length > 0)) {
+		const requests = drafts.flatMap((draft) => nextRequest(draft) ?? []);
+		const found = await readExcerpts(sql, requests);
+		for (const { slot, excerpts } of drafts) {
+			const excerpt = found.get(slot);
+			if (excerpt) excerpts.push(excerpt);
 		}
 	}
-	return { entry, title, snippet: snippet ?? { text: entry.preview, marks: [] } };
 }
 
-/** The rows to show for ranked slots, in their order. */
-export async function readHits(sql: Sql, slots: number[], query: Query): Promise<SearchHit[]> {
+function hitOf({ entry, about, words, excerpts }: Draft, query: Query): SearchHit {
+	const text = withoutTitle(joined(excerpts), entry.title);
+	const snippet = snippetOf(text, words, query) ?? snippetOf(about, words, query);
+	return {
+		entry,
+		title: marked(entry.title, query),
+		snippet: snippet ?? marked(entry.preview, query),
+	};
+}
+
+/** The rows to show for ranked matches, in their order. */
+export async function readHits(sql: Sql, matches: Match[], query: Query): Promise<SearchHit[]> {
 	const rows = await sql.all<HitRow>(
-		`SELECT slot, ${SUMMARY_COLUMNS}, remark, byline, pieceCount, text, recipe
-		FROM entries LEFT JOIN pieces ON key = slot * ${KEYS_PER_SLOT}
-		WHERE slot IN (${placeholders(slots)})`,
-		slots,
+		`SELECT slot, ${SUMMARY_COLUMNS}, remark, byline, pieceCount FROM entries
+		WHERE slot IN (SELECT value FROM json_each(?))`,
+		[JSON.stringify(matches.map(({ slot }) => slot))],
 	);
 	const rowAt = new Map(rows.map((row) => [row.slot, row]));
-	const hits: SearchHit[] = [];
-	for (const slot of slots) {
+	const drafts = matches.flatMap(({ slot, hasPhrase }) => {
 		const row = rowAt.get(slot);
-		if (row) hits.push(await hitFor(sql, row, query));
-	}
-	return hits;
+		return row ? draftOf(row, query, hasPhrase) : [];
+	});
+	await gatherExcerpts(sql, drafts);
+	return drafts.map((draft) => hitOf(draft, query));
 }

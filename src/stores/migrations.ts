@@ -3,8 +3,13 @@ import { OwnerError } from "@/src/utils/errors";
 import { DRAFTS_TABLE } from "./drafts";
 import { FORMAT_1 } from "./format-1";
 
+const IDLE_INDEXING = `
+-- Entries below this slot wait to be indexed by the current tokenizer.
+ALTER TABLE search_state ADD staleBelow INTEGER NOT NULL DEFAULT 0;
+INSERT INTO search_index (search_index, rank) VALUES ('usermerge', 2)`;
+
 /** Migration n takes a library to format n. A released migration is never edited. */
-const MIGRATIONS = [FORMAT_1, DRAFTS_TABLE];
+const MIGRATIONS = [FORMAT_1, DRAFTS_TABLE, IDLE_INDEXING];
 
 export class NewerLibraryError extends OwnerError {
 	constructor() {

@@ -1,14 +1,14 @@
-import type { Sql, SqlValue } from "@/src/device/db/contract";
+import type { Sql } from "@/src/device/db/contract";
 import type { SearchDocument } from "@/src/search/document";
-import type { QueryWord } from "@/src/search/query";
-import { followRecipe } from "@/src/search/recipe";
 import { placeholders } from "./sql";
 
 /** A piece's key is its entry's slot times this, plus its position, so it needs no index. */
 export const KEYS_PER_SLOT = 65_536;
-const PIECES_PER_LIST = 4;
-const MAX_LISTS = 26;
-const ROWS_PER_STATEMENT = 32;
+/** With fewer pieces, reading through them is as quick as looking a word up. */
+const LISTED_FROM = 48;
+const PIECES_PER_LIST = 3;
+const LISTED_LETTERS = 7;
+const ROWS_PER_STATEMENT = 64;
 
 const IN_SLOT = "key BETWEEN ? AND ?";
 
@@ -24,21 +24,38 @@ async function insertRows(sql: Sql, table: string, rows: (string | number)[][]):
 	}
 }
 
-/** A long entry's words are divided by first letter into this many lists. A short one needs none. */
-function listCount(pieceCount: number): number {
-	return Math.min(MAX_LISTS, Math.floor(pieceCount / PIECES_PER_LIST));
+/** A long entry's words are divided into lists by their first three letters. */
+export function listFor(word: string, pieceCount: number): number | null {
+	if (pieceCount < LISTED_FROM) return null;
+	const start = word.charCodeAt(0) * 961 + word.charCodeAt(1) * 31 + word.charCodeAt(2);
+	return Number.isNaN(start) ? null : start % Math.floor(pieceCount / PIECES_PER_LIST);
 }
 
-function wordLists(pieces: SearchDocument["pieces"]): string[] {
-	const lists = Array.from({ length: listCount(pieces.length) }, () => pieces.map(() => ""));
-	// A search reads the first piece anyway.
-	for (let position = 1; position < pieces.length && lists.length > 0; position++) {
-		for (const word of pieces[position]?.words ?? []) {
-			const lines = lists[word.charCodeAt(0) % lists.length] ?? [];
-			lines[position] += ` ${word}`;
+function listed(word: string): string {
+	return word.slice(0, LISTED_LETTERS).replace(/[\ud800-\udbff]$/, "");
+}
+
+/** A list names the words that each piece is the first to use, and then that piece's position. */
+function wordLists(pieces: SearchDocument["pieces"]): Map<number, string> {
+	const lists = new Map<number, string>();
+	pieces.forEach(({ words }, position) => {
+		const added = new Set<number>();
+		for (const word of words) {
+			const list = listFor(word, pieces.length);
+			if (list === null) continue;
+			lists.set(list, `${lists.get(list) ?? ""} ${listed(word)}`);
+			added.add(list);
 		}
-	}
-	return lists.map((lines) => lines.join("\n"));
+		for (const list of added) lists.set(list, `${lists.get(list)}\t${position}`);
+	});
+	return lists;
+}
+
+/** The position of the piece that first uses a word with this start, or 0 if the list has none. */
+export function positionIn(list: string, start: string): number {
+	const at = list.indexOf(` ${listed(start)}`);
+	const tab = at < 0 ? at : list.indexOf("\t", at);
+	return tab < 0 ? 0 : Number.parseInt(list.slice(tab + 1, tab + 7), 10);
 }
 
 export async function writePieces(
@@ -49,56 +66,26 @@ export async function writePieces(
 	const [first] = keysOf(slot);
 	const texts = pieces.map(({ text, recipe }, position) => [first + position, text, recipe]);
 	await insertRows(sql, "pieces", texts);
-	const lists = wordLists(pieces).map((words, list) => [first + list, words]);
-	await insertRows(sql, "piece_words", lists);
+	const lists = [...wordLists(pieces)].sort(([a], [b]) => a - b);
+	const keyed = lists.map(([list, words]) => [first + list, words]);
+	await insertRows(sql, "piece_words", keyed);
 }
 
 export async function deletePieces(sql: Sql, slot: number): Promise<void> {
+	// Blanked first, since deleting moves rows between pages and can leave copies behind.
+	await sql.run(
+		`UPDATE pieces SET text = zeroblob(octet_length(text)), recipe = zeroblob(octet_length(recipe))
+		WHERE ${IN_SLOT}`,
+		keysOf(slot),
+	);
 	await sql.run(`DELETE FROM pieces WHERE ${IN_SLOT}`, keysOf(slot));
 	await sql.run(`DELETE FROM piece_words WHERE ${IN_SLOT}`, keysOf(slot));
 }
 
 export async function readBody(sql: Sql, slot: number): Promise<string> {
-	const rows = await sql.all<{ text: string }>(
-		`SELECT text FROM pieces WHERE ${IN_SLOT} ORDER BY key`,
+	const [row] = await sql.all<{ body: string | null }>(
+		`SELECT group_concat(text, '' ORDER BY key) AS body FROM pieces WHERE ${IN_SLOT}`,
 		keysOf(slot),
 	);
-	return rows.map(({ text }) => text).join("");
-}
-
-async function readPlain(sql: Sql, condition: string, params: SqlValue[]): Promise<string[]> {
-	const rows = await sql.all<{ text: string; recipe: string }>(
-		`SELECT text, recipe FROM pieces WHERE ${condition}`,
-		params,
-	);
-	return rows.map(({ text, recipe }) => followRecipe(text, recipe));
-}
-
-/** The plain text of each piece after the first. */
-export function readLaterPassages(sql: Sql, slot: number): Promise<string[]> {
-	const [first, last] = keysOf(slot);
-	return readPlain(sql, `${IN_SLOT} ORDER BY key`, [first + 1, last]);
-}
-
-/** The plain text of a later piece that has this word, when there is a quick way to tell which. */
-export async function readPassageWith(
-	sql: Sql,
-	{ slot, pieceCount }: { slot: number; pieceCount: number },
-	word: QueryWord,
-): Promise<string[]> {
-	const lists = listCount(pieceCount);
-	if (lists === 0) return [];
-	const [first, last] = keysOf(slot);
-	if (word.unspaced) {
-		const condition = `${IN_SLOT} AND instr(text || recipe, ?) ORDER BY key LIMIT 1`;
-		return readPlain(sql, condition, [first + 1, last, word.typed]);
-	}
-	for (const { text } of [word, ...word.parts]) {
-		const [list] = await sql.all<{ words: string }>("SELECT words FROM piece_words WHERE key = ?", [
-			first + (text.charCodeAt(0) % lists),
-		]);
-		const position = list?.words.split("\n").findIndex((line) => line.includes(` ${text}`)) ?? -1;
-		if (position > 0) return readPlain(sql, "key = ?", [first + position]);
-	}
-	return [];
+	return row?.body ?? "";
 }

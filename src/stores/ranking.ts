@@ -1,47 +1,86 @@
 import type { Sql } from "@/src/device/db/contract";
 import { chipToken, tagToken } from "@/src/search/document";
-import { tiersOf } from "@/src/search/expression";
+import { rankingOf } from "@/src/search/expression";
 import type { Query } from "@/src/search/query";
 import type { Chip } from "@/src/types/entry";
 import type { Page } from "@/src/types/page";
 
-/** A match's place in the results. */
-export interface SearchCursor {
-	tier: number;
+/** A tier is read newest first, this many entries at a time. */
+const BATCH = 60;
+const ABOVE_EVERY_SLOT = Number.MAX_SAFE_INTEGER;
+
+export interface Match {
 	slot: number;
+	hasPhrase: boolean;
 }
+
+/** The matches ranked so far, how many of them were shown, and where the next batch starts. */
+export interface SearchCursor {
+	ranked: Match[];
+	shown: number;
+	tier: number;
+	below: number;
+}
+
+const START: SearchCursor = { ranked: [], shown: 0, tier: 0, below: ABOVE_EVERY_SLOT };
 
 export interface Filters {
 	chip?: Chip;
 	tag?: string | null;
 }
 
-/** The slots of the next matches. A tier runs newest first, so only one page of it is ever read. */
+type BatchReader = (expression: string, below?: number) => Promise<number[]>;
+
+function batchReader(sql: Sql, { chip = "all", tag }: Filters): BatchReader {
+	const filters = [...(chip === "all" ? [] : [chipToken(chip)]), ...(tag ? [tagToken(tag)] : [])];
+	const known = new Map<string, number[]>();
+	async function read(expression: string, below: number): Promise<number[]> {
+		const [row] = await sql.all<{ slots: string }>(
+			`SELECT json_group_array(rowid) AS slots FROM (
+				SELECT rowid FROM search_index WHERE search_index MATCH ? AND rowid < CAST(? AS INTEGER)
+				ORDER BY rowid DESC LIMIT ${BATCH})`,
+			[[expression, ...filters.map((token) => `"${token}"`)].join(" AND "), below],
+		);
+		return JSON.parse(row?.slots ?? "[]");
+	}
+	return async (expression, below = ABOVE_EVERY_SLOT) => {
+		const key = below + expression;
+		const slots = known.get(key) ?? (await read(expression, below));
+		known.set(key, slots);
+		return slots;
+	};
+}
+
+/** The next matches, tier by tier. In a batch, phrases come first, then subjects, then the newest. */
 export async function rankMatches(
 	sql: Sql,
 	query: Query,
-	{ chip = "all", tag }: Filters,
+	filters: Filters,
 	after: SearchCursor | null,
 	limit: number,
-): Promise<Page<number, SearchCursor>> {
-	const filters = [...(chip === "all" ? [] : [chipToken(chip)]), ...(tag ? [tagToken(tag)] : [])];
-	const found: SearchCursor[] = [];
-	for (const [tier, expression] of tiersOf(query).entries()) {
-		if (tier < (after?.tier ?? 0) || found.length > limit) continue;
-		const rows = await sql.all<{ slot: number }>(
-			`SELECT rowid AS slot FROM search_index
-			WHERE search_index MATCH ? AND rowid < CAST(? AS INTEGER) ORDER BY rowid DESC LIMIT ?`,
-			[
-				[`(${expression})`, ...filters.map((token) => `"${token}"`)].join(" AND "),
-				tier === after?.tier ? after.slot : Number.MAX_SAFE_INTEGER,
-				limit + 1 - found.length,
-			],
-		);
-		for (const { slot } of rows) found.push({ tier, slot });
+): Promise<Page<Match, SearchCursor>> {
+	const { tiers, phrase, subjects } = rankingOf(query);
+	const readBatch = batchReader(sql, filters);
+	let { ranked, shown, tier, below } = after ?? START;
+	const seen = new Set(ranked.map(({ slot }) => slot));
+	const end = shown + limit;
+	while (ranked.length <= end && tier < tiers.length) {
+		const batch = await readBatch(tiers[tier] ?? "", below);
+		const fresh = batch.filter((slot) => !seen.has(slot));
+		if (fresh.length > 0) {
+			const phrased = new Set(phrase ? await readBatch(phrase) : []);
+			const dwelling = new Set(await readBatch(subjects));
+			const merit = (slot: number): number =>
+				2 * Number(phrased.has(slot)) + Number(dwelling.has(slot));
+			fresh.sort((a, b) => merit(b) - merit(a) || b - a);
+			ranked = [...ranked, ...fresh.map((slot) => ({ slot, hasPhrase: phrased.has(slot) }))];
+			for (const slot of fresh) seen.add(slot);
+		}
+		below = batch[BATCH - 1] ?? ABOVE_EVERY_SLOT;
+		if (batch.length < BATCH) tier++;
 	}
-	const page = found.slice(0, limit);
 	return {
-		items: page.map(({ slot }) => slot),
-		next: (found.length > limit && page.at(-1)) || null,
+		items: ranked.slice(shown, end),
+		next: ranked.length > end ? { ranked, shown: end, tier, below } : null,
 	};
 }

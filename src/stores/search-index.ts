@@ -1,16 +1,10 @@
 import type { Sql } from "@/src/device/db/contract";
+import { TOKENIZER_VERSION } from "@/src/search/tokens";
 
-/** Pages merged in one step. Only a negative count merges everything, and so drops deleted words. */
-const MERGE_STEP = -16;
+const PAGES_PER_MERGE_STEP = 16;
 
-interface IndexState {
-	tokenizer: number;
-	holdsDeletedWords: number;
-}
-
-export async function readIndexState(sql: Sql): Promise<IndexState> {
-	const [state] = await sql.all<IndexState>("SELECT * FROM search_state");
-	return state as IndexState;
+export async function holdsDeletedWords(sql: Sql): Promise<boolean> {
+	return (await sql.all("SELECT 1 FROM search_state WHERE holdsDeletedWords")).length > 0;
 }
 
 export function addToIndex(sql: Sql, slot: number, tokens: string): Promise<void> {
@@ -27,8 +21,24 @@ export async function removeFromIndex(sql: Sql, slot: number): Promise<void> {
 	await noteDeletedWords(sql);
 }
 
-export function writeTokenizerVersion(sql: Sql, version: number): Promise<void> {
-	return sql.run("UPDATE search_state SET tokenizer = ?", [version]);
+/** Marks every entry that another tokenizer indexed. */
+export function noteTokenizer(sql: Sql): Promise<void> {
+	return sql.run(
+		`UPDATE search_state SET tokenizer = ${TOKENIZER_VERSION},
+		staleBelow = ifnull((SELECT max(slot) + 1 FROM entries), 0) WHERE tokenizer != ${TOKENIZER_VERSION}`,
+	);
+}
+
+export async function readNewestStale(sql: Sql): Promise<{ id: string; slot: number } | undefined> {
+	const [stale] = await sql.all<{ id: string; slot: number }>(
+		`SELECT id, slot FROM entries WHERE slot < (SELECT staleBelow FROM search_state)
+		ORDER BY slot DESC LIMIT 1`,
+	);
+	return stale;
+}
+
+export function noteRenewedFrom(sql: Sql, slot: number): Promise<void> {
+	return sql.run("UPDATE search_state SET staleBelow = ?", [slot]);
 }
 
 async function totalChanges(sql: Sql): Promise<number> {
@@ -36,9 +46,13 @@ async function totalChanges(sql: Sql): Promise<number> {
 	return row?.total ?? 0;
 }
 
-/** Does a little of the merge, and tells whether there was anything to do. */
-export async function mergeStep(sql: Sql): Promise<boolean> {
+/**
+ * Does a little of a merge, and tells whether there was anything to do. A query looks in every
+ * segment, so those of like size are paired. Only merging them all drops deleted words.
+ */
+export async function mergeStep(sql: Sql, segments: "all" | "alike"): Promise<boolean> {
 	const before = await totalChanges(sql);
-	await sql.run(`INSERT INTO search_index (search_index, rank) VALUES ('merge', ${MERGE_STEP})`);
+	const pages = segments === "all" ? -PAGES_PER_MERGE_STEP : PAGES_PER_MERGE_STEP;
+	await sql.run(`INSERT INTO search_index (search_index, rank) VALUES ('merge', ${pages})`);
 	return (await totalChanges(sql)) - before >= 2;
 }

@@ -20,7 +20,7 @@ import {
 } from "@/src/actions/entries";
 import { searchLibrary } from "@/src/actions/search";
 import { getSettings, updateSettings } from "@/src/actions/settings";
-import { finishInterruptedWork } from "@/src/actions/tidy";
+import { finishInterruptedWork, tidyLibrary } from "@/src/actions/tidy";
 import { bytesSource } from "@/src/device/files/bytes";
 import { insertWholeEntry } from "@/src/stores/entries";
 import { indexAgreesWithEntries } from "@/src/stores/index-check";
@@ -201,6 +201,7 @@ describe("search", () => {
 		await library.db.exec("DELETE FROM search_index; UPDATE search_state SET tokenizer = 0");
 		expect(await library.db.hold(indexAgreesWithEntries)).toBe(false);
 		await finishInterruptedWork(library);
+		await tidyLibrary(library);
 		expect([await found("fern"), await library.db.hold(indexAgreesWithEntries)]).toEqual([
 			["A"],
 			true,

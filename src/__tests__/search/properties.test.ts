@@ -129,7 +129,7 @@ test("a recipe gives exactly the plain text, and is well-formed itself", () => {
 	fc.assert(
 		fc.property(anyText, anyText, (markdown, other) => {
 			for (const plain of [plainText(markdown), other]) {
-				const recipe = recipeFor(markdown, plain);
+				const { recipe } = recipeFor(markdown, plain);
 				expect(followRecipe(markdown, recipe)).toBe(plain);
 				expect(recipe.isWellFormed()).toBe(true);
 			}
@@ -138,7 +138,7 @@ test("a recipe gives exactly the plain text, and is well-formed itself", () => {
 	);
 	const long = "🎒a".repeat(60_000);
 	for (const markdown of ["", long, `${"=".repeat(120_000)}${long}`]) {
-		expect(followRecipe(markdown, recipeFor(markdown, long))).toBe(long);
+		expect(followRecipe(markdown, recipeFor(markdown, long).recipe)).toBe(long);
 	}
 });
 

@@ -1,5 +1,5 @@
-import { existsSync } from "node:fs";
-import { mkdir, open, readdir, rename, rm, stat, statfs } from "node:fs/promises";
+import { existsSync, mkdirSync, statfsSync } from "node:fs";
+import { mkdir, open, readdir, rename, rm, stat } from "node:fs/promises";
 import { dirname, join, posix } from "node:path";
 import { bytesSource, collectBytes } from "./bytes";
 import type { Files, StoredFile } from "./contract";
@@ -51,7 +51,8 @@ export function diskFiles(root: string): Files {
 		move: async (from, to) => rename(join(root, from), await withParent(to)),
 		remove: (path) => rm(join(root, path), { recursive: true, force: true }),
 		async freeBytes() {
-			const { bavail, bsize } = await statfs(dirname(await withParent("file")));
+			mkdirSync(root, { recursive: true });
+			const { bavail, bsize } = statfsSync(root);
 			return bavail * bsize;
 		},
 	});
