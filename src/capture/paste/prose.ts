@@ -3,21 +3,34 @@ import type { TextRange } from "@/src/types/text-range";
 import { isBlank, pageOf } from "./code-lines";
 import { isPause, mapInSteps } from "./pacing";
 
+function runEnd(text: string, start: number): number {
+	let end = start;
+	while (text[end] === "`") end++;
+	return end;
+}
+
+/** Where the next run of exactly `length` backticks starts, or -1. */
+function runOf(length: number, text: string, from: number): number {
+	const marks = "`".repeat(length);
+	let at = text.indexOf(marks, from);
+	while (at >= 0 && text[at + length] === "`") at = text.indexOf(marks, runEnd(text, at));
+	return at;
+}
+
 /** The inline code of one paragraph: each run of backticks pairs with the next of its length. */
 export function codeSpans(paragraph: string): TextRange[] {
-	if (!paragraph.includes("`")) return [];
-	const runs = [...paragraph.matchAll(/`+/g)];
-	const closers = new Map<number, number>();
-	const nextOfLength = new Map<number, number>();
-	for (const { 0: run, index } of runs.reverse()) {
-		const escaped = paragraph[index - 1] === "\\" ? 1 : 0;
-		const closer = nextOfLength.get(run.length - escaped);
-		if (closer !== undefined) closers.set(index + escaped, closer + run.length - escaped);
-		nextOfLength.set(run.length, index);
-	}
 	const spans: TextRange[] = [];
-	for (const [start, end] of [...closers].reverse()) {
-		if (start >= (spans.at(-1)?.end ?? 0)) spans.push({ start, end });
+	/** The lengths of run that the rest of the paragraph does not hold. */
+	let missing: Set<number> | undefined;
+	let start = paragraph.indexOf("`");
+	while (start >= 0) {
+		const opened = runEnd(paragraph, start);
+		if (paragraph[start - 1] === "\\") start++;
+		const length = opened - start;
+		const closer = length > 0 && !missing?.has(length) ? runOf(length, paragraph, opened) : -1;
+		if (closer >= 0) spans.push({ start, end: closer + length });
+		else missing = (missing ?? new Set<number>()).add(length);
+		start = paragraph.indexOf("`", closer < 0 ? opened : closer + length);
 	}
 	return spans;
 }
