@@ -12,7 +12,8 @@ const OPENING_LENGTH = 60;
 const PARSED_LENGTH = 16_384;
 const HEADING_LINE = /^#{1,6} \S/m;
 /** A copied chat puts a heading over each turn. */
-const SPEAKER = /^\S+ said:?$/;
+const SPEAKER =
+	/^\S+ said:?$|^(?:\S+ (?:dijo|disse|a dit|ha detto|sagte|zei)|You|Du|Dijiste|Vous avez dit|User|Assistant|ChatGPT|Claude|Gemini|Copilot) ?:$/;
 
 function firstHeading(markdown: string): string | undefined {
 	const { blocks, definitions } = splitBlocks(markdown.slice(0, PARSED_LENGTH));

@@ -1,6 +1,6 @@
 import type { Steps } from "@/src/markdown/steps";
 import { dotBulletsToLists, longDashesToRules } from "./rules/bullets";
-import { dropDeadCitations, unwrapNames } from "./rules/citations";
+import { dropDeadCitations, dropOrnaments, unwrapNames } from "./rules/citations";
 import { dropCautions, fenceCodeWidgets } from "./rules/code-widgets";
 import { lengthenOuterFences, unglueFenceLines, unglueLabels } from "./rules/fences";
 import { restoreFormulaBrackets } from "./rules/formulas";
@@ -11,7 +11,7 @@ import {
 	unifyLineEndings,
 } from "./rules/invisibles";
 import { repairPipeTables } from "./rules/pipe-tables";
-import { dropReasoning } from "./rules/reasoning";
+import { dropFoldedReasoning, dropReasoning } from "./rules/reasoning";
 import { tabsToTables } from "./rules/tab-tables";
 import { dropTableButtons, joinSpacedRows, splitFlatTables } from "./rules/table-lines";
 import { dropTracking } from "./rules/tracking";
@@ -28,6 +28,8 @@ const RULES: ((text: string) => string | Steps<string>)[] = [
 	dropInvisibles,
 	plainSpacesAtMarkers,
 	dropReasoning,
+	dropFoldedReasoning,
+	dropOrnaments,
 	unwrapNames,
 	dropDeadCitations,
 	dropTracking,

@@ -6,7 +6,7 @@ import { isPause } from "./pacing";
 const SAMPLE = 400;
 
 const CODE_SIGNS = [
-	/[;{}[(\\]$/,
+	/[;{}[(\\]$|^=[A-Z]/,
 	/^[\w$.[\]"'-]+(?:, ?\w+)*(?:: [\w[\], ]+)? ?(?:[-+*/:?]?=|<-) ?\S/,
 	/^(?:await |new )?[\w$.:!>-]+\(.*\)$|\) :- |^\S+-[->]>/,
 	/^(?:def|class|import|from|const|let|var|val|func|function|fn|fun|package|using|public|private|export|interface|struct|enum|async|local|library|require|resource|graph|flowchart)\b.*[^.!?]$/,
@@ -30,6 +30,7 @@ export function looksLikeCode(line: string, language: string | null = null): boo
 const NOT_PROSE =
 	/^(?:\s|#|\/\/|\/\*|\* |--\s|<!--|[;%']|(?:REM|echo|printf|print|puts|say|Write-\w+|RUN|MsgBox) )/;
 const BULLET = /^\s*(?:[•◦]\s+[^=\s]|⸻)|^\t\d+\.\t/;
+const LINKING_WORDS = /^(?:(?:or|and|then)(?::| [a-z' ,]+[.:])|or)$/;
 const SENTENCE_END = /(?:[^\s.][.!?:…]|[。！？：।؟])["'”’)*_]{0,3}(?: ?[^ -~]{1,4})?$/;
 /** A capital, a list marker, emphasis, an emoji or a letter of another script. */
 const OPENS_LIKE_PROSE = /^(?:[A-Z](?:[a-z'’]| [a-z])|\d{1,2}[.)]\s|\*\*\S|[^ -~─-╿])/;
@@ -42,6 +43,8 @@ const WORDY =
 	/^(?:|text|txt|plaintext|csv|mermaid|gherkin|vb|vba|vbnet|applescript|apache|conf|gitignore|console|http|diff|latex|tex)$/;
 /** Languages with `Key: value` lines. */
 const KEYED = /^(?:yaml|yml|http|makefile|properties|asm|assembly)$/;
+
+const isSql = (language: string): boolean => language.includes("sql");
 
 function isSentence(words: string, language: string, afterBlank: boolean): boolean {
 	const count = words.split(" ").length;
@@ -59,8 +62,8 @@ function isCaption(words: string, language: string, afterBlank: boolean): boolea
 	return OPENS_LIKE_PROSE.test(words) && ONLY_WORDS.test(words) && !STATEMENT.test(words);
 }
 
-function readsAsProse(line: string, language: string, afterBlank: boolean): boolean {
-	if (BULLET.test(line)) return true;
+export function readsAsProse(line: string, language: string, afterBlank: boolean): boolean {
+	if (BULLET.test(line) || (LINKING_WORDS.test(line) && !isSql(language))) return true;
 	if (NOT_PROSE.test(line)) return false;
 	const words = line.slice(0, SAMPLE).replace(/`[^`]*`/g, "Name");
 	if (

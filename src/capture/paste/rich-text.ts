@@ -42,9 +42,12 @@ function isOnlyPreformatted(markdown: string, text: string): boolean {
 	return inside?.trim() === text.trim() && !looksLikeCode(text.trim().split("\n", 1)[0] ?? "");
 }
 
+/** A source's pill ends with the number of further sources, which the clipboard does not hold. */
+const SOURCE_COUNT = /(?<=>)\+\d{1,2}(?=(?:<\/span>){1,6}<\/a>)/g;
+
 function convert(html: string): string {
 	try {
-		return htmlToMarkdown(html);
+		return htmlToMarkdown(html.replace(SOURCE_COUNT, ""));
 	} catch (error) {
 		if (error instanceof OwnerError) return "";
 		throw error;

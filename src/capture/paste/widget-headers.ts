@@ -2,7 +2,7 @@ import type { Steps } from "@/src/markdown/steps";
 import { isBlank, nearestFilled, type Page } from "./code-lines";
 import { isMarkdown, looksLikeCode } from "./code-or-prose";
 import { isPause } from "./pacing";
-import { bannerOn, isCaution, isGluedBanner, saysCopy } from "./widget-words";
+import { bannerOn, isCaution, isGluedBanner, runTogetherBanner, saysCopy } from "./widget-words";
 
 /** What may be the language and buttons of a code widget, which a selection leaves as text. */
 export interface Header {
@@ -49,10 +49,21 @@ function headerAt({ lines, kinds }: Page, start: number): Header | null {
 	return header;
 }
 
+function runTogetherAt({ lines, kinds }: Page, at: number): Header | null {
+	const line = lines[at] ?? "";
+	if (kinds[at] !== "prose" || !/^[a-z]{2}/.test(line)) return null;
+	const isIntroduced = /[:：]\s*$/.test(lines[at - 1] ?? "") && looksLikeCode(line, "bash");
+	const banner = runTogetherBanner(line, isIntroduced);
+	if (!banner || /[a-z][.?]$/.test(line)) return null;
+	return { ...banner, start: at, end: at + 1, indent: "", glued: banner.rest };
+}
+
 /** No list holds every language, so a lone word between a gap and a copy button counts as one. */
 function withUnlistedLanguage({ lines, kinds }: Page, header: Header): Header {
 	const at = header.start - 1;
 	const word = lines[at]?.trim() ?? "";
+	// One app's icons are copied as their names, and the first of them is "code".
+	if (word === "code" && header.labels.includes("content_copy")) return { ...header, start: at };
 	const isLanguage =
 		header.language === null &&
 		saysCopy(header.labels) &&
@@ -67,7 +78,7 @@ export function* findHeaders(page: Page): Steps<Header[]> {
 	const headers: Header[] = [];
 	for (let at = 0; at < page.lines.length; at++) {
 		if (isPause(at)) yield;
-		const header = page.lines[at] ? headerAt(page, at) : null;
+		const header = page.lines[at] ? (headerAt(page, at) ?? runTogetherAt(page, at)) : null;
 		if (!header) continue;
 		headers.push(withUnlistedLanguage(page, header));
 		at = header.end - 1;

@@ -20,17 +20,21 @@ const PLAIN_CAPTIONS = ["code snippet", "plain text"];
 const COPY_CODE_LABELS = `
 	Copy code,Copy Code,Copy to clipboard,Code kopieren,Copier le code,Copiar código,Copiar el código,
 	Copia codice,Code kopiëren,Skopiuj kod,Kopiera kod,Kodu kopyala,Salin kode,Sao chép mã,
-	Копировать код,Копіювати код,复制代码,複製程式碼,コードをコピーする,コードをコピー,코드 복사,نسخ الكود`;
+	Копировать код,Копіювати код,复制代码,複製程式碼,コードをコピーする,コードをコピー,코드 복사,نسخ الكود,
+	Kopiuj kod,Kopier kode,Kopioi koodi,Zkopírovat kód,Скопировать код,Copiază codul,Kód másolása,
+	Αντιγραφή κώδικα,העתק קוד,คัดลอกโค้ด,कोड कॉपी करें,複製代碼,复制代码块`;
 
 const COPY_LABELS = `
 	Copy,Copied,Copied!,Kopieren,Copier,Copiar,Copia,Kopiëren,Kopiuj,Kopiera,Kopyala,Salin,Копировать,
-	Копіювати,复制,複製,コピーする,コピー,복사,نسخ`;
+	Копіювати,复制,複製,コピーする,コピー,복사,نسخ,Sao chép,Kopier,Kopioi,Zkopírovat,Αντιγραφή,
+	העתק,คัดลอก,कॉपी करें,content_copy`;
 
 const OTHER_LABELS = `
 	Edit,Download,Run,Run code,Collapse,Expand,Wrap,Unwrap,Preview,Apply,Insert,Always show details,
 	Show more lines,Bearbeiten,Herunterladen,Modifier,Télécharger,Editar,Descargar,Baixar,Modifica,
 	Bewerken,Edytuj,Redigera,Düzenle,Редактировать,Скачать,Редагувати,编辑,下载,运行,編輯,編集する,編集,
-	편집,تحرير`;
+	편집,تحرير,Ausführen,Exécuter,Ejecutar,Executar,Запустить,実行する,Chỉnh sửa,แก้ไข,ערוך,download,
+	expand_less,play_circle,IGNORE_WHEN_COPYING_START,IGNORE_WHEN_COPYING_END`;
 
 const longestFirst = (words: string[]): string =>
 	[...words]
@@ -93,8 +97,22 @@ export function isGluedBanner({ language, labels, rest }: Banner): boolean {
 	return language !== null || !/^(?:s\b|[A-Z][a-z]|[\s.,:;_(])/.test(rest);
 }
 
-const CAUTION =
-	/^[ \t\u00a0]{0,12}(?:Use code with caution|Verwende Code mit Vorsicht|Utilisez [lc]e code avec précaution|Usa el código con precaución|Use o código com cuidado|请谨慎使用代码)[.。]? ?(?:Learn more)?(?:content_copy)? ?$/m;
+/** Languages, and the starts of code that no word would put straight after their names. */
+const RUN_TOGETHER = new RegExp(
+	`^(${"bash python javascript typescript jsx tsx json yaml sql html css xml java kotlin swift rust go ruby php cpp csharp powershell dockerfile".replaceAll(" ", "|")})` +
+		String.raw`((?:import|from|def|class|const|let|var|function|async|export|interface|public|using|package|func|fn|use|for|if|SELECT|CREATE|INSERT|UPDATE|WITH|FROM|sudo|npm|npx|pip|git|cd|docker|curl|mkdir|brew)\s\S.*|(?:#|//|--)\s\S.*|#(?:!/|include).*|[{[]|[.#:*][\w-][^(=]* \{|<[!?a-z].*>)$`,
+);
+const AFTER_COLON = /^(bash|python|javascript|typescript|yaml)(?!ic|path|rc|ful)([a-z].*)$/;
 
-/** Whether a line, or any line of a text, is the warning that one assistant prints under each piece of code. */
+/** One assistant's selections have no buttons, and the language runs into the code: `bashcd src`. */
+export function runTogetherBanner(line: string, isIntroduced: boolean): Banner | null {
+	const [, language, rest] =
+		RUN_TOGETHER.exec(line) ?? (isIntroduced ? AFTER_COLON.exec(line) : null) ?? [];
+	return language && rest ? { language, labels: [], rest } : null;
+}
+
+const CAUTION =
+	/^[ \t\u00a0]{0,12}(?:Use code with caution|Verwende Code mit Vorsicht|Utilisez [lc]e code avec précaution|Usa el código con precaución|Use o código com cuidado|Usa il codice con cautela|Используйте код с осторожностью|请谨慎使用代码|コードは注意してご使用ください|코드를 사용할 때는 주의가 필요합니다|Show more lines)[.。]? ?(?:Learn more)?(?:content_copy)? ?$/m;
+
+/** Whether a line, or any line of a text, is what some assistants print under each piece of code. */
 export const isCaution = (line: string): boolean => CAUTION.test(line);

@@ -2,10 +2,10 @@ import type { Steps } from "@/src/markdown/steps";
 import { mapInSteps } from "../pacing";
 import { mapParagraphs, replaceInProse } from "../prose";
 
-const DOT_ITEM = /^([ \t>]*)([•●·‣∙◦○▪■])[ \t\u00a0]+(?=\S)/;
+const DOT_ITEM = /^([ \t>]*)([•●·‣∙◦○▪■]|o(?=\t[^\t]+$))(?:[ \t\u00a0]+|(?<=•))(?=[^\s•])/;
 const TABBED_NUMBER = /^(\t*)(\d{1,9}[.)])\t(?=[^\t]*$)/;
 const ANY_ITEM = /^\s*(?:[-*+]|\d{1,9}[.)])\s/;
-const HOLLOW_DOTS = "◦○▪■";
+const HOLLOW_DOTS = "◦○▪■o";
 /** Deep enough to nest under both "- " and "1. ". */
 const LEVEL = "   ";
 
@@ -34,7 +34,7 @@ function asList(lines: string[]): Steps<string[]> {
 }
 
 export function dotBulletsToLists(text: string): Steps<string> {
-	return mapParagraphs(text, /[•●·‣∙◦○▪■][ \t\u00a0]|\d[.)]\t/, asList);
+	return mapParagraphs(text, /•|[●·‣∙◦○▪■][ \t\u00a0]|\d[.)]\t/, asList);
 }
 
 /** Asterisks, since dashes directly under a line of text would make it a heading. */

@@ -1,6 +1,6 @@
 import type { Steps } from "@/src/markdown/steps";
 import { fenceOn, isBlank, nearestFilled, type Page, pageOf } from "../code-lines";
-import { codeLength, looksLikeCode } from "../code-or-prose";
+import { codeLength, looksLikeCode, readsAsProse } from "../code-or-prose";
 import { isPause, mapInSteps } from "../pacing";
 import { findHeaders, type Header, stretchBelow } from "../widget-headers";
 import { isCaution, saysCopy, saysCopyCode } from "../widget-words";
@@ -45,12 +45,21 @@ function opensBareCode(page: Page, header: Header, limit: number): boolean {
 	const { start, language, labels, glued } = header;
 	const { code, hasFooter } = stretchBelow(page, header, limit);
 	if (glued || (language !== null && saysCopy(labels))) return true;
+	const { lines } = page;
+	const isIntroduced =
+		saysCopyCode(labels) &&
+		/[:：]\s*$/.test(lines[nearestFilled(lines, start - 1, -1)] ?? "") &&
+		isBlank(lines[start - 1]) &&
+		!isBlank(lines[header.end]) &&
+		!readsAsProse(code[0] ?? "", "", false);
 	const hasCode =
-		hasFooter || looksLikeCode(code.find((line) => !/^(?:#|\/\/|--) /.test(line)) ?? "", language);
+		hasFooter ||
+		isIntroduced ||
+		looksLikeCode(code.find((line) => !/^(?:#|\/\/|--) /.test(line)) ?? "", language);
 	if (!hasCode) return false;
 	if (language === null) return saysCopyCode(labels) || (saysCopy(labels) && labels.length > 1);
 	// Below other code, `python` or `env` alone is a command.
-	return /^\s*$|^\s*[^\sa-z]|[.:]$/.test(page.lines[start - 1] ?? "");
+	return /^\s*$|^\s*[^\sa-z]|[.:]$/.test(lines[start - 1] ?? "");
 }
 
 function* fenceBareCode(page: Page, header: Header, limit: number): Steps<Edit | null> {

@@ -3,7 +3,8 @@ import { replaceInProse } from "../prose";
 
 // Each pattern first steps over formulas that are already between dollars.
 const BARE_DISPLAY =
-	/\$\$[^$]*\$\$|^( {0,12})\[(?: ?\n((?:[^\n[$].*\n){1,40}?) {0,12}\] ?| (.{1,1000}) \])$/gm;
+	/\$\$[^$]*\$\$|^( {0,12})\[(?: ?\n((?:(?:[^\n[$]|\[.).*\n){1,40}?) {0,12}\] ?| (.{1,1000}) \])$/gm;
+const AS_HEADING = /^(#{1,2} \[\n(?:(?:[^\n[\]].*)?\n){2,40}?)\]$/gm;
 const BARE_INLINE =
 	/\$\$[^$]*\$\$|\$[^$\n]+\$|(?<![^\s*])\(((?:[^()\n$`]|\([^()\n$`]{0,80}\)){1,200})\)/g;
 const TEX_COMMAND =
@@ -15,9 +16,24 @@ function isFormula(body: string): boolean {
 	return TEX_COMMAND.test(body) || (/=|\w[\^_][\w{]/.test(body) && !/[a-z]{4}|["']|,$/m.test(body));
 }
 
+/** The same button reads a lone `=` or `-` as a heading's underline, and writes that heading. */
+function restoreOperators(text: string): Steps<string> {
+	return replaceInProse(text, AS_HEADING, ([whole, body = ""]) => {
+		const tex = body.replace(
+			/^(#{1,2}) ((?:.+\n)+)\n/gm,
+			(_, marks, lines) => `${lines}${marks === "#" ? "=" : "-"}\n`,
+		);
+		return isFormula(tex.slice(1)) ? `${tex}]` : whole;
+	});
+}
+
+/** Its other slips: a lone `=` drawn out into an underline, and one backslash lost at a row's end. */
+const unmangled = (tex: string): string =>
+	tex.replace(/^( *[=-])[=-]{2,}$/gm, "$1").replace(/(?<!\\)\\$/gm, "\\\\");
+
 function restoreDisplays(text: string): Steps<string> {
 	return replaceInProse(text, BARE_DISPLAY, ([whole, indent, lines, line]) => {
-		if (lines && isFormula(lines)) return `${indent}$$\n${lines}${indent}$$`;
+		if (lines && isFormula(lines)) return `${indent}$$\n${unmangled(lines)}${indent}$$`;
 		return line && isFormula(line) && TEX_COMMAND.test(line) ? `${indent}$$${line}$$` : whole;
 	});
 }
@@ -25,7 +41,9 @@ function restoreDisplays(text: string): Steps<string> {
 /** One Copy button drops the backslashes from `\[ … \]` and `\( … \)`. */
 export function* restoreFormulaBrackets(text: string): Steps<string> {
 	const restored =
-		text.includes("[\n") || text.includes("[ ") ? yield* restoreDisplays(text) : text;
+		text.includes("[\n") || text.includes("[ ")
+			? yield* restoreDisplays(yield* restoreOperators(text))
+			: text;
 	const lostDisplays = restored !== text;
 	if (/\\[([]/.test(text) || !(lostDisplays || TEX_COMMAND.test(text))) return restored;
 	return yield* replaceInProse(restored, BARE_INLINE, ([whole, body = ""]) => {

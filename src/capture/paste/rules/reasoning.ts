@@ -1,7 +1,8 @@
 import type { Steps } from "@/src/markdown/steps";
 import { replaceInProse } from "../prose";
 
-const TAG = /(?:^ {1,3})?<(\/?)(?:think|thinking|thought|reasoning)>/gim;
+const TAG =
+	/(?:^ {1,3})?(?:<|◁|\[(?=\/?think\](?![([:])))(\/?)(?:think|thinking|thought|reasoning)[>▷\]]/gim;
 // Invisible characters are gone from the prose by now, so a NUL can mark each real tag.
 const OPENING = "\0(";
 const CLOSING = "\0)";
@@ -17,6 +18,12 @@ function markRealTags(text: string): Steps<string> {
 		return slash ? CLOSING : OPENING;
 	});
 }
+
+/** Reasoning that an app has folded away, and the line that stands for it. */
+const FOLDED =
+	/^(?:<details(?: type="reasoning"[^<>]{0,200}>|>\s{0,9}<summary>(?:Thinking|Thought|Reasoning)\b)[\s\S]{0,100000}?<\/details>|(?:Thought|Reasoned) for (?:a (?:few|couple of) seconds|(?:\d+ ?(?:m|s|minutes?|seconds?) ?){1,2}))\n+(?=\S)/;
+
+export const dropFoldedReasoning = (text: string): string => text.replace(FOLDED, "");
 
 const withoutGap = (text: string): string => text.replace(/^ ?\n*/, "");
 
