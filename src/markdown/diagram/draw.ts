@@ -9,6 +9,7 @@ import { forPhones, lowerToBaseline, sinkBlendedLinks } from "./for-phones";
 import { configFor, type DiagramLook, turnedToFit } from "./look";
 import { MAX_DIAGRAM_LENGTH } from "./size";
 import { mendSlips } from "./slips/mend";
+import { fromAscii } from "./slips/repair";
 
 /** Native code takes the first name only. Android maps it to its own sans-serif. */
 const FONT = "Arial, Helvetica, sans-serif";
@@ -36,7 +37,7 @@ export async function drawDiagram(source: string, look: DiagramLook): Promise<Dr
 		await yieldToScreen();
 		const { svg: markup } = mermaid.renderSync(text, options);
 		await yieldToScreen();
-		const svg = parseSvg(markup);
+		const svg = parseSvg(fromAscii(markup));
 		sinkBlendedLinks(svg);
 		lowerToBaseline(svg);
 		keepReadable(svg, look.page);

@@ -1,5 +1,5 @@
 import { FLOWCHART_REPAIRS } from "./flowchart";
-import { escaping, quoted, quoting, type Repair, replacing } from "./repair";
+import { asAscii, escaping, quoted, quoting, type Repair, replacing } from "./repair";
 
 function quoteCategories(line: string): string {
 	return line.replace(
@@ -9,7 +9,13 @@ function quoteCategories(line: string): string {
 	);
 }
 
-const asMindmapNode = (line: string): string => line.replace(/\S.*/, (text) => `[${quoted(text)}]`);
+const asMindmapNode = (line: string): string =>
+	line.replace(/^(\s*)(?!\s|\[".*"\]$)(.+)/, (_, indent, text) => `${indent}[${quoted(text)}]`);
+
+/** Quotes what stands in the last pair of square brackets. */
+const LABEL_IN_BRACKETS = quoting(/^([^[]*\[)(.*)(?=\](?:\s*@\{.*| in \w+)?\s*$)/);
+const ER_LINK = String.raw`\s+[|}o]{2}(?:--|\.\.)[|{o]{2}\s+`;
+const stateId = (name: string): string => name.replaceAll('"', "").replace(/[ ()/-]/g, "_");
 const COLONS_IN_SECTION = escaping(/:/g, /^(\s*section )(.*)/);
 
 /** For a line that Mermaid refused, by the type of diagram. */
@@ -19,24 +25,82 @@ export const REPAIRS: Record<string, Repair[]> = {
 		escaping(/(?<!#\w+);(?=.)/g, /^([^:]*:)(.*)/),
 		// Both branches of an `alt` end the same activation.
 		replacing(/^([^:]*>>?\s*)-(?=[^:]*:)|^\s*deactivate .*/, "$1"),
+		replacing(/^(\s*)(?:database|queue|boundary|control|entity|collections) /, "$1participant "),
+		replacing(/^(\s*)if /, "$1alt "),
+		replacing(/^([^:]*?)[→⟶]/, "$1->>"),
+		replacing(/^(\s*)([^:<]+?)<<?(--?)([^:>]+):/, "$1$4$3>>$2:"),
+		replacing(/^(\s*note over [^,:]+),[^:]*(,[^,:]+:)/i, "$1$2"),
+		replacing(/^\s*(?:style|classDef|class) [^:>]*(?:fill|stroke|color).*/, ""),
+		replacing(/^(\s*)end ?(?:if|alt|loop|opt|par)\s*$/, "$1end"),
+		replacing(/^[^:]*-(?:>>?|[x)])[^:]+$/, "$&: #32;"),
+		replacing(/^(\s*(?:note|title) [^:]*|\s*)(?:\/\/|# ).*/i, "$1"),
 	],
 	pie: [
+		replacing(/^((?:pie)?\s*title):/, "$1"),
+		replacing(/(?<=")\s*=/, " :"),
 		quoting(/^(\s*)(.+)(?=:)/),
 		replacing(/:\s*[$€£]?([\d.,]+)\s*%?\s*$/, ": $1"),
 		replacing(/(?<=: [\d,]+),(?=\d{3}\b)/g, ""),
 	],
 	mindmap: [asMindmapNode],
-	er: [quoting(/^([^:]*(?:--|\.\.)[^:]*:\s*)(.+)/), replacing(/\b([PFU]K) (?=[PFU]K\b)/g, "$1, ")],
+	er: [
+		quoting(/^([^:]*(?:--|\.\.)[^:]*:\s*)(.+)/),
+		replacing(new RegExp(`^[^:]*${ER_LINK}[^:]*$`), '$& : ""'),
+		quoting(new RegExp(`^(\\s*)([^\\s"][^"]*? [^"]*?)(?=${ER_LINK})`)),
+		quoting(new RegExp(`(${ER_LINK})([^\\s":]+(?: [^\\s":]+)+)(?=\\s*:)`)),
+		quoting(/^(\s*)([^\s"|]+(?: [^\s"|{]+)+)(?=\s*\{\s*$)/),
+		replacing(/\b([PFU]K) (?=[PFU]K\b)/g, "$1, "),
+		replacing(/^(\s*)(\w+): *([\w(),[\]]+)/, "$1$3 $2"),
+		replacing(/^(\s*enum)\(.*\)/i, "$1"),
+		// SQL's constraints become the attribute's comment.
+		quoting(/^(\s*[^\s"]+ +\w+ +(?:[PFU]K(?:, [PFU]K)* +)?)(?![PFU]K\b)([A-Za-z][^"{}|]*)$/),
+	],
+	stateDiagram: [
+		quoting(/^(\s*state )([^"{<]+?)(?= as \w)/),
+		(line) =>
+			line.replace(/(?<=state )\w+(?: \w+)+(?=\s*\{)/, (name) => `"${name}" as ${stateId(name)}`),
+		replacing(/(?<!-)->/, "-->"),
+	],
+	classDiagram: [
+		replacing(
+			/^(\s*)(?:(interface|enum)|(abstract)(?: class)?) (\w+)\s*\{/,
+			"$1class $4 {\n<<$2$3>>",
+		),
+		replacing(/^(\s*)(?:interface|enum|abstract class) /, "$1class "),
+		replacing(/^(\s*)class (\w+) extends (\w+)/, "$3 <|-- $2\n$1class $2"),
+		replacing(/^(\s*)class (\w+) implements (\w+)/, "$3 <|.. $2\n$1class $2"),
+		replacing(/(?<=\w)<([\w, ]+)>/g, "~$1~"),
+		replacing(/ ?\{static\}/, "$$"),
+		replacing(/ ?\{abstract\}/, "*"),
+		replacing(/ -> /, " --> "),
+		escaping(/:/g, /^([^:]*(?:--|\.\.)[^:]*:)(.*)/),
+	],
+	journey: [replacing(/^[^:]+$/, "$&: 3")],
+	gitGraph: [
+		replacing(/\b(checkout|switch|merge) master\b/, "$1 main"),
+		replacing(/\b(?:checkout -b|switch -c) /, "branch "),
+		replacing(/\b(id|tag): *([^\s"]+)/g, '$1: "$2"'),
+	],
+	packet: [quoting(/^([\s\d+-]+:\s*)(.+)/)],
+	// These steer PlantUML's layout.
+	c4: [replacing(/^\s*(?:LAYOUT_|SHOW_|Lay_|[@!]).*/, "")],
+	block: [(line) => line.replace(/(?<=\w\[)[^[\]"(][^[\]"]*(?=\])/g, quoted)],
+	kanban: [LABEL_IN_BRACKETS],
+	architecture: [LABEL_IN_BRACKETS],
+	requirement: [quoting(/^(\s*(?:id|text|type|docref):\s*)(.+)/i)],
+	sankey: [asAscii],
 	timeline: [escaping(/:(?=\S)/g, /^()(.*)/)],
 	xychart: [
 		quoting(/^(\s*title )(.+)/),
 		quoting(/^(\s*[xy]-axis )([^"[]+?)(?=\s*\[|\s+-?[\d.]+\s*-->|$)/),
 		quoteCategories,
+		(line) => (/^\s*(?:bar|line) *\[/.test(line) ? line.replace(/[%$€£]/g, "") : line),
 	],
 	quadrantChart: [
 		quoting(/^(\s*(?:quadrant-\d|[xy]-axis) )(.+?)(?=\s*-->|$)/),
 		quoting(/(-->\s*)(.+)/),
 		quoting(/^(\s*)(.+?)(?=:\s*\[)/),
+		replacing(/\b1\.0+\b/g, "1"),
 	],
 };
 
@@ -64,18 +128,20 @@ export const MISREADINGS: Record<string, Repair[]> = {
 	],
 	journey: [COLONS_IN_SECTION, escaping(/:/g, /^()(.*)(?=:\s*\d\s*:)/)],
 	timeline: [COLONS_IN_SECTION],
+	// It draws a commit's id, and never its message.
+	gitGraph: [replacing(/^(\s*commit) (?:msg: ?|-m )?(?=".*"\s*$)(?!.*id:)/, "$1 id: ")],
 };
 
 /** A state's name is one word, so one with a space or hyphen gets another, declared at the end. */
 export function declareStates(source: string): string {
 	const declarations = new Set<string>();
 	const idOf = (name: string): string => {
-		const id = name.replace(/[ -]/g, "_");
-		if (id !== name) declarations.add(`state "${name}" as ${id}`);
+		const id = stateId(name);
+		if (id !== name) declarations.add(`state ${quoted(name)} as ${id}`);
 		return id;
 	};
 	const renamed = source.replace(
-		/^([^\n:"{};%>]+)-->([^\n:"{};%>]+)(?=:|$)/gm,
+		/^([^\n:{};%>]+)-->([^\n:{};%>]+)(?=:|$)/gm,
 		(_, from, to) => `${idOf(from.trim())} --> ${idOf(to.trim())}`,
 	);
 	return [renamed, ...declarations].join("\n");

@@ -22,8 +22,16 @@ function noteAsNode(line: string): string {
 function nameSpacedNodes(line: string): string {
 	return line.replace(
 		// Hermes never matches `^\s*` as one of a lookbehind's alternatives.
-		/(?:(?<=^\s*)|(?<=[>|&]\s*|---\s*))(?!subgraph|title|note)\w+(?: \w+)+(?=\s*(?:$|;|&|[-=][-=.]))/gi,
+		/(?:(?<=^\s*)|(?<=[>|&]\s*|---\s*))(?!subgraph|title|note)[\w\u00c0-\u1fff]+(?: [\w\u00c0-\u1fff]+)+(?=\s*(?:$|;|&|[-=][-=.]))/gi,
 		(name) => `${name.replaceAll(" ", "_")}[${quoted(name)}]`,
+	);
+}
+
+/** A node that is only its label, as Graphviz writes it. */
+function nameQuotedNodes(line: string): string {
+	return line.replace(
+		/(?:(?<=^\s*)|(?<=-->\s*))"([^"]+)"(?=\s*(?:$|;|-->))/g,
+		(label, name: string) => `${name.replace(/[ -/:-@[-`{-~]/g, "_")}[${label}]`,
 	);
 }
 
@@ -40,10 +48,13 @@ export const FLOWCHART_REPAIRS: Repair[] = [
 	replacing(/^\s*(?:style|classDef|linkStyle|class|click) \w.*/, ""),
 	quoting(/^(\s*subgraph\s+)([^"[]+)$/),
 	noteAsNode,
+	replacing(/^\s*title[ :] *(\S.*)/, 'title_@{ shape: text, label: "$1" }'),
 	quoteLabels,
 	outsideQuotes(replacing(/(?:%%|\/\/|(?<=^|\s)# ).*/, "")),
 	outsideQuotes(replacing(/(?<![-.=])(?:->|[→⟶]|[—–]-?>)|-->>/g, "-->")),
 	labelAfterColon,
+	outsideQuotes(replacing(/(?<=-->[\w ,，]*\w) *[,，] *(?=\w)/g, " & ")),
+	nameQuotedNodes,
 	outsideQuotes((line) => (/[-=][-=.][->]/.test(line) ? nameSpacedNodes(line) : line)),
 	// A keyword cannot name a node. Under another name it keeps its label.
 	outsideQuotes(replacing(new RegExp(`${KEYWORD}(?=[[({])`, "g"), "$1_")),

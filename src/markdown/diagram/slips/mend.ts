@@ -1,7 +1,7 @@
 import { type Mermaid, MermaidError } from "@mermaid-js/mermaid-base";
 import { yieldToScreen } from "@/src/utils/pause";
 import { declareStates, MISREADINGS, REPAIRS } from "./by-type";
-import type { Repair } from "./repair";
+import { type Repair, replacing } from "./repair";
 import { tidySource } from "./tidy";
 
 /** Each round parses the whole source again, so a long one gets fewer. */
@@ -13,7 +13,16 @@ const MANY_FAULTS = 60;
 const MAX_LINE = 500;
 /** Settings and comments, which are left alone, or else one line. */
 const PIECE = /(^\s*---\n[\s\S]*?\n\s*---|[ \t]*%%(?:\{[\s\S]{0,2000}?\}%%|.*)|\n)|.+/g;
-const LABEL_OVER_TWO_LINES = /\[([^[\]"\n]*)\n([^[\]"\n]*\].*)/g;
+
+/** Puts a label that runs over several lines on one. */
+const OVER_SEVERAL_LINES: Record<string, Repair> = {
+	flowchart: replacing(/\[([^[\]"\n]*)\n([^[\]"\n]*\].*)/g, "[$1<br>$2\n"),
+	sequence: (source) =>
+		source.replace(
+			/^([ \t]*note [^:\n]+):?\n((?:.*\n){1,20}?)[ \t]*end note/gim,
+			(_, head, lines: string) => `${head}: ${lines.trim().replace(/\n */g, "<br>")}`,
+		),
+};
 
 /** Repairs the lines that hold one of the offsets in `faults`, or without it every line. */
 function repairLines(source: string, repairs: Repair[] = [], faults?: number[]): string {
@@ -26,14 +35,28 @@ function repairLines(source: string, repairs: Repair[] = [], faults?: number[]):
 	return mended;
 }
 
+/** A mind map that has lost its indentation hangs from its first line. */
+function underOneRoot(source: string): string {
+	return source.replace(
+		/(mindmap\s*\n)[ \t]*(.*)([\s\S]*)/,
+		(_, header, root, rest: string) => header + root + rest.replaceAll("\n", "\n  "),
+	);
+}
+
 function repairFault(
 	source: string,
 	type: string,
-	{ shortMessage, diagnostics }: MermaidError,
+	{ shortMessage, diagnostics, line = 0 }: MermaidError,
 ): string {
 	if (/^Unclosed.*Add `end`/.test(shortMessage)) return `${source}\nend`;
-	const joined =
-		type === "flowchart" ? source.replace(LABEL_OVER_TWO_LINES, "[$1<br>$2\n") : source;
+	const isStrayEnd = diagnostics.length === 1 && source.split("\n")[line - 1]?.trim() === "end";
+	if (isStrayEnd)
+		return source
+			.split("\n")
+			.map((text, at) => (at === line - 1 ? "" : text))
+			.join("\n");
+	if (type === "mindmap" && shortMessage.includes("only one root")) return underOneRoot(source);
+	const joined = OVER_SEVERAL_LINES[type]?.(source) ?? source;
 	if (joined !== source) return joined;
 	return repairLines(
 		source,

@@ -18,7 +18,15 @@ export function quoting(pattern: RegExp): Repair {
 
 /** Keeps the pattern's first group, and in its second writes each of `signs` as an entity. */
 export function escaping(signs: RegExp, pattern: RegExp): Repair {
-	const asEntity = (sign: string): string => `#${sign.charCodeAt(0)};`;
+	const asEntity = (sign: string): string => `#${sign.codePointAt(0)};`;
 	return (line: string): string =>
 		line.replace(pattern, (_, head, text) => head + text.replace(signs, asEntity));
+}
+
+/** For a type that takes no other letters. `fromAscii` puts them back into what was drawn. */
+export const asAscii: Repair = (line) =>
+	line.replace(/[^\t -~]/g, (letter) => `~u${letter.charCodeAt(0)}~`);
+
+export function fromAscii(markup: string): string {
+	return markup.replace(/~u(\d{3,5})~/g, (_, code) => String.fromCharCode(Number(code)));
 }
