@@ -17,6 +17,9 @@ const LETTER_MATCH = 1.12;
 /** How far below the baseline a formula may hang, in ems, before it would touch the next line. */
 const MAX_OVERHANG = 0.45;
 
+/** A display formula shrinks this far to be seen whole. A wider one scrolls at full size. */
+const SMALLEST_FIT = 0.7;
+
 const useFormula = slowValueHook((tex: string, display: boolean, scheme: Scheme) =>
 	formulaOf(tex, display, FORMULA_INKS[scheme]),
 );
@@ -64,8 +67,9 @@ export function Formula({
 	const drawing = outcome.value;
 	const em = fontSize * fontScale * LETTER_MATCH;
 	const line = Math.min(width, SIZE.contentWidth) - 2 * SPACE.xxl;
-	const fitting = display ? Number.POSITIVE_INFINITY : line / drawing.width;
-	const scale = paintableScale(drawing, Math.min(em / drawing.fontSize, fitting));
+	const [natural, fitting] = [em / drawing.fontSize, line / drawing.width];
+	const scrolls = display && fitting < natural * SMALLEST_FIT;
+	const scale = paintableScale(drawing, scrolls ? natural : Math.min(natural, fitting));
 	const picture = <DrawingView drawing={drawing} scale={scale} color={colors.text} />;
 	if (display) {
 		return (

@@ -40,4 +40,4 @@ export function Undrawn({ noun, source, error }: UndrawnProps): ReactNode {
 	);
 }
 
-const styles = StyleSheet.create({ undrawn: { gap: SPACE.md, padding: SPACE.md } });
+const styles = StyleSheet.create({ undrawn: { gap: SPACE.md, padding: SPACE.md, paddingTop: 0 } });

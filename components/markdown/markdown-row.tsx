@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { isProse } from "@/src/markdown/leaves";
 import { isRightToLeft } from "@/src/markdown/measures";
 import type { Row } from "@/src/markdown/rows";
@@ -69,7 +69,8 @@ export function MarkdownRow({ controls, isFirst, ...props }: MarkdownRowProps): 
 				</View>
 			</View>
 			{floatsControls && (
-				<View style={[styles.controls, { top: isBeside ? gap - CONTROLS_RISE : SPACE.xs }]}>
+				<View style={[styles.controls, isBeside ? { top: gap - CONTROLS_RISE } : styles.banner]}>
+					{!isBeside && leaf.containers.length === 0 && <View style={styles.leader} />}
 					{controls}
 				</View>
 			)}
@@ -84,5 +85,19 @@ const useStyles = themedStyles((colors) => ({
 	content: { flex: 1 },
 	underControls: { minHeight: SIZE.target - CONTROLS_RISE - SPACE.xs },
 	controls: { position: "absolute", right: 0 },
+	banner: {
+		top: SPACE.xs,
+		left: 0,
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "flex-end",
+	},
+	// Marks where the block starts, so that its controls do not float between two blocks.
+	leader: {
+		flex: 1,
+		height: StyleSheet.hairlineWidth,
+		marginRight: SPACE.sm,
+		backgroundColor: colors.rule,
+	},
 	rule: { height: 1, marginBottom: SPACE.sm, backgroundColor: colors.rule },
 }));

@@ -119,6 +119,12 @@ describe("in the reader", () => {
 		await waitFor(() => expect(lastSharedFile()).toMatchObject({ name, mimeType, text }));
 	});
 
+	test("a link's definition stands clear of a footnote", async () => {
+		showReaderBlock("prose", `One[^1] [list][l].\n\n# Notes\n\n${LINK}\n[^1]: A note.`);
+		await tap("Copy text");
+		expect(pasteboard.held.text).toBe(`One[^1] [list][l].\n\n[^1]: A note.\n\n${LINK}`);
+	});
+
 	test("a remote image gives its address, and with its caption to Share", async () => {
 		showReaderBlock("image");
 		await tap("Copy image address");

@@ -32,7 +32,9 @@ function stemOf(block: ReaderBlock, { blocks, definitions }: MarkdownDocument): 
 
 function withDefinitions(markdown: string, document: MarkdownDocument): string {
 	const definitions = definitionsUsedBy(markdown, document);
-	return definitions.length > 0 ? `${markdown}\n\n${definitions.join("\n")}` : markdown;
+	// Directly under a footnote, a link's definition would be read as more of the note.
+	const lines = definitions.map((text) => (text.startsWith("[^") ? `${text}\n` : text));
+	return lines.length > 0 ? `${markdown}\n\n${lines.join("\n").trimEnd()}` : markdown;
 }
 
 /** The table as it was written, less the indent or quote marks of what it stands in. */
