@@ -147,6 +147,20 @@ test("typing is saved at once on leaving, and before Copy all", async ({ page })
 	await expect.poll(() => readClipboard(page)).toMatch(/^# Shopping\s+Milk and eggs/);
 });
 
+test("a browser asks before it closes on typing that is not saved yet", async ({ page }) => {
+	const asksOnClosing = () =>
+		page.evaluate(() => !dispatchEvent(new Event("beforeunload", { cancelable: true })));
+	await page.evaluate(() => {
+		navigator.storage.estimate = async () => ({ quota: 1, usage: 0 });
+	});
+	await page.getByRole("textbox", { name: "Title" }).fill("Plans");
+	expect(await asksOnClosing()).toBe(true);
+	await expect(page.getByRole("alert")).toContainText("Not enough storage");
+	await page.evaluate(() => Reflect.deleteProperty(navigator.storage, "estimate"));
+	await button(page, "Save again").click();
+	await expect.poll(asksOnClosing).toBe(false);
+});
+
 test("a new notebook that is left empty leaves no entry", async ({ page }) => {
 	await button(page, "Back").click();
 	await newNotebook(page);

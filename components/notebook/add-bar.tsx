@@ -5,7 +5,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Menu, type MenuItem } from "@/components/ui/menu";
 import { Notice } from "@/components/ui/notice";
 import { Progress } from "@/components/ui/progress";
-import type { BlockAdder } from "@/src/actions/notebook-adding";
+import { awaitsRetry, type BlockAdder } from "@/src/actions/notebook-adding";
 import { SPACE } from "@/theme/sizes";
 import { PermissionNotice } from "./permission-notice";
 import { PinSheet } from "./pin-sheet";
@@ -40,7 +40,7 @@ export function AddBar({ adder, isEditing, onEdit, children }: AddBarProps): Rea
 		stopEditing();
 		setChoosing(true);
 	}
-	const isFree = adding.step !== "recording" && adding.step !== "working";
+	const isFree = adding.step !== "recording" && adding.step !== "working" && !awaitsRetry(adding);
 
 	return (
 		<View style={styles.bar}>
@@ -52,7 +52,12 @@ export function AddBar({ adder, isEditing, onEdit, children }: AddBarProps): Rea
 				{adding.step === "failed" && (
 					<Notice tone="danger" message={adding.message}>
 						{adding.retry && <Button small label="Try again" onPress={adding.retry} />}
-						<Button small variant="outline" label="Dismiss" onPress={adder.dismiss} />
+						<Button
+							small
+							variant="outline"
+							label={adding.retry ? "Discard" : "Dismiss"}
+							onPress={adder.dismiss}
+						/>
 					</Notice>
 				)}
 				{adding.step === "recording" && <RecordingBar recording={adding.recording} />}

@@ -4,7 +4,7 @@ import { LeaveGuard } from "@/components/ui/leave-guard";
 import { Notice } from "@/components/ui/notice";
 import { useBrowserExits } from "@/components/ui/use-browser-exits";
 import { useTyping } from "@/hooks/use-notebook-editor";
-import type { BlockAdder } from "@/src/actions/notebook-adding";
+import { awaitsRetry, type BlockAdder } from "@/src/actions/notebook-adding";
 import type { NotebookEditor } from "@/src/actions/notebook-editor";
 
 interface SaveFailureProps {
@@ -16,13 +16,12 @@ interface SaveFailureProps {
 export function SaveFailure({ editor, adder }: SaveFailureProps): ReactNode {
 	const failure = useTyping(editor, (typing) => typing.failure);
 	const adding = useSyncExternalStore(adder.state.subscribe, adder.state.get);
-	const awaitsRetry = adding.step === "failed" && adding.retry !== undefined;
 	// A closing tab does not wait for the save that its closing starts.
 	useBrowserExits(useTyping(editor, ({ isSaved }) => !isSaved));
 	return (
 		<>
 			<LeaveGuard
-				when={failure !== null || awaitsRetry}
+				when={failure !== null || awaitsRetry(adding)}
 				title="Leave without saving?"
 				message={`What you ${failure ? "typed" : "added"} last could not be saved.`}
 			/>

@@ -29,6 +29,11 @@ export type Adding =
 	| { step: "refused"; permission: Permission }
 	| { step: "failed"; message: string; retry?: () => void };
 
+/** Whether a recording or pin is held only by the offer to try saving it again. */
+export function awaitsRetry(adding: Adding): boolean {
+	return adding.step === "failed" && adding.retry !== undefined;
+}
+
 /** The "+" of a notebook page. No call rejects: each outcome is a step in `state`. */
 export interface BlockAdder {
 	state: Signal<Adding>;

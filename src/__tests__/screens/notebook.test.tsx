@@ -111,6 +111,7 @@ test("a recording that could not be saved is not left behind without a question"
 	disk.freeBytes = 0;
 	await tap("Stop recording");
 	await seen(/Not enough storage/);
+	expect(screen.queryByRole("button", { name: "Add block" })).toBeNull();
 	await tap("Back");
 	await tap("Keep editing");
 	disk.freeBytes = 2 ** 32;
