@@ -13,16 +13,22 @@ interface OpenOptions {
 export async function openDatabaseAsync(name: string, options: OpenOptions, directory: string) {
 	const driver = nodeDriver(`${fileURLToPath(directory)}/${name}`);
 	const isIgnored = (sql: string) => !build.hasCipher && /^PRAGMA (key|cipher_)/.test(sql);
+	let hasMetDamage = false;
+	/** The phone's SQLCipher is older than Node's, and has its own words for a damaged page. */
+	function reworded(error: Error): never {
+		hasMetDamage ||= /malformed|logic error/.test(error.message);
+		throw hasMetDamage ? new Error("out of memory") : error;
+	}
 	return {
 		async execAsync(script: string) {
-			if (!isIgnored(script)) await driver.exec(script);
+			if (!isIgnored(script)) await driver.exec(script).catch(reworded);
 		},
 		async getAllAsync(sql: string, params: SqlValue[]) {
 			// Text crosses into SQLite as a C string.
 			const bound = params.map((value) =>
 				typeof value === "string" ? value.split("\0")[0] : value,
 			);
-			return isIgnored(sql) ? [] : driver.all(sql, bound);
+			return isIgnored(sql) ? [] : driver.all(sql, bound).catch(reworded);
 		},
 		async closeAsync() {
 			if (options.finalizeUnusedStatementsBeforeClosing !== false) {

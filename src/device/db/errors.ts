@@ -15,9 +15,12 @@ export class DatabaseDamaged extends OwnerError {
 	}
 }
 
-/** SQLCipher reports a page that fails authentication as a bare "logic error". */
+/**
+ * SQLCipher reports a page that fails authentication as a bare "logic error", and in the
+ * phone's version as "out of memory".
+ */
 const DAMAGE =
-	/image is malformed|malformed database|not a database|SQL logic error|vtable constructor failed|fts5: (corrupt|missing)/;
+	/image is malformed|malformed database|not a database|SQL logic error|out of memory|vtable constructor failed|fts5: (corrupt|missing)/;
 
 /** The three engines share SQLite's wording of errors, and no codes. */
 export function explained(error: unknown): unknown {
