@@ -55,7 +55,10 @@ const TRIALS: Record<InputKind, (input: Input, library: Library) => Promise<unkn
 		await savePaste(library, { ...cleaned, source: "AI chat" });
 	},
 	page: async ({ text }) =>
-		read(readDownload(utf8fromStringLoose(text), "text/html", "https://example.org/a").markdown),
+		read(
+			finish(readDownload(utf8fromStringLoose(text), "text/html", "https://example.org/a"))
+				.markdown,
+		),
 	markdown: ({ text }) => read(text),
 	async query({ text }, library) {
 		const { items } = await searchLibrary(library, { query: text });

@@ -3,12 +3,12 @@ import { stripTracking } from "@/src/capture/links";
 import { readDownload } from "@/src/capture/read-download";
 import type { WebPage } from "@/src/device/web-page/contract";
 import { hostOf } from "@/src/markdown/addresses";
+import { finishBetweenFrames } from "@/src/markdown/steps";
 import { cleanTitle } from "@/src/stores/labels";
 import type { Library } from "@/src/stores/library";
 import type { Entry, EntrySummary } from "@/src/types/entry";
 import type { Job } from "@/src/types/job";
 import { Cancelled, messageFor } from "@/src/utils/errors";
-import { yieldToScreen } from "@/src/utils/pause";
 import { downloadPage, FetchFailed } from "./download-page";
 import { createEntry, type EntryChange, findByUrl, getEntry, reviseEntry } from "./entries";
 
@@ -50,11 +50,9 @@ export function saveLink(library: Library, url: string, remark: string | null): 
 async function fetchContent(webPage: WebPage, url: string, job: Job): Promise<EntryChange> {
 	const { bytes, contentType, url: finalUrl } = await downloadPage(webPage, url, job);
 	if (!bytes) return { failureReason: "This link leads to a file, so only the link was kept." };
-	await yieldToScreen();
-	const { title, byline, description, markdown, outcome } = readDownload(
-		bytes,
-		contentType,
-		finalUrl,
+	const { title, byline, description, markdown, outcome } = await finishBetweenFrames(
+		readDownload(bytes, contentType, finalUrl),
+		job.signal,
 	);
 	if (outcome === "article") return { kind: "article", title, byline, bodyMd: markdown };
 	return {

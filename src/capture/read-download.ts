@@ -1,5 +1,6 @@
+import type { Steps } from "@/src/markdown/steps";
 import { decodePage } from "./article/decode";
-import { type Article, extractArticle } from "./article/extract";
+import { type Article, extractInSteps } from "./article/extract";
 import { fence } from "./html/code";
 import { textToMarkdown } from "./html/escape";
 import { titleOf } from "./title";
@@ -23,9 +24,14 @@ function readText(text: string, isMarkdown: boolean): Article {
 }
 
 /** What a fetched web page or text file holds. Throws `OwnerError` past the nesting limit. */
-export function readDownload(bytes: Uint8Array, contentType: string | null, url: string): Article {
+export function* readDownload(
+	bytes: Uint8Array,
+	contentType: string | null,
+	url: string,
+): Steps<Article> {
 	const text = decodePage(bytes, contentType);
-	if (!contentType || /html/i.test(contentType) || !text.trim()) return extractArticle(text, url);
+	if (!contentType || /html/i.test(contentType) || !text.trim())
+		return yield* extractInSteps(text, url);
 	// Code hosts serve Markdown files as plain text.
 	const isMarkdown = /markdown/i.test(contentType) || /^[^?#]*\.(md|markdown)([?#]|$)/i.test(url);
 	return readText(text.replace(/\r\n?/g, "\n"), isMarkdown);

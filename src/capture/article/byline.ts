@@ -17,6 +17,9 @@ const MAX_LABEL_LENGTH = 60;
 const AUTHOR_CLASS = /author|byline|user-?_?name|creator|autor|auteur/i;
 const INTRODUCTION =
 	/^(?:(?:written|posted|published|text|words|about|the) ){0,2}(?:by|von|por|par|door|author|autor)\b:?\s*/i;
+/** What stands beside a name, and is none. */
+const CAPTION =
+	/\b(?:author|auteur|autor|publisher|starter|posted|edited|updated)\b|:$|(?:^| )(?:on|at|in|am|vom|le|el)$/i;
 const TYPED_BYLINE = /^(?:By|Von|Por|Par) [A-ZÀ-Þ]\S* [A-ZÀ-Þ].*[^.:]$/;
 
 /** The author that the page declares, or else the one that it shows near the title. */
@@ -25,6 +28,7 @@ export function findByline(root: Tag, heading: Tag | undefined, metadata: Metada
 	if (
 		/^[^,]/.test(declared) &&
 		declared !== metadata.siteName &&
+		!CAPTION.test(declared) &&
 		declared.length <= MAX_BYLINE_LENGTH
 	) {
 		return declared;
@@ -65,7 +69,8 @@ export function isName(label: string): boolean {
 		/[^\d\s#.,:/-]/.test(label) &&
 		!/^[A-Z]{2}$/.test(label) &&
 		label.split(" ").length <= 7 &&
-		!DATE.test(label)
+		!DATE.test(label) &&
+		!CAPTION.test(label)
 	);
 }
 

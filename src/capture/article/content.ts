@@ -1,8 +1,12 @@
-import { ancestorsOf, erase, type HtmlNode, type Tag } from "../html/tree";
+import { ancestorsOf, erase, type HtmlNode, hasClass, type Tag, wordsOf } from "../html/tree";
+import { Furniture } from "./furniture";
 import { findLead } from "./lead";
 import { findMainPart } from "./main-part";
-import { prune, pruneFurniture } from "./prune";
-import { type Part, survey } from "./survey";
+import { type Part, partsAround, proseBetween, weigh } from "./part";
+import { cleanPosts } from "./post";
+import { prune } from "./prune";
+import { findMisnamedBody, findReplies, MIN_BODY_LENGTH, markTeasers } from "./shapes";
+import { survey } from "./survey";
 import { findPosts, postNodes } from "./thread";
 import { trimEdges } from "./trim";
 
@@ -13,6 +17,14 @@ interface Page {
 	title: string;
 	heading: Tag | undefined;
 	description: string;
+	/** Whether it says that it is a discussion. */
+	isThread: boolean;
+}
+
+/** `top` is the part that shows the title. */
+interface Surveyed {
+	parts: [Part, ...Part[]];
+	top: Part | undefined;
 }
 
 interface Content {
@@ -25,9 +37,46 @@ interface Content {
 
 const MIN_OPENING_LENGTH = 80;
 
-/** The page's article, without its title. */
-export function articleContent(page: Page): Content {
-	const { parts, top } = surveyPage(page, false);
+/** The page's article or its thread of posts, without the title. */
+export function findContent(page: Page): Content {
+	const declared = page.isThread && threadContent(page);
+	if (declared) return declared;
+	const surveyed = surveyPage(page, page.isThread);
+	const { parts, top } = surveyed;
+	const replies = findReplies(parts, top);
+	for (const reply of replies) reply.shape = "reply";
+	pardonBody(surveyed);
+
+	// Replies are comments only when there is a text above them to comment on.
+	const [first] = replies;
+	if (first && proseBetween(parts, top?.end ?? 0, first.order) < MIN_BODY_LENGTH) {
+		const said = replies.reduce((sum, { text, links }) => sum + text - links, 0);
+		const thread = said > proseBetween(parts, first.order, parts.length) && threadContent(page);
+		if (thread) return thread;
+		for (const reply of replies) reply.shape = null;
+		pardonBody(surveyed);
+	}
+	return articleContent(page, surveyed);
+}
+
+function surveyPage({ root, url, heading }: Page, keepsComments: boolean): Surveyed {
+	const aroundTitle = new Set(heading ? [heading, ...ancestorsOf(heading)] : []);
+	const parts = survey(root, { url, aroundTitle, keepsComments });
+	const top = parts.find(({ tag }) => tag === heading);
+	markTeasers(parts, top);
+	return { parts, top };
+}
+
+/** Weighs the page so that no name can set its main text aside. */
+function pardonBody({ parts, top }: Surveyed): void {
+	weigh(parts[0]);
+	const body = top && findMisnamedBody(parts, top);
+	if (!body) return;
+	for (const part of partsAround(body)) part.furniture = Furniture.none;
+	weigh(parts[0]);
+}
+
+function articleContent(page: Page, { parts, top }: Surveyed): Content {
 	const main = findMainPart(parts, top) ?? parts[0];
 	trimEdges(prune(main), main, top, page.title);
 	const lead = top ? findLead(parts, top, main, page.description) : [];
@@ -35,33 +84,30 @@ export function articleContent(page: Page): Content {
 	return { nodes: [...lead, main.tag], main };
 }
 
-/** The posts of a thread, or undefined when none are found. */
-export function threadContent(page: Page): Content | undefined {
+function threadContent(page: Page): Content | undefined {
 	const { parts, top } = surveyPage(page, true);
-	const posts = findPosts(parts);
+	weigh(parts[0]);
+	const posts = findPosts(parts, top);
 	const [first] = posts;
 	if (!first) return undefined;
-	for (const { body } of posts) pruneFurniture(body);
+	cleanPosts(posts.map(({ body }) => body));
 	if (page.heading) erase(page.heading);
 	const nodes = posts.flatMap(postNodes);
 
 	// The opening post may be built unlike the replies.
 	const start = first.frame.order;
 	const above = parts.slice(top?.end ?? start, start).filter(({ end }) => end <= start);
-	const opening = findMainPart(above, top);
-	if (!opening || opening.prose * opening.trust < MIN_OPENING_LENGTH) {
+	const opening = findMainPart(above, undefined);
+	if (!opening || !readsAsPost(opening)) {
 		return { nodes, main: first.body, author: first.author };
 	}
 	prune(opening);
 	return { nodes: [opening.tag, ...nodes], main: opening };
 }
 
-/** `top` is the part that shows the title. */
-function surveyPage(
-	{ root, url, heading }: Page,
-	keepsComments: boolean,
-): { parts: [Part, ...Part[]]; top: Part | undefined } {
-	const aroundTitle = new Set(heading ? [heading, ...ancestorsOf(heading)] : []);
-	const parts = survey(root, { url, aroundTitle, keepsComments });
-	return { parts, top: parts.find(({ tag }) => tag === heading) };
+/** Above a thread also stand its figures, and notices to guests. */
+function readsAsPost({ tag, prose, trust }: Part): boolean {
+	if (prose * trust < MIN_OPENING_LENGTH || hasClass(tag, /notice|alert|announce|rules/i))
+		return false;
+	return /[.?!。？](?: |$)/.test(wordsOf(tag));
 }

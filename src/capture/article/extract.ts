@@ -1,12 +1,13 @@
+import { finish, type Steps } from "@/src/markdown/steps";
 import { simplify } from "../html/simplify";
-import { createTag, parseHtml, wordsOf } from "../html/tree";
+import { createTag, parseHtml, parseInSteps, type Tag, wordsOf } from "../html/tree";
 import { writeMarkdown } from "../html/writer";
 import { findByline } from "./byline";
-import { articleContent, threadContent } from "./content";
+import { findContent } from "./content";
 import { findHeadline } from "./headline";
 import { readMetadata } from "./metadata";
 import { placeStreamedParts } from "./streamed";
-import { isThread } from "./thread";
+import { callsItselfThread } from "./thread";
 import { isWall, speaksAsWall } from "./walls";
 
 export interface Article {
@@ -24,21 +25,31 @@ const MIN_ARTICLE_LENGTH = 200;
 
 /** Reads a page fetched from `url`. Throws `OwnerError` past the nesting limit. */
 export function extractArticle(html: string, url: string): Article {
-	const root = parseHtml(html);
+	return finish(extractInSteps(html, url));
+}
+
+export function* extractInSteps(html: string, url: string): Steps<Article> {
+	const root = yield* parseInSteps(html);
 	const metadata = readMetadata(root, url);
-	const mayBeThread = isThread(root, metadata.types, url);
+	const isThread = callsItselfThread(root, metadata.types, url);
 	if (html.includes('<template id="')) placeStreamedParts(root);
+	yield;
 	const footnotes = simplify(root);
+	yield;
 	const { title, heading } = findHeadline(root, metadata, url);
 	const pageByline = findByline(root, heading, metadata);
-	const page = { root, url, title, heading, description: metadata.description };
-	const { nodes, main, author } = (mayBeThread && threadContent(page)) || articleContent(page);
+	const page = { root, url, title, heading, description: metadata.description, isThread };
+	const { nodes, main, author } = findContent(page);
+	yield;
 
+	const shown = createTag("div", nodes);
+	const shownText = wordsOf(shown);
+	const declared = declaredBody(metadata.body, shownText.length * 2);
+	const text = declared ? wordsOf(declared) : shownText;
 	const byline = (metadata.author ? pageByline : author) || pageByline || null;
 	const about = { title, byline, description: metadata.description || null };
-	const text = wordsOf(createTag("div", nodes));
 	const isSigned = byline !== null || metadata.isArticle;
-	if (isWall({ html, text, main, hasHeading: heading !== undefined, isSigned })) {
+	if (!declared && isWall({ html, text, main, hasHeading: heading !== undefined, isSigned })) {
 		return {
 			...about,
 			title: speaksAsWall(title) ? "" : title,
@@ -46,9 +57,18 @@ export function extractArticle(html: string, url: string): Article {
 			outcome: metadata.isPlayer ? "short" : "blocked",
 		};
 	}
+	yield;
 	return {
 		...about,
-		markdown: writeMarkdown(nodes, footnotes, metadata.baseUrl),
+		markdown: writeMarkdown([declared ?? shown], footnotes, metadata.baseUrl),
 		outcome: text.length < MIN_ARTICLE_LENGTH ? "short" : "article",
 	};
+}
+
+/** A page that leaves its text to a script may still give it whole in its linked data. */
+function declaredBody(body: string, longerThan: number): Tag | undefined {
+	if (body.length <= longerThan) return undefined;
+	const root = parseHtml(/<\/p>/.test(body) ? body : body.replaceAll("\n", "<br><br>"));
+	simplify(root);
+	return root.textLength > longerThan ? root : undefined;
 }

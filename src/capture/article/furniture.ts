@@ -20,19 +20,28 @@ const SUSPECT_TAGS = names("aside form header menu label");
 const CERTAIN_ROLES = names("navigation contentinfo search dialog alertdialog menu menubar");
 const LIKELY_ROLES = names("banner complementary toolbar");
 
-const COMMENT_WORDS = names("comment comments commentlist disqus kommentar kommentare comentarios");
+/** An opinion piece is a commentary, or a single Kommentar. */
+const COMMENTS = /\bcomment(?!ary|ator)|comments\b|disqus|kommentare|comentarios|komentarz/;
 const CONSENT_WORDS = names("cookie cookies consent gdpr onetrust");
 
 const LIKELY_WORDS = names(`
-	ad ads advert advertisement advertising adsense sponsor sponsored promo promotion
-	related recommended recommendations recirculation recirc trending popular outbrain taboola teaser
-	share sharing sharedaddy newsletter subscribe subscription signup optin cta donate
-	modal popup login respond
-	nav navbar navigation breadcrumb breadcrumbs pagination pager toc sidebar footer
-	byline bio signature nocontent noprint editsection`);
+	ad ads adsense promo promotion trending popular outbrain taboola optin cta donate
+	modal popup login respond nav navbar pager toc bio signature nocontent noprint editsection`);
+
+/** These are also found run together with other words, as in `relatedposts`. */
+const LIKELY_STEMS = new RegExp(
+	[
+		"advert|sponsor|werbung|publicid|reklam",
+		"related|recommend|recirc|readmore|verwandt|relacionad|polecan",
+		"shar(?:e(?!d\\b|hold|point)|ing)|partag|compartir",
+		"newsletter|subscri(?:be|ption)|signup",
+		"navigation|breadcrumb|pagination|sidebar|footer",
+		"byline|postmeta|author ?(?:box|bio|info|card)",
+	].join("|"),
+);
 
 const SUSPECT_WORDS = names(`
-	author meta metadata date time timestamp dateline published tags tag category categories social
+	author autor auteur teaser meta metadata date time timestamp dateline published tags tag category categories social
 	menu toolbar tools actions widget banner header rating feedback print more next prev previous
 	video player gallery caption credit copyright disclaimer skip search expand`);
 
@@ -60,7 +69,8 @@ export function furnitureJudge(keepsComments: boolean): (tag: Tag) => FurnitureL
 
 function labelOf({ name, attributes: { class: classes = "", id, itemprop } }: Tag): string {
 	// The id of a section or a heading is made from its title.
-	const isChosen = id && id.length < 30 && !/^(?:section|h\d)$/.test(name);
+	const isChosen =
+		id && id.length < 30 && !/^(?:section|dt|h\d)$/.test(name) && classes !== "section";
 	return classes + (isChosen ? ` ${id}` : "") + (itemprop ? ` ${itemprop}` : "");
 }
 
@@ -72,9 +82,10 @@ function judgeLabel(label: string, keepsComments: boolean): FurnitureLevel | und
 		.replace(/([a-z])([A-Z])/g, "$1 $2")
 		.toLowerCase()
 		.split(/[^a-z]+/);
+	const phrase = words.join(" ");
 	const has = (list: Set<string>): boolean => words.some((word) => list.has(word));
-	if (has(CONSENT_WORDS) || (!keepsComments && has(COMMENT_WORDS))) return Furniture.certain;
-	if (has(LIKELY_WORDS)) return Furniture.likely;
+	if (has(CONSENT_WORDS) || (!keepsComments && COMMENTS.test(phrase))) return Furniture.certain;
+	if (has(LIKELY_WORDS) || LIKELY_STEMS.test(phrase)) return Furniture.likely;
 	if (has(SUSPECT_WORDS)) return Furniture.suspect;
 	return has(NOTE_WORDS) ? Furniture.none : undefined;
 }

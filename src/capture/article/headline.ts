@@ -1,4 +1,4 @@
-import { findTags, HEADINGS, hasClass, lineOf, type Tag } from "../html/tree";
+import { findTag, findTags, HEADINGS, hasClass, lineOf, type Tag } from "../html/tree";
 import type { Metadata } from "./metadata";
 
 interface Headline {
@@ -20,7 +20,7 @@ export function findHeadline(root: Tag, metadata: Metadata, url: string): Headli
 	const headings = findTags(root, isHeadline)
 		.filter(({ textLength }) => textLength > 0 && textLength < MAX_HEADING_LENGTH)
 		.slice(0, 200)
-		.filter((heading) => !isSiteName(lineOf(heading), site));
+		.filter((heading) => !isSiteName(lineOf(heading), site) && !findTag(heading, leadsHome));
 	const keys = titles.map(keyOf);
 	const confirmed = headings.filter((heading) => {
 		const key = keyOf(lineOf(heading));
@@ -49,6 +49,10 @@ export function findHeadline(root: Tag, metadata: Metadata, url: string): Headli
 	const [title = ""] = titles;
 	const isUncut = titles.length === 1 && title === metadata.titles[0];
 	return { title: isUncut ? title.replace(NAME_AFTER_DASH, "") : title, heading: undefined };
+}
+
+function leadsHome({ attributes: { href = "" } }: Tag): boolean {
+	return /^(?:\/|(?:https?:)?\/\/[^/?]+\/?)$/.test(href);
 }
 
 function isHeadline(tag: Tag): boolean {

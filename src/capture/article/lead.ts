@@ -1,13 +1,13 @@
 import { createTag, findTag, hasClass, lineOf, type Tag, textOf } from "../html/tree";
 import { Furniture } from "./furniture";
 import { keyOf } from "./headline";
-import { contains, isSetAside, type Part } from "./survey";
+import { contains, isSetAside, type Part } from "./part";
 
 const MIN_LEAD_LENGTH = 70;
 /** Further from the title than this many parts, text belongs to something else. */
 const MAX_DISTANCE = 150;
 const LEAD_CLASS =
-	/sub-?_?(?:title|head)|standfirst|\bde?c?k\b|\blead\b|summary|intro|chapo|vorspann/i;
+	/sub-?_?(?:title|head)|standfirst|\bde?c?k\b|\blead\b|summary|intro|teaser|bajada|chapo|vorspann/i;
 const KEY_LENGTH = 60;
 
 /** The opening paragraphs and picture, which pages often set apart between the title and the body. */
@@ -40,7 +40,7 @@ export function findLead(parts: Part[], top: Part, main: Part, description: stri
 }
 
 function isAside(part: Part): boolean {
-	const isHeader = part.tag.name === "header" || hasClass(part.tag, /head/i);
+	const isHeader = part.tag.name === "header" || hasClass(part.tag, /head|teaser/i);
 	return isSetAside(part) || (part.furniture === Furniture.suspect && !isHeader);
 }
 

@@ -1,39 +1,62 @@
-import { hasClass, names, type Tag } from "../html/tree";
-import { isSetAside, type Part } from "./survey";
+import { findTag, hasClass, names, type Tag } from "../html/tree";
+import { contains, heaviestIn, LONG_LINE, type Part, partsAround } from "./part";
 
 const BODY_CLASS =
 	/(?:article|entry|post|story|blog|news)[-_]*(?:body|content|text)|markdown|\bprose\b/i;
 /** What is only ever a piece of an article. */
 const PIECES = names("p pre ul ol li dl dd blockquote");
+const MIN_FRAME_PROSE = 400;
 
-/** The part that holds the article: the most prose for the least noise. */
-export function findMainPart(parts: Part[], heading: Part | undefined): Part | undefined {
+/** The part that holds the article. `top` is the part that shows the title. */
+export function findMainPart(parts: Part[], top: Part | undefined): Part | undefined {
+	const best = bestOf(parts, top);
+	if (!best) return undefined;
+	// The search stays within the `article` or `main` around the title, if that has its share of text.
+	const least = Math.max(MIN_FRAME_PROSE, best.prose * 0.15);
+	const frame = top && partsAround(top).find((part) => part.prose >= least && isFrame(part));
+	const framed =
+		frame &&
+		bestOf(
+			parts.filter((part) => contains(frame, part)),
+			top,
+		);
+	return narrow(framed ?? best, top);
+}
+
+/** The most prose for the least noise. */
+function bestOf(parts: Part[], top: Part | undefined): Part | undefined {
 	let best: Part | undefined;
 	let bestScore = 0;
 	for (const part of parts) {
-		const isAboveTitle = heading !== undefined && part.end <= heading.order;
-		const score = part.trust * (isAboveTitle ? 0.5 : 1) * (part.prose - part.noise * 0.5);
+		const isAboveTitle = top !== undefined && part.end <= top.order;
+		const worth = part.prose - Math.min(part.noise * 0.5, part.prose * 0.99);
+		const score = part.trust * (isAboveTitle ? 0.5 : 1) * worth;
 		if (score > bestScore && !PIECES.has(part.tag.name)) [best, bestScore] = [part, score];
 	}
-	return best && narrow(best);
+	return best;
 }
 
 /** Steps inwards while what is left behind is little, and unlike the article. */
-function narrow(outer: Part): Part {
+function narrow(outer: Part, top: Part | undefined): Part {
 	let main = outer;
-	for (let part = outer; part.children.length > 0; ) {
-		const inner = part.children.reduce((a, b) => (weightOf(b) > weightOf(a) ? b : a));
-		if (inner.prose <= outer.prose * 0.55 || PIECES.has(inner.tag.name) || isSetAside(inner)) break;
-		if (continuesBeside(inner, part)) break;
-		const isNamed = isNamedBody(inner.tag);
-		if (isNamed || inner.prose >= main.prose * (isNamedBody(main.tag) ? 0.95 : 0.8)) main = inner;
-		part = inner;
+	for (let inner = heaviestIn(outer); inner; inner = heaviestIn(inner)) {
+		if (inner.prose <= outer.prose * 0.55 || PIECES.has(inner.tag.name)) break;
+		if (continuesBeside(inner, top)) break;
+		const least = main.prose * (isNamedBody(main.tag) ? 0.95 : 0.8);
+		if (isNamedBody(inner.tag) || inner.prose >= least) main = inner;
 	}
 	return main;
 }
 
-function weightOf(part: Part): number {
-	return isSetAside(part) ? 0 : part.prose;
+function isFrame({ tag, parent, order }: Part): boolean {
+	if (tag.name !== "article") return tag.name === "main" || hasClass(tag, /\bhentry\b/);
+	// Some pages make each section an `article`. One with a title of its own is another story.
+	const isSection = (other: Part): boolean =>
+		other.order > order &&
+		!other.shape &&
+		kindOf(other.tag) === kindOf(tag) &&
+		!findTag(other.tag, ({ name }) => name === "h1");
+	return !parent?.children.some(isSection);
 }
 
 function isNamedBody(tag: Tag): boolean {
@@ -42,26 +65,35 @@ function isNamedBody(tag: Tag): boolean {
 	);
 }
 
-/** Plain paragraphs, code or a twin section beside a part are more of the same article. */
-function continuesBeside(inner: Part, parent: Part): boolean {
-	if (parent.ownText >= 200) return true;
-	return parent.children.some((other) => {
-		if (other === inner || other.furniture || other.isTeaser) return false;
+/** Whether more of the same article stands beside a part. */
+function continuesBeside(inner: Part, top: Part | undefined): boolean {
+	const { ownText = 0, children = [] } = inner.parent ?? {};
+	if (ownText >= 200) return true;
+	return children.some((other) => {
+		if (other === inner || other.furniture || other.shape) return false;
 		const { name, attributes } = other.tag;
 		if (/^(?:h[2-6]|pre)$/.test(name) && inner.tag.name === "table") return true;
-		if (other.prose < 80 || other.noise > other.prose / 4) return false;
-		if (
-			other.order > inner.order &&
-			other.linkedHeading === false &&
-			other.noise === 0 &&
-			!isNamedBody(inner.tag)
-		)
-			return true;
+		const isBefore = top !== undefined && other.order > top.order && other.order < inner.order;
+		if (isBefore && other.noise < other.prose && findTag(other.tag, isExhibit, 3)) return true;
+		if (other.prose < LONG_LINE || other.noise > other.prose / 4) return false;
+		if (other.order > inner.order && other.noise === 0) {
+			if (other.opening === "heading" && !isNamedBody(inner.tag)) return true;
+			if (other.prose > other.text * 0.9 && paragraphsIn(other) >= 2) return true;
+		}
 		if (name === "pre" || (name === "p" && !attributes.class)) return true;
 		return (
 			kindOf(other.tag) === kindOf(inner.tag) && (attributes.class !== undefined || name !== "div")
 		);
 	});
+}
+
+function isExhibit({ name }: Tag): boolean {
+	return name === "table" || name === "pre";
+}
+
+function paragraphsIn({ tag, ownProse, children }: Part): number {
+	const own = tag.name === "p" && ownProse >= LONG_LINE ? 1 : 0;
+	return children.reduce((sum, child) => sum + paragraphsIn(child), own);
 }
 
 /** Tags of one kind share their name and their first class. */

@@ -10,6 +10,8 @@ export interface Metadata {
 	author: string;
 	description: string;
 	baseUrl: string;
+	/** The article's text as it is given to search engines. It may hold markup. */
+	body: string;
 	/** Its schema.org types. */
 	types: string[];
 	/** Whether it calls itself an article. */
@@ -56,6 +58,7 @@ export function readMetadata(root: Tag, url: string): Metadata {
 		description:
 			all("og:description", "description", "twitter:description")[0] ?? plain(work.description),
 		baseUrl: resolveAddress(meta.get("<base>") ?? url, url) ?? url,
+		body: typeof work.articleBody === "string" ? work.articleBody : "",
 		isArticle: meta.get("og:type") === "article" || /Article|Posting/.test(String(work["@type"])),
 		isPlayer:
 			/^(?:video|music)/.test(meta.get("og:type") ?? "") || meta.get("twitter:card") === "player",
@@ -66,7 +69,7 @@ export function readMetadata(root: Tag, url: string): Metadata {
 function thingsIn(json: string): Thing[] {
 	if (json.length > MAX_LINKED_DATA_LENGTH) return [];
 	try {
-		const things = asThings(JSON.parse(json.replace(/[\n\t]/g, " ")));
+		const things = asThings(JSON.parse(json.replace(/[\n\r\t]/g, " ")));
 		return things.flatMap((thing) => [
 			thing,
 			...asThings(thing["@graph"]),

@@ -8,8 +8,8 @@ import {
 	type Tag,
 } from "../html/tree";
 import { findAuthor, isName, labelsIn } from "./byline";
-import { DATE } from "./furniture";
-import type { Part } from "./survey";
+import type { Part } from "./part";
+import { STAMP } from "./survey";
 
 interface Post {
 	body: Part;
@@ -27,11 +27,11 @@ interface Kind {
 
 const THREAD_TYPE = /DiscussionForumPosting|QAPage/;
 const THREAD_ADDRESS =
-	/\/\/(?:forums?|discuss\w*|boards?)\.|\/(?:forums?|threads?|discussions?)\/|(?:view|show)(?:topic|thread)|\/(?:t|d|topic|questions|issues|comments)\/(?:[^/]+\/)?\d|\/item\?id=/i;
+	/\/\/(?:(?:foro|discuss\w*|boards?|community)\.|[^/]*forums?\.)|\?topic=|\/(?:td|m)-p\/|\/(?:forums?|threads?|discussions?)\/|(?:view|show)(?:topic|thread)|\/(?:t|d|topic|questions|issues|comments)\/(?:[^/]+\/)?\d|\/item\?id=/i;
 const NEVER_A_POST = names("p li pre ul ol h1 h2 h3 h4 h5 h6");
 
 /** Whether the page says that it is a discussion, in which replies are content and not comments. */
-export function isThread(root: Tag, types: string[], url: string): boolean {
+export function callsItselfThread(root: Tag, types: string[], url: string): boolean {
 	if (types.some((type) => THREAD_TYPE.test(type)) || THREAD_ADDRESS.test(url)) return true;
 	const isMarked = ({ attributes: { itemtype } }: Tag): boolean =>
 		itemtype !== undefined && THREAD_TYPE.test(itemtype);
@@ -39,18 +39,22 @@ export function isThread(root: Tag, types: string[], url: string): boolean {
 }
 
 /** The posts of a thread. Repeated parts that nobody signed are only an article's sections. */
-export function findPosts(parts: Part[]): Post[] {
-	const bodies = findBodies(parts);
-	const posts = bodies.map((body, index) => signed(body, bodies[index - 1], bodies[index + 1]));
-	return posts.filter((post) => post.author).length * 2 >= posts.length ? posts : [];
+export function findPosts(parts: Part[], top: Part | undefined): Post[] {
+	for (const bodies of likelyBodies(parts.slice(top?.end))) {
+		const posts = bodies.map((body, index) =>
+			signed(body, bodies[index - 1] ?? top, bodies[index + 1]),
+		);
+		if (posts.filter((post) => post.author).length * 2 >= posts.length) return posts;
+	}
+	return [];
 }
 
-/** The repeated kind of part that has most of the prose and the least of anything else. */
-function findBodies(parts: Part[]): Part[] {
+/** The repeated kinds of part that have most of the prose and the least of anything else. */
+function likelyBodies(parts: Part[]): Part[][] {
 	const kinds = new Map<string, Kind>();
 	for (const part of parts) {
-		if (part.text === 0 || NEVER_A_POST.has(part.tag.name)) continue;
-		for (const name of part.tag.attributes.class?.match(/\S+/g)?.slice(0, 3) ?? []) {
+		if (part.text === 0 || part.shape || NEVER_A_POST.has(part.tag.name)) continue;
+		for (const name of kindsOf(part)) {
 			const kind = kinds.get(name) ?? { parts: [], prose: 0, text: 0 };
 			kinds.set(name, kind);
 			if (part.order < (kind.parts.at(-1)?.end ?? 0)) continue;
@@ -59,13 +63,23 @@ function findBodies(parts: Part[]): Part[] {
 			kind.text += part.text;
 		}
 	}
-	let best: Part[] = [];
-	let bestScore = 0;
-	for (const kind of kinds.values()) {
-		const score = kind.prose * (kind.prose / kind.text) ** 2;
-		if (kind.parts.length > 1 && score > bestScore) [best, bestScore] = [kind.parts, score];
-	}
-	return best;
+	const scoreOf = ({ prose, text }: Kind): number => prose * (prose / text) ** 2;
+	const ranked = [...kinds.values()]
+		.filter((kind) => kind.parts.length > 1 && kind.prose > 0)
+		.sort((a, b) => scoreOf(b) - scoreOf(a));
+	const floor = (ranked[0]?.prose ?? 0) / 2;
+	return ranked.slice(0, 5).flatMap((kind) => (kind.prose > floor ? [kind.parts] : []));
+}
+
+/** Parts are of a kind by a class, by an id that differs only in its number, or by their place. */
+function kindsOf({ tag, parent }: Part): string[] {
+	const { id, class: classes } = tag.attributes;
+	const kinds: string[] = classes?.match(/\S+/g)?.slice(0, 3) ?? [];
+	if (id) kinds.push(`#${id.replace(/\d+/g, "")}`);
+	if (kinds.length > 0 || !parent?.isDated || parent.children.length > 8) return kinds;
+	return [
+		`${tag.name} ${parent.children.findIndex((child) => child.tag === tag)} of ${parent.children.length}`,
+	];
 }
 
 /** Reads a post's author and date from the widest frame around it that holds no other post. */
@@ -76,17 +90,35 @@ function signed(body: Part, previous: Part | undefined, next: Part | undefined):
 	for (; frame.parent; frame = frame.parent) {
 		const { order, end, text, tag } = frame.parent;
 		const holdsAnother = (previous && order <= previous.order) || (next && end > next.order);
-		if (holdsAnother || text > body.text + 2000) break;
-		named ||= attributeOf(tag, "data-author");
+		if (!(next && end > next.order)) named ||= attributeOf(tag, "data-author");
+		// Long text above the first reply is the post that it answers.
+		const isOpening = frame.parent.children.some(
+			(other) => other.end <= frame.order && other.prose > 400,
+		);
+		if (holdsAnother || isOpening || text > body.text + 2000) break;
 		around.push(...tag.children.filter((child) => child !== frame.tag).slice(0, 50));
 	}
 	const details = createTag("div", around);
 	const labels = labelsIn(details);
 	const time = findTag(details, ({ name, textLength }) => name === "time" && textLength > 0);
-	const dateAt = labels.findIndex((label) => DATE.test(label));
+	const dateAt = labels.findIndex(
+		(label, at) => STAMP.test(label) && !/edited|joined/i.test(`${labels[at - 1]} ${label}`),
+	);
+	const marked =
+		findTag(details, ({ attributes }) => attributes.itemprop === "author") ??
+		findTag(details, isProfileLink);
 	const author =
-		named || findAuthor(details) || labels.slice(0, Math.max(0, dateAt)).findLast(isName);
-	return { body, frame, author: author ?? "", date: time ? lineOf(time) : (labels[dateAt] ?? "") };
+		named ||
+		(marked && labelsIn(marked).find(isName)) ||
+		findAuthor(details) ||
+		labels.slice(0, Math.max(0, dateAt)).findLast(isName);
+	return { body, frame, author: author ?? "", date: labels[dateAt] ?? lineOf(time ?? "") };
+}
+
+function isProfileLink({ attributes, textLength }: Tag): boolean {
+	return (
+		textLength > 1 && /(?:^|\/)(?:users?|members?|profiles?|u)[/.?]/.test(attributes.href ?? "")
+	);
 }
 
 /** A post as it is saved: a rule, who wrote it and when, then its text. */

@@ -2,7 +2,8 @@ import { erase, findTag, HEADINGS, lineOf, names, type Tag } from "../html/tree"
 import { isTypedByline } from "./byline";
 import { DATE } from "./furniture";
 import { keyOf } from "./headline";
-import { contains, LONG_LINE, type Part } from "./survey";
+import { APPEAL } from "./labels";
+import { contains, LONG_LINE, type Part } from "./part";
 
 const STRUCTURES = names("ul ol dl table pre blockquote");
 const MAX_LABEL_LENGTH = 100;
@@ -19,7 +20,7 @@ export function trimEdges(kept: Part[], main: Part, top: Part | undefined, title
 function textBlocks(parts: Part[]): Part[] {
 	let end = 0;
 	return parts.filter((part) => {
-		const isBlock = part.ownText > 0 || part.isTeaser || STRUCTURES.has(part.tag.name);
+		const isBlock = part.ownText > 0 || part.shape !== null || STRUCTURES.has(part.tag.name);
 		if (!isBlock || part.order < end) return false;
 		end = part.end;
 		return true;
@@ -39,11 +40,14 @@ function trimStart(blocks: Part[], top: Part | undefined, titleKey: string): voi
 	}
 }
 
-/** Headings at the very end stood over clutter. */
+/** Headings at the very end stood over clutter, and appeals there are the site's. */
 function trimEnd(blocks: Part[]): void {
-	const last = blocks.findLastIndex(
-		(part) => part.tag.name === "p" || !(HEADINGS.has(part.tag.name) || isLabel(part)),
-	);
+	const last = blocks.findLastIndex((part) => {
+		const { tag, text } = part;
+		if (tag.name === "#erased" || HEADINGS.has(tag.name)) return false;
+		if (text < 300 && !STRUCTURES.has(tag.name) && APPEAL.test(lineOf(tag))) return false;
+		return tag.name === "p" || !isLabel(part);
+	});
 	if (last >= 0) for (const part of blocks.slice(last + 1)) erase(part.tag);
 }
 

@@ -1,5 +1,5 @@
 import { ancestorsOf, type Tag } from "../html/tree";
-import type { Part } from "./survey";
+import type { Part } from "./part";
 import { WALL_PHRASE } from "./wall-phrases";
 
 /** What was taken for a page's article. */

@@ -7,6 +7,7 @@ import {
 	type HtmlNode,
 	hasClass,
 	isTag,
+	lineOf,
 	rewrite,
 	type Tag,
 } from "./tree";
@@ -16,6 +17,8 @@ const PLACEHOLDER =
 	/(?:spacer|blank|pixel|placeholder|transparent|1x1|lazy|loading)[^/]{0,20}\.(?:gif|png|svg)/i;
 /** Smaller embedded images are the blurred stand-ins of lazy ones. */
 const MIN_EMBEDDED_LENGTH = 100;
+const CREDIT =
+	/©|\b(?:(?:ph|f)oto\w*|image\w*|bild|credits?|crédits?)\s?:|\bfot\.|\b(?:photo|image) (?:by|from|via|courtesy)/i;
 const MAX_ICON_SIZE = 48;
 const MAX_CAPTION_LENGTH = 1000;
 
@@ -70,6 +73,21 @@ function largestOf(sourceSet: string | undefined): string | undefined {
 export function notePictureSource(picture: Tag): void {
 	const { attributes } = findTag(picture, ({ name }) => name === "source", 1) ?? picture;
 	picture.attributes.srcset = attributes["data-srcset"] ?? attributes.srcset;
+}
+
+/** Whether a line that follows an image reads as its caption: in small print, or with a credit. */
+export function readsAsCaption(tag: Tag): boolean {
+	if (tag.textLength === 0 || tag.textLength > 250 || tag.tagCount > 5) return false;
+	if (!/^(?:p|div|small|em|i|span)$/.test(tag.name) || findTag(tag, ({ name }) => name === "img"))
+		return false;
+	const isAside = ({ name, textLength }: Tag): boolean =>
+		/^(?:small|em|i)$/.test(name) && textLength === tag.textLength;
+	return (
+		tag.parent?.name === "figure" ||
+		isAside(tag) ||
+		findTag(tag, isAside) !== undefined ||
+		CREDIT.test(lineOf(tag))
+	);
 }
 
 export function isCaption(tag: Tag): boolean {

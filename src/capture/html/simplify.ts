@@ -1,7 +1,13 @@
 import { isCodeBlock, simplifyCodeBlock } from "./code-blocks";
 import { Footnotes } from "./footnotes";
 import { isMathJaxDrawing, simplifyFormula, typesetsText, withTypedFormulas } from "./formulas";
-import { attachCaption, isCaption, notePictureSource, simplifyImage } from "./images";
+import {
+	attachCaption,
+	isCaption,
+	notePictureSource,
+	readsAsCaption,
+	simplifyImage,
+} from "./images";
 import { erase, findTag, HEADINGS, hasClass, lineOf, type Tag } from "./tree";
 import { isControl, isHidden } from "./visibility";
 
@@ -47,7 +53,7 @@ export function simplify(root: Tag): Map<Tag, Tag> {
 		} else if (isCodeBlock(tag)) {
 			simplifyCodeBlock(tag, previous);
 			openImage = null;
-		} else if (isCaption(tag)) {
+		} else if (isCaption(tag) || (openImage && readsAsCaption(tag))) {
 			const image = openImage;
 			visitChildren(tag, showsText);
 			attachCaption(tag, image);
@@ -86,10 +92,10 @@ export function simplify(root: Tag): Map<Tag, Tag> {
 	return footnotes.lift();
 }
 
-/** The sign beside a heading that links to it. */
+/** The sign beside a heading that links to it, or to the top of the page. */
 function isPermalink(tag: Tag): boolean {
-	if (!tag.attributes.href?.includes("#") || tag.textLength > 2 || tag.tagCount > 5) return false;
-	return HEADINGS.has(tag.parent?.name ?? "")
-		? /^[#¶§🔗]$/u.test(lineOf(tag))
-		: lineOf(tag) === "¶";
+	if (!tag.attributes.href?.includes("#") || tag.textLength > 4 || tag.tagCount > 5) return false;
+	const { name = "", textLength = 0 } = tag.parent ?? {};
+	const isBesideHeading = HEADINGS.has(name) && textLength > tag.textLength;
+	return (isBesideHeading ? /^(?:[#¶§🔗↑]|top|link)$/iu : /^¶$/).test(lineOf(tag));
 }

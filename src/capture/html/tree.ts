@@ -1,5 +1,6 @@
 import { decodeHTML, decodeHTMLAttribute } from "entities/decode";
 import { Parser } from "htmlparser2";
+import { finish, type Steps } from "@/src/markdown/steps";
 import { OwnerError } from "@/src/utils/errors";
 
 export interface Tag {
@@ -17,6 +18,7 @@ export interface Tag {
 export type HtmlNode = Tag | string;
 
 const MAX_DEPTH = 512;
+const SLICE_LENGTH = 100_000;
 
 export function names(list: string): Set<string> {
 	return new Set(list.trim().split(/\s+/));
@@ -33,6 +35,10 @@ const ENDED_BY_NEXT = names("p li td tr");
 
 /** Builds the tree of a page or a fragment. Its depth is capped, so walks over it may recurse. */
 export function parseHtml(html: string): Tag {
+	return finish(parseInSteps(html));
+}
+
+export function* parseInSteps(html: string): Steps<Tag> {
 	const root = createTag("#root", []);
 	/** The tags that the parser holds open. Some have been closed here already. */
 	const unclosed: Tag[] = [];
@@ -62,8 +68,9 @@ export function parseHtml(html: string): Tag {
 
 	function ontext(text: string): void {
 		const isProse = open.name !== "script" && open.name !== "style";
-		open.children.push(isProse && text.includes("&") ? decodeHTML(text) : text);
-		if (isProse) open.textLength += text.trim().length;
+		const decoded = isProse && text.includes("&") ? decodeHTML(text) : text;
+		open.children.push(decoded);
+		if (isProse) open.textLength += decoded.trim().length;
 	}
 
 	function onclosetag(): void {
@@ -72,7 +79,14 @@ export function parseHtml(html: string): Tag {
 
 	// Left to itself, the tokenizer would inspect every character in search of entities.
 	const options = { decodeEntities: false, detachStrings: false };
-	new Parser({ onopentag, ontext, onclosetag }, options).end(html.replace(/\r\n?/g, "\n"));
+	const parser = new Parser({ onopentag, ontext, onclosetag }, options);
+	for (let start = 0, end = 0; end >= 0; start = end) {
+		// A slice ends before a tag, so that no text or entity is cut in two.
+		end = html.indexOf("<", start + SLICE_LENGTH);
+		parser.write(html.slice(start, end < 0 ? undefined : end).replace(/\r\n?/g, "\n"));
+		yield;
+	}
+	parser.end();
 	return root;
 }
 

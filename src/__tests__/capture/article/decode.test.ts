@@ -33,3 +33,41 @@ test.each(["charset", "charset="])("a description that ends in %s does no harm",
 	const head = `<meta name="description" content="On ${word}"><meta charset="gbk">`;
 	expect(decodePage(page(head, "d6d0"))).toBe(`${head}中`);
 });
+
+describe.each([
+	[
+		"windows-1252",
+		"446965204772f6df6520646572208448e466656e932077e463687374",
+		"Die Größe der „Häfen“ wächst",
+	],
+	[
+		"windows-1251",
+		"c2eee4f320e8e7ece5f0e8ebe820f1edeee2e020ede020f0e0f1f1e2e5f2e5",
+		"Воду измерили снова на рассвете",
+	],
+	[
+		"Shift_JIS",
+		"8d6082aa90c382dc82e895d482c182bd96e996be82af82c982e082a488ea937891aa92e882b382ea82bd8142",
+		"港が静まり返った夜明けにもう一度測定された。",
+	],
+	[
+		"GBK",
+		"c0e8c3f7cab1b7d6a3acb8dbbfdad2bbc6acb0b2beb2a3acc8cbc3c7d4d9b4ceb2e2c1bfc1cbcbaecebba3acc3bbd3d0c8cbcfebb5bdcbaebbe1d5e2c3b4b8dfa1a3",
+		"黎明时分，港口一片安静，人们再次测量了水位，没有人想到水会这么高。",
+	],
+])("a page in %s", (charset, hex, text) => {
+	test.each(["<p>", '<meta charset="utf-8"><p>'])("is recognised after %s", (head) => {
+		expect(decodePage(page(head, hex), "text/html")).toBe(head + text);
+	});
+
+	test("by its header's word is still UTF-8 if its bytes are", () => {
+		expect(decodePage(Uint8Array.from(Buffer.from(text)), `text/html; charset=${charset}`)).toBe(
+			text,
+		);
+	});
+});
+
+test("a stray byte does not turn UTF-8 into another encoding", () => {
+	const text = "Größe, Höhe und Länge der Häfen. ".repeat(5);
+	expect(decodePage(page("", `${Buffer.from(text).toString("hex")}e920`))).toBe(`${text}\uFFFD `);
+});

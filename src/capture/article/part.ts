@@ -1,0 +1,114 @@
+import type { Tag } from "../html/tree";
+import { Furniture, type FurnitureLevel } from "./furniture";
+
+/** A block of the page, weighed in characters. Its "own" text stands outside its child parts. */
+export interface Part {
+	tag: Tag;
+	parent: Part | null;
+	children: Part[];
+	/** Its place in the page's order. The parts inside it follow, up to `end`. */
+	order: number;
+	end: number;
+	text: number;
+	ownText: number;
+	links: number;
+	/** Link text that leads elsewhere on the same site, as menus and teasers do. */
+	siteLinks: number;
+	/** Text that reads as content, leaving out what is set aside. */
+	prose: number;
+	ownProse: number;
+	/** Text that speaks against it: lists of links, and what is set aside. */
+	noise: number;
+	ownNoise: number;
+	/** What comes first in it, labels aside. A link here leads to another of the site's pages. */
+	opening: "heading" | "linked heading" | "link" | "prose" | null;
+	/** Whether one of its short lines gives a day or a time. */
+	isDated: boolean;
+	/** What its markup says of it. */
+	furniture: FurnitureLevel;
+	/** What its shape says of it, whatever its name. */
+	shape: "teaser" | "reply" | null;
+	/** 1, or less inside furniture. Never 0, since a wrapper may only be badly named. */
+	trust: number;
+}
+
+export const LONG_LINE = 80;
+const TRUST = [1, 1, 0.25, 0.05] as const;
+/** However long it is, a part that is set aside counts no more than this against its parent. */
+const MAX_ASIDE_NOISE = 100;
+
+export function emptyPart(
+	tag: Tag,
+	parent: Part | null,
+	furniture: FurnitureLevel,
+	order: number,
+): Part {
+	return {
+		tag,
+		parent,
+		children: [],
+		order,
+		end: order,
+		text: 0,
+		ownText: 0,
+		links: 0,
+		siteLinks: 0,
+		prose: 0,
+		ownProse: 0,
+		noise: 0,
+		ownNoise: 0,
+		opening: null,
+		isDated: false,
+		furniture,
+		shape: null,
+		trust: 1,
+	};
+}
+
+/** Adds up prose and noise through a part, as its children are judged at present. */
+export function weigh(part: Part): void {
+	const level = part.shape === "reply" ? Furniture.certain : part.furniture;
+	part.trust = Math.min(part.parent?.trust ?? 1, TRUST[level]);
+	part.prose = part.ownProse;
+	part.noise = part.ownNoise;
+	for (const child of part.children) {
+		weigh(child);
+		if (!isSetAside(child)) part.prose += child.prose;
+		part.noise += isSetAside(child) ? Math.min(child.text, MAX_ASIDE_NOISE) : child.noise;
+	}
+}
+
+/** Whether its text counts for nothing in the parts around it. */
+export function isSetAside(part: Part): boolean {
+	return part.shape !== null || part.furniture >= Furniture.likely;
+}
+
+export function contains(outer: Part, inner: Part): boolean {
+	return inner.order >= outer.order && inner.order < outer.end;
+}
+
+/** The child with the most prose, among those that are not set aside. */
+export function heaviestIn(part: Part): Part | undefined {
+	let heaviest: Part | undefined;
+	for (const child of part.children) {
+		if (!isSetAside(child) && child.prose > (heaviest?.prose ?? 0)) heaviest = child;
+	}
+	return heaviest;
+}
+
+/** A part and those around it, nearest first. */
+export function partsAround(part: Part): Part[] {
+	const around: Part[] = [];
+	for (let outer: Part | null = part; outer; outer = outer.parent) around.push(outer);
+	return around;
+}
+
+/** The prose between two places in the page's order, leaving out what is set aside. */
+export function proseBetween(parts: Part[], start: number, end: number): number {
+	let prose = 0;
+	for (let part = parts[start]; part && part.order < end; ) {
+		if (!isSetAside(part)) prose += part.ownProse;
+		part = parts[isSetAside(part) ? part.end : part.order + 1];
+	}
+	return prose;
+}
