@@ -1,7 +1,7 @@
 import { legacyHookDecode, normalizeEncoding } from "@exodus/bytes/encoding.js";
 import { latin1fromString, latin1toString } from "@exodus/bytes/single-byte.js";
 import { utf8toString } from "@exodus/bytes/utf8.js";
-import { detect } from "chardet";
+import { analyse } from "chardet";
 import sniffEncoding from "html-encoding-sniffer";
 
 const CHARSET = /charset\s*=\s*["']?([\w:-]+)/i;
@@ -40,6 +40,8 @@ function declaredLate(bytes: Uint8Array): string | null {
 
 function detected(bytes: Uint8Array): string {
 	const sample = latin1toString(bytes).match(TELLING_TEXT)?.join(" ") ?? "";
-	const name = detect(latin1fromString(sample.slice(0, SAMPLE_BYTES)));
-	return normalizeEncoding(name ?? "") ?? "windows-1252";
+	const matches = analyse(latin1fromString(sample.slice(0, SAMPLE_BYTES)));
+	// UTF-8 with a few broken characters is ranked low, and nothing else is taken for it.
+	const match = matches.find(({ name }) => name === "UTF-8") ?? matches[0];
+	return normalizeEncoding(match?.name ?? "") ?? "windows-1252";
 }
