@@ -3,7 +3,7 @@ import type { Chip, Entry } from "@/src/types/entry";
 import { cutBetweenCharacters } from "@/src/utils/characters";
 import { yieldToScreen } from "@/src/utils/pause";
 import { passagesOf, runTogether, sourcePassages, withoutTitle } from "./passages";
-import { filterToken, SIGNS, singularsOf, Vocabulary } from "./tokens";
+import { filterToken, GAP, SIGNS, singularsOf, Vocabulary } from "./tokens";
 
 const PREVIEW_LENGTH = 160;
 /** How much text is tokenised before the screen gets a turn. */
@@ -59,6 +59,7 @@ export async function buildDocument(
 	const labels = new Vocabulary();
 	const labelText = [entry.title, ...entry.tags].join("\n");
 	labels.add(labelText);
+	vocabulary.words.push(GAP);
 	vocabulary.add([labelText, ...sourcePassages(entry)].join("\n"));
 	const subjects = vocabulary.subjects();
 	const tokens = [

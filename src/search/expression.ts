@@ -44,10 +44,22 @@ function asPhrase(query: Query): string {
 	const large = query.filter(({ text, unspaced }) => unspaced || text.length > SMALL_WORD);
 	const placed = large.length > 1 ? large : query;
 	const phrases = placed.map((word) => asWhole(word, "")).join(" ");
-	const near = (words: string): string => `NEAR(${words}, ${query.length - 2})`;
+	// A pair of characters bridges two unspaced words.
+	const between = query.length - 2 + query.filter(({ unspaced }) => unspaced).length;
+	const near = (words: string): string => `NEAR(${words}, ${between})`;
 	const either = `(${near(phrases)} OR ${near(phrases.replace(/([a-z])"$/, '$1s"'))})`;
 	const others = query.filter((word) => !placed.includes(word));
 	return others.length > 0 ? `(${either} AND ${combine(others, asPrefix)})` : either;
+}
+
+/** Every word as a whole word, anywhere. */
+export function wholeWordsOf(query: Query): string {
+	return combine(query, asWhole);
+}
+
+function inLabelsOrWhole(term: Term): string {
+	const plural = term.unspaced ? "" : ` OR "${term.text}s"`;
+	return `(${asPrefix(term, SIGNS.label)} OR ${asWhole(term, "")}${plural})`;
 }
 
 export interface Ranking {
@@ -59,24 +71,26 @@ export interface Ranking {
 	subjects: string;
 }
 
-export function rankingOf(query: Query): Ranking {
+/**
+ * FTS5 reads all the uses of a prefix before it answers, but those of a whole word only as needed.
+ * So when many entries have the whole words, they come before any that merely starts one in its text.
+ */
+export function rankingOf(query: Query, wholeWordsAbound: boolean): Ranking {
 	const matching = combine(query, asPrefix);
-	const several = query.length > 1;
-	const phrase = several ? asPhrase(query) : null;
+	const withLabel = (rest: string): string | null =>
+		query.length > 1 ? `(${combine(query, asPrefix, SIGNS.label, "OR")} AND ${rest})` : null;
+	const phrase = query.length > 1 ? asPhrase(query) : null;
 	const subjects = combine(query, asSubject(asWhole));
 	const tiers = [
 		combine(query, asWhole, SIGNS.label),
 		combine(query, asPrefix, SIGNS.label),
-		several && `(${combine(query, asPrefix, SIGNS.label, "OR")} AND ${matching})`,
+		withLabel(wholeWordsAbound ? combine(query, inLabelsOrWhole) : matching),
 		phrase,
 		subjects,
-		combine(query, asWhole),
+		wholeWordsOf(query),
+		withLabel(matching),
 		combine(query, asSubject(asPrefix)),
 		matching,
-	];
-	return {
-		tiers: [...new Set(tiers.filter((tier) => typeof tier === "string"))],
-		phrase,
-		subjects,
-	};
+	].filter((tier) => tier !== null);
+	return { tiers: [...new Set(tiers)], phrase, subjects };
 }

@@ -33,13 +33,17 @@ const RESPELLINGS: Record<string, string> = {
 	ae: "æ",
 	oe: "œ",
 	th: "þ",
-	d: "đðɗ",
+	b: "ɓ",
+	d: "đðɗɖ",
+	e: "əǝɛ",
 	h: "ħ",
 	i: "ı",
+	k: "ƙ",
 	l: "ł",
 	n: "ŋ",
-	o: "ø",
+	o: "øɔ",
 	t: "ŧ",
+	y: "ƴ",
 	σ: "ς",
 	// Arabic, Persian and Hebrew letters with a second form.
 	"\u0627": "\u0671",
@@ -51,12 +55,15 @@ const RESPELLINGS: Record<string, string> = {
 	"\u05e0": "\u05df",
 	"\u05e4": "\u05e3",
 	"\u05e6": "\u05e5",
-	"'": "’‘ʼʻ′´\u05f3\u05f4",
-	"-": "_‐·\u05be",
+	"'": "’‘ʼʻ′´\u05f3",
+	"-": "_‐·\u05be\u05f4",
 	"#": "♯",
 };
-/** The zero of the Arabic, Persian, Devanagari, Bengali and Thai digits. */
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
+/** The zero of the Arabic, Persian, Indic, Thai, Lao, Tibetan, Burmese and Khmer digits. */
+const ZEROS = [
+	0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0, 0xf20,
+	0x1040, 0x17e0,
+];
 
 const RESPELT = new Map([
 	...Object.entries(RESPELLINGS).flatMap(([plain, forms]) =>
@@ -78,8 +85,8 @@ const HANGUL = /[\u1100-\u11ff\uac00-\ud7ff]/;
 /** Thai, Lao, Burmese, Khmer, kana, bopomofo and Han. */
 const UNSPACED =
 	/[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005-\u3007\u3040-\u312f\u31f0-\u31ff\u3400-\u9fff\uf900-\ufaff\u{20000}-\u{3ffff}]/u;
-/** Ticks, arrows and keys, but not the lines of drawn boxes. */
-const PICTURE = /[\u2190-\u21ff\u2300-\u23ff\u2600-\u27bf]/;
+/** Currencies, ticks, arrows and keys, but not the lines of drawn boxes. */
+const PICTURE = /[£¥\u20a0-\u20bf\u2190-\u21ff\u2300-\u23ff\u2600-\u27bf]/;
 
 function shapeOf(point: string): string {
 	if ("-.,'+#".includes(point)) return point;

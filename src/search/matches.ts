@@ -5,7 +5,7 @@ import { ordinaryWord, SEPARATORS, type Word, wordsOf } from "./words";
 const SEPARATOR = new RegExp(`[${SEPARATORS}]`);
 const NEXT_SEPARATOR = new RegExp(SEPARATOR, "g");
 const SPACE = 32;
-const LAST_ASCII = 127;
+const MAY_ATTACH = /[^\0-\x7f’、。，ぁ-ゖァ-ー一-\u9fff]/;
 
 function placesIn(word: Word, term: Term): number[] {
 	if (!word.unspaced) return word.parts.filter((part) => word.text.startsWith(term.text, part));
@@ -17,15 +17,22 @@ function placesIn(word: Word, term: Term): number[] {
 	return places;
 }
 
-/** The usual match: plain letters after a space, and no accent to follow them. */
+/** The usual match: plain letters where a word may start, and no accent to follow them. */
 function standsPlainlyAt(text: string, start: number, term: Term): boolean {
 	const end = start + term.text.length;
 	return (
 		term.isPlain &&
-		(start === 0 || text.charCodeAt(start - 1) <= SPACE) &&
-		!(text.charCodeAt(end) > LAST_ASCII) &&
+		(term.unspaced || start === 0 || text.charCodeAt(start - 1) <= SPACE) &&
+		!MAY_ATTACH.test(text.charAt(end)) &&
 		text.slice(start, end).toLowerCase() === term.text
 	);
+}
+
+/** Spares the folding of an identifier that only starts like the word. */
+function cannotHold(stretch: string, term: Term): boolean {
+	if (!term.isPlain) return false;
+	const letters = stretch.replace(/[-_.,'’…]/g, "");
+	return /^\w*$/.test(letters) && !letters.toLowerCase().includes(term.text);
 }
 
 function matchTerm(text: string, term: Term, limit: number): TextRange[] {
@@ -47,7 +54,7 @@ function matchTerm(text: string, term: Term, limit: number): TextRange[] {
 		const stretch = text.slice(start, end);
 		const ordinary = ordinaryWord(stretch);
 		if (ordinary?.startsWith(term.text)) matches.push({ start, end: start + term.text.length });
-		for (const word of ordinary ? [] : wordsOf(stretch)) {
+		for (const word of ordinary || cannotHold(stretch, term) ? [] : wordsOf(stretch)) {
 			for (const place of placesIn(word, term)) {
 				matches.push({
 					start: start + (word.starts[place] ?? 0),

@@ -37,12 +37,15 @@ function pieceLength(plain: string): number {
 	return gap >= 0 ? STORED_LENGTH + gap + 1 : plain.length;
 }
 
-function* inPieces(markdown: string, plain: string): Generator<Passage> {
-	const length = pieceLength(plain);
-	const { recipe, used } = recipeFor(markdown, plain.slice(0, length));
-	if (length === plain.length) return yield { text: markdown, recipe, plain };
-	yield { text: markdown.slice(0, used), recipe, plain: plain.slice(0, length) };
-	yield* inPieces(markdown.slice(used), plain.slice(length));
+function* inPieces(markdown: string, whole: string): Generator<Passage> {
+	let from = 0;
+	for (let rest = whole; rest; ) {
+		const plain = rest.slice(0, pieceLength(rest));
+		rest = rest.slice(plain.length);
+		const { recipe, used } = recipeFor(markdown.slice(from), plain);
+		yield { text: markdown.slice(from, rest ? from + used : undefined), recipe, plain };
+		from += used;
+	}
 }
 
 /** The text of an entry's body and blocks as it is stored, parsed only as it is asked for. */

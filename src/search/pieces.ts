@@ -1,3 +1,5 @@
+import { cutBetweenCharacters } from "@/src/utils/characters";
+
 /** A part of a Markdown body that can be turned into text without the rest. */
 interface Piece {
 	/** Stands in for the rest: the link definitions that `text` uses, and its open fence or table. */
@@ -7,8 +9,13 @@ interface Piece {
 
 const PIECE_LENGTH = 6000;
 /** The best place for a cut first: between blocks, between lines, then between words. */
-const CUTS = [/\n[ \t\r]*\n(?=\S)/, /\n(?=\S)/, /\n(?!\ufeff)/];
-const ANY_CUT = /\n(?!\ufeff)|[ 。，](?=[^\s#>=|`~*+\d-])/;
+const CUTS = [
+	/\n[ \t\r]*\n(?=\S)/,
+	/\n(?=\S)/,
+	/\n(?!\ufeff)/,
+	/[ 。，](?=[^\s#>=|`~*+\d-])/,
+	/(?<!base64)[,;](?=[\w"])(?!base64)/,
+];
 
 const FENCE = /^([ \t>]*(?:[-*+] +|\d{1,9}[.)] +)?)(`{3,}(?=[^`\n]*$)|~{3,})(.*)/gm;
 const TABLE_RULE = /^(?=.*\|)[ \t>]*[:|-][-:| \t]*-[:| \t]*$/m;
@@ -52,14 +59,25 @@ function definitionsFor(text: string, defined: Set<string>): string {
 		.join("");
 }
 
-/** A line without gaps, such as an embedded image, is never cut however long it is. */
+/** Where a line without gaps can be cut. An embedded image stays whole however long it is. */
+function gaplessEnd(markdown: string, start: number, limit: number): number {
+	const text = markdown.slice(start, limit);
+	const image = text.lastIndexOf("data:");
+	if (image >= 0 && !text.includes(")", image)) {
+		return markdown.indexOf(")", limit) + 1 || markdown.length;
+	}
+	const end = start + cutBetweenCharacters(text + markdown.charAt(limit), text.length).length;
+	return markdown.charAt(end) === "\ufeff" ? end + 1 : end;
+}
+
 function pieceEnd(markdown: string, start: number, size: number): number {
 	if (markdown.length - start <= 1.5 * size) return markdown.length;
 	const from = start + size;
 	const near = markdown.slice(from, from + size);
-	const cut =
-		CUTS.find((pattern) => pattern.test(near))?.exec(near) ?? ANY_CUT.exec(markdown.slice(from));
-	return cut ? from + cut.index + cut[0].length : markdown.length;
+	const cut = CUTS.find((pattern) => pattern.test(near))?.exec(near);
+	if (cut) return from + cut.index + cut[0].length;
+	const limit = from + size;
+	return limit < markdown.length ? gaplessEnd(markdown, start, limit) : markdown.length;
 }
 
 /** Joined in order, the pieces' texts are `markdown`. */

@@ -6,7 +6,7 @@ const MAX_QUERY_LENGTH = 1000;
 export interface Term {
 	text: string;
 	unspaced: boolean;
-	/** Only the letters a to z. */
+	/** Only a to z, or kana and Han. */
 	isPlain: boolean;
 	/** Finds wherever a match is possible, so that most of a text is never folded. */
 	clue: RegExp;
@@ -24,10 +24,10 @@ export type Query = QueryWord[];
 
 /** Each further letter makes the pattern slower to compile than it is quicker to run. */
 const CLUE_LENGTH = 4;
-const JOINER = "[-_.,'’]?";
+const JOINER = "[-_.,'’·]?";
 /** Characters that folding changes in case at most: plain Greek and Cyrillic, Thai, kana, Han and Hangul. */
 const STEADY =
-	"Α-Ωα-ρσ-ωА-ИК-ик-я\\u0e01-\\u0e32\\u0e34-\\u0e4eぁ-ゖァ-ー一-\\u9fff가-힣“”’–—、。，：；！？（）「」";
+	"Α-Ωα-ρσ-ωА-ИК-ик-я\\u0e01-\\u0e32\\u0e34-\\u0e4eぁ-ゖァ-ー一-\\u9fff가-힣“”’–—…·、。，：；！？（）「」";
 
 function termOf(folded: string, unspaced: boolean): Term {
 	const text = unspaced ? folded : folded.slice(0, MAX_WORD_LENGTH);
@@ -37,7 +37,7 @@ function termOf(folded: string, unspaced: boolean): Term {
 	const [first, ...rest] = letters.map((letter) => `[${letter}${letter.toUpperCase()}]`);
 	const spelling = [first + boundary, ...rest].join(JOINER);
 	const clue = new RegExp(`${spelling}|[^\\0-\\x7f](?<![${STEADY}])`, "g");
-	return { text, unspaced, isPlain: /^[a-z]+$/.test(text), clue };
+	return { text, unspaced, isPlain: /^[a-zぁ-ゖァ-ー一-\u9fff]+$/.test(text), clue };
 }
 
 /** The signs of `C++17` and `C#9` are part of a name, and those of `Ctrl+C` and `page#top` are not. */

@@ -37,8 +37,8 @@ interface Tally {
 	indexedUses: number;
 }
 
-/** Keeps the pairs of two runs from reading as one phrase. */
-const END_OF_RUN = SIGNS.filter;
+/** Keeps two runs, or a text's end and its title, from reading as one phrase. */
+export const GAP = SIGNS.filter;
 
 /** Gathers the words of an entry in their order, a text at a time. */
 export class Vocabulary {
@@ -74,7 +74,7 @@ export class Vocabulary {
 				return parts.map((part) => this.wordTally(text.slice(part, part + MAX_WORD_LENGTH), fresh));
 			}
 			for (const letter of text) this.starts.add(letter);
-			return [...pairsOf(text), END_OF_RUN].map(
+			return [...pairsOf(text), GAP].map(
 				(pair) => this.tallies.get(pair) ?? this.newTally(pair, Infinity),
 			);
 		});

@@ -24,6 +24,11 @@ const DOTTED_NAME = /\.[aA][aA0~]*/g;
 /** A change of script, case or digits, or the last capital of an acronym as in `HTTPServer`. */
 const PART_START = /(?<=a~*)[Ak0]|(?<=A~*)(?:[k0]|A(?=~*a~*a))|(?<=k)[aA0]|(?<=0)[aAk]/g;
 
+/** Arabic writes "the", and "and the" or "in the", as the start of the next word. */
+const ARABIC_ARTICLE = /^(?:[\u0648\u0641\u0628\u0643]?\u0627|\u0644)\u0644(?=...)/;
+/** What follows an apostrophe is a word in `l'homme` and `d'or`, but not in `don't` or `we'll`. */
+const CONTRACTION = /^(?:.?|ll|re|ve)$/;
+
 /** Between digits a dot belongs to the number, a comma before thousands joins, and the rest divide. */
 function readNumbers(shape: string): string {
 	return shape
@@ -33,12 +38,14 @@ function readNumbers(shape: string): string {
 }
 
 function plainWord(folded: Folded, start: number, end: number, unspaced: boolean): Word {
+	const text = folded.text.slice(start, end);
+	const article = ARABIC_ARTICLE.exec(text)?.[0];
 	return {
-		text: folded.text.slice(start, end),
+		text,
 		starts: folded.starts.slice(start, end),
 		ends: folded.ends.slice(start, end),
 		unspaced,
-		parts: [0],
+		parts: article ? [0, article.length] : [0],
 		joints: [],
 	};
 }
@@ -56,8 +63,8 @@ function compoundWord(folded: Folded, start: number, shape: string): Word {
 		if ("-.'".includes(shape.charAt(index))) continue;
 		const before = shape.charAt(index - 1);
 		const joint = before === "-" || before === ".";
-		// The `homme` of `l'homme` is a word, and the `t` of `don't` is not.
-		const elided = before === "'" && shape.length - index > 2;
+		const elided =
+			before === "'" && !CONTRACTION.test(folded.text.slice(start + index, start + shape.length));
 		if (joint) word.joints.push(word.text.length);
 		if (index === 0 || joint || elided || before === ":" || inner.has(index)) {
 			word.parts.push(word.text.length);

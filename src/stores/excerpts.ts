@@ -6,7 +6,7 @@ import type { Excerpt } from "@/src/search/snippet";
 import { KEYS_PER_SLOT, listFor, positionIn } from "./pieces";
 
 /** How many pieces are looked through for words that a snippet can do without. */
-const GLANCE = 8;
+const GLANCE = 20;
 const PIECES_PER_READ = 8;
 
 /** A request for the first piece of an entry that has these words, one after the other. */

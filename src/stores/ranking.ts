@@ -1,6 +1,6 @@
 import type { Sql } from "@/src/device/db/contract";
 import { chipToken, tagToken } from "@/src/search/document";
-import { rankingOf } from "@/src/search/expression";
+import { type Ranking, rankingOf, wholeWordsOf } from "@/src/search/expression";
 import type { Query } from "@/src/search/query";
 import type { Chip } from "@/src/types/entry";
 import type { Page } from "@/src/types/page";
@@ -16,13 +16,12 @@ export interface Match {
 
 /** The matches ranked so far, how many of them were shown, and where the next batch starts. */
 export interface SearchCursor {
+	ranking: Ranking;
 	ranked: Match[];
 	shown: number;
 	tier: number;
 	below: number;
 }
-
-const START: SearchCursor = { ranked: [], shown: 0, tier: 0, below: ABOVE_EVERY_SLOT };
 
 export interface Filters {
 	chip?: Chip;
@@ -51,6 +50,12 @@ function batchReader(sql: Sql, { chip = "all", tag }: Filters): BatchReader {
 	};
 }
 
+async function startOf(query: Query, readBatch: BatchReader): Promise<SearchCursor> {
+	const abound = query.length > 1 && (await readBatch(wholeWordsOf(query))).length === BATCH;
+	const ranking = rankingOf(query, abound);
+	return { ranking, ranked: [], shown: 0, tier: 0, below: ABOVE_EVERY_SLOT };
+}
+
 /** The next matches, tier by tier. In a batch, phrases come first, then subjects, then the newest. */
 export async function rankMatches(
 	sql: Sql,
@@ -59,9 +64,9 @@ export async function rankMatches(
 	after: SearchCursor | null,
 	limit: number,
 ): Promise<Page<Match, SearchCursor>> {
-	const { tiers, phrase, subjects } = rankingOf(query);
 	const readBatch = batchReader(sql, filters);
-	let { ranked, shown, tier, below } = after ?? START;
+	let { ranking, ranked, shown, tier, below } = after ?? (await startOf(query, readBatch));
+	const { tiers, phrase, subjects } = ranking;
 	const seen = new Set(ranked.map(({ slot }) => slot));
 	const end = shown + limit;
 	while (ranked.length <= end && tier < tiers.length) {
@@ -81,6 +86,6 @@ export async function rankMatches(
 	}
 	return {
 		items: ranked.slice(shown, end),
-		next: ranked.length > end ? { ranked, shown: end, tier, below } : null,
+		next: ranked.length > end ? { ranking, ranked, shown: end, tier, below } : null,
 	};
 }

@@ -142,6 +142,17 @@ test("a recipe gives exactly the plain text, and is well-formed itself", () => {
 	}
 });
 
+test("a body of any shape comes back exactly from its stored pieces", async () => {
+	const library = await openTestLibrary();
+	const bodies = fc.tuple(text(12), text(12), fc.integer({ min: 1, max: 1500 }));
+	for (const [first, second, times] of fc.sample(bodies, { seed: 6, numRuns: 40 })) {
+		const bodyMd = `a${`${first}\ufeff${second}`.repeat(times)}`;
+		const id = await createEntry(library, { kind: "answer", title: "Any", bodyMd });
+		expect((await getEntry(library, id)).bodyMd === bodyMd).toBe(true);
+	}
+	await library.close();
+});
+
 test("pieces join to the body, and give the words that the whole gives", () => {
 	const blocks = fc.constantFrom(
 		"# A title\n\n",

@@ -1,0 +1,77 @@
+import { addBlock } from "@/src/actions/blocks";
+import { createEntry, getEntry } from "@/src/actions/entries";
+import { searchLibrary } from "@/src/actions/search";
+import type { Library } from "@/src/stores/library";
+import { openTestLibrary } from "../support/library";
+
+const PADDING = "Nothing of note happens here. ".repeat(80);
+
+let library: Library;
+beforeEach(async () => {
+	library = await openTestLibrary();
+});
+afterEach(() => library.close());
+
+const save = (title, bodyMd = "") => createEntry(library, { kind: "answer", title, bodyMd });
+const hits = async (query) => (await searchLibrary(library, { query })).items;
+const titles = async (query) => (await hits(query)).map(({ entry }) => entry.title);
+
+// Each list is the expected order, and is saved in that order, so being newer never helps.
+test.each([
+	[
+		"art",
+		["Art"],
+		["Articles"],
+		["A", "art art art"],
+		["B", "art"],
+		["C", "artist ".repeat(4)],
+		["D", "artist"],
+	],
+	["go", ["Go"], ["Good"], ["A", "go"], ["B", "goat"]],
+	["recipe", ["Recipes"], ["Recipebook"], ["A", "recipes ".repeat(4)], ["B", "recipe"]],
+	[
+		"rate limit",
+		["Rate", "limiting"],
+		["A", "rate limits"],
+		["B", "rate of the speed limit"],
+		["C", "rated limiter"],
+	],
+	["bank of england", ["A", "of of of. Bank of England"], ["B", "England has many sorts of bank"]],
+	["rye oven", ["Rye", "rye oven"], ["Rye bread", "hot oven"]],
+	["北京 大学", ["A", "北京大学"], ["B", "北京很远，天气很好，那里有大学"]],
+])("%s finds the best entry first", async (query, ...entries) => {
+	for (const [title, text = ""] of entries) await save(title, `${PADDING}${text}`);
+	expect(await titles(query)).toEqual(entries.map(([title]) => title));
+});
+
+test("an old phrase leads any number of newer matches, and scrolling reaches each once", async () => {
+	await save("Memory tips", "Some leaks.");
+	await save("Phrase", `${PADDING}A memory leak.`);
+	await save("Memory stick", "It is leaking.");
+	for (let n = 0; n < 130; n++) await save(`Other ${n}`, `Memory. ${PADDING} A leak.`);
+	const found = [];
+	let after = null;
+	do {
+		const page = await searchLibrary(library, { query: "memory leak", after });
+		found.push(...page.items.map(({ entry }) => entry.title));
+		after = page.next;
+	} while (after);
+	expect(found.slice(0, 3)).toEqual(["Memory tips", "Phrase", "Other 129"]);
+	expect([found.length, new Set(found).size]).toEqual([133, 133]);
+});
+
+test("a snippet shows the words where they stand together", async () => {
+	await save("Guide", `The start. ${PADDING} Install it. ${PADDING} Now install the driver.`);
+	const [{ snippet }] = await hits("install the");
+	expect(snippet.text).toContain("install the driver");
+});
+
+test("a preview ends at a word, and leaves out file names", async () => {
+	const long = await save("Long", PADDING);
+	expect((await getEntry(library, long)).preview).toMatch(/^Nothing .* (Nothing|of|note)…$/);
+	const id = await createEntry(library, { kind: "notebook", title: "Trip" });
+	await addBlock(library, id, { type: "text", text: "Pack light." });
+	await addBlock(library, id, { type: "image", fileName: "Screenshot.png" });
+	expect((await getEntry(library, id)).preview).toBe("Pack light.");
+	expect(await titles("screenshot")).toEqual(["Trip"]);
+});
