@@ -10,6 +10,8 @@ import type { Match } from "./ranking";
 
 /** A row has room for this many places in the text. */
 const SHOWN_WORDS = 3;
+/** Each place costs a read of its own, so after a screenful of rows a snippet comes from one. */
+const ROWS_WITH_EVERY_PLACE = 8;
 
 export interface SearchHit {
 	entry: EntrySummary;
@@ -64,9 +66,11 @@ async function gatherExcerpts(sql: Sql, drafts: Draft[]): Promise<void> {
 	while (drafts.some(({ requests }) => requests.length > 0)) {
 		const requests = drafts.flatMap((draft) => nextRequest(draft) ?? []);
 		const found = await readExcerpts(sql, requests);
-		for (const { slot, excerpts } of drafts) {
-			const excerpt = found.get(slot);
-			if (excerpt) excerpts.push(excerpt);
+		for (const [index, draft] of drafts.entries()) {
+			const excerpt = found.get(draft.slot);
+			if (!excerpt) continue;
+			draft.excerpts.push(excerpt);
+			if (index >= ROWS_WITH_EVERY_PLACE) draft.requests = [];
 		}
 	}
 }

@@ -6,7 +6,7 @@ import type { Chip } from "@/src/types/entry";
 import type { Page } from "@/src/types/page";
 
 /** A tier is read newest first, this many entries at a time. */
-const BATCH = 60;
+const BATCH = 40;
 const ABOVE_EVERY_SLOT = Number.MAX_SAFE_INTEGER;
 
 export interface Match {
