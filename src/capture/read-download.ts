@@ -8,6 +8,8 @@ import { titleOf } from "./title";
 /** Indentation or columns, which prose would collapse. */
 const LAID_OUT = /^[ \t]+\S|\S(\t| {3,})\S/m;
 
+const BINARY = /^%PDF-|\0[^\0]*\0/;
+
 function readText(text: string, isMarkdown: boolean): Article {
 	const markdown = isMarkdown
 		? text
@@ -30,9 +32,15 @@ export function* readDownload(
 	url: string,
 ): Steps<Article> {
 	const text = decodePage(bytes, contentType);
-	if (!contentType || /html/i.test(contentType) || !text.trim())
-		return yield* extractInSteps(text, url);
+	const start = text.slice(0, 2000);
+	// A file of another kind may come without a type, or with a false one.
+	if (BINARY.test(start) || !text.trim()) return yield* extractInSteps("", url);
+	const isPage = contentType
+		? /html/i.test(contentType)
+		: /<(?:!doctype|[a-z]\w*)[\s>]/i.test(start);
+	if (isPage) return yield* extractInSteps(text, url);
 	// Code hosts serve Markdown files as plain text.
-	const isMarkdown = /markdown/i.test(contentType) || /^[^?#]*\.(md|markdown)([?#]|$)/i.test(url);
+	const isMarkdown =
+		/markdown/i.test(contentType ?? "") || /^[^?#]*\.(md|markdown)([?#]|$)/i.test(url);
 	return readText(text.replace(/\r\n?/g, "\n"), isMarkdown);
 }

@@ -122,6 +122,27 @@ test("cancelling keeps the card and costs no try", async () => {
 	});
 });
 
+test("cancelling stops the reading of a long page", async () => {
+	const stop = new AbortController();
+	const web = standInWeb(() => {
+		setTimeout(() => stop.abort());
+		return responseOf(TIDE_PAGE + "<p>The tide turned <b>twice</b>.</p>".repeat(100_000));
+	});
+	expect(await capture(web, ADDRESS, { signal: stop.signal })).toMatchObject({
+		state: "pending",
+		failureReason: "You cancelled the fetch.",
+	});
+});
+
+test.each([
+	["a page", TIDE_PAGE, { kind: "article", title: "Reading a tide table" }],
+	["text", "High water\nLow water", { kind: "article", bodyMd: "High water\nLow water" }],
+	["a PDF", `%PDF-1.7 ${"stream of words. ".repeat(50)}`, { kind: "link", bodyMd: "" }],
+])("%s that comes without a type is recognised", async (_name, body, expected) => {
+	const web = standInWeb(() => responseOf(body, { contentType: null }));
+	expect(await capture(web)).toMatchObject(expected);
+});
+
 test("a page with little text becomes a link card with its description", async () => {
 	const page = `<title>Knots in a minute</title><meta name="description" content="Three *easy* knots"><p>Play`;
 	const entry = await capture(standInWeb(() => responseOf(page)));

@@ -60,7 +60,7 @@ export function findAuthor(within: Tag, skip?: RegExp): string {
 
 function isAuthor(tag: Tag): boolean {
 	const { rel, itemprop } = tag.attributes;
-	if (tag.textLength > MAX_BYLINE_LENGTH || tag.tagCount > 60) return false;
+	if (tag.textLength > MAX_BYLINE_LENGTH || tag.tagCount > 60 || tag.name === "td") return false;
 	return rel === "author" || itemprop === "author" || hasClass(tag, AUTHOR_CLASS);
 }
 

@@ -1,4 +1,4 @@
-import { findTag, hasClass, names, type Tag } from "../html/tree";
+import { findTag, HEADINGS, hasClass, names, type Tag } from "../html/tree";
 import { contains, heaviestIn, LONG_LINE, type Part, partsAround } from "./part";
 
 const BODY_CLASS =
@@ -6,6 +6,7 @@ const BODY_CLASS =
 /** What is only ever a piece of an article. */
 const PIECES = names("p pre ul ol li dl dd blockquote");
 const MIN_FRAME_PROSE = 400;
+const MIN_LOOSE_TEXT = 200;
 
 /** The part that holds the article. `top` is the part that shows the title. */
 export function findMainPart(parts: Part[], top: Part | undefined): Part | undefined {
@@ -29,7 +30,8 @@ function bestOf(parts: Part[], top: Part | undefined): Part | undefined {
 	let bestScore = 0;
 	for (const part of parts) {
 		const isAboveTitle = top !== undefined && part.end <= top.order;
-		const worth = part.prose - Math.min(part.noise * 0.5, part.prose * 0.99);
+		// Noise never makes a part count for less than the furniture beside it.
+		const worth = part.prose - Math.min(part.noise * 0.4, part.prose * 0.99);
 		const score = part.trust * (isAboveTitle ? 0.5 : 1) * worth;
 		if (score > bestScore && !PIECES.has(part.tag.name)) [best, bestScore] = [part, score];
 	}
@@ -40,9 +42,9 @@ function bestOf(parts: Part[], top: Part | undefined): Part | undefined {
 function narrow(outer: Part, top: Part | undefined): Part {
 	let main = outer;
 	for (let inner = heaviestIn(outer); inner; inner = heaviestIn(inner)) {
-		if (inner.prose <= outer.prose * 0.55 || PIECES.has(inner.tag.name)) break;
+		if (inner.prose <= outer.prose * 0.5 || PIECES.has(inner.tag.name)) break;
 		if (continuesBeside(inner, top)) break;
-		const least = main.prose * (isNamedBody(main.tag) ? 0.95 : 0.8);
+		const least = main.prose * (isNamedBody(main.tag) ? 0.95 : 0.7);
 		if (isNamedBody(inner.tag) || inner.prose >= least) main = inner;
 	}
 	return main;
@@ -68,23 +70,28 @@ function isNamedBody(tag: Tag): boolean {
 /** Whether more of the same article stands beside a part. */
 function continuesBeside(inner: Part, top: Part | undefined): boolean {
 	const { ownText = 0, children = [] } = inner.parent ?? {};
-	if (ownText >= 200) return true;
-	return children.some((other) => {
-		if (other === inner || other.furniture || other.shape) return false;
-		const { name, attributes } = other.tag;
-		if (/^(?:h[2-6]|pre)$/.test(name) && inner.tag.name === "table") return true;
-		const isBefore = top !== undefined && other.order > top.order && other.order < inner.order;
-		if (isBefore && other.noise < other.prose && findTag(other.tag, isExhibit, 3)) return true;
-		if (other.prose < LONG_LINE || other.noise > other.prose / 4) return false;
-		if (other.order > inner.order && other.noise === 0) {
-			if (other.opening === "heading" && !isNamedBody(inner.tag)) return true;
-			if (other.prose > other.text * 0.9 && paragraphsIn(other) >= 2) return true;
-		}
-		if (name === "pre" || (name === "p" && !attributes.class)) return true;
-		return (
-			kindOf(other.tag) === kindOf(inner.tag) && (attributes.class !== undefined || name !== "div")
-		);
-	});
+	return (
+		ownText >= MIN_LOOSE_TEXT ||
+		children.some((other) => other !== inner && continues(inner, other, top))
+	);
+}
+
+function continues(inner: Part, other: Part, top: Part | undefined): boolean {
+	const { tag, order, text, prose, noise, opening } = other;
+	if (other.furniture || other.shape) return false;
+	const isAfter = order > inner.order;
+	const isBetween = !isAfter && top !== undefined && order > top.order;
+	// A recipe's ingredients stand between its title and its text.
+	if (isBetween && noise < prose && findTag(tag, isExhibit, 3)) return true;
+	if (prose < LONG_LINE || noise > prose / 4) return false;
+	if (noise === 0) {
+		const isSection = opening === "heading" && !HEADINGS.has(tag.name);
+		if (isSection && (isAfter || isBetween) && !isNamedBody(inner.tag)) return true;
+		if (isAfter && prose > text * 0.9 && paragraphsIn(other) >= 2) return true;
+	}
+	const isPlain = tag.attributes.class === undefined;
+	if (tag.name === "pre" || (tag.name === "p" && isPlain)) return true;
+	return kindOf(tag) === kindOf(inner.tag) && !(isPlain && tag.name === "div");
 }
 
 function isExhibit({ name }: Tag): boolean {

@@ -15,7 +15,7 @@ import type { Part } from "./part";
 
 const FORUM_LABEL = /^(?:(?:last )?edited .*\d|\{\{.*\}\}$)/i;
 const KEY_LENGTH = 24;
-const MAX_QUOTE_LENGTH = 80;
+const MAX_QUOTE_LENGTH = 70;
 const MAX_CONTROL_LENGTH = 60;
 
 /** Erases the forum's own additions from posts, which otherwise stay as written, links and all. */

@@ -1,15 +1,8 @@
-import { isCaption } from "../html/images";
-import { erase, findTag, HEADINGS, hasClass, lineOf, names, type Tag } from "../html/tree";
+import { erase, lineOf } from "../html/tree";
+import { introduces, isClutter, WHOLES } from "./clutter";
 import { Furniture } from "./furniture";
-import { EMPTY_LABEL, POINTER } from "./labels";
 import { heaviestIn, isSetAside, type Part } from "./part";
 
-/** What keeps its pieces together, however short or linked they are. */
-const WHOLES = names("table pre blockquote");
-const ITEMS = names("tbody tr td li dt dd blockquote");
-const WITHIN_SENTENCES = names("a span time em strong b i");
-/** With this much prose a part is more than a label or a list of links. */
-const MIN_PROSE = 100;
 const MIN_COPY_LENGTH = 2000;
 
 /** Erases what is not the article's own from the part that holds it. Gives the parts that stay. */
@@ -22,10 +15,8 @@ export function prune(main: Part): Part[] {
 	const visit = (parent: Part): void => {
 		for (const [index, part] of parent.children.entries()) {
 			if (part.furniture === Furniture.suspect && isInnocent(part)) part.furniture = Furniture.none;
-			if (
-				isCopy(part) ||
-				(part.shape ? part.shape === "reply" || !keepsCards : isClutter(part, main))
-			) {
+			const isUnwanted = part.shape === "teaser" ? !keepsCards : isClutter(part, main);
+			if (isCopy(part) || isUnwanted) {
 				const before = parent.children[index - 1];
 				if (before && introduces(before, part)) erase(before.tag);
 				erase(part.tag);
@@ -48,16 +39,6 @@ function classedLikeText(main: Part): (part: Part) => boolean {
 		if (part.furniture) for (const name of classesOf(part)) innocent.add(name);
 	}
 	return (part) => classesOf(part).some((name) => innocent.has(name));
-}
-
-/** Whether it is the heading of a list of links. */
-function introduces(label: Part, links: Part): boolean {
-	if (label.text > 40 || label.ownText === 0 || links.links < links.text * 0.5 || links.links < 25)
-		return false;
-	if (links.furniture) return false;
-	return HEADINGS.has(label.tag.name)
-		? links.children.length > 1
-		: !/[.!?”"]$/.test(lineOf(label.tag));
 }
 
 /** Pages hold a long part twice to lay it out for two sizes of screen. Call in the page's order. */
@@ -87,57 +68,4 @@ function teaserText(part: Part): number {
 	let text = 0;
 	for (const child of part.children) if (!child.furniture) text += teaserText(child);
 	return text;
-}
-
-function isClutter(part: Part, main: Part): boolean {
-	const { tag, text, prose, furniture, parent } = part;
-	const isWrapper = prose > main.prose * (furniture === Furniture.likely ? 2 : 0.5);
-	if (isWrapper && furniture !== Furniture.certain) return false;
-	// A name or a date within a sentence is part of it.
-	if (parent && parent.ownText > 40 && WITHIN_SENTENCES.has(tag.name)) return false;
-	if (furniture >= Furniture.likely) return true;
-	if (HEADINGS.has(tag.name)) return isPointer(part);
-	if (isCaption(tag) && parent && !findTag(parent.tag, ({ name }) => WHOLES.has(name), 3))
-		return true;
-	if (isPointer(part) || asksForSomething(part)) return true;
-	if (furniture === Furniture.suspect && text > 0 && prose < Math.max(MIN_PROSE, text * 0.6)) {
-		return !holdsContent(part);
-	}
-	if (part.ownText > 0 && text < 50 && EMPTY_LABEL.test(lineOf(tag))) return true;
-	return isSignpost(part);
-}
-
-/** Code, tables and a gallery's pictures are content, though none of them is prose. */
-function holdsContent({ tag, text, links }: Part): boolean {
-	const isGallery = hasClass(tag, /caption|gallery|figure/i);
-	const isContent = ({ name }: Tag): boolean =>
-		name === "pre" || name === "table" || (isGallery && name === "img");
-	return links <= text / 2 && findTag(tag, isContent, 8) !== undefined;
-}
-
-/** Links to elsewhere with next to no text of their own. A list of outside sources is not one. */
-function isSignpost({ tag, parent, text, ownText, links, siteLinks, prose }: Part): boolean {
-	if (tag.name === "table") return siteLinks > text * 0.8;
-	if (
-		links === 0 ||
-		prose >= MIN_PROSE ||
-		ITEMS.has(tag.name) ||
-		/^(?:li|dd|td)$/.test(parent?.tag.name ?? "")
-	) {
-		return false;
-	}
-	if (tag.name === "ul" || tag.name === "ol") return siteLinks > text * 0.7;
-	if (tag.name !== "p") return links > text * 0.6 && (ownText > 0 || siteLinks > 0 || text < 100);
-	return siteLinks > text * 0.9;
-}
-
-/** A few words around a form, as for a newsletter. */
-function asksForSomething(part: Part): boolean {
-	const hasForm = part.text < 400 && part.children.some(({ tag }) => tag.name === "form");
-	return hasForm && !holdsContent(part);
-}
-
-function isPointer({ tag, text, siteLinks }: Part): boolean {
-	const isLine = /^(?:p|h\d|blockquote)$/.test(tag.name) && text < 250;
-	return isLine && siteLinks > text * 0.5 && POINTER.test(lineOf(tag));
 }

@@ -2,14 +2,15 @@ import { findTag, HEADINGS, names, wordsOf } from "../html/tree";
 import { labelsIn } from "./byline";
 import { Furniture } from "./furniture";
 import { contains, LONG_LINE, type Part, partsAround, proseBetween } from "./part";
-import { speaksAsWall } from "./walls";
+import { isNotice, speaksAsWall } from "./walls";
 
-const MAX_TEASER_LENGTH = 600;
+const MAX_TEASER_LENGTH = 750;
 const MIN_GRID_SIZE = 3;
 const NEVER_A_REPLY = names("p tr td tbody blockquote figure");
 const NEVER_A_BODY = names("footer nav aside");
 /** With this much prose under the title, a page is more than its replies. */
 export const MIN_BODY_LENGTH = 200;
+const MAX_NOTICE_LENGTH = 2000;
 const MAX_LEAD_LENGTH = 800;
 /** An article begins within this many parts of its title. */
 const MAX_DISTANCE = 400;
@@ -73,18 +74,25 @@ function isReply({ tag, isDated, opening, shape, children, text, links }: Part):
 /** The long text that follows the title is the article, even when it is named like furniture. */
 export function findMisnamedBody(parts: Part[], top: Part): Part | undefined {
 	const least = Math.max(MIN_BODY_LENGTH, proseBetween(parts, top.end, parts.length) * 0.7);
-	return parts.slice(top.end, top.end + MAX_DISTANCE).find((part) => {
-		if (part.furniture < Furniture.likely || part.prose <= Math.max(least, part.noise))
-			return false;
-		if (partsAround(part).some(({ shape, tag }) => shape || NEVER_A_BODY.has(tag.name)))
-			return false;
-		const mayBeComment = part.isDated && part.furniture === Furniture.certain;
-		const room = mayBeComment
-			? MIN_BODY_LENGTH
-			: Math.min(MAX_LEAD_LENGTH, MIN_BODY_LENGTH + part.prose / 10);
-		return (
-			proseBetween(parts, top.end, part.order) < room &&
-			!speaksAsWall(wordsOf(part.tag).slice(0, 2000))
-		);
-	});
+	const isBody = (part: Part): boolean =>
+		part.furniture >= Furniture.likely &&
+		part.prose > Math.max(least, part.noise) &&
+		proseBetween(parts, top.end, part.order) < roomForLead(part) &&
+		!isTrulyAside(part);
+	return parts.slice(top.end, top.end + MAX_DISTANCE).find(isBody);
+}
+
+/** How much text may come before a body. Above a comment, even a little is the article. */
+function roomForLead({ isDated, furniture, prose }: Part): number {
+	if (isDated && furniture === Furniture.certain) return MIN_BODY_LENGTH;
+	return Math.min(MAX_LEAD_LENGTH, MIN_BODY_LENGTH + prose / 10);
+}
+
+function isTrulyAside(part: Part): boolean {
+	const isShort = part.prose < MAX_NOTICE_LENGTH;
+	const isAside = ({ shape, tag }: Part): boolean =>
+		shape !== null || NEVER_A_BODY.has(tag.name) || (isShort && isNotice(tag));
+	return (
+		partsAround(part).some(isAside) || speaksAsWall(wordsOf(part.tag).slice(0, MAX_NOTICE_LENGTH))
+	);
 }

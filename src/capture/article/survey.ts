@@ -50,6 +50,8 @@ export function survey(root: Tag, { url, aroundTitle, keepsComments }: Page): [P
 		gather(part.tag, part, line, reach);
 		addLine(part, line);
 		part.end = parts.length;
+		// Without the room that it kept for growing.
+		part.children = part.children.slice();
 	}
 
 	function gather(tag: Tag, part: Part, line: Line, outerReach: Reach): void {
@@ -60,6 +62,7 @@ export function survey(root: Tag, { url, aroundTitle, keepsComments }: Page): [P
 			} else if (child.textLength > 0 || child.tagCount > 0) {
 				const furniture = aroundTitle.has(child) ? Furniture.none : judge(child);
 				if (furniture || BLOCKS.has(child.name) || child.name.includes("-")) {
+					if (line.opensWithLink && line.text === line.siteLinks) part.opening ??= "link";
 					const inner = emptyPart(child, part, furniture, parts.length);
 					parts.push(inner);
 					measure(inner, reach);

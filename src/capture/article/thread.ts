@@ -67,7 +67,7 @@ function likelyBodies(parts: Part[]): Part[][] {
 	const ranked = [...kinds.values()]
 		.filter((kind) => kind.parts.length > 1 && kind.prose > 0)
 		.sort((a, b) => scoreOf(b) - scoreOf(a));
-	const floor = (ranked[0]?.prose ?? 0) / 2;
+	const floor = (ranked[0]?.prose ?? 0) / 4;
 	return ranked.slice(0, 5).flatMap((kind) => (kind.prose > floor ? [kind.parts] : []));
 }
 
@@ -88,14 +88,12 @@ function signed(body: Part, previous: Part | undefined, next: Part | undefined):
 	let named = "";
 	let frame = body;
 	for (; frame.parent; frame = frame.parent) {
-		const { order, end, text, tag } = frame.parent;
+		const { order, end, text, tag, children } = frame.parent;
 		const holdsAnother = (previous && order <= previous.order) || (next && end > next.order);
 		if (!(next && end > next.order)) named ||= attributeOf(tag, "data-author");
+		if (holdsAnother || text > body.text + 2000) break;
 		// Long text above the first reply is the post that it answers.
-		const isOpening = frame.parent.children.some(
-			(other) => other.end <= frame.order && other.prose > 400,
-		);
-		if (holdsAnother || isOpening || text > body.text + 2000) break;
+		if (children.some((other) => other.end <= frame.order && other.prose > 400)) break;
 		around.push(...tag.children.filter((child) => child !== frame.tag).slice(0, 50));
 	}
 	const details = createTag("div", around);

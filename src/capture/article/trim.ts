@@ -43,9 +43,10 @@ function trimStart(blocks: Part[], top: Part | undefined, titleKey: string): voi
 /** Headings at the very end stood over clutter, and appeals there are the site's. */
 function trimEnd(blocks: Part[]): void {
 	const last = blocks.findLastIndex((part) => {
-		const { tag, text } = part;
+		const { tag, text, links } = part;
 		if (tag.name === "#erased" || HEADINGS.has(tag.name)) return false;
-		if (text < 300 && !STRUCTURES.has(tag.name) && APPEAL.test(lineOf(tag))) return false;
+		if (links > 0 && text < 300 && !STRUCTURES.has(tag.name) && APPEAL.test(lineOf(tag)))
+			return false;
 		return tag.name === "p" || !isLabel(part);
 	});
 	if (last >= 0) for (const part of blocks.slice(last + 1)) erase(part.tag);

@@ -39,8 +39,13 @@ export function speaksAsWall(text: string, reach = REACH): boolean {
 	return phrases > 0 && phrases * reach >= text.length;
 }
 
-function isNotice({ name, attributes }: Tag): boolean {
+/** What a page still shows when its content is missing. */
+export function isNotice({ name, attributes }: Tag): boolean {
 	const label = `${attributes.class} ${attributes.id}`;
 	if (name === "footer" || name === "nav") return true;
-	return name !== "body" && name !== "html" && /cookie|consent|gdpr|onetrust/i.test(label);
+	return (
+		name !== "body" &&
+		name !== "html" &&
+		/cookie|consent|gdpr|onetrust|(?:^| |site-|page-)footer(?: |$)/i.test(label)
+	);
 }

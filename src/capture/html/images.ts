@@ -18,7 +18,7 @@ const PLACEHOLDER =
 /** Smaller embedded images are the blurred stand-ins of lazy ones. */
 const MIN_EMBEDDED_LENGTH = 100;
 const CREDIT =
-	/©|\b(?:(?:ph|f)oto\w*|image\w*|bild|credits?|crédits?)\s?:|\bfot\.|\b(?:photo|image) (?:by|from|via|courtesy)/i;
+	/©|(?:^|[.(|] ?)(?:(?:(?:ph|f)oto|image|bild|cr[eé]dit)\w* ?:|fot\.|(?:photo|image) (?:by|from|via|courtesy))/i;
 const MAX_ICON_SIZE = 48;
 const MAX_CAPTION_LENGTH = 1000;
 
@@ -80,6 +80,8 @@ export function readsAsCaption(tag: Tag): boolean {
 	if (tag.textLength === 0 || tag.textLength > 250 || tag.tagCount > 5) return false;
 	if (!/^(?:p|div|small|em|i|span)$/.test(tag.name) || findTag(tag, ({ name }) => name === "img"))
 		return false;
+	// Words within a sentence are no caption.
+	if (!BLOCKS.has(tag.name) && tag.textLength !== tag.parent?.textLength) return false;
 	const isAside = ({ name, textLength }: Tag): boolean =>
 		/^(?:small|em|i)$/.test(name) && textLength === tag.textLength;
 	return (

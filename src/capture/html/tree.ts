@@ -48,6 +48,8 @@ export function* parseInSteps(html: string): Steps<Tag> {
 	function close(): void {
 		const { parent } = open;
 		if (!parent) return;
+		// A list that grew has room for many more, which would be most of a large page's memory.
+		open.children = open.children.slice();
 		parent.textLength += open.textLength;
 		parent.tagCount += open.tagCount + 1;
 		open = parent;

@@ -100,6 +100,36 @@ describe("the body", () => {
 		expect(extract(`<ul>${item.repeat(9)}</ul><div>${BODY}</div>`).markdown).toBe(BODY_TEXT);
 	});
 
+	test.each([
+		["<p><em>Low water</em></p>", "![Low water](https://www.gazette.example/a.jpg)\n"],
+		[
+			"<p>The bay. Photo: Ann Lee</p>",
+			"![The bay. Photo: Ann Lee](https://www.gazette.example/a.jpg)\n",
+		],
+		["<p>Take a photo: it helps.</p>", ".jpg)\n\nTake a photo: it helps."],
+		["<p><i>Nautilus</i> sailed first.</p>", ".jpg)\n\n*Nautilus* sailed first."],
+	])("tells a caption from text in %s", (line, expected) => {
+		expect(extract(`${BODY}<img src="/a.jpg">${line}${BODY}`).markdown).toContain(expected);
+	});
+
+	test.each([
+		"<p>The mayor asked people to subscribe to the alerts.</p>",
+		'<p>Note: see <a href="/x">the guide to northern harbours</a></p>',
+		'<div class="share-code"><pre>share()</pre></div>',
+	])("keeps the closing %s", (end) => {
+		expect(extract(`<article>${BODY}${end}</article>`).markdown).not.toBe(BODY_TEXT);
+	});
+
+	test("is the same when it is read in many slices", () => {
+		const text = `${sentence("Salt &amp; sea")}\r\n`;
+		const { markdown } = extract(`<p>${text}</p>`.repeat(3000));
+		expect(markdown).toBe(Array(3000).fill(sentence("Salt & sea")).join("\n\n"));
+	});
+
+	test.each(["site-footer", "cookie-banner"])("is not an empty page's %s", (name) => {
+		expect(extract(`${HEADING}<div class="${name}">${BODY}</div>`, TITLE).outcome).toBe("blocked");
+	});
+
 	test("is put together when it is streamed", () => {
 		const page = `<main>${paragraphs("First")}<template id="B:0"></template>${paragraphs("Third")}</main><div hidden id="S:0">${paragraphs("Second")}</div>`;
 		expect(extract(page).markdown).toBe(BODY_TEXT);
@@ -142,6 +172,31 @@ describe("a thread", () => {
 		expect(markdown).toContain(`${sentence("Question")}\n\n---\n\n**ann**`);
 	});
 
+	const inThread = (...texts: string[]) =>
+		extract(
+			HEADING + texts.map((text) => post("ann", text)).join(""),
+			TITLE,
+			"https://gazette.example/t/tides/12",
+		).markdown;
+
+	test("shortens a quote of a whole post above, and keeps any other quote", () => {
+		const quote = (name: string) => `<blockquote>${paragraphs(name)}</blockquote>${BODY}`;
+		const markdown = inThread(paragraphs("Asked"), quote("Asked"), quote("Elsewhere"));
+		expect(markdown).toContain(
+			"> Asked was measured again at dawn, when the harbour was quiet and the…",
+		);
+		expect(markdown).toContain(`> ${sentence("Elsewhere")}`);
+	});
+
+	test("keeps the link of a preview, and none of the forum's buttons", () => {
+		const preview = `<aside class="onebox"><h3><a href="https://other.example/a">Chart</a></h3>${paragraphs("Blurb")}</aside>`;
+		const code =
+			'<p>Code: <a href="#">Select all</a></p><pre>tide()</pre><p>Edited May 3 by ann</p>';
+		expect(inThread(BODY + preview + code, BODY)).toContain(
+			`${BODY_TEXT}\n\n[Chart](https://other.example/a)\n\n\`\`\`\ntide()\n\`\`\`\n\n---`,
+		);
+	});
+
 	test("is not made of an article's comments", () => {
 		expect(extract(`<div>${HEADING}${BODY}</div>${posts}`, TITLE).markdown).toBe(BODY_TEXT);
 	});
@@ -159,6 +214,12 @@ describe("the title", () => {
 			"The tide turns",
 		],
 		["The tide turns - Coast Daily", "", "The tide turns"],
+		[
+			"Coast Daily: The tide turns",
+			'<h1><a href="/">Coast Daily</a></h1><h2>The tide turns</h2>',
+			"The tide turns",
+		],
+		["The tide turns", '<h1>The tide turns<a href="#t">&para;</a></h1>', "The tide turns"],
 		["Tides - and why they turn", "", "Tides - and why they turn"],
 		["潮が変わる｜沿岸新聞", "", "潮が変わる"],
 		["Tides &amp; &quot;moons&quot;", "", 'Tides & "moons"'],
@@ -201,6 +262,7 @@ describe("the byline", () => {
 			"",
 			null,
 		],
+		["no mere label", "", '<span class="author">Topic Author</span>', null],
 		["no commenter", "", '<div class="comments"><b class="author">Bo</b></div>', null],
 	])("from %s", (_, head, shown, byline) => {
 		const article = extract(`<article>${HEADING}${shown}${BODY}</article>`, TITLE + head);

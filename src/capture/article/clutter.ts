@@ -1,0 +1,90 @@
+import { isCaption } from "../html/images";
+import { findTag, HEADINGS, hasClass, lineOf, names, type Tag } from "../html/tree";
+import { Furniture } from "./furniture";
+import { EMPTY_LABEL, POINTER } from "./labels";
+import type { Part } from "./part";
+
+/** What keeps its pieces together, however short or linked they are. */
+export const WHOLES = names("table pre blockquote");
+const ITEMS = names("tbody tr td li dt dd blockquote");
+const WITHIN_SENTENCES = names("a span time em strong b i");
+/** With this much prose a part is more than a label or a list of links. */
+const MIN_PROSE = 100;
+const MAX_LABEL_LENGTH = 40;
+
+/** Whether a part within the article is the site's and not the author's. */
+export function isClutter(part: Part, main: Part): boolean {
+	const { tag, text, prose, furniture, parent } = part;
+	if (part.shape) return true;
+	const isWrapper = prose > main.prose * (furniture === Furniture.likely ? 2 : 0.5);
+	if (isWrapper && furniture !== Furniture.certain) return false;
+	// A name or a date within a sentence is part of it.
+	if (parent && parent.ownText > 40 && WITHIN_SENTENCES.has(tag.name)) return false;
+	if (furniture >= Furniture.likely) return !isOnlyCode(part);
+	if (HEADINGS.has(tag.name)) return isPointer(part);
+	if (parent && HEADINGS.has(parent.tag.name) && text === parent.text) return false;
+	if (isCaption(tag)) return !captionsExhibit(part);
+	if (isPointer(part) || asksForSomething(part)) return true;
+	if (furniture === Furniture.suspect && text > 0 && prose < Math.max(MIN_PROSE, text * 0.6)) {
+		return !holdsContent(part);
+	}
+	if (part.ownText > 0 && text < 50 && EMPTY_LABEL.test(lineOf(tag))) return true;
+	return isSignpost(part);
+}
+
+function isOnlyCode({ tag, text }: Part): boolean {
+	return findTag(tag, ({ name }) => name === "pre", 2)?.textLength === text;
+}
+
+/** Code, tables and a gallery's pictures are content, though none of them is prose. */
+function holdsContent({ tag, text, links }: Part): boolean {
+	const isGallery = hasClass(tag, /caption|gallery|figure/i);
+	const isContent = ({ name }: Tag): boolean =>
+		name === "pre" || name === "table" || (isGallery && name === "img");
+	return links <= text / 2 && findTag(tag, isContent, 8) !== undefined;
+}
+
+/** Links to elsewhere with next to no text of their own. A list of outside sources is not one. */
+function isSignpost({ tag, parent, text, ownText, links, siteLinks, prose }: Part): boolean {
+	if (tag.name === "table") return siteLinks > text * 0.8;
+	if (
+		links === 0 ||
+		prose >= MIN_PROSE ||
+		ITEMS.has(tag.name) ||
+		/^(?:li|dd|td)$/.test(parent?.tag.name ?? "")
+	) {
+		return false;
+	}
+	if (tag.name === "ul" || tag.name === "ol") return siteLinks > text * 0.7;
+	if (tag.name !== "p") return links > text * 0.6 && (ownText > 0 || siteLinks > 0 || text < 100);
+	return siteLinks > text * 0.8;
+}
+
+/** A caption that found no image is of a table or a listing, or of something that is not shown. */
+function captionsExhibit({ tag, parent }: Part): boolean {
+	if (/^(?:tab(?:le|elle|la|leau)|listing)\b/i.test(lineOf(tag))) return true;
+	const isFigure = parent !== null && parent.children.length < 4;
+	return isFigure && findTag(parent.tag, ({ name }) => WHOLES.has(name), 3) !== undefined;
+}
+
+/** A few words around a form, as for a newsletter. */
+function asksForSomething(part: Part): boolean {
+	const hasForm = part.text < 400 && part.children.some(({ tag }) => tag.name === "form");
+	return hasForm && !holdsContent(part);
+}
+
+function isPointer({ tag, text, siteLinks }: Part): boolean {
+	const isLine = /^(?:p|h\d|blockquote)$/.test(tag.name) && text < 250;
+	if (!isLine || siteLinks <= text * 0.5) return false;
+	const label = POINTER.exec(lineOf(tag))?.[0];
+	return label !== undefined && text - siteLinks <= label.length + 2;
+}
+
+/** Whether a short line, such as "More on this", only stands over the links that follow it. */
+export function introduces(label: Part, { text, links, furniture, children }: Part): boolean {
+	if (label.ownText === 0 || label.text > MAX_LABEL_LENGTH) return false;
+	if (furniture || links < Math.max(25, text / 2)) return false;
+	// One link may stand between a section's heading and its text.
+	if (HEADINGS.has(label.tag.name)) return children.length > 1;
+	return !/[.!?。！？”"]$/.test(lineOf(label.tag));
+}
