@@ -25,7 +25,9 @@ async function largeArchive(): Promise<Figures> {
 		...Object.fromEntries(STOOD_IN.map((name) => [name, `./__mocks__/${name}.ts`])),
 		"react-native": "./scripts/stress/platform.ts",
 	});
-	return JSON.parse(execFileSync(process.execPath, ["--expose-gc", script], { encoding: "utf8" }));
+	// Buffers that another thread has yet to free would count as memory in use.
+	const flags = ["--expose-gc", "--no-concurrent-array-buffer-sweeping"];
+	return JSON.parse(execFileSync(process.execPath, [...flags, script], { encoding: "utf8" }));
 }
 
 const PARTS: Record<string, (folder: string) => Promise<Figures>> = {
