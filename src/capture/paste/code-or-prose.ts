@@ -24,6 +24,8 @@ export function looksLikeCode(line: string, language: string | null = null): boo
 	const sample = line.trim().slice(0, SAMPLE);
 	// No list holds every command.
 	if (SHELL.test(language ?? "") && /^[a-z.~/]\S* .*[^.!?:]$/.test(sample)) return true;
+	if (KEYED.test(language ?? "") && /^(?:- )?[a-z][\w.-]*:(?: .*[^.!?])?$/.test(sample))
+		return true;
 	return CODE_SIGNS.some((sign) => sign.test(sample));
 }
 

@@ -3,35 +3,33 @@ import type { TextRange } from "@/src/types/text-range";
 import { isBlank, pageOf } from "./code-lines";
 import { isPause, mapInSteps } from "./pacing";
 
-function runEnd(text: string, start: number): number {
-	let end = start;
-	while (text[end] === "`") end++;
-	return end;
-}
-
-/** Where the next run of exactly `length` backticks starts, or -1. */
-function runOf(length: number, text: string, from: number): number {
-	const marks = "`".repeat(length);
-	let at = text.indexOf(marks, from);
-	while (at >= 0 && text[at + length] === "`") at = text.indexOf(marks, runEnd(text, at));
-	return at;
+/** Calls `visit` with each run of backticks. It makes no object for them, as a line may hold 100,000. */
+function eachRun(text: string, visit: (start: number, length: number) => void): void {
+	for (let start = text.indexOf("`"), end = 0; start >= 0; start = text.indexOf("`", end)) {
+		end = start;
+		while (text[end] === "`") end++;
+		visit(start, end - start);
+	}
 }
 
 /** The inline code of one paragraph: each run of backticks pairs with the next of its length. */
 export function codeSpans(paragraph: string): TextRange[] {
+	if (!paragraph.includes("`")) return [];
+	const lastOfLength = new Map<number, number>();
+	eachRun(paragraph, (start, length) => lastOfLength.set(length, start));
 	const spans: TextRange[] = [];
-	/** The lengths of run that the rest of the paragraph does not hold. */
-	let missing: Set<number> | undefined;
-	let start = paragraph.indexOf("`");
-	while (start >= 0) {
-		const opened = runEnd(paragraph, start);
-		if (paragraph[start - 1] === "\\") start++;
-		const length = opened - start;
-		const closer = length > 0 && !missing?.has(length) ? runOf(length, paragraph, opened) : -1;
-		if (closer >= 0) spans.push({ start, end: closer + length });
-		else missing = (missing ?? new Set<number>()).add(length);
-		start = paragraph.indexOf("`", closer < 0 ? opened : closer + length);
-	}
+	let openedAt = 0;
+	let awaited = 0;
+	eachRun(paragraph, (start, length) => {
+		if (length === awaited) {
+			spans.push({ start: openedAt, end: start + length });
+			awaited = 0;
+		} else if (awaited === 0) {
+			const escaped = paragraph[start - 1] === "\\" ? 1 : 0;
+			openedAt = start + escaped;
+			if ((lastOfLength.get(length - escaped) ?? 0) > start) awaited = length - escaped;
+		}
+	});
 	return spans;
 }
 

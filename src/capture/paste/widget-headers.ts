@@ -52,8 +52,7 @@ function headerAt({ lines, kinds }: Page, start: number): Header | null {
 function runTogetherAt({ lines, kinds }: Page, at: number): Header | null {
 	const line = lines[at] ?? "";
 	if (kinds[at] !== "prose" || !/^[a-z]{2}/.test(line)) return null;
-	const isIntroduced = /[:：]\s*$/.test(lines[at - 1] ?? "") && looksLikeCode(line, "bash");
-	const banner = runTogetherBanner(line, isIntroduced);
+	const banner = runTogetherBanner(line, /[:：]\s*$/.test(lines[at - 1] ?? ""));
 	if (!banner || /[a-z][.?]$/.test(line)) return null;
 	return { ...banner, start: at, end: at + 1, indent: "", glued: banner.rest };
 }

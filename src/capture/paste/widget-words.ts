@@ -1,3 +1,5 @@
+import { looksLikeCode } from "./code-or-prose";
+
 /** What chat apps print above a piece of code, in lower case. */
 const LANGUAGES = `
 	ada apache apex applescript arduino asm assembly astro autohotkey awk bash bat batch bibtex c c#
@@ -102,13 +104,15 @@ const RUN_TOGETHER = new RegExp(
 	`^(${"bash python javascript typescript jsx tsx json yaml sql html css xml java kotlin swift rust go ruby php cpp csharp powershell dockerfile".replaceAll(" ", "|")})` +
 		String.raw`((?:import|from|def|class|const|let|var|function|async|export|interface|public|using|package|func|fn|use|for|if|SELECT|CREATE|INSERT|UPDATE|WITH|FROM|sudo|npm|npx|pip|git|cd|docker|curl|mkdir|brew)\s\S.*|(?:#|//|--)\s\S.*|#(?:!/|include).*|[{[]|[.#:*][\w-][^(=]* \{|<[!?a-z].*>)$`,
 );
-const AFTER_COLON = /^(bash|python|javascript|typescript|yaml)(?!ic|path|rc|ful)([a-z].*)$/;
+const AFTER_COLON =
+	/^(bash|python|javascript|typescript|yaml)(?!ic|ista|path|rc|ful|comp)([a-z].*)$/;
 
 /** One assistant's selections have no buttons, and the language runs into the code: `bashcd src`. */
 export function runTogetherBanner(line: string, isIntroduced: boolean): Banner | null {
-	const [, language, rest] =
-		RUN_TOGETHER.exec(line) ?? (isIntroduced ? AFTER_COLON.exec(line) : null) ?? [];
-	return language && rest ? { language, labels: [], rest } : null;
+	const sure = RUN_TOGETHER.exec(line);
+	const [, language, rest] = sure ?? (isIntroduced ? AFTER_COLON.exec(line) : null) ?? [];
+	if (!language || !rest || !(sure || looksLikeCode(rest, language))) return null;
+	return { language, labels: [], rest };
 }
 
 const CAUTION =
