@@ -1,6 +1,8 @@
-import { button, openApp, row, setClipboard } from "./support/library";
+import { TIDE_PAGE } from "@/src/__tests__/support/web-page";
+import { button, openApp, pasteLink, row, setClipboard } from "./support/library";
 import { openAnswer } from "./support/reader";
-import { expect, test } from "./support/test";
+import { test } from "./support/site";
+import { expect } from "./support/test";
 
 const ORIGINAL = "# Draft\n\nFirst words.";
 
@@ -84,4 +86,17 @@ test("a preview with a typed title opens again after a restart, until it is save
 	const last = await browsers.restart(again);
 	await row(last, "Mine").click();
 	await expect(button(last, "Copy all")).toBeVisible();
+});
+
+test("a link card can be edited before its page has been fetched", async ({ page, site }) => {
+	await openApp(page);
+	await page.context().setOffline(true);
+	await pasteLink(page, site.publish("/tides", TIDE_PAGE));
+	await expect(page.getByText("Pending. You were offline.")).toBeVisible();
+	await page.context().setOffline(false);
+	await button(page, "Edit").click();
+	await page.getByRole("textbox", { name: "Markdown" }).fill("My own note");
+	await button(page, "Save").click();
+	await button(page, "Fetch again").click();
+	await expect(page.getByTestId("markdown")).toContainText(/My own note.*A tide table lists/);
 });

@@ -134,3 +134,19 @@ test.describe("on a small phone with large text", () => {
 		}
 	});
 });
+
+test("a tap on Copy while a long text is still being parsed gives the whole block", async ({
+	page,
+}) => {
+	const definition = "[r]: https://example.com";
+	const quote = "> - The sea rises twice a day.\n".repeat(40_000);
+	await openApp(page);
+	await saveAnswer(page, `# Long\n\nSee [it][r].\n\n## More\n\n${quote}\n${definition}`);
+	const session = await page.context().newCDPSession(page);
+	await session.send("Emulation.setCPUThrottlingRate", { rate: 4 });
+	await row(page, "Long").click();
+	await button(page, "Copy text").first().click();
+	await expect
+		.poll(() => readClipboard(page), { timeout: 30_000 })
+		.toBe(`# Long\n\nSee [it][r].\n\n${definition}`);
+});

@@ -27,6 +27,7 @@ export const REPAIRS: Record<string, Repair[]> = {
 		replacing(/^([^:]*>>?\s*)-(?=[^:]*:)|^\s*deactivate .*/, "$1"),
 		replacing(/^(\s*)(?:database|queue|boundary|control|entity|collections) /, "$1participant "),
 		replacing(/^(\s*)if /, "$1alt "),
+		replacing(/^(\s*note (?:over|\w+ of) \w+(?:, ?\w+)?) (?=[^:]+$)/i, "$1: "),
 		replacing(/^([^:]*?)[→⟶]/, "$1->>"),
 		replacing(/^(\s*)([^:<]+?)<<?(--?)([^:>]+):/, "$1$4$3>>$2:"),
 		replacing(/^(\s*note over [^,:]+),[^:]*(,[^,:]+:)/i, "$1$2"),
@@ -108,6 +109,8 @@ export const REPAIRS: Record<string, Repair[]> = {
 export const MISREADINGS: Record<string, Repair[]> = {
 	// No icon font is bundled, so an icon's name would show.
 	flowchart: [replacing(/\bfa[bsrl]?:fa-[\w-]+ +(?=\S)/g, "")],
+	// After a comma at the end of an attribute it reads the next one as more keys.
+	er: [replacing(/(?<=\w)[,;] *$/, "")],
 	// After `#` it reads a comment.
 	sequence: [escaping(/#(?!\w+;)/g, /^([^:]*:)(.*)/)],
 	// After `;` it reads another state.
