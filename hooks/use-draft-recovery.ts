@@ -1,10 +1,8 @@
 import { router } from "expo-router";
-import { useEffect, useRef } from "react";
 import { showToast } from "@/components/ui/toast";
-import { useLibrary } from "@/contexts/library";
-import { useLocked } from "@/contexts/lock";
 import { getDraft, listDrafts } from "@/src/actions/drafts";
 import type { Library } from "@/src/stores/library";
+import { useOnceInSight } from "./use-once-in-sight";
 import { openPreview, type PasteRequest } from "./use-paste";
 
 const OFFER_MS = 15_000;
@@ -25,14 +23,9 @@ async function recover(library: Library): Promise<void> {
 	}
 }
 
-/** Brings back what was unsaved when the app was last closed, once the library is in sight. */
+/** Brings back what was unsaved when the app was last closed. */
 export function useDraftRecovery(): void {
-	const library = useLibrary();
-	const locked = useLocked();
-	const started = useRef(false);
-	useEffect(() => {
-		if (locked || started.current) return;
-		started.current = true;
-		recover(library).catch(() => showToast("What you had not saved could not be read"));
-	}, [library, locked]);
+	useOnceInSight((library) =>
+		recover(library).catch(() => showToast("What you had not saved could not be read")),
+	);
 }

@@ -1,13 +1,11 @@
-import { useEffect, useRef } from "react";
 import { showToast } from "@/components/ui/toast";
-import { useLibrary } from "@/contexts/library";
-import { useLocked } from "@/contexts/lock";
 import { recoverPicture, recoverRecordings } from "@/src/actions/recording";
 import { mediaDevices } from "@/src/device/media";
 import { pickers } from "@/src/device/pickers";
 import { recorder } from "@/src/device/recorder";
 import type { Library } from "@/src/stores/library";
 import { messageFor } from "@/src/utils/errors";
+import { useOnceInSight } from "./use-once-in-sight";
 
 const NOTICES = {
 	saved: "An interrupted recording was saved to its notebook",
@@ -26,14 +24,6 @@ async function recover(library: Library): Promise<void> {
 	}
 }
 
-/** Runs once, when the library is first in sight, so that its notice is seen. */
 export function useMediaRecovery(): void {
-	const library = useLibrary();
-	const locked = useLocked();
-	const started = useRef(false);
-	useEffect(() => {
-		if (locked || started.current) return;
-		started.current = true;
-		void recover(library);
-	}, [library, locked]);
+	useOnceInSight(recover);
 }
