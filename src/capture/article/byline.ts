@@ -51,7 +51,12 @@ export function isTypedByline(tag: Tag): boolean {
 export function findAuthor(within: Tag, skip?: RegExp): string {
 	const isSkipped = (tag: Tag): boolean =>
 		skip !== undefined && hasClass(tag, skip) && tag.textLength < within.textLength / 2;
-	for (const tag of findTags(within, (one) => isSkipped(one) || isAuthor(one))) {
+	const tags = findTags(within, (one) => isSkipped(one) || isAuthor(one));
+	// A class may name a whole row of credits, so a tag that is marked as the author comes first.
+	const marked = tags.flatMap((tag) =>
+		isSkipped(tag) ? [] : isMarked(tag) ? tag : findTags(tag, isMarked),
+	);
+	for (const tag of [...marked, ...tags]) {
 		const name = isSkipped(tag) ? undefined : labelsIn(tag).find(isName);
 		if (name) return name;
 	}
@@ -59,9 +64,12 @@ export function findAuthor(within: Tag, skip?: RegExp): string {
 }
 
 function isAuthor(tag: Tag): boolean {
-	const { rel, itemprop } = tag.attributes;
 	if (tag.textLength > MAX_BYLINE_LENGTH || tag.tagCount > 60 || tag.name === "td") return false;
-	return rel === "author" || itemprop === "author" || hasClass(tag, AUTHOR_CLASS);
+	return isMarked(tag) || hasClass(tag, AUTHOR_CLASS);
+}
+
+function isMarked({ attributes: { rel, itemprop } }: Tag): boolean {
+	return rel === "author" || itemprop === "author";
 }
 
 export function isName(label: string): boolean {

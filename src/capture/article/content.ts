@@ -7,7 +7,7 @@ import { cleanPosts } from "./post";
 import { prune } from "./prune";
 import { findMisnamedBody, findReplies, MIN_BODY_LENGTH, markTeasers } from "./shapes";
 import { survey } from "./survey";
-import { findPosts, postNodes } from "./thread";
+import { findPosts, postNodes, signed } from "./thread";
 import { trimEdges } from "./trim";
 
 /** A simplified page, and what is known of it so far. */
@@ -31,7 +31,7 @@ interface Content {
 	nodes: HtmlNode[];
 	/** The part that holds the most of it, or its start. */
 	main: Part;
-	/** Who began a thread. */
+	/** Who began a thread. Empty when the page does not say. */
 	author?: string;
 }
 
@@ -101,8 +101,9 @@ function threadContent(page: Page): Content | undefined {
 	if (!opening || !readsAsPost(opening)) {
 		return { nodes, main: first.body, author: first.author };
 	}
+	const { author } = signed(opening, top, first.frame);
 	prune(opening);
-	return { nodes: [opening.tag, ...nodes], main: opening };
+	return { nodes: [opening.tag, ...nodes], main: opening, author };
 }
 
 /** Above a thread also stand its figures, and notices to guests. */

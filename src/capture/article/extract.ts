@@ -46,7 +46,7 @@ export function* extractInSteps(html: string, url: string): Steps<Article> {
 	const shownText = wordsOf(shown);
 	const declared = declaredBody(metadata.body, shownText.length * 2);
 	const text = declared ? wordsOf(declared) : shownText;
-	const byline = (metadata.author ? pageByline : author) || pageByline || null;
+	const byline = (metadata.author ? pageByline : (author ?? pageByline)) || null;
 	const about = { title, byline, description: metadata.description || null };
 	const isSigned = byline !== null || metadata.isArticle;
 	if (!declared && isWall({ html, text, main, hasHeading: heading !== undefined, isSigned })) {

@@ -6,6 +6,7 @@ import {
 	type HtmlNode,
 	hasClass,
 	isTag,
+	lineOf,
 	rewrite,
 	type Tag,
 	wordsOf,
@@ -16,6 +17,7 @@ import type { Part } from "./part";
 const FORUM_LABEL = /^(?:(?:last )?edited .*\d|\{\{.*\}\}$)/i;
 const KEY_LENGTH = 24;
 const MAX_QUOTE_LENGTH = 70;
+const MAX_QUOTE_TAGS = 200;
 const MAX_CONTROL_LENGTH = 60;
 
 /** Erases the forum's own additions from posts, which otherwise stay as written, links and all. */
@@ -27,17 +29,10 @@ export function cleanPosts(bodies: Part[]): void {
 		for (const part of parent.children) {
 			const { tag } = part;
 			if (isAddition(part, body)) erase(tag);
-			else if (tag.name === "blockquote" && tag.tagCount < 200 && repeats(tag)) shorten(tag);
+			else if (tag.name === "blockquote" && shortened(tag, said)) continue;
 			else if (hasClass(tag, /onebox|unfurl|link-?preview/i)) keepLink(tag);
 			else clean(part, body);
 		}
-	}
-
-	function repeats(quote: Tag): boolean {
-		let balance = 0;
-		for (const text of textsIn(quote))
-			balance += said.has(keyOf(text)) ? text.length : -text.length;
-		return balance > 0;
 	}
 
 	for (const body of bodies) {
@@ -68,12 +63,16 @@ function keyOf(text: string): string {
 	return text.slice(0, KEY_LENGTH).replace(/[‘’“”"']/g, "");
 }
 
-/** A post that is quoted whole stands above already, so its opening words are enough. */
-function shorten(quote: Tag): void {
-	const words = wordsOf(quote);
-	if (words.length <= MAX_QUOTE_LENGTH) return;
-	const opening = words.slice(0, MAX_QUOTE_LENGTH).replace(/ \S{0,20}$|[\uD800-\uDBFF]$/, "");
-	rewrite(quote, "blockquote", {}, `${opening}…`);
+/** Cuts the quote of a post that stands above down to whose it is and how it begins. */
+function shortened(quote: Tag, said: Set<string>): boolean {
+	const texts = quote.tagCount < MAX_QUOTE_TAGS ? textsIn(quote).filter(Boolean) : [];
+	const repeated = lineOf(texts.filter((text) => said.has(keyOf(text))).join(" "));
+	if (repeated.length <= Math.max(MAX_QUOTE_LENGTH, texts.join(" ").length / 2)) return false;
+	const [first = ""] = texts;
+	const source = said.has(keyOf(first)) ? "" : `${lineOf(first).replace(/:$/, "")}: `;
+	const opening = repeated.slice(0, MAX_QUOTE_LENGTH).replace(/ \S{0,20}$|[\uD800-\uDBFF]$/, "");
+	rewrite(quote, "blockquote", {}, `${source}${opening}…`);
+	return true;
 }
 
 /** The preview of a link stands for the link that its author wrote. */

@@ -83,7 +83,7 @@ function kindsOf({ tag, parent }: Part): string[] {
 }
 
 /** Reads a post's author and date from the widest frame around it that holds no other post. */
-function signed(body: Part, previous: Part | undefined, next: Part | undefined): Post {
+export function signed(body: Part, previous: Part | undefined, next: Part | undefined): Post {
 	const around: HtmlNode[] = [];
 	let named = "";
 	let frame = body;
@@ -102,13 +102,11 @@ function signed(body: Part, previous: Part | undefined, next: Part | undefined):
 	const dateAt = labels.findIndex(
 		(label, at) => STAMP.test(label) && !/edited|joined/i.test(`${labels[at - 1]} ${label}`),
 	);
-	const marked =
-		findTag(details, ({ attributes }) => attributes.itemprop === "author") ??
-		findTag(details, isProfileLink);
+	const profile = findTag(details, isProfileLink);
 	const author =
 		named ||
-		(marked && labelsIn(marked).find(isName)) ||
 		findAuthor(details) ||
+		(profile && labelsIn(profile).find(isName)) ||
 		labels.slice(0, Math.max(0, dateAt)).findLast(isName);
 	return { body, frame, author: author ?? "", date: labels[dateAt] ?? lineOf(time ?? "") };
 }
