@@ -16,4 +16,9 @@ config.resolver.resolveRequest = (context, name, platform) =>
 		platform,
 	);
 
+// A module runs when it is first used, so that starting does not wait for what other screens need.
+config.transformer.getTransformOptions = async () => ({
+	transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

@@ -36,7 +36,7 @@ export async function eachRecord(
 	visit: (record: ReadRecord) => Promise<void>,
 ): Promise<void> {
 	// Loaded here, since the validator is slow to start and most launches need no archive.
-	const { recordSchema }: typeof import("./record-schema") = require("./record-schema");
+	const { recordSchema } = await import("./record-schema");
 	let offset = 0;
 
 	function take(size: number): ByteSource {
