@@ -11,6 +11,15 @@ interface PagedRows {
 	failed: boolean;
 }
 
+/** A row that has not changed keeps its identity, so that its card is not drawn again. */
+function reusing(shown: LibraryRow[], read: LibraryRow[]): LibraryRow[] {
+	const known = new Map(shown.map((row) => [row.entry.id, row]));
+	return read.map((row) => {
+		const before = known.get(row.entry.id);
+		return before && JSON.stringify(before) === JSON.stringify(row) ? before : row;
+	});
+}
+
 /** The library's rows or a search's results, a page at a time, kept current. */
 export function usePagedRows({ query, chip, tag }: Listing): PagedRows & { loadMore(): void } {
 	const library = useLibrary();
@@ -28,7 +37,7 @@ export function usePagedRows({ query, chip, tag }: Listing): PagedRows & { loadM
 			reading.then(
 				({ rows, readNext }) => {
 					if (turn !== latest) return;
-					shown = { rows: [...kept, ...rows], readNext };
+					shown = { rows: [...kept, ...reusing(shown.rows, rows)], readNext };
 					setPaged({ listing, rows: shown.rows, failed: false });
 				},
 				() => turn === latest && setPaged({ listing, rows: shown.rows, failed: true }),

@@ -8,7 +8,6 @@ import { Touchable } from "@/components/ui/touchable";
 import { openEntry } from "@/hooks/navigation";
 import type { LibraryRow } from "@/src/actions/listing";
 import type { EntryKind, EntryState, EntrySummary } from "@/src/types/entry";
-import { formatWhen } from "@/src/utils/format";
 import { RADIUS, SIZE, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 
@@ -28,15 +27,16 @@ const STATES: Record<EntryState, string | null> = {
 interface EntryCardProps {
 	row: LibraryRow;
 	query: string;
+	/** The entry's date in words, which change at midnight even if the entry does not. */
+	when: string;
 	onMenu: (entry: EntrySummary) => void;
 }
 
-export function EntryCard({ row, query, onMenu }: EntryCardProps): ReactNode {
+export function EntryCard({ row, query, when, onMenu }: EntryCardProps): ReactNode {
 	const styles = useStyles();
 	const { entry, title, snippet } = row;
 	const kind = KINDS[entry.kind];
 	const state = STATES[entry.state];
-	const when = formatWhen(entry.updatedAt, new Date());
 	const facts = [entry.sourceLabel ?? kind.name, when, ...entry.tags.map((tag) => `#${tag}`)];
 	return (
 		<View style={styles.slot}>

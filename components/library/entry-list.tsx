@@ -1,8 +1,9 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { EntryMenu } from "@/components/entry-menu/entry-menu";
 import type { LibraryRow } from "@/src/actions/listing";
 import type { EntrySummary } from "@/src/types/entry";
+import { formatWhen } from "@/src/utils/format";
 import { SIZE, SPACE } from "@/theme/sizes";
 import { EntryCard } from "./entry-card";
 
@@ -10,19 +11,39 @@ interface EntryListProps {
 	rows: LibraryRow[];
 	query: string;
 	header: ReactElement | null;
+	/** The list goes back to its top whenever this rises. */
+	additions: number;
 	onEndReached: () => void;
 }
 
-export function EntryList({ rows, query, header, onEndReached }: EntryListProps): ReactNode {
+export function EntryList({
+	rows,
+	query,
+	header,
+	additions,
+	onEndReached,
+}: EntryListProps): ReactNode {
 	const [chosen, setChosen] = useState<EntrySummary | null>(null);
+	const list = useRef<FlatList<LibraryRow>>(null);
+	useEffect(() => {
+		if (additions > 0) list.current?.scrollToOffset({ offset: 0, animated: false });
+	}, [additions]);
 	return (
 		<>
 			{/* Not a recycling list, whose rows a screen reader meets out of order. */}
 			<FlatList
+				ref={list}
 				testID="entry-list"
 				data={rows}
 				keyExtractor={({ entry }) => entry.id}
-				renderItem={({ item }) => <EntryCard row={item} query={query} onMenu={setChosen} />}
+				renderItem={({ item }) => (
+					<EntryCard
+						row={item}
+						query={query}
+						when={formatWhen(item.entry.updatedAt, new Date())}
+						onMenu={setChosen}
+					/>
+				)}
 				ListHeaderComponent={header}
 				onEndReached={onEndReached}
 				onEndReachedThreshold={2}

@@ -65,10 +65,11 @@ export function LibraryScreen(): ReactNode {
 				{nothingListed && narrowed && <NoRows listing={listing} onWiden={widen} />}
 				{listing && rows.length > 0 && (
 					<EntryList
-						key={JSON.stringify([listing, controls.additions])}
+						key={JSON.stringify(listing)}
 						rows={rows}
 						query={listing.query}
 						header={narrowed || !counts ? null : <Greeting count={counts.all} />}
+						additions={controls.additions}
 						onEndReached={loadMore}
 					/>
 				)}
