@@ -69,14 +69,24 @@ test("a large diagram is drawn when it is asked for", async ({ page }) => {
 	await expect(page.getByRole("button", { name: /^Enlarge diagram/ })).toBeVisible();
 });
 
-test("plain reading loads no code for diagrams, formulas or colours", async ({ page }) => {
+test("plain reading loads no code for drawings, colours, recognition, PDFs or archives", async ({
+	page,
+}) => {
 	const scripts: Promise<string>[] = [];
 	page.on("response", (response) => {
-		if (response.url().includes("/_expo/")) scripts.push(response.text());
+		if (/\.m?js$/.test(response.url())) scripts.push(response.text());
 	});
 	await read(page, "Only words.");
 	await expect(button(page, "Copy text")).toBeVisible();
 	const loaded = (await Promise.all(scripts)).join("");
-	const marks = ["Enlarge diagram", "data-mermaid-version", "data-mml-node", "highlightAuto"];
-	expect(marks.map((mark) => loaded.includes(mark))).toEqual([true, false, false, false]);
+	const marks = [
+		"Enlarge diagram",
+		"data-mermaid-version",
+		"data-mml-node",
+		"highlightAuto",
+		"loadLanguage",
+		"InvalidPDFException",
+		"ZodError",
+	];
+	expect(marks.filter((mark) => loaded.includes(mark))).toEqual(["Enlarge diagram"]);
 });
