@@ -91,6 +91,14 @@ test("scrolling reaches every result, and Back returns to the same place", async
 	await expect.poll(() => oldest.boundingBox()).toEqual(place);
 });
 
+test("a new entry is in sight, however far the list was scrolled", async ({ page }) => {
+	for (let index = 1; index <= 9; index++) await saveAnswer(page, `# Note ${index}.\n\nOf ferns.`);
+	await row(page, "Note 1.").scrollIntoViewIfNeeded();
+	await expect(row(page, "Note 9.")).not.toBeInViewport();
+	await saveAnswer(page, "# Mosses");
+	await expect(row(page, "Mosses")).toBeInViewport({ ratio: 1 });
+});
+
 test("a second tab says that the library is in use, and opens it once the first is closed", async ({
 	page,
 }) => {
