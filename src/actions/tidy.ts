@@ -6,14 +6,19 @@ import { readEntry } from "@/src/stores/entry-reads";
 import type { Library } from "@/src/stores/library";
 import { deleteLooseFiles, readLooseFiles } from "@/src/stores/loose-files";
 import {
-	holdsDeletedWords,
+	LEFT_BY,
 	mergeStep,
-	noteDeletedWords,
+	noteCleaned,
 	noteRenewedFrom,
 	noteTokenizer,
+	readLeftovers,
 	readNewestStale,
 } from "@/src/stores/search-index";
 import { yieldToScreen } from "@/src/utils/pause";
+
+/** 32 MB. The rewrite cannot be done in steps, and holds the whole file in memory. */
+const MOST_PAGES_REWRITTEN = 8000;
+const EMPTY_LOG = "PRAGMA wal_checkpoint(TRUNCATE)";
 
 /** Run on opening, before any other work: it deletes media that is still being written. */
 export async function finishInterruptedWork(library: Library): Promise<void> {
@@ -41,11 +46,21 @@ async function renewStep(db: Db): Promise<boolean> {
 	return true;
 }
 
+/** When SQLite moves a row to another page, a copy can stay in the first one's unused space. */
+async function rewriteSmallFile(sql: Sql): Promise<void> {
+	const [size] = await sql.all<{ page_count: number }>("PRAGMA page_count");
+	if (!size || size.page_count > MOST_PAGES_REWRITTEN) return;
+	await sql.exec("VACUUM");
+	await sql.all(EMPTY_LOG);
+}
+
 async function cleanStep(sql: Sql): Promise<boolean> {
-	if (!(await holdsDeletedWords(sql))) return mergeStep(sql, "alike");
+	const leftBy = await readLeftovers(sql);
+	if (leftBy === LEFT_BY.nothing) return mergeStep(sql, "alike");
 	if (await mergeStep(sql, "all")) return true;
-	await sql.all("PRAGMA wal_checkpoint(TRUNCATE)");
-	await noteDeletedWords(sql, false);
+	await sql.all(EMPTY_LOG);
+	if (leftBy === LEFT_BY.deletion) await rewriteSmallFile(sql);
+	await noteCleaned(sql);
 	return false;
 }
 

@@ -5,7 +5,7 @@ import type { Chip, Entry, EntryKind } from "@/src/types/entry";
 import { insertBlock } from "./blocks";
 import { cleanTags, cleanTitle } from "./labels";
 import { deletePieces, writePieces } from "./pieces";
-import { addToIndex, removeFromIndex } from "./search-index";
+import { addToIndex, noteDeletedWords, removeFromIndex } from "./search-index";
 import { insertRow, updateRow } from "./sql";
 import { storable } from "./storable";
 
@@ -121,6 +121,7 @@ export async function insertWholeEntry(
 
 export async function removeEntry(sql: Sql, id: string): Promise<void> {
 	await vacate(sql, id);
+	await noteDeletedWords(sql);
 	await sql.run("DELETE FROM entries WHERE id = ?", [id]);
 }
 

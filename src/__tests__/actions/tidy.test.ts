@@ -1,6 +1,7 @@
 import { createDecipheriv } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
+import { seededRandom } from "@/bench/seeded";
 import { createEntry, deleteEntry, reviseEntry } from "@/src/actions/entries";
 import { searchLibrary } from "@/src/actions/search";
 import { tidyLibrary } from "@/src/actions/tidy";
@@ -70,3 +71,26 @@ test.each([0, 1, 150])(
 		await library.close();
 	},
 );
+
+test("a deleted entry leaves no copy on a page that it was moved from", async () => {
+	const folder = temporaryFolder();
+	const storage = nodeStorage(folder);
+	const library = await openTestLibrary(storage);
+	const random = seededRandom(1);
+	const ids = [];
+	for (let n = 0; n < 200; n++) {
+		const bodyMd = "Some words and quokkabane here.\n\n".repeat(1 + random() ** 2 * 15);
+		const isKept = n % 3 === 0;
+		const id = await createEntry(library, {
+			kind: "answer",
+			title: "Note",
+			bodyMd: isKept ? bodyMd.replaceAll("quokkabane", "ferns") : bodyMd,
+		});
+		if (!isKept) ids.splice(random() * ids.length, 0, id);
+	}
+	for (const id of ids) await deleteEntry(library, id);
+	await tidyLibrary(library);
+	const path = join(folder, DATABASE_FOLDER, DATABASE_FILE);
+	expect(decryptAll(path, await storage.keyStore.read()).includes("uokkabane")).toBe(false);
+	await library.close();
+});
