@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import { cipher } from "../cipher/index.web";
 import { nodeSqlite } from "../db/node";
 import { diskFiles, memoryFiles } from "../files/node";
@@ -11,7 +12,11 @@ export function nodeStorage(folder?: string): Storage {
 	return {
 		files,
 		keyStore: nodeKeyStore(files),
-		cipher,
+		// Web Crypto's trip to another thread takes far longer than the digest of an entry.
+		cipher: {
+			...cipher,
+			sha256: async (bytes) => new Uint8Array(createHash("sha256").update(bytes).digest()),
+		},
 		scratch: nodeScratch(files),
 		sqlite: nodeSqlite(folder),
 	};
