@@ -14,7 +14,8 @@ import type { Metadata } from "./metadata";
 
 const MAX_BYLINE_LENGTH = 200;
 const MAX_LABEL_LENGTH = 60;
-const AUTHOR_CLASS = /author|byline|user-?_?name|creator|autor|auteur/i;
+const MIN_TEXT_LENGTH = 2000;
+const AUTHOR_CLASS = /(?<!has-|no-|with-)(?:author|byline)|user-?_?name|creator|autor|auteur/i;
 const INTRODUCTION =
 	/^(?:(?:written|posted|published|text|words|about|the) ){0,2}(?:by|von|por|par|door|author|autor)\b:?\s*/i;
 /** What stands beside a name, and is none. */
@@ -37,7 +38,8 @@ export function findByline(root: Tag, heading: Tag | undefined, metadata: Metada
 		const typed = (): string =>
 			lineOf(findTag(around, isTypedByline) ?? "").replace(INTRODUCTION, "");
 		const shown = findAuthor(around, /comment|related|sidebar/i) || typed();
-		if (shown) return shown;
+		// Beyond the part that holds the text, a name is someone else's.
+		if (shown || around.textLength > MIN_TEXT_LENGTH) return shown;
 	}
 	return "";
 }

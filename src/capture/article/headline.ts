@@ -19,7 +19,7 @@ export function findHeadline(root: Tag, metadata: Metadata, url: string): Headli
 	);
 	const headings = findTags(root, isHeadline)
 		.filter(({ textLength }) => textLength > 0 && textLength < MAX_HEADING_LENGTH)
-		.slice(0, 200)
+		.filter(({ name }, index) => index < (name === "h1" ? 2000 : 200))
 		.filter((heading) => !isSiteName(lineOf(heading), site) && !findTag(heading, leadsHome));
 	const keys = titles.map(keyOf);
 	const confirmed = headings.filter((heading) => {
@@ -38,6 +38,8 @@ export function findHeadline(root: Tag, metadata: Metadata, url: string): Headli
 		confirmed.find(isTop) ?? confirmed.find(({ name }) => HEADINGS.has(name)) ?? confirmed[0];
 	if (heading) return { title: lineOf(heading), heading };
 	const tops = headings.filter(isTop);
+	const marked = tops.find(({ attributes }) => attributes.itemprop === "headline");
+	if (marked) return { title: lineOf(marked), heading: marked };
 	const [top] = tops;
 	// A page's only main heading is its title, even when search engines are given another.
 	if (

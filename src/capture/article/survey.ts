@@ -60,8 +60,9 @@ export function survey(root: Tag, { url, aroundTitle, keepsComments }: Page): [P
 			if (typeof child === "string") {
 				addText(line, child.trim(), reach);
 			} else if (child.textLength > 0 || child.tagCount > 0) {
-				const furniture = aroundTitle.has(child) ? Furniture.none : judge(child);
-				if (furniture || BLOCKS.has(child.name) || child.name.includes("-")) {
+				const holdsTitle = aroundTitle.has(child);
+				const furniture = holdsTitle ? Furniture.none : judge(child);
+				if (furniture || holdsTitle || BLOCKS.has(child.name) || child.name.includes("-")) {
 					if (line.opensWithLink && line.text === line.siteLinks) part.opening ??= "link";
 					const inner = emptyPart(child, part, furniture, parts.length);
 					parts.push(inner);

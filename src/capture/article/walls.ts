@@ -30,7 +30,9 @@ export function isWall({ html, text, main, hasHeading, isSigned }: Found): boole
 	if (text === "" || (main.trust < 1 && around.some(isNotice))) return true;
 	if (!hasHeading && !isSigned && text.length < REACH && CHALLENGE_WIDGET.test(html)) return true;
 	const isArticle = hasHeading && (isSigned || around.some(({ name }) => name === "article"));
-	return speaksAsWall(text, isArticle ? REACH_IN_ARTICLE : REACH);
+	const reach = isArticle ? REACH_IN_ARTICLE : REACH;
+	// A wall soon says what it wants, so most articles are cleared by their opening.
+	return speaksAsWall(text.slice(0, 4 * reach), 4 * reach) && speaksAsWall(text, reach);
 }
 
 /** Whether a text has a wall's phrase for every `reach` characters, quotations aside. */

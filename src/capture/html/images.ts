@@ -78,7 +78,10 @@ export function notePictureSource(picture: Tag): void {
 /** Whether a line that follows an image reads as its caption: in small print, or with a credit. */
 export function readsAsCaption(tag: Tag): boolean {
 	if (tag.textLength === 0 || tag.textLength > 250 || tag.tagCount > 5) return false;
-	if (!/^(?:p|div|small|em|i|span)$/.test(tag.name) || findTag(tag, ({ name }) => name === "img"))
+	if (
+		!/^(?:p|div|small|em|i|span)$/.test(tag.name) ||
+		findTag(tag, ({ name }) => /^(?:img|h\d)$/.test(name))
+	)
 		return false;
 	// Words within a sentence are no caption.
 	if (!BLOCKS.has(tag.name) && tag.textLength !== tag.parent?.textLength) return false;
@@ -96,7 +99,8 @@ export function isCaption(tag: Tag): boolean {
 	if (tag.textLength === 0 || tag.textLength > MAX_CAPTION_LENGTH || tag.tagCount > 50)
 		return false;
 	const named = tag.name === "figcaption" || hasClass(tag, /caption|credit(?!-?card)|cutline/i);
-	return named && !findTag(tag, ({ name }) => name === "img");
+	// A banner lays the page's title over its picture as a caption.
+	return named && !findTag(tag, ({ name }) => name === "img" || name === "h1");
 }
 
 /** Makes a caption the label of the image that it stands with, if there is one. */

@@ -147,4 +147,7 @@ export const PUBLISHING: Record<string, Layout> = {
 	"a title in a banner far above the text": {
 		body: `<header class="hero">${H1}</header><nav>${LINKS}</nav><div class="container"><div class="row"><div class="col-md-8">${times(6, P)}</div><div class="col-md-4"><div class="card"><h5>junk me</h5><p>NOISE</p></div>${LINKS}</div></div></div>`,
 	},
+	"a title and a lead laid over a picture": {
+		body: `<figure><img src="/a.jpg"><figcaption>${H1}${P}</figcaption></figure><div class="text">${times(5, P)}</div>`,
+	},
 };
