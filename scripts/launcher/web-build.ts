@@ -20,6 +20,7 @@ const SOURCE_FOLDERS = [
 const SETTINGS = [
 	"app.json",
 	"package.json",
+	"node_modules/.installed-from",
 	"metro.config.js",
 	"scripts/launcher/vendor-files.ts",
 ];
