@@ -3,21 +3,22 @@ import { DatabaseDamaged } from "@/src/device/db/errors";
 import { purgeRemovedBlocks, readBlocks } from "@/src/stores/blocks";
 import { rewriteEntry } from "@/src/stores/entries";
 import { readEntry } from "@/src/stores/entry-reads";
-import type { Library } from "@/src/stores/library";
+import { hasSpace, type Library } from "@/src/stores/library";
 import { deleteLooseFiles, readLooseFiles } from "@/src/stores/loose-files";
 import {
-	LEFT_BY,
+	hasLeftovers,
+	LEFT_IN,
 	mergeStep,
 	noteCleaned,
 	noteRenewedFrom,
 	noteTokenizer,
-	readLeftovers,
 	readNewestStale,
 } from "@/src/stores/search-index";
 import { yieldToScreen } from "@/src/utils/pause";
 
-/** 32 MB. The rewrite cannot be done in steps, and holds the whole file in memory. */
-const MOST_PAGES_REWRITTEN = 8000;
+/** A file up to this size is rewritten too quickly for the owner to notice. */
+export const SMALL_FILE_BYTES = 32_000_000;
+const PAGE_BYTES = 4096;
 const EMPTY_LOG = "PRAGMA wal_checkpoint(TRUNCATE)";
 
 /** Run on opening, before any other work: it deletes media that is still being written. */
@@ -46,31 +47,54 @@ async function renewStep(db: Db): Promise<boolean> {
 	return true;
 }
 
-/** When SQLite moves a row to another page, a copy can stay in the first one's unused space. */
-async function rewriteSmallFile(sql: Sql): Promise<void> {
-	const [size] = await sql.all<{ page_count: number }>("PRAGMA page_count");
-	if (!size || size.page_count > MOST_PAGES_REWRITTEN) return;
-	await sql.exec("VACUUM");
-	await sql.all(EMPTY_LOG);
-}
-
 async function cleanStep(sql: Sql): Promise<boolean> {
-	const leftBy = await readLeftovers(sql);
-	if (leftBy === LEFT_BY.nothing) return mergeStep(sql, "alike");
+	if (!(await hasLeftovers(sql, LEFT_IN.index))) return mergeStep(sql, "alike");
 	if (await mergeStep(sql, "all")) return true;
 	await sql.all(EMPTY_LOG);
-	if (leftBy === LEFT_BY.deletion) await rewriteSmallFile(sql);
-	await noteCleaned(sql);
+	await noteCleaned(sql, LEFT_IN.index);
 	return false;
 }
 
 /**
- * For idle time: brings the index up to date, keeps it compact, and clears deleted and edited-away
- * words out of it and the write-ahead log. It works in short steps, stops quietly on `signal`, and
- * carries on from there the next time.
+ * When SQLite rebuilds a page to share rows with its neighbours, it leaves the old bytes in the
+ * page's unused middle, even with `secure_delete`. Only a rewrite reaches those. It is one
+ * transaction, and needs room for a temporary copy and for the log.
  */
-export async function tidyLibrary({ db }: Library, signal?: AbortSignal): Promise<void> {
+async function rewriteFile(sql: Sql, library: Library, mostBytes: number): Promise<void> {
+	if (!(await hasLeftovers(sql, LEFT_IN.pages))) return;
+	const [size] = await sql.all<{ page_count: number }>("PRAGMA page_count");
+	const bytes = (size?.page_count ?? 0) * PAGE_BYTES;
+	if (bytes > mostBytes || !(await hasSpace(library, 2 * bytes))) return;
+	// SQLCipher encrypts the copy, so it can lie on disk. The browser's engine keeps it in memory.
+	const isSqlcipher = (await sql.all("PRAGMA cipher_provider")).length > 0;
+	if (isSqlcipher) await sql.exec("PRAGMA temp_store = FILE");
+	try {
+		await sql.exec("VACUUM");
+	} finally {
+		await sql.exec("PRAGMA temp_store = MEMORY");
+		await sql.all(EMPTY_LOG);
+	}
+	await noteCleaned(sql, LEFT_IN.pages);
+}
+
+/**
+ * For idle time: brings the index up to date, keeps it compact, and clears deleted and edited-away
+ * words out of the files. It works in short steps, stops quietly on `signal`, and carries on from
+ * there the next time. The last step is long for a large file, so one over `mostBytes` is left.
+ */
+export async function tidyLibrary(
+	library: Library,
+	signal?: AbortSignal,
+	mostBytes = Infinity,
+): Promise<void> {
+	const { db } = library;
 	while (!signal?.aborted && ((await renewStep(db)) || (await db.hold(cleanStep)))) {
 		await yieldToScreen();
 	}
+	if (signal?.aborted) return;
+	await db.hold(async (sql) => {
+		// Words deleted since the last step would be copied along with the index.
+		if (await hasLeftovers(sql, LEFT_IN.index)) return;
+		await rewriteFile(sql, library, mostBytes);
+	});
 }

@@ -3,7 +3,7 @@ import { rowText } from "./rows";
 import { finish } from "./steps";
 
 /** The text that the reader shows, a row to a line: no markup, link targets or fence languages. */
-export function plainText(markdown: string): string {
+export function plainText(markdown: string, eachRow = (text: string): string => text): string {
 	const { document, rows } = finish(readWhole(markdown));
-	return rows.map((row) => rowText(row, document.definitions)).join("\n");
+	return rows.map((row) => eachRow(rowText(row, document.definitions))).join("\n");
 }

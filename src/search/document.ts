@@ -2,6 +2,7 @@ import type { Block } from "@/src/types/block";
 import type { Chip, Entry } from "@/src/types/entry";
 import { cutBetweenCharacters } from "@/src/utils/characters";
 import { yieldToScreen } from "@/src/utils/pause";
+import { WRAP } from "./fold";
 import { passagesOf, runTogether, sourcePassages, withoutTitle } from "./passages";
 import { filterToken, GAP, SIGNS, singularsOf, Vocabulary } from "./tokens";
 
@@ -29,7 +30,7 @@ export function tagToken(tag: string): string {
 function previewOf(opening: string, blocks: Block[]): string {
 	const names = `${blocks.flatMap(({ fileName }) => fileName ?? []).join("\n")}\n`;
 	const words = opening.endsWith(`\n${names}`) ? opening.slice(0, -names.length) : opening;
-	const line = runTogether(words.slice(0, 4 * PREVIEW_LENGTH));
+	const line = runTogether(words.slice(0, 4 * PREVIEW_LENGTH).replaceAll(WRAP, "\n"));
 	if (line.length <= PREVIEW_LENGTH) return line;
 	return `${cutBetweenCharacters(line, PREVIEW_LENGTH).replace(/(?: ·)? \S{0,20}$/, "")}…`;
 }

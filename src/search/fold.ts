@@ -75,7 +75,8 @@ const RESPELT = new Map([
 ]);
 
 /** Marks that people leave out when typing. Indic and Thai vowels and Japanese voicing stay. */
-const OPTIONAL_MARKS = /(?=\p{M})[^\u0900-\u1aaf\u1b00-\u1dbf\u3099\u309a]|\u093c|\u0640|\p{Cf}/gu;
+const OPTIONAL_MARKS =
+	/(?=\p{M})[^\u0900-\u1aaf\u1b00-\u1dbf\u3099\u309a]|[\u093c\u0640\uf7ff]|\p{Cf}/gu;
 const EMOJI = /^[\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}]/u;
 const EMOJI_STYLING = /\ufe0e|\ufe0f|\u200d|[\u{1f3fb}-\u{1f3ff}]/gu;
 const INVISIBLE_BREAK = /[\u200b\u200c]/;
@@ -87,6 +88,15 @@ const UNSPACED =
 	/[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005-\u3007\u3040-\u312f\u31f0-\u31ff\u3400-\u9fff\uf900-\ufaff\u{20000}-\u{3ffff}]/u;
 /** Currencies, ticks, arrows and keys, but not the lines of drawn boxes. */
 const PICTURE = /[£¥\u20a0-\u20bf\u2190-\u21ff\u2300-\u23ff\u2600-\u27bf]/;
+
+/** Stands for a line break that may lie inside a word, and folds to nothing. */
+export const WRAP = "\uf7ff";
+const WRAPPED = new RegExp(`\\n(?=${UNSPACED.source})(?<=${UNSPACED.source}\\n)`, "gu");
+
+/** A script without spaces wraps anywhere, so a line's end is no word's end. Offsets are kept. */
+export function unwrapped(text: string): string {
+	return text.replace(WRAPPED, WRAP);
+}
 
 function shapeOf(point: string): string {
 	if ("-.,'+#".includes(point)) return point;

@@ -1,4 +1,5 @@
 import type { TextRange } from "@/src/types/text-range";
+import { unwrapped } from "./fold";
 import { parseQuery, type Query, type QueryWord, type Term } from "./query";
 import { ordinaryWord, SEPARATORS, type Word, wordsOf } from "./words";
 
@@ -99,5 +100,5 @@ let latest = { typed: "", query: parseQuery("") };
 export function findMatches(text: string, query: string): TextRange[] {
 	// A screen asks once for each block, so the query is parsed once for them all.
 	if (query !== latest.typed) latest = { typed: query, query: parseQuery(query) };
-	return matchQuery(text, latest.query);
+	return matchQuery(unwrapped(text), latest.query);
 }

@@ -3,6 +3,7 @@ import { plainText } from "@/src/markdown/plain-text";
 import type { Block } from "@/src/types/block";
 import type { Entry } from "@/src/types/entry";
 import { oneLine } from "@/src/utils/one-line";
+import { unwrapped } from "./fold";
 import { cutPieces } from "./pieces";
 import { recipeFor } from "./recipe";
 
@@ -51,10 +52,10 @@ function* inPieces(markdown: string, whole: string): Generator<Passage> {
 /** The text of an entry's body and blocks as it is stored, parsed only as it is asked for. */
 export function* passagesOf(bodyMd: string, blocks: Block[]): Generator<Passage> {
 	for (const { lead, text } of cutPieces(bodyMd))
-		yield* inPieces(text, `${plainText(lead + text)}\n`);
+		yield* inPieces(text, `${plainText(lead + text, unwrapped)}\n`);
 	let plain = "";
 	for (const text of blockPassages(blocks)) {
-		plain += `${text}\n`;
+		plain += `${unwrapped(text)}\n`;
 		if (plain.length < STORED_LENGTH) continue;
 		yield* inPieces("", plain);
 		plain = "";

@@ -1,5 +1,6 @@
 import type { TextRange } from "@/src/types/text-range";
 import { cutBetweenCharacters } from "@/src/utils/characters";
+import { WRAP } from "./fold";
 import { matchQuery, matchWord, merged } from "./matches";
 import { runTogether } from "./passages";
 import type { Query } from "./query";
@@ -84,5 +85,5 @@ function cutNear(text: string, offset: number): number {
 }
 
 export function marked(text: string, query: Query): Snippet {
-	return { text, marks: matchQuery(text, query) };
+	return { text: text.replaceAll(WRAP, " "), marks: matchQuery(text, query) };
 }

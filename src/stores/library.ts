@@ -19,8 +19,12 @@ export interface Library {
 	close(): Promise<void>;
 }
 
-/** Refuses a save of `bytes` that would leave the device with under 50 MB free. */
-export async function requireSpace({ files }: Pick<Library, "files">, bytes = 0): Promise<void> {
+/** Whether `bytes` more would leave the device with 50 MB free. */
+export async function hasSpace({ files }: Pick<Library, "files">, bytes: number): Promise<boolean> {
 	const free = await files.freeBytes();
-	if (free !== null && free - bytes < RESERVED_BYTES) throw new NotEnoughStorage();
+	return free === null || free - bytes >= RESERVED_BYTES;
+}
+
+export async function requireSpace(library: Pick<Library, "files">, bytes = 0): Promise<void> {
+	if (!(await hasSpace(library, bytes))) throw new NotEnoughStorage();
 }

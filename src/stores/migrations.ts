@@ -6,6 +6,8 @@ import { FORMAT_1 } from "./format-1";
 const IDLE_INDEXING = `
 -- Entries below this slot wait to be indexed by the current tokenizer.
 ALTER TABLE search_state ADD staleBelow INTEGER NOT NULL DEFAULT 0;
+-- Earlier deletions may have left words in the unused space of pages.
+UPDATE search_state SET holdsDeletedWords = 3 WHERE EXISTS (SELECT 1 FROM entries);
 INSERT INTO search_index (search_index, rank) VALUES ('usermerge', 2)`;
 
 /** Migration n takes a library to format n. A released migration is never edited. */

@@ -3,32 +3,30 @@ import { TOKENIZER_VERSION } from "@/src/search/tokens";
 
 const PAGES_PER_MERGE_STEP = 16;
 
-/** What has left words in the file since it was last cleaned. */
-export const LEFT_BY = { nothing: 0, edit: 1, deletion: 2 };
+/** Where words that are gone may still lie, as the bits of `holdsDeletedWords`. */
+export const LEFT_IN = { index: 1, pages: 2 };
 
-export async function readLeftovers(sql: Sql): Promise<number> {
-	const [state] = await sql.all<{ cause: number }>(
-		"SELECT holdsDeletedWords AS cause FROM search_state",
-	);
-	return state?.cause ?? LEFT_BY.nothing;
+export async function hasLeftovers(sql: Sql, place: number): Promise<boolean> {
+	const rows = await sql.all("SELECT 1 FROM search_state WHERE holdsDeletedWords & ?", [place]);
+	return rows.length > 0;
 }
 
 export function addToIndex(sql: Sql, slot: number, tokens: string): Promise<void> {
 	return sql.run("INSERT INTO search_index (rowid, tokens) VALUES (?, ?)", [slot, tokens]);
 }
 
-export function noteDeletedWords(sql: Sql, cause = LEFT_BY.deletion): Promise<void> {
-	return sql.run("UPDATE search_state SET holdsDeletedWords = max(holdsDeletedWords, ?)", [cause]);
+export function noteDeletedWords(sql: Sql, places = LEFT_IN.index | LEFT_IN.pages): Promise<void> {
+	return sql.run("UPDATE search_state SET holdsDeletedWords = holdsDeletedWords | ?", [places]);
 }
 
-export function noteCleaned(sql: Sql): Promise<void> {
-	return sql.run(`UPDATE search_state SET holdsDeletedWords = ${LEFT_BY.nothing}`);
+export function noteCleaned(sql: Sql, place: number): Promise<void> {
+	return sql.run("UPDATE search_state SET holdsDeletedWords = holdsDeletedWords & ~?", [place]);
 }
 
 /** The entry stops matching at once, but its words stay in the file until the index is merged. */
 export async function removeFromIndex(sql: Sql, slot: number): Promise<void> {
 	await sql.run("DELETE FROM search_index WHERE rowid = CAST(? AS INTEGER)", [slot]);
-	await noteDeletedWords(sql, LEFT_BY.edit);
+	await noteDeletedWords(sql, LEFT_IN.index);
 }
 
 /** Marks every entry that another tokenizer indexed. */

@@ -89,8 +89,15 @@ test("a deleted entry leaves no copy on a page that it was moved from", async ()
 		if (!isKept) ids.splice(random() * ids.length, 0, id);
 	}
 	for (const id of ids) await deleteEntry(library, id);
-	await tidyLibrary(library);
 	const path = join(folder, DATABASE_FOLDER, DATABASE_FILE);
-	expect(decryptAll(path, await storage.keyStore.read()).includes("uokkabane")).toBe(false);
+	const key = await storage.keyStore.read();
+	const isLeft = () => decryptAll(path, key).includes("uokkabane");
+
+	// The rewrite waits for a time when it may take long, and for room on the disk.
+	await tidyLibrary(library, undefined, 0);
+	await tidyLibrary({ ...library, files: { ...library.files, freeBytes: async () => 1e6 } });
+	expect(isLeft()).toBe(true);
+	await tidyLibrary(library);
+	expect(isLeft()).toBe(false);
 	await library.close();
 });

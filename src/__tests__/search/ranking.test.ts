@@ -1,6 +1,7 @@
 import { addBlock } from "@/src/actions/blocks";
 import { createEntry, getEntry } from "@/src/actions/entries";
 import { searchLibrary } from "@/src/actions/search";
+import { findMatches } from "@/src/search/matches";
 import type { Library } from "@/src/stores/library";
 import { openTestLibrary } from "../support/library";
 
@@ -74,4 +75,21 @@ test("a preview ends at a word, and leaves out file names", async () => {
 	await addBlock(library, id, { type: "image", fileName: "Screenshot.png" });
 	expect((await getEntry(library, id)).preview).toBe("Pack light.");
 	expect(await titles("screenshot")).toEqual(["Trip"]);
+});
+
+test("a word of an unspaced script is found across a wrapped line, but not across paragraphs", async () => {
+	const wrapped = await save("Wrapped", "我买了几本小\n说回家");
+	await save("Apart", "这只猫很小\n\n说话的人走了");
+	const scan = await createEntry(library, { kind: "notebook", title: "Scan" });
+	await addBlock(library, scan, { type: "image", ocrText: "几本小\n说" });
+	const found = (await hits("小说")).map(({ entry, snippet: { text, marks } }) => [
+		entry.title,
+		marks.map(({ start, end }) => text.slice(start, end)),
+	]);
+	expect(found).toEqual([
+		["Scan", ["小 说"]],
+		["Wrapped", ["小 说"]],
+	]);
+	expect(findMatches("本小\n说", "小说")).toEqual([{ start: 1, end: 4 }]);
+	expect((await getEntry(library, wrapped)).preview).toBe("我买了几本小 · 说回家");
 });

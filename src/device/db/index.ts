@@ -17,6 +17,9 @@ const OPTIONS = {
 async function connectIn(directory: Directory): Promise<Driver> {
 	directory.create({ intermediates: true, idempotent: true });
 	const database = await openDatabaseAsync(DATABASE_FILE, OPTIONS, directory.uri);
+	// Android has no folder of the usual names for the copy that `VACUUM` makes.
+	const cache = decodeURIComponent(Paths.cache.uri.replace("file://", "")).replaceAll("'", "''");
+	await database.execAsync(`PRAGMA temp_store_directory = '${cache}'`).catch(() => undefined);
 	return sqlcipherDriver({
 		all: (sql, params) => database.getAllAsync(sql, params),
 		exec: (script) => database.execAsync(script),
