@@ -73,7 +73,7 @@ export interface Ranking {
 
 /**
  * FTS5 reads all the uses of a prefix before it answers, but those of a whole word only as needed.
- * So when many entries have the whole words, they come before any that merely starts one in its text.
+ * So when a large library abounds in the whole words, they come before any that merely starts one in its text.
  */
 export function rankingOf(query: Query, wholeWordsAbound: boolean): Ranking {
 	const matching = combine(query, asPrefix);

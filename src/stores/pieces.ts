@@ -7,7 +7,8 @@ export const KEYS_PER_SLOT = 65_536;
 /** With fewer pieces, reading through them is as quick as looking a word up. */
 const LISTED_FROM = 48;
 const PIECES_PER_LIST = 3;
-const LISTED_LETTERS = 7;
+/** A word that shares this many letters with an earlier one is looked for from there on. */
+const LISTED_LETTERS = 12;
 const ROWS_PER_STATEMENT = 64;
 
 const IN_SLOT = "key BETWEEN ? AND ?";

@@ -7,6 +7,8 @@ import type { Page } from "@/src/types/page";
 
 /** A tier is read newest first, this many entries at a time. */
 const BATCH = 40;
+/** In a smaller library, even the commonest word is quick to read as a prefix. */
+const LARGE_LIBRARY = 5000;
 const ABOVE_EVERY_SLOT = Number.MAX_SAFE_INTEGER;
 
 export interface Match {
@@ -50,8 +52,16 @@ function batchReader(sql: Sql, { chip = "all", tag }: Filters): BatchReader {
 	};
 }
 
-async function startOf(query: Query, readBatch: BatchReader): Promise<SearchCursor> {
-	const abound = query.length > 1 && (await readBatch(wholeWordsOf(query))).length === BATCH;
+async function isLarge(sql: Sql): Promise<boolean> {
+	const [row] = await sql.all<{ total: number }>("SELECT total(total) AS total FROM entry_counts");
+	return (row?.total ?? 0) >= LARGE_LIBRARY;
+}
+
+async function startOf(sql: Sql, query: Query, readBatch: BatchReader): Promise<SearchCursor> {
+	const abound =
+		query.length > 1 &&
+		(await isLarge(sql)) &&
+		(await readBatch(wholeWordsOf(query))).length === BATCH;
 	const ranking = rankingOf(query, abound);
 	return { ranking, ranked: [], shown: 0, tier: 0, below: ABOVE_EVERY_SLOT };
 }
@@ -65,7 +75,7 @@ export async function rankMatches(
 	limit: number,
 ): Promise<Page<Match, SearchCursor>> {
 	const readBatch = batchReader(sql, filters);
-	let { ranking, ranked, shown, tier, below } = after ?? (await startOf(query, readBatch));
+	let { ranking, ranked, shown, tier, below } = after ?? (await startOf(sql, query, readBatch));
 	const { tiers, phrase, subjects } = ranking;
 	const seen = new Set(ranked.map(({ slot }) => slot));
 	const end = shown + limit;

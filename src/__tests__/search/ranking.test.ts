@@ -45,21 +45,28 @@ test.each([
 	expect(await titles(query)).toEqual(entries.map(([title]) => title));
 });
 
-test("an old phrase leads any number of newer matches, and scrolling reaches each once", async () => {
-	await save("Memory tips", "Some leaks.");
-	await save("Phrase", `${PADDING}A memory leak.`);
-	await save("Memory stick", "It is leaking.");
-	for (let n = 0; n < 130; n++) await save(`Other ${n}`, `Memory. ${PADDING} A leak.`);
-	const found = [];
-	let after = null;
-	do {
-		const page = await searchLibrary(library, { query: "memory leak", after });
-		found.push(...page.items.map(({ entry }) => entry.title));
-		after = page.next;
-	} while (after);
-	expect(found.slice(0, 3)).toEqual(["Memory tips", "Phrase", "Other 129"]);
-	expect([found.length, new Set(found).size]).toEqual([133, 133]);
-});
+test.each([
+	[0, ["Memory tips", "Memory stick", "Phrase", "Other 129"]],
+	[5000, ["Memory tips", "Phrase", "Other 129", "Other 128"]],
+])(
+	"old titles and phrases lead, and scrolling reaches each match once, among %i more",
+	async (more, first) => {
+		await save("Memory tips", "Some leaks.");
+		await save("Phrase", `${PADDING}A memory leak.`);
+		await save("Memory stick", "It is leaking.");
+		for (let n = 0; n < 130; n++) await save(`Other ${n}`, `Memory. ${PADDING} A leak.`);
+		await library.db.run("UPDATE entry_counts SET total = total + ?", [more]);
+		const found = [];
+		let after = null;
+		do {
+			const page = await searchLibrary(library, { query: "memory leak", after });
+			found.push(...page.items.map(({ entry }) => entry.title));
+			after = page.next;
+		} while (after);
+		expect(found.slice(0, 4)).toEqual(first);
+		expect([found.length, new Set(found).size]).toEqual([133, 133]);
+	},
+);
 
 test("a snippet shows the words where they stand together", async () => {
 	await save("Guide", `The start. ${PADDING} Install it. ${PADDING} Now install the driver.`);
