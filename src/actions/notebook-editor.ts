@@ -39,6 +39,9 @@ export interface NotebookEditor {
 	leave(): Promise<boolean>;
 }
 
+/** A page that was left may still be waiting to delete its notebook, and must spare these. */
+const reopened = new Set<string>();
+
 /** Answers whether it did. */
 async function deleteIfEmpty(library: Library, entryId: string): Promise<boolean> {
 	const entry = await getEntry(library, entryId);
@@ -58,6 +61,7 @@ export function createNotebookEditor(
 	const unsaved = new Map<string, () => Promise<unknown>>();
 	const running = new Set<Promise<unknown>>();
 	const [creations, saves] = [createQueue(), createQueue()];
+	if (!isNew) reopened.add(entryId);
 	let exists = !isNew;
 	let removals: Removal[] = [];
 	let pause: ReturnType<typeof setTimeout> | undefined;
@@ -130,7 +134,7 @@ export function createNotebookEditor(
 			const saved = await save();
 			if (isNew && saved) await Promise.all(removals.map(({ decided }) => decided));
 			while (running.size > 0) await Promise.allSettled(running);
-			if (!isNew || !exists || !saved) return saved;
+			if (reopened.has(entryId) || !exists || !saved) return saved;
 			// Trying a failed recording again then makes the notebook anew.
 			exists = !(await deleteIfEmpty(library, entryId));
 			return saved;

@@ -127,6 +127,18 @@ test("one Undo brings back blocks that were deleted in quick succession, and no 
 	expect([offer.count, await texts()]).toEqual([2, ["First", "Second"]]);
 });
 
+test("an emptied new notebook is not deleted under an owner who has opened it again", async () => {
+	const block = await addText("Words");
+	jest.useFakeTimers();
+	await editor.remove(block.id);
+	const leaving = editor.leave();
+	const again = createNotebookEditor(library, id, false);
+	await jest.advanceTimersByTimeAsync(7000);
+	await leaving;
+	await again.write(() => addTextBlock(library, id, "Second thoughts"));
+	expect(await texts()).toEqual(["Second thoughts"]);
+});
+
 test.each([
 	[true, 1],
 	[false, 0],
