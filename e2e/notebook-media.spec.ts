@@ -58,7 +58,7 @@ test("a voice memo plays, pauses and seeks, and dragging its bar does not delete
 	await button(page, "Play").click();
 	await expect(card).toContainText(/0:0[12] \//);
 	await button(page, "Pause").click();
-	const bar = card.getByRole("slider");
+	const bar = card.getByRole("slider", { name: "Position" });
 	const { width = 0 } = (await bar.boundingBox()) ?? {};
 	await bar.hover({ position: { x: width - 2, y: 22 } });
 	await page.mouse.down();

@@ -39,6 +39,7 @@ test("only web and mail links open, and only embedded images are drawn", async (
 	await expect(text.getByRole("link")).toHaveText(["web", "mail", /A cat.*pictures\.test/]);
 	await expect(text).toContainText("web mail script file");
 	await expect(text.getByRole("img", { name: "A dot" })).toHaveJSProperty("naturalWidth", 1);
+	await expect(text.getByRole("img", { name: "A dot" })).toHaveJSProperty("clientHeight", 1);
 	await expect(text.locator("img")).toHaveCount(1);
 	await text.getByRole("link", { name: "web" }).click();
 	await text.getByRole("link", { name: "A cat" }).click();

@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { SIZE } from "@/theme/sizes";
 
@@ -13,7 +13,11 @@ interface EmbeddedImageProps {
 }
 
 export function EmbeddedImage({ address, label, isInline }: EmbeddedImageProps): ReactNode {
-	const [size, setSize] = useState({ width: 1, height: 1 });
+	// Android reports the size that it shrank the picture to, so the first box must be roomy.
+	const [size, setSize] = useState<Record<"width" | "height", number>>({
+		width: SIZE.contentWidth,
+		height: SIZE.contentWidth,
+	});
 	const [hasFailed, setFailed] = useState(false);
 	if (hasFailed) {
 		return (
@@ -22,8 +26,8 @@ export function EmbeddedImage({ address, label, isInline }: EmbeddedImageProps):
 			</Text>
 		);
 	}
-	const aspectRatio = size.width / size.height;
-	return (
+	const width = isInline ? Math.min(size.width, SIZE.disc) : "100%";
+	const picture = (
 		<Image
 			source={{ uri: address }}
 			accessible
@@ -32,13 +36,15 @@ export function EmbeddedImage({ address, label, isInline }: EmbeddedImageProps):
 			contentFit="contain"
 			onLoad={({ source }) => source.width > 0 && source.height > 0 && setSize(source)}
 			onError={() => setFailed(true)}
-			style={
-				isInline
-					? { aspectRatio, width: Math.min(size.width, SIZE.disc) }
-					: [styles.picture, { aspectRatio, maxWidth: size.width }]
-			}
+			style={{ width, aspectRatio: size.width / size.height }}
 		/>
+	);
+	// A phone works out a height from the ratio before it applies `maxWidth`.
+	return isInline ? (
+		picture
+	) : (
+		<View style={[styles.frame, { maxWidth: size.width }]}>{picture}</View>
 	);
 }
 
-const styles = StyleSheet.create({ picture: { width: "100%", alignSelf: "center" } });
+const styles = StyleSheet.create({ frame: { width: "100%", alignSelf: "center" } });

@@ -50,7 +50,8 @@ export function VoiceBody({ block, onSeeking }: VoiceBodyProps): ReactNode {
 					style={styles.disc}
 				/>
 				<Slider
-					aria-label="Position"
+					// A phone's slider does not read `aria-label`.
+					accessibilityLabel="Position"
 					aria-valuemin={0}
 					aria-valuemax={durationMs}
 					aria-valuenow={Math.round(positionMs)}

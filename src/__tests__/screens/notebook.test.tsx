@@ -83,6 +83,7 @@ test("a lock stops playback and removes the decrypted files of the page", async 
 	await addFile("Plan.pdf", "application/pdf", { pages: ["One", "Two"] });
 	await until(async () => (await stored())[1].ocrText !== null);
 	await openLockedPage();
+	expect(screen.getByLabelText("Position").props.accessibilityLabel).toBe("Position");
 	await tap("Play");
 	await eventually(() => expect([...audio.players]).toMatchObject([{ playing: true }]));
 	await tap("Open page 2");
