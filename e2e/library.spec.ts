@@ -93,8 +93,12 @@ test("scrolling reaches every result, and Back returns to the same place", async
 
 test("a new entry is in sight, however far the list was scrolled", async ({ page }) => {
 	for (let index = 1; index <= 9; index++) await saveAnswer(page, `# Note ${index}.\n\nOf ferns.`);
-	await row(page, "Note 1.").scrollIntoViewIfNeeded();
-	await expect(row(page, "Note 9.")).not.toBeInViewport();
+	await expect(row(page, "Note 9.")).toBeInViewport();
+	// The list draws its last rows a moment after the first.
+	await expect(async () => {
+		await row(page, "Note 1.").scrollIntoViewIfNeeded();
+		await expect(row(page, "Note 9.")).not.toBeInViewport({ timeout: 1000 });
+	}).toPass();
 	await saveAnswer(page, "# Mosses");
 	await expect(row(page, "Mosses")).toBeInViewport({ ratio: 1 });
 });

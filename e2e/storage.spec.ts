@@ -7,6 +7,8 @@ import { exportArchive } from "@/src/actions/archive-export";
 import { importArchive } from "@/src/actions/archive-import";
 import { readAll } from "@/src/device/files/bytes";
 import { nodeStorage } from "@/src/device/storage/node";
+// The app loads this with import(), which Playwright does not compile for Node.
+import "@/src/stores/archive/record-schema";
 import { expect, test } from "./support/test";
 
 const [bundle] = buildSync({
