@@ -100,3 +100,30 @@ test("a link card can be edited before its page has been fetched", async ({ page
 	await button(page, "Fetch again").click();
 	await expect(page.getByTestId("markdown")).toContainText(/My own note.*A tide table lists/);
 });
+
+test("Paste the text keeps the notes and the title that the owner gave a card", async ({
+	page,
+	site,
+}) => {
+	await openApp(page);
+	await pasteLink(
+		page,
+		site.publish("/chat", "<title>Chat</title><p>Please enable JavaScript.</p>"),
+	);
+	await expect(button(page, "Paste the text")).toBeVisible();
+	await button(page, "Edit").click();
+	await page.getByRole("textbox", { name: "Markdown" }).fill("My own note");
+	await button(page, "Save").click();
+	await button(page, "Back").click();
+	await button(page, "Show actions for Chat").click();
+	await page.getByRole("menuitem", { name: "Rename" }).click();
+	await page.getByRole("textbox", { name: "Title" }).fill("Mine");
+	await page.keyboard.press("Enter");
+	await row(page, "Mine").click();
+	await setClipboard(page, ORIGINAL);
+	await button(page, "Paste the text").click();
+	await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue("Mine");
+	await button(page, "Save").click();
+	await button(page, "Back").click();
+	await expect(row(page, "Mine")).toContainText(/My own note.*First words/);
+});

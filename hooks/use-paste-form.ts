@@ -29,13 +29,13 @@ export interface PasteForm {
 const FIRST_CHOICES: PasteChoices = { title: null, source: "AI chat", keepsAsPasted: false };
 
 export function usePasteForm(draft: Draft, request: PasteRequest): PasteForm {
-	const { cardId, draftId, isShared } = request;
+	const { cardId, cardTitle = null, draftId, isShared } = request;
 	const library = useLibrary();
-	const [choices, setChoices] = useState(request.choices ?? FIRST_CHOICES);
+	const [choices, setChoices] = useState(request.choices ?? { ...FIRST_CHOICES, title: cardTitle });
 	const [stage, setStage] = useState<Stage>("editing");
 	const { busy, error, attempt } = useAttempt("The text could not be saved. Try again.");
 	const shown = (choices.keepsAsPasted && draft.asPasted) || draft.cleaned;
-	const isEdited = choices.title !== null && choices.title !== shown.title;
+	const isEdited = choices.title !== null && choices.title !== (cardTitle ?? shown.title);
 	const hasWorkToLose = stage !== "saved" && Boolean(isEdited || isShared || draftId);
 	const [id] = useState(() => draftId ?? library.cipher.randomId());
 	const kept = useMemo(() => ({ ...request, choices }), [request, choices]);

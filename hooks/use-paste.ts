@@ -1,9 +1,12 @@
 import { router } from "expo-router";
 import { showToast } from "@/components/ui/toast";
 import { useCaptures } from "@/contexts/captures";
+import { useLibrary } from "@/contexts/library";
+import { ownWriting } from "@/src/actions/capture-article";
 import type { PasteSource } from "@/src/actions/paste";
 import { type Pasted, routeOf } from "@/src/capture/paste/read-paste";
 import { clipboard } from "@/src/device/clipboard";
+import type { Entry } from "@/src/types/entry";
 import { messageFor } from "@/src/utils/errors";
 import { createSignal } from "@/src/utils/signal";
 
@@ -19,6 +22,8 @@ export interface PasteRequest extends Pasted {
 	isShared?: boolean;
 	/** The link card that the text is for. */
 	cardId?: string;
+	/** The title that the owner gave that card. */
+	cardTitle?: string | null;
 	/** With `choices`, for a preview that was open when the app was closed. */
 	draftId?: string;
 	choices?: PasteChoices;
@@ -53,12 +58,13 @@ export function useTakeText(): (request: PasteRequest) => Promise<void> {
 	};
 }
 
-/** Reads the clipboard and routes it. With an id, its text fills that link card. */
-export function usePaste(): (cardId?: string) => Promise<void> {
+/** Reads the clipboard and routes it. With a link card, its text fills that card. */
+export function usePaste(): (card?: Entry) => Promise<void> {
+	const library = useLibrary();
 	const takeText = useTakeText();
-	return (cardId) =>
-		clipboard.read().then(
-			(content) => takeText({ ...content, cardId }),
+	return (card) =>
+		Promise.all([clipboard.read(), card && ownWriting(library, card)]).then(
+			([content, own]) => takeText({ ...content, cardId: card?.id, cardTitle: own?.title }),
 			(error: unknown) => showToast(messageFor(error, "The clipboard could not be read")),
 		);
 }

@@ -60,7 +60,7 @@ export function LinkCard({ entry }: { entry: Entry }): ReactNode {
 						small
 						label="Paste the text"
 						variant="outline"
-						onPress={() => void paste(entry.id)}
+						onPress={() => void paste(entry)}
 					/>
 				</Notice>
 			)}

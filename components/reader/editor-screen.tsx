@@ -26,7 +26,8 @@ export function EditorScreen(): ReactNode {
 function DraftLoader({ entry }: { entry: Entry }): ReactNode {
 	const { value: draft, error } = useEntryQuery(getDraft<Edit>, entry.id);
 	if (draft === undefined && !error) return <Progress label="Opening" />;
-	return <Editor entry={entry} draft={draft ?? null} />;
+	// The app may have been closed between a save and the removal of its draft.
+	return <Editor entry={entry} draft={draft && draft.text !== entry.bodyMd ? draft : null} />;
 }
 
 function Editor({ entry, draft }: { entry: Entry; draft: Edit | null }): ReactNode {

@@ -10,7 +10,7 @@ import type { Entry, EntrySummary } from "@/src/types/entry";
 import type { Job } from "@/src/types/job";
 import { Cancelled, messageFor } from "@/src/utils/errors";
 import { downloadPage, FetchFailed } from "./download-page";
-import { createEntry, type EntryChange, findByUrl, getEntry, reviseEntry } from "./entries";
+import { createEntry, type EntryChange, findByUrl, getEntry, hashOf, reviseEntry } from "./entries";
 
 export const MAX_TRIES = 3;
 const BLOCKED = "The site sent a consent screen, a robot check or a page that needs JavaScript.";
@@ -63,6 +63,26 @@ async function fetchContent(webPage: WebPage, url: string, job: Job): Promise<En
 	};
 }
 
+/** Lets `ownWriting` tell later what the page gave. */
+async function withHashes(library: Library, content: EntryChange): Promise<EntryChange> {
+	const given = [cleanTitle(content.title ?? ""), content.bodyMd ?? ""];
+	const hashes = await Promise.all(given.map((text) => hashOf(library, text)));
+	return { ...content, textHash: hashes.join(" ") };
+}
+
+/** A card's title and text, each null while it is just what the address or the page gave. */
+export async function ownWriting(
+	library: Library,
+	{ title, bodyMd, sourceUrl, textHash }: Entry,
+): Promise<{ title: string | null; notes: string | null }> {
+	const unlessGiven = async (text: string): Promise<string | null> =>
+		!text || textHash?.includes(await hashOf(library, text)) ? null : text;
+	return {
+		title: title === addressAsTitle(sourceUrl ?? "") ? null : await unlessGiven(title),
+		notes: await unlessGiven(bodyMd),
+	};
+}
+
 /** The owner's own title and text stay. */
 function filled(card: Entry, url: string, content: EntryChange): EntryChange {
 	return {
@@ -96,10 +116,12 @@ export async function fetchArticle(
 	if (before.state === "failed") {
 		await reviseEntry(library, id, () => ({ state: "pending", tries: 0 }));
 	}
-	const record = await fetchContent(webPage, url, job).then(
-		(content) => (card: Entry) => filled(card, url, content),
-		(error) => (card: Entry) => afterFailure(card, error),
-	);
+	const record = await fetchContent(webPage, url, job)
+		.then((content) => withHashes(library, content))
+		.then(
+			(content) => (card: Entry) => filled(card, url, content),
+			(error) => (card: Entry) => afterFailure(card, error),
+		);
 	await reviseEntry(library, id, (card) =>
 		card.state === "pending" && card.bodyMd === before.bodyMd ? record(card) : null,
 	);

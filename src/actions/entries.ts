@@ -27,9 +27,7 @@ import type { Page } from "@/src/types/page";
 
 const DUPLICATE_WINDOW_MS = 10 * 60_000;
 
-export type EntryChange = Partial<
-	Omit<Entry, "id" | "preview" | "textHash" | "createdAt" | "updatedAt">
->;
+export type EntryChange = Partial<Omit<Entry, "id" | "preview" | "createdAt" | "updatedAt">>;
 
 export const BLANK_ENTRY = {
 	bodyMd: "",
@@ -70,7 +68,7 @@ export function findByUrl({ db }: Library, url: string): Promise<EntrySummary | 
 	return readByUrl(db, url);
 }
 
-async function hashOf({ cipher }: Library, text: string): Promise<string> {
+export async function hashOf({ cipher }: Library, text: string): Promise<string> {
 	return toHex(await cipher.sha256(utf8fromStringLoose(text)));
 }
 

@@ -1,5 +1,6 @@
 import type { Version } from "@/src/capture/paste/read-paste";
 import type { Library } from "@/src/stores/library";
+import { ownWriting } from "./capture-article";
 import { createEntry, getEntry, reviseEntry } from "./entries";
 
 export const PASTE_SOURCES = ["AI chat", "Other"] as const;
@@ -9,21 +10,23 @@ interface ChosenText extends Version {
 	source: PasteSource;
 }
 
-/** Saves a new answer, or makes it the text of the link card `cardId`, which keeps its source. */
+/** Saves a new answer, or makes it the text of the link card `cardId`, below the owner's notes. */
 export async function savePaste(
 	library: Library,
 	{ markdown, title, source }: ChosenText,
 	cardId?: string,
 ): Promise<string> {
 	const text = { title, bodyMd: markdown };
-	if (cardId && (await getEntry(library, cardId))) {
+	const card = cardId && (await getEntry(library, cardId));
+	if (card) {
 		const kind = source === "AI chat" ? "answer" : "article";
 		const filled = { ...text, kind, state: "ready", tries: 0, failureReason: null } as const;
-		// Until its page has been fetched, a card's text can only be the owner's own.
-		await reviseEntry(library, cardId, ({ state, bodyMd: notes }) =>
-			state !== "ready" && notes ? { ...filled, bodyMd: `${notes}\n\n${markdown}` } : filled,
-		);
-		return cardId;
+		const { notes } = await ownWriting(library, card);
+		await reviseEntry(library, card.id, ({ bodyMd }) => {
+			const kept = bodyMd === card.bodyMd ? notes : bodyMd;
+			return kept ? { ...filled, bodyMd: `${kept}\n\n${markdown}` } : filled;
+		});
+		return card.id;
 	}
 	return createEntry(library, { ...text, kind: "answer", sourceLabel: source });
 }

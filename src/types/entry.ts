@@ -32,6 +32,7 @@ export interface Entry extends EntrySummary {
 	remark: string | null;
 	tries: number;
 	failureReason: string | null;
+	/** Of a pasted answer as first saved, or of the title and the text that a page gave. */
 	textHash: string | null;
 	createdAt: string;
 }

@@ -1,10 +1,18 @@
-import { saveLink } from "@/src/actions/capture-article";
+import { fetchArticle, ownWriting, saveLink } from "@/src/actions/capture-article";
 import { getDraft, keepDraft, listDrafts } from "@/src/actions/drafts";
 import { editBody } from "@/src/actions/edit-body";
-import { createEntry, deleteEntry, getEntry, reviseEntry, setTags } from "@/src/actions/entries";
+import {
+	createEntry,
+	deleteEntry,
+	getEntry,
+	renameEntry,
+	reviseEntry,
+	setTags,
+} from "@/src/actions/entries";
 import { savePaste } from "@/src/actions/paste";
 import type { Library } from "@/src/stores/library";
 import { openTestLibrary } from "../support/library";
+import { responseOf, standInWeb } from "../support/web-page";
 
 let library: Library;
 beforeEach(async () => {
@@ -46,4 +54,37 @@ test("text pasted into a pending card goes below the owner's notes", async () =>
 	await editBody(library, id, { text: "Notes", cardText: "" });
 	await savePaste(library, { markdown: "The page", title: "Page", source: "Other" }, id);
 	expect(await bodyOf(id)).toBe("Notes\n\nThe page");
+});
+
+describe("a card whose page gave only a title and a description", () => {
+	let id: string;
+	const paste = () =>
+		savePaste(library, { markdown: "The page", title: "Page", source: "Other" }, id);
+	beforeEach(async () => {
+		id = await saveLink(library, "https://coast.example/", null);
+		const shell = '<title>Chat</title><meta name="description" content="A shared chat">';
+		await fetchArticle(
+			library,
+			standInWeb(() => responseOf(shell)),
+			id,
+		);
+		expect(await getEntry(library, id)).toMatchObject({ state: "ready", bodyMd: "A shared chat" });
+	});
+
+	test("gives both up for pasted text", async () => {
+		expect(await ownWriting(library, await getEntry(library, id))).toEqual({
+			title: null,
+			notes: null,
+		});
+		await paste();
+		expect(await bodyOf(id)).toBe("The page");
+	});
+
+	test("keeps what the owner made of them", async () => {
+		await editBody(library, id, { text: "My notes", cardText: "A shared chat" });
+		await renameEntry(library, id, "Mine");
+		expect((await ownWriting(library, await getEntry(library, id))).title).toBe("Mine");
+		await paste();
+		expect(await bodyOf(id)).toBe("My notes\n\nThe page");
+	});
 });
