@@ -99,18 +99,28 @@ export function isGluedBanner({ language, labels, rest }: Banner): boolean {
 	return language !== null || !/^(?:s\b|[A-Z][a-z]|[\s.,:;_(])/.test(rest);
 }
 
-/** Languages, and the starts of code that no word would put straight after their names. */
-const RUN_TOGETHER = new RegExp(
-	`^(${"bash python javascript typescript jsx tsx json yaml sql html css xml java kotlin swift rust go ruby php cpp csharp powershell dockerfile".replaceAll(" ", "|")})` +
-		String.raw`((?:import|from|def|class|const|let|var|function|async|export|interface|public|using|package|func|fn|use|for|if|SELECT|CREATE|INSERT|UPDATE|WITH|FROM|sudo|npm|npx|pip|git|cd|docker|curl|mkdir|brew)\s\S.*|(?:#|//|--)\s\S.*|#(?:!/|include).*|[{[]|[.#:*][\w-][^(=]* \{|<[!?a-z].*>)$`,
-);
-const AFTER_COLON =
-	/^(bash|python|javascript|typescript|yaml)(?!ic|ista|path|rc|ful|comp)([a-z].*)$/;
+/** Languages, each with the starts of its own code that no word would put straight after its name. */
+const RUN_TOGETHER = [
+	/^(bash|powershell)((?:#|sudo|npm|npx|pip|git|cd|docker|curl|mkdir|brew|export|for|if) \S.*|#!\/.*)$/,
+	/^(python|ruby)((?:#|import|from|def|class|async|for|if|require) \S.*|#!\/.*)$/,
+	/^(javascript|typescript|jsx|tsx)((?:\/\/|import|class|const|let|var|function|async|export|interface|for|if) \S.*|<[a-zA-Z].*>)$/,
+	/^(java|kotlin|swift|rust|go|php|cpp|csharp)((?:\/\/|import|class|const|interface|public|using|package|func|fun|fn|#include) \S.*|(?:let|var|use|for|if) .*[=;{].*|<\?php.*)$/,
+	/^(sql)((?:--|SELECT|CREATE|INSERT|UPDATE|WITH) \S.*)$/,
+	/^(yaml|dockerfile)((?:#|FROM) \S.*)$/,
+	/^(json)([{[]|\/\/ \S.*)$/,
+	/^(html|xml)(<[!?a-z].*>)$/,
+	/^(css)([.#:*][\w-][^(=]* \{)$/,
+];
+const AFTER_COLON = /^(bash|python|javascript|typescript|yaml(?=[\w.-]+:))([a-z].*)$/;
+/** Words and programs whose names start with a language's. */
+const LONGER_NAME =
+	/^(?:bash(?:e[ds]|ing|ful|ate|isms?|rc|db|top|comp\w*)|python(?:w|s|ic|ista|net|path|anywhere))\b/;
 
 /** One assistant's selections have no buttons, and the language runs into the code: `bashcd src`. */
 export function runTogetherBanner(line: string, isIntroduced: boolean): Banner | null {
-	const sure = RUN_TOGETHER.exec(line);
-	const [, language, rest] = sure ?? (isIntroduced ? AFTER_COLON.exec(line) : null) ?? [];
+	const sure = RUN_TOGETHER.find((pattern) => pattern.test(line));
+	if (!sure && (!isIntroduced || LONGER_NAME.test(line))) return null;
+	const [, language, rest] = (sure ?? AFTER_COLON).exec(line) ?? [];
 	if (!language || !rest || !(sure || looksLikeCode(rest, language))) return null;
 	return { language, labels: [], rest };
 }

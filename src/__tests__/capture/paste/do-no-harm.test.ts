@@ -65,6 +65,19 @@ const CLEAN = [
 	"👨‍👩‍👧 🏳️‍🌈 1️⃣ می\u200cخواهم \u200fשלום",
 	"ภาษา\u200bไทย",
 	"【重要】请看【1】。",
+	"[think] Should we move the launch?\n[do] Call the supplier.",
+	"html.dark {\n  color: white;\n}",
+	"html{\n  margin: 0;\n}",
+	"java.toolchain {\n  languageVersion = 17\n}",
+	"Tools we use:\nyamllint -c config.yml",
+	"Add this line:\nyamlfile = open('a.yml')",
+	"Run this:\npythonw script.py --opt=1",
+	"What went wrong:\nbashed my knee on the door",
+	"swiftlet nests are edible",
+	"rust-- and its cure",
+	"[\n[x_1, y_1]\n[x_2, y_2]\n]",
+	"<details>\n<summary>Thinking about upgrading?</summary>\n\nBack up.\n</details>\n\nThen run it.",
+	"<details><summary>Reasoning behind this design</summary>\nIt is small.\n</details>\n\n# Design",
 	"Trailing spaces  \nmake a break.",
 ];
 
@@ -122,4 +135,8 @@ test("fenced code keeps every byte, whatever stands around it", () => {
 		),
 		SEED,
 	);
+});
+
+test("a table's row that starts with the letter o is no bullet", () => {
+	expect(clean("Key\tAction\ni\tinsert\no\topen\n• done")).toContain("| o | open |");
 });

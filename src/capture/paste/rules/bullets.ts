@@ -18,8 +18,9 @@ function asList(lines: string[]): Steps<string[]> {
 	let solidIndent: string | null = null;
 	return mapInSteps(lines, (line, at) => {
 		const item = itemOn(line);
-		if (!item) return line;
-		const [whole, indent = "", marker = ""] = item;
+		const [whole, indent = "", marker = ""] = item ?? [];
+		// The letter is a dot only below a real one.
+		if (!whole || (marker === "o" && solidIndent === null)) return line;
 		const isHollow = HOLLOW_DOTS.includes(marker);
 		if (!isHollow) solidIndent = indent;
 		// Some apps show a sub-item only by the shape of its dot.

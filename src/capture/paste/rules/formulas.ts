@@ -13,7 +13,8 @@ const TEX_COMMAND =
 /** Anything else between lone brackets is a list in some program's syntax, or a remark. */
 function isFormula(body: string): boolean {
 	if (body.includes("$") || body.includes("```")) return false;
-	return TEX_COMMAND.test(body) || (/=|\w[\^_][\w{]/.test(body) && !/[a-z]{4}|["']|,$/m.test(body));
+	if (TEX_COMMAND.test(body)) return true;
+	return /=|\w[\^_][\w{]/.test(body) && !/[a-z]{4}|["']|,$|^\[.*\]$/m.test(body);
 }
 
 /** The same button reads a lone `=` or `-` as a heading's underline, and writes that heading. */

@@ -9,7 +9,10 @@ const CLOSING = "\0)";
 
 function markRealTags(text: string): Steps<string> {
 	let isOpen = false;
+	// Without its closing tag, a word in square brackets is somebody's label.
+	const hasSquareTags = /\[\/think\]/i.test(text);
 	return replaceInProse(text, TAG, ({ 0: tag, 1: slash, index }) => {
+		if (tag.endsWith("]") && !hasSquareTags) return tag;
 		const startsLine = index === 0 || text[index - 1] === "\n";
 		const following = text.slice(index + tag.length, index + tag.length + 2);
 		const isInSentence = slash ? !/^\n|^$/.test(following) : /^ [a-z]|^[,.:]/.test(following);
@@ -21,7 +24,7 @@ function markRealTags(text: string): Steps<string> {
 
 /** Reasoning that an app has folded away, and the line that stands for it. */
 const FOLDED =
-	/^(?:<details(?: type="reasoning"[^<>]{0,200}>|>\s{0,9}<summary>(?:Thinking|Thought|Reasoning)\b)[\s\S]{0,100000}?<\/details>|(?:Thought|Reasoned) for (?:a (?:few|couple of) seconds|(?:\d+ ?(?:m|s|minutes?|seconds?) ?){1,2}))\n+(?=\S)/;
+	/^(?:<details(?: type="reasoning"[^<>]{0,200}>|>\s{0,9}<summary>(?:Thinking|Thoughts?|Reasoning)(?: [pP]rocess| for \d[^<]{0,20})?[.…]{0,3}<)[\s\S]{0,100000}?<\/details>|(?:Thought|Reasoned) for (?:a (?:few|couple of) seconds|(?:\d+ ?(?:m|s|minutes?|seconds?) ?){1,2}))\n+(?=\S)/;
 
 export const dropFoldedReasoning = (text: string): string => text.replace(FOLDED, "");
 
