@@ -140,3 +140,18 @@ test("a damaged diagram is drawn or refused with a reason", async () => {
 		{ seed: 3, numRuns: 200 },
 	);
 });
+
+test.each([
+	['stateDiagram-v2\nstate "wait --> run" as W\n[*] --> W', ["wait --> run"]],
+	[
+		"stateDiagram-v2\n[*] --> A\nnote right of A\n  from here --> there\nend note",
+		["A", "from here --> there"],
+	],
+	["sequenceDiagram\nparticipant A as C# app\nA->>A: hi", ["C# app", "hi"]],
+	['gitGraph\ncommit msg: "fix"\ncommit msg: "fix"', ["fix", "fix", "main"]],
+	["gantt\nTask :a1, 2024-01-01, 3d %% note: later", ["2024-01-01", "Task"]],
+	["mindmap\n  root((Ideas))\n    Books\n    ::icon(fa fa-book)", ["Books", "Ideas"]],
+])("the valid %j draws just its own words", async (source, words) => {
+	const drawn = textsOf((await drawDiagram(source, LIGHT)).root);
+	expect(drawn.map((text) => text.trim()).sort()).toEqual(words);
+});

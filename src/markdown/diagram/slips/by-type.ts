@@ -1,4 +1,5 @@
 import { FLOWCHART_REPAIRS } from "./flowchart";
+import { stateId } from "./naming";
 import { asAscii, escaping, quoted, quoting, type Repair, replacing } from "./repair";
 
 function quoteCategories(line: string): string {
@@ -15,7 +16,6 @@ const asMindmapNode = (line: string): string =>
 /** Quotes what stands in the last pair of square brackets. */
 const LABEL_IN_BRACKETS = quoting(/^([^[]*\[)(.*)(?=\](?:\s*@\{.*| in \w+)?\s*$)/);
 const ER_LINK = String.raw`\s+[|}o]{2}(?:--|\.\.)[|{o]{2}\s+`;
-const stateId = (name: string): string => name.replaceAll('"', "").replace(/[ ()/-]/g, "_");
 const COLONS_IN_SECTION = escaping(/:/g, /^(\s*section )(.*)/);
 
 /** For a line that Mermaid refused, by the type of diagram. */
@@ -112,11 +112,12 @@ export const MISREADINGS: Record<string, Repair[]> = {
 	// After a comma at the end of an attribute it reads the next one as more keys.
 	er: [replacing(/(?<=\w)[,;] *$/, "")],
 	// After `#` it reads a comment.
-	sequence: [escaping(/#(?!\w+;)/g, /^([^:]*:)(.*)/)],
+	sequence: [escaping(/#(?!\w+;)/g, /^(\s*(?:participant|actor) \S+ as |[^:]*:)(.*)/)],
 	// After `;` it reads another state.
 	stateDiagram: [escaping(/(?<!#\w+);(?=.)(?!.*-->)/g, /^([^:]*-->[^:]*:)(.*)/)],
 	// Of `Scripts (JS)` it draws only what is in the brackets.
 	mindmap: [
+		replacing(/^\s*::icon\(.*/, ""),
 		(line) =>
 			/^\s+(?!root\b|%%)[^\s([{:][^([{]* [([][^([]*[)\]]\s*$/.test(line)
 				? asMindmapNode(line)
@@ -126,26 +127,9 @@ export const MISREADINGS: Record<string, Repair[]> = {
 	gantt: [
 		escaping(
 			/:/g,
-			/^(\s*)(?!\s|title|section|click|acc|todayMarker|\w+Format)(.*)(?=(?<!\d):|:(?!\d))/,
+			/^(\s*)(?!\s|title|section|click|acc|todayMarker|\w+Format)((?:(?!%%).)*)(?=(?<!\d):|:(?!\d))/,
 		),
 	],
 	journey: [COLONS_IN_SECTION, escaping(/:/g, /^()(.*)(?=:\s*\d\s*:)/)],
 	timeline: [COLONS_IN_SECTION],
-	// It draws a commit's id, and never its message.
-	gitGraph: [replacing(/^(\s*commit) (?:msg: ?|-m )?(?=".*"\s*$)(?!.*id:)/, "$1 id: ")],
 };
-
-/** A state's name is one word, so one with a space or hyphen gets another, declared at the end. */
-export function declareStates(source: string): string {
-	const declarations = new Set<string>();
-	const idOf = (name: string): string => {
-		const id = stateId(name);
-		if (id !== name) declarations.add(`state ${quoted(name)} as ${id}`);
-		return id;
-	};
-	const renamed = source.replace(
-		/^([^\n:{};%>]+)-->([^\n:{};%>]+)(?=:|$)/gm,
-		(_, from, to) => `${idOf(from.trim())} --> ${idOf(to.trim())}`,
-	);
-	return [renamed, ...declarations].join("\n");
-}

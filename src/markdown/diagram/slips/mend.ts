@@ -1,6 +1,7 @@
 import { type Mermaid, MermaidError } from "@mermaid-js/mermaid-base";
 import { yieldToScreen } from "@/src/utils/pause";
-import { declareStates, MISREADINGS, REPAIRS } from "./by-type";
+import { MISREADINGS, REPAIRS } from "./by-type";
+import { NAMINGS } from "./naming";
 import { type Repair, replacing } from "./repair";
 import { tidySource } from "./tidy";
 
@@ -72,10 +73,7 @@ function repairFault(
 export async function mendSlips(mermaid: Mermaid, original: string): Promise<string> {
 	const tidied = tidySource(original);
 	const [type = ""] = mermaid.detectType(tidied).split("-");
-	let source = repairLines(
-		type === "stateDiagram" ? declareStates(tidied) : tidied,
-		MISREADINGS[type],
-	);
+	let source = repairLines(NAMINGS[type]?.(tidied) ?? tidied, MISREADINGS[type]);
 	for (let round = 1; ; round++) {
 		try {
 			await mermaid.parse(source);
