@@ -64,5 +64,6 @@ export function findStop(
 	// With the lines between them left out, oddly indented lines can nest another way.
 	const replayed: Token[] = [];
 	parser.block.parse(leadIn.join("\n"), parser, {}, replayed);
-	return replayed.findLast(isLeafToken)?.level === leaf.level ? { ...stop, leadIn } : null;
+	const { level, map } = replayed.findLast(isLeafToken) ?? {};
+	return level === leaf.level && map?.[1] === leadIn.length ? { ...stop, leadIn } : null;
 }

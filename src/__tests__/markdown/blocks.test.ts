@@ -95,6 +95,17 @@ test("parsing in windows gives the same blocks as parsing the whole", () => {
 	);
 });
 
+test.each([
+	">> words\n\t\\[\n> > ---\n\t| a | b |",
+	"> > > $$\n> [late]:\nmore words\n    $$\n  > | a | b |\n> words",
+	"> > x^2 $$\n\t\\[\n> - ends\n> > $$",
+	"> [ref]: https://a.test\n> - \n---\n\tcode\n> words",
+])("a stray mark in quotes reads the same wherever a window ends: %j", (text) => {
+	for (let windowSize = 1; windowSize < text.length; windowSize++) {
+		expect(finish(readDocument(text, windowSize))).toEqual(splitBlocks(text));
+	}
+});
+
 test("each figure is a block, and so is each run of prose under a heading", () => {
 	const text = [
 		"Intro",

@@ -77,7 +77,9 @@ function formulaBlock(state: StateBlock, first: number, limit: number, silent: b
 	const start = (state.bMarks[first] ?? 0) + (state.tShift[first] ?? 0);
 	const isDollars = state.src.startsWith("$$", start);
 	if (!isDollars && !state.src.startsWith("\\[", start)) return false;
-	if ((state.sCount[first] ?? 0) - state.blkIndent >= 4) return false;
+	// An outer quote marks a line that it has taken as a paragraph's next one with a negative indent.
+	const indent = state.sCount[first] ?? 0;
+	if (indent < 0 || indent - state.blkIndent >= 4) return false;
 	const closer = isDollars ? "$$" : "\\]";
 	if (lineText(state, first).includes(closer, 2)) return false;
 	const end = formulaEnd(state, first, limit, closer);
