@@ -128,3 +128,12 @@ test("a lost key fails closed until the owner confirms Start fresh", async ({ pa
 	await page.getByRole("dialog").getByRole("button", { name: "Start fresh" }).click();
 	await expect(page.getByText("Nothing saved yet")).toBeVisible();
 });
+
+test("a row's time becomes its day on coming back the next morning", async ({ page }) => {
+	await page.clock.setFixedTime(new Date(2027, 2, 14, 21, 30));
+	await saveAnswer(page, "# Tides\n\nThey turn.");
+	await expect(row(page, "Tides")).toContainText(":30");
+	await page.clock.setFixedTime(new Date(2027, 2, 15, 8, 0));
+	await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+	await expect(row(page, "Tides")).toContainText(/Mar 14|14 Mar/);
+});

@@ -68,3 +68,18 @@ test("with no voice on the device, Listen says so", async ({ page }) => {
 	await listenTo(page, "Quiet words.", "Quiet");
 	await expect(page.getByText("No text-to-speech voice installed")).toBeVisible();
 });
+
+test.describe("on a small phone with large text", () => {
+	test.use({ phone: { width: 320, textScale: 2 } });
+
+	test("Stop stays on the line of Pause", async ({ page }) => {
+		await installVoice(page);
+		await openApp(page);
+		await listenTo(page, "Tides turn twice a day.", "Tides");
+		const middleOf = async (name) => {
+			const { y, height } = await button(page, name).boundingBox();
+			return y + height / 2;
+		};
+		expect(await middleOf("Stop listening")).toBeCloseTo(await middleOf("Pause"));
+	});
+});

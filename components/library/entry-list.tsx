@@ -1,7 +1,15 @@
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
+import {
+	type ReactElement,
+	type ReactNode,
+	useEffect,
+	useRef,
+	useState,
+	useSyncExternalStore,
+} from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { EntryMenu } from "@/components/entry-menu/entry-menu";
 import type { LibraryRow } from "@/src/actions/listing";
+import { appPresence } from "@/src/device/app-state";
 import type { EntrySummary } from "@/src/types/entry";
 import { formatWhen } from "@/src/utils/format";
 import { SIZE, SPACE } from "@/theme/sizes";
@@ -16,6 +24,8 @@ interface EntryListProps {
 	onEndReached: () => void;
 }
 
+const startOfToday = (): number => new Date().setHours(0, 0, 0, 0);
+
 export function EntryList({
 	rows,
 	query,
@@ -24,6 +34,7 @@ export function EntryList({
 	onEndReached,
 }: EntryListProps): ReactNode {
 	const [chosen, setChosen] = useState<EntrySummary | null>(null);
+	const today = useSyncExternalStore(appPresence.watch, startOfToday, startOfToday);
 	const list = useRef<FlatList<LibraryRow>>(null);
 	useEffect(() => {
 		if (additions > 0) list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -40,7 +51,7 @@ export function EntryList({
 					<EntryCard
 						row={item}
 						query={query}
-						when={formatWhen(item.entry.updatedAt, new Date())}
+						when={formatWhen(item.entry.updatedAt, new Date(today))}
 						onMenu={setChosen}
 					/>
 				)}

@@ -21,22 +21,29 @@ export function ListenBar({ listening }: { listening: Listening }): ReactNode {
 			)}
 			<View style={styles.controls}>
 				<SpeedStepper rate={rate} onChange={narrator.setRate} />
-				<View style={styles.transport}>
-					<IconButton
-						icon="skip-back"
-						label="Previous sentence"
-						onPress={() => narrator.skip(-1)}
-					/>
-					<IconButton
-						icon={playing ? "pause" : "play"}
-						label={playing ? "Pause" : "Play"}
-						tone="onPrimary"
-						style={styles.play}
-						onPress={playing ? narrator.pause : narrator.play}
-					/>
-					<IconButton icon="skip-forward" label="Next sentence" onPress={() => narrator.skip(1)} />
+				{/* With large text these share a line below the speed. */}
+				<View style={styles.playback}>
+					<View style={styles.transport}>
+						<IconButton
+							icon="skip-back"
+							label="Previous sentence"
+							onPress={() => narrator.skip(-1)}
+						/>
+						<IconButton
+							icon={playing ? "pause" : "play"}
+							label={playing ? "Pause" : "Play"}
+							tone="onPrimary"
+							style={styles.play}
+							onPress={playing ? narrator.pause : narrator.play}
+						/>
+						<IconButton
+							icon="skip-forward"
+							label="Next sentence"
+							onPress={() => narrator.skip(1)}
+						/>
+					</View>
+					<IconButton icon="x" label="Stop listening" tone="quiet" onPress={close} />
 				</View>
-				<IconButton icon="x" label="Stop listening" tone="quiet" onPress={close} />
 			</View>
 		</View>
 	);
@@ -58,6 +65,12 @@ const useStyles = themedStyles((colors) => ({
 		flexWrap: "wrap",
 		alignItems: "center",
 		justifyContent: "space-evenly",
+	},
+	playback: {
+		flexGrow: 1,
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "space-around",
 	},
 	transport: { flexDirection: "row", alignItems: "center" },
 	play: { width: SIZE.control, height: SIZE.control, backgroundColor: colors.primary },
