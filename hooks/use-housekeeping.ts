@@ -2,8 +2,12 @@ import { useEffect } from "react";
 import { useLibrary } from "@/contexts/library";
 import { SMALL_FILE_BYTES, tidyLibrary } from "@/src/actions/tidy";
 import { appPresence } from "@/src/device/app-state";
+import { createSignal } from "@/src/utils/signal";
 
 const IDLE_MS = 3000;
+
+/** How many clean-ups that began on leaving still run. A PIN waits for them, so the lock says so. */
+export const longCleanUps = createSignal(0);
 
 /**
  * Clears deleted words out of the library whenever it has been left alone for a moment. A large
@@ -18,11 +22,16 @@ export function useHousekeeping(): void {
 			clearTimeout(timer);
 			run.abort();
 		}
-		function tidy(mostBytes?: number): void {
+		function tidy(mostBytes?: number): Promise<void> {
 			stop();
 			run = new AbortController();
 			// What a failure leaves undone is taken up after the next change or launch.
-			tidyLibrary(library, run.signal, mostBytes).catch(() => undefined);
+			return tidyLibrary(library, run.signal, mostBytes).catch(() => undefined);
+		}
+		async function tidyFully(): Promise<void> {
+			longCleanUps.set(longCleanUps.get() + 1);
+			await tidy();
+			longCleanUps.set(longCleanUps.get() - 1);
 		}
 		function tidyWhenIdle(): void {
 			stop();
@@ -30,7 +39,7 @@ export function useHousekeeping(): void {
 		}
 		tidyWhenIdle();
 		const unsubscribe = library.changes.subscribe(tidyWhenIdle);
-		const unwatch = appPresence.watch((state) => (state === "away" ? tidy() : tidyWhenIdle()));
+		const unwatch = appPresence.watch((state) => (state === "away" ? tidyFully() : tidyWhenIdle()));
 		return () => {
 			stop();
 			unsubscribe();

@@ -3,10 +3,12 @@ import { JobProgress } from "@/components/settings/job-dialog";
 import { Button } from "@/components/ui/button";
 import { CenteredMessage } from "@/components/ui/centered-message";
 import { Glow } from "@/components/ui/glow";
+import { Progress } from "@/components/ui/progress";
 import { Screen } from "@/components/ui/screen";
 import { useLock } from "@/contexts/lock";
 import { runningImport } from "@/hooks/running-import";
 import { useBiometricUnlock } from "@/hooks/use-biometric-unlock";
+import { longCleanUps } from "@/hooks/use-housekeeping";
 import { PinPad } from "./pin-pad";
 
 export function LockScreen(): ReactNode {
@@ -31,8 +33,10 @@ export function LockScreen(): ReactNode {
 function Unlocking(): ReactNode {
 	const { guard, unlock } = useLock();
 	const promptBiometrics = useBiometricUnlock();
+	const isCleaning = useSyncExternalStore(longCleanUps.subscribe, longCleanUps.get) > 0;
 	return (
 		<>
+			{isCleaning && <Progress label="Clearing deleted text. Unlocking waits for this." />}
 			<PinPad
 				onLockScreen
 				submitLabel="Unlock"

@@ -9,6 +9,7 @@ import { showToast } from "@/components/ui/toast";
 import { createEntry } from "@/src/actions/entries";
 import { createLockGuard } from "@/src/actions/lock";
 import { updateSettings } from "@/src/actions/settings";
+import * as tidy from "@/src/actions/tidy";
 import { appPresence } from "@/src/device/app-state";
 import { whilePrompting } from "@/src/device/app-state/prompts";
 import { biometrics } from "@/src/device/biometrics";
@@ -65,6 +66,21 @@ describe.each(["ios", "android"])("on %s", (platform) => {
 		screen.unmount();
 		await library.close();
 		globalThis.Date = RealDate;
+	});
+
+	test("a return during the clean-up shows progress, and the PIN then works", async () => {
+		await unlockedAt(`/entry/${entryId}`);
+		await seen(/heron/);
+		let finish = () => {};
+		const rewriting = new Promise((resolve) => (finish = resolve));
+		const spy = jest.spyOn(tidy, "tidyLibrary").mockReturnValueOnce(rewriting);
+		await leaveFor(3_600_000);
+		await seen(/^Clearing deleted text/);
+		await act(async () => finish());
+		spy.mockRestore();
+		expect(screen.queryByText(/^Clearing deleted text/)).toBeNull();
+		await enterPin(PIN, "Unlock");
+		await seen(/heron/);
 	});
 
 	test("a cold start mounts no content, and five wrong PINs earn a wait", async () => {
