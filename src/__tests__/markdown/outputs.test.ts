@@ -4,6 +4,7 @@ import { splitBlocks } from "@/src/markdown/blocks";
 import { codeFileName } from "@/src/markdown/outputs/code-file-name";
 import { offerOf } from "@/src/markdown/outputs/offers";
 import { toCsv, toTsv } from "@/src/markdown/outputs/spreadsheet";
+import { finish } from "@/src/markdown/steps";
 
 /** What the first block of a kind gives, by the label of each choice. */
 function outputs(markdown: string, kind: string) {
@@ -110,4 +111,15 @@ test.each([
 	["12:30:src/app.py", "app.py"],
 ])("code in %j is shared as %s", (language, name) => {
 	expect(codeFileName("Setup", language)).toBe(name);
+});
+
+test("Copy waits for the whole text when the opening ends inside a formula", () => {
+	const opening = "Sum\n\n$$\na\n=\nb\n=\nc\n=\nd\n";
+	const document = splitBlocks(opening);
+	const whole = `${opening}$$`;
+	const given = document.blocks.slice(0, 2).map((block) => {
+		const output = offerOf({ kind: "reader", block, document, whole }).copy.output();
+		return output.kind === "workedOut" ? finish(output.steps) : output;
+	});
+	expect(given).toMatchObject([{ text: "Sum" }, { text: "a\n=\nb\n=\nc\n=\nd" }]);
 });

@@ -4,11 +4,19 @@ import type { Choice, Offer, Output } from "./output";
 import { readerOffer } from "./reader-offers";
 
 const REFERENCE = /\](?!\()/;
+const FORMULA_OPENER = /\$\$|\\\[/;
 
-/** A block near the cut may run on, and a reference may be defined anywhere further down. */
+const isLiteral = ({ kind }: ReaderBlock): boolean =>
+	kind === "code" || kind === "diagram" || kind === "formula";
+
+/**
+ * A block near the cut may run on, a formula left open may close beyond it, and a reference may be
+ * defined anywhere further down.
+ */
 function isSettled(block: ReaderBlock, { blocks }: MarkdownDocument): boolean {
-	const isLiteral = block.kind === "code" || block.kind === "diagram" || block.kind === "formula";
-	return !blocks.slice(-2).includes(block) && (isLiteral || !REFERENCE.test(block.source));
+	if (blocks.slice(-2).includes(block)) return false;
+	if (blocks.some((other) => !isLiteral(other) && FORMULA_OPENER.test(other.source))) return false;
+	return isLiteral(block) || !REFERENCE.test(block.source);
 }
 
 /** What a block gives while only the opening of its text is parsed: never a part for the whole. */
