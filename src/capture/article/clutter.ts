@@ -2,7 +2,7 @@ import { isCaption } from "../html/images";
 import { findTag, HEADINGS, hasClass, lineOf, names, type Tag } from "../html/tree";
 import { Furniture } from "./furniture";
 import { EMPTY_LABEL, POINTER } from "./labels";
-import type { Part } from "./part";
+import { type Part, paragraphsIn } from "./part";
 
 /** What keeps its pieces together, however short or linked they are. */
 export const WHOLES = names("table pre blockquote");
@@ -20,6 +20,7 @@ export function isClutter(part: Part, main: Part): boolean {
 	if (isWrapper && furniture !== Furniture.certain) return false;
 	// A name or a date within a sentence is part of it.
 	if (parent && parent.ownText > 40 && WITHIN_SENTENCES.has(tag.name)) return false;
+	if (furniture && furniture !== Furniture.certain && readsAsSection(part)) return false;
 	if (furniture >= Furniture.likely) return !isOnlyCode(part);
 	if (HEADINGS.has(tag.name)) return isPointer(part);
 	if (parent && HEADINGS.has(parent.tag.name) && text === parent.text) return false;
@@ -32,6 +33,12 @@ export function isClutter(part: Part, main: Part): boolean {
 	return isSignpost(part);
 }
 
+/** A report's "recommendations" have a heading and text, and lead nowhere. */
+function readsAsSection(part: Part): boolean {
+	const isPlain = part.links === 0 && part.noise === 0 && part.opening === "heading";
+	return isPlain && paragraphsIn(part) > 2;
+}
+
 function isOnlyCode({ tag, text }: Part): boolean {
 	return findTag(tag, ({ name }) => name === "pre", 2)?.textLength === text;
 }
@@ -41,12 +48,13 @@ function holdsContent({ tag, text, links }: Part): boolean {
 	const isGallery = hasClass(tag, /caption|gallery|figure/i);
 	const isContent = ({ name }: Tag): boolean =>
 		name === "pre" || name === "table" || (isGallery && name === "img");
-	return links <= text / 2 && findTag(tag, isContent, 8) !== undefined;
+	return links <= text / 2 && (isContent(tag) || findTag(tag, isContent, 8) !== undefined);
 }
 
 /** Links to elsewhere with next to no text of their own. A list of outside sources is not one. */
 function isSignpost({ tag, parent, text, ownText, links, siteLinks, prose }: Part): boolean {
-	if (tag.name === "table") return siteLinks > text * 0.8;
+	if (tag.name === "table")
+		return siteLinks > text * 0.8 && !findTag(tag, ({ name }) => name === "th", 3);
 	if (
 		links === 0 ||
 		prose >= MIN_PROSE ||
@@ -75,9 +83,23 @@ function asksForSomething(part: Part): boolean {
 
 function isPointer({ tag, text, siteLinks }: Part): boolean {
 	const isLine = /^(?:p|h\d|blockquote)$/.test(tag.name) && text < 250;
-	if (!isLine || siteLinks <= text * 0.5) return false;
+	if (!isLine || siteLinks === 0) return false;
+	// A line set wholly in bold or italics stands apart from the text, so its label may be longer.
+	const isSetOff = findTag(
+		tag,
+		(inner) => /^(?:b|strong|i|em)$/.test(inner.name) && inner.textLength === tag.textLength,
+		1,
+	);
+	if (isSetOff && tag.name === "p") return lineOf(tag).indexOf(": ") >= text - siteLinks - 2;
+	if (siteLinks <= text * 0.5) return false;
 	const label = POINTER.exec(lineOf(tag))?.[0];
 	return label !== undefined && text - siteLinks <= label.length + 2;
+}
+
+/** Whether it is a list that the author's own sentence leads up to, which no site's label does. */
+export function isAnnounced({ tag, furniture }: Part, before: Part | undefined): boolean {
+	if (furniture || !/^[uo]l$/.test(tag.name) || before?.tag.name !== "p") return false;
+	return before.ownProse > MAX_LABEL_LENGTH * 1.5 && /[:：]$/.test(lineOf(before.tag));
 }
 
 /** Whether a short line, such as "More on this", only stands over the links that follow it. */

@@ -19,6 +19,8 @@ interface Page {
 	description: string;
 	/** Whether it says that it is a discussion. */
 	isThread: boolean;
+	/** Whether it says that it is a live blog, whose dated entries are no comments. */
+	isLive: boolean;
 }
 
 /** `top` is the part that shows the title. */
@@ -43,7 +45,7 @@ export function findContent(page: Page): Content {
 	if (declared) return declared;
 	const surveyed = surveyPage(page, page.isThread);
 	const { parts, top } = surveyed;
-	const replies = findReplies(parts, top);
+	const replies = page.isLive ? [] : findReplies(parts, top);
 	for (const reply of replies) reply.shape = "reply";
 	pardonBody(surveyed);
 
@@ -96,7 +98,7 @@ function threadContent(page: Page): Content | undefined {
 
 	// The opening post may be built unlike the replies.
 	const start = first.frame.order;
-	const above = parts.slice(top?.end ?? start, start).filter(({ end }) => end <= start);
+	const above = parts.filter(({ end }) => end > (top?.end ?? start) && end <= start);
 	const opening = findMainPart(above, undefined);
 	if (!opening || !readsAsPost(opening)) {
 		return { nodes, main: first.body, author: first.author };

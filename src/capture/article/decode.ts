@@ -1,7 +1,7 @@
 import { legacyHookDecode, normalizeEncoding } from "@exodus/bytes/encoding.js";
 import { latin1fromString, latin1toString } from "@exodus/bytes/single-byte.js";
 import { utf8toString } from "@exodus/bytes/utf8.js";
-import { analyse } from "chardet";
+import { detect } from "chardet";
 import sniffEncoding from "html-encoding-sniffer";
 
 const CHARSET = /charset\s*=\s*["']?([\w:-]+)/i;
@@ -39,9 +39,10 @@ function declaredLate(bytes: Uint8Array): string | null {
 }
 
 function detected(bytes: Uint8Array): string {
+	// A site that cuts an excerpt within a character is still UTF-8. Other encodings mostly break.
+	const beyondAscii = legacyHookDecode(bytes, "utf-8").replace(/[ -~\t\n\r]+/g, "");
+	if (beyondAscii.replaceAll("\uFFFD", "").length * 2 >= beyondAscii.length) return "utf-8";
 	const sample = latin1toString(bytes).match(TELLING_TEXT)?.join(" ") ?? "";
-	const matches = analyse(latin1fromString(sample.slice(0, SAMPLE_BYTES)));
-	// UTF-8 with a few broken characters is ranked low, and nothing else is taken for it.
-	const match = matches.find(({ name }) => name === "UTF-8") ?? matches[0];
-	return normalizeEncoding(match?.name ?? "") ?? "windows-1252";
+	const name = detect(latin1fromString(sample.slice(0, SAMPLE_BYTES)));
+	return normalizeEncoding(name ?? "") ?? "windows-1252";
 }

@@ -4,8 +4,8 @@ import { createTag, parseHtml, parseInSteps, type Tag, wordsOf } from "../html/t
 import { writeMarkdown } from "../html/writer";
 import { findByline } from "./byline";
 import { findContent } from "./content";
-import { findHeadline } from "./headline";
-import { readMetadata } from "./metadata";
+import { findHeadline, isOtherStory } from "./headline";
+import { type Metadata, readMetadata } from "./metadata";
 import { placeStreamedParts } from "./streamed";
 import { callsItselfThread } from "./thread";
 import { isWall, speaksAsWall } from "./walls";
@@ -31,20 +31,21 @@ export function extractArticle(html: string, url: string): Article {
 export function* extractInSteps(html: string, url: string): Steps<Article> {
 	const root = yield* parseInSteps(html);
 	const metadata = readMetadata(root, url);
-	const isThread = callsItselfThread(root, metadata.types, url);
+	const isThread = callsItselfThread(html, metadata.types, url);
 	if (html.includes('<template id="')) placeStreamedParts(root);
 	yield;
-	const footnotes = simplify(root);
+	const footnotes = simplify(root, { guessesCaptions: true });
 	yield;
 	const { title, heading } = findHeadline(root, metadata, url);
 	const pageByline = findByline(root, heading, metadata);
-	const page = { root, url, title, heading, description: metadata.description, isThread };
+	const isLive = metadata.types.includes("LiveBlogPosting");
+	const page = { root, url, title, heading, description: metadata.description, isThread, isLive };
 	const { nodes, main, author } = findContent(page);
 	yield;
 
 	const shown = createTag("div", nodes);
 	const shownText = wordsOf(shown);
-	const declared = declaredBody(metadata.body, shownText.length * 2);
+	const declared = declaredBody(metadata, title, shownText.length * 2);
 	const text = declared ? wordsOf(declared) : shownText;
 	const byline = (metadata.author ? pageByline : (author ?? pageByline)) || null;
 	const about = { title, byline, description: metadata.description || null };
@@ -66,9 +67,14 @@ export function* extractInSteps(html: string, url: string): Steps<Article> {
 }
 
 /** A page that leaves its text to a script may still give it whole in its linked data. */
-function declaredBody(body: string, longerThan: number): Tag | undefined {
-	if (body.length <= longerThan) return undefined;
-	const root = parseHtml(/<\/p>/.test(body) ? body : body.replaceAll("\n", "<br><br>"));
+function declaredBody(
+	{ body, headline }: Metadata,
+	title: string,
+	longerThan: number,
+): Tag | undefined {
+	if (body.length <= longerThan || isOtherStory(headline, title)) return undefined;
+	const markup = /<\/\w+>|<br/.test(body) ? body : body.replaceAll("<", "&lt;");
+	const root = parseHtml(markup.includes("</p>") ? markup : markup.replaceAll("\n", "<br><br>"));
 	simplify(root);
 	return root.textLength > longerThan ? root : undefined;
 }

@@ -1,4 +1,4 @@
-import { names, type Tag } from "../html/tree";
+import { HEADINGS, names, type Tag } from "../html/tree";
 
 /** How sure a tag's markup makes it that this is a site's furniture and not its article. */
 export const Furniture = {
@@ -52,6 +52,7 @@ const NOTE_WORDS = names("note admonition callout tip warning caution footnote s
 const DESCRIBING_CLASS = /\b(?:has|with|no|is)[-_]\S+|(?:^|\s)[^\s:[]*[:[]\S*/g;
 /** A blog post is also classed by its subjects, which may be any word. */
 const POST_CLASS = /(?:^|\s)(?:hentry|type-\w+|post-\d+)(?:\s|$)/;
+const TITLED = /^(?:section(?: level\d)?|sect\d|dt|h\d)$/;
 const MAX_LABEL_LENGTH = 1000;
 
 /** Judges tags by their names. A page repeats its classes, so each is read once. */
@@ -67,10 +68,14 @@ export function furnitureJudge(keepsComments: boolean): (tag: Tag) => FurnitureL
 	};
 }
 
-function labelOf({ name, attributes: { class: classes = "", id, itemprop } }: Tag): string {
+function labelOf({ name, parent, attributes: { class: classes = "", id, itemprop } }: Tag): string {
 	// The id of a section or a heading is made from its title.
 	const isChosen =
-		id && id.length < 30 && !/^(?:section|dt|h\d)$/.test(name) && classes !== "section";
+		id &&
+		id.length < 30 &&
+		!TITLED.test(name) &&
+		!TITLED.test(classes) &&
+		!HEADINGS.has(parent?.name ?? "");
 	return classes + (isChosen ? ` ${id}` : "") + (itemprop ? ` ${itemprop}` : "");
 }
 

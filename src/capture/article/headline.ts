@@ -44,7 +44,8 @@ export function findHeadline(root: Tag, metadata: Metadata, url: string): Headli
 	// A page's only main heading is its title, even when search engines are given another.
 	if (
 		top &&
-		(titles.length === 0 || (tops.length === 1 && sharesWords(lineOf(top), metadata.titles)))
+		(titles.length === 0 ||
+			(tops.length === 1 && sharedWords(lineOf(top), metadata.titles.join("")) > 1))
 	)
 		return { title: lineOf(top), heading: top };
 	// With nothing to confirm it, a name after a dash in the browser's title is the site's.
@@ -64,11 +65,14 @@ function isHeadline(tag: Tag): boolean {
 	);
 }
 
-function sharesWords(heading: string, titles: string[]): boolean {
-	const known = keyOf(titles.join(""));
-	return (
-		heading.split(" ").filter((word) => word.length > 3 && known.includes(keyOf(word))).length > 1
-	);
+function sharedWords(heading: string, title: string): number {
+	const known = keyOf(title.slice(0, 6 * MAX_HEADING_LENGTH));
+	return heading.split(" ").filter((word) => word.length > 3 && known.includes(keyOf(word))).length;
+}
+
+/** Linked data may describe a story that the page only points to. */
+export function isOtherStory(headline: string, title: string): boolean {
+	return headline !== "" && keyOf(headline) !== keyOf(title) && sharedWords(title, headline) === 0;
 }
 
 /** Its words alone, so that quotes, dashes and case make no difference. */

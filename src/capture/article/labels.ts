@@ -5,11 +5,15 @@ export const EMPTY_LABEL =
 /** "Read also:" or an arrow, before a link. */
 export const POINTER = /^(?:[^.:]{2,30}:|[>»►▶→➤➡])/;
 
+/** The credit for a picture that stands elsewhere. */
+export const PICTURE_CREDIT =
+	/^(?:(?:ph|f)otos?|images?|imagen|\w*bild(?:er|quelle|nachweis)?|zdjęcie)(?: [^\s\d]+)? ?:/i;
+
 /** What a site asks of its readers, beside a link, once an article has ended. */
 export const APPEAL = new RegExp(
 	[
 		"newsletter|subscribe|sign up|abonnier|abonnez|suscr[ií]b|inscreva|iscriviti|zapisz się|подпи[сш]",
-		"^follow |(?:follow|like) (?:us|me|her|him)|folgen? (?:sie )?uns|suivez|s[ií]guenos|seguici|obserwuj",
+		"^follow (?!the\\b|these\\b|this\\b)|(?:follow|like) (?:us|me|her|him)|folgen? (?:sie )?uns|suivez|s[ií]guenos|seguici|obserwuj",
 		"share this|leave a comment|contact us|email us|support (?:us|our)|edit this page|affiliate link",
 		"^(?:tags?|tagged|filed under|posted in|categor\\w+|schlagw\\S+|themen|etiquetas|tagi)\\b",
 	].join("|"),

@@ -1,5 +1,5 @@
 import { findTag, HEADINGS, hasClass, names, type Tag } from "../html/tree";
-import { contains, heaviestIn, LONG_LINE, type Part, partsAround } from "./part";
+import { contains, heaviestIn, LONG_LINE, type Part, paragraphsIn, partsAround } from "./part";
 
 const BODY_CLASS =
 	/(?:article|entry|post|story|blog|news)[-_]*(?:body|content|text)|markdown|\bprose\b/i;
@@ -96,11 +96,6 @@ function continues(inner: Part, other: Part, top: Part | undefined): boolean {
 
 function isExhibit({ name }: Tag): boolean {
 	return name === "table" || name === "pre";
-}
-
-function paragraphsIn({ tag, ownProse, children }: Part): number {
-	const own = tag.name === "p" && ownProse >= LONG_LINE ? 1 : 0;
-	return children.reduce((sum, child) => sum + paragraphsIn(child), own);
 }
 
 /** Tags of one kind share their name and their first class. */

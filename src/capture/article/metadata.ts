@@ -1,5 +1,5 @@
 import { decodeHTMLStrict } from "entities/decode";
-import { attributeOf, findTags, lineOf, type Tag, textOf } from "../html/tree";
+import { attributeOf, findTags, lineOf, names, type Tag, textOf } from "../html/tree";
 import { resolveAddress } from "../links";
 
 /** What a page says about itself, outside its visible text. */
@@ -12,6 +12,8 @@ export interface Metadata {
 	baseUrl: string;
 	/** The article's text as it is given to search engines. It may hold markup. */
 	body: string;
+	/** The title that is given with that text. */
+	headline: string;
 	/** Its schema.org types. */
 	types: string[];
 	/** Whether it calls itself an article. */
@@ -23,6 +25,8 @@ export interface Metadata {
 type Thing = Record<string, unknown>;
 
 const CONTENT_TYPE = /Article|Posting|Question|Report|Review|Recipe|VideoObject/;
+/** A drawing is listed so that its own `title` is passed over. */
+const SOURCES = names("meta title base script svg");
 const MAX_LINKED_DATA_LENGTH = 500_000;
 
 /** Reads the whole tree, since some pages put their `meta` tags far into the body. */
@@ -32,7 +36,7 @@ export function readMetadata(root: Tag, url: string): Metadata {
 	const note = (key: string, value: string): void => {
 		if (value && !meta.has(key)) meta.set(key, value);
 	};
-	for (const tag of findTags(root, ({ name }) => /^(?:meta|title|base|script|svg)$/.test(name))) {
+	for (const tag of findTags(root, ({ name }) => SOURCES.has(name))) {
 		const { property, name, itemprop, type } = tag.attributes;
 		if (tag.name === "title") note("<title>", lineOf(tag));
 		else if (tag.name === "base") note("<base>", attributeOf(tag, "href"));
@@ -59,6 +63,7 @@ export function readMetadata(root: Tag, url: string): Metadata {
 			all("og:description", "description", "twitter:description")[0] ?? plain(work.description),
 		baseUrl: resolveAddress(meta.get("<base>") ?? url, url) ?? url,
 		body: typeof work.articleBody === "string" ? work.articleBody : "",
+		headline: plain(work.headline),
 		isArticle: meta.get("og:type") === "article" || /Article|Posting/.test(String(work["@type"])),
 		isPlayer:
 			/^(?:video|music)/.test(meta.get("og:type") ?? "") || meta.get("twitter:card") === "player",

@@ -22,7 +22,7 @@ export interface Part {
 	ownNoise: number;
 	/** What comes first in it, labels aside. A link here leads to another of the site's pages. */
 	opening: "heading" | "linked heading" | "link" | "prose" | null;
-	/** Whether one of its short lines gives a day or a time. */
+	/** Whether one of its short lines gives a day or a time, or signs a comment. */
 	isDated: boolean;
 	/** What its markup says of it. */
 	furniture: FurnitureLevel;
@@ -85,6 +85,14 @@ export function isSetAside(part: Part): boolean {
 
 export function contains(outer: Part, inner: Part): boolean {
 	return inner.order >= outer.order && inner.order < outer.end;
+}
+
+export function isParagraph({ tag, ownProse }: Part): boolean {
+	return tag.name === "p" && ownProse >= LONG_LINE;
+}
+
+export function paragraphsIn(part: Part): number {
+	return part.children.reduce((sum, child) => sum + paragraphsIn(child), isParagraph(part) ? 1 : 0);
 }
 
 /** The child with the most prose, among those that are not set aside. */

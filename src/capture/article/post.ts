@@ -12,17 +12,18 @@ import {
 	wordsOf,
 } from "../html/tree";
 import { Furniture } from "./furniture";
+import { keyOf } from "./headline";
 import type { Part } from "./part";
 
 const FORUM_LABEL = /^(?:(?:last )?edited .*\d|\{\{.*\}\}$)/i;
-const KEY_LENGTH = 24;
 const MAX_QUOTE_LENGTH = 70;
+const MAX_LABEL_LENGTH = 50;
 const MAX_QUOTE_TAGS = 200;
 const MAX_CONTROL_LENGTH = 60;
 
 /** Erases the forum's own additions from posts, which otherwise stay as written, links and all. */
 export function cleanPosts(bodies: Part[]): void {
-	/** The start of each text in the posts so far. */
+	/** Each text in the posts so far. */
 	const said = new Set<string>();
 
 	function clean(parent: Part, body: Part): void {
@@ -58,16 +59,14 @@ function textsIn(node: HtmlNode, texts: string[] = []): string[] {
 	return texts;
 }
 
-/** Quoting may change straight quotation marks to curly ones. */
-function keyOf(text: string): string {
-	return text.slice(0, KEY_LENGTH).replace(/[‘’“”"']/g, "");
-}
-
 /** Cuts the quote of a post that stands above down to whose it is and how it begins. */
 function shortened(quote: Tag, said: Set<string>): boolean {
 	const texts = quote.tagCount < MAX_QUOTE_TAGS ? textsIn(quote).filter(Boolean) : [];
 	const repeated = lineOf(texts.filter((text) => said.has(keyOf(text))).join(" "));
-	if (repeated.length <= Math.max(MAX_QUOTE_LENGTH, texts.join(" ").length / 2)) return false;
+	// An excerpt was chosen, and a changed quote says something new. Only its labels may differ.
+	const isNew = (text: string): boolean => text.length > MAX_LABEL_LENGTH && !said.has(keyOf(text));
+	const isMostlyRepeated = repeated.length > Math.max(MAX_QUOTE_LENGTH, texts.join(" ").length / 2);
+	if (!isMostlyRepeated || texts.some(isNew)) return false;
 	const [first = ""] = texts;
 	const source = said.has(keyOf(first)) ? "" : `${lineOf(first).replace(/:$/, "")}: `;
 	const opening = repeated.slice(0, MAX_QUOTE_LENGTH).replace(/ \S{0,20}$|[\uD800-\uDBFF]$/, "");

@@ -1,5 +1,5 @@
 import { erase, lineOf } from "../html/tree";
-import { introduces, isClutter, WHOLES } from "./clutter";
+import { introduces, isAnnounced, isClutter, WHOLES } from "./clutter";
 import { Furniture } from "./furniture";
 import { heaviestIn, isSetAside, type Part } from "./part";
 
@@ -15,9 +15,13 @@ export function prune(main: Part): Part[] {
 	const visit = (parent: Part): void => {
 		for (const [index, part] of parent.children.entries()) {
 			if (part.furniture === Furniture.suspect && isInnocent(part)) part.furniture = Furniture.none;
+			const before = parent.children[index - 1];
+			if (isAnnounced(part, before)) {
+				kept.push(part);
+				continue;
+			}
 			const isUnwanted = part.shape === "teaser" ? !keepsCards : isClutter(part, main);
 			if (isCopy(part) || isUnwanted) {
-				const before = parent.children[index - 1];
 				if (before && introduces(before, part)) erase(before.tag);
 				erase(part.tag);
 				continue;

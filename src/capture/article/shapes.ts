@@ -1,7 +1,15 @@
 import { findTag, HEADINGS, names, wordsOf } from "../html/tree";
 import { labelsIn } from "./byline";
 import { Furniture } from "./furniture";
-import { contains, LONG_LINE, type Part, partsAround, proseBetween } from "./part";
+import {
+	contains,
+	isParagraph,
+	LONG_LINE,
+	type Part,
+	paragraphsIn,
+	partsAround,
+	proseBetween,
+} from "./part";
 import { isNotice, speaksAsWall } from "./walls";
 
 const MAX_TEASER_LENGTH = 750;
@@ -21,6 +29,8 @@ export function markTeasers(parts: Part[], top: Part | undefined): void {
 		(part.opening === "link" || part.opening === "linked heading") &&
 		part.text < MAX_TEASER_LENGTH &&
 		!HEADINGS.has(part.tag.name) &&
+		part.tag.name !== "p" &&
+		paragraphsIn(part) < 2 &&
 		!(top && contains(part, top));
 	for (const { children, siteLinks } of parts) {
 		if (siteLinks === 0) continue;
@@ -50,8 +60,12 @@ export function findReplies(parts: Part[], top: Part | undefined): Part[] {
 	if (best.every(({ tag, links }) => links === 0 && labelsIn(tag).length < 2)) return [];
 	// A box that holds little else goes with them, heading and all.
 	const box = best[0]?.parent;
-	const isFull = box && best.reduce((sum, { text }) => sum + text, 0) > box.text * 0.8;
-	return isFull && box.parent && !(top && contains(box, top)) ? [box] : best;
+	if (!box) return [];
+	const isFull = best.reduce((sum, { text }) => sum + text, 0) > box.text * 0.8;
+	const run = isFull && box.parent && !(top && contains(box, top)) ? [box] : best;
+	// Among an article's own paragraphs, they are its timeline, its transcript or its programme.
+	const beside = run[0]?.parent?.children ?? [];
+	return beside.filter(isParagraph).length > 1 ? [] : run;
 }
 
 /** Two make a run only as twins. Longer runs vary their classes, as odd and even rows do. */

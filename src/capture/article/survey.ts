@@ -20,6 +20,8 @@ const DENSE_SCRIPT = /^.{0,12}[\u3040-\u9FFF\uAC00-\uD7AF]/;
 /** A day or a time of day, written out or as "3 days ago". */
 export const STAMP =
 	/\d:\d\d|\b\d\d?\D.{0,16}\b20\d\d\b|20\d\d[-./年]\d\d?[-./月]|\d[./-]\d\d?[./-]\d\d|\b(?:ago|temu)\b|назад|\b(?:vor|hace|há|il y a) \d/;
+/** What follows a commenter's name where no date does. */
+const SAYS = /^(?:says|wrote|sagt|schrieb|dice|dit|pisze|disse)\s?:$/;
 /** Where a few words are content too. */
 const TERSE = names("p li dt dd td");
 /** The dates in these belong to what an article quotes or shows. */
@@ -61,7 +63,7 @@ export function survey(root: Tag, { url, aroundTitle, keepsComments }: Page): [P
 				addText(line, child.trim(), reach);
 			} else if (child.textLength > 0 || child.tagCount > 0) {
 				const holdsTitle = aroundTitle.has(child);
-				const furniture = holdsTitle ? Furniture.none : judge(child);
+				const furniture = holdsTitle || tag.name === "code" ? Furniture.none : judge(child);
 				if (furniture || holdsTitle || BLOCKS.has(child.name) || child.name.includes("-")) {
 					if (line.opensWithLink && line.text === line.siteLinks) part.opening ??= "link";
 					const inner = emptyPart(child, part, furniture, parts.length);
@@ -122,7 +124,8 @@ function addLine(part: Part, { text, links, siteLinks, start, end, opensWithLink
 	else if (opensWithLink && name === "li" && CUT_SHORT.test(end.slice(-4))) {
 		// In a list of excerpts, the link serves as the heading.
 		part.opening = "linked heading";
-	} else if (text < LONG_LINE && STAMP.test(start)) part.isDated = true;
+	} else if (text < LONG_LINE && (STAMP.test(start) || (links > 0 && SAYS.test(end))))
+		part.isDated = true;
 	else if (isLink && text >= SHORT_SENTENCE) part.opening ??= "link";
 	else if (part.ownProse >= LONG_LINE) part.opening ??= "prose";
 }

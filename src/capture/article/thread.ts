@@ -25,17 +25,16 @@ interface Kind {
 	text: number;
 }
 
-const THREAD_TYPE = /DiscussionForumPosting|QAPage/;
+const THREAD_TYPES = ["DiscussionForumPosting", "QAPage"];
 const THREAD_ADDRESS =
 	/\/\/(?:(?:foro|discuss\w*|boards?|community)\.|[^/]*forums?\.)|\?topic=|\/(?:td|m)-p\/|\/(?:forums?|threads?|discussions?)\/|(?:view|show)(?:topic|thread)|\/(?:t|d|topic|questions|issues|comments)\/(?:[^/]+\/)?\d|\/item\?id=/i;
 const NEVER_A_POST = names("p li pre ul ol h1 h2 h3 h4 h5 h6");
 
 /** Whether the page says that it is a discussion, in which replies are content and not comments. */
-export function callsItselfThread(root: Tag, types: string[], url: string): boolean {
-	if (types.some((type) => THREAD_TYPE.test(type)) || THREAD_ADDRESS.test(url)) return true;
-	const isMarked = ({ attributes: { itemtype } }: Tag): boolean =>
-		itemtype !== undefined && THREAD_TYPE.test(itemtype);
-	return findTag(root, isMarked) !== undefined;
+export function callsItselfThread(html: string, types: string[], url: string): boolean {
+	const isDeclared = (type: string): boolean =>
+		types.some((one) => one.includes(type)) || html.includes(`schema.org/${type}`);
+	return THREAD_ADDRESS.test(url) || THREAD_TYPES.some(isDeclared);
 }
 
 /** The posts of a thread. Repeated parts that nobody signed are only an article's sections. */

@@ -2,11 +2,12 @@ import { erase, findTag, HEADINGS, lineOf, names, type Tag } from "../html/tree"
 import { isTypedByline } from "./byline";
 import { DATE } from "./furniture";
 import { keyOf } from "./headline";
-import { APPEAL } from "./labels";
+import { APPEAL, PICTURE_CREDIT } from "./labels";
 import { contains, LONG_LINE, type Part } from "./part";
 
 const STRUCTURES = names("ul ol dl table pre blockquote");
 const MAX_LABEL_LENGTH = 100;
+const MIN_VERSE_LINES = 4;
 
 /** Drops the labels that stand before an article's first text and after its last. */
 export function trimEdges(kept: Part[], main: Part, top: Part | undefined, title: string): void {
@@ -40,20 +41,35 @@ function trimStart(blocks: Part[], top: Part | undefined, titleKey: string): voi
 	}
 }
 
-/** Headings at the very end stood over clutter, and appeals there are the site's. */
+/** Headings at the very end stood over clutter, and appeals and credits there are the site's. */
 function trimEnd(blocks: Part[]): void {
 	const last = blocks.findLastIndex((part) => {
 		const { tag, text, links } = part;
 		if (tag.name === "#erased" || HEADINGS.has(tag.name)) return false;
-		if (links > 0 && text < 300 && !STRUCTURES.has(tag.name) && APPEAL.test(lineOf(tag)))
-			return false;
+		const line = text < 300 && !STRUCTURES.has(tag.name) ? lineOf(tag) : "";
+		if (PICTURE_CREDIT.test(line) || (links > 0 && APPEAL.test(line))) return false;
 		return tag.name === "p" || !isLabel(part);
 	});
 	if (last >= 0) for (const part of blocks.slice(last + 1)) erase(part.tag);
 }
 
-function isLabel({ tag, text }: Part): boolean {
-	if (STRUCTURES.has(tag.name) || text > MAX_LABEL_LENGTH) return false;
+/** Many lines alike are a poem or a list, however short each is. */
+function holdsVerse({ children }: Part): boolean {
+	const lines = children
+		.slice(0, MIN_VERSE_LINES)
+		.filter(
+			({ tag, ownText, links }) =>
+				ownText > 0 &&
+				links === 0 &&
+				tag.name === "div" &&
+				tag.attributes.class === children[0]?.tag.attributes.class,
+		);
+	return lines.length === MIN_VERSE_LINES;
+}
+
+function isLabel({ tag, text, parent }: Part): boolean {
+	if (STRUCTURES.has(tag.name) || text > MAX_LABEL_LENGTH || (parent && holdsVerse(parent)))
+		return false;
 	const isDrawn = ({ name }: Tag): boolean => name === "#formula" || name === "img";
 	return !/[.!?:。！？…]["'”’»)]?$/.test(lineOf(tag)) && !findTag(tag, isDrawn);
 }

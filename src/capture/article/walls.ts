@@ -26,7 +26,7 @@ const CHALLENGE_WIDGET =
 export function isWall({ html, text, main, hasHeading, isSigned }: Found): boolean {
 	const around = [main.tag, ...ancestorsOf(main.tag)];
 	if (text.length > MAX_WALL_LENGTH)
-		return speaksAsWall(text.slice(0, MAX_WALL_LENGTH)) && main.trust < 1;
+		return main.trust < 1 && speaksAsWall(text.slice(0, MAX_WALL_LENGTH));
 	if (text === "" || (main.trust < 1 && around.some(isNotice))) return true;
 	if (!hasHeading && !isSigned && text.length < REACH && CHALLENGE_WIDGET.test(html)) return true;
 	const isArticle = hasHeading && (isSigned || around.some(({ name }) => name === "article"));

@@ -4,24 +4,23 @@
  */
 export const MARKUP = "\uFDD0";
 
-const ANY_SYNTAX = /[\\`*_~^\]<&!]/;
+const ANY_SYNTAX = /[\\`*_~^\]]|[<&!][^ ]/;
 
-const INLINE_SYNTAX = new RegExp(
-	[
-		String.raw`\\(?=[!-/:-@[-\x60{-~\n${MARKUP}]|$)`,
-		"`",
-		String.raw`(?<! )\*|\*(?! )`,
-		String.raw`(?<![A-Za-z\d])_|_(?![A-Za-z\d])`,
-		`~(?=[~${MARKUP}])|(?<=[~${MARKUP}])~`,
-		// `\[` and `\(` would open a formula, so a link is broken at its closing bracket.
-		String.raw`\](?=\()|(?<=^\[[ xX])\](?= )`,
-		String.raw`\^(?=[[${MARKUP}])|(?<=\[)\^`,
-		String.raw`<(?=[A-Za-z/!?]|[^\s<>@]{1,64}@)`,
-		String.raw`&(?=#?\w{1,32};)`,
-		`!(?=${MARKUP})`,
-	].join("|"),
-	"g",
-);
+const SYNTAX_FORMS = [
+	String.raw`\\(?=[!-/:-@[-\x60{-~\n${MARKUP}]|$)`,
+	"`",
+	String.raw`(?<! )\*|\*(?! )`,
+	String.raw`(?<![A-Za-z\d])_|_(?![A-Za-z\d])`,
+	`~(?=[~${MARKUP}])|(?<=[~${MARKUP}])~`,
+	// `\[` and `\(` would open a formula, so a link is broken at its closing bracket.
+	String.raw`\](?=\()|(?<=^\[[ xX])\](?= )`,
+	String.raw`\^(?=[[${MARKUP}])|(?<=\[)\^`,
+	String.raw`<(?=[A-Za-z/!?]|[^\s<>@]{1,64}@)`,
+	String.raw`&(?=#?\w{1,32};)`,
+	`!(?=${MARKUP})`,
+];
+/** Looking ahead first spares most characters a try at each form. */
+const INLINE_SYNTAX = new RegExp(`(?=${ANY_SYNTAX.source})(?:${SYNTAX_FORMS.join("|")})`, "g");
 
 /** A dollar that could end a formula. Prices, as in "$5 and $10", have none. */
 const CLOSING_DOLLAR = /\$\$|\$[^$]*[^ $]\$(?!\d)|\$\s[^$]* \$(?!\d)/;
@@ -38,6 +37,7 @@ export function escapeInline(text: string, besideDollars = false): string {
 
 /** Keeps a paragraph's lines from becoming a heading, list, quote, table or definition. */
 export function escapeLineStarts(paragraph: string): string {
+	if (/^[A-Za-z]/.test(paragraph) && !paragraph.includes("\n")) return paragraph;
 	return paragraph
 		.replace(BLOCK_MARKER, "\\$&")
 		.replace(/^(\d{1,9})([.)])(?= |$)/gm, "$1\\$2")

@@ -1,3 +1,4 @@
+import { decodeHTMLAttribute } from "entities/decode";
 import {
 	attributeOf,
 	findTag,
@@ -10,7 +11,6 @@ import {
 	textOf,
 } from "./tree";
 
-const TEX_ATTRIBUTES = ["data-math", "data-latex", "data-tex"];
 /** Typesetters wrap a formula's source together with one or two drawings of it. */
 const WRAPPER_CLASS = /(?:^|[\s-])(?:katex|math(?:jax)?)(?:[\s_-]|$)/i;
 /** TeX as an author types it for a script to typeset: display forms first, then inline ones. */
@@ -47,9 +47,8 @@ function texOf(tag: Tag): string | undefined {
 	if (name === "script") return attributes.type?.startsWith("math/tex") ? textOf(tag) : undefined;
 	if (name === "img")
 		return hasClass(tag, /latex|\btex\b|math/) ? attributeOf(tag, "alt") : undefined;
-	for (const attribute of TEX_ATTRIBUTES) {
-		if (attributes[attribute]) return attributeOf(tag, attribute);
-	}
+	const given = attributes["data-math"] || attributes["data-latex"] || attributes["data-tex"];
+	if (given) return decodeHTMLAttribute(given);
 	const isWrapper = name === "mjx-container" || (name === "span" && hasClass(tag, WRAPPER_CLASS));
 	if (!isWrapper || isMathJaxDrawing(tag)) return undefined;
 	const math = findTag(tag, (inner) => inner.name === "math", 4);

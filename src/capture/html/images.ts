@@ -18,9 +18,10 @@ const PLACEHOLDER =
 /** Smaller embedded images are the blurred stand-ins of lazy ones. */
 const MIN_EMBEDDED_LENGTH = 100;
 const CREDIT =
-	/©|(?:^|[.(|] ?)(?:(?:(?:ph|f)oto|image|bild|cr[eé]dit)\w* ?:|fot\.|(?:photo|image) (?:by|from|via|courtesy))/i;
+	/©| via \S+$|(?:^|[.(|] ?)(?:(?:(?:ph|f)oto|image|bild|cr[eé]dit)\w* ?:|fot\.|(?:photo|image) (?:by|from|via|courtesy))/i;
 const MAX_ICON_SIZE = 48;
 const MAX_CAPTION_LENGTH = 1000;
+const MAX_GUESS_LENGTH = 140;
 
 /** Reduces an image to its real address and its label. Icons and counters go. */
 export function simplifyImage(image: Tag): void {
@@ -87,12 +88,10 @@ export function readsAsCaption(tag: Tag): boolean {
 	if (!BLOCKS.has(tag.name) && tag.textLength !== tag.parent?.textLength) return false;
 	const isAside = ({ name, textLength }: Tag): boolean =>
 		/^(?:small|em|i)$/.test(name) && textLength === tag.textLength;
-	return (
-		tag.parent?.name === "figure" ||
-		isAside(tag) ||
-		findTag(tag, isAside) !== undefined ||
-		CREDIT.test(lineOf(tag))
-	);
+	if (tag.parent?.name === "figure" || CREDIT.test(lineOf(tag))) return true;
+	// Longer italics are a lead or an editor's note, and a label could not keep a link.
+	if (tag.textLength > MAX_GUESS_LENGTH || findTag(tag, ({ name }) => name === "a")) return false;
+	return isAside(tag) || findTag(tag, isAside) !== undefined;
 }
 
 export function isCaption(tag: Tag): boolean {

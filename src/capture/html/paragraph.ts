@@ -15,6 +15,8 @@ export const STRUCK: Style = { open: "\uFDD5", close: "\uFDD6" };
 export const LINK: Style = { open: "\uFDD7", close: "\uFDD8" };
 
 const PLACEHOLDERS = /[\uFDD0-\uFDD8]/g;
+/** Most text has no invisible character and no odd space, and is quick to tell. */
+const CLEAN_TEXT = /^[ -~\xAE-\u167F\u2010-\u2027]*$/;
 const EMPHASIS = /[\uFDD1-\uFDD6]/g;
 const LINK_LABEL = /\uFDD7([^\uFDD8]*)/g;
 const LETTER = /[\p{L}\p{N}\p{M}]/u;
@@ -43,7 +45,8 @@ export class Paragraph {
 	}
 
 	addText(text: string, styles: readonly Style[]): void {
-		const spaced = singleSpaced(withoutInvisibles(text));
+		const spaced =
+			CLEAN_TEXT.test(text) && !text.includes("  ") ? text : singleSpaced(withoutInvisibles(text));
 		const words = spaced.trim();
 		// A footnote's mark followed by a bracket would be a link, and followed by a colon its text.
 		const joinsNote = this.lastMarkup.startsWith("[^") && /^[(:]/.test(words);
@@ -150,5 +153,5 @@ function keepReadableEmphasis(paragraph: string, italic: string): string {
 			return start + core + (freeEnd ? tail + style.close : style.close + tail);
 		});
 	}
-	return text.replace(/\uFDD2\uFDD1|\uFDD4\uFDD3/g, "");
+	return text.replaceAll(BOLD.close + BOLD.open, "").replaceAll(ITALIC.close + ITALIC.open, "");
 }

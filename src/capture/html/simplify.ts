@@ -16,9 +16,10 @@ const MIN_NOSCRIPT_LENGTH = 400;
 
 /**
  * Reduces a tree to what a reader sees, with one form each for code, formulas, images and
- * footnotes. Gives the text of the footnote that each mark refers to.
+ * footnotes. Gives the text of the footnote that each mark refers to. A line that only looks
+ * like a caption is taken for one in a site's page, and never in what the owner pastes.
  */
-export function simplify(root: Tag): Map<Tag, Tag> {
+export function simplify(root: Tag, { guessesCaptions = false } = {}): Map<Tag, Tag> {
 	const footnotes = new Footnotes();
 	const hasTypesetter = findTag(root, typesetsText) !== undefined;
 	/** The latest image, until text follows it. */
@@ -53,7 +54,7 @@ export function simplify(root: Tag): Map<Tag, Tag> {
 		} else if (isCodeBlock(tag)) {
 			simplifyCodeBlock(tag, previous);
 			openImage = null;
-		} else if (isCaption(tag) || (openImage && readsAsCaption(tag))) {
+		} else if (isCaption(tag) || (guessesCaptions && openImage && readsAsCaption(tag))) {
 			const image = openImage;
 			visitChildren(tag, showsText);
 			attachCaption(tag, image);

@@ -85,7 +85,8 @@ export function* parseInSteps(html: string): Steps<Tag> {
 	for (let start = 0, end = 0; end >= 0; start = end) {
 		// A slice ends before a tag, so that no text or entity is cut in two.
 		end = html.indexOf("<", start + SLICE_LENGTH);
-		parser.write(html.slice(start, end < 0 ? undefined : end).replace(/\r\n?/g, "\n"));
+		const slice = html.slice(start, end < 0 ? undefined : end);
+		parser.write(slice.replaceAll("\r\n", "\n").replaceAll("\r", "\n"));
 		yield;
 	}
 	parser.end();

@@ -71,12 +71,10 @@ class Writer {
 	}
 
 	private writeText(text: string, setting: Setting): void {
-		const [first = "", ...rest] = setting.keepsLines ? text.split("\n") : [text];
-		this.paragraph.addText(first, setting.styles);
-		for (const line of rest) {
-			this.breakLine(setting);
+		(setting.keepsLines ? text.split("\n") : [text]).forEach((line, index) => {
+			if (index > 0) this.breakLine(setting);
 			this.paragraph.addText(line, setting.styles);
-		}
+		});
 	}
 
 	private writeChildren(tag: Tag, outer: Setting): void {

@@ -67,7 +67,7 @@ describe.each([
 	});
 });
 
-test("a stray byte does not turn UTF-8 into another encoding", () => {
-	const text = "Größe, Höhe und Länge der Häfen. ".repeat(5);
+test.each([1, 5])("a stray byte does not turn %d lines of UTF-8 into another encoding", (lines) => {
+	const text = "Größe, Höhe und Länge der Häfen. ".repeat(lines);
 	expect(decodePage(page("", `${Buffer.from(text).toString("hex")}e920`))).toBe(`${text}\uFFFD `);
 });

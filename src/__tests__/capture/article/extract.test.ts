@@ -106,6 +106,8 @@ describe("the body", () => {
 			"<p>The bay. Photo: Ann Lee</p>",
 			"![The bay. Photo: Ann Lee](https://www.gazette.example/a.jpg)\n",
 		],
+		['<p><i>See <a href="/b">this</a></i></p>', ".jpg)\n\n*See [this]("],
+		[`<p><i>${sentence("Note").repeat(2)}</i></p>`, ".jpg)\n\n*Note was"],
 		["<p>Take a photo: it helps.</p>", ".jpg)\n\nTake a photo: it helps."],
 		["<p><i>Nautilus</i> sailed first.</p>", ".jpg)\n\n*Nautilus* sailed first."],
 	])("tells a caption from text in %s", (line, expected) => {
@@ -186,6 +188,14 @@ describe("a thread", () => {
 			"> Asked was measured again at dawn, when the harbour was quiet and the…",
 		);
 		expect(markdown).toContain(`> ${sentence("Elsewhere")}`);
+	});
+
+	test.each([
+		["an excerpt", sentence("Asked")],
+		["a changed quote", `${sentence("Asked")} ${sentence("Never")}`],
+	])("keeps %s of a post above whole", (_, quote) => {
+		const asked = `<p>${sentence("Asked")} ${sentence("Then")}</p>`;
+		expect(inThread(asked, `<blockquote>${quote}</blockquote>${BODY}`)).toContain(`> ${quote}\n`);
 	});
 
 	test("keeps the link of a preview, and none of the forum's buttons", () => {

@@ -264,3 +264,9 @@ describe("footnotes", () => {
 		["a mark without a note is text", 'a<sup><a href="#n">[1]</a></sup>', "a[1]"],
 	]);
 });
+
+test("a pasted line in italics stays text after an image", () => {
+	expect(htmlToMarkdown('<img src="https://a.example/b.png"><p><em>Low water</em></p>')).toBe(
+		"![](https://a.example/b.png)\n\n*Low water*",
+	);
+});

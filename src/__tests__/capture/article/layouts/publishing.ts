@@ -1,6 +1,12 @@
 import { H1, type Layout, LINKS, linkedData, P, TITLE, times } from "./layout";
 
 export const PUBLISHING: Record<string, Layout> = {
+	"comments without dates or telling names": {
+		body: `<div>${H1}<div>${times(6, P)}</div></div><div>${times(10, '<div><div><a href="/u/§">WHO</a> says:</div><p>NOISE</p></div>')}</div>`,
+	},
+	"a pointer in italics and a closing credit": {
+		body: `<article>${H1}${times(2, P)}<p><em>The former junk of the northern harbour: <a href="/a">junk is rising</a></em></p>${P}<p>Photo: junk Lee</p></article>`,
+	},
 	"a blog theme with more comments than text": {
 		body: `<header>${LINKS}</header><div id="primary"><article class="post-7 post hentry category-social"><header class="entry-header">${H1}<div class="entry-meta">junk <time>3 May 2024</time></div></header>
 		<div class="entry-content">${times(2, P)}<div class="sharedaddy"><h3>junk this:</h3>${LINKS}</div></div></article>
