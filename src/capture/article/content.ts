@@ -2,7 +2,7 @@ import { ancestorsOf, erase, type HtmlNode, hasClass, type Tag, wordsOf } from "
 import { Furniture } from "./furniture";
 import { findLead } from "./lead";
 import { findMainPart } from "./main-part";
-import { type Part, partsAround, proseBetween, weigh } from "./part";
+import { isParagraph, type Part, partsAround, proseBetween, weigh } from "./part";
 import { cleanPosts } from "./post";
 import { prune } from "./prune";
 import { findMisnamedBody, findReplies, MIN_BODY_LENGTH, markTeasers } from "./shapes";
@@ -98,7 +98,10 @@ function threadContent(page: Page): Content | undefined {
 
 	// The opening post may be built unlike the replies.
 	const start = first.frame.order;
-	const above = parts.filter(({ end }) => end > (top?.end ?? start) && end <= start);
+	// It follows the title, or its paragraphs stand right beside that.
+	const isCandidate = ({ order, end, children }: Part): boolean =>
+		order >= (top?.end ?? start) || (end > (top?.end ?? start) && children.some(isParagraph));
+	const above = parts.filter((part) => part.end <= start && isCandidate(part));
 	const opening = findMainPart(above, undefined);
 	if (!opening || !readsAsPost(opening)) {
 		return { nodes, main: first.body, author: first.author };
