@@ -3,6 +3,7 @@ import { useLibrary } from "@/contexts/library";
 import { SMALL_FILE_BYTES, tidyLibrary } from "@/src/actions/tidy";
 import { appPresence } from "@/src/device/app-state";
 import { createSignal } from "@/src/utils/signal";
+import { watchOwnerInput } from "./owner-input";
 
 const IDLE_MS = 3000;
 
@@ -38,12 +39,14 @@ export function useHousekeeping(): void {
 			timer = setTimeout(() => tidy(SMALL_FILE_BYTES), IDLE_MS);
 		}
 		tidyWhenIdle();
-		const unsubscribe = library.changes.subscribe(tidyWhenIdle);
-		const unwatch = appPresence.watch((state) => (state === "away" ? tidyFully() : tidyWhenIdle()));
+		const watches = [
+			library.changes.subscribe(tidyWhenIdle),
+			watchOwnerInput(tidyWhenIdle),
+			appPresence.watch((state) => (state === "away" ? tidyFully() : tidyWhenIdle())),
+		];
 		return () => {
 			stop();
-			unsubscribe();
-			unwatch();
+			for (const unwatch of watches) unwatch();
 		};
 	}, [library]);
 }

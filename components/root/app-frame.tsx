@@ -5,8 +5,15 @@ import type { ReactNode } from "react";
 import { StyleSheet, useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { noteOwnerInput } from "@/hooks/owner-input";
 import { PALETTES } from "@/theme/palette";
 import { SchemeContext } from "@/theme/use-theme";
+
+/** Sees each touch on its way down, and never takes it. */
+function noteTouch(): boolean {
+	noteOwnerInput();
+	return false;
+}
 
 /** What every screen needs, whether or not the library opens: theme, gestures and keyboard. */
 export function AppFrame({ children }: { children: ReactNode }): ReactNode {
@@ -15,7 +22,10 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
 	useFonts(Feather.font);
 	return (
 		<SchemeContext value={scheme}>
-			<GestureHandlerRootView style={[styles.fill, { backgroundColor: PALETTES[scheme].page }]}>
+			<GestureHandlerRootView
+				onStartShouldSetResponderCapture={noteTouch}
+				style={[styles.fill, { backgroundColor: PALETTES[scheme].page }]}
+			>
 				<KeyboardProvider>
 					<StatusBar style="auto" />
 					{children}

@@ -47,11 +47,16 @@ export function getBlocks({ db }: Library, entryId: string): Promise<Block[]> {
 }
 
 /** Brings a notebook's preview, chips and index row in line with its blocks. */
-async function refreshNotebook(sql: Sql, entryId: string, updated: Date | null): Promise<void> {
+async function refreshNotebook(
+	sql: Sql,
+	entryId: string,
+	updated: Date | null,
+	{ onlyAdds = false } = {},
+): Promise<void> {
 	const entry = await readEntry(sql, entryId);
 	if (!entry) return;
 	const updatedAt = updated?.toISOString() ?? entry.updatedAt;
-	await rewriteEntry(sql, { ...entry, updatedAt }, await readBlocks(sql, entryId));
+	await rewriteEntry(sql, { ...entry, updatedAt }, await readBlocks(sql, entryId), { onlyAdds });
 }
 
 /** Runs `write` and the index change as one transaction. False when the block no longer exists. */
@@ -98,7 +103,7 @@ export async function addBlock(
 			const place = { id, entryId, order: await nextOrder(sql, entryId) };
 			const added = { ...BLANK_BLOCK, ...fields, ...file, ...place, createdAt: now.toISOString() };
 			await insertBlock(sql, added);
-			await refreshNotebook(sql, entryId, now);
+			await refreshNotebook(sql, entryId, now, { onlyAdds: true });
 			return added;
 		});
 		library.changes.announce(entryId);

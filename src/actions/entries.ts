@@ -97,6 +97,16 @@ export async function createEntry(
 	return id;
 }
 
+function textsOf({ title, bodyMd, sourceUrl, sourceLabel, byline, remark, tags }: Entry): string[] {
+	return [title, bodyMd, sourceUrl, sourceLabel, byline, remark, ...tags].map((text) => text ?? "");
+}
+
+/** As when a tag is added, or a link card that was titled by its address is filled. */
+function keepsAllText(before: Entry, after: Entry): boolean {
+	const kept = textsOf(after);
+	return textsOf(before).every((text) => kept.some((other) => other.includes(text)));
+}
+
 /**
  * Saves what `change` makes of the entry as it is inside the transaction, so that no other save is
  * overwritten. Nothing happens if the entry is gone, or if `change` gives null or nothing new.
@@ -113,7 +123,9 @@ export async function reviseEntry(
 		const revised = { ...current, ...change(current) };
 		if (JSON.stringify(revised) === JSON.stringify(current)) return;
 		const updatedAt = library.now().toISOString();
-		await rewriteEntry(sql, { ...revised, updatedAt }, await readBlocks(sql, id));
+		await rewriteEntry(sql, { ...revised, updatedAt }, await readBlocks(sql, id), {
+			onlyAdds: keepsAllText(current, revised),
+		});
 	});
 	library.changes.announce(id);
 }

@@ -5,7 +5,7 @@ import type { Chip, Entry, EntryKind } from "@/src/types/entry";
 import { insertBlock } from "./blocks";
 import { cleanTags, cleanTitle } from "./labels";
 import { deletePieces, writePieces } from "./pieces";
-import { addToIndex, noteDeletedWords, removeFromIndex } from "./search-index";
+import { addToIndex, LEFT_IN, noteDeletedWords, removeFromIndex } from "./search-index";
 import { insertRow, updateRow } from "./sql";
 import { storable } from "./storable";
 
@@ -100,10 +100,19 @@ async function vacate(sql: Sql, id: string): Promise<Place | undefined> {
 	return place;
 }
 
-/** Replaces a stored entry, and its row in the index, with `fields`. */
-export async function rewriteEntry(sql: Sql, fields: EntryFields, blocks: Block[]): Promise<void> {
+/**
+ * Replaces a stored entry, and its row in the index, with `fields`. Clearing out the old text
+ * takes a merge of the whole index, which is spared when the change `onlyAdds` to it.
+ */
+export async function rewriteEntry(
+	sql: Sql,
+	fields: EntryFields,
+	blocks: Block[],
+	{ onlyAdds = false } = {},
+): Promise<void> {
 	const prepared = await prepareEntry(fields, blocks);
 	const place = await vacate(sql, fields.id);
+	if (!onlyAdds) await noteDeletedWords(sql, LEFT_IN.index);
 	const slot =
 		place?.updatedAt === fields.updatedAt ? place.slot : await freeSlot(sql, fields.updatedAt);
 	await store(sql, prepared, slot, updateRow);

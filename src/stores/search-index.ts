@@ -24,9 +24,8 @@ export function noteCleaned(sql: Sql, place: number): Promise<void> {
 }
 
 /** The entry stops matching at once, but its words stay in the file until the index is merged. */
-export async function removeFromIndex(sql: Sql, slot: number): Promise<void> {
-	await sql.run("DELETE FROM search_index WHERE rowid = CAST(? AS INTEGER)", [slot]);
-	await noteDeletedWords(sql, LEFT_IN.index);
+export function removeFromIndex(sql: Sql, slot: number): Promise<void> {
+	return sql.run("DELETE FROM search_index WHERE rowid = CAST(? AS INTEGER)", [slot]);
 }
 
 /** Marks every entry that another tokenizer indexed. */

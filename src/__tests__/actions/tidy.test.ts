@@ -2,14 +2,18 @@ import { createDecipheriv } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { seededRandom } from "@/bench/seeded";
-import { createEntry, deleteEntry, reviseEntry } from "@/src/actions/entries";
+import { fetchArticle, saveLink } from "@/src/actions/capture-article";
+import { createEntry, deleteEntry, renameEntry, reviseEntry, setTags } from "@/src/actions/entries";
+import { addTextBlock } from "@/src/actions/notebook";
 import { searchLibrary } from "@/src/actions/search";
 import { tidyLibrary } from "@/src/actions/tidy";
 import { DATABASE_FILE } from "@/src/device/db/contract";
 import { nodeStorage } from "@/src/device/storage/node";
 import { DATABASE_FOLDER } from "@/src/stores/library";
+import { hasLeftovers, LEFT_IN } from "@/src/stores/search-index";
 import { temporaryFolder } from "../support/folders";
 import { openTestLibrary } from "../support/library";
+import { responseOf, standInWeb, TIDE_PAGE } from "../support/web-page";
 
 const PAGE = 4096;
 const RESERVED = 80;
@@ -99,5 +103,36 @@ test("a deleted entry leaves no copy on a page that it was moved from", async ()
 	expect(isLeft()).toBe(true);
 	await tidyLibrary(library);
 	expect(isLeft()).toBe(false);
+	await library.close();
+});
+
+test("the whole index is merged only for a change that removes text", async () => {
+	const library = await openTestLibrary();
+	const needsMerge = () => hasLeftovers(library.db, LEFT_IN.index);
+	const id = await saveLink(library, "https://www.coast.example/tides/", "For the walk");
+	await fetchArticle(
+		library,
+		standInWeb(() => responseOf(TIDE_PAGE)),
+		id,
+	);
+	await setTags(library, id, ["zebrafinch"]);
+	await addTextBlock(
+		library,
+		await createEntry(library, { kind: "notebook", title: "Walk" }),
+		"Boots",
+	);
+	expect(await needsMerge()).toBe(false);
+	expect((await searchLibrary(library, { query: "moon zebra" })).items).toHaveLength(1);
+
+	for (const remove of [
+		() => setTags(library, id, []),
+		() => renameEntry(library, id, "Tides"),
+		() => reviseEntry(library, id, () => ({ remark: null })),
+		() => reviseEntry(library, id, ({ bodyMd }) => ({ bodyMd: bodyMd.replace("moon", "") })),
+	]) {
+		await remove();
+		expect(await needsMerge()).toBe(true);
+		await tidyLibrary(library);
+	}
 	await library.close();
 });
