@@ -2,6 +2,8 @@ import { useEffect, useRef, useState } from "react";
 import { useLibrary } from "@/contexts/library";
 import { type LibraryRow, type Listing, type RowPage, readRows } from "@/src/actions/listing";
 
+/** A little over a screenful, so that the first results wait for few snippets. */
+const FIRST_PAGE_SIZE = 10;
 const PAGE_SIZE = 30;
 
 interface PagedRows {
@@ -30,6 +32,12 @@ export function usePagedRows({ query, chip, tag }: Listing): PagedRows & { loadM
 		const listing = { query, chip, tag };
 		let shown: RowPage = { rows: [], readNext: null };
 		let latest = 0;
+		// A list asks for more only once, so the request has to outlast a reload.
+		let wanted = FIRST_PAGE_SIZE;
+		function readMissing(): void {
+			const missing = wanted - shown.rows.length;
+			if (missing > 0 && shown.readNext) show(shown.readNext(missing), shown.rows);
+		}
 		function show(reading: Promise<RowPage>, kept: LibraryRow[]): void {
 			latest += 1;
 			const turn = latest;
@@ -39,14 +47,17 @@ export function usePagedRows({ query, chip, tag }: Listing): PagedRows & { loadM
 					if (turn !== latest) return;
 					shown = { rows: [...kept, ...reusing(shown.rows, rows)], readNext };
 					setPaged({ listing, rows: shown.rows, failed: false });
+					readMissing();
 				},
 				() => turn === latest && setPaged({ listing, rows: shown.rows, failed: true }),
 			);
 		}
 		// As many rows as were shown, so that the list keeps its position.
-		const reload = (): void =>
-			show(readRows(library, listing, Math.max(PAGE_SIZE, shown.rows.length)), []);
-		more.current = () => shown.readNext && show(shown.readNext(PAGE_SIZE), shown.rows);
+		const reload = (): void => show(readRows(library, listing, wanted), []);
+		more.current = () => {
+			wanted = shown.rows.length + PAGE_SIZE;
+			readMissing();
+		};
 		reload();
 		const unsubscribe = library.changes.subscribe(reload);
 		return () => {
