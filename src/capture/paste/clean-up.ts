@@ -13,7 +13,12 @@ import {
 import { repairPipeTables } from "./rules/pipe-tables";
 import { dropFoldedReasoning, dropReasoning } from "./rules/reasoning";
 import { tabsToTables } from "./rules/tab-tables";
-import { dropTableButtons, joinSpacedRows, splitFlatTables } from "./rules/table-lines";
+import {
+	dropTableButtons,
+	joinSpacedRows,
+	narrowWideBars,
+	splitFlatTables,
+} from "./rules/table-lines";
 import { dropTracking } from "./rules/tracking";
 
 /** The first rules settle what is code, which the later ones then leave alone. */
@@ -37,6 +42,7 @@ const RULES: ((text: string) => string | Steps<string>)[] = [
 	longDashesToRules,
 	restoreFormulaBrackets,
 	tabsToTables,
+	narrowWideBars,
 	splitFlatTables,
 	joinSpacedRows,
 	repairPipeTables,

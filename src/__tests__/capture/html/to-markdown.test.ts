@@ -113,6 +113,16 @@ describe("code", () => {
 			PYTHON,
 		],
 		[
+			"an editor with a block for each line",
+			'<div class="cm-editor"><div class="cm-gutters"><div>1</div><div>2</div></div><div class="cm-content" contenteditable="true" role="textbox" data-language="python"><div class="cm-line">if a:</div><div class="cm-line"><br></div><div class="cm-line">    b(1)</div></div></div>',
+			PYTHON,
+		],
+		[
+			"an editor with a pre for each line",
+			'<div class="CodeMirror" data-lang="python"><div class="CodeMirror-measure"><pre>xxxxxxxxxx</pre></div><div class="CodeMirror-code"><div><div class="CodeMirror-linenumber">1</div><pre class="CodeMirror-line">if a:</pre></div><div><pre class="CodeMirror-line"><span>\u200B</span></pre></div><div><pre class="CodeMirror-line">    b(1)</pre></div></div></div>',
+			PYTHON,
+		],
+		[
 			"a banner inside, above plain lines",
 			"<pre><div><span>python</span><button>Copy</button></div><div>if a:<br><br>    b(1)</div></pre>",
 			PYTHON,

@@ -124,6 +124,7 @@ describe("tables", () => {
 		"Tea | Heat | Time\nGreen | 75 | 2\nBlack | 95 | 4",
 		"| Tea | Heat | Time |\n|---|---|\n| Green | 75 | 2 |\n| Black | 95 | 4 |",
 		"| Tea | Heat | Time |\n|—|—|—|\n| Green | 75 | 2 |\n| Black | 95 | 4 |",
+		"｜Tea｜Heat｜Time｜\n｜---｜---｜---｜\n｜Green｜75｜2｜\n｜Black｜95｜4｜",
 		"Tea | Heat | Time\n----+------+-----\nGreen | 75 | 2\nBlack | 95 | 4",
 		"| Tea | Heat | Time |\n\n|---|---|---|\n\n| Green | 75 | 2 |\n\n| Black | 95 | 4 |",
 		"| Tea | Heat | Time | |---|---|---| | Green | 75 | 2 | | Black | 95 | 4 |",
