@@ -16,6 +16,14 @@ function figureOf(source: string, definitions: Definitions): Figure | null {
 	return { kind: "image", address: String(token.attrGet("src")), label: tokenText(token) };
 }
 
+/** Where `text` ends in `source`, whose lines may also carry the markers of lists and quotes. */
+function endIn(source: string, text: string, from: number): number {
+	return text.split("\n").reduce((at, line) => {
+		const found = source.indexOf(line.trim(), at);
+		return found < 0 ? at : found + line.trim().length;
+	}, from);
+}
+
 /** Takes the images and display formulas out of a paragraph, so that each can be a block. */
 export function* splitAtFigures(
 	leaf: Leaf,
@@ -52,12 +60,11 @@ export function* splitAtFigures(
 		if (piece === "*" && text[from - 1] !== "*") isEmphasised = !isEmphasised;
 		const figure = isEmphasised ? null : figureOf(piece, definitions);
 		if (!figure) continue;
-		const lines = piece.split("\n").map((line) => line.trim());
-		addText(from, source.indexOf(lines[0] ?? "", sourceFrom));
-		add(
-			figure,
-			lines.reduce((at, line) => source.indexOf(line, at) + line.length, sourceFrom),
-		);
+		// The text before may quote the figure, as when an answer explains its syntax.
+		const textEnd = endIn(source, text.slice(textFrom, from), sourceFrom);
+		const start = source.indexOf(piece.slice(0, 2), textEnd);
+		addText(from, start);
+		add(figure, endIn(source, piece, start));
 		textFrom = state.pos;
 	}
 	addText(text.length, source.length);

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import MarkdownIt from "markdown-it";
+import { seededRandom } from "@/bench/seeded";
 import { splitBlocks } from "@/src/markdown/blocks";
 import { codeFileName } from "@/src/markdown/outputs/code-file-name";
 import { offerOf } from "@/src/markdown/outputs/offers";
@@ -113,6 +114,31 @@ test.each([
 	expect(codeFileName("Setup", language)).toBe(name);
 });
 
+test("Copy on the opening of a text gives what it gives on the whole, wherever the cut falls", () => {
+	const lines =
+		"||||text|# Head|===|---|- item|> quote|```|![p](u)|see ![p](u) too|![p][r]|[r]: /u|$$|x $$|[link|](u)".split(
+			"|",
+		);
+	const copied = (subject) => {
+		const output = offerOf({ kind: "reader", ...subject }).copy.output();
+		return output.kind === "workedOut" ? finish(output.steps) : output;
+	};
+	const random = seededRandom(3);
+	const line = () => lines[Math.floor(random() * lines.length)];
+	for (let round = 0; round < 3000; round++) {
+		const whole = Array.from({ length: 14 }, line).join("\n");
+		const opening = splitBlocks(whole.slice(0, random() * whole.length));
+		const document = splitBlocks(whole);
+		for (const block of opening.blocks) {
+			const own = document.blocks.findLast(({ start }) => start <= block.start);
+			expect([whole, copied({ block, document: opening, whole })]).toEqual([
+				whole,
+				copied({ block: own, document }),
+			]);
+		}
+	}
+});
+
 test("Copy waits for the whole text when the opening ends inside a formula", () => {
 	const opening = "Sum\n\n$$\na\n=\nb\n=\nc\n=\nd\n";
 	const document = splitBlocks(opening);
@@ -123,3 +149,15 @@ test("Copy waits for the whole text when the opening ends inside a formula", () 
 	});
 	expect(given).toMatchObject([{ text: "Sum" }, { text: "a\n=\nb\n=\nc\n=\nd" }]);
 });
+
+test.each(["$$x^2$$", "![A heron](https://example.com/heron.png)"])(
+	"text that quotes %s before showing it is copied whole",
+	(figure) => {
+		const { blocks } = splitBlocks(`> Write \`${figure}\` to\n> get ${figure} here.`);
+		expect(blocks.map(({ source }) => source)).toEqual([
+			`> Write \`${figure}\` to\n> get`,
+			figure,
+			"here.",
+		]);
+	},
+);

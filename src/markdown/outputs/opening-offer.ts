@@ -4,18 +4,23 @@ import type { Choice, Offer, Output } from "./output";
 import { readerOffer } from "./reader-offers";
 
 const REFERENCE = /\](?!\()/;
+const BLANK_LINE = /\n[ \t\r]*\n/;
 const FORMULA_OPENER = /\$\$|\\\[/;
 
 const isLiteral = ({ kind }: ReaderBlock): boolean =>
 	kind === "code" || kind === "diagram" || kind === "formula";
 
 /**
- * A block near the cut may run on, a formula left open may close beyond it, and a reference may be
- * defined anywhere further down.
+ * A block near the cut may run on, and a paragraph there may be several blocks that turn out to be
+ * one. A formula left open may close beyond it, and a reference may be defined anywhere further down.
  */
-function isSettled(block: ReaderBlock, { blocks }: MarkdownDocument): boolean {
-	if (blocks.slice(-2).includes(block)) return false;
-	if (blocks.some((other) => !isLiteral(other) && FORMULA_OPENER.test(other.source))) return false;
+function isSettled(block: ReaderBlock, { blocks, markdown }: MarkdownDocument): boolean {
+	if (!BLANK_LINE.test(markdown.slice(block.end, blocks.at(-1)?.start))) return false;
+	const mayOpenFormula = (other: ReaderBlock): boolean =>
+		other.kind === "formula"
+			? other.source.includes("\n") && /[^\n]/.test(markdown.charAt(other.start - 1))
+			: !isLiteral(other) && FORMULA_OPENER.test(other.source);
+	if (blocks.some(mayOpenFormula)) return false;
 	return isLiteral(block) || !REFERENCE.test(block.source);
 }
 
