@@ -1,58 +1,70 @@
+import type { Token } from "markdown-it";
+import type { TextRange } from "@/src/types/text-range";
 import type { MarkdownDocument, ReaderBlock } from "./blocks";
-import { inlineText } from "./inline";
-import { parser } from "./parser";
+import { inlineText, inlineTokens } from "./inline";
+import type { Leaf } from "./leaves";
 import { cellsOf, type Table } from "./tables";
 
-/** The source of each footnote, by label. */
-function footnoteSources({ markdown, blocks }: MarkdownDocument): Map<string, string> {
-	const ranges = new Map<string, [number, number]>();
+export type Excerpt = TextRange & { leaves: Leaf[] };
+
+/** Each footnote, by label. The first of a label wins. */
+function footnotesOf({ markdown, blocks }: MarkdownDocument): Map<string, Excerpt> {
+	const notes = new Map<string, Excerpt>();
+	let open: Excerpt | undefined;
 	for (const leaf of blocks.flatMap((block) => block.leaves)) {
 		const [note] = leaf.containers;
 		if (note?.kind !== "footnote") continue;
-		const start =
-			ranges.get(note.label)?.[0] ?? markdown.lastIndexOf(`[^${note.label}]:`, leaf.start + 3);
-		ranges.set(note.label, [start, leaf.end]);
+		if (note.isFirstLeaf || !open) {
+			const start = markdown.lastIndexOf(`[^${note.label}]:`, leaf.start + 3);
+			open = { start, end: leaf.end, leaves: [] };
+		}
+		if (!notes.has(note.label)) notes.set(note.label, open);
+		open.end = leaf.end;
+		open.leaves.push(leaf);
 	}
-	return new Map([...ranges].map(([label, range]) => [label, markdown.slice(...range).trimEnd()]));
+	return notes;
 }
 
-/** The link definitions and footnotes that `source` refers to but does not hold, as written. */
-export function definitionsUsedBy(source: string, document: MarkdownDocument): string[] {
+/** Only the parser can tell a reference from brackets in code, in a formula or after a backslash. */
+function referencesIn(leaf: Leaf, { definitions }: MarkdownDocument): Token[] {
+	const own = "text" in leaf ? [leaf.text] : [];
+	const texts = "table" in leaf ? leaf.table.lines.flatMap((row) => cellsOf(leaf.table, row)) : own;
+	return texts.flatMap((text) => (text.includes("]") ? inlineTokens(text, definitions) : []));
+}
+
+/** The link definitions and footnotes that an excerpt refers to but does not hold, as written. */
+export function definitionsUsedBy(excerpt: Excerpt, document: MarkdownDocument): string[] {
 	const { linkRanges, footnoteNumbers } = document.definitions;
 	if (linkRanges.size + footnoteNumbers.size === 0) return [];
-	const footnotes = footnoteSources(document);
-
-	function definitionOf(label: string): string | undefined {
-		if (label.startsWith("^")) return footnotes.get(label.slice(1));
-		const range = linkRanges.get(parser.utils.normalizeReference(label));
-		const lines = range && document.markdown.slice(range.start, range.end);
-		return lines?.slice(lines.indexOf("[")).trimEnd();
-	}
-
+	const footnotes = footnotesOf(document);
 	// A set visits what is added while it is walked, so a footnote's own links come along.
-	const texts = new Set([source]);
-	for (const text of texts) {
-		const outsideCode = text.replace(/`[^`\n]+`/g, "");
-		for (const [, label = ""] of outsideCode.matchAll(/\[((?:[^[\]\\]|\\.){1,999})\](?!\()/g)) {
-			const definition = definitionOf(label);
-			if (definition) texts.add(definition);
+	const used = new Set<TextRange & { leaves?: Leaf[] }>([excerpt]);
+	for (const { leaves = [] } of used) {
+		for (const { type, meta } of leaves.flatMap((leaf) => referencesIn(leaf, document))) {
+			const found = meta && (type === "footnote_ref" ? footnotes : linkRanges).get(`${meta.label}`);
+			if (found && (found.start < excerpt.start || found.start >= excerpt.end)) used.add(found);
 		}
 	}
-	return [...texts].slice(1).filter((definition) => !source.includes(definition));
+	const sources = [...used].slice(1).map(({ start, end }) => document.markdown.slice(start, end));
+	return sources.map((lines) => lines.slice(lines.indexOf("[")).trimEnd());
 }
 
-/** The Markdown from a block's heading to the next heading of its rank, or null without a heading. */
-export function sectionOf(
-	block: ReaderBlock,
-	{ markdown, blocks }: MarkdownDocument,
-): string | null {
-	const level = block.kind === "prose" && block.headingLevel;
-	if (!level) return null;
-	const next = blocks.find(
-		(other) =>
-			other.start > block.start && other.kind === "prose" && (other.headingLevel ?? 7) <= level,
+/** A block without the rules and link definitions around it. */
+export function contentOf({ leaves, start, end }: ReaderBlock): Excerpt {
+	const content = leaves.filter(({ kind }) => kind !== "rule");
+	return { start: content[0]?.start ?? start, end: content.at(-1)?.end ?? end, leaves };
+}
+
+/** From a block's heading to the next heading of its rank. */
+export function sectionOf(block: ReaderBlock, { blocks }: MarkdownDocument): Excerpt {
+	const level = (block.kind === "prose" && block.headingLevel) || 6;
+	const rest = blocks.filter(({ start }) => start >= block.start);
+	const next = rest.findIndex(
+		(other, at) => at > 0 && other.kind === "prose" && (other.headingLevel ?? 7) <= level,
 	);
-	return markdown.slice(block.start, next?.start).trim();
+	const own = next < 0 ? rest : rest.slice(0, next);
+	const leaves = own.flatMap((other) => other.leaves);
+	return { start: block.start, end: (own.at(-1) ?? block).end, leaves };
 }
 
 /** A table's cells as plain text, the header first. */

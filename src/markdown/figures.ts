@@ -50,20 +50,27 @@ export function* splitAtFigures(
 	}
 
 	const state = new parser.inline.State(text, parser, inlineEnv(text, definitions), []);
-	let isEmphasised = false;
+	const lastStar = text.lastIndexOf("*");
+	let openEmphases = 0;
 	while (state.pos < text.length) {
 		yield;
 		const from = state.pos;
 		parser.inline.skipToken(state);
 		const piece = text.slice(from, state.pos);
 		// Cutting inside emphasis would strand its markers, so such a figure stays in its line.
-		if (piece === "*" && text[from - 1] !== "*") isEmphasised = !isEmphasised;
-		const figure = isEmphasised ? null : figureOf(piece, definitions);
+		if (piece === "*" && text[from - 1] !== "*") {
+			const { can_open, can_close } = state.scanDelims(from, true);
+			if (can_close && openEmphases > 0) openEmphases--;
+			else if (can_open && from < lastStar) openEmphases++;
+		}
+		const figure = openEmphases > 0 ? null : figureOf(piece, definitions);
 		if (!figure) continue;
 		// The text before may quote the figure, as when an answer explains its syntax.
 		const textEnd = endIn(source, text.slice(textFrom, from), sourceFrom);
 		const start = source.indexOf(piece.slice(0, 2), textEnd);
-		addText(from, start);
+		// The quote marks before a figure on a line of its own belong to the figure.
+		const lineBreak = source.slice(textEnd, start).lastIndexOf("\n");
+		addText(from, lineBreak < 0 ? start : textEnd + lineBreak + 1);
 		add(figure, endIn(source, piece, start));
 		textFrom = state.pos;
 	}

@@ -3,7 +3,7 @@ import { parser } from "./parser";
 
 const LEAF = /^(paragraph_open|heading_open|fence|code_block|formula_block|table|hr|reference_def)/;
 const CONTAINER = /^(list_item|blockquote|footnote_reference)_(open|close)$/;
-const MARKERS = /^(?:[ \t]*(?:>|(?:[-+*]|\d+[.)])(?![^ \t])|\[\^[^\s\]]+\]:))*[ \t]*/;
+export const MARKERS = /^(?:[ \t]*(?:>|(?:[-+*]|\d+[.)])(?![^ \t])|\[\^[^\s\]]+\]:))*[ \t]*/;
 const MAY_DEFINE = /^\[[^\]]*(\]:|$)/;
 
 export const isLeafToken = ({ type }: Token): boolean => LEAF.test(type);

@@ -168,7 +168,7 @@ test("a block brings the definitions and footnotes that it uses", () => {
 	const document = splitBlocks(
 		"See [this][A b] and `[code]`.[^1]\n\n# Notes\n\n[^1]: From [c].\n\n    More.\n\n[a  B]: https://a.test 'A'\n[c]: https://c.test\n[code]: https://unused.test",
 	);
-	expect(definitionsUsedBy(document.blocks[0].source, document)).toEqual([
+	expect(definitionsUsedBy(document.blocks[0], document)).toEqual([
 		"[a  B]: https://a.test 'A'",
 		"[^1]: From [c].\n\n    More.",
 		"[c]: https://c.test",
@@ -177,8 +177,8 @@ test("a block brings the definitions and footnotes that it uses", () => {
 
 test("a heading's section runs to the next heading of its rank", () => {
 	const document = splitBlocks("Intro\n\n## A\n\n```\nx\n```\n\n### B\n\ntext\n\n## C");
-	expect(sectionOf(document.blocks[0], document)).toBeNull();
-	expect(sectionOf(document.blocks[1], document)).toBe("## A\n\n```\nx\n```\n\n### B\n\ntext");
+	const { start, end } = sectionOf(document.blocks[1], document);
+	expect(document.markdown.slice(start, end)).toBe("## A\n\n```\nx\n```\n\n### B\n\ntext\n\n");
 });
 
 test("table cells fill every column and read escaped pipes", () => {

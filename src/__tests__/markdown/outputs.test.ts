@@ -161,3 +161,61 @@ test.each(["$$x^2$$", "![A heron](https://example.com/heron.png)"])(
 		]);
 	},
 );
+
+const lastCopy = (markdown: string) => {
+	const document = splitBlocks(markdown);
+	return offerOf({ kind: "reader", block: document.blocks.at(-1), document }).copy.output().text;
+};
+
+test.each([
+	[
+		"1. Run\n\n    ```\n    x\n    ```\n\n    Then wait.\n\n2. Stop\n    - now",
+		"Then wait.\n\n2. Stop\n    - now",
+	],
+	["- a\n\t- b\n\t  ```\n\t  x\n\t  ```\n\t- c\n\t\t- d", "- c\n    - d"],
+	["> 10. $$x^2$$\n>\n>     Then", "> Then"],
+	["> So $$x^2$$ is\n> the area", "> is\n> the area"],
+	["10. So $$x^2$$ holds.\n\n    Next", "holds.\n\nNext"],
+])("prose after a figure in %j is copied so that it still reads as prose", (markdown, copy) => {
+	expect(lastCopy(markdown)).toBe(copy);
+});
+
+test("a figure on its own line in a quote leaves no quote mark behind", () => {
+	expect(outputs("> The area:\n> $$x^2$$", "prose")["Copy text"].text).toBe("> The area:");
+});
+
+test.each(["2 * 3 gives", "A* search costs", "2*3 gives"])(
+	"the star in %j keeps no formula from being a block",
+	(text) => {
+		expect(outputs(`${text}\n$$x^2$$`, "formula")["Copy formula"].text).toBe("x^2");
+	},
+);
+
+test.each([
+	["$a[1]$, \\[1] and ``a `b` [1]``", ""],
+	["[two words][1]", "[1]: /one"],
+	["Write `[1]: /one` to get [1]", "[1]: /one"],
+	["> [two\n> words]", "[two words]: /two"],
+	["Said[^n] twice", "[^n]: First"],
+])("%j is copied with just the definitions that it uses", (text, used) => {
+	const rest = "# More\n\n[1]: /one\n[two words]: /two\n\n[^n]: First\n\nOther\n\n[^n]: Second";
+	expect(outputs(`${text}\n\n${rest}`, "prose")["Copy text"].text).toBe(
+		`${text}\n\n${used}`.trim(),
+	);
+});
+
+test("brackets in a section's code bring no definition", () => {
+	const section = "# A\n\n```\nlist[1]\n```";
+	const given = outputs(`${section}\n\n# B\n\n[1]: /one`, "prose");
+	expect(given["Copy whole section"].text).toBe(section);
+});
+
+test("plain text keeps footnote marks, numbered as the reader shows them", () => {
+	const given = outputs("Tea[^why] helps.\n\n[^why]: It is warm.", "prose");
+	expect(given["Copy as plain text"].text).toBe("Tea[1] helps.\n\n[1] It is warm.");
+});
+
+test("a figure after emphasis within emphasis stays in its line", () => {
+	const text = "**See *this* ![map](https://example.com/map.png) first**";
+	expect(lastCopy(text)).toBe(text);
+});

@@ -1,9 +1,9 @@
 import type { Definitions } from "../definitions";
-import { inlineText } from "../inline";
+import { inlineText, inlineTokens, tokenText } from "../inline";
 import type { Container, Leaf } from "../leaves";
 import { cellsOf } from "../tables";
 
-function markerOf(container: Container): string {
+function markerOf(container: Container, { footnoteNumbers }: Definitions): string {
 	switch (container.kind) {
 		case "bullet":
 			return "• ";
@@ -12,7 +12,7 @@ function markerOf(container: Container): string {
 		case "task":
 			return container.isDone ? "☑ " : "☐ ";
 		case "footnote":
-			return `[${container.label}] `;
+			return `[${footnoteNumbers.get(container.label)}] `;
 		case "quote":
 			return "";
 	}
@@ -22,7 +22,14 @@ function wordsOf(leaf: Leaf, definitions: Definitions): string {
 	switch (leaf.kind) {
 		case "paragraph":
 		case "heading":
-			return inlineText(leaf.text, definitions);
+			return inlineTokens(leaf.text, definitions)
+				.map((token) => {
+					const note =
+						token.type === "footnote_ref" &&
+						definitions.footnoteNumbers.get(`${token.meta?.label}`);
+					return note ? `[${note}]` : tokenText(token);
+				})
+				.join("");
 		case "code":
 		case "diagram":
 			return leaf.code;
@@ -52,7 +59,7 @@ export function pastableText(leaves: Leaf[], definitions: Definitions): string {
 	const shown = leaves.filter(({ kind }) => kind !== "rule");
 	return shown
 		.map((leaf, index) => {
-			const markers = leaf.containers.map(markerOf);
+			const markers = leaf.containers.map((container) => markerOf(container, definitions));
 			const indents = markers.map((marker) => " ".repeat(marker.length));
 			const lead = leaf.containers.map(
 				({ isFirstLeaf }, depth) => (isFirstLeaf ? markers : indents)[depth],

@@ -1,10 +1,11 @@
 import { fence } from "@/src/capture/html/code";
 import { isEmbeddedImage } from "../addresses";
 import type { MarkdownDocument, ReaderBlock } from "../blocks";
-import { definitionsUsedBy, sectionOf, tableTexts } from "../excerpts";
+import { contentOf, definitionsUsedBy, type Excerpt, sectionOf, tableTexts } from "../excerpts";
 import { inlineText } from "../inline";
 import type { Table } from "../tables";
 import { codeFileName } from "./code-file-name";
+import { outdented } from "./outdent";
 import {
 	imageOffer,
 	linkOffer,
@@ -30,8 +31,8 @@ function stemOf(block: ReaderBlock, { blocks, definitions }: MarkdownDocument): 
 	);
 }
 
-function withDefinitions(markdown: string, document: MarkdownDocument): string {
-	const definitions = definitionsUsedBy(markdown, document);
+function withDefinitions(markdown: string, excerpt: Excerpt, document: MarkdownDocument): string {
+	const definitions = definitionsUsedBy(excerpt, document);
 	// Directly under a footnote, a link's definition would be read as more of the note.
 	const lines = definitions.map((text) => (text.startsWith("[^") ? `${text}\n` : text));
 	return lines.length > 0 ? `${markdown}\n\n${lines.join("\n").trimEnd()}` : markdown;
@@ -47,7 +48,8 @@ export function readerOffer(block: ReaderBlock, document: MarkdownDocument): Off
 	const stem = (): string => stemOf(block, document);
 	const text = (content: string, extension: string): Output =>
 		textOutput(content, `${stem()}.${extension}`);
-	const markdown = (source: string): Output => text(withDefinitions(source, document), "md");
+	const markdown = (source: string, excerpt = contentOf(block)): Output =>
+		text(withDefinitions(source, excerpt, document), "md");
 
 	function drawingOffer(of: "diagram" | "formula", source: string, extension: string): Offer {
 		const svg = (): Output => ({ kind: "svgFile", of, source, name: `${stem()}.svg` });
@@ -60,11 +62,14 @@ export function readerOffer(block: ReaderBlock, document: MarkdownDocument): Off
 	switch (block.kind) {
 		case "prose": {
 			const plain = (): Output => text(pastableText(block.leaves, document.definitions), "txt");
-			const section = (): Output => markdown(sectionOf(block, document) ?? block.source);
+			const section = (): Output => {
+				const excerpt = sectionOf(block, document);
+				return markdown(document.markdown.slice(excerpt.start, excerpt.end).trim(), excerpt);
+			};
 			const plainChoices = [toCopy("as plain text", plain), toShare("as plain text", plain)];
 			const sectionChoices = [toCopy("whole section", section), toShare("whole section", section)];
 			return offer("text", {
-				copy: () => markdown(block.source),
+				copy: () => markdown(outdented(block, document.markdown)),
 				more: block.headingLevel ? [...plainChoices, ...sectionChoices] : plainChoices,
 			});
 		}
