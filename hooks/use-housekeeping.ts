@@ -2,8 +2,8 @@ import { useEffect } from "react";
 import { useLibrary } from "@/contexts/library";
 import { SMALL_FILE_BYTES, tidyLibrary } from "@/src/actions/tidy";
 import { appPresence } from "@/src/device/app-state";
+import { watchOwnerInput } from "@/src/device/app-state/owner-input";
 import { createSignal } from "@/src/utils/signal";
-import { watchOwnerInput } from "./owner-input";
 
 const IDLE_MS = 3000;
 

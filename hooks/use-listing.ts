@@ -2,7 +2,6 @@ import { useEffect, useRef, useState, useSyncExternalStore } from "react";
 import type { Listing } from "@/src/actions/listing";
 import type { Chip } from "@/src/types/entry";
 import { tagFilter } from "./handoff";
-import { noteOwnerInput } from "./owner-input";
 
 export const TYPING_PAUSE_MS = 250;
 
@@ -28,7 +27,6 @@ export function useListing(entryCount: number | undefined): ListingControls {
 	const tag = useSyncExternalStore(tagFilter.subscribe, tagFilter.get);
 
 	useEffect(() => {
-		noteOwnerInput();
 		const timer = setTimeout(() => setQuery(typed.trim()), typed ? TYPING_PAUSE_MS : 0);
 		return () => clearTimeout(timer);
 	}, [typed]);

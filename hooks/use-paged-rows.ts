@@ -2,8 +2,6 @@ import { useEffect, useRef, useState } from "react";
 import { useLibrary } from "@/contexts/library";
 import { type LibraryRow, type Listing, type RowPage, readRows } from "@/src/actions/listing";
 
-/** A little over a screenful, so that the first results wait for few snippets. */
-const FIRST_PAGE_SIZE = 10;
 const PAGE_SIZE = 30;
 
 interface PagedRows {
@@ -23,7 +21,10 @@ function reusing(shown: LibraryRow[], read: LibraryRow[]): LibraryRow[] {
 }
 
 /** The library's rows or a search's results, a page at a time, kept current. */
-export function usePagedRows({ query, chip, tag }: Listing): PagedRows & { loadMore(): void } {
+export function usePagedRows(
+	{ query, chip, tag }: Listing,
+	firstPageSize = PAGE_SIZE,
+): PagedRows & { loadMore(): void } {
 	const library = useLibrary();
 	const [paged, setPaged] = useState<PagedRows>({ listing: null, rows: [], failed: false });
 	const more = useRef<() => void>(undefined);
@@ -33,7 +34,7 @@ export function usePagedRows({ query, chip, tag }: Listing): PagedRows & { loadM
 		let shown: RowPage = { rows: [], readNext: null };
 		let latest = 0;
 		// A list asks for more only once, so the request has to outlast a reload.
-		let wanted = FIRST_PAGE_SIZE;
+		let wanted = firstPageSize;
 		function readMissing(): void {
 			const missing = wanted - shown.rows.length;
 			if (missing > 0 && shown.readNext) show(shown.readNext(missing), shown.rows);
@@ -64,7 +65,7 @@ export function usePagedRows({ query, chip, tag }: Listing): PagedRows & { loadM
 			latest += 1;
 			unsubscribe();
 		};
-	}, [library, query, chip, tag]);
+	}, [library, query, chip, tag, firstPageSize]);
 
 	return { ...paged, loadMore: () => more.current?.() };
 }

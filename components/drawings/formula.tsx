@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView, Text as Span, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Text as Span, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
 import { slowValueHook } from "@/hooks/use-slow-value";
@@ -26,19 +26,16 @@ const useFormula = slowValueHook((tex: string, display: boolean, scheme: Scheme)
 
 interface FormulaProps {
 	tex: string;
-	/** A block of its own that scrolls sideways. Without it, the formula goes inside a `Text`. */
-	display?: boolean;
+	/** Makes a block of its own, which scrolls sideways. Without it, the formula goes inside a `Text`. */
+	asBlock?: (picture: ReactNode) => ReactNode;
 	/** The size of the text around it. */
 	fontSize?: number;
 }
 
-export function Formula({
-	tex,
-	display = false,
-	fontSize = TYPE.body.fontSize,
-}: FormulaProps): ReactNode {
+export function Formula({ tex, asBlock, fontSize = TYPE.body.fontSize }: FormulaProps): ReactNode {
 	const { scheme, colors } = useTheme();
 	const { width, fontScale } = useWindowDimensions();
+	const display = asBlock !== undefined;
 	const outcome = useFormula(tex, display, scheme);
 
 	if (!outcome) {
@@ -71,13 +68,11 @@ export function Formula({
 	const scrolls = display && fitting < natural * SMALLEST_FIT;
 	const scale = paintableScale(drawing, scrolls ? natural : Math.min(natural, fitting));
 	const picture = <DrawingView drawing={drawing} scale={scale} color={colors.text} />;
-	if (display) {
-		return (
-			<ScrollView horizontal tabIndex={0} contentContainerStyle={[styles.block, styles.centred]}>
-				<View accessible role="img" aria-label={tex}>
-					{picture}
-				</View>
-			</ScrollView>
+	if (asBlock) {
+		return asBlock(
+			<View accessible role="img" aria-label={tex} style={[styles.block, styles.centred]}>
+				{picture}
+			</View>,
 		);
 	}
 	// A view in a line of text stands on the baseline, so the formula hangs out of its bottom.
@@ -92,7 +87,7 @@ export function Formula({
 
 const styles = StyleSheet.create({
 	block: { padding: SPACE.md },
-	centred: { flexGrow: 1, justifyContent: "center" },
+	centred: { flexGrow: 1, alignItems: "center" },
 	hanging: { position: "absolute" },
 	undrawn: {
 		fontFamily: MONOSPACE,

@@ -6,7 +6,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { useAttempt } from "@/hooks/use-attempt";
 import { useNewNotebook } from "@/hooks/use-new-notebook";
 import { usePaste } from "@/hooks/use-paste";
-import { SPACE } from "@/theme/sizes";
+import { RADIUS, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 import { PasteButton } from "./paste-button";
 
@@ -43,9 +43,9 @@ export function AddActions({ floating }: AddActionsProps): ReactNode {
 	}
 	return (
 		<View style={styles.bar}>
-			<IconButton filled style={styles.raised} {...scan} />
+			<IconButton filled {...scan} />
 			{pasteButton}
-			<IconButton filled style={styles.raised} {...notebook} />
+			<IconButton filled {...notebook} />
 		</View>
 	);
 }
@@ -53,13 +53,17 @@ export function AddActions({ floating }: AddActionsProps): ReactNode {
 const useStyles = themedStyles((colors) => ({
 	bar: {
 		position: "absolute",
-		left: SPACE.lg,
-		right: SPACE.lg,
-		bottom: SPACE.xl,
+		left: SPACE.sm,
+		right: SPACE.sm,
+		bottom: SPACE.lg,
 		flexDirection: "row",
 		alignItems: "center",
-		gap: SPACE.md,
-		pointerEvents: "box-none",
+		gap: SPACE.sm,
+		padding: SPACE.sm,
+		borderRadius: RADIUS.pill,
+		borderWidth: 1,
+		borderColor: colors.rule,
+		backgroundColor: colors.page,
+		boxShadow: `0 4px 16px ${colors.shadow}`,
 	},
-	raised: { borderWidth: 1, borderColor: colors.border },
 }));

@@ -19,10 +19,13 @@ import { Greeting } from "./greeting";
 import { NoRows } from "./no-rows";
 import { SearchPill } from "./search-pill";
 
+/** A little over a screenful, so that the first results wait for few snippets. */
+const FIRST_PAGE_SIZE = 10;
+
 export function LibraryScreen(): ReactNode {
 	const counts = useLibraryQuery(countEntries).value;
 	const controls = useListing(counts?.all);
-	const { listing, rows, failed, loadMore } = usePagedRows(controls.listing);
+	const { listing, rows, failed, loadMore } = usePagedRows(controls.listing, FIRST_PAGE_SIZE);
 	const narrowed = Boolean(listing?.query || listing?.tag) || listing?.chip !== "all";
 	const nothingListed = listing !== null && rows.length === 0 && !failed;
 	const empty = nothingListed && !narrowed;

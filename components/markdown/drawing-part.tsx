@@ -6,15 +6,19 @@ import { Text } from "@/components/ui/text";
 import { SPACE } from "@/theme/sizes";
 import { Marked } from "./marked";
 import type { RowProps } from "./row-props";
+import { Sideways } from "./sideways";
 
 /** A diagram or formula. A drawing cannot be marked, so matches show in its source beneath it. */
 export function DrawingPart({ row, marks }: RowProps): ReactNode {
 	return (
-		<View style={styles.body}>
+		<View style={row.leaf.kind === "diagram" && styles.inset}>
 			{row.leaf.kind === "diagram" ? (
 				<Diagram source={row.content} />
 			) : (
-				<Formula tex={row.content} display />
+				<Formula
+					tex={row.content}
+					asBlock={(picture) => <Sideways row={row}>{picture}</Sideways>}
+				/>
 			)}
 			{marks.length > 0 && (
 				<Text selectable variant="code" tone="quiet" style={styles.source}>
@@ -26,6 +30,6 @@ export function DrawingPart({ row, marks }: RowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	body: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.xs },
+	inset: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.xs },
 	source: { padding: SPACE.md },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
+import { noteOwnerInput } from "@/src/device/app-state/owner-input";
 import { RADIUS, SIZE, SPACE } from "@/theme/sizes";
 import { TYPE } from "@/theme/typography";
 import { themedStyles, useTheme } from "@/theme/use-theme";
@@ -21,6 +22,7 @@ export function TextField({
 	variant = "body",
 	error,
 	style,
+	onChangeText,
 	...props
 }: TextFieldProps): ReactNode {
 	const styles = useStyles();
@@ -41,6 +43,10 @@ export function TextField({
 				style,
 			]}
 			{...props}
+			onChangeText={(text) => {
+				noteOwnerInput();
+				onChangeText?.(text);
+			}}
 			autoComplete="off"
 		/>
 	);

@@ -4,7 +4,7 @@ import { readDownload } from "@/src/capture/read-download";
 import type { WebPage } from "@/src/device/web-page/contract";
 import { hostOf } from "@/src/markdown/addresses";
 import { finishBetweenFrames } from "@/src/markdown/steps";
-import { cleanTitle } from "@/src/stores/labels";
+import { addressAsTitle, cleanTitle } from "@/src/stores/labels";
 import type { Library } from "@/src/stores/library";
 import type { Entry, EntrySummary } from "@/src/types/entry";
 import type { Job } from "@/src/types/job";
@@ -14,11 +14,6 @@ import { createEntry, type EntryChange, findByUrl, getEntry, hashOf, reviseEntry
 
 export const MAX_TRIES = 3;
 const BLOCKED = "The site sent a consent screen, a robot check or a page that needs JavaScript.";
-
-/** Stands in until the page gives a title. */
-function addressAsTitle(url: string): string {
-	return cleanTitle(url.replace(/^https?:\/\/([^/?#]*@)?(www\.)?|\/?([?#].*)?$/gi, ""));
-}
 
 /** The entry for this address, whichever scheme it was saved with and wherever in the page it points. */
 export async function findCaptured(library: Library, url: string): Promise<EntrySummary | null> {

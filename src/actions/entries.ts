@@ -18,7 +18,7 @@ import {
 	readList,
 	readTags,
 } from "@/src/stores/entry-reads";
-import { cleanTags, cleanTitle } from "@/src/stores/labels";
+import { addressAsTitle, cleanTags, cleanTitle } from "@/src/stores/labels";
 import { type Library, requireSpace } from "@/src/stores/library";
 import { deleteLooseFiles, readLooseFiles } from "@/src/stores/loose-files";
 import { MEDIA_FOLDER } from "@/src/stores/media";
@@ -26,6 +26,7 @@ import type { Chip, Entry, EntrySummary } from "@/src/types/entry";
 import type { Page } from "@/src/types/page";
 
 const DUPLICATE_WINDOW_MS = 10 * 60_000;
+const TEXT_FIELDS = ["bodyMd", "sourceUrl", "sourceLabel", "byline", "remark"] as const;
 
 export type EntryChange = Partial<Omit<Entry, "id" | "preview" | "createdAt" | "updatedAt">>;
 
@@ -97,14 +98,15 @@ export async function createEntry(
 	return id;
 }
 
-function textsOf({ title, bodyMd, sourceUrl, sourceLabel, byline, remark, tags }: Entry): string[] {
-	return [title, bodyMd, sourceUrl, sourceLabel, byline, remark, ...tags].map((text) => text ?? "");
-}
-
 /** As when a tag is added, or a link card that was titled by its address is filled. */
 function keepsAllText(before: Entry, after: Entry): boolean {
-	const kept = textsOf(after);
-	return textsOf(before).every((text) => kept.some((other) => other.includes(text)));
+	const isAddress =
+		before.kind === "link" && before.title === addressAsTitle(after.sourceUrl ?? "");
+	return (
+		(before.title === after.title || isAddress) &&
+		before.tags.every((tag) => after.tags.includes(tag)) &&
+		TEXT_FIELDS.every((field) => (after[field] ?? "").includes(before[field] ?? ""))
+	);
 }
 
 /**

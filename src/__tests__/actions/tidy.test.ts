@@ -115,14 +115,15 @@ test("the whole index is merged only for a change that removes text", async () =
 		standInWeb(() => responseOf(TIDE_PAGE)),
 		id,
 	);
-	await setTags(library, id, ["zebrafinch"]);
+	// A part of another word, which is still removed with the tag.
+	await setTags(library, id, ["arbour"]);
 	await addTextBlock(
 		library,
 		await createEntry(library, { kind: "notebook", title: "Walk" }),
 		"Boots",
 	);
 	expect(await needsMerge()).toBe(false);
-	expect((await searchLibrary(library, { query: "moon zebra" })).items).toHaveLength(1);
+	expect((await searchLibrary(library, { query: "moon arbour" })).items).toHaveLength(1);
 
 	for (const remove of [
 		() => setTags(library, id, []),

@@ -16,7 +16,7 @@ test.each([
 	mockLibrary = await openTestLibrary();
 	for (let n = 0; n < 45; n++)
 		await createEntry(mockLibrary, { kind: "answer", title: `Heron ${n}` });
-	const { result, unmount } = renderHook(() => usePagedRows({ query, chip: "all", tag: null }));
+	const { result, unmount } = renderHook(() => usePagedRows({ query, chip: "all", tag: null }, 10));
 	const lists = (count) => waitFor(() => expect(result.current.rows).toHaveLength(count));
 	await lists(10);
 

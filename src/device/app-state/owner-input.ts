@@ -4,7 +4,7 @@ const inputs = createSignal(null);
 
 export const watchOwnerInput = inputs.subscribe;
 
-/** For each touch and search key. Idle work stops, so the next request finds the database free. */
+/** For each touch and key. Idle work stops, so the next request finds the database free. */
 export function noteOwnerInput(): void {
 	inputs.set(null);
 }
