@@ -1,6 +1,7 @@
 import type { Token } from "markdown-it";
 import type { TextRange } from "@/src/types/text-range";
 import type { MarkdownDocument, ReaderBlock } from "./blocks";
+import type { Definitions } from "./definitions";
 import { inlineText, inlineTokens } from "./inline";
 import type { Leaf } from "./leaves";
 import { cellsOf, type Table } from "./tables";
@@ -56,28 +57,25 @@ export function contentOf({ leaves, start, end }: ReaderBlock): Excerpt {
 }
 
 /** From a block's heading to the next heading of its rank. */
-export function sectionOf(block: ReaderBlock, { blocks }: MarkdownDocument): Excerpt {
+export function sectionOf(block: ReaderBlock, { markdown, blocks }: MarkdownDocument): Excerpt {
 	const level = (block.kind === "prose" && block.headingLevel) || 6;
 	const rest = blocks.filter(({ start }) => start >= block.start);
 	const next = rest.findIndex(
 		(other, at) => at > 0 && other.kind === "prose" && (other.headingLevel ?? 7) <= level,
 	);
-	const own = next < 0 ? rest : rest.slice(0, next);
-	const leaves = own.flatMap((other) => other.leaves);
-	return { start: block.start, end: (own.at(-1) ?? block).end, leaves };
+	const leaves = rest.slice(0, next < 0 ? undefined : next).flatMap((other) => other.leaves);
+	return { start: block.start, end: rest[next]?.start ?? markdown.length, leaves };
 }
 
 /** A table's cells as plain text, the header first. */
-export function tableTexts(table: Table, { definitions }: MarkdownDocument): string[][] {
+export function tableTexts(table: Table, definitions: Definitions): string[][] {
 	return table.lines.map((line) =>
 		cellsOf(table, line).map((cell) => inlineText(cell, definitions)),
 	);
 }
 
-export function footnoteText(label: string, { blocks, definitions }: MarkdownDocument): string {
-	return blocks
-		.flatMap((block) => block.leaves)
-		.filter(({ containers: [note] }) => note?.kind === "footnote" && note.label === label)
-		.flatMap((leaf) => ("text" in leaf ? [inlineText(leaf.text, definitions)] : []))
+export function footnoteText(label: string, document: MarkdownDocument): string {
+	return (footnotesOf(document).get(label)?.leaves ?? [])
+		.flatMap((leaf) => ("text" in leaf ? [inlineText(leaf.text, document.definitions)] : []))
 		.join("\n");
 }

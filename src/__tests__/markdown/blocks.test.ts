@@ -183,7 +183,7 @@ test("a heading's section runs to the next heading of its rank", () => {
 
 test("table cells fill every column and read escaped pipes", () => {
 	const document = splitBlocks("a | b\n--|--\n`x \\| y` | one<br>two | extra\nshort");
-	expect(tableTexts(document.blocks[0].table, document)).toEqual([
+	expect(tableTexts(document.blocks[0].table, document.definitions)).toEqual([
 		["a", "b"],
 		["x | y", "one\ntwo"],
 		["short", ""],

@@ -1,7 +1,7 @@
 import type { Definitions } from "../definitions";
-import { inlineText, inlineTokens, tokenText } from "../inline";
+import { tableTexts } from "../excerpts";
+import { inlineTokens, tokenText } from "../inline";
 import type { Container, Leaf } from "../leaves";
-import { cellsOf } from "../tables";
 
 function markerOf(container: Container, { footnoteNumbers }: Definitions): string {
 	switch (container.kind) {
@@ -38,12 +38,8 @@ function wordsOf(leaf: Leaf, definitions: Definitions): string {
 		case "image":
 			return leaf.label;
 		case "table":
-			return leaf.table.lines
-				.map((line) =>
-					cellsOf(leaf.table, line)
-						.map((cell) => inlineText(cell, definitions))
-						.join("\t"),
-				)
+			return tableTexts(leaf.table, definitions)
+				.map((cells) => cells.join("\t"))
 				.join("\n");
 		case "rule":
 			return "";

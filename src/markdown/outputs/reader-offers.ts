@@ -92,7 +92,7 @@ export function readerOffer(block: ReaderBlock, document: MarkdownDocument): Off
 			});
 		}
 		case "table": {
-			const cells = (): string[][] => tableTexts(block.table, document);
+			const cells = (): string[][] => tableTexts(block.table, document.definitions);
 			return offer("table", {
 				copy: () => markdown(tableMarkdown(block.table, block.source)),
 				more: [
