@@ -155,3 +155,49 @@ test.each([
 	const drawn = textsOf((await drawDiagram(source, LIGHT)).root);
 	expect(drawn.map((text) => text.trim()).sort()).toEqual(words);
 });
+
+test.each([
+	["graph LR\nA --> call[Call API]\ncall --> end[Finish]\nA --> end", ["A", "Call API", "Finish"]],
+	["graph LR\nA -- api call --> end", ["A", "api call", "end"]],
+	["graph LR\nsubgraph API\nAPI[Gateway] --> B\nend", ["API", "B", "Gateway"]],
+	["graph LR\nsubgraph Data Layer\nA\nend\nstyle Data Layer fill:#eef", ["A", "Data Layer"]],
+	["graph LR\nA[Reader] <--|data| B", ["B", "Reader", "data"]],
+	['graph LR\nA -->|"a | b"| B[f(x)]', ["A", "a | b", "f(x)"]],
+	[
+		"sequenceDiagram\nparticipant Loop as Event loop\nLoop->>End: tick",
+		["End", "Event loop", "tick"],
+	],
+	['sequenceDiagram\nparticipant "Auth service" as S\nS->>S: check', ["Auth service", "check"]],
+	[
+		"sequenceDiagram\nopt a; b\nA->>A: fetch\nelse hit\nA->>A: read\nend",
+		["A", "[a; b]", "[hit]", "alt", "fetch", "read"],
+	],
+	[
+		"classDiagram\nclass Dog extends Animal implements Pet {\n+age(): int\n}",
+		["+age() : int", "Animal", "Dog", "Pet"],
+	],
+	[
+		"classDiagram\nclass A {\n+Map~K, List~V~~ all\n+meta: { id: int }\n}",
+		["+Map<K, List<V>> all", "+meta: { id: int }", "A"],
+	],
+	['classDiagram\nclass A\nnote "class A extends B; f(): x"', ["A", "class A extends B; f(): x"]],
+	[
+		"stateDiagram-v2\nRed -->|timer| Green\nnote right of Red: Light: on",
+		["Green", "Light: on", "Red", "timer"],
+	],
+	[
+		"erDiagram\nUSER {\ntext mail UNIQUE\nint org PK FK\n}",
+		["PK,FK", "UNIQUE", "USER", "int", "mail", "org", "text"],
+	],
+	["graph LR\nA --No--> B\nA ==Fix==> B", ["A", "B", "Fix", "No"]],
+	["sequenceDiagram\nA->>B：登录", ["A", "B", "登录"]],
+])("%j draws the words that were meant, each once", async (source, words) => {
+	expect(textsOf((await drawDiagram(source, LIGHT)).root).sort()).toEqual(words);
+});
+
+test("a task's length may be written in words", async () => {
+	const bars = (length: string) => drawnShapes(`gantt\nDesign :2024-01-01, ${length}`, "rect");
+	expect(await bars("2 weeks")).toEqual(await bars("2w"));
+	const titled = await drawDiagram("gantt\ntitle Plan: 2 weeks\nDesign :2024-01-01, 1d", LIGHT);
+	expect(textsOf(titled.root)).toContain("Plan: 2 weeks");
+});

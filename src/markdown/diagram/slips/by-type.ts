@@ -16,19 +16,25 @@ const asMindmapNode = (line: string): string =>
 /** Quotes what stands in the last pair of square brackets. */
 const LABEL_IN_BRACKETS = quoting(/^([^[]*\[)(.*)(?=\](?:\s*@\{.*| in \w+)?\s*$)/);
 const ER_LINK = String.raw`\s+[|}o]{2}(?:--|\.\.)[|{o]{2}\s+`;
+const SQL_CONSTRAINTS =
+	/^(\s*[^\s"]+ +\w+ +(?:[PFU]K,? +)*)((?:NOT|NULL|UNIQUE|DEFAULT|AUTO_?INC|PRIMARY|FOREIGN|REFERENCES)[^"{}|]*)$/i;
+/** The first letter of a participant that is named like a keyword. */
+const KEYWORD_PARTICIPANT =
+	/\b(?=(?:end|loop|box|link|note|actor|option|title)(?: ?(?:$|[:,]|--?[>x)])| as ))(?:(?<=(?:participant|actor|activate|over|of) |[>,+-] ?)|(?<=^\s*)(?=\w+ ?-))\w/gi;
 const COLONS_IN_SECTION = escaping(/:/g, /^(\s*section )(.*)/);
 
 /** For a line that Mermaid refused, by the type of diagram. */
 export const REPAIRS: Record<string, Repair[]> = {
 	flowchart: FLOWCHART_REPAIRS,
 	sequence: [
-		escaping(/(?<!#\w+);(?=.)/g, /^([^:]*:)(.*)/),
+		escaping(/(?<!#\w+);(?=.)/g, /^(\s*(?:loop|alt|else|opt|par) |[^:]*:)(.*)/),
 		// Both branches of an `alt` end the same activation.
 		replacing(/^([^:]*>>?\s*)-(?=[^:]*:)|^\s*deactivate .*/, "$1"),
 		replacing(/^(\s*)(?:database|queue|boundary|control|entity|collections) /, "$1participant "),
 		replacing(/^(\s*)if /, "$1alt "),
 		replacing(/^(\s*note (?:over|\w+ of) \w+(?:, ?\w+)?) (?=[^:]+$)/i, "$1: "),
 		replacing(/^([^:]*?)[→⟶]/, "$1->>"),
+		replacing(/^([^:：]*)：/, "$1:"),
 		replacing(/^(\s*)([^:<]+?)<<?(--?)([^:>]+):/, "$1$4$3>>$2:"),
 		replacing(/^(\s*note over [^,:]+),[^:]*(,[^,:]+:)/i, "$1$2"),
 		replacing(/^\s*(?:style|classDef|class) [^:>]*(?:fill|stroke|color).*/, ""),
@@ -61,6 +67,7 @@ export const REPAIRS: Record<string, Repair[]> = {
 		(line) =>
 			line.replace(/(?<=state )\w+(?: \w+)+(?=\s*\{)/, (name) => `"${name}" as ${stateId(name)}`),
 		replacing(/(?<!-)->/, "-->"),
+		escaping(/:/g, /^([^:]*(?:-->|note )[^:]*:)(?!::)(.*)/),
 	],
 	classDiagram: [
 		replacing(
@@ -68,11 +75,10 @@ export const REPAIRS: Record<string, Repair[]> = {
 			"$1class $4 {\n<<$2$3>>",
 		),
 		replacing(/^(\s*)(?:interface|enum|abstract class) /, "$1class "),
-		replacing(/^(\s*)class (\w+) extends (\w+)/, "$3 <|-- $2\n$1class $2"),
-		replacing(/^(\s*)class (\w+) implements (\w+)/, "$3 <|.. $2\n$1class $2"),
 		replacing(/(?<=\w)<([\w, ]+)>/g, "~$1~"),
 		replacing(/ ?\{static\}/, "$$"),
 		replacing(/ ?\{abstract\}/, "*"),
+		escaping(/[{}]/g, /^(\s*[-+#~]?\w+[:( ][^{]*)(?<!class .*)(\{.*\}.*)/),
 		replacing(/ -> /, " --> "),
 		escaping(/:/g, /^([^:]*(?:--|\.\.)[^:]*:)(.*)/),
 	],
@@ -107,14 +113,31 @@ export const REPAIRS: Record<string, Repair[]> = {
 
 /** For every line: Mermaid accepts these forms, but draws other text than was meant. */
 export const MISREADINGS: Record<string, Repair[]> = {
-	// No icon font is bundled, so an icon's name would show.
-	flowchart: [replacing(/\bfa[bsrl]?:fa-[\w-]+ +(?=\S)/g, "")],
-	// After a comma at the end of an attribute it reads the next one as more keys.
-	er: [replacing(/(?<=\w)[,;] *$/, "")],
+	// It shows an icon's name, adds a node for `style Two Words`, and reads `--No-->` as "N".
+	flowchart: [
+		replacing(/\bfa[bsrl]?:fa-[\w-]+ +(?=\S)|^\s*style \w+ \w+ .*/g, ""),
+		replacing(/(?<![-=])(--|==)(\w[\w ]*[ox])(?=\1[->=])/g, "$1 $2 "),
+	],
+	classDiagram: [
+		// It joins the words of a class's name, and puts its own colon before a return type.
+		replacing(/^(\s*(?:abstract )?class (\w+)) extends (\w+)(.*)/, "$3 <|-- $2\n$1$4"),
+		replacing(/^([ \t]*(?:abstract )?class (\w+)) implements (\w+)(.*)/m, "$3 <|.. $2\n$1$4"),
+		replacing(/^(?!.*(?:--|\.\.[ >|]|\b(?:note|title|class) ))(.*\)) *: */, "$1 "),
+		replacing(/~([\w, ]+, ?\w+)~(\w+)~~/g, "<$1<$2>>"),
+	],
+	// It reads what follows a final comma as more keys, and SQL's constraints as more attributes.
+	er: [replacing(/(?<=\w)[,;] *$/, ""), quoting(SQL_CONSTRAINTS)],
 	// After `#` it reads a comment.
-	sequence: [escaping(/#(?!\w+;)/g, /^(\s*(?:participant|actor) \S+ as |[^:]*:)(.*)/)],
+	sequence: [
+		replacing(/^(\s*\w+) "([^"]+)" as (\w+)\s*$/, "$1 $3 as $2"),
+		escaping(/#(?!\w+;)/g, /^(\s*(?:participant|actor) \S+ as |[^:]*:)(.*)/),
+		escaping(KEYWORD_PARTICIPANT, /^()([^:]*:?)/),
+	],
 	// After `;` it reads another state.
-	stateDiagram: [escaping(/(?<!#\w+);(?=.)(?!.*-->)/g, /^([^:]*-->[^:]*:)(.*)/)],
+	stateDiagram: [
+		replacing(/--> *\|(.+)\| *(\S+)\s*$/, "--> $2: $1"),
+		escaping(/(?<!#\w+);(?=.)(?!.*-->)/g, /^([^:]*-->[^:]*:)(.*)/),
+	],
 	// Of `Scripts (JS)` it draws only what is in the brackets.
 	mindmap: [
 		replacing(/^\s*::icon\(.*/, ""),
@@ -125,6 +148,7 @@ export const MISREADINGS: Record<string, Repair[]> = {
 	],
 	// It ends a name at its first colon.
 	gantt: [
+		replacing(/^(?!\s*(?:title|section))([^:]*:.*\d) ?([dwh])(?:ay|eek|our)s?\s*$/, "$1$2"),
 		escaping(
 			/:/g,
 			/^(\s*)(?!\s|title|section|click|acc|todayMarker|\w+Format)((?:(?!%%).)*)(?=(?<!\d):|:(?!\d))/,

@@ -9,7 +9,8 @@ const SHAPES = String.raw`((( ))),([ ]),[[ ]],[( )],(( )),{{ }},[/ /],[/ \],[\ \
 const AFTER_NODE = /^\s*(?:$|[;&:→⟶—–]|%%|\/\/|#|[<ox]?[-=~][-=~.>])/;
 
 /** An edge's label between pipes or inside its arrow, what is quoted already, or a node's bracket. */
-const PART = /\|([^|]+)\|>?|((?:--|==|-\.) )(.+?)( (?:--|==|\.-))|"[^"]*"|@\{[^}]*\}| *([[({])/;
+const PART =
+	/\|("[^"]*"|[^|]+)\|>?|((?:--|==|-\.) )(.+?)( (?:--|==|\.-))|"[^"]*"|@\{[^}]*\}| *([[({])/;
 
 interface Reading {
 	label: string;

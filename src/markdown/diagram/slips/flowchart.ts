@@ -43,6 +43,13 @@ function labelAfterColon(line: string): string {
 	);
 }
 
+/** A keyword cannot name a node. Under another name it keeps its label. Takes a whole source. */
+export const renameKeywords = outsideQuotes((source) => {
+	const labelled = new Set(source.match(new RegExp(`${KEYWORD}(?=[[({])`, "g")));
+	const node = new RegExp(`${KEYWORD}(?:(?<=[>|&] *\\w+)|(?=[[({]| *[-=][-=.]))`, "g");
+	return source.replace(node, (id) => (labelled.has(id) ? `${id}_` : `${id}_["${id}"]`));
+});
+
 export const FLOWCHART_REPAIRS: Repair[] = [
 	// A style that cannot be read is left out, which costs only colour.
 	replacing(/^\s*(?:style|classDef|linkStyle|class|click) \w.*/, ""),
@@ -53,15 +60,8 @@ export const FLOWCHART_REPAIRS: Repair[] = [
 	outsideQuotes(replacing(/(?:%%|\/\/|(?<=^|\s)# ).*/, "")),
 	outsideQuotes(replacing(/(?<![-.=])(?:->|[→⟶]|[—–]-?>)|-->>/g, "-->")),
 	labelAfterColon,
+	replacing(/^(\s*\w+(?:\[".*"\])?) *<-- *(\|.*\|)? *(\w+(?:\[".*"\])?);?$/, "$3 -->$2 $1"),
 	outsideQuotes(replacing(/(?<=-->[\w ,，]*\w) *[,，] *(?=\w)/g, " & ")),
 	nameQuotedNodes,
 	outsideQuotes((line) => (/[-=][-=.][->]/.test(line) ? nameSpacedNodes(line) : line)),
-	// A keyword cannot name a node. Under another name it keeps its label.
-	outsideQuotes(replacing(new RegExp(`${KEYWORD}(?=[[({])`, "g"), "$1_")),
-	outsideQuotes(
-		replacing(
-			new RegExp(`(?<=[>|&]\\s*)${KEYWORD}|${KEYWORD}(?=\\s*[-=][-=.])`, "g"),
-			'$1$2_["$1$2"]',
-		),
-	),
 ];

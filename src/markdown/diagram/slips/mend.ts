@@ -1,6 +1,8 @@
 import { type Mermaid, MermaidError } from "@mermaid-js/mermaid-base";
 import { yieldToScreen } from "@/src/utils/pause";
 import { MISREADINGS, REPAIRS } from "./by-type";
+import { renameKeywords } from "./flowchart";
+import { quoteLabels } from "./flowchart-labels";
 import { NAMINGS } from "./naming";
 import { type Repair, replacing } from "./repair";
 import { tidySource } from "./tidy";
@@ -14,6 +16,7 @@ const MANY_FAULTS = 60;
 const MAX_LINE = 500;
 /** Settings and comments, which are left alone, or else one line. */
 const PIECE = /(^\s*---\n[\s\S]*?\n\s*---|[ \t]*%%(?:\{[\s\S]{0,2000}?\}%%|.*)|\n)|.+/g;
+const OPT_WITH_ELSE = /^([ \t]*)opt\b(?=(?:.*\n(?![ \t]*end\b)){1,50}?[ \t]*else\b)/gm;
 
 /** Puts a label that runs over several lines on one. */
 const OVER_SEVERAL_LINES: Record<string, Repair> = {
@@ -50,20 +53,18 @@ function repairFault(
 	{ shortMessage, diagnostics, line = 0 }: MermaidError,
 ): string {
 	if (/^Unclosed.*Add `end`/.test(shortMessage)) return `${source}\nend`;
-	const isStrayEnd = diagnostics.length === 1 && source.split("\n")[line - 1]?.trim() === "end";
-	if (isStrayEnd)
-		return source
-			.split("\n")
-			.map((text, at) => (at === line - 1 ? "" : text))
-			.join("\n");
+	const lines = source.split("\n");
+	const isStrayEnd = diagnostics.length === 1 && lines[line - 1]?.trim() === "end";
+	if (isStrayEnd) return lines.map((text, at) => (at === line - 1 ? "" : text)).join("\n");
+	if (shortMessage.includes("block here is `opt`")) return source.replace(OPT_WITH_ELSE, "$1alt");
 	if (type === "mindmap" && shortMessage.includes("only one root")) return underOneRoot(source);
 	const joined = OVER_SEVERAL_LINES[type]?.(source) ?? source;
 	if (joined !== source) return joined;
-	return repairLines(
-		source,
-		REPAIRS[type],
-		diagnostics.length < MANY_FAULTS ? diagnostics.map(({ range }) => range.start) : undefined,
-	);
+	const faults = diagnostics.length < MANY_FAULTS && diagnostics.map(({ range }) => range.start);
+	const mended = repairLines(source, REPAIRS[type], faults || undefined);
+	if (mended !== source || type !== "flowchart") return mended;
+	// A node is renamed on every line at once, also on those that Mermaid accepts.
+	return renameKeywords(repairLines(source, [quoteLabels]));
 }
 
 /**

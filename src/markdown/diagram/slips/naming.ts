@@ -4,7 +4,7 @@ export const stateId = (name: string): string => name.replaceAll('"', "").replac
 
 /** A note or a state's description, where an arrow is only text, or else a transition. */
 const TRANSITION =
-	/^[ \t]*note [^:\n]+\n(?:.*\n){0,100}?[ \t]*end note|^[ \t]*(?:note|state) ".*|^([^\n:{};%>]+)-->([^\n:{};%>]+)(?=:|$)/gm;
+	/^[ \t]*note [^:\n]+\n(?:.*\n){0,100}?[ \t]*end note|^[ \t]*(?:note|state) ".*|^([^\n:{};%>]+)-->([^\n:{};%>|]+)(?=:|$)/gm;
 
 /** A state's name is one word, so one with a space or hyphen gets another, declared at the end. */
 function declareStates(source: string): string {
@@ -33,8 +33,17 @@ function nameCommits(source: string): string {
 	);
 }
 
+/** A node that has the id of a subgraph is not drawn, so the subgraph gets another. */
+function renameSubgraphs(source: string): string {
+	const nodes = new Set(source.replace(/"[^"]*"|subgraph .*/g, "").match(/\b\w+(?=[[({])/g));
+	return source.replace(/^([ \t]*subgraph )(\w+) *(\[.*)?$/gm, (line, head, id, title) =>
+		nodes.has(id) ? `${head}${id}_group${title ?? `["${id}"]`}` : line,
+	);
+}
+
 /** Repairs that need the whole source, by the type of diagram. */
 export const NAMINGS: Record<string, Repair> = {
+	flowchart: renameSubgraphs,
 	stateDiagram: declareStates,
 	gitGraph: nameCommits,
 };
