@@ -31,12 +31,18 @@ export function looksLikeCode(line: string, language: string | null = null): boo
 
 const NOT_PROSE =
 	/^(?:\s|#|\/\/|\/\*|\* |--\s|<!--|[;%']|(?:REM|echo|printf|print|puts|say|Write-\w+|RUN|MsgBox) )/;
-const BULLET = /^\s*(?:[•◦]\s+[^=\s]|⸻)|^\t\d+\.\t/;
+/** A list item, which may have lost its dot and start with the option that it explains. */
+const BULLET = /^\s*(?:[•◦]\s+[^=\s]|⸻)|^\t\d+\.\t|^\d\ufe0f?\u20e3|^--?[a-zA-Z][\w-]*: \p{L}/u;
+const CALLOUT = /^(?:Notes?|Tips?|Example|Explanation|Important|Warning):$/;
+/** A table, a rule or a list. */
+const OPENS_BLOCK = /^(?:\|.*\|$|-{3}$|- |\* [^{*]|\p{L}[\p{L} ]*\t\S)/u;
 const LINKING_WORDS = /^(?:(?:or|and|then)(?::| [a-z' ,]+[.:])|or)$/;
 const SENTENCE_END = /(?:[^\s.][.!?:…]|[。！？：।؟])["'”’)*_]{0,3}(?: ?[^ -~]{1,4})?$/;
 /** A capital, a list marker, emphasis, an emoji or a letter of another script. */
 const OPENS_LIKE_PROSE = /^(?:[A-Z](?:[a-z'’]| [a-z])|\d{1,2}[.)]\s|\*\*\S|[^ -~─-╿])/;
 const ONLY_WORDS = /^[^=<>{}[\]|\\$;_@]*$/;
+/** Wording that shows a sentence even when it quotes symbols. */
+const PLAINLY_WORDED = /^(?:This|These|That|The|Here|It|You),? |^[^"'#/]*(?: [a-z]{2,}){3}/;
 const STATEMENT =
 	/^(?:End|Next|Dim|Sub|Set|Select|From|Where|Host)\b(?! [sS]teps| up)|^\w+[.(-](?!js )\w|,$/;
 
@@ -45,13 +51,16 @@ const WORDY =
 	/^(?:|text|txt|plaintext|csv|mermaid|gherkin|vb|vba|vbnet|applescript|apache|conf|gitignore|console|http|diff|latex|tex)$/;
 /** Languages with `Key: value` lines. */
 const KEYED = /^(?:yaml|yml|http|makefile|properties|asm|assembly)$/;
+/** Languages whose own lines start with dashes or stars, or are set out in columns. */
+const HAS_BLOCK_MARKS = /^(?:yaml|yml|diff|gherkin|lua|tsv|asm|assembly|crontab|sas|stata)$/;
 
 const isSql = (language: string): boolean => language.includes("sql");
 
 function isSentence(words: string, language: string, afterBlank: boolean): boolean {
 	const count = words.split(" ").length;
 	if (!OPENS_LIKE_PROSE.test(words)) {
-		return count > 3 && (afterBlank || ONLY_WORDS.test(words) || /^[A-Z]/.test(words));
+		const isLongEnough = count > (/ [a-z]+ [a-z]+\.$/.test(words) ? 2 : 3);
+		return isLongEnough && (afterBlank || ONLY_WORDS.test(words) || /^[A-Z]/.test(words));
 	}
 	const isLoneWord = /^[!-~]+$/.test(words);
 	return !isLoneWord || afterBlank || !(WORDY.test(language) || KEYED.test(language));
@@ -60,12 +69,14 @@ function isSentence(words: string, language: string, afterBlank: boolean): boole
 /** A heading or list item, which has no full stop to show what it is. */
 function isCaption(words: string, language: string, afterBlank: boolean): boolean {
 	if (WORDY.test(language) && !afterBlank) return /^[^ -~─-╿]{1,3} .* .* |^\d\. /.test(words);
-	if (words.startsWith("- ")) return afterBlank && !/^(?:yaml|yml|diff)$/.test(language);
-	return OPENS_LIKE_PROSE.test(words) && ONLY_WORDS.test(words) && !STATEMENT.test(words);
+	const isWorded = ONLY_WORDS.test(words) || PLAINLY_WORDED.test(words);
+	return OPENS_LIKE_PROSE.test(words) && isWorded && !STATEMENT.test(words);
 }
 
 export function readsAsProse(line: string, language: string, afterBlank: boolean): boolean {
 	if (BULLET.test(line) || (LINKING_WORDS.test(line) && !isSql(language))) return true;
+	const mayOpenBlock = afterBlank && !HAS_BLOCK_MARKS.test(language) && !/[;{]$/.test(line);
+	if (CALLOUT.test(line) || (mayOpenBlock && OPENS_BLOCK.test(line.slice(0, SAMPLE)))) return true;
 	if (NOT_PROSE.test(line)) return false;
 	const words = line.slice(0, SAMPLE).replace(/`[^`]*`/g, "Name");
 	if (
@@ -84,6 +95,8 @@ export function readsAsProse(line: string, language: string, afterBlank: boolean
 function closerAwaited(line: string): string | null {
 	const hereDocument = /<<[-~]? ?["']?([A-Z_]{2,20})\b/.exec(line)?.[1];
 	if (hereDocument) return hereDocument;
+	const environment = /^\\begin(\{\w+\*?\})\S*$/.exec(line)?.[1];
+	if (environment) return `\\end${environment}`;
 	if (/^\s*\/\*/.test(line) && !line.includes("*/")) return "*/";
 	if (line.includes("<!--") && !line.includes("-->")) return "-->";
 	return ['"""', "'''", "`"].find((quote) => line.split(quote).length % 2 === 0) ?? null;
@@ -115,8 +128,8 @@ export function* codeLength(lines: string[], language: string): Steps<number> {
 		if (isPause(at)) yield;
 		if (isBlank(line)) continue;
 		const afterBlank = at > end;
-		// After a gap, `# Words` is a heading when prose follows it, and otherwise a comment.
-		const isHash = afterBlank && /^#{1,6} /.test(line);
+		// After a gap, `## Words` is a heading when prose follows it. One `#` starts a comment.
+		const isHash = afterBlank && /^#{2,6} /.test(line);
 		const judged = isHash ? nearestFilled(lines, at + 1, 1) : at;
 		const isProse =
 			at > 0 &&

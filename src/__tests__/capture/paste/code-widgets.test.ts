@@ -69,6 +69,12 @@ describe("the end of bare code is found", () => {
 		["text", "Apples 3\nPears 12"],
 		["mermaid", "sequenceDiagram\nAnn->>Bo: Is it ready?\nBo-->>Ann: Yes, it is."],
 		["lua", "for i = 1, 3 do\n  print(i)\nend"],
+		["latex", "\\begin{document}\nIt is a short note.\n\\end{document}"],
+		["python", "print(1)\n\n# prints 1"],
+		["css", "a { color: red }\n\n* {\nmargin: 0;\n}"],
+		["yaml", "a: 1\n\n---\nExample:\n  b: 2"],
+		["text", "Input:\n3\nOutput:\n6"],
+		["objectivec", "@interface Jar\n\n- (void)open;\n@end"],
 		["haskell", "main :: IO ()\nmain = print 1"],
 		["prolog", "parent(ann, bo).\nchild(X, Y) :- parent(Y, X)."],
 	];
@@ -83,6 +89,10 @@ describe("the end of bare code is found", () => {
 		"Затем запустите его снова.",
 		"✅ Now it works as it should",
 		"1. Save the file first.",
+		"1️⃣ Save the file",
+		"Explanation:",
+		"-x: unpacks the archive",
+		"npm fetches everything.",
 	];
 	test.each(samples)("%s: %j", (language, code) => {
 		for (const sentence of sentences) {
@@ -104,6 +114,11 @@ describe("the end of bare code is found", () => {
 		"UPDATE your settings afterwards.",
 		"## Next steps\n\nRead the manual.",
 		"- It is short\n- It is quick",
+		"* It is short\n* It is quick",
+		"---\n\n## Next steps",
+		"| A | B |\n|---|---|\n| 1 | 2 |",
+		"This prints [1, 2, 3]",
+		"Replace <host> with your own server",
 		"**Note:** it is slow",
 		"npm will then fetch each package.",
 		"print() shows the value on the screen.",
@@ -172,6 +187,7 @@ test.each([
 		`${fence("sql", "SELECT 1")}\n\nDone.`,
 	],
 	["total = add(1, 2)\nCopy code\n\nDone.", "total = add(1, 2)\n\nDone."],
+	["npm test\n\nCopy code", "npm test"],
 	["```sql Copy code\nSELECT 1\n```", fence("sql", "SELECT 1")],
 	["Bash\n\nsystemctl restart web\nDone.", `${fence("bash", "systemctl restart web")}\n\nDone.`],
 	["```\nsqlCopy codeSELECT 1\n```", fence("sql", "SELECT 1")],

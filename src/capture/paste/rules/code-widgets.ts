@@ -33,10 +33,11 @@ function belowCode({ lines, kinds }: Page, header: Header): Edit | null {
 	const { start, end, language, labels, glued } = header;
 	if (language !== null || glued) return null;
 	const above = nearestFilled(lines, start - 1, -1);
+	const opensNothing = above === start - 1 || isBlank(lines[end]);
 	const trails =
 		kinds[above] === "close"
 			? saysCopy(labels)
-			: saysCopyCode(labels) && above === start - 1 && looksLikeCode(lines[above] ?? "");
+			: saysCopyCode(labels) && opensNothing && looksLikeCode(lines[above] ?? "");
 	return trails ? { start: above + 1, end, lines: [] } : null;
 }
 
