@@ -49,19 +49,20 @@ test.each([
 
 test.each([
 	["See https://example.org/a?utm_source=chatgpt.com.", "See https://example.org/a."],
-	["(https://example.org/A_(b)?utm_source=x&p=2#top)", "(https://example.org/A_(b)?p=2#top)"],
-	["<https://example.org/?utm_medium=x>", "<https://example.org/>"],
+	["(https://example.org/A_(b)?utm_source=openai&p=2#top)", "(https://example.org/A_(b)?p=2#top)"],
+	["<https://example.org/?utm_medium=x&utm_source=copilot.com>", "<https://example.org/>"],
 	[
 		"[a](https://a.org/?utm_source=x),[b](https://b.org/?utm_source=x)",
 		"[a](https://a.org/),[b](https://b.org/)",
 	],
 	[
-		"[https://a.org/?utm_source=x](https://a.org/?utm_source=x)",
+		"[https://a.org/?utm_source=openai](https://a.org/?utm_source=openai)",
 		"[https://a.org/](https://a.org/)",
 	],
-	["**https://a.org/?utm_source=x**", "**https://a.org/**"],
-	["请看https://a.org/?utm_source=x。谢谢", "请看https://a.org/。谢谢"],
-	["|a|b|\n|-|-|\n|https://a.org/?utm_source=x|2|", "|a|b|\n|-|-|\n|https://a.org/|2|"],
+	["**https://a.org/?utm_source=perplexity**", "**https://a.org/**"],
+	["[1]: https://a.org/?fbclid=x", "[1]: https://a.org/"],
+	["请看https://a.org/?utm_source=deepseek。谢谢", "请看https://a.org/。谢谢"],
+	["|a|b|\n|-|-|\n|https://a.org/?utm_source=openai|2|", "|a|b|\n|-|-|\n|https://a.org/|2|"],
 ])("tracking parameters: %j", (pasted, expected) => {
 	expect(clean(pasted)).toBe(expected);
 });
@@ -98,6 +99,10 @@ test.each([
 
 test.each([
 	["[\nE = mc^2\n]", "$$\nE = mc^2\n$$"],
+	["[\n2x + 3\n]", "$$\n2x + 3\n$$"],
+	["[\nA \\cup B \\subseteq C\n]", "$$\nA \\cup B \\subseteq C\n$$"],
+	["[\n\\text{Cost} = \\$5\n]", "$$\n\\text{Cost} = \\$5\n$$"],
+	["[\n\\sqrt{4}\n========\n\n2\n]", "$$\n\\sqrt{4}\n=\n2\n$$"],
 	["1. So:\n   [\n   x = \\sqrt{2}\n   ]", "1. So:\n   $$\n   x = \\sqrt{2}\n   $$"],
 	["[ \\int_0^1 f(x) dx ]", "$$\\int_0^1 f(x) dx$$"],
 	[
@@ -264,6 +269,9 @@ describe("tables", () => {
 	test.each([
 		["Report\t\t\nA\tB\tC\n1\t2\t3\n\t\t\n4\t5\t6", "A,B,C;1,2,3;4,5,6"],
 		["name | qty\npear | 3", "name,qty;pear,3"],
+		["| A | B |\n|-|-|\n| 1 | 2 |\nWrite a | b to join them.", "A,B;1,2"],
+		["Pick A | B below:\n| A | B |\n| 1 | 2 |", "A,B;1,2"],
+		["| A | B |\n|-|-|\n| [Moss | Wiki](/moss) | 2 |", "A,B;[Moss | Wiki](/moss),2"],
 		["| a | b |\n| 1 | 2\n| 3 | 4", "a,b;1,2;3,4"],
 		['A\tB\tC\n1\t"two\nlines"\t3', "A,B,C;1,two<br>lines,3"],
 	])("%j", (pasted, rows) => {

@@ -3,7 +3,7 @@ import { replaceInProse } from "../prose";
 
 // Each pattern first steps over formulas that are already between dollars.
 const BARE_DISPLAY =
-	/\$\$[^$]*\$\$|^( {0,12})\[(?: ?\n((?:(?:[^\n[$]|\[.).*\n){1,40}?) {0,12}\] ?| (.{1,1000}) \])$/gm;
+	/\$\$[^$]*\$\$|^( {0,12})\[(?: ?\n((?:(?:[^\n[$]|\[.).*\n|(?<=[=-]{3}\n)\n){1,40}?) {0,12}\] ?| (.{1,1000}) \])$/gm;
 const AS_HEADING = /^(#{1,2} \[\n(?:(?:[^\n[\]].*)?\n){2,40}?)\]$/gm;
 const BARE_INLINE =
 	/\$\$[^$]*\$\$|\$[^$\n]+\$|(?<![^\s*])\(((?:[^()\n$`]|\([^()\n$`]{0,80}\)){1,200})\)/g;
@@ -12,9 +12,11 @@ const TEX_COMMAND =
 
 /** Anything else between lone brackets is a list in some program's syntax, or a remark. */
 function isFormula(body: string): boolean {
-	if (body.includes("$") || body.includes("```")) return false;
+	if (/(?<!\\)\$|```/.test(body)) return false;
 	if (TEX_COMMAND.test(body)) return true;
-	return /=|\w[\^_][\w{]/.test(body) && !/[a-z]{4}|["']|,$|^\[.*\]$/m.test(body);
+	const withoutCommands = body.replace(/(?<![^\s{(])\\[a-zA-Z]{2,}/g, "");
+	const hasMath = withoutCommands !== body || /=| \+ |\w[\^_][\w{]/.test(body);
+	return hasMath && !/[a-z]{4}|["']|,$|^\[.*\]$/m.test(withoutCommands);
 }
 
 /** The same button reads a lone `=` or `-` as a heading's underline, and writes that heading. */
@@ -30,7 +32,7 @@ function restoreOperators(text: string): Steps<string> {
 
 /** Its other slips: a lone `=` drawn out into an underline, and one backslash lost at a row's end. */
 const unmangled = (tex: string): string =>
-	tex.replace(/^( *[=-])[=-]{2,}$/gm, "$1").replace(/(?<!\\)\\$/gm, "\\\\");
+	tex.replace(/^( *[=-])[=-]{2,}\n+/gm, "$1\n").replace(/(?<!\\)\\$/gm, "\\\\");
 
 function restoreDisplays(text: string): Steps<string> {
 	return replaceInProse(text, BARE_DISPLAY, ([whole, indent, lines, line]) => {

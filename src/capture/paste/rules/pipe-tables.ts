@@ -9,6 +9,7 @@ const SOUND_MARK = /^\s*:?-+:?\s*$/;
 const STARTS_BLOCK = /^[ \t>]*(?:$|#{1,6} |[-*+] |\d{1,9}[.)] |-{3}|\*{3})/;
 const CONTAINER = /^\s*(?:>|[-*+] |\d{1,9}[.)] )/;
 const DRAWN_BORDER = /^\s*\+[-=]{2}/;
+const FORMULA_OR_LINK = /\$[^\s$][^$]{0,200}(?<!\s)\$|\\\(.{1,200}?\\\)|\[[^[\]]{1,200}\][([]/g;
 
 /** A table splits its rows before it reads code or formulas, so their pipes need a backslash. */
 function escapeInnerPipes(row: string): string {
@@ -26,9 +27,7 @@ function fitRow(row: string, columns: number): string {
 	if (hasLoneBacktick && cellsOf(row).length <= columns) return row;
 	const escaped = escapeInnerPipes(row);
 	if (cellsOf(escaped).length <= columns) return escaped;
-	return escaped.replace(/\$[^\s$][^$]{0,200}(?<!\s)\$|\\\(.{1,200}?\\\)/g, (formula) =>
-		formula.replace(PIPE, "\\|"),
-	);
+	return escaped.replace(FORMULA_OR_LINK, (span) => span.replace(PIPE, "\\|"));
 }
 
 /** Without a separator row, only lines that could be nothing else are a table. */
@@ -41,7 +40,7 @@ function looksLikeTable(all: string[]): boolean {
 	if (isBordered(rows[0] ?? "")) return body.some((row) => row.length === header.length);
 	const isHeading = (cell: string): boolean =>
 		/^\s*(?:\*\*)?[^\sa-z$./-].{0,40}$/.test(cell) &&
-		!/=|\([^)]*$/.test(cell) &&
+		!/=|->|\([^)]*$/.test(cell) &&
 		!looksLikeCode(cell);
 	if (body.some((row) => row.length !== header.length)) return false;
 	const hasFigures = body.every((row) => row.some((cell) => /^ ?[$€£]?\d[\d.,]*%? ?$/.test(cell)));
@@ -78,6 +77,9 @@ function* repairTable([first = "", ...rest]: string[]): Steps<string[]> {
 
 const startsWithPipe = (line: string): boolean => line[leadOf(line).length] === "|";
 const hasPipe = (line: string): boolean => escapeInnerPipes(line).search(PIPE) >= 0;
+/** Among rows with borders, a sentence may mention a pipe without being one of them. */
+const isRowNotSentence = (line: string): boolean =>
+	hasPipe(line) && (startsWithPipe(line) || !/[.:。：] ?$/.test(line));
 
 /** The line after the table whose header is at `start`, or `start` when none begins there. */
 function* tableEnd(lines: string[], start: number): Steps<number> {
@@ -86,9 +88,11 @@ function* tableEnd(lines: string[], start: number): Steps<number> {
 	const above = lines[start - 1] ?? "";
 	const hasSeparator = isSeparator(lines[start + 1]);
 	const followsRow = isBordered(header) ? startsWithPipe(above) : above.includes("|");
+	const introducesTable = /[:：] ?$/.test(header) && isBordered(lines[start + 1] ?? "");
 	const isDrawn = DRAWN_BORDER.test(above) || DRAWN_BORDER.test(lines[start + 1] ?? "");
-	if (isDrawn || (followsRow && !hasSeparator)) return start;
-	const isRow = isBordered(header) && !hasSeparator ? startsWithPipe : hasPipe;
+	if (isDrawn || ((followsRow || introducesTable) && !hasSeparator)) return start;
+	const isBorderedRow = hasSeparator ? isRowNotSentence : startsWithPipe;
+	const isRow = isBordered(header) ? isBorderedRow : hasPipe;
 	const startsNext = (below = ""): boolean => below.includes("---") && isSeparator(below);
 	let end = start + (hasSeparator ? 2 : 1);
 	while (isRow(lines[end] ?? "") && !startsNext(lines[end + 1])) {

@@ -34,8 +34,11 @@ function tableEnd(rows: string[][], start: number): number {
 	let end = start + 1;
 	while (isRow(rows[end])) end++;
 	const isRagged = (rows[end]?.length ?? 0) > 1;
-	const hasWholeRow = rows.slice(start + 1, end).some((row) => row.length === header.length);
-	return hasWholeRow && !isRagged ? end : start;
+	const body = rows.slice(start + 1, end);
+	const hasWholeRow = body.some((row) => row.length === header.length);
+	// With no first cell at all, the tabs are the indentation of code.
+	const isIndented = header[0] === "" && body.every(([first]) => first === "");
+	return hasWholeRow && !isRagged && !isIndented ? end : start;
 }
 
 /** A spreadsheet puts a cell that has several lines between quotes. */
