@@ -11,9 +11,11 @@ const OPENING_LENGTH = 60;
 /** How much is parsed in full. Beyond it, only a `#` heading is looked for. */
 const PARSED_LENGTH = 16_384;
 const HEADING_LINE = /^#{1,6} \S/m;
+/** The fields above an exported note, whose closing dashes would make them a heading. */
+const FRONT_MATTER = /^---\r?\n[\w-]+:.*\r?\n(?:(?:[\w-]+:|[ -] ).*\r?\n){0,50}---\r?\n(?=\s*\S)/;
 /** A copied chat puts a heading over each turn. */
 const SPEAKER =
-	/^\S+ said:?$|^(?:\S+ (?:dijo|disse|a dit|ha detto|sagte|zei)|You|Du|Dijiste|Vous avez dit|User|Assistant|ChatGPT|Claude|Gemini|Copilot) ?:$/;
+	/^\S+ said:?$|^(?:你|您|ChatGPT )[说說][:：]$|^(?:\S+ (?:dijo|disse|a dit|ha detto|sagte|zei)|You|Du|あなた|Dijiste|Vous avez dit|User|Assistant|ChatGPT|Claude|Gemini|Copilot) ?:$/;
 
 function firstHeading(markdown: string): string | undefined {
 	const { blocks, definitions } = splitBlocks(markdown.slice(0, PARSED_LENGTH));
@@ -38,6 +40,7 @@ function opening(markdown: string): string {
 
 /** The first heading outside code, without its markup, or else the first 60 characters. */
 export function titleOf(markdown: string): string {
-	const title = firstHeading(markdown) ?? lateHeading(markdown) ?? opening(markdown);
+	const body = markdown.replace(FRONT_MATTER, "");
+	const title = firstHeading(body) ?? lateHeading(body) ?? opening(body);
 	return cutBetweenCharacters(title, MAX_TITLE_LENGTH).trimEnd() || "Untitled";
 }

@@ -9,7 +9,7 @@ const STRUCTURES: [html: RegExp, markdown: RegExp][] = [
 	[/<table[\s>]/i, /\| ?:?-[-:|]|-{2}:? ?\||\| - \|/],
 	[
 		/<math[\s>]|data-(?:math|latex|tex)|math\/tex/i,
-		/\$\$|\\[([]|\$[^\s$][^$\n]{0,200}(?<!\s)\$(?!\d)/,
+		/\$\$|(?<!\\)\\[([]|\$[^\s$][^$\n]{0,200}(?<!\s)\$(?!\d)/,
 	],
 	[/<h[1-6][\s>]/i, /^#{1,6} |^(?:={3}|-{3})/m],
 	[/<li[\s>]/i, /^[ >]{0,40}(?:[-*+]|\d{1,9}[.)]) /m],
@@ -54,6 +54,16 @@ function convert(html: string): string {
 	}
 }
 
+const fenceCount = (text: string): number => text.split("```").length - 1;
+
+/** Whether the text was selected around a block of code, so that any fences in it are that code's. */
+function showsCodeWidget(text: string, html: string): boolean {
+	if (!/<pre[\s>]/i.test(html)) return false;
+	if (/<button[\s>]/i.test(html) && /^Copy/m.test(text)) return true;
+	const isRendered = /<p[\s>]/i.test(html) && /<code[\s>]/i.test(html);
+	return isRendered && fenceCount(text) > 0 && fenceCount(text) === fenceCount(html);
+}
+
 /** The clipboard's HTML as Markdown, or null unless it holds structure that the text lacks. */
 export function richerMarkdown(pasted: string, html: string | null): string | null {
 	const text = pasted.replace(/\r\n?/g, "\n");
@@ -62,8 +72,7 @@ export function richerMarkdown(pasted: string, html: string | null): string | nu
 	// Asked for HTML when there is none, a phone hands back the text.
 	if (html.replace(/\r\n?/g, "\n").includes(text.trim()) && /<[a-z]/i.test(text)) return null;
 	const lacking = STRUCTURES.filter(([tag, syntax]) => tag.test(html) && !syntax.test(text));
-	// Beside a code widget's button, any fences in the text are part of the code.
-	const hasWidget = /<pre[\s>]/i.test(html) && /<button[\s>]/i.test(html) && /^Copy/m.test(text);
+	const hasWidget = showsCodeWidget(text, html);
 	if (lacking.length === 0 && !hasWidget) return null;
 	const markdown = convert(html);
 	const gains = hasWidget || lacking.some(([, syntax]) => syntax.test(markdown));

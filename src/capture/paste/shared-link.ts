@@ -11,6 +11,14 @@ const LONGEST_LINK = 16_000;
 const MARKDOWN_LINK = /(?<!!)\[([^[\]\n]{0,400})\]\((https?:\S+)\)/;
 const WRAPPERS = ["()", "[]", "<>", '""', "''", "“”", "«»", "「」", "（）", "【】"];
 
+/** What stands before an address that belongs to code or to an answer, and was not shared. */
+const WRITTEN_INTO_TEXT = [
+	/^(?:\$ )?(?:sudo )?(?:curl|wget|git (?:clone|remote)|(?:pip3?|npm) install) /,
+	/\w(?:=|=["']| = ["']|\(["'])$/,
+	/^#{1,6} |!\[[^[\]]*\]\($|\n\[\^?\d+\]:? $/,
+];
+const CITATION = /\S \(\[[^[\]\n]{1,120}\]\(https?:/;
+
 /** The words around a link, closed up, without the brackets that held it. */
 function remarkAround(before: string, after: string): string {
 	const isWrapped = WRAPPERS.includes(before.slice(-1) + after.charAt(0));
@@ -36,8 +44,10 @@ export function sharedLinkIn(pasted: string): SharedLink | null {
 	const url = isWhole ? run : addressIn(run);
 	const remark = remarkAround(before, text.slice(index + url.length));
 	const isCode = before.split("`").length % 2 === 0;
+	const isContent =
+		isCode || CITATION.test(pasted) || WRITTEN_INTO_TEXT.some((sign) => sign.test(before));
 	const isShort = [...remark].length <= LONGEST_REMARK && !/[\n\r]/.test(remark);
-	return isShort && !isCode && /^https?:\/\/[^/?#]/i.test(url)
+	return isShort && !isContent && /^https?:\/\/[^/?#]/i.test(url)
 		? { url, remark: remark || null }
 		: null;
 }

@@ -34,6 +34,7 @@ test.each([
 		"https://old.example/2020/https://example.org/",
 		null,
 	],
+	["#moss from the blog https://example.org/a", "https://example.org/a", "#moss from the blog"],
 	["Read this: https://example.org/a.", "https://example.org/a", "Read this:"],
 	["Cranes (https://example.org/Crane_(bird)).", "https://example.org/Crane_(bird)", "Cranes"],
 	["Seen “https://example.org/a”? Good.", "https://example.org/a", "Seen? Good."],
@@ -55,6 +56,15 @@ test.each([
 	"One\nhttps://example.org/a\nTwo",
 	"Run `curl https://example.org/a`",
 	"```\nhttps://example.org/a\n```",
+	"curl -O https://example.org/a.zip",
+	"git clone https://example.org/a.git",
+	'const reply = await fetch("https://example.org/a");',
+	"API_URL=https://example.org/a",
+	'<a href="https://example.org/a">Home</a>',
+	"![A chart](https://example.org/a.png)",
+	"# Cork\n\nhttps://example.org/a",
+	"Yes, cork floats ([Wood Notes](https://example.org/a)).",
+	"Cork floats[1].\n\n[1] https://example.org/a",
 	"ftp://example.org/a",
 	"javascript:alert(1)",
 	"https://",
@@ -67,6 +77,7 @@ test.each([
 	["Intro\n\n### [Moss](https://a.org) and `ferns` ##", "Moss and ferns"],
 	["Moss\n====\n\n# Ferns", "Moss"],
 	["##### You said:\nHi\n###### Assistant said:\n## Moss", "Moss"],
+	["##### 你说：\n你好\n###### ChatGPT 说：\n## 苔藓", "苔藓"],
 	["#\n\n## Moss &amp; ferns", "Moss & ferns"],
 	["**Moss** grows\n\n- on _roofs_", "Moss grows on roofs"],
 	["#moss is a tag", "#moss is a tag"],
@@ -74,6 +85,8 @@ test.each([
 	["🌿".repeat(70), "🌿".repeat(60)],
 	[`# ${"a".repeat(300)}`, "a".repeat(200)],
 	[`${fence("sh", "# no\n".repeat(9000))}\n\n## Late`, "Late"],
+	["---\ntags:\n  - plants\ndraft: true\n---\n\n# Moss", "Moss"],
+	["---\n\n# Moss\n\n---\n\n# Ferns", "Moss"],
 	["---", "Untitled"],
 ])("title %#", (markdown, title) => {
 	expect(titleOf(markdown)).toBe(title);
@@ -121,6 +134,11 @@ describe("the clipboard's HTML", () => {
 			"# Moss\n- *soft*",
 			"<table><tr><td>1<td># Moss<tr><td>2<td>- *soft*</table>",
 		],
+		[
+			"a sample of Markdown that has its own fence",
+			"Save it:\n\n````md\n```sh\nls\n```\n````",
+			"<p>Save it:</p><pre><code>```sh\nls\n```</code></pre>",
+		],
 		["something else", "Moss grows on north roofs", "<h1>Sign in</h1>"],
 		["nested past the limit", "Moss", `${"<div>".repeat(600)}<h1>Moss</h1>`],
 	])("is ignored when it is %s", (_, text, html) => {
@@ -159,6 +177,12 @@ describe("the clipboard's HTML", () => {
 			'<pre><button>Copy code</button><code class="language-md">```sh\nls\n```</code></pre>',
 			"````md\n```sh\nls\n```\n````",
 		],
+		[
+			"Save it:\nmd\n```sh\nls\n```",
+			'<p>Save it:</p><div><div>md</div><pre><code class="language-md">```sh\nls\n```</code></pre></div>',
+			"Save it:\n\n````md\n```sh\nls\n```\n````",
+		],
+		["aba\\\\[2pt]bab", '<span data-math="a\\\\[2pt]b"><span>ab</span></span>', "$a\\\\[2pt]b$"],
 		["", "<p>Only <b>here</b></p>", "Only **here**"],
 	])("is used for the structure that %j lacks", (text, html, markdown) => {
 		expect(draft(text, html).cleaned.markdown.trim()).toBe(markdown);
