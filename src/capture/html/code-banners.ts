@@ -1,4 +1,5 @@
 import { bannerOn, isCaution } from "../paste/widget-words";
+import { isEditor, isEditorText } from "./editors";
 import {
 	ancestorsOf,
 	BLOCKS,
@@ -42,7 +43,7 @@ function holdsControl(tag: Tag): boolean {
 }
 
 function isCodeHolder(tag: Tag): boolean {
-	return tag.name === "code" || hasClass(tag, /editor|cm-content/);
+	return tag.name === "code" || isEditorText(tag) || hasClass(tag, /editor/);
 }
 
 function holdsCode(tag: Tag): boolean {
@@ -68,8 +69,8 @@ export function takeOuterBanners(block: Tag, previous: HtmlNode | undefined): st
 
 function mayBeBanner(node: HtmlNode): boolean {
 	if (!isTag(node)) return node.trim() === "";
-	const isContent = ({ name }: Tag): boolean =>
-		/^(?:p|pre|h\d|ul|ol|hr|img|table|code|math|#formula)$/.test(name);
+	const isContent = (tag: Tag): boolean =>
+		/^(?:p|pre|h\d|ul|ol|hr|img|table|code|math|#formula)$/.test(tag.name) || isEditor(tag);
 	if (node.textLength > MAX_BANNER_LENGTH || node.tagCount > 60) return false;
 	return !isContent(node) && !findTag(node, isContent);
 }

@@ -1,9 +1,11 @@
 import { takeInnerBanner, takeOuterBanners } from "./code-banners";
+import { isEditor, isEditorText } from "./editors";
 import { rowsOf } from "./tables";
 import {
 	ancestorsOf,
 	BLOCKS,
 	findTag,
+	findTags,
 	type HtmlNode,
 	hasClass,
 	isTag,
@@ -17,9 +19,6 @@ const LANGUAGE_CLASS =
 	/(?:^|\s)(?:lang(?:uage)?-|highlight-(?:source-|text-)?|brush:\s*|sourceCode\s+)([\w+#-]+)/;
 const NO_LANGUAGE = /^(?:none|default|undefined|null|auto|code|wrap\w*|container|block|lines?)$/;
 const GUTTER_CLASS = /line-?_?n(?:o|um)|gutter|\b(?:lnt?|num|nums|numbers?)\b/i;
-const EDITOR_CLASS = /(?:^|\s)(?:cm-editor|CodeMirror)(?:\s|$)/;
-/** Beside its lines, an editor holds a gutter and sample text for measuring. */
-const EDITOR_LINES_CLASS = /cm-content|CodeMirror-code/;
 
 /** A `pre`, or code that a page lays out as a block by other means. */
 export function isCodeBlock(tag: Tag): boolean {
@@ -35,7 +34,7 @@ export function isCodeBlock(tag: Tag): boolean {
 		case "table":
 			return isNumberedListing(tag);
 		case "div": {
-			if (hasClass(tag, EDITOR_CLASS)) return true;
+			if (isEditor(tag)) return true;
 			const css = tag.attributes.style ?? "";
 			return css.includes("monospace") && /white-space:\s*pre\s*(?:;|$)/.test(css);
 		}
@@ -59,10 +58,10 @@ function isNumberedListing(table: Tag): boolean {
 export function simplifyCodeBlock(block: Tag, previous: HtmlNode | undefined): void {
 	const inner = takeInnerBanner(block);
 	const outer = takeOuterBanners(block, previous);
-	const editorLines = findTag(block, (tag) => hasClass(tag, EDITOR_LINES_CLASS));
-	const cells =
-		block.name === "table" ? rowsOf(block).flatMap((row) => row.slice(1)) : [editorLines ?? block];
-	const language = declaredLanguage(block, editorLines) ?? inner ?? outer;
+	const edited = findTags(block, isEditorText);
+	const own = edited.length > 0 ? edited : [block];
+	const cells = block.name === "table" ? rowsOf(block).flatMap((row) => row.slice(1)) : own;
+	const language = declaredLanguage(block, edited[0]) ?? inner ?? outer;
 	const lines: string[] = [];
 	for (const cell of cells) {
 		const parts: string[] = [];
@@ -78,9 +77,9 @@ export function simplifyCodeBlock(block: Tag, previous: HtmlNode | undefined): v
 	rewrite(block, "pre", { language }, code);
 }
 
-function declaredLanguage(block: Tag, editorLines: Tag | undefined): string | undefined {
-	const code = editorLines ?? findTag(block, ({ name }) => name === "code");
-	for (const tag of [code ?? block, block, ...ancestorsOf(block, 3)]) {
+function declaredLanguage(block: Tag, editorText = block): string | undefined {
+	const code = findTag(block, ({ name }) => name === "code");
+	for (const tag of [code ?? block, editorText, block, ...ancestorsOf(block, 3)]) {
 		const { attributes } = tag;
 		const language = (
 			attributes["data-language"] ??

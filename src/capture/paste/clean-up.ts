@@ -13,13 +13,9 @@ import {
 import { repairPipeTables } from "./rules/pipe-tables";
 import { dropFoldedReasoning, dropReasoning } from "./rules/reasoning";
 import { tabsToTables } from "./rules/tab-tables";
-import {
-	dropTableButtons,
-	joinSpacedRows,
-	narrowWideBars,
-	splitFlatTables,
-} from "./rules/table-lines";
+import { dropTableButtons, joinSpacedRows, splitFlatTables } from "./rules/table-lines";
 import { dropTracking } from "./rules/tracking";
+import { narrowWideBars } from "./rules/wide-bars";
 
 /** The first rules settle what is code, which the later ones then leave alone. */
 const RULES: ((text: string) => string | Steps<string>)[] = [

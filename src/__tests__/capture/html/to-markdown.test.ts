@@ -123,6 +123,16 @@ describe("code", () => {
 			PYTHON,
 		],
 		[
+			"two editors in one block, with the language on their code",
+			'<pre><div class="cm-editor"><div class="cm-content"><code class="language-python">if a:<br><br><br></code></div></div><div class="cm-editor"><div class="cm-content">    b(1)</div></div></pre>',
+			"```python\nif a:\n\n\n    b(1)\n```",
+		],
+		[
+			"an editor that holds only a language's name is no banner",
+			'<div class="cm-editor"><div class="cm-content">ls</div></div><div class="cm-editor"><div class="cm-content">bash</div></div>',
+			"```\nls\n```\n\n```\nbash\n```",
+		],
+		[
 			"a banner inside, above plain lines",
 			"<pre><div><span>python</span><button>Copy</button></div><div>if a:<br><br>    b(1)</div></pre>",
 			PYTHON,

@@ -55,7 +55,7 @@ const CLEAN = [
 	"type Jar struct {\n\tName\tstring\n\tSize\tint\n}",
 	"start:\n\tmov\teax, 1\n\tint\t0x80",
 	"match n with\n| 0 | 1 -> low\n| 2 | 3 -> high",
-	"Tag it as https://example.org/?utm_source=newsletter&utm_medium=email first.",
+	"For UTM, tag it as https://example.org/?utm_source=newsletter&utm_medium=email first.",
 	"[\n  C:\\Users\\ann\n]",
 	"Salt • pepper • oil",
 	"[\n  1,\n  2\n]",

@@ -60,6 +60,8 @@ test.each([
 		"[https://a.org/](https://a.org/)",
 	],
 	["**https://a.org/?utm_source=perplexity**", "**https://a.org/**"],
+	["See https://a.org/?utm_source=x&p=2 now", "See https://a.org/?p=2 now"],
+	["On UTM: [a guide](https://a.org/?utm_source=x)", "On UTM: [a guide](https://a.org/)"],
 	["[1]: https://a.org/?fbclid=x", "[1]: https://a.org/"],
 	["请看https://a.org/?utm_source=deepseek。谢谢", "请看https://a.org/。谢谢"],
 	["|a|b|\n|-|-|\n|https://a.org/?utm_source=openai|2|", "|a|b|\n|-|-|\n|https://a.org/|2|"],
@@ -287,4 +289,15 @@ describe("tables", () => {
 			[["C"], ["3"]],
 		]);
 	});
+});
+
+test("full-width bars part only the cells of a table", () => {
+	const pasted = "｜式｜意味｜\n｜---｜---｜\n｜P(A|B)｜`a｜b`｜\n出典：新聞｜2024年";
+	expect(tablesOf(clean(pasted))).toEqual([
+		[
+			["式", "意味"],
+			["P(A|B)", "`a｜b`"],
+		],
+	]);
+	expect(clean(pasted)).toContain("\n\n出典：新聞｜2024年");
 });

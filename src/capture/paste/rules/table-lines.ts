@@ -1,23 +1,11 @@
 import type { Steps } from "@/src/markdown/steps";
-import { mapInSteps } from "../pacing";
-import { mapParagraphs, replaceInProse } from "../prose";
+import { replaceInProse } from "../prose";
 import { cellsOf, isSeparator, leadOf } from "../table-rows";
 
 const SPACED_ROW = /\|[ \t]?\n[ \t]{0,12}\n(?=( {0,12}\|.*))/g;
 const FLAT_SEPARATOR = /\| ?(\|(?: ?:?-{3,99}:? ?\|){2,99}) ?\|/;
 const BUTTON =
 	/\|\n{1,3} {0,12}(?:Export to Sheets|Copy table|Download CSV|In Google (?:Tabellen|Sheets) exportieren|Exporter vers Sheets|Exportar a Hojas de cálculo|Exportar para as Planilhas|导出到 Google 表格|Google スプレッドシートにエクスポート) ?(?:\n{1,2}|$)/g;
-
-/** Takes the full-width bars of a Chinese or Japanese keyboard for pipes, if the separator has them. */
-export function narrowWideBars(text: string): Steps<string> {
-	const narrowed = (line: string): string => line.replaceAll("｜", "|");
-	return mapParagraphs(text, /｜ ?:?[-–—]{2}/, function* (lines) {
-		const header =
-			lines.findIndex((line) => line.includes("｜") && isSeparator(narrowed(line))) - 1;
-		if (header < 0) return lines;
-		return [...lines.slice(0, header), ...(yield* mapInSteps(lines.slice(header), narrowed))];
-	});
-}
 
 /** Closes up a table that has a blank line after each of its rows. */
 export function joinSpacedRows(text: string): Steps<string> {

@@ -1,0 +1,25 @@
+import type { Steps } from "@/src/markdown/steps";
+import { mapInSteps } from "../pacing";
+import { mapParagraphs } from "../prose";
+import { isSeparator, leadOf } from "../table-rows";
+
+const isWideRow = (line: string): boolean => line[leadOf(line).length] === "｜";
+
+/** In such a row a pipe is text, and so is a bar in inline code. */
+function narrowed(row: string): string {
+	return row.replace(/`[^`]*`|\\?\||｜/g, (found) => {
+		if (found.startsWith("`")) return found;
+		return found === "｜" ? "|" : "\\|";
+	});
+}
+
+/** Takes the full-width bars of a Chinese or Japanese keyboard for pipes, if a separator has them. */
+export function narrowWideBars(text: string): Steps<string> {
+	return mapParagraphs(text, /｜ ?:?[-–—]{2}/, (lines) => {
+		let isInTable = false;
+		return mapInSteps(lines, (line, at) => {
+			isInTable = isWideRow(line) && (isInTable || isSeparator(narrowed(lines[at + 1] ?? "")));
+			return isInTable ? narrowed(line) : line;
+		});
+	});
+}
