@@ -139,6 +139,19 @@ test("Copy on the opening of a text gives what it gives on the whole, wherever t
 	}
 });
 
+test("Copy waits for the whole text when the cut makes a definition of its last line", () => {
+	const opening = "See\n![p][r]\nabove.\n\n# Next\n\n[r]: x";
+	const document = splitBlocks(opening);
+	const whole = `${opening} is no address`;
+	const output = offerOf({
+		kind: "reader",
+		block: document.blocks[0],
+		document,
+		whole,
+	}).copy.output();
+	expect(finish(output.steps)).toMatchObject({ text: "See\n![p][r]\nabove." });
+});
+
 test("Copy waits for the whole text when the opening ends inside a formula", () => {
 	const opening = "Sum\n\n$$\na\n=\nb\n=\nc\n=\nd\n";
 	const document = splitBlocks(opening);

@@ -21,6 +21,8 @@ function isSettled(block: ReaderBlock, { blocks, markdown }: MarkdownDocument): 
 			? other.source.includes("\n") && /[^\n]/.test(markdown.charAt(other.start - 1))
 			: !isLiteral(other) && FORMULA_OPENER.test(other.source);
 	if (blocks.some(mayOpenFormula)) return false;
+	// Its definition may be text that the cut made look like one.
+	if (blocks.some(({ kind, source }) => kind === "image" && REFERENCE.test(source))) return false;
 	return isLiteral(block) || !REFERENCE.test(block.source);
 }
 
