@@ -53,7 +53,7 @@ export function usePagedRows(
 				() => turn === latest && setPaged({ listing, rows: shown.rows, failed: true }),
 			);
 		}
-		// As many rows as were shown, so that the list keeps its position.
+		// As many rows as were asked for, so that the list keeps its position.
 		const reload = (): void => show(readRows(library, listing, wanted), []);
 		more.current = () => {
 			wanted = shown.rows.length + PAGE_SIZE;

@@ -21,6 +21,8 @@ export type ReaderBlock = (Figure | Prose) &
 		leaves: Leaf[];
 	};
 
+export type Excerpt = TextRange & { leaves: Leaf[] };
+
 export interface MarkdownDocument {
 	markdown: string;
 	blocks: ReaderBlock[];
@@ -31,17 +33,32 @@ function headingLevelOf(leaf: Leaf): number | null {
 	return leaf.kind === "heading" && leaf.containers.length === 0 ? leaf.level : null;
 }
 
+const isContent = ({ kind }: Leaf): boolean => kind !== "rule";
+
+/** The first leaf that is more than a rule. */
+export function firstContent(leaves: Leaf[]): Leaf | undefined {
+	return leaves.find(isContent);
+}
+
+/** A block without the rules and link definitions around it. */
+export function contentOf({ leaves, start, end }: Excerpt): Excerpt {
+	return {
+		start: firstContent(leaves)?.start ?? start,
+		end: leaves.findLast(isContent)?.end ?? end,
+		leaves,
+	};
+}
+
 function joins(run: Leaf[], leaf: Leaf): boolean {
 	if (leaf.kind === "rule") return true;
-	const lead = run.find(({ kind }) => kind !== "rule");
+	const lead = firstContent(run);
 	return !lead || (isProse(lead) && isProse(leaf) && headingLevelOf(leaf) === null);
 }
 
 function blockOf(leaves: Leaf[], range: TextRange, markdown: string): ReaderBlock {
-	const content = leaves.filter(({ kind }) => kind !== "rule");
-	const [lead] = content;
-	const from = lead?.start ?? range.start;
-	const source = markdown.slice(from, content.at(-1)?.end ?? range.end).trimEnd();
+	const lead = firstContent(leaves);
+	const { start: from, end } = contentOf({ ...range, leaves });
+	const source = markdown.slice(from, end).trimEnd();
 	const startsMidLine = from > 0 && markdown[from - 1] !== "\n";
 	const own: Figure | Prose =
 		lead && !isProse(lead)

@@ -1,12 +1,10 @@
 import type { Token } from "markdown-it";
 import type { TextRange } from "@/src/types/text-range";
-import type { MarkdownDocument, ReaderBlock } from "./blocks";
+import type { Excerpt, MarkdownDocument, ReaderBlock } from "./blocks";
 import type { Definitions } from "./definitions";
 import { inlineText, inlineTokens } from "./inline";
 import type { Leaf } from "./leaves";
 import { cellsOf, type Table } from "./tables";
-
-export type Excerpt = TextRange & { leaves: Leaf[] };
 
 /** Each footnote, by label. The first of a label wins. */
 function footnotesOf({ markdown, blocks }: MarkdownDocument): Map<string, Excerpt> {
@@ -48,12 +46,6 @@ export function definitionsUsedBy(excerpt: Excerpt, document: MarkdownDocument):
 	}
 	const sources = [...used].slice(1).map(({ start, end }) => document.markdown.slice(start, end));
 	return sources.map((lines) => lines.slice(lines.indexOf("[")).trimEnd());
-}
-
-/** A block without the rules and link definitions around it. */
-export function contentOf({ leaves, start, end }: ReaderBlock): Excerpt {
-	const content = leaves.filter(({ kind }) => kind !== "rule");
-	return { start: content[0]?.start ?? start, end: content.at(-1)?.end ?? end, leaves };
 }
 
 /** From a block's heading to the next heading of its rank. */

@@ -1,3 +1,4 @@
+import { onceEach } from "@/src/utils/once-each";
 import { type MarkdownDocument, type ReaderBlock, readDocument } from "../blocks";
 import type { Steps } from "../steps";
 import type { Choice, Offer, Output } from "./output";
@@ -11,18 +12,26 @@ const isLiteral = ({ kind }: ReaderBlock): boolean =>
 	kind === "code" || kind === "diagram" || kind === "formula";
 
 /**
- * A block near the cut may run on, and a paragraph there may be several blocks that turn out to be
- * one. A formula left open may close beyond it, and a reference may be defined anywhere further down.
+ * Whether the rest of the text could change any block. A formula left open may close beyond the cut,
+ * and an image's definition may be text that the cut made look like one.
  */
-function isSettled(block: ReaderBlock, { blocks, markdown }: MarkdownDocument): boolean {
-	if (!BLANK_LINE.test(markdown.slice(block.end, blocks.at(-1)?.start))) return false;
-	const mayOpenFormula = (other: ReaderBlock): boolean =>
-		other.kind === "formula"
-			? other.source.includes("\n") && /[^\n]/.test(markdown.charAt(other.start - 1))
-			: !isLiteral(other) && FORMULA_OPENER.test(other.source);
-	if (blocks.some(mayOpenFormula)) return false;
-	// Its definition may be text that the cut made look like one.
-	if (blocks.some(({ kind, source }) => kind === "image" && REFERENCE.test(source))) return false;
+const isInDoubt = onceEach(({ blocks, markdown }: MarkdownDocument): boolean =>
+	blocks.some((block) => {
+		const { kind, source, start } = block;
+		if (kind === "formula")
+			return source.includes("\n") && /[^\n]/.test(markdown.charAt(start - 1));
+		if (kind === "image" && REFERENCE.test(source)) return true;
+		return !isLiteral(block) && FORMULA_OPENER.test(source);
+	}),
+);
+
+/**
+ * A block near the cut may run on, and a paragraph there may be several blocks that turn out to be
+ * one. A reference may be defined anywhere further down.
+ */
+function isSettled(block: ReaderBlock, opening: MarkdownDocument): boolean {
+	const below = opening.markdown.slice(block.end, opening.blocks.at(-1)?.start);
+	if (!BLANK_LINE.test(below) || isInDoubt(opening)) return false;
 	return isLiteral(block) || !REFERENCE.test(block.source);
 }
 

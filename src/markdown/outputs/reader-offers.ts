@@ -1,7 +1,7 @@
 import { fence } from "@/src/capture/html/code";
 import { isEmbeddedImage } from "../addresses";
-import type { MarkdownDocument, ReaderBlock } from "../blocks";
-import { contentOf, definitionsUsedBy, type Excerpt, sectionOf, tableTexts } from "../excerpts";
+import { contentOf, type Excerpt, type MarkdownDocument, type ReaderBlock } from "../blocks";
+import { definitionsUsedBy, sectionOf, tableTexts } from "../excerpts";
 import { inlineText } from "../inline";
 import type { Table } from "../tables";
 import { codeFileName } from "./code-file-name";
