@@ -13,7 +13,7 @@ function eachRun(text: string, visit: (start: number, length: number) => void): 
 }
 
 /** The inline code of one paragraph: each run of backticks pairs with the next of its length. */
-export function codeSpans(paragraph: string): TextRange[] {
+function codeSpans(paragraph: string): TextRange[] {
 	if (!paragraph.includes("`")) return [];
 	const lastOfLength = new Map<number, number>();
 	eachRun(paragraph, (start, length) => lastOfLength.set(length, start));
@@ -31,6 +31,24 @@ export function codeSpans(paragraph: string): TextRange[] {
 		}
 	});
 	return spans;
+}
+
+type Rewrite = (text: string) => string;
+
+const asItIs: Rewrite = (text) => text;
+
+/** Rewrites a line's inline code and the text around it, each in its own way. */
+export function mapAroundCode(
+	line: string,
+	{ code = asItIs, text = asItIs }: { code?: Rewrite; text?: Rewrite },
+): string {
+	let result = "";
+	let copied = 0;
+	for (const { start, end } of codeSpans(line)) {
+		result += text(line.slice(copied, start)) + code(line.slice(start, end));
+		copied = end;
+	}
+	return result + text(line.slice(copied));
 }
 
 const STARTS_BLOCK = /^\s*(?:[-*+|]|#{1,6}|\d{1,9}[.)]) /;

@@ -3,6 +3,8 @@ const LEAD = /^[ \t>]*(?:(?:[-*+]|\d{1,9}[.)]) +(?=\|.*[^-|: ]))?/;
 
 export const PIPE = /(?<!\\)\|/g;
 
+export const escapePipes = (text: string): string => text.replace(PIPE, "\\|");
+
 export const leadOf = (line: string): string => LEAD.exec(line)?.[0] ?? "";
 const bodyOf = (line: string): string => line.slice(leadOf(line).length).trimEnd();
 

@@ -49,22 +49,23 @@ test.each([
 
 test.each([
 	["See https://example.org/a?utm_source=chatgpt.com.", "See https://example.org/a."],
-	["(https://example.org/A_(b)?utm_source=openai&p=2#top)", "(https://example.org/A_(b)?p=2#top)"],
-	["<https://example.org/?utm_medium=x&utm_source=copilot.com>", "<https://example.org/>"],
+	["(https://example.org/A_(b)?utm_source=x&p=2#top)", "(https://example.org/A_(b)?p=2#top)"],
+	["<https://example.org/?utm_medium=x>", "<https://example.org/>"],
 	[
 		"[a](https://a.org/?utm_source=x),[b](https://b.org/?utm_source=x)",
 		"[a](https://a.org/),[b](https://b.org/)",
 	],
 	[
-		"[https://a.org/?utm_source=openai](https://a.org/?utm_source=openai)",
+		"[https://a.org/?utm_source=x](https://a.org/?utm_source=x)",
 		"[https://a.org/](https://a.org/)",
 	],
-	["**https://a.org/?utm_source=perplexity**", "**https://a.org/**"],
+	["**https://a.org/?utm_source=x**", "**https://a.org/**"],
 	["See https://a.org/?utm_source=x&p=2 now", "See https://a.org/?p=2 now"],
 	["On UTM: [a guide](https://a.org/?utm_source=x)", "On UTM: [a guide](https://a.org/)"],
+	["On UTM: https://a.org/?utm_source=perplexity", "On UTM: https://a.org/"],
 	["[1]: https://a.org/?fbclid=x", "[1]: https://a.org/"],
-	["请看https://a.org/?utm_source=deepseek。谢谢", "请看https://a.org/。谢谢"],
-	["|a|b|\n|-|-|\n|https://a.org/?utm_source=openai|2|", "|a|b|\n|-|-|\n|https://a.org/|2|"],
+	["请看https://a.org/?utm_source=x。谢谢", "请看https://a.org/。谢谢"],
+	["|a|b|\n|-|-|\n|https://a.org/?utm_source=x|2|", "|a|b|\n|-|-|\n|https://a.org/|2|"],
 ])("tracking parameters: %j", (pasted, expected) => {
 	expect(clean(pasted)).toBe(expected);
 });
@@ -300,4 +301,8 @@ test("full-width bars part only the cells of a table", () => {
 		],
 	]);
 	expect(clean(pasted)).toContain("\n\n出典：新聞｜2024年");
+});
+
+test("a full-width bar stays in code between double backticks", () => {
+	expect(clean("｜A｜B｜\n｜---｜---｜\n｜``a｜b``｜2｜")).toContain("|``a｜b``|2|");
 });

@@ -1,8 +1,16 @@
 import type { Steps } from "@/src/markdown/steps";
 import { looksLikeCode } from "../code-or-prose";
 import { isPause, mapInSteps } from "../pacing";
-import { codeSpans, mapParagraphs } from "../prose";
-import { cellsOf, isBordered, isSeparator, leadOf, PIPE, tableRow } from "../table-rows";
+import { mapAroundCode, mapParagraphs } from "../prose";
+import {
+	cellsOf,
+	escapePipes,
+	isBordered,
+	isSeparator,
+	leadOf,
+	PIPE,
+	tableRow,
+} from "../table-rows";
 
 const ROWS_JUDGED = 50;
 const SOUND_MARK = /^\s*:?-+:?\s*$/;
@@ -13,13 +21,7 @@ const FORMULA_OR_LINK = /\$[^\s$][^$]{0,200}(?<!\s)\$|\\\(.{1,200}?\\\)|\[[^[\]]
 
 /** A table splits its rows before it reads code or formulas, so their pipes need a backslash. */
 function escapeInnerPipes(row: string): string {
-	let escaped = "";
-	let copied = 0;
-	for (const { start, end } of codeSpans(row)) {
-		escaped += row.slice(copied, start) + row.slice(start, end).replace(PIPE, "\\|");
-		copied = end;
-	}
-	return escaped + row.slice(copied);
+	return mapAroundCode(row, { code: escapePipes });
 }
 
 function fitRow(row: string, columns: number): string {
@@ -27,7 +29,7 @@ function fitRow(row: string, columns: number): string {
 	if (hasLoneBacktick && cellsOf(row).length <= columns) return row;
 	const escaped = escapeInnerPipes(row);
 	if (cellsOf(escaped).length <= columns) return escaped;
-	return escaped.replace(FORMULA_OR_LINK, (span) => span.replace(PIPE, "\\|"));
+	return escaped.replace(FORMULA_OR_LINK, escapePipes);
 }
 
 /** Without a separator row, only lines that could be nothing else are a table. */

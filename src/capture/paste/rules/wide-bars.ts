@@ -1,16 +1,13 @@
 import type { Steps } from "@/src/markdown/steps";
 import { mapInSteps } from "../pacing";
-import { mapParagraphs } from "../prose";
-import { isSeparator, leadOf } from "../table-rows";
+import { mapAroundCode, mapParagraphs } from "../prose";
+import { escapePipes, isSeparator, leadOf } from "../table-rows";
 
 const isWideRow = (line: string): boolean => line[leadOf(line).length] === "｜";
 
 /** In such a row a pipe is text, and so is a bar in inline code. */
 function narrowed(row: string): string {
-	return row.replace(/`[^`]*`|\\?\||｜/g, (found) => {
-		if (found.startsWith("`")) return found;
-		return found === "｜" ? "|" : "\\|";
-	});
+	return mapAroundCode(row, { text: (text) => escapePipes(text).replaceAll("｜", "|") });
 }
 
 /** Takes the full-width bars of a Chinese or Japanese keyboard for pipes, if a separator has them. */
