@@ -5,9 +5,9 @@ import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/ui/icon-button";
 import { Overlay } from "@/components/ui/overlay";
-import { usePanZoom } from "@/hooks/use-pan-zoom";
 import { SIZE, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
+import { usePanZoom } from "./use-pan-zoom";
 
 const ZOOM_STEP = 1.6;
 const BAR_HEIGHT = SIZE.control + 2 * SPACE.sm;

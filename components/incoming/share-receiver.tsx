@@ -4,8 +4,8 @@ import { Dialog } from "@/components/ui/dialog";
 import { Notice } from "@/components/ui/notice";
 import { Progress } from "@/components/ui/progress";
 import { Text } from "@/components/ui/text";
-import { countOfFiles, useShareReceiver } from "@/hooks/use-share-receiver";
 import type { Receipt } from "@/src/actions/receive-share";
+import { countOfFiles, useShareReceiver } from "./use-share-receiver";
 
 /** Acts on what other apps share, and shows how saving their files went. */
 export function ShareReceiver(): ReactNode {

@@ -4,11 +4,11 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { useAttempt } from "@/hooks/use-attempt";
-import { useNewNotebook } from "@/hooks/use-new-notebook";
 import { usePaste } from "@/hooks/use-paste";
 import { RADIUS, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 import { PasteButton } from "./paste-button";
+import { useNewNotebook } from "./use-new-notebook";
 
 interface AddActionsProps {
 	/** One row over the list. Otherwise a column of named buttons, for the empty library. */

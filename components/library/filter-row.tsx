@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { Chip } from "@/components/ui/chip";
-import type { ListingControls } from "@/hooks/use-listing";
 import { CHIPS, type Chip as ChipName } from "@/src/types/entry";
 import { SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
+import type { ListingControls } from "./use-listing";
 
 export const CHIP_LABELS: Record<ChipName, string> = {
 	all: "All",

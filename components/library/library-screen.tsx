@@ -8,7 +8,6 @@ import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { Wordmark } from "@/components/ui/wordmark";
 import { useLibraryQuery } from "@/hooks/use-library-query";
-import { useListing } from "@/hooks/use-listing";
 import { usePagedRows } from "@/hooks/use-paged-rows";
 import { countEntries } from "@/src/actions/entries";
 import { SPACE } from "@/theme/sizes";
@@ -18,6 +17,7 @@ import { FilterRow } from "./filter-row";
 import { Greeting } from "./greeting";
 import { NoRows } from "./no-rows";
 import { SearchPill } from "./search-pill";
+import { useListing } from "./use-listing";
 
 /** A little over a screenful, so that the first results wait for few snippets. */
 const FIRST_PAGE_SIZE = 10;

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
-import type { Listening } from "@/hooks/use-listening";
 import { RADIUS, SIZE, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 import { SpeedStepper } from "./speed-stepper";
+import type { Listening } from "./use-listening";
 
 export function ListenBar({ listening }: { listening: Listening }): ReactNode {
 	const styles = useStyles();

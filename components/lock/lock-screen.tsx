@@ -7,9 +7,9 @@ import { Progress } from "@/components/ui/progress";
 import { Screen } from "@/components/ui/screen";
 import { useLock } from "@/contexts/lock";
 import { runningImport } from "@/hooks/running-import";
-import { useBiometricUnlock } from "@/hooks/use-biometric-unlock";
 import { longCleanUps } from "@/hooks/use-housekeeping";
 import { PinPad } from "./pin-pad";
+import { useBiometricUnlock } from "./use-biometric-unlock";
 
 export function LockScreen(): ReactNode {
 	const job = useSyncExternalStore(runningImport.subscribe, runningImport.get);

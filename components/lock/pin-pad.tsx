@@ -2,7 +2,6 @@ import { type ReactNode, useState } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { useLocked } from "@/contexts/lock";
-import { usePinWait } from "@/hooks/use-pin-wait";
 import { MAX_PIN_DIGITS, MIN_PIN_DIGITS, TOO_MANY_PINS } from "@/src/actions/lock";
 import { haptics } from "@/src/device/haptics";
 import { messageFor } from "@/src/utils/errors";
@@ -11,6 +10,7 @@ import { RADIUS, SIZE, SPACE } from "@/theme/sizes";
 import { TYPE } from "@/theme/typography";
 import { themedStyles } from "@/theme/use-theme";
 import { PinKeys } from "./pin-keys";
+import { usePinWait } from "./use-pin-wait";
 import { useTypedKeys } from "./use-typed-keys";
 
 interface PinPadProps {

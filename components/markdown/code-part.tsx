@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { Text as Span, StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/text";
-import { type CodeToken, useCodeTokens } from "@/hooks/use-code-tokens";
 import { marksByPart, NO_MARKS } from "@/src/markdown/marks";
 import { codeWidth, widthOf } from "@/src/markdown/measures";
 import { onceEach } from "@/src/utils/once-each";
@@ -10,6 +9,7 @@ import { Marked } from "./marked";
 import type { RowProps } from "./row-props";
 import { Sideways } from "./sideways";
 import { useCharacterWidth } from "./use-character-width";
+import { type CodeToken, useCodeTokens } from "./use-code-tokens";
 
 interface Listing {
 	code: string;

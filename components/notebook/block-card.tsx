@@ -1,8 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import type { MenuItem } from "@/components/ui/menu";
-import { useTyping } from "@/hooks/use-notebook-editor";
-import type { Found } from "@/hooks/use-notebook-find";
 import type { NotebookEditor } from "@/src/actions/notebook-editor";
 import type { Block } from "@/src/types/block";
 import { RADIUS, SPACE } from "@/theme/sizes";
@@ -14,6 +12,8 @@ import { LocationBody } from "./location-body";
 import { PdfBody } from "./pdf-body";
 import { SwipeToDelete } from "./swipe-to-delete";
 import { TextBody } from "./text-body";
+import { useTyping } from "./use-notebook-editor";
+import type { Found } from "./use-notebook-find";
 import { VoiceBody } from "./voice-body";
 
 interface BlockCardProps {

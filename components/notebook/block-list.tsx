@@ -2,12 +2,12 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
 import { Text } from "@/components/ui/text";
-import type { Arranging } from "@/hooks/use-block-arranging";
-import type { NotebookFind } from "@/hooks/use-notebook-find";
 import type { NotebookEditor } from "@/src/actions/notebook-editor";
 import { SPACE } from "@/theme/sizes";
 import { BlockCard } from "./block-card";
+import type { Arranging } from "./use-block-arranging";
 import { useBlockReveal } from "./use-block-reveal";
+import type { NotebookFind } from "./use-notebook-find";
 
 interface BlockListProps {
 	header: ReactElement;

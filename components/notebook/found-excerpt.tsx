@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { MarkedText } from "@/components/ui/marked-text";
 import { Text } from "@/components/ui/text";
-import type { Found } from "@/hooks/use-notebook-find";
 import { marksWithin } from "@/src/markdown/marks";
 import { cutBetweenCharacters } from "@/src/utils/characters";
 import { RADIUS, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
+import type { Found } from "./use-notebook-find";
 
 const CONTEXT = 70;
 /** A match this near the start of a text is in view once its card is. */

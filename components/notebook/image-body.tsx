@@ -2,11 +2,11 @@ import { type ReactNode, useState } from "react";
 import { ZoomViewer } from "@/components/drawings/zoom-viewer";
 import { Notice } from "@/components/ui/notice";
 import { Touchable } from "@/components/ui/touchable";
-import { useDecryptedFile } from "@/hooks/use-decrypted-file";
 import type { Block } from "@/src/types/block";
 import { RADIUS } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 import { PrivateImage } from "./private-image";
+import { useDecryptedFile } from "./use-decrypted-file";
 import { useStillPress } from "./use-still-press";
 
 /** A tall screenshot is shown smaller, so that it does not fill the page. */

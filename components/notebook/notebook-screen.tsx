@@ -8,11 +8,7 @@ import { Header } from "@/components/ui/header";
 import { Screen } from "@/components/ui/screen";
 import { useLibrary } from "@/contexts/library";
 import { goToLibrary } from "@/hooks/navigation";
-import { useBlockAdder } from "@/hooks/use-block-adder";
-import { useBlockArranging } from "@/hooks/use-block-arranging";
 import { useEntryQuery } from "@/hooks/use-library-query";
-import { useNotebookEditor } from "@/hooks/use-notebook-editor";
-import { useNotebookFind } from "@/hooks/use-notebook-find";
 import { getNotebook, type Notebook } from "@/src/actions/notebook";
 import { recognisePicturesSoon } from "@/src/actions/recognise";
 import { mediaDevices } from "@/src/device/media";
@@ -22,6 +18,10 @@ import { BlockList } from "./block-list";
 import { NotebookHeader } from "./notebook-header";
 import { NotebookTitle } from "./notebook-title";
 import { SaveFailure } from "./save-failure";
+import { useBlockAdder } from "./use-block-adder";
+import { useBlockArranging } from "./use-block-arranging";
+import { useNotebookEditor } from "./use-notebook-editor";
+import { useNotebookFind } from "./use-notebook-find";
 
 /** Any app can send a link here, and an entry's id becomes the name of a folder. */
 const FRESH_ID = /^[\da-f-]{36}$/;

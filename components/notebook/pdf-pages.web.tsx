@@ -2,12 +2,12 @@ import { type ReactNode, useCallback, useEffect, useEffectEvent, useState } from
 import { FlatList, StyleSheet, View } from "react-native";
 import { Progress } from "@/components/ui/progress";
 import { Text } from "@/components/ui/text";
-import { useTemporaryFile } from "@/hooks/use-temporary-file";
 import { pdf } from "@/src/device/pdf";
 import type { PdfDocument } from "@/src/device/pdf/contract";
 import { SPACE } from "@/theme/sizes";
 import type { PdfPagesProps } from "./pdf-viewer";
 import { PrivateImage } from "./private-image";
+import { useTemporaryFile } from "./use-temporary-file";
 
 const PAGE_SIDE = 1800;
 

@@ -6,11 +6,11 @@ import { Overlay } from "@/components/ui/overlay";
 import { Progress } from "@/components/ui/progress";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { useDecryptedFile } from "@/hooks/use-decrypted-file";
 import type { Block } from "@/src/types/block";
 import type { PlainFile } from "@/src/types/plain-file";
 import { SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
+import { useDecryptedFile } from "./use-decrypted-file";
 
 const PdfPages = lazy(async () => ({ default: (await import("./pdf-pages")).PdfPages }));
 

@@ -2,12 +2,12 @@ import { type ReactNode, useState } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import { MarkdownText } from "@/components/markdown/markdown-text";
 import { Text } from "@/components/ui/text";
-import type { Found } from "@/hooks/use-notebook-find";
 import { plainText } from "@/src/markdown/plain-text";
 import { findMatches } from "@/src/search/matches";
 import { cutBetweenCharacters } from "@/src/utils/characters";
 import { SIZE } from "@/theme/sizes";
 import { GrowingField } from "./growing-field";
+import type { Found } from "./use-notebook-find";
 import { useStillPress } from "./use-still-press";
 
 const PLACEHOLDER = "Write something";

@@ -1,7 +1,7 @@
 import { type RefObject, useEffect, useRef, useState } from "react";
 import type { FlatList } from "react-native-gesture-handler";
-import type { NotebookFind } from "@/hooks/use-notebook-find";
 import type { Block } from "@/src/types/block";
+import type { NotebookFind } from "./use-notebook-find";
 
 /** Time for the list to draw and measure the blocks that it has just reached. */
 const SETTLE_MS = 80;

@@ -5,12 +5,12 @@ import { Icon } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
-import type { PasteForm } from "@/hooks/use-paste-form";
 import { PASTE_SOURCES } from "@/src/actions/paste";
 import type { Draft } from "@/src/capture/paste/read-paste";
 import { MAX_TITLE_LENGTH } from "@/src/types/entry";
 import { SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
+import type { PasteForm } from "./use-paste-form";
 
 interface PasteFieldsProps {
 	form: PasteForm;

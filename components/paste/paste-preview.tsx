@@ -7,11 +7,11 @@ import { Dialog } from "@/components/ui/dialog";
 import { LeaveGuard } from "@/components/ui/leave-guard";
 import { Notice } from "@/components/ui/notice";
 import type { PasteRequest } from "@/hooks/use-paste";
-import { usePasteForm } from "@/hooks/use-paste-form";
 import type { Draft } from "@/src/capture/paste/read-paste";
 import { SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 import { PasteFields } from "./paste-fields";
+import { usePasteForm } from "./use-paste-form";
 
 interface PastePreviewProps {
 	request: PasteRequest;

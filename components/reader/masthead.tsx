@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { LinkCard } from "@/components/capture/link-card";
 import { Icon } from "@/components/ui/icon";
 import { MarkedText } from "@/components/ui/marked-text";
 import { Text } from "@/components/ui/text";
@@ -11,6 +10,7 @@ import { findMatches } from "@/src/search/matches";
 import type { Entry } from "@/src/types/entry";
 import { formatDate } from "@/src/utils/format";
 import { SPACE } from "@/theme/sizes";
+import { LinkCard } from "./link-card";
 import { TagChips } from "./tag-chips";
 
 /** A longer title takes the smaller type, so that it leaves room for the text. */

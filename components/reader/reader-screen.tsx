@@ -1,10 +1,10 @@
 import { Redirect } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { ListenBar } from "@/components/listen/listen-bar";
+import { useListening } from "@/components/listen/use-listening";
 import { MarkdownList } from "@/components/markdown/markdown-list";
 import { Header } from "@/components/ui/header";
 import { useOpeningQuery } from "@/hooks/handoff";
-import { useListening } from "@/hooks/use-listening";
 import { titleInBody } from "@/src/markdown/title-in-body";
 import type { Entry } from "@/src/types/entry";
 import { Masthead } from "./masthead";

@@ -4,9 +4,9 @@ import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
-import { useTagEditing } from "@/hooks/use-tag-editing";
 import type { EntrySummary } from "@/src/types/entry";
 import { TagChips } from "./tag-chips";
+import { useTagEditing } from "./use-tag-editing";
 
 interface TagsSheetProps {
 	entry: Pick<EntrySummary, "id" | "tags">;

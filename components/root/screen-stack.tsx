@@ -1,10 +1,10 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
-import { useDraftRecovery } from "@/hooks/use-draft-recovery";
 import { useHousekeeping } from "@/hooks/use-housekeeping";
-import { useMediaRecovery } from "@/hooks/use-media-recovery";
 import { useTheme } from "@/theme/use-theme";
 import { COVERING } from "./covering";
+import { useDraftRecovery } from "./use-draft-recovery";
+import { useMediaRecovery } from "./use-media-recovery";
 
 export function ScreenStack(): ReactNode {
 	useHousekeeping();

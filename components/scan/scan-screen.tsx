@@ -6,8 +6,8 @@ import { Header } from "@/components/ui/header";
 import { Notice } from "@/components/ui/notice";
 import { Progress } from "@/components/ui/progress";
 import { Screen } from "@/components/ui/screen";
-import { useScan } from "@/hooks/use-scan";
 import { ScannedText } from "./scanned-text";
+import { useScan } from "./use-scan";
 
 const INVITATION = {
 	title: "Turn a picture into text",

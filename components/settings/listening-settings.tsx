@@ -6,10 +6,10 @@ import { ActionRow, RadioRow, RowGroup, ValueRow } from "@/components/ui/rows";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useLock } from "@/contexts/lock";
-import { useSaveSettings } from "@/hooks/use-save-settings";
 import { listVoices, NO_VOICE } from "@/src/actions/voices";
 import { speech } from "@/src/device/speech";
 import type { Voice } from "@/src/device/speech/contract";
+import { useSaveSettings } from "./use-save-settings";
 
 const AUTOMATIC = "Automatic";
 

@@ -3,11 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { Chip } from "@/components/ui/chip";
 import { ActionRow, RowGroup, SwitchRow, ValueRow } from "@/components/ui/rows";
 import { useLock } from "@/contexts/lock";
-import { useSaveSettings } from "@/hooks/use-save-settings";
 import { biometrics } from "@/src/device/biometrics";
 import type { Settings } from "@/src/types/settings";
 import { SPACE } from "@/theme/sizes";
 import { NewPinSheet, PinSheet } from "./pin-sheet";
+import { useSaveSettings } from "./use-save-settings";
 
 const TIMEOUTS: [seconds: Settings["lockTimeoutSec"], label: string][] = [
 	[0, "Immediately"],

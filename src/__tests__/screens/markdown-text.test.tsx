@@ -9,7 +9,9 @@ jest.mock("@/components/drawings/diagram", () => ({
 		throw new Error("A fault in drawing");
 	},
 }));
-jest.mock("@/hooks/use-code-tokens", () => ({ useCodeTokens: (code) => [{ text: code }] }));
+jest.mock("@/components/markdown/use-code-tokens", () => ({
+	useCodeTokens: (code) => [{ text: code }],
+}));
 jest.mock("@/components/ui/icon", () => ({ Icon: () => null }));
 
 test("a fault in one block shows its source and leaves the others readable", () => {

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useLibrary } from "@/contexts/library";
+import { useLibraryQuery } from "@/hooks/use-library-query";
 import { listTags, setTags } from "@/src/actions/entries";
 import { cleanTags } from "@/src/stores/labels";
 import type { EntrySummary } from "@/src/types/entry";
 import { messageFor } from "@/src/utils/errors";
-import { useLibraryQuery } from "./use-library-query";
 
 const MAX_SUGGESTIONS = 12;
 

@@ -1,13 +1,13 @@
 import { useEffect, useMemo, useState } from "react";
 import { useLibrary } from "@/contexts/library";
+import { goBack, goToLibrary } from "@/hooks/navigation";
+import { useAttempt } from "@/hooks/use-attempt";
+import { useKeptDraft } from "@/hooks/use-kept-draft";
+import type { PasteChoices, PasteRequest } from "@/hooks/use-paste";
 import { wasSavedRecently } from "@/src/actions/entries";
 import { savePaste } from "@/src/actions/paste";
 import type { Draft, Version } from "@/src/capture/paste/read-paste";
 import { haptics } from "@/src/device/haptics";
-import { goBack, goToLibrary } from "./navigation";
-import { useAttempt } from "./use-attempt";
-import { useKeptDraft } from "./use-kept-draft";
-import type { PasteChoices, PasteRequest } from "./use-paste";
 
 type Stage = "editing" | "duplicate" | "saved";
 

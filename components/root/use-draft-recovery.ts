@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import { showToast } from "@/components/ui/toast";
+import { openPreview, type PasteRequest } from "@/hooks/use-paste";
 import { getDraft, listDrafts } from "@/src/actions/drafts";
 import type { Library } from "@/src/stores/library";
 import { useOnceInSight } from "./use-once-in-sight";
-import { openPreview, type PasteRequest } from "./use-paste";
 
 const OFFER_MS = 15_000;
 

@@ -3,12 +3,12 @@ import { showToast } from "@/components/ui/toast";
 import { useWaitingShares } from "@/contexts/incoming-shares";
 import { useLibrary } from "@/contexts/library";
 import { useLocked } from "@/contexts/lock";
+import { openEntry } from "@/hooks/navigation";
+import { previewed, useTakeText } from "@/hooks/use-paste";
 import { type Receipt, receiveFiles } from "@/src/actions/receive-share";
 import type { ReceivedFile, Share } from "@/src/device/incoming/contract";
 import { mediaDevices } from "@/src/device/media";
 import { messageFor } from "@/src/utils/errors";
-import { openEntry } from "./navigation";
-import { previewed, useTakeText } from "./use-paste";
 
 /** What the receiver is doing with the share in hand. */
 type Receiving =

@@ -1,6 +1,6 @@
+import { slowValueHook } from "@/hooks/use-slow-value";
 import { CODE_COLORS } from "@/theme/code-colors";
 import { useTheme } from "@/theme/use-theme";
-import { slowValueHook } from "./use-slow-value";
 
 export interface CodeToken {
 	text: string;

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from "react";
+import { runInBackground } from "@/hooks/run-in-background";
 import { type Reading, readOpening, readWhole } from "@/src/markdown/reading";
-import { runInBackground } from "./run-in-background";
 
 interface ReadingSoFar {
 	reading: Reading;

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, useSyncExternalStore } from "react";
+import { tagFilter } from "@/hooks/handoff";
 import type { Listing } from "@/src/actions/listing";
 import type { Chip } from "@/src/types/entry";
-import { tagFilter } from "./handoff";
 
 export const TYPING_PAUSE_MS = 250;
 

@@ -1,9 +1,9 @@
 import { useMemo, useState } from "react";
+import { useOpeningQuery } from "@/hooks/handoff";
 import { findMatches } from "@/src/search/matches";
 import { blockPassages } from "@/src/search/passages";
 import type { Block } from "@/src/types/block";
 import type { TextRange } from "@/src/types/text-range";
-import { useOpeningQuery } from "./handoff";
 
 /** The matches in one block, as offsets into all of its searchable text. */
 export interface Found {
