@@ -2,7 +2,7 @@ import { createContext, type ReactNode, use, useState } from "react";
 import { Menu } from "@/components/ui/menu";
 import { showToast } from "@/components/ui/toast";
 import { openEntry } from "@/hooks/navigation";
-import { fetchArticle, findCaptured, saveLink } from "@/src/actions/capture-article";
+import { fetchArticle, findCaptured, saveLink } from "@/src/actions/capture/article";
 import { webPage } from "@/src/device/web-page";
 import { messageFor } from "@/src/utils/errors";
 import { useLibrary } from "./library";

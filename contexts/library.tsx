@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use, useEffect, useSyncExternalStore } from "react";
-import { type Opening, openLibrary, type Trouble } from "@/src/actions/open-library";
+import { type Opening, openLibrary, type Trouble } from "@/src/actions/library/open";
 import { storage } from "@/src/device/storage";
 import type { Library } from "@/src/stores/library";
 import { createSignal } from "@/src/utils/signal";

@@ -1,8 +1,8 @@
 import { createContext, type ReactNode, use, useEffect, useEffectEvent, useState } from "react";
 import { useLibraryQuery } from "@/hooks/use-library-query";
-import { createLockGuard, type LockGuard } from "@/src/actions/lock";
-import { type Absence, mustLockAfter, watchAbsences } from "@/src/actions/lock-timeout";
-import { getSettings } from "@/src/actions/settings";
+import { getSettings } from "@/src/actions/library/settings";
+import { createLockGuard, type LockGuard } from "@/src/actions/lock/lock";
+import { type Absence, mustLockAfter, watchAbsences } from "@/src/actions/lock/timeout";
 import { appPresence } from "@/src/device/app-state";
 import { biometrics } from "@/src/device/biometrics";
 import { scratch } from "@/src/device/scratch";

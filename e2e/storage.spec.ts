@@ -3,8 +3,8 @@ import { buildSync } from "esbuild";
 import { requireLibrary } from "@/scripts/require-library";
 import { contentsOf, fillWithSamples } from "@/scripts/sample-library";
 import { STORAGE_CONTRACT } from "@/src/__tests__/support/storage-contract";
-import { exportArchive } from "@/src/actions/archive-export";
-import { importArchive } from "@/src/actions/archive-import";
+import { exportArchive } from "@/src/actions/archive/export";
+import { importArchive } from "@/src/actions/archive/import";
 import { readAll } from "@/src/device/files/bytes";
 import { nodeStorage } from "@/src/device/storage/node";
 // The app loads this with import(), which Playwright does not compile for Node.
@@ -15,9 +15,9 @@ const [bundle] = buildSync({
 	stdin: {
 		contents: `
 			export { STORAGE_CONTRACT } from "@/src/__tests__/support/storage-contract";
-			export { openLibrary } from "@/src/actions/open-library";
-			export { exportArchive } from "@/src/actions/archive-export";
-			export { importArchive } from "@/src/actions/archive-import";
+			export { openLibrary } from "@/src/actions/library/open";
+			export { exportArchive } from "@/src/actions/archive/export";
+			export { importArchive } from "@/src/actions/archive/import";
 			export { contentsOf } from "@/scripts/sample-library";
 			export { readAll } from "@/src/device/files/bytes";
 			export { storage } from "@/src/device/storage";`,

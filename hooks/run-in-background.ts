@@ -1,6 +1,6 @@
-import { finishBetweenFrames, type Steps } from "@/src/markdown/steps";
 import { Cancelled } from "@/src/utils/errors";
 import { yieldToScreen } from "@/src/utils/pause";
+import { finishBetweenFrames, type Steps } from "@/src/utils/steps";
 
 /** For an effect: starts the work once the screen has drawn, and returns what stops it. */
 export function runInBackground<Result>(

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useLibrary } from "@/contexts/library";
-import { SMALL_FILE_BYTES, tidyLibrary } from "@/src/actions/tidy";
+import { SMALL_FILE_BYTES, tidyLibrary } from "@/src/actions/library/maintenance";
 import { appPresence } from "@/src/device/app-state";
 import { watchOwnerInput } from "@/src/device/app-state/owner-input";
 import { createSignal } from "@/src/utils/signal";

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from "react";
 import { useLibrary } from "@/contexts/library";
-import { keepDraft } from "@/src/actions/drafts";
+import { keepDraft } from "@/src/actions/entries/drafts";
 import { appPresence } from "@/src/device/app-state";
 
 const WRITE_WITHIN_MS = 500;

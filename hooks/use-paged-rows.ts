@@ -1,6 +1,11 @@
 import { useEffect, useRef, useState } from "react";
 import { useLibrary } from "@/contexts/library";
-import { type LibraryRow, type Listing, type RowPage, readRows } from "@/src/actions/listing";
+import {
+	type LibraryRow,
+	type Listing,
+	type RowPage,
+	readRows,
+} from "@/src/actions/entries/listing";
 
 const PAGE_SIZE = 30;
 

@@ -1,9 +1,9 @@
 import { useRef } from "react";
 import { announce, showToast } from "@/components/ui/toast";
 import { useLibrary } from "@/contexts/library";
-import { copyParcel } from "@/src/actions/copy";
-import { type Parcel, prepareParcel } from "@/src/actions/parcel";
-import { shareParcel } from "@/src/actions/share";
+import { copyParcel } from "@/src/actions/copy-and-share/copy";
+import { type Parcel, prepareParcel } from "@/src/actions/copy-and-share/parcel";
+import { shareParcel } from "@/src/actions/copy-and-share/share";
 import { clipboard } from "@/src/device/clipboard";
 import { haptics } from "@/src/device/haptics";
 import { mediaDevices } from "@/src/device/media";

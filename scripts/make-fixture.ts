@@ -1,7 +1,7 @@
 import { rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { exportArchive } from "@/src/actions/archive-export";
-import { updateSettings } from "@/src/actions/settings";
+import { exportArchive } from "@/src/actions/archive/export";
+import { updateSettings } from "@/src/actions/library/settings";
 import { nodeStorage } from "@/src/device/storage/node";
 import { requireLibrary } from "./require-library";
 import { contentsOf, fillWithSamples } from "./sample-library";

@@ -1,4 +1,4 @@
-import { openLibrary } from "@/src/actions/open-library";
+import { openLibrary } from "@/src/actions/library/open";
 import type { Storage } from "@/src/device/storage/contract";
 import type { Library } from "@/src/stores/library";
 

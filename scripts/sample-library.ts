@@ -1,8 +1,8 @@
 import { toHex } from "@exodus/bytes/hex.js";
-import { addBlock, getBlocks } from "@/src/actions/blocks";
-import { createEntry, getEntry } from "@/src/actions/entries";
+import { createEntry, getEntry } from "@/src/actions/entries/entries";
+import { addBlock, getBlocks } from "@/src/actions/notebook/blocks";
 import { bytesSource, collectBytes } from "@/src/device/files/bytes";
-import { readEntryIds } from "@/src/stores/entry-reads";
+import { readEntryIds } from "@/src/stores/entries/read";
 import type { Library } from "@/src/stores/library";
 import type { Block } from "@/src/types/block";
 import type { Entry } from "@/src/types/entry";

@@ -3,7 +3,7 @@ import { Dialog } from "@/components/ui/dialog";
 import { Notice } from "@/components/ui/notice";
 import { useLibrary } from "@/contexts/library";
 import { useAttempt } from "@/hooks/use-attempt";
-import { deleteEntry } from "@/src/actions/entries";
+import { deleteEntry } from "@/src/actions/entries/entries";
 import type { EntrySummary } from "@/src/types/entry";
 
 interface DeleteDialogProps {

@@ -3,7 +3,7 @@ import { Menu } from "@/components/ui/menu";
 import { showToast } from "@/components/ui/toast";
 import { useLibrary } from "@/contexts/library";
 import { useEntrySending } from "@/hooks/use-entry-sending";
-import { setPinned } from "@/src/actions/entries";
+import { setPinned } from "@/src/actions/entries/entries";
 import type { EntrySummary } from "@/src/types/entry";
 import { messageFor } from "@/src/utils/errors";
 import { DeleteDialog } from "./delete-dialog";

@@ -3,7 +3,7 @@ import { Dialog } from "@/components/ui/dialog";
 import { TextField } from "@/components/ui/text-field";
 import { useLibrary } from "@/contexts/library";
 import { useAttempt } from "@/hooks/use-attempt";
-import { renameEntry } from "@/src/actions/entries";
+import { renameEntry } from "@/src/actions/entries/entries";
 import { haptics } from "@/src/device/haptics";
 import { type EntrySummary, MAX_TITLE_LENGTH } from "@/src/types/entry";
 

@@ -4,7 +4,7 @@ import { Dialog } from "@/components/ui/dialog";
 import { Notice } from "@/components/ui/notice";
 import { Progress } from "@/components/ui/progress";
 import { Text } from "@/components/ui/text";
-import type { Receipt } from "@/src/actions/receive-share";
+import type { Receipt } from "@/src/actions/capture/receive-share";
 import { countOfFiles, useShareReceiver } from "./use-share-receiver";
 
 /** Acts on what other apps share, and shows how saving their files went. */

@@ -5,7 +5,7 @@ import { useLibrary } from "@/contexts/library";
 import { useLocked } from "@/contexts/lock";
 import { openEntry } from "@/hooks/navigation";
 import { previewed, useTakeText } from "@/hooks/use-paste";
-import { type Receipt, receiveFiles } from "@/src/actions/receive-share";
+import { type Receipt, receiveFiles } from "@/src/actions/capture/receive-share";
 import type { ReceivedFile, Share } from "@/src/device/incoming/contract";
 import { mediaDevices } from "@/src/device/media";
 import { messageFor } from "@/src/utils/errors";

@@ -6,7 +6,7 @@ import { MarkedText } from "@/components/ui/marked-text";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { openEntry } from "@/hooks/navigation";
-import type { LibraryRow } from "@/src/actions/listing";
+import type { LibraryRow } from "@/src/actions/entries/listing";
 import type { EntryKind, EntryState, EntrySummary } from "@/src/types/entry";
 import { RADIUS, SIZE, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";

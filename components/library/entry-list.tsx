@@ -8,7 +8,7 @@ import {
 } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { EntryMenu } from "@/components/entry-menu/entry-menu";
-import type { LibraryRow } from "@/src/actions/listing";
+import type { LibraryRow } from "@/src/actions/entries/listing";
 import { appPresence } from "@/src/device/app-state";
 import type { EntrySummary } from "@/src/types/entry";
 import { formatWhen } from "@/src/utils/format";

@@ -9,7 +9,7 @@ import { Screen } from "@/components/ui/screen";
 import { Wordmark } from "@/components/ui/wordmark";
 import { useLibraryQuery } from "@/hooks/use-library-query";
 import { usePagedRows } from "@/hooks/use-paged-rows";
-import { countEntries } from "@/src/actions/entries";
+import { countEntries } from "@/src/actions/entries/entries";
 import { SPACE } from "@/theme/sizes";
 import { AddActions } from "./add-actions";
 import { EntryList } from "./entry-list";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
 import { CenteredMessage } from "@/components/ui/centered-message";
-import type { Listing } from "@/src/actions/listing";
+import type { Listing } from "@/src/actions/entries/listing";
 import { CHIP_LABELS } from "./filter-row";
 
 interface NoRowsProps {

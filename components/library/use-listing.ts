@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, useSyncExternalStore } from "react";
 import { tagFilter } from "@/hooks/handoff";
-import type { Listing } from "@/src/actions/listing";
+import type { Listing } from "@/src/actions/entries/listing";
 import type { Chip } from "@/src/types/entry";
 
 export const TYPING_PAUSE_MS = 250;

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { useLocked } from "@/contexts/lock";
-import { MAX_PIN_DIGITS, MIN_PIN_DIGITS, TOO_MANY_PINS } from "@/src/actions/lock";
+import { MAX_PIN_DIGITS, MIN_PIN_DIGITS, TOO_MANY_PINS } from "@/src/actions/lock/lock";
 import { haptics } from "@/src/device/haptics";
 import { messageFor } from "@/src/utils/errors";
 import { formatCount, formatDuration } from "@/src/utils/format";

@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { marksByPart, NO_MARKS } from "@/src/markdown/marks";
 import { readWhole } from "@/src/markdown/reading";
 import { type Row, rowText } from "@/src/markdown/rows";
-import { finish } from "@/src/markdown/steps";
 import type { TextRange } from "@/src/types/text-range";
+import { finish } from "@/src/utils/steps";
 import { MarkdownRow } from "./markdown-row";
 
 interface MarkdownTextProps {

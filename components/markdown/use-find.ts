@@ -3,9 +3,9 @@ import { runInBackground } from "@/hooks/run-in-background";
 import { type Mark, NO_MARKS } from "@/src/markdown/marks";
 import type { Reading } from "@/src/markdown/reading";
 import { rowText } from "@/src/markdown/rows";
-import type { Steps } from "@/src/markdown/steps";
 import { findMatches } from "@/src/search/matches";
 import type { TextRange } from "@/src/types/text-range";
+import type { Steps } from "@/src/utils/steps";
 
 interface Match extends TextRange {
 	row: number;

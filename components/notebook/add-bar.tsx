@@ -5,7 +5,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Menu, type MenuItem } from "@/components/ui/menu";
 import { Notice } from "@/components/ui/notice";
 import { Progress } from "@/components/ui/progress";
-import { awaitsRetry, type BlockAdder } from "@/src/actions/notebook-adding";
+import { awaitsRetry, type BlockAdder } from "@/src/actions/notebook/adding";
 import { SPACE } from "@/theme/sizes";
 import { PermissionNotice } from "./permission-notice";
 import { PinSheet } from "./pin-sheet";

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import type { MenuItem } from "@/components/ui/menu";
-import type { NotebookEditor } from "@/src/actions/notebook-editor";
+import type { NotebookEditor } from "@/src/actions/notebook/editor";
 import type { Block } from "@/src/types/block";
 import { RADIUS, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
 import { Text } from "@/components/ui/text";
-import type { NotebookEditor } from "@/src/actions/notebook-editor";
+import type { NotebookEditor } from "@/src/actions/notebook/editor";
 import { SPACE } from "@/theme/sizes";
 import { BlockCard } from "./block-card";
 import type { Arranging } from "./use-block-arranging";

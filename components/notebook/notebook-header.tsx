@@ -5,7 +5,7 @@ import { Header } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
 import { goBack } from "@/hooks/navigation";
 import { useEntrySending } from "@/hooks/use-entry-sending";
-import type { NotebookEditor } from "@/src/actions/notebook-editor";
+import type { NotebookEditor } from "@/src/actions/notebook/editor";
 import type { Entry } from "@/src/types/entry";
 
 interface NotebookHeaderProps {

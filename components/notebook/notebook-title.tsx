@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { TagChips } from "@/components/reader/tag-chips";
-import { type NotebookEditor, UNTITLED } from "@/src/actions/notebook-editor";
+import { type NotebookEditor, UNTITLED } from "@/src/actions/notebook/editor";
 import { type Entry, MAX_TITLE_LENGTH } from "@/src/types/entry";
 import { SPACE } from "@/theme/sizes";
 import { GrowingField } from "./growing-field";

@@ -4,7 +4,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useLocked } from "@/contexts/lock";
-import type { PagePreviews } from "@/src/actions/notebook-pdf";
+import type { PagePreviews } from "@/src/actions/notebook/pdf";
 import { RADIUS, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 import { PrivateImage } from "./private-image";

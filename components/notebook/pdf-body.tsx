@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { FlatList } from "react-native-gesture-handler";
 import { Text } from "@/components/ui/text";
 import { useLibrary } from "@/contexts/library";
-import { createPagePreviews } from "@/src/actions/notebook-pdf";
+import { createPagePreviews } from "@/src/actions/notebook/pdf";
 import { mediaDevices } from "@/src/device/media";
 import type { Block } from "@/src/types/block";
 import { formatBytes, formatCount } from "@/src/utils/format";

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
-import { MAX_VOICE_MS } from "@/src/actions/notebook-files";
+import { MAX_VOICE_MS } from "@/src/actions/notebook/files";
 import type { Recording } from "@/src/device/recorder/contract";
 import { formatDuration } from "@/src/utils/format";
 import { RADIUS, SPACE } from "@/theme/sizes";

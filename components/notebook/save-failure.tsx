@@ -3,8 +3,8 @@ import { Button } from "@/components/ui/button";
 import { LeaveGuard } from "@/components/ui/leave-guard";
 import { Notice } from "@/components/ui/notice";
 import { useBrowserExits } from "@/components/ui/use-browser-exits";
-import { awaitsRetry, type BlockAdder } from "@/src/actions/notebook-adding";
-import type { NotebookEditor } from "@/src/actions/notebook-editor";
+import { awaitsRetry, type BlockAdder } from "@/src/actions/notebook/adding";
+import type { NotebookEditor } from "@/src/actions/notebook/editor";
 import { useTyping } from "./use-notebook-editor";
 
 interface SaveFailureProps {

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { announce, showToast } from "@/components/ui/toast";
 import { useLibrary } from "@/contexts/library";
-import { moveBlock, UNDO_MS } from "@/src/actions/blocks";
-import type { NotebookEditor } from "@/src/actions/notebook-editor";
+import { moveBlock, UNDO_MS } from "@/src/actions/notebook/blocks";
+import type { NotebookEditor } from "@/src/actions/notebook/editor";
 import type { Block } from "@/src/types/block";
 import { messageFor } from "@/src/utils/errors";
 

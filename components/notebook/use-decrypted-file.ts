@@ -1,6 +1,6 @@
 import { useCallback } from "react";
 import { useLibrary } from "@/contexts/library";
-import { decryptToScratch } from "@/src/actions/media";
+import { decryptToScratch } from "@/src/actions/media/media";
 import { scratch } from "@/src/device/scratch";
 import type { Block } from "@/src/types/block";
 import type { Job } from "@/src/types/job";

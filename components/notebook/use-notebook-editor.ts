@@ -5,7 +5,7 @@ import {
 	createNotebookEditor,
 	type NotebookEditor,
 	type Typing,
-} from "@/src/actions/notebook-editor";
+} from "@/src/actions/notebook/editor";
 import { appPresence } from "@/src/device/app-state";
 
 export const RETRY_OFFER_MS = 60_000;

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { useLocked } from "@/contexts/lock";
-import { holdFile } from "@/src/actions/temporary-files";
+import { holdFile } from "@/src/actions/media/temporary-files";
 import { scratch } from "@/src/device/scratch";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";

@@ -7,7 +7,7 @@ import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { useLibrary } from "@/contexts/library";
 import { useLocked } from "@/contexts/lock";
-import { createVoicePlayer } from "@/src/actions/notebook-playback";
+import { createVoicePlayer } from "@/src/actions/notebook/playback";
 import { mediaDevices } from "@/src/device/media";
 import type { Block } from "@/src/types/block";
 import { formatDate, formatDuration } from "@/src/utils/format";

@@ -5,7 +5,7 @@ import { Icon } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
-import { PASTE_SOURCES } from "@/src/actions/paste";
+import { PASTE_SOURCES } from "@/src/actions/capture/paste";
 import type { Draft } from "@/src/capture/paste/read-paste";
 import { MAX_TITLE_LENGTH } from "@/src/types/entry";
 import { SPACE } from "@/theme/sizes";

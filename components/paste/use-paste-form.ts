@@ -4,8 +4,8 @@ import { goBack, goToLibrary } from "@/hooks/navigation";
 import { useAttempt } from "@/hooks/use-attempt";
 import { useKeptDraft } from "@/hooks/use-kept-draft";
 import type { PasteChoices, PasteRequest } from "@/hooks/use-paste";
-import { wasSavedRecently } from "@/src/actions/entries";
-import { savePaste } from "@/src/actions/paste";
+import { savePaste } from "@/src/actions/capture/paste";
+import { wasSavedRecently } from "@/src/actions/entries/entries";
 import type { Draft, Version } from "@/src/capture/paste/read-paste";
 import { haptics } from "@/src/device/haptics";
 

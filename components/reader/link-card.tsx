@@ -10,7 +10,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useCaptures } from "@/contexts/captures";
 import { openLink } from "@/hooks/open-link";
 import { usePaste } from "@/hooks/use-paste";
-import { MAX_TRIES } from "@/src/actions/capture-article";
+import { MAX_TRIES } from "@/src/actions/capture/article";
 import type { Entry } from "@/src/types/entry";
 import { RADIUS, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";

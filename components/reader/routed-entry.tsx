@@ -7,7 +7,7 @@ import { Progress } from "@/components/ui/progress";
 import { Screen } from "@/components/ui/screen";
 import { goToLibrary } from "@/hooks/navigation";
 import { useEntryQuery } from "@/hooks/use-library-query";
-import { getEntry } from "@/src/actions/entries";
+import { getEntry } from "@/src/actions/entries/entries";
 import type { Entry } from "@/src/types/entry";
 import { messageFor } from "@/src/utils/errors";
 

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useLibrary } from "@/contexts/library";
 import { useLibraryQuery } from "@/hooks/use-library-query";
-import { listTags, setTags } from "@/src/actions/entries";
-import { cleanTags } from "@/src/stores/labels";
+import { listTags, setTags } from "@/src/actions/entries/entries";
+import { cleanTags } from "@/src/stores/entries/labels";
 import type { EntrySummary } from "@/src/types/entry";
 import { messageFor } from "@/src/utils/errors";
 

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { showToast } from "@/components/ui/toast";
 import { openPreview, type PasteRequest } from "@/hooks/use-paste";
-import { getDraft, listDrafts } from "@/src/actions/drafts";
+import { getDraft, listDrafts } from "@/src/actions/entries/drafts";
 import type { Library } from "@/src/stores/library";
 import { useOnceInSight } from "./use-once-in-sight";
 

@@ -1,5 +1,5 @@
 import { showToast } from "@/components/ui/toast";
-import { recoverPicture, recoverRecordings } from "@/src/actions/recording";
+import { recoverPicture, recoverRecordings } from "@/src/actions/notebook/recording";
 import { mediaDevices } from "@/src/device/media";
 import { pickers } from "@/src/device/pickers";
 import { recorder } from "@/src/device/recorder";

@@ -5,7 +5,7 @@ import { ActionRow } from "@/components/ui/rows";
 import { Sheet } from "@/components/ui/sheet";
 import { useLibraryQuery } from "@/hooks/use-library-query";
 import { usePagedRows } from "@/hooks/use-paged-rows";
-import { countEntries } from "@/src/actions/entries";
+import { countEntries } from "@/src/actions/entries/entries";
 import { formatDate } from "@/src/utils/format";
 
 interface NotebookChooserProps {

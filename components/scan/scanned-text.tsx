@@ -12,7 +12,7 @@ import { goToLibrary } from "@/hooks/navigation";
 import { useAttempt } from "@/hooks/use-attempt";
 import { useSender } from "@/hooks/use-sender";
 import { useTick } from "@/hooks/use-tick";
-import { addScanToNotebook, saveScan } from "@/src/actions/scan";
+import { addScanToNotebook, saveScan } from "@/src/actions/capture/scan";
 import { textOutput, toCopy } from "@/src/markdown/outputs/output";
 import { SIZE, SPACE } from "@/theme/sizes";
 import { NotebookChooser } from "./notebook-chooser";

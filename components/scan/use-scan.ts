@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { recognisePicture } from "@/src/actions/recognise";
-import { consumeFile } from "@/src/actions/temporary-files";
+import { recognisePicture } from "@/src/actions/media/recognise";
+import { consumeFile } from "@/src/actions/media/temporary-files";
 import { mediaDevices } from "@/src/device/media";
 import { pickers } from "@/src/device/pickers";
 import type { ImageOrigin } from "@/src/device/pickers/contract";

@@ -6,7 +6,7 @@ import { reopenLibrary, useLibrary } from "@/contexts/library";
 import { useLock } from "@/contexts/lock";
 import { tagFilter } from "@/hooks/handoff";
 import { goToLibrary } from "@/hooks/navigation";
-import { eraseEverything } from "@/src/actions/erase";
+import { eraseEverything } from "@/src/actions/library/erase";
 import { storage } from "@/src/device/storage";
 import { PinSheet } from "./pin-sheet";
 

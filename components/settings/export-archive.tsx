@@ -2,7 +2,7 @@ import { type ReactNode, useRef, useState } from "react";
 import type { TextInput } from "react-native";
 import { useLibrary } from "@/contexts/library";
 import { useJob } from "@/hooks/use-job";
-import { type Archive, exportArchive } from "@/src/actions/archive-export";
+import { type Archive, exportArchive } from "@/src/actions/archive/export";
 import { storage } from "@/src/device/storage";
 import { ArchiveReady } from "./archive-ready";
 import { JobDialog } from "./job-dialog";

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { showToast } from "@/components/ui/toast";
 import { runningImport } from "@/hooks/running-import";
 import { useJob } from "@/hooks/use-job";
-import { holdFile } from "@/src/actions/temporary-files";
+import { holdFile } from "@/src/actions/media/temporary-files";
 import { pickers } from "@/src/device/pickers";
 import { scratch } from "@/src/device/scratch";
 import type { Job } from "@/src/types/job";

@@ -6,7 +6,7 @@ import { ActionRow, RadioRow, RowGroup, ValueRow } from "@/components/ui/rows";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useLock } from "@/contexts/lock";
-import { listVoices, NO_VOICE } from "@/src/actions/voices";
+import { listVoices, NO_VOICE } from "@/src/actions/listen/voices";
 import { speech } from "@/src/device/speech";
 import type { Voice } from "@/src/device/speech/contract";
 import { useSaveSettings } from "./use-save-settings";

@@ -4,7 +4,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { announce, showToast } from "@/components/ui/toast";
 import { useLock } from "@/contexts/lock";
-import { MAX_PIN_DIGITS, MIN_PIN_DIGITS } from "@/src/actions/lock";
+import { MAX_PIN_DIGITS, MIN_PIN_DIGITS } from "@/src/actions/lock/lock";
 import { OwnerError } from "@/src/utils/errors";
 
 interface PinSheetProps {

@@ -1,6 +1,6 @@
 import { showToast } from "@/components/ui/toast";
 import { useLibrary } from "@/contexts/library";
-import { updateSettings } from "@/src/actions/settings";
+import { updateSettings } from "@/src/actions/library/settings";
 import type { Settings } from "@/src/types/settings";
 import { messageFor } from "@/src/utils/errors";
 

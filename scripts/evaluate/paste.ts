@@ -1,9 +1,9 @@
-import { saveLink } from "@/src/actions/capture-article";
-import { getEntry } from "@/src/actions/entries";
-import { savePaste } from "@/src/actions/paste";
+import { saveLink } from "@/src/actions/capture/article";
+import { savePaste } from "@/src/actions/capture/paste";
+import { getEntry } from "@/src/actions/entries/entries";
 import { draftOf, routeOf } from "@/src/capture/paste/read-paste";
 import { nodeStorage } from "@/src/device/storage/node";
-import { finish } from "@/src/markdown/steps";
+import { finish } from "@/src/utils/steps";
 import { requireLibrary } from "../require-library";
 import { answerCases } from "./cases";
 

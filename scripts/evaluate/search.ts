@@ -1,5 +1,5 @@
-import { createEntry } from "@/src/actions/entries";
-import { searchLibrary } from "@/src/actions/search";
+import { createEntry } from "@/src/actions/entries/entries";
+import { searchLibrary } from "@/src/actions/entries/search";
 import { nodeStorage } from "@/src/device/storage/node";
 import { requireLibrary } from "../require-library";
 import { answerCases } from "./cases";

@@ -1,7 +1,7 @@
 import { join } from "node:path";
 import { seededRandom } from "@/bench/seeded";
 import { nodeStorage } from "@/src/device/storage/node";
-import { CHUNK_BYTES } from "@/src/stores/sealed-stream";
+import { CHUNK_BYTES } from "@/src/stores/media/sealed-stream";
 import { requireLibrary } from "../require-library";
 import { contentsOf, fillWithSamples } from "../sample-library";
 import { DAMAGE_TRIALS, HARM_NAMES } from "./damage";

@@ -1,7 +1,7 @@
 import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
-import { saveLink } from "@/src/actions/capture-article";
-import { savePaste } from "@/src/actions/paste";
-import { searchLibrary } from "@/src/actions/search";
+import { saveLink } from "@/src/actions/capture/article";
+import { savePaste } from "@/src/actions/capture/paste";
+import { searchLibrary } from "@/src/actions/entries/search";
 import { cleanUp } from "@/src/capture/paste/clean-up";
 import { draftOf, routeOf } from "@/src/capture/paste/read-paste";
 import { readDownload } from "@/src/capture/read-download";
@@ -12,10 +12,10 @@ import { highlight } from "@/src/markdown/highlight";
 import { offerOf } from "@/src/markdown/outputs/offers";
 import { plainText } from "@/src/markdown/plain-text";
 import { sentencesOf } from "@/src/markdown/sentences";
-import { finish } from "@/src/markdown/steps";
 import { findMatches } from "@/src/search/matches";
 import type { Library } from "@/src/stores/library";
 import { OwnerError } from "@/src/utils/errors";
+import { finish } from "@/src/utils/steps";
 import type { Input, InputKind } from "./input-samples";
 import { demand } from "./inspect";
 

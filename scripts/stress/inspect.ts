@@ -1,14 +1,14 @@
 import { cpSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { isDeepStrictEqual } from "node:util";
-import { exportArchive } from "@/src/actions/archive-export";
-import { tidyLibrary } from "@/src/actions/tidy";
+import { exportArchive } from "@/src/actions/archive/export";
+import { tidyLibrary } from "@/src/actions/library/maintenance";
 import { readAll } from "@/src/device/files/bytes";
 import { nodeStorage } from "@/src/device/storage/node";
 import { indexAgreesWithEntries } from "@/src/stores/index-check";
 import type { Library } from "@/src/stores/library";
-import { MEDIA_FOLDER } from "@/src/stores/media";
-import { CHUNK_BYTES } from "@/src/stores/sealed-stream";
+import { MEDIA_FOLDER } from "@/src/stores/media/files";
+import { CHUNK_BYTES } from "@/src/stores/media/sealed-stream";
 import { readNewestStale } from "@/src/stores/search-index";
 import { requireLibrary } from "../require-library";
 import { contentsOf, type EntryContents, fillWithSamples } from "../sample-library";

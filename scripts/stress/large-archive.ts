@@ -1,12 +1,12 @@
 import { Paths } from "expo-file-system";
-import { exportArchive } from "@/src/actions/archive-export";
-import { importArchive } from "@/src/actions/archive-import";
-import { addBlock } from "@/src/actions/blocks";
-import { createEntry } from "@/src/actions/entries";
-import { storageUsed } from "@/src/actions/erase";
+import { exportArchive } from "@/src/actions/archive/export";
+import { importArchive } from "@/src/actions/archive/import";
+import { createEntry } from "@/src/actions/entries/entries";
+import { storageUsed } from "@/src/actions/library/erase";
+import { addBlock } from "@/src/actions/notebook/blocks";
 import { storage } from "@/src/device/storage";
 import { DATABASE_FOLDER } from "@/src/stores/library";
-import { MEDIA_FOLDER } from "@/src/stores/media";
+import { MEDIA_FOLDER } from "@/src/stores/media/files";
 import type { Job } from "@/src/types/job";
 import { requireLibrary } from "../require-library";
 import { sampleBytes } from "../sample-library";

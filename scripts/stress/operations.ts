@@ -1,9 +1,9 @@
 import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { seededRandom } from "@/bench/seeded";
-import { importArchive } from "@/src/actions/archive-import";
-import { addBlock } from "@/src/actions/blocks";
-import { createEntry, deleteEntry, reviseEntry } from "@/src/actions/entries";
+import { importArchive } from "@/src/actions/archive/import";
+import { createEntry, deleteEntry, reviseEntry } from "@/src/actions/entries/entries";
+import { addBlock } from "@/src/actions/notebook/blocks";
 import { bytesSource } from "@/src/device/files/bytes";
 import type { Storage } from "@/src/device/storage/contract";
 import type { Library } from "@/src/stores/library";

@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { writeSync } from "node:fs";
 import { Worker } from "node:worker_threads";
-import { tidyLibrary } from "@/src/actions/tidy";
+import { tidyLibrary } from "@/src/actions/library/maintenance";
 import { nodeStorage } from "@/src/device/storage/node";
 import { requireLibrary } from "../require-library";
 import { type Operation, perform } from "./operations";

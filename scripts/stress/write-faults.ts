@@ -1,6 +1,6 @@
 import { cpSync, rmSync } from "node:fs";
 import { join } from "node:path";
-import { openLibrary } from "@/src/actions/open-library";
+import { openLibrary } from "@/src/actions/library/open";
 import { NotEnoughStorage } from "@/src/device/files/errors";
 import type { Storage } from "@/src/device/storage/contract";
 import { nodeStorage } from "@/src/device/storage/node";

@@ -1,4 +1,4 @@
-import type { Steps } from "@/src/markdown/steps";
+import type { Steps } from "@/src/utils/steps";
 import { decodePage } from "./article/decode";
 import { type Article, extractInSteps } from "./article/extract";
 import { fence } from "./html/code";

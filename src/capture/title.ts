@@ -1,10 +1,10 @@
 import { splitBlocks } from "@/src/markdown/blocks";
 import { inlineText } from "@/src/markdown/inline";
 import { plainText } from "@/src/markdown/plain-text";
-import { finish } from "@/src/markdown/steps";
 import { MAX_TITLE_LENGTH } from "@/src/types/entry";
 import { cutBetweenCharacters } from "@/src/utils/characters";
 import { oneLine } from "@/src/utils/one-line";
+import { finish } from "@/src/utils/steps";
 import { pageOf } from "./paste/code-lines";
 
 const OPENING_LENGTH = 60;

@@ -1,8 +1,8 @@
+import type { Steps } from "@/src/utils/steps";
 import type { Definitions } from "./definitions";
 import { inlineEnv, inlineTokens, tokenText } from "./inline";
 import { continued, type Figure, type Leaf } from "./leaves";
 import { parser } from "./parser";
-import type { Steps } from "./steps";
 
 const FIGURE_START = /!\[|\$\$|\\\[/;
 

@@ -1,6 +1,6 @@
+import { finish } from "@/src/utils/steps";
 import { readWhole } from "./reading";
 import { rowText } from "./rows";
-import { finish } from "./steps";
 
 /** The text that the reader shows, a row to a line: no markup, link targets or fence languages. */
 export function plainText(markdown: string, eachRow = (text: string): string => text): string {

@@ -1,6 +1,6 @@
+import { finish, type Steps } from "@/src/utils/steps";
 import { type MarkdownDocument, readDocument } from "./blocks";
 import { type Row, readRows } from "./rows";
-import { finish, type Steps } from "./steps";
 import { WINDOW_SIZE } from "./windows";
 
 /** A text made ready to draw. */

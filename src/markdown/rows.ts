@@ -1,9 +1,9 @@
+import type { Steps } from "@/src/utils/steps";
 import type { MarkdownDocument, ReaderBlock } from "./blocks";
 import { cutCode, cutProse, cutTable } from "./cuts";
 import type { Definitions } from "./definitions";
 import { inlineText } from "./inline";
 import type { Leaf } from "./leaves";
-import type { Steps } from "./steps";
 import { cellsOf } from "./tables";
 
 const ROWS_PER_STEP = 200;

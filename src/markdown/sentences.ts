@@ -1,7 +1,7 @@
 import type { TextRange } from "@/src/types/text-range";
+import { finish } from "@/src/utils/steps";
 import { inlineTokens, tokenText } from "./inline";
 import { readWhole } from "./reading";
-import { finish } from "./steps";
 
 /** A sentence, and where it stands in the text of its row. */
 export interface Sentence extends TextRange {

@@ -1,7 +1,7 @@
 import { oneLine } from "@/src/utils/one-line";
+import { finish } from "@/src/utils/steps";
 import { readWhole } from "./reading";
 import { rowText } from "./rows";
-import { finish } from "./steps";
 
 const OPENING_LENGTH = 600;
 /** A title this long that the text starts with was cut from it, and is no coincidence. */

@@ -1,10 +1,10 @@
 import type { Env, Token } from "markdown-it";
 import type { TextRange } from "@/src/types/text-range";
+import type { Steps } from "@/src/utils/steps";
 import { collectDefinitions, type Definitions, noDefinitions } from "./definitions";
 import { type Leaf, LeafReader } from "./leaves";
 import { parser } from "./parser";
 import { findStop, isLeafToken, type Stop } from "./resuming";
-import type { Steps } from "./steps";
 
 export const WINDOW_SIZE = 8192;
 const WINDOW_GROWTH = 8;

@@ -4,7 +4,7 @@ import { type Source, sourcePassages, withoutTitle } from "@/src/search/passages
 import type { Query } from "@/src/search/query";
 import { type Excerpt, joined, marked, type Snippet, snippetOf } from "@/src/search/snippet";
 import type { EntrySummary } from "@/src/types/entry";
-import { fromRow, type Stored, SUMMARY_COLUMNS } from "./entry-reads";
+import { fromRow, type Stored, SUMMARY_COLUMNS } from "./entries/read";
 import { readExcerpts, type Wanted } from "./excerpts";
 import type { Match } from "./ranking";
 

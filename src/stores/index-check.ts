@@ -1,7 +1,7 @@
 import type { Sql } from "@/src/device/db/contract";
-import { readBlocks } from "./blocks";
-import { prepareEntry } from "./entries";
-import { readEntry } from "./entry-reads";
+import { readBlocks } from "./entries/blocks";
+import { readEntry } from "./entries/read";
+import { prepareEntry } from "./entries/write";
 
 const INDEXED_TOKENS = `
 	SELECT id, tokens FROM (

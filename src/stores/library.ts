@@ -3,7 +3,7 @@ import type { Db } from "@/src/device/db/contract";
 import type { Files } from "@/src/device/files/contract";
 import { NotEnoughStorage } from "@/src/device/files/errors";
 import type { ChangeFeed } from "./changes";
-import type { MediaStore } from "./media";
+import type { MediaStore } from "./media/files";
 
 export const DATABASE_FOLDER = "database";
 const RESERVED_BYTES = 50 * 1024 * 1024;

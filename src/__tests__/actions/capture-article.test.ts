@@ -1,11 +1,11 @@
-import { fetchArticle, findCaptured, saveLink } from "@/src/actions/capture-article";
+import { fetchArticle, findCaptured, saveLink } from "@/src/actions/capture/article";
 import {
 	countEntries,
 	deleteEntry,
 	getEntry,
 	renameEntry,
 	reviseEntry,
-} from "@/src/actions/entries";
+} from "@/src/actions/entries/entries";
 import { plainText } from "@/src/markdown/plain-text";
 import { openTestLibrary } from "../support/library";
 import { responseOf, standInWeb, TIDE_PAGE } from "../support/web-page";

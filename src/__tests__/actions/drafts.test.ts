@@ -1,6 +1,7 @@
-import { fetchArticle, ownWriting, saveLink } from "@/src/actions/capture-article";
-import { getDraft, keepDraft, listDrafts } from "@/src/actions/drafts";
-import { editBody } from "@/src/actions/edit-body";
+import { fetchArticle, ownWriting, saveLink } from "@/src/actions/capture/article";
+import { savePaste } from "@/src/actions/capture/paste";
+import { getDraft, keepDraft, listDrafts } from "@/src/actions/entries/drafts";
+import { editBody } from "@/src/actions/entries/edit-body";
 import {
 	createEntry,
 	deleteEntry,
@@ -8,8 +9,7 @@ import {
 	renameEntry,
 	reviseEntry,
 	setTags,
-} from "@/src/actions/entries";
-import { savePaste } from "@/src/actions/paste";
+} from "@/src/actions/entries/entries";
 import type { Library } from "@/src/stores/library";
 import { openTestLibrary } from "../support/library";
 import { responseOf, standInWeb } from "../support/web-page";

@@ -1,11 +1,4 @@
 import {
-	addBlock,
-	getBlocks,
-	moveBlock,
-	removeBlock,
-	saveRecognisedText,
-} from "@/src/actions/blocks";
-import {
 	BLANK_ENTRY,
 	countEntries,
 	createEntry,
@@ -17,15 +10,22 @@ import {
 	setPinned,
 	setTags,
 	wasSavedRecently,
-} from "@/src/actions/entries";
-import { searchLibrary } from "@/src/actions/search";
-import { getSettings, updateSettings } from "@/src/actions/settings";
-import { finishInterruptedWork, tidyLibrary } from "@/src/actions/tidy";
+} from "@/src/actions/entries/entries";
+import { searchLibrary } from "@/src/actions/entries/search";
+import { finishInterruptedWork, tidyLibrary } from "@/src/actions/library/maintenance";
+import { getSettings, updateSettings } from "@/src/actions/library/settings";
+import {
+	addBlock,
+	getBlocks,
+	moveBlock,
+	removeBlock,
+	saveRecognisedText,
+} from "@/src/actions/notebook/blocks";
 import { bytesSource } from "@/src/device/files/bytes";
-import { insertWholeEntry } from "@/src/stores/entries";
+import { insertWholeEntry } from "@/src/stores/entries/write";
 import { indexAgreesWithEntries } from "@/src/stores/index-check";
 import type { Library } from "@/src/stores/library";
-import { migrate, NewerLibraryError } from "@/src/stores/migrations";
+import { migrate, NewerLibraryError } from "@/src/stores/schema/migrations";
 import { openTestLibrary } from "../support/library";
 
 let library: Library;

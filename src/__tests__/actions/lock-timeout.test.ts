@@ -1,4 +1,4 @@
-import { mustLockAfter, watchAbsences } from "@/src/actions/lock-timeout";
+import { mustLockAfter, watchAbsences } from "@/src/actions/lock/timeout";
 import { appPresence } from "@/src/device/app-state";
 import { whilePrompting } from "@/src/device/app-state/prompts";
 import { controlAppState } from "../support/presence";

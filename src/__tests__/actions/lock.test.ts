@@ -1,6 +1,6 @@
 import { SecurityLevel, sensor } from "expo-local-authentication";
-import { createLockGuard, type LockGuard } from "@/src/actions/lock";
-import { getSettings, updateSettings } from "@/src/actions/settings";
+import { getSettings, updateSettings } from "@/src/actions/library/settings";
+import { createLockGuard, type LockGuard } from "@/src/actions/lock/lock";
 import { biometrics } from "@/src/device/biometrics";
 import type { Library } from "@/src/stores/library";
 import { openTestLibrary } from "../support/library";

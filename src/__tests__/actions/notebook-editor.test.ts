@@ -1,7 +1,7 @@
-import { getBlocks } from "@/src/actions/blocks";
-import { countEntries, deleteEntry, getEntry, setTags } from "@/src/actions/entries";
-import { addLocationBlock, addTextBlock } from "@/src/actions/notebook";
-import { createNotebookEditor, type NotebookEditor, UNTITLED } from "@/src/actions/notebook-editor";
+import { countEntries, deleteEntry, getEntry, setTags } from "@/src/actions/entries/entries";
+import { getBlocks } from "@/src/actions/notebook/blocks";
+import { createNotebookEditor, type NotebookEditor, UNTITLED } from "@/src/actions/notebook/editor";
+import { addLocationBlock, addTextBlock } from "@/src/actions/notebook/notebook";
 import type { Library } from "@/src/stores/library";
 import { openTestLibrary } from "../support/library";
 import { until } from "../support/notebook";

@@ -1,8 +1,8 @@
 import { engine } from "expo-speech";
 import fc from "fast-check";
 import { Platform } from "react-native";
-import { createNarrator, type Narration } from "@/src/actions/read-aloud";
-import { listVoices, voiceFor } from "@/src/actions/voices";
+import { createNarrator, type Narration } from "@/src/actions/listen/read-aloud";
+import { listVoices, voiceFor } from "@/src/actions/listen/voices";
 import { speech } from "@/src/device/speech";
 
 const texts = () => engine.asked.map(({ text }) => text);

@@ -1,10 +1,10 @@
-import { getBlocks } from "@/src/actions/blocks";
-import { getEntry } from "@/src/actions/entries";
-import { addFileBlock } from "@/src/actions/notebook-files";
-import { createPagePreviews } from "@/src/actions/notebook-pdf";
-import { recogniseBlock, recognisePicture } from "@/src/actions/recognise";
-import { searchLibrary } from "@/src/actions/search";
-import { consumeFile } from "@/src/actions/temporary-files";
+import { getEntry } from "@/src/actions/entries/entries";
+import { searchLibrary } from "@/src/actions/entries/search";
+import { recogniseBlock, recognisePicture } from "@/src/actions/media/recognise";
+import { consumeFile } from "@/src/actions/media/temporary-files";
+import { getBlocks } from "@/src/actions/notebook/blocks";
+import { addFileBlock } from "@/src/actions/notebook/files";
+import { createPagePreviews } from "@/src/actions/notebook/pdf";
 import { mediaDevices as devices } from "@/src/device/media";
 import { recogniser as androidRecogniser } from "@/src/device/recogniser/index.android";
 import type { Library } from "@/src/stores/library";

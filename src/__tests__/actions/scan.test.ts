@@ -1,6 +1,6 @@
-import { getBlocks } from "@/src/actions/blocks";
-import { countEntries, getEntry } from "@/src/actions/entries";
-import { addScanToNotebook, saveScan } from "@/src/actions/scan";
+import { addScanToNotebook, saveScan } from "@/src/actions/capture/scan";
+import { countEntries, getEntry } from "@/src/actions/entries/entries";
+import { getBlocks } from "@/src/actions/notebook/blocks";
 import { plainText } from "@/src/markdown/plain-text";
 import { openTestLibrary } from "../support/library";
 

@@ -1,6 +1,6 @@
 import { act, renderHook, waitFor } from "@testing-library/react-native";
 import { usePagedRows } from "@/hooks/use-paged-rows";
-import { createEntry } from "@/src/actions/entries";
+import { createEntry } from "@/src/actions/entries/entries";
 import type { Library } from "@/src/stores/library";
 import { openTestLibrary } from "../support/library";
 

@@ -1,6 +1,6 @@
 import { pasteboard } from "expo-clipboard";
 import { Platform } from "react-native";
-import { copyParcel } from "@/src/actions/copy";
+import { copyParcel } from "@/src/actions/copy-and-share/copy";
 import { clipboard } from "@/src/device/clipboard";
 import { scratch } from "@/src/device/scratch";
 

@@ -3,7 +3,7 @@ import { readDocument, splitBlocks } from "@/src/markdown/blocks";
 import { definitionsUsedBy, sectionOf, tableTexts } from "@/src/markdown/excerpts";
 import { parser } from "@/src/markdown/parser";
 import { readOpening, readWhole } from "@/src/markdown/reading";
-import { finish } from "@/src/markdown/steps";
+import { finish } from "@/src/utils/steps";
 
 const PREFIXES = [
 	"",

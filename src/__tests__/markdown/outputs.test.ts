@@ -5,7 +5,7 @@ import { splitBlocks } from "@/src/markdown/blocks";
 import { codeFileName } from "@/src/markdown/outputs/code-file-name";
 import { offerOf } from "@/src/markdown/outputs/offers";
 import { toCsv, toTsv } from "@/src/markdown/outputs/spreadsheet";
-import { finish } from "@/src/markdown/steps";
+import { finish } from "@/src/utils/steps";
 
 /** What the first block of a kind gives, by the label of each choice. */
 function outputs(markdown: string, kind: string) {

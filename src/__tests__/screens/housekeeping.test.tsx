@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import * as tidy from "@/src/actions/tidy";
+import * as tidy from "@/src/actions/library/maintenance";
 import { eventually, fill, launch, seen, settle } from "../support/app";
 import { freshPhoneStorage } from "../support/phone";
 

@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { audio } from "expo-audio";
 import { disk } from "expo-file-system";
-import { getBlocks } from "@/src/actions/blocks";
-import { createLockGuard } from "@/src/actions/lock";
-import { addTextBlock } from "@/src/actions/notebook";
-import { addFileBlock } from "@/src/actions/notebook-files";
-import { updateSettings } from "@/src/actions/settings";
-import { consumeFile } from "@/src/actions/temporary-files";
+import { updateSettings } from "@/src/actions/library/settings";
+import { createLockGuard } from "@/src/actions/lock/lock";
+import { consumeFile } from "@/src/actions/media/temporary-files";
+import { getBlocks } from "@/src/actions/notebook/blocks";
+import { addFileBlock } from "@/src/actions/notebook/files";
+import { addTextBlock } from "@/src/actions/notebook/notebook";
 import { appPresence } from "@/src/device/app-state";
 import { biometrics } from "@/src/device/biometrics";
 import { mediaDevices } from "@/src/device/media";

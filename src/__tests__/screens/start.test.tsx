@@ -1,4 +1,4 @@
-import { createEntry } from "@/src/actions/entries";
+import { createEntry } from "@/src/actions/entries/entries";
 import { eventually, launch, seen, settle, tap } from "../support/app";
 import { openTestLibrary } from "../support/library";
 import { freshPhoneStorage } from "../support/phone";

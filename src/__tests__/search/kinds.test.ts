@@ -1,5 +1,5 @@
-import { createEntry } from "@/src/actions/entries";
-import { searchLibrary } from "@/src/actions/search";
+import { createEntry } from "@/src/actions/entries/entries";
+import { searchLibrary } from "@/src/actions/entries/search";
 import { plainText } from "@/src/markdown/plain-text";
 import { findMatches } from "@/src/search/matches";
 import { openTestLibrary } from "../support/library";

@@ -1,8 +1,14 @@
 import fc from "fast-check";
-import { addBlock, getBlocks, updateBlock } from "@/src/actions/blocks";
-import { createEntry, deleteEntry, getEntry, reviseEntry, setTags } from "@/src/actions/entries";
-import { searchLibrary } from "@/src/actions/search";
-import { tidyLibrary } from "@/src/actions/tidy";
+import {
+	createEntry,
+	deleteEntry,
+	getEntry,
+	reviseEntry,
+	setTags,
+} from "@/src/actions/entries/entries";
+import { searchLibrary } from "@/src/actions/entries/search";
+import { tidyLibrary } from "@/src/actions/library/maintenance";
+import { addBlock, getBlocks, updateBlock } from "@/src/actions/notebook/blocks";
 import { plainText } from "@/src/markdown/plain-text";
 import { findMatches } from "@/src/search/matches";
 import { cutPieces } from "@/src/search/pieces";

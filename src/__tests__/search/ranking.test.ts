@@ -1,6 +1,6 @@
-import { addBlock } from "@/src/actions/blocks";
-import { createEntry, getEntry } from "@/src/actions/entries";
-import { searchLibrary } from "@/src/actions/search";
+import { createEntry, getEntry } from "@/src/actions/entries/entries";
+import { searchLibrary } from "@/src/actions/entries/search";
+import { addBlock } from "@/src/actions/notebook/blocks";
 import { findMatches } from "@/src/search/matches";
 import type { Library } from "@/src/stores/library";
 import { openTestLibrary } from "../support/library";

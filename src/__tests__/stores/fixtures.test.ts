@@ -1,11 +1,11 @@
 import { cpSync, readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { contentsOf } from "@/scripts/sample-library";
-import { importArchive } from "@/src/actions/archive-import";
-import { renameEntry } from "@/src/actions/entries";
-import { searchLibrary } from "@/src/actions/search";
-import { getSettings } from "@/src/actions/settings";
-import { tidyLibrary } from "@/src/actions/tidy";
+import { importArchive } from "@/src/actions/archive/import";
+import { renameEntry } from "@/src/actions/entries/entries";
+import { searchLibrary } from "@/src/actions/entries/search";
+import { tidyLibrary } from "@/src/actions/library/maintenance";
+import { getSettings } from "@/src/actions/library/settings";
 import { nodeStorage } from "@/src/device/storage/node";
 import { indexAgreesWithEntries } from "@/src/stores/index-check";
 import { temporaryFolder } from "../support/folders";

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { sampleBytes } from "@/scripts/sample-library";
 import { cipher } from "@/src/device/cipher";
 import { bytesSource, collectBytes, joinBytes } from "@/src/device/files/bytes";
-import { CHUNK_BYTES, copyBytes, openSealed, writeSealed } from "@/src/stores/sealed-stream";
+import { CHUNK_BYTES, copyBytes, openSealed, writeSealed } from "@/src/stores/media/sealed-stream";
 
 const SEALED_CHUNK = CHUNK_BYTES + 28;
 const PLAIN = sampleBytes(1, 3 * CHUNK_BYTES + 40);

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { disk } from "expo-file-system";
-import { createEntry } from "@/src/actions/entries";
+import { createEntry } from "@/src/actions/entries/entries";
 import { openTestLibrary } from "./library";
 import { freshPhoneStorage } from "./phone";
 

@@ -1,14 +1,14 @@
 import { fromHex, toHex } from "@exodus/bytes/hex.js";
 import { utf8fromString, utf8toString } from "@exodus/bytes/utf8.js";
 import { requireLibrary } from "@/scripts/require-library";
-import { eraseEverything, startFresh } from "@/src/actions/erase";
-import { openLibrary } from "@/src/actions/open-library";
+import { eraseEverything, startFresh } from "@/src/actions/library/erase";
+import { openLibrary } from "@/src/actions/library/open";
 import type { Db } from "@/src/device/db/contract";
 import { openDb } from "@/src/device/db/open";
 import { bytesSource, collectBytes, sameBytes, withSource } from "@/src/device/files/bytes";
 import type { ByteSink, ByteSource } from "@/src/device/files/contract";
 import type { Storage } from "@/src/device/storage/contract";
-import { CHUNK_BYTES } from "@/src/stores/sealed-stream";
+import { CHUNK_BYTES } from "@/src/stores/media/sealed-stream";
 
 /** A check returns what it saw, so that the same one runs in Jest and inside a browser. */
 interface Check {

@@ -1,4 +1,4 @@
-import { finish, type Steps } from "@/src/markdown/steps";
+import { finish, type Steps } from "@/src/utils/steps";
 import { simplify } from "../html/simplify";
 import { createTag, parseHtml, parseInSteps, type Tag, wordsOf } from "../html/tree";
 import { writeMarkdown } from "../html/writer";

@@ -1,7 +1,7 @@
 import { decodeHTML, decodeHTMLAttribute } from "entities/decode";
 import { Parser } from "htmlparser2";
-import { finish, type Steps } from "@/src/markdown/steps";
 import { OwnerError } from "@/src/utils/errors";
+import { finish, type Steps } from "@/src/utils/steps";
 
 export interface Tag {
 	name: string;

@@ -1,4 +1,4 @@
-import type { Steps } from "@/src/markdown/steps";
+import type { Steps } from "@/src/utils/steps";
 import { dotBulletsToLists, longDashesToRules } from "./rules/bullets";
 import { dropDeadCitations, dropOrnaments, unwrapNames } from "./rules/citations";
 import { dropCautions, fenceCodeWidgets } from "./rules/code-widgets";

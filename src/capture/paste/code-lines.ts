@@ -1,4 +1,4 @@
-import type { Steps } from "@/src/markdown/steps";
+import type { Steps } from "@/src/utils/steps";
 import { mapInSteps } from "./pacing";
 
 /** `open` and `close` are the lines of a fence; `code` is what it holds, or an indented block. */

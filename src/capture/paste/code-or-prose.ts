@@ -1,4 +1,4 @@
-import type { Steps } from "@/src/markdown/steps";
+import type { Steps } from "@/src/utils/steps";
 import { isBlank, nearestFilled } from "./code-lines";
 import { isPause } from "./pacing";
 

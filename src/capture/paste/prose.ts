@@ -1,5 +1,5 @@
-import type { Steps } from "@/src/markdown/steps";
 import type { TextRange } from "@/src/types/text-range";
+import type { Steps } from "@/src/utils/steps";
 import { isBlank, pageOf } from "./code-lines";
 import { isPause, mapInSteps } from "./pacing";
 

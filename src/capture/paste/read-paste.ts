@@ -1,6 +1,6 @@
-import type { Steps } from "@/src/markdown/steps";
 import { MAX_BODY_BYTES } from "@/src/types/entry";
 import { cutBetweenCharacters } from "@/src/utils/characters";
+import type { Steps } from "@/src/utils/steps";
 import { titleOf } from "../title";
 import { cleanUp } from "./clean-up";
 import { richerMarkdown } from "./rich-text";

@@ -1,4 +1,4 @@
-import type { Steps } from "@/src/markdown/steps";
+import type { Steps } from "@/src/utils/steps";
 import { isBlank, nearestFilled, type Page } from "./code-lines";
 import { isMarkdown, looksLikeCode } from "./code-or-prose";
 import { isPause } from "./pacing";

@@ -1,6 +1,6 @@
 import { onceEach } from "@/src/utils/once-each";
+import type { Steps } from "@/src/utils/steps";
 import { type MarkdownDocument, type ReaderBlock, readDocument } from "../blocks";
-import type { Steps } from "../steps";
 import type { Choice, Offer, Output } from "./output";
 import { readerOffer } from "./reader-offers";
 

@@ -1,5 +1,5 @@
 import type { Block } from "@/src/types/block";
-import type { Steps } from "../steps";
+import type { Steps } from "@/src/utils/steps";
 
 /** What a tap asks for. Some of these take a device and some time to make. */
 export type Output =

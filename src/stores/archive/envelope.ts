@@ -4,7 +4,7 @@ import { joinBytes, sameBytes, sliceOf } from "@/src/device/files/bytes";
 import type { ByteSink, ByteSource, Fill } from "@/src/device/files/contract";
 import type { Storage } from "@/src/device/storage/contract";
 import { OwnerError } from "@/src/utils/errors";
-import { openSealed, type StreamKey, writeSealed } from "../sealed-stream";
+import { openSealed, type StreamKey, writeSealed } from "../media/sealed-stream";
 import { archiveDamaged } from "./errors";
 import { KEY_SLOT_BYTES, makeKeySlot, openKeySlot } from "./key-slot";
 

@@ -1,10 +1,10 @@
 import { toHex } from "@exodus/bytes/hex.js";
 import { utf8fromString } from "@exodus/bytes/utf8.js";
 import type { Block } from "@/src/types/block";
-import { readBlock, readBlocks } from "../blocks";
-import { readEntry } from "../entry-reads";
+import { readBlock, readBlocks } from "../entries/blocks";
+import { readEntry } from "../entries/read";
 import type { Library } from "../library";
-import { mediaPath } from "../media";
+import { mediaPath } from "../media/files";
 import type { ArchivedBlock, ArchiveRecord } from "./record-schema";
 
 /** Where an archived entry goes. An unchanged one is already there, under these ids. */

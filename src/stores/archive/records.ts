@@ -1,7 +1,7 @@
 import { utf8fromString, utf8toString } from "@exodus/bytes/utf8.js";
 import { NOWHERE, sliceOf } from "@/src/device/files/bytes";
 import type { ByteSink, ByteSource } from "@/src/device/files/contract";
-import { copyBytes } from "../sealed-stream";
+import { copyBytes } from "../media/sealed-stream";
 import { archiveDamaged } from "./errors";
 import type { ArchiveRecord } from "./record-schema";
 

@@ -4,8 +4,8 @@ import type { Block } from "@/src/types/block";
 import type { Entry } from "@/src/types/entry";
 import type { Job } from "@/src/types/job";
 import { stopIfCancelled } from "@/src/utils/errors";
-import { readBlocks } from "../blocks";
-import { readEntry, readEntryIds } from "../entry-reads";
+import { readBlocks } from "../entries/blocks";
+import { readEntry, readEntryIds } from "../entries/read";
 import type { Library } from "../library";
 
 /* Reads that get what they can out of a library that may be damaged in places. */

@@ -1,6 +1,6 @@
 import { draftOf, routeOf } from "@/src/capture/paste/read-paste";
 import { titleOf } from "@/src/capture/title";
-import { finish } from "@/src/markdown/steps";
+import { finish } from "@/src/utils/steps";
 import cases from "./clipboards.json";
 import { fence, fencesOf, tablesOf } from "./support";
 

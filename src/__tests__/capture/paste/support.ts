@@ -1,6 +1,6 @@
 import MarkdownIt from "markdown-it";
 import { cleanUp } from "@/src/capture/paste/clean-up";
-import { finish } from "@/src/markdown/steps";
+import { finish } from "@/src/utils/steps";
 
 const parser = new MarkdownIt();
 

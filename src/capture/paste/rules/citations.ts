@@ -1,4 +1,4 @@
-import type { Steps } from "@/src/markdown/steps";
+import type { Steps } from "@/src/utils/steps";
 import { replaceInProse } from "../prose";
 
 /** Markers that mean nothing outside the chat that made them. Some arrive with brackets escaped. */

@@ -1,4 +1,4 @@
-import type { Steps } from "@/src/markdown/steps";
+import type { Steps } from "@/src/utils/steps";
 import { fenceOn, isBlank, nearestFilled, type Page, pageOf } from "../code-lines";
 import { codeLength, looksLikeCode, readsAsProse } from "../code-or-prose";
 import { isPause, mapInSteps } from "../pacing";

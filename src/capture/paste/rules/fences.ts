@@ -1,4 +1,4 @@
-import type { Steps } from "@/src/markdown/steps";
+import type { Steps } from "@/src/utils/steps";
 import { type Fence, fenceOn, isBlank, matchesFence, pageOf } from "../code-lines";
 import { isMarkdown } from "../code-or-prose";
 import { isPause, mapInSteps } from "../pacing";

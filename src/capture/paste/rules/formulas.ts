@@ -1,4 +1,4 @@
-import type { Steps } from "@/src/markdown/steps";
+import type { Steps } from "@/src/utils/steps";
 import { replaceInProse } from "../prose";
 
 // Each pattern first steps over formulas that are already between dollars.

@@ -1,4 +1,4 @@
-import type { Steps } from "@/src/markdown/steps";
+import type { Steps } from "@/src/utils/steps";
 import { replaceInProse } from "../prose";
 
 // Joiners and direction marks carry meaning, and so does the zero-width space that parts the

@@ -1,4 +1,4 @@
-import type { Steps } from "@/src/markdown/steps";
+import type { Steps } from "@/src/utils/steps";
 import { looksLikeCode } from "../code-or-prose";
 import { isPause, mapInSteps } from "../pacing";
 import { mapParagraphs, replaceInProse } from "../prose";

@@ -1,4 +1,4 @@
-import type { Steps } from "@/src/markdown/steps";
+import type { Steps } from "@/src/utils/steps";
 import { replaceInProse } from "../prose";
 import { cellsOf, isSeparator, leadOf } from "../table-rows";
 

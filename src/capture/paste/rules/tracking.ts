@@ -1,4 +1,4 @@
-import type { Steps } from "@/src/markdown/steps";
+import type { Steps } from "@/src/utils/steps";
 import { stripTracking } from "../../links";
 import { ADDRESS_RUN, addressIn } from "../addresses";
 import { replaceInProse } from "../prose";

@@ -1,4 +1,4 @@
-import type { Steps } from "@/src/markdown/steps";
+import type { Steps } from "@/src/utils/steps";
 import { mapInSteps } from "../pacing";
 import { mapAroundCode, mapParagraphs } from "../prose";
 import { escapePipes, isSeparator, leadOf } from "../table-rows";

@@ -1,0 +1,145 @@
+import { createDecipheriv } from "node:crypto";
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+import { seededRandom } from "@/bench/seeded";
+import { fetchArticle, saveLink } from "@/src/actions/capture/article";
+import {
+	createEntry,
+	deleteEntry,
+	renameEntry,
+	reviseEntry,
+	setTags,
+} from "@/src/actions/entries/entries";
+import { searchLibrary } from "@/src/actions/entries/search";
+import { tidyLibrary } from "@/src/actions/library/maintenance";
+import { addTextBlock } from "@/src/actions/notebook/notebook";
+import { DATABASE_FILE } from "@/src/device/db/contract";
+import { nodeStorage } from "@/src/device/storage/node";
+import { DATABASE_FOLDER } from "@/src/stores/library";
+import { hasLeftovers, LEFT_IN } from "@/src/stores/search-index";
+import { temporaryFolder } from "../support/folders";
+import { openTestLibrary } from "../support/library";
+import { responseOf, standInWeb, TIDE_PAGE } from "../support/web-page";
+
+const PAGE = 4096;
+const RESERVED = 80;
+const LOG_HEADER = 32;
+const FRAME_HEADER = 24;
+
+/** Every page of the database and its log, free ones too, as someone with the key reads them. */
+function decryptAll(path, key) {
+	const pages = [];
+	const database = readFileSync(path);
+	const log = readFileSync(`${path}-wal`);
+	for (let at = 0; at < database.length; at += PAGE) pages.push(database.subarray(at, at + PAGE));
+	for (let at = LOG_HEADER + FRAME_HEADER; at < log.length; at += FRAME_HEADER + PAGE) {
+		pages.push(log.subarray(at, at + PAGE));
+	}
+	const decrypt = (page) =>
+		createDecipheriv("aes-256-cbc", key, page.subarray(-RESERVED, 16 - RESERVED))
+			.setAutoPadding(false)
+			.update(page.subarray(0, -RESERVED));
+	return Buffer.concat(pages.map(decrypt));
+}
+
+test.each([0, 1, 150])(
+	"deleted and edited-away words are in no page after the idle clean-up, among %i entries",
+	async (others) => {
+		const folder = temporaryFolder();
+		const storage = nodeStorage(folder);
+		const library = await openTestLibrary(storage);
+		const key = await storage.keyStore.read();
+		const save = (title, bodyMd, tags = []) =>
+			createEntry(library, { kind: "answer", title, bodyMd, tags });
+		// The index stores only the part of a word that differs from the one before, so look for endings.
+		const left = () => {
+			const pages = decryptAll(join(folder, DATABASE_FOLDER, DATABASE_FILE), key);
+			return ["ebrafinch", "uokkabane", "ylographs", "ttriumfog"].filter((end) =>
+				pages.includes(end),
+			);
+		};
+		const deleted = await save("Zebrafinch", `${"Some words.\n\n".repeat(4000)}quokkabane`, [
+			"xylographs",
+		]);
+		const edited = await save("Edited", "yttriumfog");
+		for (let n = 0; n < others; n++) await save(`Other ${n}`, `kept ${n * 7919} words`);
+		await reviseEntry(library, edited, () => ({ bodyMd: "yttriumfog kept" }));
+		await tidyLibrary(library);
+		expect(left()).toHaveLength(4);
+
+		// The index is one segment now, which a merge could take for finished.
+		await deleteEntry(library, deleted);
+		await tidyLibrary(library);
+		expect(left()).toEqual(["ttriumfog"]);
+
+		await reviseEntry(library, edited, () => ({ bodyMd: "kept" }));
+		await tidyLibrary(library);
+		expect(left()).toEqual([]);
+		expect((await searchLibrary(library, { query: "kept", limit: 200 })).items).toHaveLength(
+			others + 1,
+		);
+		await library.close();
+	},
+);
+
+test("a deleted entry leaves no copy on a page that it was moved from", async () => {
+	const folder = temporaryFolder();
+	const storage = nodeStorage(folder);
+	const library = await openTestLibrary(storage);
+	const random = seededRandom(1);
+	const ids = [];
+	for (let n = 0; n < 200; n++) {
+		const bodyMd = "Some words and quokkabane here.\n\n".repeat(1 + random() ** 2 * 15);
+		const isKept = n % 3 === 0;
+		const id = await createEntry(library, {
+			kind: "answer",
+			title: "Note",
+			bodyMd: isKept ? bodyMd.replaceAll("quokkabane", "ferns") : bodyMd,
+		});
+		if (!isKept) ids.splice(random() * ids.length, 0, id);
+	}
+	for (const id of ids) await deleteEntry(library, id);
+	const path = join(folder, DATABASE_FOLDER, DATABASE_FILE);
+	const key = await storage.keyStore.read();
+	const isLeft = () => decryptAll(path, key).includes("uokkabane");
+
+	// The rewrite waits for a time when it may take long, and for room on the disk.
+	await tidyLibrary(library, undefined, 0);
+	await tidyLibrary({ ...library, files: { ...library.files, freeBytes: async () => 1e6 } });
+	expect(isLeft()).toBe(true);
+	await tidyLibrary(library);
+	expect(isLeft()).toBe(false);
+	await library.close();
+});
+
+test("the whole index is merged only for a change that removes text", async () => {
+	const library = await openTestLibrary();
+	const needsMerge = () => hasLeftovers(library.db, LEFT_IN.index);
+	const id = await saveLink(library, "https://www.coast.example/tides/", "For the walk");
+	await fetchArticle(
+		library,
+		standInWeb(() => responseOf(TIDE_PAGE)),
+		id,
+	);
+	// A part of another word, which is still removed with the tag.
+	await setTags(library, id, ["arbour"]);
+	await addTextBlock(
+		library,
+		await createEntry(library, { kind: "notebook", title: "Walk" }),
+		"Boots",
+	);
+	expect(await needsMerge()).toBe(false);
+	expect((await searchLibrary(library, { query: "moon arbour" })).items).toHaveLength(1);
+
+	for (const remove of [
+		() => setTags(library, id, []),
+		() => renameEntry(library, id, "Tides"),
+		() => reviseEntry(library, id, () => ({ remark: null })),
+		() => reviseEntry(library, id, ({ bodyMd }) => ({ bodyMd: bodyMd.replace("moon", "") })),
+	]) {
+		await remove();
+		expect(await needsMerge()).toBe(true);
+		await tidyLibrary(library);
+	}
+	await library.close();
+});

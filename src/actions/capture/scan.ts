@@ -1,0 +1,35 @@
+import { textToMarkdown } from "@/src/capture/html/escape";
+import { titleOf } from "@/src/capture/title";
+import type { Library } from "@/src/stores/library";
+import { createEntry, deleteEntry } from "../entries/entries";
+import { addTextBlock } from "../notebook/notebook";
+
+// Scanned text is plain, so its stars, hashes and dollars are escaped and read as they were seen.
+
+export function saveScan(library: Library, text: string): Promise<string> {
+	const bodyMd = textToMarkdown(text);
+	return createEntry(library, {
+		kind: "answer",
+		title: titleOf(bodyMd),
+		bodyMd,
+		sourceLabel: "Scanned text",
+	});
+}
+
+/** Returns the notebook's id. Without one, it starts a notebook named after the text. */
+export async function addScanToNotebook(
+	library: Library,
+	text: string,
+	notebookId: string | null,
+): Promise<string> {
+	const markdown = textToMarkdown(text);
+	const id =
+		notebookId ?? (await createEntry(library, { kind: "notebook", title: titleOf(markdown) }));
+	try {
+		await addTextBlock(library, id, markdown);
+	} catch (error) {
+		if (notebookId === null) await deleteEntry(library, id);
+		throw error;
+	}
+	return id;
+}

@@ -1,0 +1,72 @@
+import type { Sql } from "@/src/device/db/contract";
+import type { Block } from "@/src/types/block";
+import { noteDeletedWords } from "../search-index";
+import { insertRow, updateRow } from "../sql";
+import { storable } from "./storable";
+
+const COLUMNS = `id, entryId, "order", type, text, filePath, fileName, mimeType, sizeBytes, width, height,
+	pageCount, lat, lng, placeLabel, durationMs, ocrText, createdAt`;
+
+/** A removed block keeps its place, so `order` may have gaps. */
+export function readBlocks(sql: Sql, entryId: string): Promise<Block[]> {
+	return sql.all(
+		`SELECT ${COLUMNS} FROM blocks WHERE entryId = ? AND removedAt IS NULL ORDER BY "order"`,
+		[entryId],
+	);
+}
+
+export async function readBlock(sql: Sql, id: string): Promise<Block | null> {
+	const [block] = await sql.all<Block>(`SELECT ${COLUMNS} FROM blocks WHERE id = ?`, [id]);
+	return block ?? null;
+}
+
+export function insertBlock(sql: Sql, block: Block): Promise<void> {
+	return insertRow(sql, "blocks", { ...storable(block) });
+}
+
+export function writeBlock(sql: Sql, block: Block): Promise<void> {
+	return updateRow(sql, "blocks", { ...storable(block) });
+}
+
+export async function nextOrder(sql: Sql, entryId: string): Promise<number> {
+	const [last] = await sql.all<Pick<Block, "order">>(
+		`SELECT "order" FROM blocks WHERE entryId = ? ORDER BY "order" DESC LIMIT 1`,
+		[entryId],
+	);
+	return last ? last.order + 1 : 0;
+}
+
+/** Gives `block` another's order, and shifts those between the two. */
+export function shiftBlock(sql: Sql, block: Block, order: number): Promise<void> {
+	const step = Math.sign(block.order - order);
+	return sql.run(
+		`UPDATE blocks SET "order" = iif(id = ?, ?, "order" + ?)
+		WHERE entryId = ? AND "order" BETWEEN ? AND ?`,
+		[
+			block.id,
+			order,
+			step,
+			block.entryId,
+			Math.min(block.order, order),
+			Math.max(block.order, order),
+		],
+	);
+}
+
+export function writeRemovedAt(sql: Sql, id: string, removedAt: string | null): Promise<void> {
+	return sql.run("UPDATE blocks SET removedAt = ? WHERE id = ?", [removedAt, id]);
+}
+
+/** Deletes removed blocks for good: all of them, or one if it is still removed since that time. */
+export async function purgeRemovedBlocks(
+	sql: Sql,
+	only?: { id: string; removedAt: string },
+): Promise<string[]> {
+	const rows = await sql.all<Pick<Block, "filePath">>(
+		`DELETE FROM blocks WHERE ${only ? "id = ? AND removedAt = ?" : "removedAt IS NOT NULL"}
+		RETURNING filePath`,
+		only ? [only.id, only.removedAt] : [],
+	);
+	if (rows.length > 0) await noteDeletedWords(sql);
+	return rows.flatMap(({ filePath }) => filePath ?? []);
+}

@@ -1,0 +1,31 @@
+import type { Db } from "@/src/device/db/contract";
+import { OwnerError } from "@/src/utils/errors";
+import { DRAFTS_TABLE } from "../entries/drafts";
+import { FORMAT_1 } from "./format-1";
+
+const IDLE_INDEXING = `
+-- Entries below this slot wait to be indexed by the current tokenizer.
+ALTER TABLE search_state ADD staleBelow INTEGER NOT NULL DEFAULT 0;
+-- Earlier deletions may have left words in the unused space of pages.
+UPDATE search_state SET holdsDeletedWords = 3 WHERE EXISTS (SELECT 1 FROM entries);
+INSERT INTO search_index (search_index, rank) VALUES ('usermerge', 2)`;
+
+/** Migration n takes a library to format n. A released migration is never edited. */
+const MIGRATIONS = [FORMAT_1, DRAFTS_TABLE, IDLE_INDEXING];
+
+export class NewerLibraryError extends OwnerError {
+	constructor() {
+		super("This library was saved by a newer version of the app. Update the app to open it.");
+	}
+}
+
+/** Brings the schema up to date. Each step commits together with its format number. */
+export async function migrate(db: Db): Promise<void> {
+	const [stored] = await db.all<{ user_version: number }>("PRAGMA user_version");
+	const format = stored?.user_version ?? 0;
+	if (format > MIGRATIONS.length) throw new NewerLibraryError();
+	for (const [index, script] of MIGRATIONS.entries()) {
+		if (index < format) continue;
+		await db.transaction((sql) => sql.exec(`${script}; PRAGMA user_version = ${index + 1}`));
+	}
+}
