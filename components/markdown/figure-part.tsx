@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/ui/text";
-import type { Figure } from "@/src/markdown/leaves";
+import type { Figure } from "@/src/markdown/elements";
 import { RADIUS, SIZE, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 import { CodePart } from "./code-part";

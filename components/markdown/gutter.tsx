@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import type { Container } from "@/src/markdown/leaves";
+import type { Container } from "@/src/markdown/elements";
 import { SPACE } from "@/theme/sizes";
 import { TYPE } from "@/theme/typography";
 import { themedStyles } from "@/theme/use-theme";

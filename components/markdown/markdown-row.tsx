@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { isProse } from "@/src/markdown/leaves";
+import { isProse } from "@/src/markdown/elements";
 import { isRightToLeft } from "@/src/markdown/measures";
 import type { Row } from "@/src/markdown/rows";
 import { SIZE, SPACE } from "@/theme/sizes";

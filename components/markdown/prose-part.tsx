@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Text } from "@/components/ui/text";
-import type { Leaf } from "@/src/markdown/leaves";
+import type { Leaf } from "@/src/markdown/elements";
 import type { TYPE } from "@/theme/typography";
 import { InlineMarkdown } from "./inline-markdown";
 import type { RowProps } from "./row-props";

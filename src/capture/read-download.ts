@@ -1,9 +1,9 @@
+import { titleOf } from "@/src/markdown/title";
+import { fence } from "@/src/markdown/write/code";
+import { textToMarkdown } from "@/src/markdown/write/escape";
 import type { Steps } from "@/src/utils/steps";
 import { decodePage } from "./article/decode";
 import { type Article, extractInSteps } from "./article/extract";
-import { fence } from "./html/code";
-import { textToMarkdown } from "./html/escape";
-import { titleOf } from "./title";
 
 /** Indentation or columns, which prose would collapse. */
 const LAID_OUT = /^[ \t]+\S|\S(\t| {3,})\S/m;

@@ -1,8 +1,8 @@
 import type { TextRange } from "@/src/types/text-range";
 import { finish, type Steps } from "@/src/utils/steps";
 import type { Definitions } from "./definitions";
+import { type Figure, isProse, type Leaf } from "./elements";
 import { splitAtFigures } from "./figures";
-import { type Figure, isProse, type Leaf } from "./leaves";
 import { readLeaves, WINDOW_SIZE } from "./windows";
 
 const LEAVES_PER_STEP = 200;

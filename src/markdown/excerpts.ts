@@ -2,8 +2,8 @@ import type { Token } from "markdown-it";
 import type { TextRange } from "@/src/types/text-range";
 import type { Excerpt, MarkdownDocument, ReaderBlock } from "./blocks";
 import type { Definitions } from "./definitions";
+import type { Leaf } from "./elements";
 import { inlineText, inlineTokens } from "./inline";
-import type { Leaf } from "./leaves";
 import { cellsOf, type Table } from "./tables";
 
 /** Each footnote, by label. The first of a label wins. */

@@ -1,7 +1,7 @@
 import type { Steps } from "@/src/utils/steps";
 import type { Definitions } from "./definitions";
+import { continued, type Figure, type Leaf } from "./elements";
 import { inlineEnv, inlineTokens, tokenText } from "./inline";
-import { continued, type Figure, type Leaf } from "./leaves";
 import { parser } from "./parser";
 
 const FIGURE_START = /!\[|\$\$|\\\[/;

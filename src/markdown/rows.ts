@@ -2,8 +2,8 @@ import type { Steps } from "@/src/utils/steps";
 import type { MarkdownDocument, ReaderBlock } from "./blocks";
 import { cutCode, cutProse, cutTable } from "./cuts";
 import type { Definitions } from "./definitions";
+import type { Leaf } from "./elements";
 import { inlineText } from "./inline";
-import type { Leaf } from "./leaves";
 import { cellsOf } from "./tables";
 
 const ROWS_PER_STEP = 200;

@@ -2,7 +2,7 @@ import type { Env, Token } from "markdown-it";
 import type { TextRange } from "@/src/types/text-range";
 import type { Steps } from "@/src/utils/steps";
 import { collectDefinitions, type Definitions, noDefinitions } from "./definitions";
-import { type Leaf, LeafReader } from "./leaves";
+import { type Leaf, LeafReader } from "./elements";
 import { parser } from "./parser";
 import { findStop, isLeafToken, type Stop } from "./resuming";
 

@@ -1,8 +1,8 @@
-import { textToMarkdown } from "@/src/capture/html/escape";
 import { stripTracking } from "@/src/capture/links";
 import { readDownload } from "@/src/capture/read-download";
 import type { WebPage } from "@/src/device/web-page/contract";
 import { hostOf } from "@/src/markdown/addresses";
+import { textToMarkdown } from "@/src/markdown/write/escape";
 import { addressAsTitle, cleanTitle } from "@/src/stores/entries/labels";
 import type { Library } from "@/src/stores/library";
 import type { Entry, EntrySummary } from "@/src/types/entry";

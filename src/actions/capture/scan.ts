@@ -1,5 +1,5 @@
-import { textToMarkdown } from "@/src/capture/html/escape";
-import { titleOf } from "@/src/capture/title";
+import { titleOf } from "@/src/markdown/title";
+import { textToMarkdown } from "@/src/markdown/write/escape";
 import type { Library } from "@/src/stores/library";
 import { createEntry, deleteEntry } from "../entries/entries";
 import { addTextBlock } from "../notebook/notebook";

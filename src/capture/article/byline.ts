@@ -9,7 +9,7 @@ import {
 	lineOf,
 	type Tag,
 } from "../html/tree";
-import { DATE } from "./furniture";
+import { DATE } from "./boilerplate";
 import type { Metadata } from "./metadata";
 
 const MAX_BYLINE_LENGTH = 200;

@@ -1,6 +1,6 @@
 import { isCaption } from "../html/images";
 import { findTag, HEADINGS, hasClass, lineOf, names, type Tag } from "../html/tree";
-import { Furniture } from "./furniture";
+import { Furniture } from "./boilerplate";
 import { EMPTY_LABEL, POINTER } from "./labels";
 import { type Part, paragraphsIn } from "./part";
 

@@ -1,12 +1,12 @@
 import { ancestorsOf, erase, type HtmlNode, hasClass, type Tag, wordsOf } from "../html/tree";
-import { Furniture } from "./furniture";
+import { Furniture } from "./boilerplate";
 import { findLead } from "./lead";
 import { findMainPart } from "./main-part";
+import { survey } from "./measure";
 import { isParagraph, type Part, partsAround, proseBetween, weigh } from "./part";
 import { cleanPosts } from "./post";
 import { prune } from "./prune";
 import { findMisnamedBody, findReplies, MIN_BODY_LENGTH, markTeasers } from "./shapes";
-import { survey } from "./survey";
 import { findPosts, postNodes, signed } from "./thread";
 import { trimEdges } from "./trim";
 

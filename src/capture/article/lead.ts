@@ -1,5 +1,5 @@
 import { createTag, findTag, hasClass, lineOf, type Tag, textOf } from "../html/tree";
-import { Furniture } from "./furniture";
+import { Furniture } from "./boilerplate";
 import { keyOf } from "./headline";
 import { contains, isSetAside, type Part } from "./part";
 

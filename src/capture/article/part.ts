@@ -1,5 +1,5 @@
 import type { Tag } from "../html/tree";
-import { Furniture, type FurnitureLevel } from "./furniture";
+import { Furniture, type FurnitureLevel } from "./boilerplate";
 
 /** A block of the page, weighed in characters. Its "own" text stands outside its child parts. */
 export interface Part {

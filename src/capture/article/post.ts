@@ -11,7 +11,7 @@ import {
 	type Tag,
 	wordsOf,
 } from "../html/tree";
-import { Furniture } from "./furniture";
+import { Furniture } from "./boilerplate";
 import { keyOf } from "./headline";
 import type { Part } from "./part";
 

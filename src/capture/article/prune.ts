@@ -1,6 +1,6 @@
 import { erase, lineOf } from "../html/tree";
+import { Furniture } from "./boilerplate";
 import { introduces, isAnnounced, isClutter, WHOLES } from "./clutter";
-import { Furniture } from "./furniture";
 import { heaviestIn, isSetAside, type Part } from "./part";
 
 const MIN_COPY_LENGTH = 2000;

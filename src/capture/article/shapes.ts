@@ -1,6 +1,6 @@
 import { findTag, HEADINGS, names, wordsOf } from "../html/tree";
+import { Furniture } from "./boilerplate";
 import { labelsIn } from "./byline";
-import { Furniture } from "./furniture";
 import {
 	contains,
 	isParagraph,

@@ -8,8 +8,8 @@ import {
 	type Tag,
 } from "../html/tree";
 import { findAuthor, isName, labelsIn } from "./byline";
+import { STAMP } from "./measure";
 import type { Part } from "./part";
-import { STAMP } from "./survey";
 
 interface Post {
 	body: Part;

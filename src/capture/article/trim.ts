@@ -1,6 +1,6 @@
 import { erase, findTag, HEADINGS, lineOf, names, type Tag } from "../html/tree";
+import { DATE } from "./boilerplate";
 import { isTypedByline } from "./byline";
-import { DATE } from "./furniture";
 import { keyOf } from "./headline";
 import { APPEAL, PICTURE_CREDIT } from "./labels";
 import { contains, LONG_LINE, type Part } from "./part";

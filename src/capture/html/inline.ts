@@ -1,6 +1,11 @@
+import { codeSpan } from "@/src/markdown/write/code";
+import {
+	escapeAddress,
+	escapeBrackets,
+	escapeInline,
+	withoutInvisibles,
+} from "@/src/markdown/write/escape";
 import { resolveAddress, stripTracking } from "../links";
-import { codeSpan } from "./code";
-import { escapeAddress, escapeBrackets, escapeInline, withoutInvisibles } from "./escape";
 import { BOLD, ITALIC, LINK, type Paragraph, STRUCK, type Style } from "./paragraph";
 import { attributeOf, lineOf, type Tag } from "./tree";
 

@@ -1,4 +1,9 @@
-import { escapeBrackets, escapeInline, MARKUP, withoutInvisibles } from "./escape";
+import {
+	escapeBrackets,
+	escapeInline,
+	MARKUP,
+	withoutInvisibles,
+} from "@/src/markdown/write/escape";
 import { singleSpaced } from "./tree";
 
 /** What encloses a stretch of text. Until the paragraph is finished, both ends are placeholders. */

@@ -1,4 +1,4 @@
-import { escapeLineStarts } from "./escape";
+import { escapeLineStarts } from "@/src/markdown/write/escape";
 import { findTag, findTags, HEADINGS, isTag, type Tag } from "./tree";
 
 /** Spans and padding apply to this many columns, so a table cannot grow far beyond its source. */

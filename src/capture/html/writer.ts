@@ -1,6 +1,6 @@
+import { fence } from "@/src/markdown/write/code";
+import { escapeLineStarts } from "@/src/markdown/write/escape";
 import { displayFormula, footnote, heading, list, quote } from "./blocks";
-import { fence } from "./code";
-import { escapeLineStarts } from "./escape";
 import { addCode, addImage, scriptDigits, styleOf, withoutLink } from "./inline";
 import { Paragraph, type Style } from "./paragraph";
 import { isDataTable, tableMarkdown } from "./tables";

@@ -1,5 +1,5 @@
+import { isBlank, nearestFilled } from "@/src/markdown/code-lines";
 import type { Steps } from "@/src/utils/steps";
-import { isBlank, nearestFilled } from "./code-lines";
 import { isPause } from "./pacing";
 
 /** Each test reads no further into a line than this. */

@@ -1,6 +1,6 @@
+import { isBlank, pageOf } from "@/src/markdown/code-lines";
 import type { TextRange } from "@/src/types/text-range";
 import type { Steps } from "@/src/utils/steps";
-import { isBlank, pageOf } from "./code-lines";
 import { isPause, mapInSteps } from "./pacing";
 
 /** Calls `visit` with each run of backticks. It makes no object for them, as a line may hold 100,000. */

@@ -1,5 +1,5 @@
+import { isBlank, nearestFilled, type Page } from "@/src/markdown/code-lines";
 import type { Steps } from "@/src/utils/steps";
-import { isBlank, nearestFilled, type Page } from "./code-lines";
 import { isMarkdown, looksLikeCode } from "./code-or-prose";
 import { isPause } from "./pacing";
 import { bannerOn, isCaution, isGluedBanner, runTogetherBanner, saysCopy } from "./widget-words";

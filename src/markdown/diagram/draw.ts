@@ -7,9 +7,9 @@ import { keepReadable } from "./contrast";
 import { startEngine } from "./engine";
 import { forPhones, lowerToBaseline, sinkBlendedLinks } from "./for-phones";
 import { configFor, type DiagramLook, turnedToFit } from "./look";
+import { mendSlips } from "./repair/mend";
+import { fromAscii } from "./repair/repair";
 import { MAX_DIAGRAM_LENGTH } from "./size";
-import { mendSlips } from "./slips/mend";
-import { fromAscii } from "./slips/repair";
 
 /** Native code takes the first name only. Android maps it to its own sans-serif. */
 const FONT = "Arial, Helvetica, sans-serif";

@@ -23,8 +23,8 @@ import { OwnerError } from "@/src/utils/errors";
 import type { Drawing } from "../drawing/drawing";
 import { parseSvg, readShapes } from "../drawing/read-svg";
 import { MACROS } from "./macros";
-import { mendTex } from "./mend";
 import { type Inks, recolour, strokeRules } from "./paint";
+import { mendTex } from "./repair";
 
 /** A formula's sizes are for text of this size. */
 const FONT_SIZE = 20;

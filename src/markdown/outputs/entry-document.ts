@@ -1,7 +1,7 @@
-import { textToMarkdown } from "@/src/capture/html/escape";
 import type { Block } from "@/src/types/block";
 import type { Entry } from "@/src/types/entry";
 import { parser } from "../parser";
+import { textToMarkdown } from "../write/escape";
 import { placeLines, voiceLine } from "./notebook-offers";
 
 function fileSection(noun: string, { fileName, ocrText }: Block): string {

@@ -1,7 +1,7 @@
-import { titleOf } from "@/src/capture/title";
 import type { Block } from "@/src/types/block";
 import { formatDate, formatDuration } from "@/src/utils/format";
 import { splitBlocks } from "../blocks";
+import { titleOf } from "../title";
 import { imageOffer, type Offer, type Output, offer, textOutput, toCopy, toShare } from "./output";
 import { pastableText } from "./pastable-text";
 

@@ -1,7 +1,7 @@
 import type { Definitions } from "../definitions";
+import type { Container, Leaf } from "../elements";
 import { tableTexts } from "../excerpts";
 import { inlineTokens, tokenText } from "../inline";
-import type { Container, Leaf } from "../leaves";
 
 function markerOf(container: Container, { footnoteNumbers }: Definitions): string {
 	switch (container.kind) {

@@ -1,9 +1,9 @@
-import { fence } from "@/src/capture/html/code";
 import { isEmbeddedImage } from "../addresses";
 import { contentOf, type Excerpt, type MarkdownDocument, type ReaderBlock } from "../blocks";
 import { definitionsUsedBy, sectionOf, tableTexts } from "../excerpts";
 import { inlineText } from "../inline";
 import type { Table } from "../tables";
+import { fence } from "../write/code";
 import { codeFileName } from "./code-file-name";
 import { outdented } from "./outdent";
 import {

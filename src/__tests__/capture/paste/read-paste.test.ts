@@ -1,5 +1,5 @@
 import { draftOf, routeOf } from "@/src/capture/paste/read-paste";
-import { titleOf } from "@/src/capture/title";
+import { titleOf } from "@/src/markdown/title";
 import { finish } from "@/src/utils/steps";
 import cases from "./clipboards.json";
 import { fence, fencesOf, tablesOf } from "./support";

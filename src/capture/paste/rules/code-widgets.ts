@@ -1,5 +1,5 @@
+import { fenceOn, isBlank, nearestFilled, type Page, pageOf } from "@/src/markdown/code-lines";
 import type { Steps } from "@/src/utils/steps";
-import { fenceOn, isBlank, nearestFilled, type Page, pageOf } from "../code-lines";
 import { codeLength, looksLikeCode, readsAsProse } from "../code-or-prose";
 import { isPause, mapInSteps } from "../pacing";
 import { findHeaders, type Header, stretchBelow } from "../widget-headers";

@@ -1,5 +1,5 @@
+import { type Fence, fenceOn, isBlank, matchesFence, pageOf } from "@/src/markdown/code-lines";
 import type { Steps } from "@/src/utils/steps";
-import { type Fence, fenceOn, isBlank, matchesFence, pageOf } from "../code-lines";
 import { isMarkdown } from "../code-or-prose";
 import { isPause, mapInSteps } from "../pacing";
 import { bannerOn, isGluedBanner } from "../widget-words";

@@ -1,11 +1,11 @@
-import { splitBlocks } from "@/src/markdown/blocks";
-import { inlineText } from "@/src/markdown/inline";
-import { plainText } from "@/src/markdown/plain-text";
 import { MAX_TITLE_LENGTH } from "@/src/types/entry";
 import { cutBetweenCharacters } from "@/src/utils/characters";
 import { oneLine } from "@/src/utils/one-line";
 import { finish } from "@/src/utils/steps";
-import { pageOf } from "./paste/code-lines";
+import { splitBlocks } from "./blocks";
+import { pageOf } from "./code-lines";
+import { inlineText } from "./inline";
+import { plainText } from "./plain-text";
 
 const OPENING_LENGTH = 60;
 /** How much is parsed in full. Beyond it, only a `#` heading is looked for. */

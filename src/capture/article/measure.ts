@@ -1,5 +1,5 @@
 import { BLOCKS, HEADINGS, names, type Tag } from "../html/tree";
-import { Furniture, furnitureJudge } from "./furniture";
+import { Furniture, furnitureJudge } from "./boilerplate";
 import { emptyPart, LONG_LINE, type Part } from "./part";
 
 interface Page {
