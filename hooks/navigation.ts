@@ -1,6 +1,7 @@
 import { router } from "expo-router";
+import { useState } from "react";
 import type { EntrySummary } from "@/src/types/entry";
-import { searchHandoff, tagFilter } from "./handoff";
+import { createSignal } from "@/src/utils/signal";
 
 /** A screen opened by a link or a reload has nothing behind it. */
 export function goBack(): void {
@@ -21,4 +22,17 @@ export function openEntry({ id, kind }: Pick<EntrySummary, "id" | "kind">, query
 export function listTagged(tag: string): void {
 	tagFilter.set(tag);
 	goToLibrary();
+}
+
+// The owner's words pass between screens in memory, because a browser writes routes to disk.
+
+export const searchHandoff = createSignal({ entryId: "", query: "" });
+
+/** The tag whose entries the library lists. */
+export const tagFilter = createSignal<string | null>(null);
+
+/** The search that led to this entry, or "" when it was opened another way. */
+export function useOpeningQuery(entryId: string): string {
+	const [handed] = useState(searchHandoff.get);
+	return handed.entryId === entryId ? handed.query : "";
 }

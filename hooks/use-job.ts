@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from "react";
 import { whileAwake } from "@/src/device/app-state/awake";
 import type { Job } from "@/src/types/job";
 import { Cancelled } from "@/src/utils/errors";
+import { createSignal } from "@/src/utils/signal";
 import { useAttempt } from "./use-attempt";
 
 export interface JobRunner {
@@ -45,3 +46,6 @@ export function useJob(fallback: string, onCancelled: () => void): JobRunner {
 
 	return { busy, stopping, share, error, run, cancel };
 }
+
+/** An import holds the database, which a PIN needs too, so the lock screen shows it until it ends. */
+export const runningImport = createSignal<JobRunner | null>(null);

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
+import { createQueue } from "@/src/utils/async";
 import { yieldToScreen } from "@/src/utils/pause";
-import { createQueue } from "@/src/utils/queue";
 
 type Outcome<Value> = { value: Value } | { error: unknown };
 

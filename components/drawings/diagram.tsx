@@ -8,7 +8,7 @@ import { slowValueHook } from "@/hooks/use-slow-value";
 import { isSlowToDraw } from "@/src/markdown/diagram/size";
 import { textsOf } from "@/src/markdown/drawing/drawing";
 import { diagramOf } from "@/src/markdown/drawing/on-demand";
-import { cutBetweenCharacters } from "@/src/utils/characters";
+import { cutBetweenCharacters } from "@/src/utils/text";
 import { RADIUS, SIZE, SPACE } from "@/theme/sizes";
 import { themedStyles, useTheme } from "@/theme/use-theme";
 import { DrawingView, paintableScale } from "./drawing-view";

@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { useReportUndrawn } from "@/hooks/use-undrawn";
-import { cutBetweenCharacters } from "@/src/utils/characters";
 import { messageFor } from "@/src/utils/errors";
+import { cutBetweenCharacters } from "@/src/utils/text";
 import { SPACE } from "@/theme/sizes";
 
 const MAX_SHOWN = 10_000;

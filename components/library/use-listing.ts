@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, useSyncExternalStore } from "react";
-import { tagFilter } from "@/hooks/handoff";
+import { tagFilter } from "@/hooks/navigation";
 import type { Listing } from "@/src/actions/entries/listing";
 import type { Chip } from "@/src/types/entry";
 

@@ -6,8 +6,8 @@ import { Glow } from "@/components/ui/glow";
 import { Progress } from "@/components/ui/progress";
 import { Screen } from "@/components/ui/screen";
 import { useLock } from "@/contexts/lock";
-import { runningImport } from "@/hooks/running-import";
 import { longCleanUps } from "@/hooks/use-housekeeping";
+import { runningImport } from "@/hooks/use-job";
 import { PinPad } from "./pin-pad";
 import { useBiometricUnlock } from "./use-biometric-unlock";
 

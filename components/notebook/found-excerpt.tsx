@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { MarkedText } from "@/components/ui/marked-text";
 import { Text } from "@/components/ui/text";
 import { marksWithin } from "@/src/markdown/marks";
-import { cutBetweenCharacters } from "@/src/utils/characters";
+import { cutBetweenCharacters } from "@/src/utils/text";
 import { RADIUS, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 import type { Found } from "./use-notebook-find";

@@ -6,8 +6,8 @@ import type { Block } from "@/src/types/block";
 import { RADIUS } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 import { PrivateImage } from "./private-image";
-import { useDecryptedFile } from "./use-decrypted-file";
 import { useStillPress } from "./use-still-press";
+import { useDecryptedFile } from "./use-temporary-file";
 
 /** A tall screenshot is shown smaller, so that it does not fill the page. */
 const NARROWEST = 3 / 4;

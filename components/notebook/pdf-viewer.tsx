@@ -10,7 +10,7 @@ import type { Block } from "@/src/types/block";
 import type { PlainFile } from "@/src/types/plain-file";
 import { SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
-import { useDecryptedFile } from "./use-decrypted-file";
+import { useDecryptedFile } from "./use-temporary-file";
 
 const PdfPages = lazy(async () => ({ default: (await import("./pdf-pages")).PdfPages }));
 

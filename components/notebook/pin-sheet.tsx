@@ -5,7 +5,7 @@ import { Notice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
-import type { Coordinates } from "@/src/types/coordinates";
+import type { Coordinates } from "@/src/utils/coordinates";
 import { AXES, type Axis, parseDegrees, splitPair } from "@/src/utils/coordinates";
 import { placeAt, WorldMap } from "./world-map";
 

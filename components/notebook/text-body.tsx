@@ -4,7 +4,7 @@ import { MarkdownText } from "@/components/markdown/markdown-text";
 import { Text } from "@/components/ui/text";
 import { plainText } from "@/src/markdown/plain-text";
 import { findMatches } from "@/src/search/matches";
-import { cutBetweenCharacters } from "@/src/utils/characters";
+import { cutBetweenCharacters } from "@/src/utils/text";
 import { SIZE } from "@/theme/sizes";
 import { GrowingField } from "./growing-field";
 import type { Found } from "./use-notebook-find";

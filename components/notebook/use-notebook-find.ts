@@ -1,5 +1,5 @@
 import { useMemo, useState } from "react";
-import { useOpeningQuery } from "@/hooks/handoff";
+import { useOpeningQuery } from "@/hooks/navigation";
 import { findMatches } from "@/src/search/matches";
 import { blockPassages } from "@/src/search/passages";
 import type { Block } from "@/src/types/block";

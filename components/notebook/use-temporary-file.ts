@@ -1,7 +1,9 @@
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
+import { useLibrary } from "@/contexts/library";
 import { useLocked } from "@/contexts/lock";
-import { holdFile } from "@/src/actions/media/temporary-files";
+import { decryptToScratch, holdFile } from "@/src/actions/media/temporary-files";
 import { scratch } from "@/src/device/scratch";
+import type { Block } from "@/src/types/block";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
 import { messageFor } from "@/src/utils/errors";
@@ -36,4 +38,17 @@ export function useTemporaryFile(make: (job: Job) => Promise<PlainFile>): Tempor
 		};
 	}, [make, locked]);
 	return state;
+}
+
+export function useDecryptedFile({
+	filePath,
+	mimeType,
+}: Block): ReturnType<typeof useTemporaryFile> {
+	const library = useLibrary();
+	return useTemporaryFile(
+		useCallback(
+			(job: Job) => decryptToScratch(library, scratch, { filePath, mimeType, fileName: null }, job),
+			[library, filePath, mimeType],
+		),
+	);
 }

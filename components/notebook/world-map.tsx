@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Circle, G, Path } from "react-native-svg";
-import type { Coordinates } from "@/src/types/coordinates";
+import type { Coordinates } from "@/src/utils/coordinates";
 import { RADIUS } from "@/theme/sizes";
 import { themedStyles, useTheme } from "@/theme/use-theme";
 import { WORLD_DOTS } from "./world-dots";

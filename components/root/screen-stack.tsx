@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 import { useHousekeeping } from "@/hooks/use-housekeeping";
 import { useTheme } from "@/theme/use-theme";
 import { COVERING } from "./covering";
-import { useDraftRecovery } from "./use-draft-recovery";
-import { useMediaRecovery } from "./use-media-recovery";
+import { useDraftRecovery, useMediaRecovery } from "./use-recovery";
 
 export function ScreenStack(): ReactNode {
 	useHousekeeping();

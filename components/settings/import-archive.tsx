@@ -1,7 +1,6 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { showToast } from "@/components/ui/toast";
-import { runningImport } from "@/hooks/running-import";
-import { useJob } from "@/hooks/use-job";
+import { runningImport, useJob } from "@/hooks/use-job";
 import { holdFile } from "@/src/actions/media/temporary-files";
 import { pickers } from "@/src/device/pickers";
 import { scratch } from "@/src/device/scratch";

@@ -1,5 +1,5 @@
-import { mapInSteps } from "@/src/capture/paste/pacing";
 import type { Steps } from "@/src/utils/steps";
+import { mapInSteps } from "@/src/utils/steps";
 
 /** `open` and `close` are the lines of a fence; `code` is what it holds, or an indented block. */
 export type LineKind = "prose" | "open" | "code" | "close";

@@ -1,11 +1,12 @@
 import { MAX_TITLE_LENGTH } from "@/src/types/entry";
-import { cutBetweenCharacters } from "@/src/utils/characters";
-import { oneLine } from "@/src/utils/one-line";
 import { finish } from "@/src/utils/steps";
+import { cutBetweenCharacters, oneLine } from "@/src/utils/text";
 import { splitBlocks } from "./blocks";
 import { pageOf } from "./code-lines";
 import { inlineText } from "./inline";
 import { plainText } from "./plain-text";
+import { readWhole } from "./reading";
+import { rowText } from "./rows";
 
 const OPENING_LENGTH = 60;
 /** How much is parsed in full. Beyond it, only a `#` heading is looked for. */
@@ -43,4 +44,18 @@ export function titleOf(markdown: string): string {
 	const body = markdown.replace(FRONT_MATTER, "");
 	const title = firstHeading(body) ?? lateHeading(body) ?? opening(body);
 	return cutBetweenCharacters(title, MAX_TITLE_LENGTH).trimEnd() || "Untitled";
+}
+
+const COMPARED_LENGTH = 600;
+/** A title this long that the text starts with was cut from it, and is no coincidence. */
+const CUT_TITLE_LENGTH = 40;
+
+/** How a text's start already says its title, in which case the reader does not say it twice. */
+export function titleInBody(title: string, markdown: string): "heading" | "opening" | null {
+	const { rows, document } = finish(readWhole(markdown.slice(0, COMPARED_LENGTH)));
+	const texts = rows.map((row) => oneLine(rowText(row, document.definitions)));
+	if (texts[0] === title && rows[0]?.leaf.kind === "heading") return "heading";
+	const opening = oneLine(texts.join(" "));
+	const isCutFromIt = title.length >= CUT_TITLE_LENGTH && opening.startsWith(title);
+	return isCutFromIt || opening === title ? "opening" : null;
 }

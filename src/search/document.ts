@@ -1,7 +1,7 @@
 import type { Block } from "@/src/types/block";
 import type { Chip, Entry } from "@/src/types/entry";
-import { cutBetweenCharacters } from "@/src/utils/characters";
 import { yieldToScreen } from "@/src/utils/pause";
+import { cutBetweenCharacters } from "@/src/utils/text";
 import { WRAP } from "./fold";
 import { passagesOf, runTogether, sourcePassages, withoutTitle } from "./passages";
 import { filterToken, GAP, SIGNS, singularsOf, Vocabulary } from "./tokens";

@@ -2,7 +2,7 @@ import { hostOf } from "@/src/markdown/addresses";
 import { plainText } from "@/src/markdown/plain-text";
 import type { Block } from "@/src/types/block";
 import type { Entry } from "@/src/types/entry";
-import { oneLine } from "@/src/utils/one-line";
+import { oneLine } from "@/src/utils/text";
 import { unwrapped } from "./fold";
 import { cutPieces } from "./pieces";
 import { recipeFor } from "./recipe";

@@ -1,4 +1,4 @@
-import { cutBetweenCharacters } from "@/src/utils/characters";
+import { cutBetweenCharacters } from "@/src/utils/text";
 
 /** A part of a Markdown body that can be turned into text without the rest. */
 interface Piece {

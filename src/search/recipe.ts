@@ -1,4 +1,4 @@
-import { cutBetweenCharacters } from "@/src/utils/characters";
+import { cutBetweenCharacters } from "@/src/utils/text";
 
 // A recipe turns Markdown into its plain text without parsing it, in a few bytes for each piece of
 // markup. Each step is three numbers and some text: keep this much, skip this much, add this text.

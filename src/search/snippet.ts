@@ -1,5 +1,5 @@
 import type { TextRange } from "@/src/types/text-range";
-import { cutBetweenCharacters } from "@/src/utils/characters";
+import { cutBetweenCharacters } from "@/src/utils/text";
 import { WRAP } from "./fold";
 import { matchQuery, matchWord, merged } from "./matches";
 import { runTogether } from "./passages";

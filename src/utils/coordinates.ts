@@ -1,5 +1,3 @@
-import type { Coordinates } from "@/src/types/coordinates";
-
 export type Axis = keyof Coordinates;
 
 export const AXES = {
@@ -44,4 +42,9 @@ export function splitPair(text: string): Record<Axis, string> | null {
 	const [lat = "", lng = ""] = parts;
 	const valid = parseDegrees(lat, "lat") !== null && parseDegrees(lng, "lng") !== null;
 	return parts.length === 2 && valid ? { lat, lng } : null;
+}
+
+export interface Coordinates {
+	lat: number;
+	lng: number;
 }

@@ -8,7 +8,7 @@ import { awakeFor } from "expo-keep-awake";
 import { gps } from "expo-location";
 import { getEntry, listEntries } from "@/src/actions/entries/entries";
 import { updateSettings } from "@/src/actions/library/settings";
-import { decryptToScratch } from "@/src/actions/media/media";
+import { decryptToScratch } from "@/src/actions/media/temporary-files";
 import { type BlockAdder, createBlockAdder } from "@/src/actions/notebook/adding";
 import { getBlocks } from "@/src/actions/notebook/blocks";
 import { createNotebookEditor } from "@/src/actions/notebook/editor";

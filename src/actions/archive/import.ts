@@ -16,8 +16,8 @@ import { type Library, requireSpace } from "@/src/stores/library";
 import { deleteLooseFiles, noteLooseFile } from "@/src/stores/media/loose-files";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
+import { createQueue } from "@/src/utils/async";
 import { OwnerError } from "@/src/utils/errors";
-import { createQueue } from "@/src/utils/queue";
 import { startFresh } from "../library/erase";
 import { openLibrary } from "../library/open";
 

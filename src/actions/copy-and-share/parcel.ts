@@ -12,9 +12,8 @@ import type { PlainFile } from "@/src/types/plain-file";
 import { OwnerError, stopIfCancelled } from "@/src/utils/errors";
 import { finishBetweenFrames } from "@/src/utils/steps";
 import { getEntry } from "../entries/entries";
-import { decryptToScratch } from "../media/media";
 import { recogniseBlock, recognisePicture } from "../media/recognise";
-import { consumeFile } from "../media/temporary-files";
+import { consumeFile, decryptToScratch } from "../media/temporary-files";
 import { getBlocks } from "../notebook/blocks";
 import { embeddedPicture } from "./embedded-picture";
 

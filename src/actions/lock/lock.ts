@@ -3,8 +3,8 @@ import { utf8fromString } from "@exodus/bytes/utf8.js";
 import type { SteadyClock } from "@/src/device/app-state/contract";
 import type { Biometrics } from "@/src/device/biometrics/contract";
 import type { Library } from "@/src/stores/library";
+import { createQueue } from "@/src/utils/async";
 import { OwnerError } from "@/src/utils/errors";
-import { createQueue } from "@/src/utils/queue";
 import { getSettings, updateSettings } from "../library/settings";
 
 export const MIN_PIN_DIGITS = 4;

@@ -4,12 +4,11 @@ import type { Library } from "@/src/stores/library";
 import type { Block } from "@/src/types/block";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
+import { createQueue } from "@/src/utils/async";
 import { Cancelled, stopIfCancelled } from "@/src/utils/errors";
-import { createQueue } from "@/src/utils/queue";
 import { saveRecognisedText } from "../notebook/blocks";
 import { openStoredPdf } from "../notebook/pdf";
-import { decryptToScratch } from "./media";
-import { consumeFile } from "./temporary-files";
+import { consumeFile, decryptToScratch } from "./temporary-files";
 
 const PAGE_SIDE = 2000;
 /** With fewer characters than this, a page's own text may be only a stamp on a scan. */

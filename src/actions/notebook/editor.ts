@@ -1,7 +1,7 @@
 import type { Library } from "@/src/stores/library";
 import type { Block } from "@/src/types/block";
+import { createQueue } from "@/src/utils/async";
 import { messageFor } from "@/src/utils/errors";
-import { createQueue } from "@/src/utils/queue";
 import { createSignal, type Signal } from "@/src/utils/signal";
 import { requireFit } from "@/src/utils/text-limit";
 import { createEntry, deleteEntry, getEntry, renameEntry } from "../entries/entries";

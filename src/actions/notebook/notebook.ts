@@ -1,7 +1,7 @@
 import type { Library } from "@/src/stores/library";
 import type { Block } from "@/src/types/block";
-import type { Coordinates } from "@/src/types/coordinates";
 import type { Entry } from "@/src/types/entry";
+import type { Coordinates } from "@/src/utils/coordinates";
 import { toSixDecimals } from "@/src/utils/coordinates";
 import { getEntry } from "../entries/entries";
 import { addBlock, getBlocks } from "./blocks";

@@ -5,10 +5,9 @@ import type { PdfDocument } from "@/src/device/pdf/contract";
 import type { Library } from "@/src/stores/library";
 import { readPagePreview, writePagePreview } from "@/src/stores/media/page-previews";
 import type { Block } from "@/src/types/block";
+import { createQueue } from "@/src/utils/async";
 import { stopIfCancelled } from "@/src/utils/errors";
-import { createQueue } from "@/src/utils/queue";
-import { decryptToScratch } from "../media/media";
-import { consumeFile, holdFile } from "../media/temporary-files";
+import { consumeFile, decryptToScratch, holdFile } from "../media/temporary-files";
 
 export const PREVIEW_SIDE = 420;
 /** How long the decrypted PDF stays for the next page that the owner may scroll to. */

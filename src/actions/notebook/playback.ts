@@ -4,8 +4,7 @@ import type { Library } from "@/src/stores/library";
 import type { Block } from "@/src/types/block";
 import { messageFor, stopIfCancelled } from "@/src/utils/errors";
 import { createSignal, type Signal } from "@/src/utils/signal";
-import { decryptToScratch } from "../media/media";
-import { holdFile } from "../media/temporary-files";
+import { decryptToScratch, holdFile } from "../media/temporary-files";
 
 interface VoiceState {
 	status: "stopped" | "loading" | "playing";

@@ -1,6 +1,6 @@
 import { isBlank, nearestFilled } from "@/src/markdown/code-lines";
 import type { Steps } from "@/src/utils/steps";
-import { isPause } from "./pacing";
+import { isPause } from "@/src/utils/steps";
 
 /** Each test reads no further into a line than this. */
 const SAMPLE = 400;

@@ -1,7 +1,7 @@
 import { isBlank, pageOf } from "@/src/markdown/code-lines";
 import type { TextRange } from "@/src/types/text-range";
 import type { Steps } from "@/src/utils/steps";
-import { isPause, mapInSteps } from "./pacing";
+import { isPause, mapInSteps } from "@/src/utils/steps";
 
 /** Calls `visit` with each run of backticks. It makes no object for them, as a line may hold 100,000. */
 function eachRun(text: string, visit: (start: number, length: number) => void): void {

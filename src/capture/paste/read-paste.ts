@@ -1,7 +1,7 @@
 import { titleOf } from "@/src/markdown/title";
 import { MAX_BODY_BYTES } from "@/src/types/entry";
-import { cutBetweenCharacters } from "@/src/utils/characters";
 import type { Steps } from "@/src/utils/steps";
+import { cutBetweenCharacters } from "@/src/utils/text";
 import { cleanUp } from "./clean-up";
 import { richerMarkdown } from "./rich-text";
 import { type SharedLink, sharedLinkIn } from "./shared-link";

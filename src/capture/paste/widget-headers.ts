@@ -1,7 +1,7 @@
 import { isBlank, nearestFilled, type Page } from "@/src/markdown/code-lines";
 import type { Steps } from "@/src/utils/steps";
+import { isPause } from "@/src/utils/steps";
 import { isMarkdown, looksLikeCode } from "./code-or-prose";
-import { isPause } from "./pacing";
 import { bannerOn, isCaution, isGluedBanner, runTogetherBanner, saysCopy } from "./widget-words";
 
 /** What may be the language and buttons of a code widget, which a selection leaves as text. */

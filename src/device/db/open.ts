@@ -1,5 +1,5 @@
 import { toHex } from "@exodus/bytes/hex.js";
-import { createQueue } from "@/src/utils/queue";
+import { createQueue } from "@/src/utils/async";
 import type { DatabaseKey, Db, Driver, Sql, SqlValue } from "./contract";
 import { DatabaseDamaged, explained, WrongKey } from "./errors";
 

@@ -4,15 +4,14 @@ import {
 	NotificationFeedbackType,
 	notificationAsync,
 } from "expo-haptics";
-import type { Haptics } from "./contract";
 
 /** A device without a motor rejects, which is no reason to fail the tap. */
 function play(feedback: Promise<void>): void {
 	feedback.catch(() => undefined);
 }
 
-export const haptics: Haptics = {
-	tap: () => play(impactAsync(ImpactFeedbackStyle.Light)),
-	longPress: () => play(impactAsync(ImpactFeedbackStyle.Medium)),
-	success: () => play(notificationAsync(NotificationFeedbackType.Success)),
+export const haptics = {
+	tap: (): void => play(impactAsync(ImpactFeedbackStyle.Light)),
+	longPress: (): void => play(impactAsync(ImpactFeedbackStyle.Medium)),
+	success: (): void => play(notificationAsync(NotificationFeedbackType.Success)),
 };

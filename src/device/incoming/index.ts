@@ -1,7 +1,7 @@
 import { addEventListener, getLinkingURL } from "expo-linking";
 import { getShareExtensionKey, ShareIntentModule } from "expo-share-intent";
 import { AppState, Platform } from "react-native";
-import { createQueue } from "@/src/utils/queue";
+import { createQueue } from "@/src/utils/async";
 import type { Incoming, Share } from "./contract";
 import { sharesIn } from "./payload";
 import { isShareLink } from "./share-link";

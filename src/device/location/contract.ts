@@ -1,5 +1,5 @@
-import type { Coordinates } from "@/src/types/coordinates";
 import type { Refusal } from "@/src/types/refusal";
+import type { Coordinates } from "@/src/utils/coordinates";
 
 export const FIX_LIMIT_MS = 15_000;
 

@@ -3,7 +3,7 @@ import {
 	getCurrentPositionAsync,
 	requestForegroundPermissionsAsync,
 } from "expo-location";
-import { withinTime } from "@/src/utils/within-time";
+import { withinTime } from "@/src/utils/async";
 import { whilePrompting } from "../app-state/prompts";
 import { FIX_LIMIT_MS, type Locator } from "./contract";
 

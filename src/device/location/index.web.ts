@@ -1,6 +1,6 @@
-import type { Coordinates } from "@/src/types/coordinates";
 import type { Refusal } from "@/src/types/refusal";
-import { withinTime } from "@/src/utils/within-time";
+import { withinTime } from "@/src/utils/async";
+import type { Coordinates } from "@/src/utils/coordinates";
 import { FIX_LIMIT_MS, type Locator } from "./contract";
 
 // expo-location's web build accepts a cached position of any age.

@@ -1,5 +1,5 @@
+import { withinTime } from "@/src/utils/async";
 import { OwnerError } from "@/src/utils/errors";
-import { withinTime } from "@/src/utils/within-time";
 
 const LOAD_LIMIT_MS = 15_000;
 

@@ -1,7 +1,6 @@
 import { MAX_TAG_LENGTH, MAX_TITLE_LENGTH } from "@/src/types/entry";
-import { cutBetweenCharacters } from "@/src/utils/characters";
 import { OwnerError } from "@/src/utils/errors";
-import { oneLine } from "@/src/utils/one-line";
+import { cutBetweenCharacters, oneLine } from "@/src/utils/text";
 import { storableText } from "./storable";
 
 /** One line of 1 to 200 characters. */

@@ -1,5 +1,5 @@
 import type { Steps } from "@/src/utils/steps";
-import { mapInSteps } from "../pacing";
+import { mapInSteps } from "@/src/utils/steps";
 import { mapParagraphs, replaceInProse } from "../prose";
 
 const DOT_ITEM = /^([ \t>]*)([•●·‣∙◦○▪■]|o(?=\t[^\t]+$))(?:[ \t\u00a0]+|(?<=•))(?=[^\s•])/;

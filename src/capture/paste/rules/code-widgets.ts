@@ -1,7 +1,7 @@
 import { fenceOn, isBlank, nearestFilled, type Page, pageOf } from "@/src/markdown/code-lines";
 import type { Steps } from "@/src/utils/steps";
+import { isPause, mapInSteps } from "@/src/utils/steps";
 import { codeLength, looksLikeCode, readsAsProse } from "../code-or-prose";
-import { isPause, mapInSteps } from "../pacing";
 import { findHeaders, type Header, stretchBelow } from "../widget-headers";
 import { isCaution, saysCopy, saysCopyCode } from "../widget-words";
 

@@ -1,7 +1,7 @@
 import { type Fence, fenceOn, isBlank, matchesFence, pageOf } from "@/src/markdown/code-lines";
 import type { Steps } from "@/src/utils/steps";
+import { isPause, mapInSteps } from "@/src/utils/steps";
 import { isMarkdown } from "../code-or-prose";
-import { isPause, mapInSteps } from "../pacing";
 import { bannerOn, isGluedBanner } from "../widget-words";
 
 /** A label stuck to a fence's own line stops it closing, or spoils its language. */

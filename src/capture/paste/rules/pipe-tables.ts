@@ -1,6 +1,6 @@
 import type { Steps } from "@/src/utils/steps";
+import { isPause, mapInSteps } from "@/src/utils/steps";
 import { looksLikeCode } from "../code-or-prose";
-import { isPause, mapInSteps } from "../pacing";
 import { mapAroundCode, mapParagraphs } from "../prose";
 import {
 	cellsOf,

@@ -1,5 +1,5 @@
 import type { Steps } from "@/src/utils/steps";
-import { mapInSteps } from "../pacing";
+import { mapInSteps } from "@/src/utils/steps";
 import { mapAroundCode, mapParagraphs } from "../prose";
 import { escapePipes, isSeparator, leadOf } from "../table-rows";
 

@@ -19,3 +19,7 @@ export function cutBetweenCharacters(text: string, length: number): string {
 	while (end > 0 && length - end < LONGEST_CHARACTER && splitsCharacter(text, end)) end--;
 	return text.slice(0, end).replace(/[\ud800-\udbff]$/, "");
 }
+
+export function oneLine(text: string): string {
+	return text.replace(/\s+/g, " ").trim();
+}

@@ -1,5 +1,0 @@
-export interface Haptics {
-	tap(): void;
-	longPress(): void;
-	success(): void;
-}
