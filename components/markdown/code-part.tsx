@@ -38,7 +38,7 @@ export function CodePart({ row, marks, listing }: RowProps & { listing: Listing 
 		);
 	};
 	const code = (
-		<View style={[styles.code, row.endsLeaf && styles.end]}>
+		<View style={[styles.code, row.endsElement && styles.end]}>
 			<Text
 				selectable
 				variant="code"

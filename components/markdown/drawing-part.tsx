@@ -11,8 +11,8 @@ import { Sideways } from "./sideways";
 /** A diagram or formula. A drawing cannot be marked, so matches show in its source beneath it. */
 export function DrawingPart({ row, marks }: RowProps): ReactNode {
 	return (
-		<View style={row.leaf.kind === "diagram" && styles.inset}>
-			{row.leaf.kind === "diagram" ? (
+		<View style={row.element.kind === "diagram" && styles.inset}>
+			{row.element.kind === "diagram" ? (
 				<Diagram source={row.content} />
 			) : (
 				<Formula

@@ -40,8 +40,8 @@ export function FigurePart({
 	const styles = useStyles();
 	const { row, figure } = props;
 	return (
-		<View style={[styles.card, row.startsLeaf && styles.top, row.endsLeaf && styles.bottom]}>
-			{row.startsLeaf && (
+		<View style={[styles.card, row.startsElement && styles.top, row.endsElement && styles.bottom]}>
+			{row.startsElement && (
 				<View style={styles.banner}>
 					<Text variant="chip" tone="quiet" numberOfLines={1} style={styles.name}>
 						{(figure.kind === "code" && figure.language) || NAMES[figure.kind]}

@@ -24,7 +24,7 @@ interface GutterProps extends Omit<RowProps, "marks"> {
 export function Gutter({ row, document, gap, isFromRight }: GutterProps): ReactNode {
 	const styles = useStyles();
 	const characterWidth = useCharacterWidth("body");
-	const { containers } = row.leaf;
+	const { containers } = row.element;
 
 	function labelOf(container: Container, depth: number): string {
 		if (container.kind === "number") return `${container.number}.`;
@@ -37,7 +37,7 @@ export function Gutter({ row, document, gap, isFromRight }: GutterProps): ReactN
 
 	function level(container: Container, depth: number): ReactNode {
 		if (depth < containers.length - DEEPEST) return null;
-		const opens = container.isFirstLeaf && row.startsLeaf;
+		const opens = container.isFirstElement && row.startsElement;
 		if (container.kind === "quote") {
 			const margins = isFromRight ? styles.barAtRight : styles.barAtLeft;
 			return <View key={depth} style={[styles.bar, margins, opens && { marginTop: gap }]} />;
@@ -65,7 +65,7 @@ export function Gutter({ row, document, gap, isFromRight }: GutterProps): ReactN
 				)}
 				{opens && container.kind !== "task" && (
 					<Text
-						variant={variantOf(row.leaf)}
+						variant={variantOf(row.element)}
 						tone="quiet"
 						style={[styles.label, isFromRight && styles.labelFromRight]}
 					>

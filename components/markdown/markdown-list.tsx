@@ -62,7 +62,7 @@ export function MarkdownList({
 				keyExtractor={(_, at) => String(at)}
 				// Rows are not recycled: they keep their own state and their reading order (see patches/).
 				maxItemsInRecyclePool={0}
-				getItemType={(row) => row.leaf.kind}
+				getItemType={(row) => row.element.kind}
 				renderItem={({ item, index: at }) => (
 					<MarkdownRow
 						row={item}

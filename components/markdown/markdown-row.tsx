@@ -23,39 +23,39 @@ interface MarkdownRowProps extends RowProps {
 	isFirst: boolean;
 }
 
-function gapAbove({ leaf, startsLeaf, startsBlock }: Row): number {
-	if (!startsLeaf) return 0;
-	if (leaf.kind === "heading") return leaf.level < 3 ? SPACE.xl + SPACE.xs : SPACE.xl;
-	if (leaf.kind === "rule") return SPACE.xl;
-	if (!isProse(leaf)) return SPACE.md;
+function gapAbove({ element, startsElement, startsBlock }: Row): number {
+	if (!startsElement) return 0;
+	if (element.kind === "heading") return element.level < 3 ? SPACE.xl + SPACE.xs : SPACE.xl;
+	if (element.kind === "rule") return SPACE.xl;
+	if (!isProse(element)) return SPACE.md;
 	if (startsBlock) return SPACE.lg;
-	const item = leaf.containers.at(-1);
-	if (item?.isFirstLeaf && item.kind === "footnote") return SPACE.lg;
-	return item?.isFirstLeaf && item.kind !== "quote" ? SPACE.sm : SPACE.md;
+	const item = element.containers.at(-1);
+	if (item?.isFirstElement && item.kind === "footnote") return SPACE.lg;
+	return item?.isFirstElement && item.kind !== "quote" ? SPACE.sm : SPACE.md;
 }
 
 /** Headings and short text make room for the controls. Other text starts under them. */
-function useFitsBesideControls({ leaf, content }: Row): boolean {
+function useFitsBesideControls({ element, content }: Row): boolean {
 	const width = Math.min(useWindowDimensions().width, SIZE.contentWidth);
-	const room = width - CONTROLS_WIDTH - SPACE.xxl * (1 + leaf.containers.length);
-	const columns = room / useCharacterWidth(variantOf(leaf));
-	return columns >= FEWEST_COLUMNS && (leaf.kind === "heading" || content.length <= 3 * columns);
+	const room = width - CONTROLS_WIDTH - SPACE.xxl * (1 + element.containers.length);
+	const columns = room / useCharacterWidth(variantOf(element));
+	return columns >= FEWEST_COLUMNS && (element.kind === "heading" || content.length <= 3 * columns);
 }
 
 export function MarkdownRow({ controls, isFirst, ...props }: MarkdownRowProps): ReactNode {
 	const styles = useStyles();
 	const { row, document } = props;
-	const { leaf } = row;
-	const floatsControls = Boolean(controls) && isProse(leaf);
+	const { element } = row;
+	const floatsControls = Boolean(controls) && isProse(element);
 	const isBeside = useFitsBesideControls(row) && floatsControls;
 	const usualGap = isFirst ? (floatsControls ? SPACE.md : 0) : gapAbove(row);
 	const gap = floatsControls && !isBeside ? SIZE.target : usualGap;
-	const isFromRight = isProse(leaf) && isRightToLeft(row.content);
+	const isFromRight = isProse(element) && isRightToLeft(row.content);
 
 	function content(): ReactNode {
-		if (leaf.kind === "rule") return <View role="separator" style={styles.rule} />;
-		if (isProse(leaf)) return <ProsePart isFromRight={isFromRight} {...props} />;
-		return <FigurePart figure={leaf} controls={controls} {...props} />;
+		if (element.kind === "rule") return <View role="separator" style={styles.rule} />;
+		if (isProse(element)) return <ProsePart isFromRight={isFromRight} {...props} />;
+		return <FigurePart figure={element} controls={controls} {...props} />;
 	}
 
 	return (
@@ -70,7 +70,7 @@ export function MarkdownRow({ controls, isFirst, ...props }: MarkdownRowProps): 
 			</View>
 			{floatsControls && (
 				<View style={[styles.controls, isBeside ? { top: gap - CONTROLS_RISE } : styles.banner]}>
-					{!isBeside && leaf.containers.length === 0 && <View style={styles.leader} />}
+					{!isBeside && element.containers.length === 0 && <View style={styles.leader} />}
 					{controls}
 				</View>
 			)}

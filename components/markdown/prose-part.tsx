@@ -1,14 +1,15 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Text } from "@/components/ui/text";
-import type { Leaf } from "@/src/markdown/elements";
+import type { BlockElement } from "@/src/markdown/elements";
 import type { TYPE } from "@/theme/typography";
 import { InlineMarkdown } from "./inline-markdown";
 import type { RowProps } from "./row-props";
 
-export function variantOf(leaf: Leaf): keyof typeof TYPE {
-	if (leaf.kind === "heading") return (["title", "subtitle"] as const)[leaf.level - 1] ?? "body";
-	return leaf.containers[0]?.kind === "footnote" ? "hint" : "body";
+export function variantOf(element: BlockElement): keyof typeof TYPE {
+	if (element.kind === "heading")
+		return (["title", "subtitle"] as const)[element.level - 1] ?? "body";
+	return element.containers[0]?.kind === "footnote" ? "hint" : "body";
 }
 
 export function ProsePart({
@@ -17,14 +18,17 @@ export function ProsePart({
 	marks,
 	isFromRight,
 }: RowProps & { isFromRight: boolean }): ReactNode {
-	const { leaf } = row;
-	const isAside = leaf.containers.some(({ kind }) => kind === "quote" || kind === "footnote");
-	const heading = leaf.kind === "heading" && { role: "heading" as const, "aria-level": leaf.level };
+	const { element } = row;
+	const isAside = element.containers.some(({ kind }) => kind === "quote" || kind === "footnote");
+	const heading = element.kind === "heading" && {
+		role: "heading" as const,
+		"aria-level": element.level,
+	};
 	return (
 		<Text
 			selectable
-			variant={variantOf(leaf)}
-			tone={isAside || (leaf.kind === "heading" && leaf.level > 3) ? "quiet" : "text"}
+			variant={variantOf(element)}
+			tone={isAside || (element.kind === "heading" && element.level > 3) ? "quiet" : "text"}
 			style={[heading && styles.heading, isFromRight && styles.fromRight]}
 			{...heading}
 		>
@@ -32,7 +36,7 @@ export function ProsePart({
 				source={row.content}
 				document={document}
 				marks={marks}
-				variant={variantOf(leaf)}
+				variant={variantOf(element)}
 			/>
 		</Text>
 	);

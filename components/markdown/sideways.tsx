@@ -23,7 +23,7 @@ export function Sideways({ row, reveal, children }: SidewaysProps): ReactNode {
 	const [width, setWidth] = useState(0);
 	const [contentWidth, setContentWidth] = useState(0);
 	const { colors } = useTheme();
-	const position = positionOf(row.leaf);
+	const position = positionOf(row.element);
 	const goesOn = (): boolean => width > 0 && contentWidth - width - position.get().x > SPACE.lg;
 	const hasMore = useSyncExternalStore(position.subscribe, goesOn, goesOn);
 
@@ -49,7 +49,7 @@ export function Sideways({ row, reveal, children }: SidewaysProps): ReactNode {
 				horizontal
 				testID="sideways"
 				tabIndex={0}
-				showsHorizontalScrollIndicator={row.endsLeaf}
+				showsHorizontalScrollIndicator={row.endsElement}
 				scrollEventThrottle={16}
 				contentContainerStyle={styles.content}
 				onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}

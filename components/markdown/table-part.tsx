@@ -32,7 +32,7 @@ export function TablePart({ row, document, marks, table }: RowProps & { table: T
 	const reveal = found < 0 ? undefined : sum(widths.slice(0, found)) + (widths[found] ?? 0) / 2;
 
 	const cell = (source: string, column: number, line: number): ReactNode => {
-		const isHeader = row.startsLeaf && line === 0;
+		const isHeader = row.startsElement && line === 0;
 		const width = widths[column];
 		return (
 			<View

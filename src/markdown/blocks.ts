@@ -1,9 +1,9 @@
 import type { TextRange } from "@/src/types/text-range";
 import { finish, type Steps } from "@/src/utils/steps";
 import type { Definitions } from "./definitions";
-import { type Figure, isProse, type Leaf } from "./elements";
+import { type BlockElement, type Figure, isProse } from "./elements";
 import { splitAtFigures } from "./figures";
-import { readLeaves, WINDOW_SIZE } from "./windows";
+import { readElements, WINDOW_SIZE } from "./windows";
 
 const LEAVES_PER_STEP = 200;
 
@@ -18,10 +18,10 @@ export type ReaderBlock = (Figure | Prose) &
 	TextRange & {
 		/** The block's exact Markdown, without the blank lines, rules and link definitions around it. */
 		source: string;
-		leaves: Leaf[];
+		elements: BlockElement[];
 	};
 
-export type Excerpt = TextRange & { leaves: Leaf[] };
+export type Excerpt = TextRange & { elements: BlockElement[] };
 
 export interface MarkdownDocument {
 	markdown: string;
@@ -29,59 +29,59 @@ export interface MarkdownDocument {
 	definitions: Definitions;
 }
 
-function headingLevelOf(leaf: Leaf): number | null {
-	return leaf.kind === "heading" && leaf.containers.length === 0 ? leaf.level : null;
+function headingLevelOf(element: BlockElement): number | null {
+	return element.kind === "heading" && element.containers.length === 0 ? element.level : null;
 }
 
-const isContent = ({ kind }: Leaf): boolean => kind !== "rule";
+const isContent = ({ kind }: BlockElement): boolean => kind !== "rule";
 
-/** The first leaf that is more than a rule. */
-export function firstContent(leaves: Leaf[]): Leaf | undefined {
-	return leaves.find(isContent);
+/** The first element that is more than a rule. */
+export function firstContent(elements: BlockElement[]): BlockElement | undefined {
+	return elements.find(isContent);
 }
 
 /** A block without the rules and link definitions around it. */
-export function contentOf({ leaves, start, end }: Excerpt): Excerpt {
+export function contentOf({ elements, start, end }: Excerpt): Excerpt {
 	return {
-		start: firstContent(leaves)?.start ?? start,
-		end: leaves.findLast(isContent)?.end ?? end,
-		leaves,
+		start: firstContent(elements)?.start ?? start,
+		end: elements.findLast(isContent)?.end ?? end,
+		elements,
 	};
 }
 
-function joins(run: Leaf[], leaf: Leaf): boolean {
-	if (leaf.kind === "rule") return true;
+function joins(run: BlockElement[], element: BlockElement): boolean {
+	if (element.kind === "rule") return true;
 	const lead = firstContent(run);
-	return !lead || (isProse(lead) && isProse(leaf) && headingLevelOf(leaf) === null);
+	return !lead || (isProse(lead) && isProse(element) && headingLevelOf(element) === null);
 }
 
-function blockOf(leaves: Leaf[], range: TextRange, markdown: string): ReaderBlock {
-	const lead = firstContent(leaves);
-	const { start: from, end } = contentOf({ ...range, leaves });
+function blockOf(elements: BlockElement[], range: TextRange, markdown: string): ReaderBlock {
+	const lead = firstContent(elements);
+	const { start: from, end } = contentOf({ ...range, elements });
 	const source = markdown.slice(from, end).trimEnd();
 	const startsMidLine = from > 0 && markdown[from - 1] !== "\n";
 	const own: Figure | Prose =
 		lead && !isProse(lead)
 			? lead
 			: { kind: "prose", headingLevel: lead ? headingLevelOf(lead) : null };
-	return { ...own, ...range, source: startsMidLine ? source.trimStart() : source, leaves };
+	return { ...own, ...range, source: startsMidLine ? source.trimStart() : source, elements };
 }
 
 /** Parses in short steps, so that a long text can be read between frames. */
 export function* readDocument(markdown: string, windowSize = WINDOW_SIZE): Steps<MarkdownDocument> {
-	const { leaves, definitions } = yield* readLeaves(markdown, windowSize);
+	const { elements, definitions } = yield* readElements(markdown, windowSize);
 	const blocks: ReaderBlock[] = [];
-	let run: Leaf[] = [];
+	let run: BlockElement[] = [];
 	let start = 0;
 	let count = 0;
-	for (const whole of leaves) {
-		for (const leaf of yield* splitAtFigures(whole, markdown, definitions)) {
-			if (!joins(run, leaf)) {
-				blocks.push(blockOf(run, { start, end: leaf.start }, markdown));
+	for (const whole of elements) {
+		for (const element of yield* splitAtFigures(whole, markdown, definitions)) {
+			if (!joins(run, element)) {
+				blocks.push(blockOf(run, { start, end: element.start }, markdown));
 				run = [];
-				start = leaf.start;
+				start = element.start;
 			}
-			run.push(leaf);
+			run.push(element);
 		}
 		if (++count % LEAVES_PER_STEP === 0) yield;
 	}

@@ -3,8 +3,8 @@ import type { TextRange } from "@/src/types/text-range";
 import { parser } from "./parser";
 import { readTable, type Table } from "./tables";
 
-/** A quote, list item or footnote around a leaf. */
-export type Container = { isFirstLeaf: boolean } & (
+/** A quote, list item or footnote around an element. */
+export type Container = { isFirstElement: boolean } & (
 	| { kind: "quote" | "bullet" }
 	| { kind: "number"; number: number }
 	| { kind: "task"; isDone: boolean }
@@ -26,10 +26,10 @@ type Content =
 	| { kind: "rule" };
 
 /** The smallest part of a text that stands on lines of its own. Nesting is flattened into it. */
-export type Leaf = Content & TextRange & { containers: Container[] };
+export type BlockElement = Content & TextRange & { containers: Container[] };
 
-export function isProse(leaf: Leaf): leaf is Exclude<Leaf, Figure> {
-	return leaf.kind === "paragraph" || leaf.kind === "heading" || leaf.kind === "rule";
+export function isProse(element: BlockElement): element is Exclude<BlockElement, Figure> {
+	return element.kind === "paragraph" || element.kind === "heading" || element.kind === "rule";
 }
 
 function fenceContent(token: Token): Figure {
@@ -60,9 +60,9 @@ function contentOf(token: Token, next: Token | undefined): Content | null {
 	}
 }
 
-/** Turns block tokens into leaves. It keeps track of lists and quotes from window to window. */
-export class LeafReader {
-	readonly leaves: Leaf[] = [];
+/** Turns block tokens into elements. It keeps track of lists and quotes from window to window. */
+export class ElementReader {
+	readonly elements: BlockElement[] = [];
 	private containers: Container[] = [];
 	/** The next item's number, by the level of its list. */
 	private readonly numbers: number[] = [];
@@ -85,34 +85,34 @@ export class LeafReader {
 	}
 
 	private containerOf({ type, info, level, meta }: Token): Container | null {
-		if (type === "blockquote_open") return { kind: "quote", isFirstLeaf: true };
+		if (type === "blockquote_open") return { kind: "quote", isFirstElement: true };
 		if (type === "footnote_reference_open") {
-			return { kind: "footnote", label: String(meta?.label), isFirstLeaf: true };
+			return { kind: "footnote", label: String(meta?.label), isFirstElement: true };
 		}
 		if (type !== "list_item_open") return null;
-		if (!info) return { kind: "bullet", isFirstLeaf: true };
+		if (!info) return { kind: "bullet", isFirstElement: true };
 		const number = this.numbers[level] ?? 1;
 		this.numbers[level] = number + 1;
-		return { kind: "number", number, isFirstLeaf: true };
+		return { kind: "number", number, isFirstElement: true };
 	}
 
 	private add(content: Content, range: TextRange): void {
 		const item = this.containers.at(-1);
-		if (content.kind === "paragraph" && item?.isFirstLeaf && /bullet|number/.test(item.kind)) {
+		if (content.kind === "paragraph" && item?.isFirstElement && /bullet|number/.test(item.kind)) {
 			const box = /^\[([ xX])\](?:\s+|$)/.exec(content.text);
 			if (box) {
 				content.text = content.text.slice(box[0].length);
-				const task: Container = { kind: "task", isDone: box[1] !== " ", isFirstLeaf: true };
+				const task: Container = { kind: "task", isDone: box[1] !== " ", isFirstElement: true };
 				this.containers = [...this.containers.slice(0, -1), task];
 			}
 		}
-		this.leaves.push(Object.assign(content, range, { containers: this.containers }));
+		this.elements.push(Object.assign(content, range, { containers: this.containers }));
 		this.containers = continued(this.containers);
 	}
 }
 
-/** The same containers, for what follows their first leaf. */
+/** The same containers, for what follows their first element. */
 export function continued(containers: Container[]): Container[] {
-	if (!containers.at(-1)?.isFirstLeaf) return containers;
-	return containers.map((container) => ({ ...container, isFirstLeaf: false }));
+	if (!containers.at(-1)?.isFirstElement) return containers;
+	return containers.map((container) => ({ ...container, isFirstElement: false }));
 }

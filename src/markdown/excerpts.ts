@@ -2,7 +2,7 @@ import type { Token } from "markdown-it";
 import type { TextRange } from "@/src/types/text-range";
 import type { Excerpt, MarkdownDocument, ReaderBlock } from "./blocks";
 import type { Definitions } from "./definitions";
-import type { Leaf } from "./elements";
+import type { BlockElement } from "./elements";
 import { inlineText, inlineTokens } from "./inline";
 import { cellsOf, type Table } from "./tables";
 
@@ -10,24 +10,25 @@ import { cellsOf, type Table } from "./tables";
 function footnotesOf({ markdown, blocks }: MarkdownDocument): Map<string, Excerpt> {
 	const notes = new Map<string, Excerpt>();
 	let open: Excerpt | undefined;
-	for (const leaf of blocks.flatMap((block) => block.leaves)) {
-		const [note] = leaf.containers;
+	for (const element of blocks.flatMap((block) => block.elements)) {
+		const [note] = element.containers;
 		if (note?.kind !== "footnote") continue;
-		if (note.isFirstLeaf || !open) {
-			const start = markdown.lastIndexOf(`[^${note.label}]:`, leaf.start + 3);
-			open = { start, end: leaf.end, leaves: [] };
+		if (note.isFirstElement || !open) {
+			const start = markdown.lastIndexOf(`[^${note.label}]:`, element.start + 3);
+			open = { start, end: element.end, elements: [] };
 		}
 		if (!notes.has(note.label)) notes.set(note.label, open);
-		open.end = leaf.end;
-		open.leaves.push(leaf);
+		open.end = element.end;
+		open.elements.push(element);
 	}
 	return notes;
 }
 
 /** Only the parser can tell a reference from brackets in code, in a formula or after a backslash. */
-function referencesIn(leaf: Leaf, { definitions }: MarkdownDocument): Token[] {
-	const own = "text" in leaf ? [leaf.text] : [];
-	const texts = "table" in leaf ? leaf.table.lines.flatMap((row) => cellsOf(leaf.table, row)) : own;
+function referencesIn(element: BlockElement, { definitions }: MarkdownDocument): Token[] {
+	const own = "text" in element ? [element.text] : [];
+	const texts =
+		"table" in element ? element.table.lines.flatMap((row) => cellsOf(element.table, row)) : own;
 	return texts.flatMap((text) => (text.includes("]") ? inlineTokens(text, definitions) : []));
 }
 
@@ -37,9 +38,9 @@ export function definitionsUsedBy(excerpt: Excerpt, document: MarkdownDocument):
 	if (linkRanges.size + footnoteNumbers.size === 0) return [];
 	const footnotes = footnotesOf(document);
 	// A set visits what is added while it is walked, so a footnote's own links come along.
-	const used = new Set<TextRange & { leaves?: Leaf[] }>([excerpt]);
-	for (const { leaves = [] } of used) {
-		for (const { type, meta } of leaves.flatMap((leaf) => referencesIn(leaf, document))) {
+	const used = new Set<TextRange & { elements?: BlockElement[] }>([excerpt]);
+	for (const { elements = [] } of used) {
+		for (const { type, meta } of elements.flatMap((element) => referencesIn(element, document))) {
 			const found = meta && (type === "footnote_ref" ? footnotes : linkRanges).get(`${meta.label}`);
 			if (found && (found.start < excerpt.start || found.start >= excerpt.end)) used.add(found);
 		}
@@ -55,8 +56,8 @@ export function sectionOf(block: ReaderBlock, { markdown, blocks }: MarkdownDocu
 	const next = rest.findIndex(
 		(other, at) => at > 0 && other.kind === "prose" && (other.headingLevel ?? 7) <= level,
 	);
-	const leaves = rest.slice(0, next < 0 ? undefined : next).flatMap((other) => other.leaves);
-	return { start: block.start, end: rest[next]?.start ?? markdown.length, leaves };
+	const elements = rest.slice(0, next < 0 ? undefined : next).flatMap((other) => other.elements);
+	return { start: block.start, end: rest[next]?.start ?? markdown.length, elements };
 }
 
 /** A table's cells as plain text, the header first. */
@@ -67,7 +68,9 @@ export function tableTexts(table: Table, definitions: Definitions): string[][] {
 }
 
 export function footnoteText(label: string, document: MarkdownDocument): string {
-	return (footnotesOf(document).get(label)?.leaves ?? [])
-		.flatMap((leaf) => ("text" in leaf ? [inlineText(leaf.text, document.definitions)] : []))
+	return (footnotesOf(document).get(label)?.elements ?? [])
+		.flatMap((element) =>
+			"text" in element ? [inlineText(element.text, document.definitions)] : [],
+		)
 		.join("\n");
 }

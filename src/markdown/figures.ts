@@ -1,6 +1,6 @@
 import type { Steps } from "@/src/utils/steps";
 import type { Definitions } from "./definitions";
-import { continued, type Figure, type Leaf } from "./elements";
+import { type BlockElement, continued, type Figure } from "./elements";
 import { inlineEnv, inlineTokens, tokenText } from "./inline";
 import { parser } from "./parser";
 
@@ -26,20 +26,20 @@ function endIn(source: string, text: string, from: number): number {
 
 /** Takes the images and display formulas out of a paragraph, so that each can be a block. */
 export function* splitAtFigures(
-	leaf: Leaf,
+	element: BlockElement,
 	markdown: string,
 	definitions: Definitions,
-): Steps<Leaf[]> {
-	if (leaf.kind !== "paragraph" || !FIGURE_START.test(leaf.text)) return [leaf];
-	const { text } = leaf;
-	const source = markdown.slice(leaf.start, leaf.end);
-	const parts: Leaf[] = [];
+): Steps<BlockElement[]> {
+	if (element.kind !== "paragraph" || !FIGURE_START.test(element.text)) return [element];
+	const { text } = element;
+	const source = markdown.slice(element.start, element.end);
+	const parts: BlockElement[] = [];
 	let textFrom = 0;
 	let sourceFrom = 0;
 
 	function add(content: Figure | { kind: "paragraph"; text: string }, sourceTo: number): void {
-		const containers = parts.length > 0 ? continued(leaf.containers) : leaf.containers;
-		const range = { start: leaf.start + sourceFrom, end: leaf.start + sourceTo };
+		const containers = parts.length > 0 ? continued(element.containers) : element.containers;
+		const range = { start: element.start + sourceFrom, end: element.start + sourceTo };
 		parts.push({ ...content, ...range, containers });
 		sourceFrom = sourceTo;
 	}
@@ -75,5 +75,5 @@ export function* splitAtFigures(
 		textFrom = state.pos;
 	}
 	addText(text.length, source.length);
-	return parts.length > 0 ? parts : [leaf];
+	return parts.length > 0 ? parts : [element];
 }

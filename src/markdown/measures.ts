@@ -55,7 +55,7 @@ export function codeWidth(code: string): number | null {
 
 /** How far down its row an offset into the row's text lies, from 0 to 1. */
 export function depthOf(row: Row, text: string, offset: number): number {
-	const columns = row.leaf.kind === "code" && codeWidth(text) ? Infinity : PROSE_COLUMNS;
+	const columns = row.element.kind === "code" && codeWidth(text) ? Infinity : PROSE_COLUMNS;
 	const height = (part: string): number =>
 		part.split("\n").reduce((sum, line) => sum + 1 + Math.floor(widthOf(line) / columns), 0);
 	return (height(text.slice(0, offset)) - 0.5) / height(text);

@@ -6,36 +6,36 @@ const CONTAINER = /^(list_item|blockquote|footnote_reference)_(open|close)$/;
 export const MARKERS = /^(?:[ \t]*(?:>|(?:[-+*]|\d+[.)])(?![^ \t])|\[\^[^\s\]]+\]:))*[ \t]*/;
 const MAY_DEFINE = /^\[[^\]]*(\]:|$)/;
 
-export const isLeafToken = ({ type }: Token): boolean => LEAF.test(type);
+export const isElementToken = ({ type }: Token): boolean => LEAF.test(type);
 const isDefinition = (token?: Token): boolean => token?.type === "reference_definition";
 
 /** Where a window is left, and how the next one gets back into the same lists and quotes. */
 export interface Stop {
-	/** The index of the last leaf to keep. */
+	/** The index of the last element to keep. */
 	index: number;
-	/** The leaf is a paragraph that runs on, and its last line is read again. */
+	/** The element is a paragraph that runs on, and its last line is read again. */
 	isUnfinished: boolean;
-	/** A line for each container around the leaf, then a short stand-in for the leaf. */
+	/** A line for each container around the element, then a short stand-in for the element. */
 	leadIn: string[];
 }
 
-/** The last leaf may be cut short, and what it turns out to be can change the one before. */
-function lastSettledLeaf(tokens: Token[], from: number): Omit<Stop, "leadIn"> | null {
-	const leaves = tokens.flatMap((token, index) => (isLeafToken(token) ? index : []));
+/** The last element may be cut short, and what it turns out to be can change the one before. */
+function lastSettledElement(tokens: Token[], from: number): Omit<Stop, "leadIn"> | null {
+	const elements = tokens.flatMap((token, index) => (isElementToken(token) ? index : []));
 	const mayBeTitle = (at: number): boolean => {
-		const [before, leaf] = [tokens[leaves[at - 1] ?? -1], tokens[leaves[at] ?? -1]];
-		return isDefinition(before) && !isDefinition(leaf) && before?.map?.[1] === leaf?.map?.[0];
+		const [before, element] = [tokens[elements[at - 1] ?? -1], tokens[elements[at] ?? -1]];
+		return isDefinition(before) && !isDefinition(element) && before?.map?.[1] === element?.map?.[0];
 	};
-	const settled = leaves.findLast(
-		(index, at) => index >= from && at < leaves.length - 2 && !mayBeTitle(at + 1),
+	const settled = elements.findLast(
+		(index, at) => index >= from && at < elements.length - 2 && !mayBeTitle(at + 1),
 	);
 	if (settled !== undefined) return { index: settled, isUnfinished: false };
 
-	const index = leaves.at(-1) ?? 0;
+	const index = elements.at(-1) ?? 0;
 	const { type, map } = tokens[index] ?? {};
 	const isLong = type === "paragraph_open" && map && map[1] - map[0] > 2;
 	const isPlain =
-		!mayBeTitle(leaves.length - 1) && !MAY_DEFINE.test(tokens[index + 1]?.content ?? "");
+		!mayBeTitle(elements.length - 1) && !MAY_DEFINE.test(tokens[index + 1]?.content ?? "");
 	return isLong && isPlain ? { index, isUnfinished: true } : null;
 }
 
@@ -45,9 +45,9 @@ export function findStop(
 	from: number,
 	lineAt: (line: number) => string,
 ): Stop | null {
-	const stop = lastSettledLeaf(tokens, from);
-	const leaf = stop && tokens[stop.index];
-	if (!leaf) return null;
+	const stop = lastSettledElement(tokens, from);
+	const element = stop && tokens[stop.index];
+	if (!element) return null;
 	const openers: number[] = [];
 	tokens.slice(0, stop.index).forEach(({ type, nesting, map }, at) => {
 		if (!CONTAINER.test(type)) return;
@@ -55,8 +55,8 @@ export function findStop(
 		if (nesting > 0) openers.push((map ?? tokens[at + 1]?.map)?.[0] ?? 0);
 		else openers.pop();
 	});
-	const lines = [...new Set([...openers, leaf.map?.[0] ?? 0])].map(lineAt);
-	const standIn = stop.isUnfinished ? "x" : isDefinition(leaf) ? "[x]: x" : "#";
+	const lines = [...new Set([...openers, element.map?.[0] ?? 0])].map(lineAt);
+	const standIn = stop.isUnfinished ? "x" : isDefinition(element) ? "[x]: x" : "#";
 	const leadIn = lines.map((line, at) => {
 		const markers = MARKERS.exec(line)?.[0] ?? "";
 		return markers === line ? line : markers + (at === lines.length - 1 ? standIn : "#");
@@ -64,6 +64,6 @@ export function findStop(
 	// With the lines between them left out, oddly indented lines can nest another way.
 	const replayed: Token[] = [];
 	parser.block.parse(leadIn.join("\n"), parser, {}, replayed);
-	const { level, map } = replayed.findLast(isLeafToken) ?? {};
-	return level === leaf.level && map?.[1] === leadIn.length ? { ...stop, leadIn } : null;
+	const { level, map } = replayed.findLast(isElementToken) ?? {};
+	return level === element.level && map?.[1] === leadIn.length ? { ...stop, leadIn } : null;
 }

@@ -2,39 +2,39 @@ import type { Steps } from "@/src/utils/steps";
 import type { MarkdownDocument, ReaderBlock } from "./blocks";
 import { cutCode, cutProse, cutTable } from "./cuts";
 import type { Definitions } from "./definitions";
-import type { Leaf } from "./elements";
+import type { BlockElement } from "./elements";
 import { inlineText } from "./inline";
 import { cellsOf } from "./tables";
 
 const ROWS_PER_STEP = 200;
 
-/** What is drawn at once: a leaf, or a part of one that is too long for that. */
+/** What is drawn at once: an element, or a part of one that is too long for that. */
 export interface Row {
 	block: ReaderBlock;
-	leaf: Leaf;
-	/** This part of the leaf: inline Markdown, code, or a table's lines. */
+	element: BlockElement;
+	/** This part of the element: inline Markdown, code, or a table's lines. */
 	content: string;
 	/** The row that carries the block's controls. */
 	startsBlock: boolean;
-	startsLeaf: boolean;
-	endsLeaf: boolean;
+	startsElement: boolean;
+	endsElement: boolean;
 }
 
-function partsOf(leaf: Leaf): string[] {
-	switch (leaf.kind) {
+function partsOf(element: BlockElement): string[] {
+	switch (element.kind) {
 		case "paragraph":
 		case "heading":
-			return cutProse(leaf.text);
+			return cutProse(element.text);
 		case "code":
-			return cutCode(leaf.code);
+			return cutCode(element.code);
 		case "table":
-			return cutTable(leaf.table);
+			return cutTable(element.table);
 		case "diagram":
-			return [leaf.code];
+			return [element.code];
 		case "formula":
-			return [leaf.tex];
+			return [element.tex];
 		case "image":
-			return [leaf.label];
+			return [element.label];
 		case "rule":
 			return [""];
 	}
@@ -43,14 +43,14 @@ function partsOf(leaf: Leaf): string[] {
 export function* readRows({ blocks }: MarkdownDocument): Steps<Row[]> {
 	const rows: Row[] = [];
 	for (const block of blocks) {
-		const lead = block.leaves.find(({ kind }) => kind !== "rule");
-		for (const leaf of block.leaves) {
-			const parts = partsOf(leaf);
+		const lead = block.elements.find(({ kind }) => kind !== "rule");
+		for (const element of block.elements) {
+			const parts = partsOf(element);
 			parts.forEach((content, index) => {
-				const startsLeaf = index === 0;
-				const startsBlock = startsLeaf && leaf === lead;
-				const endsLeaf = index === parts.length - 1;
-				rows.push({ block, leaf, content, startsBlock, startsLeaf, endsLeaf });
+				const startsElement = index === 0;
+				const startsBlock = startsElement && element === lead;
+				const endsElement = index === parts.length - 1;
+				rows.push({ block, element, content, startsBlock, startsElement, endsElement });
 			});
 			if (rows.length % ROWS_PER_STEP === 0) yield;
 		}
@@ -59,11 +59,12 @@ export function* readRows({ blocks }: MarkdownDocument): Steps<Row[]> {
 }
 
 /** The text that a row shows. Tabs stand between a table's cells. */
-export function rowText({ leaf, content }: Row, definitions: Definitions): string {
-	if (leaf.kind === "paragraph" || leaf.kind === "heading") return inlineText(content, definitions);
-	if (leaf.kind !== "table") return content;
+export function rowText({ element, content }: Row, definitions: Definitions): string {
+	if (element.kind === "paragraph" || element.kind === "heading")
+		return inlineText(content, definitions);
+	if (element.kind !== "table") return content;
 	const lineText = (line: string): string =>
-		cellsOf(leaf.table, line)
+		cellsOf(element.table, line)
 			.map((cell) => inlineText(cell, definitions))
 			.join("\t");
 	return content.split("\n").map(lineText).join("\n");

@@ -37,8 +37,8 @@ function* sentencesIn(text: string, row: number): Generator<Sentence> {
 /** The sentences of prose and headings, found as they are asked for. Figures are not read. */
 export function* sentencesOf(markdown: string): Generator<Sentence> {
 	const { document, rows } = finish(readWhole(markdown));
-	for (const [row, { leaf, content }] of rows.entries()) {
-		if (leaf.kind !== "paragraph" && leaf.kind !== "heading") continue;
+	for (const [row, { element, content }] of rows.entries()) {
+		if (element.kind !== "paragraph" && element.kind !== "heading") continue;
 		const pieces = inlineTokens(content, document.definitions).map((token) => {
 			if (token.type.endsWith("formula")) return withoutTex(token.content);
 			// Text that was wrapped at a fixed width breaks its lines in mid-sentence.

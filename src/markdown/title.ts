@@ -21,8 +21,10 @@ const SPEAKER =
 function firstHeading(markdown: string): string | undefined {
 	const { blocks, definitions } = splitBlocks(markdown.slice(0, PARSED_LENGTH));
 	return blocks
-		.flatMap(({ leaves }) => leaves)
-		.map((leaf) => (leaf.kind === "heading" ? oneLine(inlineText(leaf.text, definitions)) : ""))
+		.flatMap(({ elements }) => elements)
+		.map((element) =>
+			element.kind === "heading" ? oneLine(inlineText(element.text, definitions)) : "",
+		)
 		.find((text) => text && !SPEAKER.test(text));
 }
 
@@ -54,7 +56,7 @@ const CUT_TITLE_LENGTH = 40;
 export function titleInBody(title: string, markdown: string): "heading" | "opening" | null {
 	const { rows, document } = finish(readWhole(markdown.slice(0, COMPARED_LENGTH)));
 	const texts = rows.map((row) => oneLine(rowText(row, document.definitions)));
-	if (texts[0] === title && rows[0]?.leaf.kind === "heading") return "heading";
+	if (texts[0] === title && rows[0]?.element.kind === "heading") return "heading";
 	const opening = oneLine(texts.join(" "));
 	const isCutFromIt = title.length >= CUT_TITLE_LENGTH && opening.startsWith(title);
 	return isCutFromIt || opening === title ? "opening" : null;

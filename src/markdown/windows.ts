@@ -2,9 +2,9 @@ import type { Env, Token } from "markdown-it";
 import type { TextRange } from "@/src/types/text-range";
 import type { Steps } from "@/src/utils/steps";
 import { collectDefinitions, type Definitions, noDefinitions } from "./definitions";
-import { type Leaf, LeafReader } from "./elements";
+import { type BlockElement, ElementReader } from "./elements";
 import { parser } from "./parser";
-import { findStop, isLeafToken, type Stop } from "./resuming";
+import { findStop, isElementToken, type Stop } from "./resuming";
 
 export const WINDOW_SIZE = 8192;
 const WINDOW_GROWTH = 8;
@@ -18,12 +18,12 @@ function lineStarts(text: string, offset: number): number[] {
 	return starts;
 }
 
-/** Finds a text's leaves one window at a time, and yields after each. */
-export function* readLeaves(
+/** Finds a text's elements one window at a time, and yields after each. */
+export function* readElements(
 	markdown: string,
 	windowSize: number,
-): Steps<{ leaves: Leaf[]; definitions: Definitions }> {
-	const reader = new LeafReader();
+): Steps<{ elements: BlockElement[]; definitions: Definitions }> {
+	const reader = new ElementReader();
 	const definitions = noDefinitions();
 	let start = 0;
 	let size = windowSize;
@@ -46,7 +46,7 @@ export function* readLeaves(
 		const lineAt = (line: number): string =>
 			leadIn[line] ?? markdown.slice(starts[line], starts[line + 1]).replace(/\r?\n?$/, "");
 		const standIn = tokens.findLastIndex(
-			(token) => (token.map?.[0] ?? 0) < leadIn.length && isLeafToken(token),
+			(token) => (token.map?.[0] ?? 0) < leadIn.length && isElementToken(token),
 		);
 		const from: number = unfinished ? standIn : standIn + 1;
 		const stop: Stop | null = env.isCutShort ? findStop(tokens, from, lineAt) : null;
@@ -64,11 +64,11 @@ export function* readLeaves(
 		const runOn = tokens[standIn + 1];
 		if (unfinished && runOn) runOn.content = unfinished.text + runOn.content.slice(1);
 		// A paragraph's or heading's text is in the token after it.
-		const leafLength = stop?.isUnfinished ? 0 : 1 + (last?.nesting ?? 0);
-		const kept = tokens.slice(from, stop ? stop.index + leafLength : undefined);
+		const elementLength = stop?.isUnfinished ? 0 : 1 + (last?.nesting ?? 0);
+		const kept = tokens.slice(from, stop ? stop.index + elementLength : undefined);
 		reader.read(kept, rangeOf);
 		collectDefinitions(definitions, kept, env, rangeOf);
-		if (!stop || !last) return { leaves: reader.leaves, definitions };
+		if (!stop || !last) return { elements: reader.elements, definitions };
 
 		const range = rangeOf(last);
 		unfinished = stop.isUnfinished ? { start: range.start, text: lastText?.content ?? "" } : null;

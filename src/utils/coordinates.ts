@@ -26,7 +26,7 @@ export function parseDegrees(text: string, axis: Axis): number | null {
 		.replace(/[′’‘]/, "'")
 		.replace(/,/g, ".")
 		.toUpperCase();
-	// A space between digits is a slip, and closing it would give another place.
+	// A space between digits is a mistake, and closing it would give another place.
 	const found = /\d\s+\d/.test(plain) ? null : ANGLE.exec(plain.replace(/\s/g, ""));
 	if (!found) return null;
 	const [, sign, whole, minutes = 0, seconds = 0, side] = found;

@@ -161,7 +161,7 @@ test("rules and link definitions never make a block to copy", () => {
 test("lists count on from their start, also across windows", () => {
 	const { blocks } = splitBlocks(`4. first\n${"1. the next item\n".repeat(2000)}`);
 	expect(blocks).toHaveLength(1);
-	expect(blocks[0].leaves.at(-1).containers).toMatchObject([{ kind: "number", number: 2004 }]);
+	expect(blocks[0].elements.at(-1).containers).toMatchObject([{ kind: "number", number: 2004 }]);
 });
 
 test("a block brings the definitions and footnotes that it uses", () => {

@@ -1,7 +1,7 @@
 import { HEADINGS, names, type Tag } from "../html/tree";
 
-/** How sure a tag's markup makes it that this is a site's furniture and not its article. */
-export const Furniture = {
+/** How sure a tag's markup makes it that this is a site's boilerplate and not its article. */
+export const Boilerplate = {
 	none: 0,
 	/** It stays if it reads like prose. */
 	suspect: 1,
@@ -10,7 +10,7 @@ export const Furniture = {
 	certain: 3,
 } as const;
 
-export type FurnitureLevel = (typeof Furniture)[keyof typeof Furniture];
+export type BoilerplateLevel = (typeof Boilerplate)[keyof typeof Boilerplate];
 
 /** A year, a time of day, or "3 days ago". */
 export const DATE = /\b(?:19|20)\d\d\b|\b\d\d?:\d\d\b|\d \w+ ago$/;
@@ -56,15 +56,17 @@ const TITLED = /^(?:section(?: level\d)?|sect\d|dt|h\d)$/;
 const MAX_LABEL_LENGTH = 1000;
 
 /** Judges tags by their names. A page repeats its classes, so each is read once. */
-export function furnitureJudge(keepsComments: boolean): (tag: Tag) => FurnitureLevel {
-	const judged = new Map<string, FurnitureLevel | undefined>();
+export function boilerplateJudge(keepsComments: boolean): (tag: Tag) => BoilerplateLevel {
+	const judged = new Map<string, BoilerplateLevel | undefined>();
 	return (tag) => {
 		const { role = "" } = tag.attributes;
-		if (CERTAIN_TAGS.has(tag.name) || CERTAIN_ROLES.has(role)) return Furniture.certain;
-		if (LIKELY_ROLES.has(role)) return Furniture.likely;
+		if (CERTAIN_TAGS.has(tag.name) || CERTAIN_ROLES.has(role)) return Boilerplate.certain;
+		if (LIKELY_ROLES.has(role)) return Boilerplate.likely;
 		const label = labelOf(tag);
 		if (!judged.has(label)) judged.set(label, judgeLabel(label, keepsComments));
-		return judged.get(label) ?? (SUSPECT_TAGS.has(tag.name) ? Furniture.suspect : Furniture.none);
+		return (
+			judged.get(label) ?? (SUSPECT_TAGS.has(tag.name) ? Boilerplate.suspect : Boilerplate.none)
+		);
 	};
 }
 
@@ -79,8 +81,8 @@ function labelOf({ name, parent, attributes: { class: classes = "", id, itemprop
 	return classes + (isChosen ? ` ${id}` : "") + (itemprop ? ` ${itemprop}` : "");
 }
 
-function judgeLabel(label: string, keepsComments: boolean): FurnitureLevel | undefined {
-	if (POST_CLASS.test(label)) return Furniture.none;
+function judgeLabel(label: string, keepsComments: boolean): BoilerplateLevel | undefined {
+	if (POST_CLASS.test(label)) return Boilerplate.none;
 	const words = label
 		.slice(0, MAX_LABEL_LENGTH)
 		.replace(DESCRIBING_CLASS, "")
@@ -89,8 +91,8 @@ function judgeLabel(label: string, keepsComments: boolean): FurnitureLevel | und
 		.split(/[^a-z]+/);
 	const phrase = words.join(" ");
 	const has = (list: Set<string>): boolean => words.some((word) => list.has(word));
-	if (has(CONSENT_WORDS) || (!keepsComments && COMMENTS.test(phrase))) return Furniture.certain;
-	if (has(LIKELY_WORDS) || LIKELY_STEMS.test(phrase)) return Furniture.likely;
-	if (has(SUSPECT_WORDS)) return Furniture.suspect;
-	return has(NOTE_WORDS) ? Furniture.none : undefined;
+	if (has(CONSENT_WORDS) || (!keepsComments && COMMENTS.test(phrase))) return Boilerplate.certain;
+	if (has(LIKELY_WORDS) || LIKELY_STEMS.test(phrase)) return Boilerplate.likely;
+	if (has(SUSPECT_WORDS)) return Boilerplate.suspect;
+	return has(NOTE_WORDS) ? Boilerplate.none : undefined;
 }

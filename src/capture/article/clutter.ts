@@ -1,6 +1,6 @@
 import { isCaption } from "../html/images";
 import { findTag, HEADINGS, hasClass, lineOf, names, type Tag } from "../html/tree";
-import { Furniture } from "./boilerplate";
+import { Boilerplate } from "./boilerplate";
 import { EMPTY_LABEL, POINTER } from "./labels";
 import { type Part, paragraphsIn } from "./part";
 
@@ -14,19 +14,19 @@ const MAX_LABEL_LENGTH = 40;
 
 /** Whether a part within the article is the site's and not the author's. */
 export function isClutter(part: Part, main: Part): boolean {
-	const { tag, text, prose, furniture, parent } = part;
+	const { tag, text, prose, boilerplate, parent } = part;
 	if (part.shape) return true;
-	const isWrapper = prose > main.prose * (furniture === Furniture.likely ? 2 : 0.5);
-	if (isWrapper && furniture !== Furniture.certain) return false;
+	const isWrapper = prose > main.prose * (boilerplate === Boilerplate.likely ? 2 : 0.5);
+	if (isWrapper && boilerplate !== Boilerplate.certain) return false;
 	// A name or a date within a sentence is part of it.
 	if (parent && parent.ownText > 40 && WITHIN_SENTENCES.has(tag.name)) return false;
-	if (furniture && furniture !== Furniture.certain && readsAsSection(part)) return false;
-	if (furniture >= Furniture.likely) return !isOnlyCode(part);
+	if (boilerplate && boilerplate !== Boilerplate.certain && readsAsSection(part)) return false;
+	if (boilerplate >= Boilerplate.likely) return !isOnlyCode(part);
 	if (HEADINGS.has(tag.name)) return isPointer(part);
 	if (parent && HEADINGS.has(parent.tag.name) && text === parent.text) return false;
 	if (isCaption(tag)) return !captionsExhibit(part);
 	if (isPointer(part) || asksForSomething(part)) return true;
-	if (furniture === Furniture.suspect && text > 0 && prose < Math.max(MIN_PROSE, text * 0.6)) {
+	if (boilerplate === Boilerplate.suspect && text > 0 && prose < Math.max(MIN_PROSE, text * 0.6)) {
 		return !holdsContent(part);
 	}
 	if (part.ownText > 0 && text < 50 && EMPTY_LABEL.test(lineOf(tag))) return true;
@@ -97,15 +97,15 @@ function isPointer({ tag, text, siteLinks }: Part): boolean {
 }
 
 /** Whether it is a list that the author's own sentence leads up to, which no site's label does. */
-export function isAnnounced({ tag, furniture }: Part, before: Part | undefined): boolean {
-	if (furniture || !/^[uo]l$/.test(tag.name) || before?.tag.name !== "p") return false;
+export function isAnnounced({ tag, boilerplate }: Part, before: Part | undefined): boolean {
+	if (boilerplate || !/^[uo]l$/.test(tag.name) || before?.tag.name !== "p") return false;
 	return before.ownProse > MAX_LABEL_LENGTH * 1.5 && /[:：]$/.test(lineOf(before.tag));
 }
 
 /** Whether a short line, such as "More on this", only stands over the links that follow it. */
-export function introduces(label: Part, { text, links, furniture, children }: Part): boolean {
+export function introduces(label: Part, { text, links, boilerplate, children }: Part): boolean {
 	if (label.ownText === 0 || label.text > MAX_LABEL_LENGTH) return false;
-	if (furniture || links < Math.max(25, text / 2)) return false;
+	if (boilerplate || links < Math.max(25, text / 2)) return false;
 	// One link may stand between a section's heading and its text.
 	if (HEADINGS.has(label.tag.name)) return children.length > 1;
 	return !/[.!?。！？”"]$/.test(lineOf(label.tag));

@@ -1,8 +1,8 @@
 import { ancestorsOf, erase, type HtmlNode, hasClass, type Tag, wordsOf } from "../html/tree";
-import { Furniture } from "./boilerplate";
+import { Boilerplate } from "./boilerplate";
 import { findLead } from "./lead";
 import { findMainPart } from "./main-part";
-import { survey } from "./measure";
+import { measureParts } from "./measure";
 import { isParagraph, type Part, partsAround, proseBetween, weigh } from "./part";
 import { cleanPosts } from "./post";
 import { prune } from "./prune";
@@ -24,7 +24,7 @@ interface Page {
 }
 
 /** `top` is the part that shows the title. */
-interface Surveyed {
+interface Measured {
 	parts: [Part, ...Part[]];
 	top: Part | undefined;
 }
@@ -43,11 +43,11 @@ const MIN_OPENING_LENGTH = 80;
 export function findContent(page: Page): Content {
 	const declared = page.isThread && threadContent(page);
 	if (declared) return declared;
-	const surveyed = surveyPage(page, page.isThread);
-	const { parts, top } = surveyed;
+	const measured = measurePage(page, page.isThread);
+	const { parts, top } = measured;
 	const replies = page.isLive ? [] : findReplies(parts, top);
 	for (const reply of replies) reply.shape = "reply";
-	pardonBody(surveyed);
+	pardonBody(measured);
 
 	// Replies are comments only when there is a text above them to comment on.
 	const [first] = replies;
@@ -56,29 +56,29 @@ export function findContent(page: Page): Content {
 		const thread = said > proseBetween(parts, first.order, parts.length) && threadContent(page);
 		if (thread) return thread;
 		for (const reply of replies) reply.shape = null;
-		pardonBody(surveyed);
+		pardonBody(measured);
 	}
-	return articleContent(page, surveyed);
+	return articleContent(page, measured);
 }
 
-function surveyPage({ root, url, heading }: Page, keepsComments: boolean): Surveyed {
+function measurePage({ root, url, heading }: Page, keepsComments: boolean): Measured {
 	const aroundTitle = new Set(heading ? [heading, ...ancestorsOf(heading)] : []);
-	const parts = survey(root, { url, aroundTitle, keepsComments });
+	const parts = measureParts(root, { url, aroundTitle, keepsComments });
 	const top = parts.find(({ tag }) => tag === heading);
 	markTeasers(parts, top);
 	return { parts, top };
 }
 
 /** Weighs the page so that no name can set its main text aside. */
-function pardonBody({ parts, top }: Surveyed): void {
+function pardonBody({ parts, top }: Measured): void {
 	weigh(parts[0]);
 	const body = top && findMisnamedBody(parts, top);
 	if (!body) return;
-	for (const part of partsAround(body)) part.furniture = Furniture.none;
+	for (const part of partsAround(body)) part.boilerplate = Boilerplate.none;
 	weigh(parts[0]);
 }
 
-function articleContent(page: Page, { parts, top }: Surveyed): Content {
+function articleContent(page: Page, { parts, top }: Measured): Content {
 	const main = findMainPart(parts, top) ?? parts[0];
 	trimEdges(prune(main), main, top, page.title);
 	const lead = top ? findLead(parts, top, main, page.description) : [];
@@ -87,7 +87,7 @@ function articleContent(page: Page, { parts, top }: Surveyed): Content {
 }
 
 function threadContent(page: Page): Content | undefined {
-	const { parts, top } = surveyPage(page, true);
+	const { parts, top } = measurePage(page, true);
 	weigh(parts[0]);
 	const posts = findPosts(parts, top);
 	const [first] = posts;

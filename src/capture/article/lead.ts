@@ -1,5 +1,5 @@
 import { createTag, findTag, hasClass, lineOf, type Tag, textOf } from "../html/tree";
-import { Furniture } from "./boilerplate";
+import { Boilerplate } from "./boilerplate";
 import { keyOf } from "./headline";
 import { contains, isSetAside, type Part } from "./part";
 
@@ -41,7 +41,7 @@ export function findLead(parts: Part[], top: Part, main: Part, description: stri
 
 function isAside(part: Part): boolean {
 	const isHeader = part.tag.name === "header" || hasClass(part.tag, /head|teaser/i);
-	return isSetAside(part) || (part.furniture === Furniture.suspect && !isHeader);
+	return isSetAside(part) || (part.boilerplate === Boilerplate.suspect && !isHeader);
 }
 
 function readsAsLead({ tag, text, ownText, links, prose }: Part): boolean {

@@ -30,7 +30,7 @@ function bestOf(parts: Part[], top: Part | undefined): Part | undefined {
 	let bestScore = 0;
 	for (const part of parts) {
 		const isAboveTitle = top !== undefined && part.end <= top.order;
-		// Noise never makes a part count for less than the furniture beside it.
+		// Noise never makes a part count for less than the boilerplate beside it.
 		const worth = part.prose - Math.min(part.noise * 0.4, part.prose * 0.99);
 		const score = part.trust * (isAboveTitle ? 0.5 : 1) * worth;
 		if (score > bestScore && !PIECES.has(part.tag.name)) [best, bestScore] = [part, score];
@@ -78,7 +78,7 @@ function continuesBeside(inner: Part, top: Part | undefined): boolean {
 
 function continues(inner: Part, other: Part, top: Part | undefined): boolean {
 	const { tag, order, text, prose, noise, opening } = other;
-	if (other.furniture || other.shape) return false;
+	if (other.boilerplate || other.shape) return false;
 	const isAfter = order > inner.order;
 	const isBetween = !isAfter && top !== undefined && order > top.order;
 	// A recipe's ingredients stand between its title and its text.

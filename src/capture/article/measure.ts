@@ -1,10 +1,10 @@
 import { BLOCKS, HEADINGS, names, type Tag } from "../html/tree";
-import { Furniture, furnitureJudge } from "./boilerplate";
+import { Boilerplate, boilerplateJudge } from "./boilerplate";
 import { emptyPart, LONG_LINE, type Part } from "./part";
 
 interface Page {
 	url: string;
-	/** The title's heading and the tags around it, which are never furniture. */
+	/** The title's heading and the tags around it, which are never boilerplate. */
 	aroundTitle: Set<Tag>;
 	keepsComments: boolean;
 }
@@ -28,10 +28,13 @@ const TERSE = names("p li dt dd td");
 const EXHIBITS = names("blockquote figure pre");
 
 /** Measures every block of a simplified page. The parts come in the page's order, the root first. */
-export function survey(root: Tag, { url, aroundTitle, keepsComments }: Page): [Part, ...Part[]] {
-	const judge = furnitureJudge(keepsComments);
+export function measureParts(
+	root: Tag,
+	{ url, aroundTitle, keepsComments }: Page,
+): [Part, ...Part[]] {
+	const judge = boilerplateJudge(keepsComments);
 	const host = hostOf(url);
-	const parts: [Part, ...Part[]] = [emptyPart(root, null, Furniture.none, 0)];
+	const parts: [Part, ...Part[]] = [emptyPart(root, null, Boilerplate.none, 0)];
 
 	function reachOf({ attributes: { href } }: Tag, part: Part): Reach {
 		if (href === undefined) return "nowhere";
@@ -63,10 +66,10 @@ export function survey(root: Tag, { url, aroundTitle, keepsComments }: Page): [P
 				addText(line, child.trim(), reach);
 			} else if (child.textLength > 0 || child.tagCount > 0) {
 				const holdsTitle = aroundTitle.has(child);
-				const furniture = holdsTitle || tag.name === "code" ? Furniture.none : judge(child);
-				if (furniture || holdsTitle || BLOCKS.has(child.name) || child.name.includes("-")) {
+				const boilerplate = holdsTitle || tag.name === "code" ? Boilerplate.none : judge(child);
+				if (boilerplate || holdsTitle || BLOCKS.has(child.name) || child.name.includes("-")) {
 					if (line.opensWithLink && line.text === line.siteLinks) part.opening ??= "link";
-					const inner = emptyPart(child, part, furniture, parts.length);
+					const inner = emptyPart(child, part, boilerplate, parts.length);
 					parts.push(inner);
 					measure(inner, reach);
 					addPart(part, inner);

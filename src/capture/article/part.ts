@@ -1,5 +1,5 @@
 import type { Tag } from "../html/tree";
-import { Furniture, type FurnitureLevel } from "./boilerplate";
+import { Boilerplate, type BoilerplateLevel } from "./boilerplate";
 
 /** A block of the page, weighed in characters. Its "own" text stands outside its child parts. */
 export interface Part {
@@ -25,10 +25,10 @@ export interface Part {
 	/** Whether one of its short lines gives a day or a time, or signs a comment. */
 	isDated: boolean;
 	/** What its markup says of it. */
-	furniture: FurnitureLevel;
+	boilerplate: BoilerplateLevel;
 	/** What its shape says of it, whatever its name. */
 	shape: "teaser" | "reply" | null;
-	/** 1, or less inside furniture. Never 0, since a wrapper may only be badly named. */
+	/** 1, or less inside boilerplate. Never 0, since a wrapper may only be badly named. */
 	trust: number;
 }
 
@@ -40,7 +40,7 @@ const MAX_ASIDE_NOISE = 100;
 export function emptyPart(
 	tag: Tag,
 	parent: Part | null,
-	furniture: FurnitureLevel,
+	boilerplate: BoilerplateLevel,
 	order: number,
 ): Part {
 	return {
@@ -59,7 +59,7 @@ export function emptyPart(
 		ownNoise: 0,
 		opening: null,
 		isDated: false,
-		furniture,
+		boilerplate,
 		shape: null,
 		trust: 1,
 	};
@@ -67,7 +67,7 @@ export function emptyPart(
 
 /** Adds up prose and noise through a part, as its children are judged at present. */
 export function weigh(part: Part): void {
-	const level = part.shape === "reply" ? Furniture.certain : part.furniture;
+	const level = part.shape === "reply" ? Boilerplate.certain : part.boilerplate;
 	part.trust = Math.min(part.parent?.trust ?? 1, TRUST[level]);
 	part.prose = part.ownProse;
 	part.noise = part.ownNoise;
@@ -80,7 +80,7 @@ export function weigh(part: Part): void {
 
 /** Whether its text counts for nothing in the parts around it. */
 export function isSetAside(part: Part): boolean {
-	return part.shape !== null || part.furniture >= Furniture.likely;
+	return part.shape !== null || part.boilerplate >= Boilerplate.likely;
 }
 
 export function contains(outer: Part, inner: Part): boolean {

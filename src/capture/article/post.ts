@@ -11,7 +11,7 @@ import {
 	type Tag,
 	wordsOf,
 } from "../html/tree";
-import { Furniture } from "./boilerplate";
+import { Boilerplate } from "./boilerplate";
 import { keyOf } from "./headline";
 import type { Part } from "./part";
 
@@ -43,12 +43,12 @@ export function cleanPosts(bodies: Part[]): void {
 }
 
 function isAddition(part: Part, body: Part): boolean {
-	const { tag, furniture, text, prose, ownText, parent } = part;
+	const { tag, boilerplate, text, prose, ownText, parent } = part;
 	const isInSentence = !BLOCKS.has(tag.name) && (parent?.ownText ?? 0) > 40;
-	if (furniture >= Furniture.likely) return !isInSentence && prose <= body.prose * 2;
+	if (boilerplate >= Boilerplate.likely) return !isInSentence && prose <= body.prose * 2;
 	if (text === 0 || text > MAX_CONTROL_LENGTH || tag.tagCount > 10) return false;
 	if (findTag(tag, ({ name }) => name === "pre" || name === "img")) return false;
-	if (furniture && prose === 0 && BLOCKS.has(tag.name)) return true;
+	if (boilerplate && prose === 0 && BLOCKS.has(tag.name)) return true;
 	const isButton = ({ attributes }: Tag): boolean => attributes.href === "#";
 	return ownText > 0 && (findTag(tag, isButton) !== undefined || FORUM_LABEL.test(wordsOf(tag)));
 }

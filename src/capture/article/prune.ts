@@ -1,5 +1,5 @@
 import { erase, lineOf } from "../html/tree";
-import { Furniture } from "./boilerplate";
+import { Boilerplate } from "./boilerplate";
 import { introduces, isAnnounced, isClutter, WHOLES } from "./clutter";
 import { heaviestIn, isSetAside, type Part } from "./part";
 
@@ -14,7 +14,8 @@ export function prune(main: Part): Part[] {
 	const isInnocent = classedLikeText(main);
 	const visit = (parent: Part): void => {
 		for (const [index, part] of parent.children.entries()) {
-			if (part.furniture === Furniture.suspect && isInnocent(part)) part.furniture = Furniture.none;
+			if (part.boilerplate === Boilerplate.suspect && isInnocent(part))
+				part.boilerplate = Boilerplate.none;
 			const before = parent.children[index - 1];
 			if (isAnnounced(part, before)) {
 				kept.push(part);
@@ -40,7 +41,7 @@ function classedLikeText(main: Part): (part: Part) => boolean {
 	const classesOf = ({ tag }: Part): string[] => tag.attributes.class?.match(/\S+/g) ?? [];
 	const innocent = new Set<string>();
 	for (let part = heaviestIn(main); part; part = heaviestIn(part)) {
-		if (part.furniture) for (const name of classesOf(part)) innocent.add(name);
+		if (part.boilerplate) for (const name of classesOf(part)) innocent.add(name);
 	}
 	return (part) => classesOf(part).some((name) => innocent.has(name));
 }
@@ -63,13 +64,13 @@ function copyFinder(): (part: Part) => boolean {
 
 /** The first text of a part, which pruning may have changed further on. */
 function openingOf(part: Part): string {
-	const inner = part.children.find((child) => child.prose > 0 && !child.furniture);
+	const inner = part.children.find((child) => child.prose > 0 && !child.boilerplate);
 	return inner ? openingOf(inner) : lineOf(part.tag);
 }
 
 function teaserText(part: Part): number {
 	if (part.shape === "teaser") return part.text - part.links;
 	let text = 0;
-	for (const child of part.children) if (!child.furniture) text += teaserText(child);
+	for (const child of part.children) if (!child.boilerplate) text += teaserText(child);
 	return text;
 }

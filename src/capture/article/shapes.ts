@@ -1,5 +1,5 @@
 import { findTag, HEADINGS, names, wordsOf } from "../html/tree";
-import { Furniture } from "./boilerplate";
+import { Boilerplate } from "./boilerplate";
 import { labelsIn } from "./byline";
 import {
 	contains,
@@ -85,11 +85,11 @@ function isReply({ tag, isDated, opening, shape, children, text, links }: Part):
 	return opening !== "heading" || !findTag(tag, ({ name }) => /^h[123]$/.test(name), 3);
 }
 
-/** The long text that follows the title is the article, even when it is named like furniture. */
+/** The long text that follows the title is the article, even when it is named like boilerplate. */
 export function findMisnamedBody(parts: Part[], top: Part): Part | undefined {
 	const least = Math.max(MIN_BODY_LENGTH, proseBetween(parts, top.end, parts.length) * 0.7);
 	const isBody = (part: Part): boolean =>
-		part.furniture >= Furniture.likely &&
+		part.boilerplate >= Boilerplate.likely &&
 		part.prose > Math.max(least, part.noise) &&
 		proseBetween(parts, top.end, part.order) < roomForLead(part) &&
 		!isTrulyAside(part);
@@ -97,8 +97,8 @@ export function findMisnamedBody(parts: Part[], top: Part): Part | undefined {
 }
 
 /** How much text may come before a body. Above a comment, even a little is the article. */
-function roomForLead({ isDated, furniture, prose }: Part): number {
-	if (isDated && furniture === Furniture.certain) return MIN_BODY_LENGTH;
+function roomForLead({ isDated, boilerplate, prose }: Part): number {
+	if (isDated && boilerplate === Boilerplate.certain) return MIN_BODY_LENGTH;
 	return Math.min(MAX_LEAD_LENGTH, MIN_BODY_LENGTH + prose / 10);
 }
 

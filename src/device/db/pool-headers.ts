@@ -82,7 +82,7 @@ function holderOf(role: Role, examined: Examined[]): Examined | undefined {
 }
 
 /** Rewrites damaged headers. When it cannot tell which file is which, it throws and writes nothing. */
-export function mendHeaders(files: PoolFile[]): void {
+export function repairHeaders(files: PoolFile[]): void {
 	const examined = files.filter((file) => file.getSize() > CONTENT_START).map(examine);
 	const [database, log] = [holderOf("database", examined), holderOf("log", examined)];
 	// SQLite would delete a log that has no database.

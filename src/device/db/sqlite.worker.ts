@@ -1,7 +1,7 @@
 import type { Database, SAHPoolUtil, Sqlite3Static } from "@evolu/sqlite-wasm";
 import { filesUnder, SCRATCH_FOLDER } from "../files/opfs";
 import { DATABASE_FILE, type DatabaseKey } from "./contract";
-import { mendHeaders, type PoolFile } from "./pool-headers";
+import { type PoolFile, repairHeaders } from "./pool-headers";
 import { IN_USE, type WorkerRequest } from "./worker-messages";
 
 declare function importScripts(path: string): void;
@@ -46,7 +46,7 @@ async function checkPool(folder: string): Promise<void> {
 	const found = await filesUnder(`${folder}/.opaque`);
 	const files = await Promise.all(found.map(([, file]) => openWhenFree(file as WorkerFile)));
 	try {
-		mendHeaders(files);
+		repairHeaders(files);
 	} finally {
 		for (const file of files) file.close();
 	}

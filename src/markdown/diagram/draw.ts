@@ -7,8 +7,8 @@ import { keepReadable } from "./contrast";
 import { startEngine } from "./engine";
 import { forPhones, lowerToBaseline, sinkBlendedLinks } from "./for-phones";
 import { configFor, type DiagramLook, turnedToFit } from "./look";
-import { mendSlips } from "./repair/mend";
-import { fromAscii } from "./repair/repair";
+import { fromAscii } from "./repair/line";
+import { repairDiagram } from "./repair/repair";
 import { MAX_DIAGRAM_LENGTH } from "./size";
 
 /** Native code takes the first name only. Android maps it to its own sans-serif. */
@@ -30,7 +30,7 @@ export async function drawDiagram(source: string, look: DiagramLook): Promise<Dr
 	engine ??= startEngine();
 	const mermaid = await engine;
 	try {
-		const text = turnedToFit(await mendSlips(mermaid, source), look);
+		const text = turnedToFit(await repairDiagram(mermaid, source), look);
 		const options = { availableWidth: look.width, config: configFor(look) };
 		// Unlike `render`, this pair needs no id and gives each diagram's gradients their own.
 		await mermaid.prepare(text, options);

@@ -3,7 +3,7 @@ import { createMermaid, type Mermaid } from "@mermaid-js/mermaid-base";
 /** Mermaid with the diagram types in common use, each loaded when it is first drawn. */
 export async function startEngine(): Promise<Mermaid> {
 	const mermaid = createMermaid();
-	// The limit is on what the owner saved, and mending makes that longer.
+	// The limit is on what the owner saved, and repairing makes that longer.
 	mermaid.initialize({ maxTextSize: 200_000 });
 	await mermaid.registerPlugins([
 		{ id: "architecture", loader: () => import("@mermaid-js/diagram-architecture") },

@@ -24,7 +24,7 @@ import type { Drawing } from "../drawing/drawing";
 import { parseSvg, readShapes } from "../drawing/read-svg";
 import { MACROS } from "./macros";
 import { type Inks, recolour, strokeRules } from "./paint";
-import { mendTex } from "./repair";
+import { repairTex } from "./repair";
 
 /** A formula's sizes are for text of this size. */
 const FONT_SIZE = 20;
@@ -63,7 +63,7 @@ let typesetter = startTypesetter();
 export function drawFormula(tex: string, display: boolean, inks?: Inks): FormulaDrawing {
 	if (tex.length > MAX_LENGTH) throw new OwnerError("It is longer than 5,000 characters.");
 	try {
-		const svg = parseSvg(adaptor.serializeXML(typesetter.convert(mendTex(tex), { display })));
+		const svg = parseSvg(adaptor.serializeXML(typesetter.convert(repairTex(tex), { display })));
 		const { viewBox } = svg.attribs;
 		if (!viewBox) throw new OwnerError("It needs the width of a page.");
 		strokeRules(svg);

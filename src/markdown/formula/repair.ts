@@ -15,6 +15,6 @@ function withSignsEscaped(tex: string): string {
 		.replace(/(\d)%/g, "$1\\%");
 }
 
-export function mendTex(tex: string): string {
+export function repairTex(tex: string): string {
 	return withoutPageWidth(withSignsEscaped(tex));
 }

@@ -28,7 +28,7 @@ function textOffer(markdown: string): Offer {
 	function plain(): Output {
 		const { blocks, definitions } = splitBlocks(markdown);
 		const text = pastableText(
-			blocks.flatMap(({ leaves }) => leaves),
+			blocks.flatMap(({ elements }) => elements),
 			definitions,
 		);
 		return textOutput(text, `${titleOf(markdown)}.txt`);

@@ -4,8 +4,8 @@ import { MARKERS } from "../resuming";
 const INDENT = /^((?:> ?)*)(?!>)([ \t]*)(?=\S)/gm;
 
 /** Prose that goes on after a figure, less the indent of the list it began in, which reads as code. */
-export function outdented({ source, start, leaves }: ReaderBlock, markdown: string): string {
-	if (!firstContent(leaves)?.containers.length) return source;
+export function outdented({ source, start, elements }: ReaderBlock, markdown: string): string {
+	if (!firstContent(elements)?.containers.length) return source;
 	const from = markdown.indexOf(source, start);
 	const before = markdown.slice(markdown.lastIndexOf("\n", from) + 1, from);
 	// What starts within a line takes that line's quote marks, to stay one with its next lines.

@@ -1,5 +1,5 @@
 import type { Definitions } from "../definitions";
-import type { Container, Leaf } from "../elements";
+import type { BlockElement, Container } from "../elements";
 import { tableTexts } from "../excerpts";
 import { inlineTokens, tokenText } from "../inline";
 
@@ -18,11 +18,11 @@ function markerOf(container: Container, { footnoteNumbers }: Definitions): strin
 	}
 }
 
-function wordsOf(leaf: Leaf, definitions: Definitions): string {
-	switch (leaf.kind) {
+function wordsOf(element: BlockElement, definitions: Definitions): string {
+	switch (element.kind) {
 		case "paragraph":
 		case "heading":
-			return inlineTokens(leaf.text, definitions)
+			return inlineTokens(element.text, definitions)
 				.map((token) => {
 					const note =
 						token.type === "footnote_ref" &&
@@ -32,13 +32,13 @@ function wordsOf(leaf: Leaf, definitions: Definitions): string {
 				.join("");
 		case "code":
 		case "diagram":
-			return leaf.code;
+			return element.code;
 		case "formula":
-			return leaf.tex.trim();
+			return element.tex.trim();
 		case "image":
-			return leaf.label;
+			return element.label;
 		case "table":
-			return tableTexts(leaf.table, definitions)
+			return tableTexts(element.table, definitions)
 				.map((cells) => cells.join("\t"))
 				.join("\n");
 		case "rule":
@@ -46,22 +46,22 @@ function wordsOf(leaf: Leaf, definitions: Definitions): string {
 	}
 }
 
-function isInList(leaf: Leaf | undefined): boolean {
-	return leaf?.containers.some(({ kind }) => kind !== "quote") ?? false;
+function isInList(element: BlockElement | undefined): boolean {
+	return element?.containers.some(({ kind }) => kind !== "quote") ?? false;
 }
 
 /** Text for a place that knows no Markdown. Paragraphs stay apart and lists keep their numbers. */
-export function pastableText(leaves: Leaf[], definitions: Definitions): string {
-	const shown = leaves.filter(({ kind }) => kind !== "rule");
+export function pastableText(elements: BlockElement[], definitions: Definitions): string {
+	const shown = elements.filter(({ kind }) => kind !== "rule");
 	return shown
-		.map((leaf, index) => {
-			const markers = leaf.containers.map((container) => markerOf(container, definitions));
+		.map((element, index) => {
+			const markers = element.containers.map((container) => markerOf(container, definitions));
 			const indents = markers.map((marker) => " ".repeat(marker.length));
-			const lead = leaf.containers.map(
-				({ isFirstLeaf }, depth) => (isFirstLeaf ? markers : indents)[depth],
+			const lead = element.containers.map(
+				({ isFirstElement }, depth) => (isFirstElement ? markers : indents)[depth],
 			);
-			const gap = isInList(leaf) && isInList(shown[index - 1]) ? "\n" : "\n\n";
-			const words = wordsOf(leaf, definitions).replaceAll("\n", `\n${indents.join("")}`);
+			const gap = isInList(element) && isInList(shown[index - 1]) ? "\n" : "\n\n";
+			const words = wordsOf(element, definitions).replaceAll("\n", `\n${indents.join("")}`);
 			return (index > 0 ? gap : "") + lead.join("") + words;
 		})
 		.join("");

@@ -23,8 +23,8 @@ import { toCsv, toTsv } from "./spreadsheet";
 function stemOf(block: ReaderBlock, { blocks, definitions }: MarkdownDocument): string {
 	const heading = blocks
 		.filter(({ start }) => start <= block.start)
-		.flatMap(({ leaves }) => leaves)
-		.findLast((leaf) => leaf.kind === "heading");
+		.flatMap(({ elements }) => elements)
+		.findLast((element) => element.kind === "heading");
 	return (
 		(heading && inlineText(heading.text, definitions)) ||
 		(block.kind === "prose" ? "text" : block.kind)
@@ -61,7 +61,7 @@ export function readerOffer(block: ReaderBlock, document: MarkdownDocument): Off
 
 	switch (block.kind) {
 		case "prose": {
-			const plain = (): Output => text(pastableText(block.leaves, document.definitions), "txt");
+			const plain = (): Output => text(pastableText(block.elements, document.definitions), "txt");
 			const section = (): Output => {
 				const excerpt = sectionOf(block, document);
 				return markdown(document.markdown.slice(excerpt.start, excerpt.end).trim(), excerpt);

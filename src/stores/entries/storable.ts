@@ -7,10 +7,10 @@ const SUSPECT = /[\0\ud800-\udfff\ufeff]/;
  * NUL and on half a surrogate pair, which become U+FFFD, and on a leading byte-order mark, which goes.
  */
 export function storable<Fields extends object>(fields: Fields): Fields {
-	const mended = Object.entries(fields)
+	const repaired = Object.entries(fields)
 		.filter(([, value]) => typeof value === "string")
 		.map(([name, value]) => [name, storableText(value)]);
-	return { ...fields, ...Object.fromEntries(mended) };
+	return { ...fields, ...Object.fromEntries(repaired) };
 }
 
 export function storableText(text: string): string {

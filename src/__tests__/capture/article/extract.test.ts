@@ -56,7 +56,7 @@ describe("the body", () => {
 		expect(markdown).toContain(`## Verdict\n\n${sentence("Late")}`);
 	});
 
-	test("keeps notes, tables, sources and pictures whose classes sound like furniture", () => {
+	test("keeps notes, tables, sources and pictures whose classes sound like boilerplate", () => {
 		const { markdown } = extract(
 			`<article>${HEADING}${BODY}<aside class="note">${paragraphs("Note")}</aside>
 			<div class="widget"><table><tr><th>a<th>b<tr><td>1<td>2</table></div>

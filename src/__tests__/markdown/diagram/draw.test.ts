@@ -42,7 +42,7 @@ test.each(cases)(
 	},
 );
 
-test("a mended name is one node, and a mended line leaves the others as they were", async () => {
+test("a repaired name is one node, and a repaired line leaves the others as they were", async () => {
 	const states = "stateDiagram-v2\n[*] --> Logged Out\nLogged Out --> in-use: a; b\nin-use --> [*]";
 	expect(textsOf((await drawDiagram(states, LIGHT)).root).sort()).toEqual([
 		"Logged Out",
@@ -57,7 +57,7 @@ test("a mended name is one node, and a mended line leaves the others as they wer
 	]);
 });
 
-test("more slips than Mermaid lists at once are all mended", async () => {
+test("more mistakes than Mermaid lists at once are all repaired", async () => {
 	const steps = Array.from({ length: 100 }, (_, step) => `Step (${step})`);
 	const source = [
 		"graph TD",

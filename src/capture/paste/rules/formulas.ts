@@ -30,7 +30,7 @@ function restoreOperators(text: string): Steps<string> {
 	});
 }
 
-/** Its other slips: a lone `=` drawn out into an underline, and one backslash lost at a row's end. */
+/** Its other mistakes: a lone `=` drawn out into an underline, and one backslash lost at a row's end. */
 const unmangled = (tex: string): string =>
 	tex.replace(/^( *[=-])[=-]{2,}\n+/gm, "$1\n").replace(/(?<!\\)\\$/gm, "\\\\");
 

@@ -1,6 +1,6 @@
 import { FLOWCHART_REPAIRS } from "./flowchart";
+import { asAscii, escaping, quoted, quoting, type Repair, replacing } from "./line";
 import { stateId } from "./naming";
-import { asAscii, escaping, quoted, quoting, type Repair, replacing } from "./repair";
 
 function quoteCategories(line: string): string {
 	return line.replace(

@@ -1,4 +1,4 @@
-import { quoted } from "./repair";
+import { quoted } from "./line";
 
 /** Each node shape's opening and closing brackets, the longest first. */
 const SHAPES = String.raw`((( ))),([ ]),[[ ]],[( )],(( )),{{ }},[/ /],[/ \],[\ \],[\ /],[ ],( ),{ }`

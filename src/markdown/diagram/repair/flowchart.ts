@@ -1,5 +1,5 @@
 import { quoteLabels } from "./flowchart-labels";
-import { quoted, quoting, type Repair, replacing } from "./repair";
+import { quoted, quoting, type Repair, replacing } from "./line";
 
 const KEYWORD = String.raw`\b(end|graph|class|style|call|click|default)\b`;
 

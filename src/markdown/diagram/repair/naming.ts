@@ -1,4 +1,4 @@
-import { quoted, type Repair } from "./repair";
+import { quoted, type Repair } from "./line";
 
 export const stateId = (name: string): string => name.replaceAll('"', "").replace(/[ ()/-]/g, "_");
 

@@ -4,7 +4,7 @@ const among = (piece: string): Layout => ({
 	body: `<article>${H1}${times(5, P)}${piece}${P}</article>`,
 });
 
-/** Content that has the shape or the name of a site's furniture. */
+/** Content that has the shape or the name of a site's boilerplate. */
 export const LOOKALIKES: Record<string, Layout> = {
 	"a timeline with sources": among(
 		`<div>${times(4, '<div><div>§ May 2021</div><p>TEXT <a href="https://other.example/§">kept</a></p></div>')}</div>`,

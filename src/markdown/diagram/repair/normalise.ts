@@ -2,7 +2,7 @@ const HEADERS = `flowchart graph sequenceDiagram classDiagram stateDiagram erDia
 	quadrantChart requirementDiagram mindmap timeline journey gantt pie`.split(/\s+/);
 
 /** Undoes what copying does to a diagram, and spells its first line as Mermaid wants it. */
-export function tidySource(source: string): string {
+export function normaliseSource(source: string): string {
 	return source
 		.replace(/\r\n?/g, "\n")
 		.replace(/[\u00a0\u2002-\u200a\u202f]/g, " ")
