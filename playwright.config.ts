@@ -6,7 +6,6 @@ export default defineConfig({
 	workers: process.env.CI ? 2 : 1,
 	timeout: 120_000,
 	expect: { timeout: 15_000 },
-	retries: process.env.CI ? 1 : 0,
 	forbidOnly: Boolean(process.env.CI),
 	reporter: "list",
 });

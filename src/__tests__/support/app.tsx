@@ -2,9 +2,6 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
 
-// On a busy machine a toast can expire between two looks at the screen.
-if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
-
 const PATIENCE = { timeout: 60_000 };
 
 /** The whole app, on the phone's code path. */
