@@ -21,4 +21,7 @@ config.transformer.getTransformOptions = async () => ({
 	transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The log names an error by its class.
+config.transformer.minifierConfig.keep_classnames = true;
+
 module.exports = config;

@@ -4,7 +4,7 @@ import { showToast } from "@/components/ui/toast";
 import { openEntry } from "@/hooks/navigation";
 import { fetchArticle, findCaptured, saveLink } from "@/src/actions/capture/article";
 import { webPage } from "@/src/device/web-page";
-import { messageFor } from "@/src/utils/errors";
+import { reportFailure } from "@/src/utils/errors";
 import { useLibrary } from "./library";
 
 interface RunningFetch {
@@ -46,7 +46,7 @@ export function CapturesProvider({ children }: { children: ReactNode }): ReactNo
 			setRunning((all) => ({ ...all, [id]: { share, cancel: () => stop.abort() } }));
 		show(null);
 		void fetchArticle(library, webPage, id, { signal: stop.signal, onProgress: show })
-			.catch((error) => showToast(messageFor(error, "The article could not be saved")))
+			.catch((error) => showToast(reportFailure(error, "The article could not be saved")))
 			.finally(() => {
 				started.delete(id);
 				setRunning((all) => ({ ...all, [id]: undefined }));

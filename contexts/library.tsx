@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, use, useEffect, useSyncExternalStore } from "react";
 import { type Opening, openLibrary, type Trouble } from "@/src/actions/library/open";
 import { storage } from "@/src/device/storage";
+import { logAs } from "@/src/logger";
 import type { Library } from "@/src/stores/library";
 import { createSignal } from "@/src/utils/signal";
 
@@ -41,7 +42,7 @@ export function LibraryProvider({
 	const state = useSyncExternalStore(opening.subscribe, opening.get);
 	useEffect(() => {
 		// What an earlier run left decrypted goes, whether or not the library opens.
-		storage.scratch.sweep().catch(() => undefined);
+		storage.scratch.sweep().catch(logAs("Sweep at launch"));
 		void reopenLibrary();
 		return () => {
 			const last = opening.get();

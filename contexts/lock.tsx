@@ -7,6 +7,7 @@ import { appPresence } from "@/src/device/app-state";
 import { biometrics } from "@/src/device/biometrics";
 import { scratch } from "@/src/device/scratch";
 import { screenPrivacy } from "@/src/device/screen-privacy";
+import { logAs } from "@/src/logger";
 import type { Settings } from "@/src/types/settings";
 import { useLibrary } from "./library";
 
@@ -57,7 +58,7 @@ function LockState({ settings, children }: { settings: Settings; children: React
 		setAsking(true);
 		setLockings((count) => count + 1);
 		// What cannot be deleted now is tried again at the next lock or launch.
-		scratch.sweep().catch(() => undefined);
+		scratch.sweep().catch(logAs("Sweep on locking"));
 	});
 	useEffect(
 		() => watchAbsences(appPresence, library.now, { onLeave: () => setAway(true), onReturn }),
@@ -66,7 +67,7 @@ function LockState({ settings, children }: { settings: Settings; children: React
 
 	useEffect(() => {
 		// Android refuses while it has no activity, so each return asks again.
-		if (!away) screenPrivacy.setShielded(lockEnabled).catch(() => undefined);
+		if (!away) screenPrivacy.setShielded(lockEnabled).catch(logAs("Cover the screen"));
 	}, [lockEnabled, away]);
 
 	return (

@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
-import { messageFor } from "@/src/utils/errors";
+import type { FixedText } from "@/src/logger";
+import { reportFailure } from "@/src/utils/errors";
 
 interface Attempt {
 	busy: boolean;
@@ -9,7 +10,7 @@ interface Attempt {
 	attempt: (work: () => Promise<void>) => void;
 }
 
-export function useAttempt(fallback: string): Attempt {
+export function useAttempt<Text extends string>(fallback: FixedText<Text>): Attempt {
 	const [busy, setBusy] = useState(false);
 	const [error, setError] = useState<string | null>(null);
 	const running = useRef(false);
@@ -19,7 +20,7 @@ export function useAttempt(fallback: string): Attempt {
 		setBusy(true);
 		setError(null);
 		void work()
-			.catch((failure) => setError(messageFor(failure, fallback)))
+			.catch((failure) => setError(reportFailure<Text>(failure, fallback)))
 			.finally(() => {
 				running.current = false;
 				setBusy(false);

@@ -3,6 +3,7 @@ import { useLibrary } from "@/contexts/library";
 import { SMALL_FILE_BYTES, tidyLibrary } from "@/src/actions/library/maintenance";
 import { appPresence } from "@/src/device/app-state";
 import { watchOwnerInput } from "@/src/device/app-state/owner-input";
+import { logAs } from "@/src/logger";
 import { createSignal } from "@/src/utils/signal";
 
 const IDLE_MS = 3000;
@@ -27,7 +28,7 @@ export function useHousekeeping(): void {
 			stop();
 			run = new AbortController();
 			// What a failure leaves undone is taken up after the next change or launch.
-			return tidyLibrary(library, run.signal, mostBytes).catch(() => undefined);
+			return tidyLibrary(library, run.signal, mostBytes).catch(logAs("Maintenance"));
 		}
 		async function tidyFully(): Promise<void> {
 			longCleanUps.set(longCleanUps.get() + 1);

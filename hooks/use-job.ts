@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { whileAwake } from "@/src/device/app-state/awake";
+import type { FixedText } from "@/src/logger";
 import type { Job } from "@/src/types/job";
 import { Cancelled } from "@/src/utils/errors";
 import { createSignal } from "@/src/utils/signal";
@@ -17,8 +18,11 @@ export interface JobRunner {
 }
 
 /** A long attempt that reports its progress. It is also cancelled when the component goes away. */
-export function useJob(fallback: string, onCancelled: () => void): JobRunner {
-	const { busy, error, attempt } = useAttempt(fallback);
+export function useJob<Text extends string>(
+	fallback: FixedText<Text>,
+	onCancelled: () => void,
+): JobRunner {
+	const { busy, error, attempt } = useAttempt<Text>(fallback);
 	const [share, setShare] = useState<number | null>(null);
 	const [stopping, setStopping] = useState(false);
 	const current = useRef<AbortController>(null);

@@ -2,6 +2,7 @@ import { useEffect, useRef } from "react";
 import { useLibrary } from "@/contexts/library";
 import { keepDraft } from "@/src/actions/entries/drafts";
 import { appPresence } from "@/src/device/app-state";
+import { logAs } from "@/src/logger";
 
 const WRITE_WITHIN_MS = 500;
 
@@ -15,7 +16,7 @@ export function useKeptDraft(id: string, draft: object | null): () => void {
 
 	function write(): void {
 		// Save reports a full disk. Until then the text is still on the screen.
-		if (due.current) keepDraft(library, id, due.current.draft).catch(() => undefined);
+		if (due.current) keepDraft(library, id, due.current.draft).catch(logAs("Keep a draft"));
 		due.current = null;
 	}
 

@@ -7,7 +7,7 @@ import type { PasteSource } from "@/src/actions/capture/paste";
 import { type Pasted, routeOf } from "@/src/capture/paste/read-paste";
 import { clipboard } from "@/src/device/clipboard";
 import type { Entry } from "@/src/types/entry";
-import { messageFor } from "@/src/utils/errors";
+import { reportFailure } from "@/src/utils/errors";
 import { createSignal } from "@/src/utils/signal";
 
 export interface PasteChoices {
@@ -52,7 +52,7 @@ export function useTakeText(): (request: PasteRequest) => Promise<void> {
 			showToast("The clipboard holds a link. Copy the page's text first.");
 		} else {
 			await captureLink(found.url, found.remark).catch((error: unknown) =>
-				showToast(messageFor(error, "The link could not be saved")),
+				showToast(reportFailure(error, "The link could not be saved")),
 			);
 		}
 	};
@@ -65,6 +65,6 @@ export function usePaste(): (card?: Entry) => Promise<void> {
 	return (card) =>
 		Promise.all([clipboard.read(), card && ownWriting(library, card)]).then(
 			([content, own]) => takeText({ ...content, cardId: card?.id, cardTitle: own?.title }),
-			(error: unknown) => showToast(messageFor(error, "The clipboard could not be read")),
+			(error: unknown) => showToast(reportFailure(error, "The clipboard could not be read")),
 		);
 }

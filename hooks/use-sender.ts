@@ -11,7 +11,7 @@ import { scratch } from "@/src/device/scratch";
 import { share } from "@/src/device/share";
 import type { Choice, Output } from "@/src/markdown/outputs/output";
 import type { Library } from "@/src/stores/library";
-import { Cancelled, messageFor } from "@/src/utils/errors";
+import { Cancelled, reportFailure } from "@/src/utils/errors";
 import { createSignal } from "@/src/utils/signal";
 
 /** Android's text sheet reports success before it is on screen, so a second tap could open another. */
@@ -74,7 +74,7 @@ async function send(library: Library, choice: Choice): Promise<boolean> {
 		return true;
 	} catch (error) {
 		if (!(error instanceof Cancelled))
-			showToast(messageFor(error, `Could not ${choice.verb}. Try again.`));
+			showToast(reportFailure(error, `Could not ${choice.verb}. Try again.`));
 		return false;
 	}
 }

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { useReportUndrawn } from "@/hooks/use-undrawn";
-import { messageFor } from "@/src/utils/errors";
+import { reportFailure } from "@/src/utils/errors";
 import { cutBetweenCharacters } from "@/src/utils/text";
 import { SPACE } from "@/theme/sizes";
 
@@ -16,7 +16,7 @@ interface UndrawnProps {
 }
 
 export function whyUndrawn(noun: UndrawnProps["noun"], error: unknown): string {
-	return `This ${noun} cannot be drawn. ${messageFor(error, "")}`.trim();
+	return `This ${noun} cannot be drawn. ${reportFailure(error, "")}`.trim();
 }
 
 /** Stands in for a drawing that failed: the reason, then the source. */

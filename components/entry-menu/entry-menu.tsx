@@ -5,7 +5,7 @@ import { useLibrary } from "@/contexts/library";
 import { useEntrySending } from "@/hooks/use-entry-sending";
 import { setPinned } from "@/src/actions/entries/entries";
 import type { EntrySummary } from "@/src/types/entry";
-import { messageFor } from "@/src/utils/errors";
+import { reportFailure } from "@/src/utils/errors";
 import { DeleteDialog } from "./delete-dialog";
 import { RenameDialog } from "./rename-dialog";
 
@@ -24,7 +24,7 @@ export function EntryMenu({ entry, onClose }: EntryMenuProps): ReactNode {
 
 	function togglePin({ id, pinned }: EntrySummary): void {
 		setPinned(library, id, !pinned).catch((error) =>
-			showToast(messageFor(error, "That could not be saved")),
+			showToast(reportFailure(error, "That could not be saved")),
 		);
 	}
 

@@ -8,7 +8,7 @@ import { previewed, useTakeText } from "@/hooks/use-paste";
 import { type Receipt, receiveFiles } from "@/src/actions/capture/receive-share";
 import type { ReceivedFile, Share } from "@/src/device/incoming/contract";
 import { mediaDevices } from "@/src/device/media";
-import { messageFor } from "@/src/utils/errors";
+import { reportFailure } from "@/src/utils/errors";
 
 /** What the receiver is doing with the share in hand. */
 type Receiving =
@@ -59,7 +59,7 @@ export function useShareReceiver(): Receiving | null {
 		setReceiving({ step: "routing" });
 		waiting.set(waiting.get().slice(1));
 		void take(next)
-			.catch((error: unknown) => showToast(messageFor(error, "The share could not be saved")))
+			.catch((error: unknown) => showToast(reportFailure(error, "The share could not be saved")))
 			.then(() => setReceiving(null));
 	});
 

@@ -8,7 +8,7 @@ import { createNarrator, type Narration, type Narrator } from "@/src/actions/lis
 import { listVoices, NO_VOICE } from "@/src/actions/listen/voices";
 import { speech } from "@/src/device/speech";
 import { type Sentence, sentencesOf } from "@/src/markdown/sentences";
-import { messageFor, OwnerError } from "@/src/utils/errors";
+import { OwnerError, reportFailure } from "@/src/utils/errors";
 
 type Session = Narration<Sentence> & { narrator: Narrator };
 
@@ -49,7 +49,7 @@ export function useListening(markdown: string): Listening {
 				narrator.play();
 			})
 			.catch((error: unknown) => {
-				showToast(messageFor(error, "Reading aloud could not start. Try again."));
+				showToast(reportFailure(error, "Reading aloud could not start. Try again."));
 				setWanted(false);
 			});
 		return () => {

@@ -4,7 +4,7 @@ import { Text } from "@/components/ui/text";
 import { useLocked } from "@/contexts/lock";
 import { MAX_PIN_DIGITS, MIN_PIN_DIGITS, TOO_MANY_PINS } from "@/src/actions/lock/lock";
 import { haptics } from "@/src/device/haptics";
-import { messageFor } from "@/src/utils/errors";
+import { reportFailure } from "@/src/utils/errors";
 import { formatCount, formatDuration } from "@/src/utils/format";
 import { RADIUS, SIZE, SPACE } from "@/theme/sizes";
 import { TYPE } from "@/theme/typography";
@@ -35,7 +35,7 @@ export function PinPad({ submitLabel, onLockScreen, onSubmit }: PinPadProps): Re
 		setChecking(true);
 		const message = await onSubmit(pin).then(
 			() => null,
-			(error: unknown) => messageFor(error, "That could not be saved. Try again."),
+			(error: unknown) => reportFailure(error, "That could not be saved. Try again."),
 		);
 		const waiting = await recheck();
 		if (message) AccessibilityInfo.announceForAccessibility(waiting ? TOO_MANY_PINS : message);

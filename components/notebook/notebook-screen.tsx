@@ -12,7 +12,7 @@ import { useEntryQuery } from "@/hooks/use-library-query";
 import { recognisePicturesSoon } from "@/src/actions/media/recognise";
 import { getNotebook, type Notebook } from "@/src/actions/notebook/notebook";
 import { mediaDevices } from "@/src/device/media";
-import { messageFor } from "@/src/utils/errors";
+import { reportFailure } from "@/src/utils/errors";
 import { AddBar } from "./add-bar";
 import { BlockList } from "./block-list";
 import { NotebookHeader } from "./notebook-header";
@@ -42,7 +42,7 @@ export function NotebookScreen(props: NotebookScreenProps): ReactNode {
 			{value || error ? (
 				<CenteredMessage
 					title={value ? "This notebook no longer exists" : "This notebook cannot be opened"}
-					hint={messageFor(error, "")}
+					hint={reportFailure(error, "")}
 				>
 					<Button label="Back to library" variant="secondary" onPress={goToLibrary} />
 				</CenteredMessage>

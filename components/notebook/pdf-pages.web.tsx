@@ -4,6 +4,7 @@ import { Progress } from "@/components/ui/progress";
 import { Text } from "@/components/ui/text";
 import { pdf } from "@/src/device/pdf";
 import type { PdfDocument } from "@/src/device/pdf/contract";
+import { logAs } from "@/src/logger";
 import { SPACE } from "@/theme/sizes";
 import type { PdfPagesProps } from "./pdf-viewer";
 import { PrivateImage } from "./private-image";
@@ -19,7 +20,7 @@ export function PdfPages({ file, shape, firstPage, onPage, onFailure }: PdfPages
 	useEffect(() => {
 		const opening = pdf.open(file);
 		opening.then(setOpened, fail);
-		return () => void opening.then(({ close }) => close()).catch(() => {});
+		return () => void opening.then(({ close }) => close()).catch(logAs("Close a PDF"));
 	}, [file]);
 
 	const stride = Math.round(frame.width / shape) + SPACE.sm;

@@ -4,7 +4,7 @@ import { Notice } from "@/components/ui/notice";
 import { showToast } from "@/components/ui/toast";
 import { links } from "@/src/device/links";
 import type { Permission } from "@/src/types/refusal";
-import { messageFor } from "@/src/utils/errors";
+import { reportFailure } from "@/src/utils/errors";
 
 const EXPLANATIONS: Record<Permission, string> = {
 	camera: "Taking a photo needs the camera. Allow it in settings, or choose from the gallery.",
@@ -15,7 +15,7 @@ const EXPLANATIONS: Record<Permission, string> = {
 function openSettings(): void {
 	links
 		.openSettings()
-		.catch((error) => showToast(messageFor(error, "Settings could not be opened")));
+		.catch((error) => showToast(reportFailure(error, "Settings could not be opened")));
 }
 
 interface PermissionNoticeProps {

@@ -4,7 +4,7 @@ import { useLibrary } from "@/contexts/library";
 import { moveBlock, UNDO_MS } from "@/src/actions/notebook/blocks";
 import type { NotebookEditor } from "@/src/actions/notebook/editor";
 import type { Block } from "@/src/types/block";
-import { messageFor } from "@/src/utils/errors";
+import { reportFailure } from "@/src/utils/errors";
 
 export interface Arranging {
 	/** In the order that the owner last asked for, which the store may not have yet. */
@@ -15,7 +15,7 @@ export interface Arranging {
 }
 
 function toastFailure(error: unknown): false {
-	showToast(messageFor(error, "The notebook could not be changed"));
+	showToast(reportFailure(error, "The notebook could not be changed"));
 	return false;
 }
 

@@ -7,6 +7,7 @@ import {
 	type Typing,
 } from "@/src/actions/notebook/editor";
 import { appPresence } from "@/src/device/app-state";
+import { logAs } from "@/src/logger";
 
 export const RETRY_OFFER_MS = 60_000;
 
@@ -29,7 +30,7 @@ export function useNotebookEditor(entryId: string, isNew: boolean): NotebookEdit
 			stopWatching();
 			// With a failure on show, the owner has already been asked and chose to leave.
 			const wasAsked = editor.typing.get().failure !== null;
-			(wasAsked ? editor.leave() : leave(editor)).catch(() => {});
+			(wasAsked ? editor.leave() : leave(editor)).catch(logAs("Leave a notebook"));
 		};
 	}, [editor]);
 	return editor;

@@ -6,7 +6,7 @@ import { scratch } from "@/src/device/scratch";
 import type { Block } from "@/src/types/block";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
-import { messageFor } from "@/src/utils/errors";
+import { reportFailure } from "@/src/utils/errors";
 
 interface TemporaryFile {
 	file?: PlainFile;
@@ -30,7 +30,7 @@ export function useTemporaryFile(make: (job: Job) => Promise<PlainFile>): Tempor
 				signal.addEventListener("abort", discard);
 				setState({ file });
 			},
-			(error) => show({ failure: messageFor(error, "This could not be shown") }),
+			(error) => show({ failure: reportFailure(error, "This could not be shown") }),
 		);
 		return () => {
 			stopper.abort();

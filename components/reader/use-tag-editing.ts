@@ -4,7 +4,7 @@ import { useLibraryQuery } from "@/hooks/use-library-query";
 import { listTags, setTags } from "@/src/actions/entries/entries";
 import { cleanTags } from "@/src/stores/entries/labels";
 import type { EntrySummary } from "@/src/types/entry";
-import { messageFor } from "@/src/utils/errors";
+import { reportFailure } from "@/src/utils/errors";
 
 const MAX_SUGGESTIONS = 12;
 
@@ -37,7 +37,7 @@ export function useTagEditing(entry: Pick<EntrySummary, "id" | "tags">): TagEdit
 			return true;
 		} catch (failure) {
 			setShown(tags);
-			setError(messageFor(failure, "The tags could not be saved. Try again."));
+			setError(reportFailure(failure, "The tags could not be saved. Try again."));
 			return false;
 		}
 	}

@@ -10,7 +10,7 @@ import { mediaDevices } from "@/src/device/media";
 import { pickers } from "@/src/device/pickers";
 import { recorder } from "@/src/device/recorder";
 import type { Library } from "@/src/stores/library";
-import { messageFor } from "@/src/utils/errors";
+import { reportFailure } from "@/src/utils/errors";
 
 /** Runs once, when the library is first unlocked, so that what it shows is seen. */
 export function useOnceInSight(work: (library: Library) => Promise<void>): void {
@@ -62,7 +62,7 @@ async function recoverMedia(library: Library): Promise<void> {
 			showToast("Your photo was saved in a new notebook");
 		}
 	} catch (error) {
-		showToast(`An interrupted recording or photo was not saved. ${messageFor(error, "")}`);
+		showToast(`An interrupted recording or photo was not saved. ${reportFailure(error, "")}`);
 	}
 }
 

@@ -5,7 +5,7 @@ import { mediaDevices } from "@/src/device/media";
 import { pickers } from "@/src/device/pickers";
 import type { ImageOrigin } from "@/src/device/pickers/contract";
 import type { Permission } from "@/src/types/refusal";
-import { messageFor } from "@/src/utils/errors";
+import { reportFailure } from "@/src/utils/errors";
 
 export type Scan =
 	| { step: "start" | "reading" | "no-text" }
@@ -34,7 +34,7 @@ export function useScan(): Scanner {
 	}
 
 	function fail(error: unknown): void {
-		const message = messageFor(error, "That picture could not be read. Try another.");
+		const message = reportFailure(error, "That picture could not be read. Try another.");
 		setScan({ step: "failed", message });
 	}
 

@@ -8,7 +8,7 @@ import type { Archive, Omission } from "@/src/actions/archive/export";
 import { shareFile } from "@/src/actions/copy-and-share/share";
 import { scratch } from "@/src/device/scratch";
 import { share } from "@/src/device/share";
-import { messageFor } from "@/src/utils/errors";
+import { reportFailure } from "@/src/utils/errors";
 import { formatCount } from "@/src/utils/format";
 
 const NOUNS: Record<string, string> = { image: "Picture", pdf: "PDF", voice: "Recording" };
@@ -45,7 +45,7 @@ export function ArchiveReady({ archive, onClose }: ArchiveReadyProps): ReactNode
 
 	function offer(): void {
 		shareFile({ share, scratch }, archive).catch((error) =>
-			showToast(messageFor(error, "The archive could not be shared. Export it again.")),
+			showToast(reportFailure(error, "The archive could not be shared. Export it again.")),
 		);
 		onClose();
 	}

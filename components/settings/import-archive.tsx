@@ -6,7 +6,7 @@ import { pickers } from "@/src/device/pickers";
 import { scratch } from "@/src/device/scratch";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
-import { messageFor } from "@/src/utils/errors";
+import { reportFailure } from "@/src/utils/errors";
 import { JobDialog } from "./job-dialog";
 import { PassphraseField } from "./passphrase-field";
 
@@ -32,7 +32,7 @@ export function ImportArchive({ children, ...importing }: ImportArchiveProps): R
 	function choose(): void {
 		pickers
 			.anyFile()
-			.then(setFile, (error) => showToast(messageFor(error, "The file could not be opened")));
+			.then(setFile, (error) => showToast(reportFailure(error, "The file could not be opened")));
 	}
 
 	return (

@@ -1,6 +1,7 @@
 import { withSource } from "@/src/device/files/bytes";
 import type { ByteSource } from "@/src/device/files/contract";
 import type { Storage } from "@/src/device/storage/contract";
+import { logAs } from "@/src/logger";
 import { openEnvelope } from "@/src/stores/archive/envelope";
 import { createPlacer, type Placement, placed } from "@/src/stores/archive/placement";
 import { countedStage, readAsStage } from "@/src/stores/archive/progress";
@@ -108,7 +109,7 @@ async function importContents(
 		throw error;
 	} finally {
 		// The log has grown to the size of all that was added, and would stay so.
-		await db.all("PRAGMA wal_checkpoint(TRUNCATE)").catch(() => undefined);
+		await db.all("PRAGMA wal_checkpoint(TRUNCATE)").catch(logAs("Checkpoint after an import"));
 	}
 	library.changes.announce(null);
 	job.onProgress?.(1);

@@ -7,7 +7,7 @@ import { addressAsTitle, cleanTitle } from "@/src/stores/entries/labels";
 import type { Library } from "@/src/stores/library";
 import type { Entry, EntrySummary } from "@/src/types/entry";
 import type { Job } from "@/src/types/job";
-import { Cancelled, messageFor } from "@/src/utils/errors";
+import { Cancelled, reportFailure } from "@/src/utils/errors";
 import { finishBetweenFrames } from "@/src/utils/steps";
 import {
 	createEntry,
@@ -98,7 +98,10 @@ function filled(card: Entry, url: string, content: EntryChange): EntryChange {
 
 function afterFailure(card: Entry, error: unknown): EntryChange | null {
 	if (error instanceof Cancelled) return { failureReason: "You cancelled the fetch." };
-	const failureReason = messageFor(error, "The page could not be read, so only its link was kept.");
+	const failureReason = reportFailure(
+		error,
+		"The page could not be read, so only its link was kept.",
+	);
 	// What was too large or unreadable would be so again.
 	if (!(error instanceof FetchFailed)) return { state: "ready", failureReason };
 	const tries = card.tries + 1;

@@ -6,7 +6,7 @@ import type { Library } from "@/src/stores/library";
 import { MAX_BODY_BYTES } from "@/src/types/entry";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
-import { Cancelled, messageFor, stopIfCancelled } from "@/src/utils/errors";
+import { Cancelled, reportFailure, stopIfCancelled } from "@/src/utils/errors";
 import { createEntry, deleteEntry } from "../entries/entries";
 import { addFileBlock } from "../notebook/files";
 
@@ -63,7 +63,7 @@ export async function receiveFiles(
 			if (error instanceof Cancelled) continue;
 			receipt.refused.push({
 				name: file.name,
-				reason: messageFor(error, "This file could not be read"),
+				reason: reportFailure(error, "This file could not be read"),
 			});
 		} finally {
 			await file.discard();

@@ -1,5 +1,6 @@
 import type { Files } from "@/src/device/files/contract";
 import type { Storage } from "@/src/device/storage/contract";
+import { logAs } from "@/src/logger";
 import { DATABASE_FOLDER, type Library } from "@/src/stores/library";
 import { MEDIA_FOLDER } from "@/src/stores/media/files";
 import { OwnerError } from "@/src/utils/errors";
@@ -48,7 +49,7 @@ export async function startFresh(storage: Storage): Promise<{ undo(): Promise<vo
 /** Closes the library and leaves no key, database, media or temporary file. */
 export async function eraseEverything(library: Library, storage: Storage): Promise<void> {
 	// A damaged library may fail to close, and must be deleted all the same.
-	await library.close().catch(() => undefined);
+	await library.close().catch(logAs("Close before erasing"));
 	// With the key gone first, whatever an interruption leaves behind is unreadable.
 	await storage.keyStore.remove();
 	for (const folder of [SET_ASIDE_FOLDER, ...LIBRARY_FOLDERS]) await storage.files.remove(folder);

@@ -6,6 +6,7 @@ import { sameBytes } from "@/src/device/files/bytes";
 import type { StoredFile } from "@/src/device/files/contract";
 import { NotEnoughStorage } from "@/src/device/files/errors";
 import type { Storage } from "@/src/device/storage/contract";
+import { logAs, logError } from "@/src/logger";
 import { createChangeFeed } from "@/src/stores/changes";
 import { DATABASE_FOLDER, type Library } from "@/src/stores/library";
 import { createMediaStore, MEDIA_FOLDER } from "@/src/stores/media/files";
@@ -94,11 +95,12 @@ export async function openLibrary(storage: Storage): Promise<Opening> {
 		const changes = createChangeFeed();
 		const library = { db, media, cipher, files, changes, now: () => new Date(), close: db.close };
 		// A full disk or a damaged page must not keep the owner from the rest. The next launch tries again.
-		await finishInterruptedWork(library).catch(() => undefined);
-		if (!isMarked) await files.write(MARK, async () => undefined).catch(() => undefined);
+		await finishInterruptedWork(library).catch(logAs("Finish interrupted work"));
+		if (!isMarked) await files.write(MARK, async () => undefined).catch(logAs("Mark the library"));
 		return { status: "open", library };
 	} catch (cause) {
-		await db?.close().catch(() => undefined);
+		logError("Open the library", cause);
+		await db?.close().catch(logAs("Close after a failed opening"));
 		const status = TROUBLES.find(([kind]) => cause instanceof kind)?.[1] ?? "storage-error";
 		return { status, cause };
 	}

@@ -1,5 +1,6 @@
 import type { MediaDevices } from "@/src/device/media/contract";
 import type { PdfDocument } from "@/src/device/pdf/contract";
+import { logAs } from "@/src/logger";
 import type { Library } from "@/src/stores/library";
 import type { Block } from "@/src/types/block";
 import type { Job } from "@/src/types/job";
@@ -95,6 +96,7 @@ export function recognisePicturesSoon(
 	blocks: Block[],
 ): void {
 	for (const block of blocks) {
-		if (block.type === "image") recogniseBlock(library, devices, block).catch(() => {});
+		if (block.type === "image")
+			recogniseBlock(library, devices, block).catch(logAs("Recognise a picture"));
 	}
 }

@@ -6,7 +6,7 @@ import type { Library } from "@/src/stores/library";
 import type { PlainFile } from "@/src/types/plain-file";
 import type { Permission, Refusal } from "@/src/types/refusal";
 import type { Coordinates } from "@/src/utils/coordinates";
-import { Cancelled, messageFor, stopIfCancelled } from "@/src/utils/errors";
+import { Cancelled, reportFailure, stopIfCancelled } from "@/src/utils/errors";
 import { createSignal, type Signal } from "@/src/utils/signal";
 import { consumeFile } from "../media/temporary-files";
 import type { NotebookEditor } from "./editor";
@@ -73,7 +73,11 @@ export function createBlockAdder(
 			state.set("refused" in outcome ? { step: "refused", permission: outcome.refused } : outcome);
 		} catch (error) {
 			if (stopper.signal.aborted || error instanceof Cancelled) return;
-			state.set({ step: "failed", message: messageFor(error, "This could not be added"), retry });
+			state.set({
+				step: "failed",
+				message: reportFailure(error, "This could not be added"),
+				retry,
+			});
 		}
 	}
 

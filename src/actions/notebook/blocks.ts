@@ -1,5 +1,6 @@
 import type { Sql } from "@/src/device/db/contract";
 import type { ByteSource } from "@/src/device/files/contract";
+import { logAs } from "@/src/logger";
 import {
 	insertBlock,
 	nextOrder,
@@ -167,7 +168,7 @@ export async function removeBlock(library: Library, id: string): Promise<Removal
 		library.db
 			.transaction((sql) => purgeRemovedBlocks(sql, { id, removedAt }))
 			.then((paths) => deleteLooseFiles(library, paths))
-			.catch(() => undefined);
+			.catch(logAs("Purge a deleted block"));
 	}
 
 	function prolong(): boolean {

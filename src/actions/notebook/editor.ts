@@ -1,7 +1,7 @@
 import type { Library } from "@/src/stores/library";
 import type { Block } from "@/src/types/block";
 import { createQueue } from "@/src/utils/async";
-import { messageFor } from "@/src/utils/errors";
+import { reportFailure } from "@/src/utils/errors";
 import { createSignal, type Signal } from "@/src/utils/signal";
 import { requireFit } from "@/src/utils/text-limit";
 import { createEntry, deleteEntry, getEntry, renameEntry } from "../entries/entries";
@@ -91,7 +91,7 @@ export function createNotebookEditor(
 					await write(change);
 					if (unsaved.get(key) === change) unsaved.delete(key);
 				} catch (error) {
-					failure = messageFor(error, "Your changes could not be saved");
+					failure = reportFailure(error, "Your changes could not be saved");
 				}
 			}
 			typing.set({ ...typing.get(), isSaved: unsaved.size === 0, failure });

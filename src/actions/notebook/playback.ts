@@ -2,7 +2,7 @@ import type { MediaDevices } from "@/src/device/media/contract";
 import type { Playback, PlaybackState } from "@/src/device/player/contract";
 import type { Library } from "@/src/stores/library";
 import type { Block } from "@/src/types/block";
-import { messageFor, stopIfCancelled } from "@/src/utils/errors";
+import { reportFailure, stopIfCancelled } from "@/src/utils/errors";
 import { createSignal, type Signal } from "@/src/utils/signal";
 import { decryptToScratch, holdFile } from "../media/temporary-files";
 
@@ -94,7 +94,7 @@ export function createVoicePlayer(
 			} catch (error) {
 				if (signal.aborted) return;
 				stop();
-				update({ failure: messageFor(error, "This recording could not be played") });
+				update({ failure: reportFailure(error, "This recording could not be played") });
 			}
 		},
 		async seek(positionMs) {

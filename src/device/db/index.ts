@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 import { openDatabaseAsync } from "expo-sqlite";
+import { logAs } from "@/src/logger";
 import { excludeFromBackups } from "../files/backups";
 import { writePhoneFile } from "../files/handles";
 import { libraryFolder } from "../files/index";
@@ -19,7 +20,9 @@ async function connectIn(directory: Directory): Promise<Driver> {
 	const database = await openDatabaseAsync(DATABASE_FILE, OPTIONS, directory.uri);
 	// Android has no folder of the usual names for the copy that `VACUUM` makes.
 	const cache = decodeURIComponent(Paths.cache.uri.replace("file://", "")).replaceAll("'", "''");
-	await database.execAsync(`PRAGMA temp_store_directory = '${cache}'`).catch(() => undefined);
+	await database
+		.execAsync(`PRAGMA temp_store_directory = '${cache}'`)
+		.catch(logAs("Set the temporary folder"));
 	return sqlcipherDriver({
 		all: (sql, params) => database.getAllAsync(sql, params),
 		exec: (script) => database.execAsync(script),

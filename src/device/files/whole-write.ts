@@ -1,3 +1,4 @@
+import { logAs } from "@/src/logger";
 import type { Files } from "./contract";
 import { rethrowWriteError } from "./errors";
 
@@ -13,7 +14,7 @@ export function withWholeWrites(files: Files): Files {
 				await files.write(unfinished, fill);
 				await files.move(unfinished, path);
 			} catch (error) {
-				await files.remove(unfinished).catch(() => undefined);
+				await files.remove(unfinished).catch(logAs("Remove an unfinished file"));
 				rethrowWriteError(error);
 			}
 		},

@@ -1,4 +1,5 @@
 import type { Sql } from "@/src/device/db/contract";
+import { logAs } from "@/src/logger";
 import type { Library } from "../library";
 
 /** Call it before writing a media file. If no block claims the file, the next launch deletes it. */
@@ -17,6 +18,6 @@ export async function deleteLooseFiles({ db, media }: Library, paths: string[]):
 		await media
 			.remove(path)
 			.then(() => db.run("DELETE FROM loose_files WHERE path = ?", [path]))
-			.catch(() => undefined);
+			.catch(logAs("Delete a loose file"));
 	}
 }
