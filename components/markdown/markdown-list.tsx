@@ -2,14 +2,14 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { BlockControls } from "@/components/block-controls/block-controls";
+import { useReveal } from "@/components/reader/scroller";
+import { useFind } from "@/components/reader/use-find";
 import type { Row } from "@/src/markdown/rows";
 import type { Sentence } from "@/src/markdown/sentences";
 import { SPACE } from "@/theme/sizes";
 import { FindBar } from "./find-bar";
 import { MarkdownRow } from "./markdown-row";
-import { useFind } from "./use-find";
 import { useReading } from "./use-reading";
-import { useReveal } from "./use-reveal";
 
 interface MarkdownListProps {
 	markdown: string;
