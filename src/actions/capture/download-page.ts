@@ -4,7 +4,7 @@ import type { Job } from "@/src/types/job";
 import { OwnerError, stopIfCancelled } from "@/src/utils/errors";
 
 const TIME_LIMIT_MS = 15_000;
-const MAX_PAGE_BYTES = 10 * 1024 * 1024;
+export const MAX_PAGE_BYTES = 10 * 1024 * 1024;
 const LOOPBACK = /^http:\/\/(localhost|127(\.\d+){3}|\[::1\])(:\d+)?([/?#]|$)/i;
 const TEXT_TYPE = /^\s*(text\/(html|plain|(x-)?markdown)|application\/xhtml\+xml)\b/i;
 
