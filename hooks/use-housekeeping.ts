@@ -1,8 +1,7 @@
 import { useEffect } from "react";
 import { useLibrary } from "@/contexts/library";
 import { SMALL_FILE_BYTES, tidyLibrary } from "@/src/actions/library/maintenance";
-import { appPresence } from "@/src/device/app-state";
-import { watchOwnerInput } from "@/src/device/app-state/owner-input";
+import { appPresence, watchOwnerInput } from "@/src/device/app-state";
 import { logAs } from "@/src/logger";
 import { createSignal } from "@/src/utils/signal";
 

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from "react";
-import { whileAwake } from "@/src/device/app-state/awake";
+import { whileAwake } from "@/src/device/app-state";
 import type { FixedText } from "@/src/logger";
 import type { Job } from "@/src/types/job";
 import { Cancelled } from "@/src/utils/errors";

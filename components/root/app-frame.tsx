@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { noteOwnerInput } from "@/src/device/app-state/owner-input";
+import { noteOwnerInput } from "@/src/device/app-state";
 import { PALETTES } from "@/theme/palette";
 import { SchemeContext } from "@/theme/use-theme";
 

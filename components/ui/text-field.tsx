@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
-import { noteOwnerInput } from "@/src/device/app-state/owner-input";
+import { noteOwnerInput } from "@/src/device/app-state";
 import { RADIUS, SIZE, SPACE } from "@/theme/sizes";
 import { TYPE } from "@/theme/typography";
 import { themedStyles, useTheme } from "@/theme/use-theme";

@@ -64,7 +64,7 @@ test("both platforms build SQLite with SQLCipher and full-text search", () => {
 });
 
 test.each(["android", "ios"])("the clock that counts sleep is linked on %s", (platform) => {
-	expect(linked(platform)).toContain("steady-clock");
+	expect(linked(platform)).toContain("device-extras");
 });
 
 test("Android neither backs the library up nor moves it to a new device", () => {

@@ -26,3 +26,6 @@ const nodeBuffer = globalThis.Buffer;
 Object.assign(globalThis, { Buffer: undefined });
 require("@exodus/bytes/utf8.js");
 Object.assign(globalThis, { Buffer: nodeBuffer });
+
+// Jest finds the stand-in of a package by itself, but not that of the app's own native module.
+jest.mock("@/src/device/device-extras", () => require("@/__mocks__/device-extras"));

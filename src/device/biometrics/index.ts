@@ -1,5 +1,5 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from "expo-local-authentication";
-import { whilePrompting } from "../app-state/prompts";
+import { whilePrompting } from "../app-state";
 import type { Biometrics } from "./contract";
 
 export const biometrics: Biometrics = {

@@ -4,7 +4,7 @@ import {
 	requestForegroundPermissionsAsync,
 } from "expo-location";
 import { withinTime } from "@/src/utils/async";
-import { whilePrompting } from "../app-state/prompts";
+import { whilePrompting } from "../app-state";
 import { FIX_LIMIT_MS, type Locator } from "./contract";
 
 export const locator: Locator = {

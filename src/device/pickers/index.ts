@@ -9,7 +9,7 @@ import {
 import { Platform } from "react-native";
 import type { PlainFile } from "@/src/types/plain-file";
 import type { Refusal } from "@/src/types/refusal";
-import { whilePrompting } from "../app-state/prompts";
+import { whilePrompting } from "../app-state";
 import type { ImageOrigin, Pickers } from "./contract";
 
 function pickedImage({ assets }: ImagePickerResult): PlainFile | null {

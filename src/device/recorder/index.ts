@@ -9,7 +9,7 @@ import { Directory, Paths } from "expo-file-system";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { Platform } from "react-native";
 import type { PlainFile } from "@/src/types/plain-file";
-import { whilePrompting } from "../app-state/prompts";
+import { whilePrompting } from "../app-state";
 import { BIT_RATE, RECORDING_NAME, type Recorder } from "./contract";
 
 const FOLDERS = ["Audio", "ExpoAudio"];

@@ -1,6 +1,6 @@
 import type { PlainFile } from "@/src/types/plain-file";
 import { OwnerError } from "@/src/utils/errors";
-import { whilePrompting } from "../app-state/prompts";
+import { whilePrompting } from "../app-state";
 import { BIT_RATE, RECORDING_NAME, type Recorder } from "./contract";
 
 async function openMicrophone(): Promise<MediaStream | null> {

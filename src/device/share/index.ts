@@ -1,7 +1,6 @@
 import { isAvailableAsync, shareAsync } from "expo-sharing";
 import { Share as TextSheet } from "react-native";
 import type { PlainFile } from "@/src/types/plain-file";
-import { whilePrompting } from "../app-state/prompts";
 import type { Share } from "./contract";
 
 export const share: Share = {
@@ -9,8 +8,7 @@ export const share: Share = {
 	maxTextLength: 50_000,
 	isAvailable: isAvailableAsync,
 	async shareText(text: string): Promise<void> {
-		await whilePrompting(() => TextSheet.share({ message: text }));
+		await TextSheet.share({ message: text });
 	},
-	shareFile: (file: PlainFile): Promise<void> =>
-		whilePrompting(() => shareAsync(file.uri, { mimeType: file.mimeType })),
+	shareFile: (file: PlainFile): Promise<void> => shareAsync(file.uri, { mimeType: file.mimeType }),
 };

@@ -1,5 +1,4 @@
 import type { PlainFile } from "@/src/types/plain-file";
-import { whilePrompting } from "../app-state/prompts";
 import { blobOf } from "../scratch/blobs";
 import type { Share } from "./contract";
 
@@ -7,7 +6,7 @@ const hasSheet = "share" in navigator;
 
 async function openSheet(data: ShareData): Promise<void> {
 	try {
-		await whilePrompting(() => navigator.share(data));
+		await navigator.share(data);
 	} catch (error) {
 		const wasClosed = error instanceof DOMException && error.name === "AbortError";
 		if (!wasClosed) throw error;
