@@ -1,4 +1,5 @@
 import { decodeHTMLAttribute } from "entities/decode";
+import { mathMlToTex } from "./mathml/to-tex";
 import {
 	attributeOf,
 	findTag,
@@ -60,47 +61,6 @@ function texOf(tag: Tag): string | undefined {
 /** MathJax 2 leaves its drawings beside the script that holds the source. */
 export function isMathJaxDrawing(tag: Tag): boolean {
 	return hasClass(tag, /^(?:mjx-chtml )?MathJax(?:_\w+)?(?:\s|$)/) && tag.name !== "mjx-container";
-}
-
-function mathMlToTex(node: HtmlNode): string {
-	if (!isTag(node))
-		return node
-			.trim()
-			.replace(/[{}$%#&_]/g, "\\$&")
-			.replace(/[\u2061-\u2064]/g, "");
-	const parts = node.children.map(mathMlToTex).filter(Boolean);
-	const [first = "", second = "", third = ""] = parts;
-	switch (node.name) {
-		case "mfrac":
-			return `\\frac{${first}}{${second}}`;
-		case "msqrt":
-			return `\\sqrt{${parts.join(" ")}}`;
-		case "mroot":
-			return `\\sqrt[${second}]{${first}}`;
-		case "msup":
-			return `{${first}}^{${second}}`;
-		case "mover":
-			return `\\overset{${second}}{${first}}`;
-		case "msub":
-		case "munder":
-			return `{${first}}_{${second}}`;
-		case "msubsup":
-		case "munderover":
-			return `{${first}}_{${second}}^{${third}}`;
-		case "mtext":
-			return `\\text{${first}}`;
-		case "mfenced":
-			return `(${parts.join(", ")})`;
-		case "mtable":
-			return `\\begin{matrix}${parts.join(" \\\\ ")}\\end{matrix}`;
-		case "mtr":
-			return parts.join(" & ");
-		case "annotation":
-		case "annotation-xml":
-			return "";
-		default:
-			return parts.join(" ");
-	}
 }
 
 /** Whether the page has TeX in its text for a script to typeset. Elsewhere a dollar is a dollar. */
