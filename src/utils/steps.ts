@@ -46,3 +46,41 @@ export function* mapInSteps<Item, Result>(
 	}
 	return results;
 }
+
+export function* eachInSteps<Item>(
+	items: readonly Item[],
+	visit: (item: Item) => void,
+): Steps<void> {
+	for (let at = 0; at < items.length; at++) {
+		if (isPause(at)) yield;
+		visit(items[at] as Item);
+	}
+}
+
+/**
+ * Walks a tree in order. `enter` gives the children to walk into, after which `leave` is called.
+ * It keeps its own stack, since a generator for each node is slow without a JIT.
+ */
+export function* walkInSteps<Node>(
+	roots: readonly Node[],
+	enter: (node: Node) => readonly Node[] | undefined,
+	leave?: (node: Node) => void,
+): Steps<void> {
+	const above: { nodes: readonly Node[]; at: number }[] = [];
+	let nodes = roots;
+	for (let at = 0, count = 1; ; count++) {
+		if (count % ITEMS_PER_STEP === 0) yield;
+		if (at < nodes.length) {
+			const children = enter(nodes[at++] as Node);
+			if (!children) continue;
+			above.push({ nodes, at });
+			nodes = children;
+			at = 0;
+		} else {
+			const outer = above.pop();
+			if (!outer) return;
+			({ nodes, at } = outer);
+			leave?.(nodes[at - 1] as Node);
+		}
+	}
+}
