@@ -1,6 +1,7 @@
 import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 import { type BrowserContext, chromium } from "@playwright/test";
+import { DOUBLE_TAP } from "@/theme/sizes";
 
 const NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome"];
 
@@ -23,13 +24,34 @@ function findChromium(): string {
 	return found;
 }
 
+/**
+ * A script's two clicks at one place can come as fast as a double tap. This covers the place once
+ * the mouse moves on, so that Playwright waits as a person would. A meant double click never moves.
+ */
+const HUMAN_PACE = `{
+	let last;
+	addEventListener("click", (event) => { last = event; }, true);
+	addEventListener("pointermove", () => {
+		const leftMs = last?.detail ? last.timeStamp + ${DOUBLE_TAP.ms} - performance.now() : 0;
+		if (leftMs <= 0) return;
+		const cover = document.body.appendChild(document.createElement("div"));
+		const reach = ${DOUBLE_TAP.distance} + 1;
+		Object.assign(cover.style, {
+			position: "fixed", zIndex: 1e6, padding: reach + "px",
+			left: last.clientX - reach + "px", top: last.clientY - reach + "px",
+		});
+		setTimeout(() => cover.remove(), leftMs + 50);
+		last = null;
+	}, true);
+}`;
+
 /** Chromium at phone size on a real profile folder, since the library lives in its storage. */
-export function launchPhone(
+export async function launchPhone(
 	profile: string,
 	baseURL: string,
 	{ width = 390, height = 844, textScale = 1, pixelRatio = 1, ...media }: Phone = {},
 ): Promise<BrowserContext> {
-	return chromium.launchPersistentContext(profile, {
+	const context = await chromium.launchPersistentContext(profile, {
 		executablePath: findChromium(),
 		baseURL,
 		viewport: { width, height },
@@ -46,4 +68,6 @@ export function launchPhone(
 		],
 		...media,
 	});
+	await context.addInitScript(HUMAN_PACE);
+	return context;
 }

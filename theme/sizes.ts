@@ -12,3 +12,6 @@ export const SIZE = {
 } as const;
 
 export const ICON_SIZE = { small: 16, medium: 20, large: 24, hero: 36 } as const;
+
+/** How close in time and place two taps are when they are one double tap. */
+export const DOUBLE_TAP = { ms: 400, distance: 24 } as const;

@@ -1,5 +1,6 @@
 import { useRef } from "react";
 import type { PressableProps } from "react-native";
+import { useSingleTap } from "@/components/ui/use-single-tap";
 import { SPACE } from "@/theme/sizes";
 
 /** A press that went nowhere. A browser also reports one at the end of a swipe or a selection. */
@@ -7,6 +8,7 @@ export function useStillPress(
 	onPress: () => void,
 ): Pick<PressableProps, "onPointerDown" | "onPress"> {
 	const startX = useRef(Number.NaN);
+	const press = useSingleTap(onPress);
 	return {
 		onPointerDown({ nativeEvent }) {
 			startX.current = nativeEvent.pageX;
@@ -16,7 +18,7 @@ export function useStillPress(
 				!Number.isNaN(startX.current) &&
 				Math.abs(event.nativeEvent.pageX - startX.current) > SPACE.lg;
 			startX.current = Number.NaN;
-			if (!hasMoved) onPress();
+			if (!hasMoved) press(event);
 		},
 	};
 }

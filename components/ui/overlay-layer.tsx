@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "@/theme/use-theme";
 import { unreachable } from "./unreachable";
 import { useModalKeys } from "./use-modal-keys";
+import { useSingleTap } from "./use-single-tap";
 
 export const EXIT_MS = 160;
 const RISE = 360;
@@ -31,6 +32,7 @@ export function OverlayLayer({ layer, active }: { layer: Layer; active: boolean 
 	const styles = useStyles();
 	const { top } = useSafeAreaInsets();
 	const panel = useModalKeys(active, onClose);
+	const tapOutside = useSingleTap(onClose);
 	const shown = useSharedValue(0);
 	useEffect(() => {
 		shown.set(closing ? withTiming(0, { duration: EXIT_MS }) : withSpring(1, RISE_SPRING));
@@ -46,7 +48,7 @@ export function OverlayLayer({ layer, active }: { layer: Layer; active: boolean 
 		>
 			{/* A dialog may hold typed text or running work, which a stray tap must not throw away. */}
 			{placement !== "center" && (
-				<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+				<Pressable aria-hidden tabIndex={-1} onPress={tapOutside} style={StyleSheet.absoluteFill} />
 			)}
 			<KeyboardAvoidingView behavior="padding" style={styles.frame} pointerEvents="box-none">
 				<Animated.View

@@ -8,6 +8,7 @@ import {
 } from "react-native";
 import { haptics } from "@/src/device/haptics";
 import { SIZE } from "@/theme/sizes";
+import { useSingleTap } from "./use-single-tap";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "children"> {
 	style?: StyleProp<ViewStyle>;
@@ -15,11 +16,19 @@ export interface TouchableProps extends Omit<PressableProps, "style" | "children
 }
 
 /** The base of every control: a role, a thumb-sized target and a pressed state. */
-export function Touchable({ style, disabled, onLongPress, ...props }: TouchableProps): ReactNode {
+export function Touchable({
+	style,
+	disabled,
+	onPress,
+	onLongPress,
+	...props
+}: TouchableProps): ReactNode {
+	const press = useSingleTap(onPress, props["aria-label"]);
 	return (
 		<Pressable
 			role="button"
 			disabled={disabled}
+			onPress={press}
 			onLongPress={
 				onLongPress &&
 				((event) => {
