@@ -43,7 +43,7 @@ export function useBlockArranging(editor: NotebookEditor, stored: Block[]): Arra
 			editor.remove(id).then(({ count, undo }) => {
 				const action = { label: "Undo", onPress: () => undo().catch(toastFailure) };
 				const message = count === 1 ? "Block deleted" : `${count} blocks deleted`;
-				showToast(message, { action, durationMs: UNDO_MS });
+				showToast(message, { action, expiresAt: Date.now() + UNDO_MS });
 				return true;
 			}, toastFailure),
 	};

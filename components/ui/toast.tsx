@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useSyncExternalStore } from "react";
+import { type ReactNode, useLayoutEffect, useSyncExternalStore } from "react";
 import { AccessibilityInfo, Platform, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -18,9 +18,11 @@ interface Toast {
 	message: string;
 	action?: { label: string; onPress: () => void };
 	durationMs?: number;
+	/** When its action stops working. Unlike a duration, this also passes behind the lock. */
+	expiresAt?: number;
 }
 
-const current = createSignal<Toast | null>(null);
+const toasts = createSignal<Toast[]>([]);
 const spokenToasts = new WeakSet<Toast>();
 const announcement = createSignal({ message: "", serial: 0 });
 
@@ -30,8 +32,51 @@ export function announce(message: string): void {
 	announcement.set({ message, serial: announcement.get().serial + 1 });
 }
 
+/** Replaces the last message, but leaves another toast's action within reach. */
 export function showToast(message: string, options?: Omit<Toast, "message">): void {
-	current.set({ message, ...options });
+	const label = options?.action?.label;
+	const kept = toasts
+		.get()
+		.filter((old) => old.action && old.action.label !== label && old.message !== message);
+	toasts.set([{ message, ...options }, ...kept]);
+}
+
+export function dismissToast(message: string): void {
+	toasts.set(toasts.get().filter((toast) => toast.message !== message));
+}
+
+function ToastView({ toast }: { toast: Toast }): ReactNode {
+	const styles = useStyles();
+	const { message, action } = toast;
+	useLayoutEffect(() => {
+		const { message, durationMs, expiresAt } = toast;
+		const readingMs = durationMs ?? Math.max(SHORTEST_MS, message.length * MS_A_CHARACTER);
+		const leftMs = expiresAt === undefined ? readingMs : expiresAt - Date.now();
+		if (leftMs <= 0) return dismissToast(message);
+		if (!spokenToasts.has(toast)) AccessibilityInfo.announceForAccessibility(message);
+		spokenToasts.add(toast);
+		const timer = setTimeout(() => dismissToast(message), leftMs);
+		return () => clearTimeout(timer);
+	}, [toast]);
+	return (
+		<View pointerEvents={action ? "auto" : "none"} style={styles.toast}>
+			<Text variant="label" tone="onPrimary" style={styles.message}>
+				{message}
+			</Text>
+			{action && (
+				<Touchable
+					onPress={() => {
+						dismissToast(message);
+						action.onPress();
+					}}
+				>
+					<Text variant="strong" tone="onPrimary" style={styles.action}>
+						{action.label}
+					</Text>
+				</Touchable>
+			)}
+		</View>
+	);
 }
 
 /** While `held`, a message waits, neither shown nor spoken. */
@@ -40,44 +85,16 @@ export function ToastHost({ held = false }: { held?: boolean }): ReactNode {
 	const { top, bottom } = useSafeAreaInsets();
 	// Sheets and dialogs have their buttons where a toast would stand.
 	const atTop = useHasOverlay();
-	const toast = useSyncExternalStore(current.subscribe, current.get);
+	const shown = useSyncExternalStore(toasts.subscribe, toasts.get);
 	const spoken = useSyncExternalStore(announcement.subscribe, announcement.get);
-	useEffect(() => {
-		if (!toast || held) return;
-		if (!spokenToasts.has(toast)) AccessibilityInfo.announceForAccessibility(toast.message);
-		spokenToasts.add(toast);
-		const timer = setTimeout(
-			() => current.set(null),
-			toast.durationMs ?? Math.max(SHORTEST_MS, toast.message.length * MS_A_CHARACTER),
-		);
-		return () => clearTimeout(timer);
-	}, [toast, held]);
 	return (
 		<KeyboardStickyView
 			enabled={!atTop}
 			pointerEvents="box-none"
 			style={[styles.host, atTop ? { top: top + SPACE.sm } : { bottom: bottom + LIFT }]}
 		>
-			<View role="status" pointerEvents="box-none">
-				{toast && !held && (
-					<View pointerEvents={toast.action ? "auto" : "none"} style={styles.toast}>
-						<Text variant="label" tone="onPrimary" style={styles.message}>
-							{toast.message}
-						</Text>
-						{toast.action && (
-							<Touchable
-								onPress={() => {
-									current.set(null);
-									toast.action?.onPress();
-								}}
-							>
-								<Text variant="strong" tone="onPrimary" style={styles.action}>
-									{toast.action.label}
-								</Text>
-							</Touchable>
-						)}
-					</View>
-				)}
+			<View role="status" pointerEvents="box-none" style={styles.stack}>
+				{!held && shown.map((toast) => <ToastView key={toast.message} toast={toast} />)}
 			</View>
 			{/* A browser announces only changes to a live region. */}
 			{Platform.OS === "web" && (
@@ -91,6 +108,7 @@ export function ToastHost({ held = false }: { held?: boolean }): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
 	host: { position: "absolute", left: SPACE.lg, right: SPACE.lg },
+	stack: { gap: SPACE.sm },
 	toast: {
 		alignSelf: "center",
 		flexDirection: "row",
