@@ -14,7 +14,7 @@ interface TagsSheetProps {
 }
 
 export function TagsSheet({ entry, onClose }: TagsSheetProps): ReactNode {
-	const { tags, suggestions, typed, type, error, add, remove } = useTagEditing(entry);
+	const { tags, suggestions, typed, type, error, add, accept, remove } = useTagEditing(entry);
 	const hasTyped = typed.trim() !== "";
 
 	/** A tag that is still in the field is kept, unless the owner was told that it cannot be. */
@@ -42,7 +42,7 @@ export function TagsSheet({ entry, onClose }: TagsSheetProps): ReactNode {
 					<Text variant="section" tone="quiet">
 						Your other tags
 					</Text>
-					<TagChips tags={suggestions} action={{ verb: "Add tag", icon: "plus", run: add }} />
+					<TagChips tags={suggestions} action={{ verb: "Add tag", icon: "plus", run: accept }} />
 				</View>
 			)}
 			{hasTyped ? (

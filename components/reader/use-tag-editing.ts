@@ -7,6 +7,7 @@ import type { EntrySummary } from "@/src/types/entry";
 import { reportFailure } from "@/src/utils/errors";
 
 const MAX_SUGGESTIONS = 12;
+const COMMA = /[,，、،]/;
 
 interface TagEditing {
 	tags: string[];
@@ -17,6 +18,8 @@ interface TagEditing {
 	error: string | null;
 	/** Adds the tags in `text`, which commas part. False when they could not be saved. */
 	add(text: string): Promise<boolean>;
+	/** Adds a suggestion in place of the tag being typed, and the tags typed before that. */
+	accept(suggestion: string): void;
 	remove(tag: string): void;
 }
 
@@ -44,16 +47,23 @@ export function useTagEditing(entry: Pick<EntrySummary, "id" | "tags">): TagEdit
 
 	async function add(text: string): Promise<boolean> {
 		type("");
-		const isSaved = await save([...tags, ...text.split(/[,，、]/)]);
+		const isSaved = await save([...tags, ...text.split(COMMA)]);
 		if (!isSaved) type(typed);
 		return isSaved;
 	}
 
-	const sought = typed.replace(/^[\s#]+/, "").toLowerCase();
+	const finished = typed.split(COMMA).map((tag) =>
+		tag
+			.replace(/^[\s#]+/, "")
+			.trimEnd()
+			.toLowerCase(),
+	);
+	const sought = finished.pop() ?? "";
 	const suggestions = known
 		.map(({ name }) => name)
-		.filter((name) => !tags.includes(name) && name.includes(sought))
+		.filter((name) => !tags.includes(name) && !finished.includes(name) && name.includes(sought))
 		.slice(0, MAX_SUGGESTIONS);
 	const remove = (tag: string): void => void save(tags.filter((other) => other !== tag));
-	return { tags, suggestions, typed, type, error, add, remove };
+	const accept = (suggestion: string): void => void add([...finished, suggestion].join());
+	return { tags, suggestions, typed, type, error, add, accept, remove };
 }
