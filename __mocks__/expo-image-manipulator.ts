@@ -6,8 +6,22 @@ export const ImageManipulator = {
 	manipulate(uri: string) {
 		let size = {};
 		const context = {
+			crop({ originY, width, height }: { originY: number; width: number; height: number }) {
+				const whole = readSample(uri);
+				if (originY + height > whole.height)
+					throw new Error("y + height must be <= bitmap.height()");
+				// A sample's lines are spread evenly down the picture.
+				const lines = (whole.text ?? "").split("\n");
+				const lineAt = (y: number) => Math.round((y / whole.height) * lines.length);
+				size = {
+					width,
+					height,
+					text: lines.slice(lineAt(originY), lineAt(originY + height)).join("\n"),
+				};
+				return context;
+			},
 			resize(wanted: { width: number; height: number }) {
-				size = wanted;
+				size = { ...size, ...wanted };
 				return context;
 			},
 			async renderAsync() {

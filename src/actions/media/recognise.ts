@@ -9,6 +9,7 @@ import { createQueue } from "@/src/utils/async";
 import { Cancelled, stopIfCancelled } from "@/src/utils/errors";
 import { saveRecognisedText } from "../notebook/blocks";
 import { openStoredPdf } from "../notebook/pdf";
+import { bandsOf, joinBands } from "./tall-picture";
 import { consumeFile, decryptToScratch } from "./temporary-files";
 
 const PAGE_SIDE = 2000;
@@ -25,7 +26,16 @@ function readAndDiscard({ scratch, recogniser }: MediaDevices, file: PlainFile):
 
 /** The text in any picture, which is left as it was. */
 export async function recognisePicture(devices: MediaDevices, file: PlainFile): Promise<string> {
-	return readAndDiscard(devices, (await devices.images.prepare(file)).file);
+	const whole = await devices.images.prepare(file);
+	const bands = bandsOf(whole);
+	if (bands.length === 0) return readAndDiscard(devices, whole.file);
+	await devices.scratch.discard(whole.file);
+	let text = "";
+	for (const band of bands) {
+		const part = await devices.images.prepare(file, undefined, band);
+		text = joinBands(text, await readAndDiscard(devices, part.file));
+	}
+	return text;
 }
 
 function readStoredPicture(library: Library, devices: MediaDevices, block: Block): Promise<string> {

@@ -1,6 +1,6 @@
 import type { PlainFile } from "@/src/types/plain-file";
 import { OwnerError } from "@/src/utils/errors";
-import type { Size } from "./contract";
+import type { Band, Size } from "./contract";
 
 export const LONGEST_SIDE = 2560;
 export const JPEG_QUALITY = 0.85;
@@ -13,6 +13,11 @@ export function encodingOf({ name, mimeType }: PlainFile): Omit<PlainFile, "uri"
 	return PHOTO_TYPE.test(mimeType)
 		? { name: `${stem}.jpg`, mimeType: "image/jpeg" }
 		: { name: `${stem}.png`, mimeType: "image/png" };
+}
+
+export function cropOf({ width, height }: Size, band?: Band): Size & { originY: number } {
+	const originY = Math.floor(height * (band?.top ?? 0));
+	return { originY, width, height: Math.ceil(height * (band?.bottom ?? 1)) - originY };
 }
 
 /** Shrinks in proportion and never enlarges. */
