@@ -11,6 +11,7 @@ const DEFAULT_SETTINGS: Settings = {
 	failedPinCount: 0,
 	failedBiometricCount: 0,
 	lockoutRemainingMs: 0,
+	lockoutUptimeMs: null,
 	recordingEntryId: null,
 };
 

@@ -46,6 +46,11 @@ test("only the background counts as a stay, and only a prompt that is still open
 	leaveFor(4000);
 	await whilePrompting(() => Promise.reject(new Error())).catch(() => {});
 	leaveFor(5000);
+	// Android answers just before the return. A prompt that the system dismissed ends much earlier.
+	for (const laterMs of [100, 7000]) {
+		await whilePrompting(async () => become("background"));
+		leaveFor(laterMs);
+	}
 	stop();
 	leaveFor(6000);
 
@@ -54,6 +59,8 @@ test("only the background counts as a stay, and only a prompt that is still open
 		{ byDateMs: 3000, steadyMs: 3000, prompted: true },
 		{ byDateMs: 4000, steadyMs: 4000, prompted: false },
 		{ byDateMs: 5000, steadyMs: 5000, prompted: false },
+		{ steadyMs: 100, prompted: true },
+		{ steadyMs: 7000, prompted: false },
 	]);
 });
 

@@ -1,4 +1,5 @@
 import { SecurityLevel, sensor } from "expo-local-authentication";
+import fc from "fast-check";
 import { getSettings, updateSettings } from "@/src/actions/library/settings";
 import { createLockGuard, type LockGuard } from "@/src/actions/lock/lock";
 import { biometrics } from "@/src/device/biometrics";
@@ -10,10 +11,10 @@ let library: Library;
 let steady = 0;
 let guard: LockGuard;
 
-/** A new process, whose steady clock starts somewhere else. */
-function restart() {
-	steady = 7;
-	guard = createLockGuard(library, { steadyNow: () => steady }, biometrics);
+/** A new process: a browser's, whose steady clock starts again, or a phone's. */
+function restart(now = 7, countsFromBoot = false) {
+	steady = now;
+	guard = createLockGuard(library, { steadyNow: () => steady, countsFromBoot }, biometrics);
 }
 
 async function failTimes(count) {
@@ -100,6 +101,39 @@ describe("wrong PINs", () => {
 		restart();
 		await guard.checkPin(PIN);
 	});
+
+	test.each`
+		after                         | phone    | uptime     | left
+		${"40 s with the app closed"} | ${true}  | ${140_000} | ${0}
+		${"12 s with the app closed"} | ${true}  | ${112_000} | ${18_000}
+		${"a reboot 10 s ago"}        | ${true}  | ${10_000}  | ${20_000}
+		${"a reboot 50 s ago"}        | ${true}  | ${50_000}  | ${0}
+		${"a change to an older tab"} | ${false} | ${900_000} | ${30_000}
+	`("leave a wait of $left ms after $after, whatever the date", async ({ phone, uptime, left }) => {
+		restart(100_000, phone);
+		await failTimes(5);
+		library.now = () => new Date("2099-01-01");
+		for (const _ of ["start", "start again"]) {
+			restart(uptime, phone);
+			expect(await guard.waitMs()).toBe(left);
+		}
+	});
+
+	test("never wait less than the time that has really passed, through any kills and reboots", () =>
+		fc.assert(
+			fc.asyncProperty(fc.array(fc.tuple(fc.nat(9000), fc.boolean())), async (stays) => {
+				await updateSettings(library, { failedPinCount: 4, lockoutRemainingMs: 0 });
+				restart(4000, true);
+				await failTimes(1);
+				let due = 30_000;
+				for (const [ms, rebooted] of stays) {
+					due -= ms;
+					restart(rebooted ? ms : steady + ms, true);
+					expect(await guard.waitMs()).toBeGreaterThanOrEqual(due);
+				}
+			}),
+			{ seed: 1, numRuns: 40 },
+		));
 
 	test("get no answer while the count cannot be stored", async () => {
 		jest.spyOn(library.db, "transaction").mockRejectedValue(new Error("disk full"));

@@ -3,6 +3,7 @@ import { utf8fromString } from "@exodus/bytes/utf8.js";
 import type { SteadyClock } from "@/src/device/app-state/contract";
 import type { Biometrics } from "@/src/device/biometrics/contract";
 import type { Library } from "@/src/stores/library";
+import type { Settings } from "@/src/types/settings";
 import { createQueue } from "@/src/utils/async";
 import { OwnerError } from "@/src/utils/errors";
 import { getSettings, updateSettings } from "../library/settings";
@@ -15,7 +16,7 @@ const PIN_FORM = new RegExp(`^\\d{${MIN_PIN_DIGITS},${MAX_PIN_DIGITS}}$`);
 const SALT_BYTES = 16;
 const PIN_TRIES = 5;
 const FIRST_WAIT_MS = 30_000;
-/** A restart adds at most this much to a wait that is being watched. */
+/** A restart of the clock adds at most this much to a wait that is being watched. */
 const WAIT_SAVING_STEP_MS = 5000;
 const BIOMETRIC_TRIES = 3;
 const NO_FAILURES = { failedPinCount: 0, lockoutRemainingMs: 0, failedBiometricCount: 0 };
@@ -37,6 +38,11 @@ function waitAfter(failures: number): number {
 	return failures < PIN_TRIES ? 0 : FIRST_WAIT_MS * 2 ** (failures - PIN_TRIES);
 }
 
+/** The least time that can lie between two readings of uptime, with or without a reboot between. */
+function leastElapsedMs(then: number, now: number): number {
+	return now < then ? now : now - then;
+}
+
 function wrongPin(failures: number): OwnerError {
 	const left = PIN_TRIES - failures;
 	const warning = left === 1 ? " One more try before a wait." : "";
@@ -48,7 +54,7 @@ export function createLockGuard(
 	clock: SteadyClock,
 	biometrics: Biometrics,
 ): LockGuard {
-	/** On the steady clock. After a restart the stored wait starts from where it was saved. */
+	/** On the steady clock. */
 	let waitEndsAt: number | undefined;
 	/** Two tries made at once must not read the same count. */
 	const inTurn = createQueue();
@@ -57,12 +63,17 @@ export function createLockGuard(
 		return `${salt}:${toHex(await library.cipher.sha256(utf8fromString(salt + pin)))}`;
 	}
 
+	function waitFromNow(lockoutRemainingMs: number): Partial<Settings> {
+		return { lockoutRemainingMs, lockoutUptimeMs: clock.countsFromBoot ? clock.steadyNow() : null };
+	}
+
 	async function remainingWait(): Promise<number> {
-		const { lockoutRemainingMs: stored } = await getSettings(library);
-		waitEndsAt ??= clock.steadyNow() + stored;
-		const remaining = Math.max(0, Math.round(waitEndsAt - clock.steadyNow()));
+		const { lockoutRemainingMs: stored, lockoutUptimeMs: storedAt } = await getSettings(library);
+		const now = clock.steadyNow();
+		waitEndsAt ??= now + stored - (storedAt === null ? 0 : leastElapsedMs(storedAt, now));
+		const remaining = Math.max(0, Math.round(waitEndsAt - now));
 		if (stored - remaining >= WAIT_SAVING_STEP_MS || (stored > 0 && remaining === 0)) {
-			await updateSettings(library, { lockoutRemainingMs: remaining });
+			await updateSettings(library, waitFromNow(remaining));
 		}
 		return remaining;
 	}
@@ -78,9 +89,9 @@ export function createLockGuard(
 		if ((await remainingWait()) > 0) throw new OwnerError(TOO_MANY_PINS);
 		// The try is stored as a failure first, so neither a kill nor a full disk gives a free guess.
 		const failures = failedPinCount + 1;
-		const lockoutRemainingMs = waitAfter(failures);
-		await updateSettings(library, { failedPinCount: failures, lockoutRemainingMs });
-		waitEndsAt = clock.steadyNow() + lockoutRemainingMs;
+		const waitMs = waitAfter(failures);
+		await updateSettings(library, { failedPinCount: failures, ...waitFromNow(waitMs) });
+		waitEndsAt = clock.steadyNow() + waitMs;
 		const [salt = ""] = pinHash.split(":");
 		if ((await saltedHash(pin ?? "", salt)) !== pinHash) throw wrongPin(failures);
 		await forgetFailures();

@@ -1,7 +1,9 @@
 import type { AppPresence } from "@/src/device/app-state/contract";
 
-/** How long a picker, share sheet or permission prompt may keep the owner outside the app. */
+/** How long an open picker or permission prompt may keep the owner outside the app. */
 const PROMPT_GRACE_SEC = 300;
+/** Android gives the answer of a prompt a moment before it brings the app back. */
+const RETURN_DELAY_MS = 2000;
 /** Phones nudge their clocks by a moment when they check the time. */
 const CLOCK_DRIFT_MS = 2000;
 const DATE_WATCH_MS = 1000;
@@ -50,7 +52,7 @@ export function watchAbsences(
 				byDateMs: date - left.date,
 				steadyMs: steady - left.steady,
 				setBackMs: latestDate - date,
-				prompted: left.prompted,
+				prompted: left.prompted && presence.sincePromptMs() < RETURN_DELAY_MS,
 			};
 			left = null;
 			onReturn(absence);

@@ -9,11 +9,18 @@ const AWAKE_TAG = "long job";
 
 const inputs = createSignal(null);
 let openPrompts = 0;
+let promptClosedAt = Number.NEGATIVE_INFINITY;
+
+const IS_PHONE = Platform.OS !== "web";
+
+/** `performance` stops while a phone sleeps. A browser has no other clock. */
+const steadyNow = (): number => (IS_PHONE ? deviceExtras().sinceBoot() : performance.now());
 
 /** Also serves the browser, where react-native-web reports a hidden tab as "background". */
 export const appPresence: AppPresence = {
-	// `performance` stops while a phone sleeps. A browser has no other clock.
-	steadyNow: () => (Platform.OS === "web" ? performance.now() : deviceExtras().sinceBoot()),
+	steadyNow,
+	countsFromBoot: IS_PHONE,
+	sincePromptMs: () => (openPrompts > 0 ? 0 : steadyNow() - promptClosedAt),
 
 	watch(listener) {
 		// "inactive" is no departure: iOS reports it during Face ID and for the control centre.
@@ -32,6 +39,7 @@ export async function whilePrompting<Result>(work: () => Promise<Result>): Promi
 		return await work();
 	} finally {
 		openPrompts -= 1;
+		promptClosedAt = steadyNow();
 	}
 }
 
