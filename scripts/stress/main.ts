@@ -12,6 +12,7 @@ type Figures = Record<string, number>;
 
 const USUAL_PARTS = ["kills", "faults", "inputs"];
 const STOOD_IN = [
+	"expo-clipboard",
 	"expo-crypto",
 	"expo-file-system",
 	"expo-secure-store",
@@ -23,6 +24,7 @@ const MOST_ALLOWED: Figures = { lost: 0, undetected: 0, crashes: 0, archiveAdded
 async function largeArchive(): Promise<Figures> {
 	const script = bundle("large-archive", {
 		...Object.fromEntries(STOOD_IN.map((name) => [name, `./__mocks__/${name}.ts`])),
+		"@/src/device/device-extras": "./__mocks__/device-extras.ts",
 		"react-native": "./scripts/stress/platform.ts",
 	});
 	// Buffers that another thread has yet to free would count as memory in use.

@@ -18,7 +18,10 @@ export interface StoredFile {
 /** The app's private, lasting folder. Paths are relative to it and use `/`. */
 export interface Files {
 	read(path: string): Promise<ByteSource>;
-	/** The file appears whole or not at all: it is filled under another name, then renamed. */
+	/**
+	 * The file appears whole or not at all: it is filled under another name, then renamed.
+	 * On a phone it survives a power cut from the moment that this resolves.
+	 */
 	write(path: string, fill: Fill): Promise<void>;
 	/** Every file under `folder`, at any depth. Empty when the folder is missing. */
 	list(folder: string): Promise<StoredFile[]>;

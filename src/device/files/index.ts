@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { deviceExtras } from "@/src/device/device-extras";
 import type { Files, StoredFile } from "./contract";
 import { readPhoneFile, writePhoneFile } from "./handles";
 import { withWholeWrites } from "./whole-write";
@@ -21,14 +22,24 @@ function listUnder(path: string): StoredFile[] {
 		});
 }
 
+/** A new name lasts once its folder is on disk, and that folder may be new too. */
+async function syncFoldersAbove(path: string): Promise<void> {
+	const names = path.split("/");
+	while (names.pop()) await deviceExtras().syncToDisk(libraryFolder(names.join("/")).uri);
+}
+
 export const files: Files = withWholeWrites({
 	read: (path) => readPhoneFile(fileAt(path)),
-	write: (path, fill) => writePhoneFile(fileAt(path), fill),
+	async write(path, fill) {
+		await writePhoneFile(fileAt(path), fill);
+		await deviceExtras().syncToDisk(fileAt(path).uri);
+	},
 	list: async (folder) => (libraryFolder(folder).exists ? listUnder(folder) : []),
 	async move(from, to) {
 		const target = fileAt(to);
 		target.parentDirectory.create({ intermediates: true, idempotent: true });
 		await fileAt(from).move(target, { overwrite: true });
+		await syncFoldersAbove(to);
 	},
 	async remove(path) {
 		[libraryFolder(path), fileAt(path)].find((item) => item.exists)?.delete();
