@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 export const VoiceQuality = { Default: "Default", Enhanced: "Enhanced" };
 
 const installedVoice = (identifier, language, quality = "Default") => ({
@@ -33,14 +35,17 @@ export const engine = {
 };
 engine.reset();
 
-export const getAvailableVoicesAsync = async () => [...engine.voices];
+/** As patched. Here a voice's name stands for Android's flag that it needs the network. */
+const onDevice = () => engine.voices.filter(({ identifier }) => !identifier.endsWith("-network"));
+
+export const getAvailableVoicesAsync = async () => onDevice();
 
 export function speak(text, options) {
 	engine.asked.push({ text, ...options });
 	// Android's length limit and iOS's unknown voice both reject a promise that nobody holds.
 	if (text.length > 4000) return;
-	if (!engine.voices.some(({ identifier }) => identifier === options.voice)) return;
-	engine.queue.push(options);
+	if (onDevice().some(({ identifier }) => identifier === options.voice)) engine.queue.push(options);
+	else if (Platform.OS === "android") queueMicrotask(() => options.onError(new Error()));
 }
 
 export async function stop() {

@@ -2,7 +2,7 @@ import * as ExpoSpeech from "expo-speech";
 import { Platform } from "react-native";
 import type { Speech } from "./contract";
 
-/** Android marks its local voices by name alone; iOS lists novelty voices beside the natural ones. */
+/** Android lists aliases beside its real voices; iOS lists novelty voices beside the natural ones. */
 const PREFERRED_VOICE = /-local$|^com\.apple\.(voice|ttsbundle)\./;
 
 function merit({ identifier, quality }: ExpoSpeech.Voice): number {
@@ -17,9 +17,9 @@ function engineRate(rate: number): number {
 
 export const speech: Speech = {
 	async voices() {
+		// As patched, Android lists and uses only the voices that need no network.
 		const installed = await ExpoSpeech.getAvailableVoicesAsync();
 		return installed
-			.filter(({ identifier }) => !identifier.endsWith("-network"))
 			.sort((a, b) => merit(b) - merit(a))
 			.map(({ identifier, name, language }) => ({ id: identifier, name, language }));
 	},
