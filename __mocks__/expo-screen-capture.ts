@@ -3,13 +3,10 @@ import { Platform } from "react-native";
 /** What the app switcher shows of the app. */
 export const switcher = { blur: 0, secure: false };
 
-function setBlur(blur) {
+export async function enableAppSwitcherProtectionAsync(blur = 0.5) {
 	if (Platform.OS !== "ios") throw new Error("App switcher protection is not available");
 	switcher.blur = blur;
 }
-
-export const enableAppSwitcherProtectionAsync = async (blur = 0.5) => setBlur(blur);
-export const disableAppSwitcherProtectionAsync = async () => setBlur(0);
 
 const keys = new Set<string>();
 

@@ -6,7 +6,7 @@ import { type Absence, mustLockAfter, watchAbsences } from "@/src/actions/lock/t
 import { appPresence } from "@/src/device/app-state";
 import { biometrics } from "@/src/device/biometrics";
 import { scratch } from "@/src/device/scratch";
-import { screenPrivacy } from "@/src/device/screen-privacy";
+import { protectScreen } from "@/src/device/screen-privacy";
 import { logAs } from "@/src/logger";
 import type { Settings } from "@/src/types/settings";
 import { useLibrary } from "./library";
@@ -67,7 +67,7 @@ function LockState({ settings, children }: { settings: Settings; children: React
 
 	useEffect(() => {
 		// Android refuses while it has no activity, so each return asks again.
-		if (!away) screenPrivacy.setShielded(lockEnabled).catch(logAs("Cover the screen"));
+		if (!away) protectScreen(lockEnabled).catch(logAs("Cover the screen"));
 	}, [lockEnabled, away]);
 
 	return (

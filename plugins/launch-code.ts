@@ -12,11 +12,15 @@ const FETCH_IN_MEMORY =
 /** Android rebuilds a closed activity with the share that first started it, which is saved already. */
 const FORGET_OLD_SHARE = "if (savedInstanceState != null) intent.setType(null)";
 
+/** The app switcher keeps no picture, and screenshots still work. Older systems have no such call. */
+const HIDE_FROM_SWITCHER =
+	"if (android.os.Build.VERSION.SDK_INT >= 33) setRecentsScreenshotEnabled(false)";
+
 /** Throws when Expo's template no longer has the anchor. */
-function insertAbove(anchor: RegExp, line: string, file: { contents: string }): void {
+function insertAbove(anchor: RegExp, lines: string[], file: { contents: string }): void {
 	file.contents = CodeGenerator.mergeContents({
 		src: file.contents,
-		newSrc: `    ${line}`,
+		newSrc: lines.map((line) => `    ${line}`).join("\n"),
 		anchor,
 		offset: 0,
 		tag: "launch-code",
@@ -27,11 +31,11 @@ function insertAbove(anchor: RegExp, line: string, file: { contents: string }): 
 /** Adds what has to happen before JavaScript runs. */
 const withLaunchCode: ConfigPlugin = (config) => {
 	const withIos = withAppDelegate(config, (mod) => {
-		insertAbove(/let delegate = ReactNativeDelegate\(\)/, FETCH_IN_MEMORY, mod.modResults);
+		insertAbove(/let delegate = ReactNativeDelegate\(\)/, [FETCH_IN_MEMORY], mod.modResults);
 		return mod;
 	});
 	return withMainActivity(withIos, (mod) => {
-		insertAbove(/super\.onCreate\(null\)/, FORGET_OLD_SHARE, mod.modResults);
+		insertAbove(/super\.onCreate\(null\)/, [FORGET_OLD_SHARE, HIDE_FROM_SWITCHER], mod.modResults);
 		return mod;
 	});
 };

@@ -33,7 +33,7 @@ export function RenameDialog({ entry, onClose }: RenameDialogProps): ReactNode {
 		>
 			<TextField
 				label="Title"
-				defaultValue={entry.title}
+				value={title}
 				onChangeText={setTitle}
 				onSubmitEditing={save}
 				maxLength={MAX_TITLE_LENGTH}

@@ -1,13 +1,14 @@
 import Slider from "@react-native-community/slider";
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect, useState, useSyncExternalStore } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { useLibrary } from "@/contexts/library";
 import { useLocked } from "@/contexts/lock";
 import { createVoicePlayer } from "@/src/actions/notebook/playback";
+import { appPresence } from "@/src/device/app-state";
 import { mediaDevices } from "@/src/device/media";
 import type { Block } from "@/src/types/block";
 import { formatDate, formatDuration } from "@/src/utils/format";
@@ -34,6 +35,11 @@ export function VoiceBody({ block, onSeeking }: VoiceBodyProps): ReactNode {
 	const [heldMs, setHeldMs] = useState<number | null>(null);
 	const isInSight = useIsFocused() && !locked;
 	useEffect(() => (isInSight ? player.stop : undefined), [player, isInSight]);
+	useEffect(() => {
+		// A hidden tab plays on. A phone pauses, and would play again unasked on the owner's return.
+		if (Platform.OS === "web") return;
+		return appPresence.watch((presence) => presence !== "here" && player.stop());
+	}, [player]);
 
 	const durationMs = block.durationMs ?? 0;
 	const isStopped = status === "stopped";

@@ -72,14 +72,13 @@ function Editor({ entry, draft }: { entry: Entry; draft: Edit | null }): ReactNo
 					/>
 				</View>
 			)}
-			{/* Uncontrolled, so that a long text is not sent back to the field at every key. */}
 			<TextField
 				bare
 				multiline
 				label="Markdown"
 				variant="code"
 				placeholder="Write in Markdown"
-				defaultValue={first.text}
+				value={edit.text}
 				readOnly={busy}
 				autoCapitalize="none"
 				autoCorrect={false}

@@ -16,6 +16,8 @@ export function ScreenStack(): ReactNode {
 			screenOptions={{
 				presentation: COVERING.presentation,
 				headerShown: false,
+				// From iOS 26 a swipe anywhere goes back, and takes the drag from tables and sliders.
+				fullScreenGestureEnabled: false,
 				contentStyle: { backgroundColor: colors.page },
 			}}
 		/>

@@ -6,7 +6,8 @@ import { TYPE } from "@/theme/typography";
 import { themedStyles, useTheme } from "@/theme/use-theme";
 import { Text } from "./text";
 
-interface TextFieldProps extends TextInputProps {
+/** A phone puts `defaultValue` back whenever the colour or size of the text changes. */
+interface TextFieldProps extends Omit<TextInputProps, "defaultValue"> {
 	label: string;
 	/** Only the input, with no visible label, fill or padding. */
 	bare?: boolean;
