@@ -3,7 +3,7 @@ import type { MediaDevices } from "@/src/device/media/contract";
 import type { Scratch } from "@/src/device/scratch/contract";
 import { diagramOf, formulaOf } from "@/src/markdown/drawing/on-demand";
 import { svgFile } from "@/src/markdown/drawing/svg-file";
-import { entryDocument } from "@/src/markdown/outputs/entry-document";
+import { entryDocument } from "@/src/markdown/export/entry";
 import type { Media, Output } from "@/src/markdown/outputs/output";
 import type { Library } from "@/src/stores/library";
 import type { Block } from "@/src/types/block";

@@ -1,9 +1,9 @@
 import type { Block } from "@/src/types/block";
 import { formatDate, formatDuration } from "@/src/utils/format";
 import { splitBlocks } from "../blocks";
+import { pastableText } from "../export/text";
 import { titleOf } from "../title";
 import { imageOffer, type Offer, type Output, offer, textOutput, toCopy, toShare } from "./output";
-import { pastableText } from "./pastable-text";
 
 function degreesOf({ lat, lng }: Block): [lat: string, lng: string] {
 	return [(lat ?? 0).toFixed(6), (lng ?? 0).toFixed(6)];

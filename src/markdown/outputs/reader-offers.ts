@@ -1,11 +1,13 @@
 import { isEmbeddedImage } from "../addresses";
 import { contentOf, type Excerpt, type MarkdownDocument, type ReaderBlock } from "../blocks";
 import { definitionsUsedBy, sectionOf, tableTexts } from "../excerpts";
+import { codeFileName } from "../export/code-file-name";
+import { outdented } from "../export/markdown";
+import { toCsv, toTsv } from "../export/spreadsheet";
+import { pastableText } from "../export/text";
 import { inlineText } from "../inline";
 import type { Table } from "../tables";
 import { fence } from "../write/code";
-import { codeFileName } from "./code-file-name";
-import { outdented } from "./outdent";
 import {
 	imageOffer,
 	linkOffer,
@@ -16,8 +18,6 @@ import {
 	toCopy,
 	toShare,
 } from "./output";
-import { pastableText } from "./pastable-text";
-import { toCsv, toTsv } from "./spreadsheet";
 
 /** A block's files are named after the nearest heading above it. */
 function stemOf(block: ReaderBlock, { blocks, definitions }: MarkdownDocument): string {

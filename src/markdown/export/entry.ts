@@ -1,8 +1,8 @@
 import type { Block } from "@/src/types/block";
 import type { Entry } from "@/src/types/entry";
+import { placeLines, voiceLine } from "../outputs/notebook-offers";
 import { parser } from "../parser";
 import { textToMarkdown } from "../write/escape";
-import { placeLines, voiceLine } from "./notebook-offers";
 
 function fileSection(noun: string, { fileName, ocrText }: Block): string {
 	const caption = textToMarkdown(fileName ? `${noun}: ${fileName}` : noun);

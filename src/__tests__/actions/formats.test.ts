@@ -2,9 +2,9 @@ import fc from "fast-check";
 import MarkdownIt from "markdown-it";
 import { seededRandom } from "@/bench/seeded";
 import { splitBlocks } from "@/src/markdown/blocks";
-import { codeFileName } from "@/src/markdown/outputs/code-file-name";
+import { codeFileName } from "@/src/markdown/export/code-file-name";
+import { toCsv, toTsv } from "@/src/markdown/export/spreadsheet";
 import { offerOf } from "@/src/markdown/outputs/offers";
-import { toCsv, toTsv } from "@/src/markdown/outputs/spreadsheet";
 import { finish } from "@/src/utils/steps";
 
 /** What the first block of a kind gives, by the label of each choice. */
