@@ -1,6 +1,5 @@
-import { toCopy, toShare } from "@/src/markdown/outputs/output";
+import { entryFormats } from "@/src/actions/copy-and-share/entry-formats";
 import { useSender } from "./use-sender";
-import { useTick } from "./use-tick";
 
 interface EntrySending {
 	copyAll(entryId: string): Promise<void>;
@@ -11,15 +10,10 @@ interface EntrySending {
 
 /** Copy and Share for a whole entry, as one Markdown document. Neither rejects. */
 export function useEntrySending(): EntrySending {
-	const send = useSender();
-	const { isTicked, tick } = useTick();
+	const { send, isCopied } = useSender();
 	return {
-		isCopied: isTicked,
-		async copyAll(entryId: string): Promise<void> {
-			if (await send(toCopy("all", () => ({ kind: "entry", entryId })))) tick();
-		},
-		async shareEntry(entryId: string): Promise<void> {
-			await send(toShare("entry", () => ({ kind: "entry", entryId })));
-		},
+		isCopied,
+		copyAll: (entryId: string): Promise<void> => send(entryFormats(entryId)[0]),
+		shareEntry: (entryId: string): Promise<void> => send(entryFormats(entryId)[1]),
 	};
 }

@@ -1,34 +1,36 @@
-import { useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { announce, showToast } from "@/components/ui/toast";
 import { useLibrary } from "@/contexts/library";
-import { copyParcel } from "@/src/actions/copy-and-share/copy";
-import { type Parcel, prepareParcel } from "@/src/actions/copy-and-share/parcel";
-import { shareParcel } from "@/src/actions/copy-and-share/share";
+import type { Format } from "@/src/actions/copy-and-share/format";
+import { send } from "@/src/actions/copy-and-share/send";
 import { clipboard } from "@/src/device/clipboard";
 import { haptics } from "@/src/device/haptics";
 import { mediaDevices } from "@/src/device/media";
-import { scratch } from "@/src/device/scratch";
 import { share } from "@/src/device/share";
-import type { Choice, Output } from "@/src/markdown/outputs/output";
 import type { Library } from "@/src/stores/library";
 import { Cancelled, reportFailure } from "@/src/utils/errors";
 import { createSignal } from "@/src/utils/signal";
 
 /** Android's text sheet reports success before it is on screen, so a second tap could open another. */
 const DOUBLE_TAP_MS = 700;
-
-const ACTIVITIES: Partial<Record<Output["kind"], string>> = {
-	recognised: "Recognising text",
-	entry: "Recognising text",
-	workedOut: "Reading the text",
-};
+const TICK_MS = 2000;
+const FAILURES = {
+	Copy: "Could not copy. Try again.",
+	Share: "Could not share. Try again.",
+} as const;
 
 interface Preparation {
-	title: string;
-	activity: string;
+	format: Format;
 	/** From 0 to 1, once it is known. */
 	share: number | null;
 	job: AbortController;
+}
+
+interface Sender {
+	/** Never rejects. */
+	send(format: Format): Promise<void>;
+	/** True for two seconds after a copy has worked. */
+	isCopied: boolean;
 }
 
 /** The Copy or Share that is being prepared. It outlives the row or menu that started it. */
@@ -36,60 +38,63 @@ export const preparation = createSignal<Preparation | null>(null);
 
 let isSharing = false;
 
-async function prepare(library: Library, title: string, output: Output): Promise<Parcel> {
+async function sendWithFeedback(
+	library: Library,
+	format: Format,
+	onCopied: (message: string) => void,
+): Promise<void> {
 	// The last tap wins, so a slow Copy never overwrites a later one.
 	preparation.get()?.job.abort();
 	const job = new AbortController();
-	const activity = ACTIVITIES[output.kind] ?? "Preparing the file";
-	const onProgress = (done: number | null): void => {
-		if (!job.signal.aborted) preparation.set({ title, activity, share: done, job });
-	};
-	onProgress(null);
-	try {
-		return await prepareParcel(library, mediaDevices, output, { signal: job.signal, onProgress });
-	} finally {
+	function onProgress(done: number | null): void {
+		if (!job.signal.aborted) preparation.set({ format, share: done, job });
+	}
+	function hideProgress(): void {
 		if (preparation.get()?.job === job) preparation.set(null);
 	}
-}
-
-async function copy(library: Library, { label, output }: Choice): Promise<void> {
-	const parcel = await prepare(library, label, output());
-	await copyParcel({ clipboard, scratch }, parcel);
-	haptics.success();
-	announce("file" in parcel ? "Copied the picture" : label.replace("Copy", "Copied"));
-}
-
-async function openSheet(library: Library, { label, output }: Choice): Promise<void> {
-	isSharing = true;
+	onProgress(null);
 	try {
-		await shareParcel({ share, scratch }, await prepare(library, label, output()));
-	} finally {
-		isSharing = false;
-	}
-}
-
-async function send(library: Library, choice: Choice): Promise<boolean> {
-	try {
-		await (choice.verb === "copy" ? copy : openSheet)(library, choice);
-		return true;
+		const devices = { ...mediaDevices, clipboard, share };
+		const sent = await send(
+			format,
+			{ library, devices, job: { signal: job.signal, onProgress } },
+			hideProgress,
+		);
+		if (format.verb === "Share") return;
+		haptics.success();
+		onCopied(`Copied ${"file" in sent ? "the picture" : format.what}`);
 	} catch (error) {
-		if (!(error instanceof Cancelled))
-			showToast(reportFailure(error, `Could not ${choice.verb}. Try again.`));
-		return false;
+		hideProgress();
+		if (!(error instanceof Cancelled)) showToast(reportFailure(error, FAILURES[format.verb]));
 	}
 }
 
-/** Carries out a choice with all its feedback. It never rejects, and resolves to whether it worked. */
-export function useSender(): (choice: Choice) => Promise<boolean> {
+/** Sends formats with all their feedback. Where no icon can turn into a tick, `confirm` is a toast. */
+export function useSender(confirm: (message: string) => void = announce): Sender {
 	const library = useLibrary();
-	const lastShare = useRef({ label: "", at: 0 });
-	return async (choice: Choice): Promise<boolean> => {
-		if (choice.verb === "share") {
-			const { label, at } = lastShare.current;
-			if (isSharing || (label === choice.label && performance.now() - at < DOUBLE_TAP_MS))
-				return false;
-			lastShare.current = { label: choice.label, at: performance.now() };
-		}
-		return send(library, choice);
+	const lastShare = useRef({ what: "", at: 0 });
+	const [copies, setCopies] = useState(0);
+	useEffect(() => {
+		if (copies === 0) return;
+		const timer = setTimeout(() => setCopies(0), TICK_MS);
+		return () => clearTimeout(timer);
+	}, [copies]);
+
+	function onCopied(message: string): void {
+		confirm(message);
+		setCopies((count) => count + 1);
+	}
+
+	return {
+		isCopied: copies > 0,
+		async send(format: Format): Promise<void> {
+			if (format.verb === "Copy") return sendWithFeedback(library, format, onCopied);
+			const { what, at } = lastShare.current;
+			if (isSharing || (what === format.what && performance.now() - at < DOUBLE_TAP_MS)) return;
+			lastShare.current = { what: format.what, at: performance.now() };
+			isSharing = true;
+			await sendWithFeedback(library, format, onCopied);
+			isSharing = false;
+		},
 	};
 }

@@ -3,6 +3,7 @@ import { Dialog } from "@/components/ui/dialog";
 import { Progress } from "@/components/ui/progress";
 import { useLocked } from "@/contexts/lock";
 import { preparation } from "@/hooks/use-sender";
+import { labelOf } from "@/src/actions/copy-and-share/format";
 
 /** Most taps are done sooner than this, and show nothing. */
 const PATIENCE_MS = 300;
@@ -24,13 +25,13 @@ export function PreparationDialog(): ReactNode {
 	if (!current || current.job !== slowJob) return null;
 	return (
 		<Dialog
-			title={current.title}
+			title={labelOf(current.format)}
 			onCancel={() => {
 				current.job.abort();
 				preparation.set(null);
 			}}
 		>
-			<Progress label={current.activity} share={current.share} />
+			<Progress label={current.format.activity ?? "Preparing"} share={current.share} />
 		</Dialog>
 	);
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { BlockControls } from "@/components/block-controls/block-controls";
 import { useReveal } from "@/components/reader/scroller";
 import { useFind } from "@/components/reader/use-find";
+import { blockFormats } from "@/src/actions/copy-and-share/reader-formats";
 import type { Row } from "@/src/markdown/rows";
 import type { Sentence } from "@/src/markdown/sentences";
 import { SPACE } from "@/theme/sizes";
@@ -40,9 +41,7 @@ export function MarkdownList({
 	useReveal(list, reading, isLoaded ? (spoken ?? current) : null);
 	const { document } = reading;
 	const controlsOf = ({ block }: Row): ReactNode => (
-		<BlockControls
-			subject={{ kind: "reader", block, document, whole: isOpening ? markdown : undefined }}
-		/>
+		<BlockControls formats={blockFormats(block, document, isOpening ? markdown : undefined)} />
 	);
 	return (
 		<>

@@ -5,6 +5,7 @@ import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Menu, type MenuItem } from "@/components/ui/menu";
 import { Text } from "@/components/ui/text";
+import { notebookFormats } from "@/src/actions/copy-and-share/entry-formats";
 import { haptics } from "@/src/device/haptics";
 import type { Block, BlockType } from "@/src/types/block";
 import { SIZE, SPACE } from "@/theme/sizes";
@@ -54,7 +55,7 @@ export function BlockHeading({ block, actions, onDrag }: BlockHeadingProps): Rea
 				}
 				onPress={() => setOpen(true)}
 			/>
-			<BlockControls subject={{ kind: "notebook", block }} />
+			<BlockControls formats={notebookFormats(block)} />
 			{isOpen && <Menu title={name} items={actions} onClose={() => setOpen(false)} />}
 		</View>
 	);

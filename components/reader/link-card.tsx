@@ -11,6 +11,7 @@ import { useCaptures } from "@/contexts/captures";
 import { openLink } from "@/hooks/open-link";
 import { usePaste } from "@/hooks/use-paste";
 import { MAX_TRIES } from "@/src/actions/capture/article";
+import { linkFormats } from "@/src/actions/copy-and-share/entry-formats";
 import type { Entry } from "@/src/types/entry";
 import { RADIUS, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
@@ -38,7 +39,7 @@ export function LinkCard({ entry }: { entry: Entry }): ReactNode {
 					<Text variant="chip" tone="quiet" numberOfLines={1} style={styles.host}>
 						{entry.sourceLabel}
 					</Text>
-					<BlockControls subject={{ kind: "link", url, title: entry.title }} />
+					<BlockControls formats={linkFormats(url, entry.title)} />
 				</View>
 				<Touchable role="link" onPress={() => void openLink(url)} style={styles.address}>
 					<Text variant="hint" tone="link" numberOfLines={3} style={styles.underlined}>

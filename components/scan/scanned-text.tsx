@@ -11,9 +11,8 @@ import { useLibrary } from "@/contexts/library";
 import { goToLibrary } from "@/hooks/navigation";
 import { useAttempt } from "@/hooks/use-attempt";
 import { useSender } from "@/hooks/use-sender";
-import { useTick } from "@/hooks/use-tick";
 import { addScanToNotebook, saveScan } from "@/src/actions/capture/scan";
-import { textOutput, toCopy } from "@/src/markdown/outputs/output";
+import { copy } from "@/src/actions/copy-and-share/format";
 import { SIZE, SPACE } from "@/theme/sizes";
 import { NotebookChooser } from "./notebook-chooser";
 
@@ -89,19 +88,15 @@ export function ScannedText({ recognised }: { recognised: string }): ReactNode {
 }
 
 function CopyButton({ text, disabled }: { text: string; disabled: boolean }): ReactNode {
-	const send = useSender();
-	const { isTicked, tick } = useTick();
-	async function copy(): Promise<void> {
-		if (await send(toCopy("text", () => textOutput(text, "Scanned text.txt")))) tick();
-	}
+	const { send, isCopied } = useSender();
 	return (
 		<Button
 			small
 			variant="secondary"
-			icon={isTicked ? "check" : "copy"}
+			icon={isCopied ? "check" : "copy"}
 			label="Copy"
 			disabled={disabled}
-			onPress={() => void copy()}
+			onPress={() => send(copy("text", () => ({ text, name: "Scanned text.txt" })))}
 			style={styles.half}
 		/>
 	);

@@ -5,7 +5,7 @@ import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
 import type { Archive, Omission } from "@/src/actions/archive/export";
-import { shareFile } from "@/src/actions/copy-and-share/share";
+import { shareFile } from "@/src/actions/copy-and-share/send";
 import { scratch } from "@/src/device/scratch";
 import { share } from "@/src/device/share";
 import { reportFailure } from "@/src/utils/errors";

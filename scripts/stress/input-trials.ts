@@ -1,6 +1,8 @@
 import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
 import { saveLink } from "@/src/actions/capture/article";
 import { savePaste } from "@/src/actions/capture/paste";
+import type { SendContext } from "@/src/actions/copy-and-share/format";
+import { blockFormats } from "@/src/actions/copy-and-share/reader-formats";
 import { searchLibrary } from "@/src/actions/entries/search";
 import { cleanUp } from "@/src/capture/paste/clean-up";
 import { draftOf, routeOf } from "@/src/capture/paste/read-paste";
@@ -9,7 +11,6 @@ import { type ReaderBlock, splitBlocks } from "@/src/markdown/blocks";
 import { drawDiagram } from "@/src/markdown/diagram/draw";
 import { drawFormula } from "@/src/markdown/formula/draw";
 import { highlight } from "@/src/markdown/highlight";
-import { offerOf } from "@/src/markdown/outputs/offers";
 import { plainText } from "@/src/markdown/plain-text";
 import { sentencesOf } from "@/src/markdown/sentences";
 import { findMatches } from "@/src/search/matches";
@@ -38,8 +39,9 @@ async function read(markdown: string): Promise<void> {
 	plainText(markdown);
 	Array.from(sentencesOf(markdown));
 	for (const block of document.blocks) {
-		const { copy, share, more } = offerOf({ kind: "reader", block, document });
-		for (const choice of [copy, share, ...more]) choice.output();
+		// Copying text needs no device.
+		for (const { verb, make } of block.kind === "image" ? [] : blockFormats(block, document))
+			if (verb === "Copy") await make({ job: {} } as SendContext);
 		await draw(block).catch(allowRefusal);
 	}
 }

@@ -1,6 +1,6 @@
 import type { Token } from "markdown-it";
 import type { TextRange } from "@/src/types/text-range";
-import type { Excerpt, MarkdownDocument, ReaderBlock } from "./blocks";
+import { contentOf, type Excerpt, type MarkdownDocument, type ReaderBlock } from "./blocks";
 import type { Definitions } from "./definitions";
 import type { BlockElement } from "./elements";
 import { inlineText, inlineTokens } from "./inline";
@@ -58,6 +58,40 @@ export function sectionOf(block: ReaderBlock, { markdown, blocks }: MarkdownDocu
 	);
 	const elements = rest.slice(0, next < 0 ? undefined : next).flatMap((other) => other.elements);
 	return { start: block.start, end: rest[next]?.start ?? markdown.length, elements };
+}
+
+export function blockAt(offset: number, { blocks }: MarkdownDocument): ReaderBlock | undefined {
+	return blocks.findLast(({ start }) => start <= offset);
+}
+
+export function startsItem({ containers }: BlockElement): boolean {
+	const item = containers.at(-1);
+	return item?.isFirstElement === true && /bullet|number|task/.test(item.kind);
+}
+
+/** The paragraph at `offset`, or the list item that it starts, taken out of what stands around it. */
+export function partAt(offset: number, { blocks }: MarkdownDocument): Excerpt {
+	const all = blocks.flatMap((block) => block.elements);
+	const at = all.findLastIndex(({ start }) => start <= offset);
+	const depth = all[at] && startsItem(all[at]) ? all[at].containers.length - 1 : -1;
+	let end = at + 1;
+	while (all[end]?.containers[depth]?.isFirstElement === false) end++;
+	const elements = all.slice(at, end).map((element) => ({
+		...element,
+		containers: end - at > 1 ? element.containers.slice(depth) : [],
+	}));
+	return contentOf({ start: offset, end: offset, elements });
+}
+
+export function headingAbove(
+	block: ReaderBlock,
+	{ blocks, definitions }: MarkdownDocument,
+): string {
+	const heading = blocks
+		.filter(({ start }) => start <= block.start)
+		.flatMap(({ elements }) => elements)
+		.findLast((element) => element.kind === "heading");
+	return heading ? inlineText(heading.text, definitions) : "";
 }
 
 /** A table's cells as plain text, the header first. */

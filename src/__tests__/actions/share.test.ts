@@ -4,8 +4,9 @@ import { setFlagsFromString } from "node:v8";
 import { runInNewContext } from "node:vm";
 import { disk } from "expo-file-system";
 import { sheet } from "expo-sharing";
-import { prepareParcel } from "@/src/actions/copy-and-share/parcel";
-import { shareParcel } from "@/src/actions/copy-and-share/share";
+import { entryFormats, notebookFormats } from "@/src/actions/copy-and-share/entry-formats";
+import { textFile } from "@/src/actions/copy-and-share/format";
+import { send } from "@/src/actions/copy-and-share/send";
 import { createEntry } from "@/src/actions/entries/entries";
 import { addBlock } from "@/src/actions/notebook/blocks";
 import { addFileBlock } from "@/src/actions/notebook/files";
@@ -20,7 +21,7 @@ import { freshPhoneStorage } from "../support/phone";
 import { sampleFile } from "../support/sample-media";
 
 const MB = 1024 * 1024;
-const CSV = { kind: "textFile", text: "a,b", name: "Table.csv", mimeType: "text/csv" };
+const CSV = { verb: "Share", make: (context) => textFile(context, "a,b", "Table.csv", "text/csv") };
 
 let library: Library;
 beforeEach(async () => {
@@ -29,7 +30,7 @@ beforeEach(async () => {
 });
 afterEach(() => library.close());
 
-const prepare = (output, job?) => prepareParcel(library, mediaDevices, output, job);
+const context = (job = {}) => ({ library, devices: { ...mediaDevices, share }, job });
 const temporaryFiles = () => disk.paths().filter((path) => path.includes("Caches"));
 
 async function storePdf(size: number) {
@@ -45,14 +46,12 @@ async function storePdf(size: number) {
 		source: { size, read },
 		extension: "pdf",
 	});
-	return { output: { kind: "file", media: { block } }, digest: hash.digest("hex") };
+	return { format: notebookFormats(block)[1], digest: hash.digest("hex") };
 }
 
 describe("a shared file", () => {
 	test("outlives the sheet and a sweep, and is deleted five minutes later", async () => {
-		const parcel = await prepare(CSV);
-		jest.useFakeTimers();
-		await shareParcel({ share, scratch }, parcel);
+		await send(CSV, context(), () => jest.useFakeTimers());
 		await scratch.sweep();
 		await jest.advanceTimersByTimeAsync(299_000);
 		const wasKept = existsSync(sheet.files[0].path);
@@ -64,14 +63,14 @@ describe("a shared file", () => {
 
 	test("is deleted at once when there is no sheet, or the owner cancels", async () => {
 		sheet.available = false;
-		await expect(shareParcel({ share, scratch }, await prepare(CSV))).rejects.toThrow(
-			"not available",
-		);
-		const { output } = await storePdf(3 * MB);
+		await expect(send(CSV, context())).rejects.toThrow("not available");
+		const { format } = await storePdf(3 * MB);
 		for (const when of [0, 1]) {
 			const job = new AbortController();
 			const onProgress = (done: number) => done >= when && job.abort();
-			await expect(prepare(output, { signal: job.signal, onProgress })).rejects.toThrow(Cancelled);
+			await expect(send(format, context({ signal: job.signal, onProgress }))).rejects.toThrow(
+				Cancelled,
+			);
 		}
 		expect(temporaryFiles()).toEqual([]);
 	});
@@ -86,16 +85,17 @@ describe("a shared file", () => {
 			const { heapUsed, arrayBuffers } = process.memoryUsage();
 			return heapUsed + arrayBuffers;
 		}
-		const { output, digest } = await storePdf(100 * MB);
+		const { format, digest } = await storePdf(100 * MB);
 		const held: number[] = [];
 		const onProgress = (done: number) =>
 			Math.round(done * 100) % 25 === 0 && held.push(heldBytes());
 
 		const before = heldBytes();
-		const parcel = await prepare(output, { onProgress });
-		const after = heldBytes();
-		jest.useFakeTimers();
-		await shareParcel({ share, scratch }, parcel);
+		let after: number;
+		await send(format, context({ onProgress }), () => {
+			after = heldBytes();
+			jest.useFakeTimers();
+		});
 		jest.useRealTimers();
 		expect(held).toHaveLength(4);
 		expect(Math.max(...held) - before).toBeLessThan(20 * MB);
@@ -108,7 +108,8 @@ describe("a shared file", () => {
 });
 
 describe("a whole entry", () => {
-	const documentOf = async (entryId: string) => (await prepare({ kind: "entry", entryId })).text;
+	const documentOf = async (entryId: string) =>
+		(await entryFormats(entryId)[0].make(context())).text;
 
 	test("an answer is its own text", async () => {
 		const bodyMd = "Use `x`.\n\n| a |\n|---|\n";

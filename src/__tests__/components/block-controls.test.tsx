@@ -7,6 +7,8 @@ import { sheet } from "expo-sharing";
 import { AccessibilityInfo } from "react-native";
 import PdfThumbnail from "react-native-pdf-thumbnail";
 import { BlockControls } from "@/components/block-controls/block-controls";
+import { linkFormats, notebookFormats } from "@/src/actions/copy-and-share/entry-formats";
+import { blockFormats, storedBlockFormats } from "@/src/actions/copy-and-share/reader-formats";
 import { createEntry, getEntry } from "@/src/actions/entries/entries";
 import { searchLibrary } from "@/src/actions/entries/search";
 import { addBlock, getBlocks } from "@/src/actions/notebook/blocks";
@@ -53,18 +55,18 @@ afterEach(() => mockLibrary.close());
 function showReaderBlock(kind: string, markdown = ANSWER) {
 	const document = splitBlocks(markdown);
 	const block = document.blocks.find((block) => block.kind === kind);
-	show(<BlockControls subject={{ kind: "reader", block, document }} />);
+	show(<BlockControls formats={blockFormats(block, document)} />);
 }
 
 async function showBlock(fields) {
 	const block = await addBlock(mockLibrary, entryId, fields);
-	show(<BlockControls subject={{ kind: "notebook", block }} />);
+	show(<BlockControls formats={notebookFormats(block)} />);
 }
 
 async function showFile(name: string, mimeType: string, sample) {
 	const file = sampleFile(name, mimeType, sample);
 	const block = await addFileBlock(mockLibrary, mediaDevices, entryId, file);
-	show(<BlockControls subject={{ kind: "notebook", block }} />);
+	show(<BlockControls formats={notebookFormats(block)} />);
 	return { block, bytes: readFileSync(fileURLToPath(file.uri)) };
 }
 
@@ -147,9 +149,7 @@ describe("in the reader", () => {
 	});
 
 	test("a link card gives its address, and with its title to Share", async () => {
-		show(
-			<BlockControls subject={{ kind: "link", url: "https://example.com/a", title: "A page" }} />,
-		);
+		show(<BlockControls formats={linkFormats("https://example.com/a", "A page")} />);
 		await tap("Copy link");
 		await tap("Share link");
 		expect(pasteboard.held.text).toBe("https://example.com/a");
@@ -170,9 +170,33 @@ describe("while only the opening of a long text is parsed", () => {
 	])("%s: %s gives all of it", async (kind, choice, text) => {
 		const { document } = readOpening(whole);
 		const block = document.blocks.find((block) => block.kind === kind);
-		show(<BlockControls subject={{ kind: "reader", block, document, whole }} />);
+		show(<BlockControls formats={blockFormats(block, document, whole)} />);
 		await tap(choice);
 		await waitFor(() => expect(pasteboard.held).toEqual({ text }));
+	});
+});
+
+describe("for a block that is read only on the tap", () => {
+	test("of an answer, or of a notebook's text", async () => {
+		const answerId = await createEntry(mockLibrary, { kind: "answer", title: "T", bodyMd: ANSWER });
+		const { id } = await addBlock(mockLibrary, entryId, { type: "text", text: ANSWER });
+		show(
+			<>
+				<BlockControls formats={storedBlockFormats(answerId, ANSWER.indexOf("print"), "code")} />
+				<BlockControls formats={storedBlockFormats(entryId, ANSWER.indexOf("=A1"), "table", id)} />
+			</>,
+		);
+		await tap("Copy code");
+		await tap("Share table");
+		expect(pasteboard.held.text).toBe("if x:\n\tprint('é')  ");
+		expect(sharedTexts()).toEqual([TABLE]);
+	});
+
+	test("an entry that has gone copies nothing, and says so", async () => {
+		show(<BlockControls formats={storedBlockFormats("gone", 0, "code")} />);
+		await tap("Copy code");
+		expect(screen.getByText("This text has been changed or deleted")).toBeTruthy();
+		expect(pasteboard.held).toEqual({});
 	});
 });
 

@@ -1,8 +1,8 @@
 import { pasteboard } from "expo-clipboard";
 import { Platform } from "react-native";
-import { copyParcel } from "@/src/actions/copy-and-share/copy";
+import { copy } from "@/src/actions/copy-and-share/format";
+import { send } from "@/src/actions/copy-and-share/send";
 import { clipboard } from "@/src/device/clipboard";
-import { scratch } from "@/src/device/scratch";
 
 function readOn(system: string, held, denied = false) {
 	jest.replaceProperty(Platform, "OS", system);
@@ -31,8 +31,8 @@ test("on iOS, a bare link is text and a denied prompt is not an empty clipboard"
 
 test("a copy too long for Android points to Share", async () => {
 	jest.replaceProperty(Platform, "OS", "android");
-	const parcel = { text: "a".repeat(2_000_000), name: "Answer.md" };
-	await expect(copyParcel({ clipboard, scratch }, parcel)).rejects.toThrow(
+	const format = copy("all", () => ({ text: "a".repeat(2_000_000), name: "Answer.md" }));
+	await expect(send(format, { devices: { clipboard }, job: {} })).rejects.toThrow(
 		"Share sends it as a file",
 	);
 });

@@ -1,8 +1,29 @@
 import type { Block } from "@/src/types/block";
 import type { Entry } from "@/src/types/entry";
-import { placeLines, voiceLine } from "../outputs/notebook-offers";
+import { formatDate, formatDuration } from "@/src/utils/format";
 import { parser } from "../parser";
 import { textToMarkdown } from "../write/escape";
+
+function degreesOf({ lat, lng }: Block): [lat: string, lng: string] {
+	return [(lat ?? 0).toFixed(6), (lng ?? 0).toFixed(6)];
+}
+
+export const coordinatesOf = (block: Block): string => degreesOf(block).join(", ");
+
+export function mapLink(block: Block): string {
+	const [lat, lng] = degreesOf(block);
+	return `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}#map=17/${lat}/${lng}`;
+}
+
+/** The label if there is one, the coordinates and a link to a map. */
+export function placeLines(block: Block): string[] {
+	return [block.placeLabel ?? "", coordinatesOf(block), mapLink(block)].filter(Boolean);
+}
+
+export function voiceLine({ fileName, durationMs, createdAt }: Block): string {
+	const name = fileName?.replace(/\.[a-z][a-z\d]{1,4}$/i, "") || "Voice memo";
+	return `${name} (${formatDuration(durationMs ?? 0)}, ${formatDate(createdAt)})`;
+}
 
 function fileSection(noun: string, { fileName, ocrText }: Block): string {
 	const caption = textToMarkdown(fileName ? `${noun}: ${fileName}` : noun);

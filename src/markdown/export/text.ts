@@ -51,7 +51,7 @@ function isInList(element: BlockElement | undefined): boolean {
 }
 
 /** Text for a place that knows no Markdown. Paragraphs stay apart and lists keep their numbers. */
-export function pastableText(elements: BlockElement[], definitions: Definitions): string {
+export function toPlainText(elements: BlockElement[], definitions: Definitions): string {
 	const shown = elements.filter(({ kind }) => kind !== "rule");
 	return shown
 		.map((element, index) => {

@@ -1,0 +1,58 @@
+import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
+import type { Clipboard } from "@/src/device/clipboard/contract";
+import type { MediaDevices } from "@/src/device/media/contract";
+import type { Share } from "@/src/device/share/contract";
+import type { Library } from "@/src/stores/library";
+import type { Job } from "@/src/types/job";
+import type { PlainFile } from "@/src/types/plain-file";
+
+/**
+ * One way to copy or share something. A block lists its formats: the first two are its Copy and
+ * Share buttons, and the rest are its menu.
+ */
+export interface Format {
+	verb: "Copy" | "Share";
+	/** The rest of its label: "table", "as CSV file". */
+	what: string;
+	/** The source that it draws. It is not listed once that has failed. */
+	draws?: string;
+	/** What the owner is told while it takes long. */
+	activity?: string;
+	/** Runs only on the tap, since a page lists hundreds of formats. */
+	make(context: SendContext): Content | Promise<Content>;
+}
+
+export type Formats = [copy: Format, share: Format, ...others: Format[]];
+
+/** What goes to the clipboard or the share sheet. Text too long for a sheet goes as the file `name`. */
+export type Content = { text: string; name: string } | { file: PlainFile };
+
+export interface SendContext {
+	library: Library;
+	devices: MediaDevices & { clipboard: Clipboard; share: Share };
+	job: Job;
+}
+
+export const copy = (what: string, make: Format["make"]): Format => ({ verb: "Copy", what, make });
+
+export const share = (what: string, make: Format["make"]): Format => ({
+	verb: "Share",
+	what,
+	make,
+});
+
+export const labelOf = ({ verb, what }: Format): string => `${verb} ${what}`;
+
+export function copyAndShare(what: string, make: Format["make"]): Formats {
+	return [copy(what, make), share(what, make)];
+}
+
+export async function textFile(
+	{ devices }: SendContext,
+	text: string,
+	name: string,
+	mimeType = "text/plain",
+): Promise<{ file: PlainFile }> {
+	const bytes = utf8fromStringLoose(text);
+	return { file: await devices.scratch.write(name, mimeType, (sink) => sink.write(bytes)) };
+}
