@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useLibrary } from "@/contexts/library";
-import { SMALL_FILE_BYTES, tidyLibrary } from "@/src/actions/library/maintenance";
+import { maintainLibrary, maintainOnLeaving } from "@/src/actions/library/maintenance";
 import { appPresence, watchOwnerInput } from "@/src/device/app-state";
 import { logAs } from "@/src/logger";
 import { createSignal } from "@/src/utils/signal";
@@ -23,26 +23,26 @@ export function useHousekeeping(): void {
 			clearTimeout(timer);
 			run.abort();
 		}
-		function tidy(mostBytes?: number): Promise<void> {
+		function start(maintain: typeof maintainOnLeaving): Promise<void> {
 			stop();
 			run = new AbortController();
 			// What a failure leaves undone is taken up after the next change or launch.
-			return tidyLibrary(library, run.signal, mostBytes).catch(logAs("Maintenance"));
+			return maintain(library, run.signal).catch(logAs("Maintenance"));
 		}
-		async function tidyFully(): Promise<void> {
+		async function startOnLeaving(): Promise<void> {
 			longCleanUps.set(longCleanUps.get() + 1);
-			await tidy();
+			await start(maintainOnLeaving);
 			longCleanUps.set(longCleanUps.get() - 1);
 		}
-		function tidyWhenIdle(): void {
+		function startWhenIdle(): void {
 			stop();
-			timer = setTimeout(() => tidy(SMALL_FILE_BYTES), IDLE_MS);
+			timer = setTimeout(() => start(maintainLibrary), IDLE_MS);
 		}
-		tidyWhenIdle();
+		startWhenIdle();
 		const watches = [
-			library.changes.subscribe(tidyWhenIdle),
-			watchOwnerInput(tidyWhenIdle),
-			appPresence.watch((state) => (state === "away" ? tidyFully() : tidyWhenIdle())),
+			library.changes.subscribe(startWhenIdle),
+			watchOwnerInput(startWhenIdle),
+			appPresence.watch((state) => (state === "away" ? startOnLeaving() : startWhenIdle())),
 		];
 		return () => {
 			stop();

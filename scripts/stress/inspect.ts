@@ -2,14 +2,12 @@ import { cpSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { isDeepStrictEqual } from "node:util";
 import { exportArchive } from "@/src/actions/archive/export";
-import { tidyLibrary } from "@/src/actions/library/maintenance";
 import { readAll } from "@/src/device/files/bytes";
 import { nodeStorage } from "@/src/device/storage/node";
 import { indexAgreesWithEntries } from "@/src/stores/index-check";
 import type { Library } from "@/src/stores/library";
 import { MEDIA_FOLDER } from "@/src/stores/media/files";
 import { CHUNK_BYTES } from "@/src/stores/media/sealed-stream";
-import { readNewestStale } from "@/src/stores/search-index";
 import { requireLibrary } from "../require-library";
 import { contentsOf, type EntryContents, fillWithSamples } from "../sample-library";
 import { type Model, PASSPHRASE, type SampleArchive } from "./operations";
@@ -44,7 +42,6 @@ export function modelOf(contents: EntryContents[]): Model {
 /** Demands a sound library that holds one of `allowed`, and resolves with that one. */
 async function inspect(library: Library, allowed: Model[]): Promise<Model> {
 	const { db, files } = library;
-	if (await readNewestStale(db)) await tidyLibrary(library);
 	const contents = await contentsOf(library);
 	const held = modelOf(contents);
 	const model = allowed.find((candidate) => isDeepStrictEqual(candidate, held));

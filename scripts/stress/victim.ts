@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { writeSync } from "node:fs";
 import { Worker } from "node:worker_threads";
-import { tidyLibrary } from "@/src/actions/library/maintenance";
+import { maintainOnLeaving } from "@/src/actions/library/maintenance";
 import { nodeStorage } from "@/src/device/storage/node";
 import { requireLibrary } from "../require-library";
 import { type Operation, perform } from "./operations";
@@ -39,8 +39,8 @@ async function run({ folder, archivePath, operations, delayMs }: Orders): Promis
 	const real = nodeStorage(folder);
 	const storage = operations.length === 0 ? watchingWrites(real, arm) : real;
 	const library = await requireLibrary(storage);
-	// A migration ends with indexing the old entries again.
-	if (operations.length === 0) await tidyLibrary(library);
+	// A migration ends with a merge of the new index and a rewrite of the file.
+	if (operations.length === 0) await maintainOnLeaving(library);
 	acknowledge();
 	for (const operation of operations) {
 		const isLast = operation === operations.at(-1);

@@ -2,7 +2,6 @@ import { hostOf } from "@/src/markdown/addresses";
 import { plainText } from "@/src/markdown/plain-text";
 import type { Block } from "@/src/types/block";
 import type { Entry } from "@/src/types/entry";
-import { oneLine } from "@/src/utils/text";
 import { unwrapped } from "./fold";
 import { cutPieces } from "./pieces";
 import { recipeFor } from "./recipe";
@@ -67,14 +66,4 @@ export function* passagesOf(bodyMd: string, blocks: Block[]): Generator<Passage>
 export function sourcePassages({ remark, byline, sourceUrl, sourceLabel }: Source): string[] {
 	const site = sourceUrl && hostOf(sourceUrl);
 	return [remark, byline, site && sourceLabel, site].filter((text): text is string => !!text);
-}
-
-/** A row shows the title already, so a heading that repeats it is left out. */
-export function withoutTitle(opening: string, title: string): string {
-	return opening.startsWith(`${title}\n`) ? opening.slice(title.length).trimStart() : opening;
-}
-
-/** One line, with a dot where a heading, list item or cell ended without punctuation. */
-export function runTogether(text: string): string {
-	return oneLine(text.trim().replace(/([^\s.,;:!?。、，！？…]) ?[\t\n]\s*(?=[^\sa-z])/g, "$1 · "));
 }

@@ -1,8 +1,8 @@
+import { runTogether } from "@/src/markdown/preview";
 import type { TextRange } from "@/src/types/text-range";
 import { cutBetweenCharacters } from "@/src/utils/text";
 import { WRAP } from "./fold";
 import { matchQuery, matchWord, merged } from "./matches";
-import { runTogether } from "./passages";
 import type { Query } from "./query";
 
 /** Text with the matched characters marked. */

@@ -1,8 +1,5 @@
 import { MAX_WORD_LENGTH, ordinaryWord, STRETCH, wordsOf } from "./words";
 
-/** Raise this when any text would give other tokens. Each library then rebuilds its index. */
-export const TOKENIZER_VERSION = 2;
-
 /** Prefixes up to this length have tokens of their own, as thousands of words share each. */
 export const SHORT_PREFIX = 2;
 

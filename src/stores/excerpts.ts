@@ -37,7 +37,7 @@ async function readStarts(sql: Sql, requests: Wanted[]): Promise<number[]> {
 	const keys = requests.flatMap((wanted) => wanted.words.map((word) => listKey(wanted, word)));
 	const rows = keys.some(Boolean)
 		? await sql.all<{ key: number; words: string }>(
-				"SELECT p.key, words FROM json_each(?) CROSS JOIN piece_words p ON p.key = value",
+				"SELECT p.key, words FROM json_each(?) CROSS JOIN search_words p ON p.key = value",
 				[JSON.stringify(keys.filter(Boolean))],
 			)
 		: [];
@@ -71,8 +71,8 @@ async function readLikely(
 	const rows = await sql.all<PieceRow>(
 		`WITH probes (first, beyond, pattern) AS MATERIALIZED (
 			SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)
-		) SELECT key, text, recipe FROM probes CROSS JOIN pieces ON key = (
-			SELECT key FROM pieces WHERE key >= first AND key < beyond
+		) SELECT key, text, recipe FROM probes CROSS JOIN search_pieces ON key = (
+			SELECT key FROM search_pieces WHERE key >= first AND key < beyond
 			AND (text LIKE pattern OR recipe LIKE pattern) ORDER BY key LIMIT 1)`,
 		[JSON.stringify(probes)],
 	);
@@ -90,7 +90,7 @@ async function readOn(
 		// Twice as far each time, so that a long entry takes few reads.
 		const next = Math.min(beyond, first + Math.max(PIECES_PER_READ, first - start));
 		const rows = await sql.all<PieceRow>(
-			"SELECT key, text, recipe FROM pieces WHERE key >= ? AND key < ? ORDER BY key",
+			"SELECT key, text, recipe FROM search_pieces WHERE key >= ? AND key < ? ORDER BY key",
 			[first, next],
 		);
 		const found = rows.map(excerptOf).find(suits);

@@ -1,6 +1,7 @@
 import type { Sql } from "@/src/device/db/contract";
+import { withoutTitle } from "@/src/markdown/preview";
 import { hasWord } from "@/src/search/matches";
-import { type Source, sourcePassages, withoutTitle } from "@/src/search/passages";
+import { type Source, sourcePassages } from "@/src/search/passages";
 import type { Query } from "@/src/search/query";
 import { type Excerpt, joined, marked, type Snippet, snippetOf } from "@/src/search/snippet";
 import type { EntrySummary } from "@/src/types/entry";
@@ -88,8 +89,8 @@ function hitOf({ entry, about, words, excerpts }: Draft, query: Query): SearchHi
 /** The rows to show for ranked matches, in their order. */
 export async function readHits(sql: Sql, matches: Match[], query: Query): Promise<SearchHit[]> {
 	const rows = await sql.all<HitRow>(
-		`SELECT slot, ${SUMMARY_COLUMNS}, remark, byline, pieceCount FROM entries
-		WHERE slot IN (SELECT value FROM json_each(?))`,
+		`SELECT key AS slot, ${SUMMARY_COLUMNS}, remark, byline, pieceCount FROM entries JOIN search_entries USING (key)
+		WHERE key IN (SELECT value FROM json_each(?))`,
 		[JSON.stringify(matches.map(({ slot }) => slot))],
 	);
 	const rowAt = new Map(rows.map((row) => [row.slot, row]));

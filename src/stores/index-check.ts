@@ -1,13 +1,13 @@
 import type { Sql } from "@/src/device/db/contract";
+import { type Labels, prepareDocument, tokensOf } from "@/src/search/document";
 import { readBlocks } from "./entries/blocks";
 import { readEntry } from "./entries/read";
-import { prepareEntry } from "./entries/write";
 
 const INDEXED_TOKENS = `
 	SELECT id, tokens FROM (
-		SELECT doc AS slot, group_concat(term, ' ' ORDER BY offset) AS tokens
+		SELECT doc AS key, group_concat(term, ' ' ORDER BY offset) AS tokens
 		FROM temp.indexed_terms GROUP BY doc
-	) FULL JOIN entries USING (slot)`;
+	) FULL JOIN entries USING (key)`;
 
 /** Each pair must give the same rows. */
 const KEPT_AND_COUNTED = [
@@ -35,8 +35,9 @@ export async function indexAgreesWithEntries(sql: Sql): Promise<boolean> {
 	for (const { id, tokens } of rows) {
 		const entry = id && (await readEntry(sql, id));
 		if (!entry) return false;
-		const { document } = await prepareEntry(entry, await readBlocks(sql, entry.id));
-		if (document.tokens !== tokens) return false;
+		const [labels] = await sql.all<Labels>("SELECT * FROM entries WHERE id = ?", [id]);
+		const document = await prepareDocument(entry.bodyMd, await readBlocks(sql, entry.id));
+		if (!labels || tokensOf(document, labels) !== tokens) return false;
 	}
 	return true;
 }

@@ -66,27 +66,13 @@ export async function writePieces(
 ): Promise<void> {
 	const [first] = keysOf(slot);
 	const texts = pieces.map(({ text, recipe }, position) => [first + position, text, recipe]);
-	await insertRows(sql, "pieces", texts);
+	await insertRows(sql, "search_pieces", texts);
 	const lists = [...wordLists(pieces)].sort(([a], [b]) => a - b);
 	const keyed = lists.map(([list, words]) => [first + list, words]);
-	await insertRows(sql, "piece_words", keyed);
+	await insertRows(sql, "search_words", keyed);
 }
 
 export async function deletePieces(sql: Sql, slot: number): Promise<void> {
-	// Blanked first, since deleting moves rows between pages and can leave copies behind.
-	await sql.run(
-		`UPDATE pieces SET text = zeroblob(octet_length(text)), recipe = zeroblob(octet_length(recipe))
-		WHERE ${IN_SLOT}`,
-		keysOf(slot),
-	);
-	await sql.run(`DELETE FROM pieces WHERE ${IN_SLOT}`, keysOf(slot));
-	await sql.run(`DELETE FROM piece_words WHERE ${IN_SLOT}`, keysOf(slot));
-}
-
-export async function readBody(sql: Sql, slot: number): Promise<string> {
-	const [row] = await sql.all<{ body: string | null }>(
-		`SELECT group_concat(text, '' ORDER BY key) AS body FROM pieces WHERE ${IN_SLOT}`,
-		keysOf(slot),
-	);
-	return row?.body ?? "";
+	await sql.run(`DELETE FROM search_pieces WHERE ${IN_SLOT}`, keysOf(slot));
+	await sql.run(`DELETE FROM search_words WHERE ${IN_SLOT}`, keysOf(slot));
 }

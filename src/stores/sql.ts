@@ -1,18 +1,20 @@
 import type { Sql, SqlValue } from "@/src/device/db/contract";
 
-type Row = Record<string, SqlValue>;
+export type Row = Record<string, SqlValue>;
 
 /** `?, ?, ?` for three values. */
 export function placeholders(values: unknown[]): string {
 	return values.map(() => "?").join(", ");
 }
 
-export function insertRow(sql: Sql, table: string, row: Row): Promise<void> {
+/** Resolves with the new row's rowid. */
+export async function insertRow(sql: Sql, table: string, row: Row): Promise<number> {
 	const columns = Object.keys(row).map((name) => `"${name}"`);
-	return sql.run(
-		`INSERT INTO ${table} (${columns}) VALUES (${placeholders(columns)})`,
+	const [added] = await sql.all<{ added: number }>(
+		`INSERT INTO ${table} (${columns}) VALUES (${placeholders(columns)}) RETURNING rowid AS added`,
 		Object.values(row),
 	);
+	return Number(added?.added);
 }
 
 export function updateRow(sql: Sql, table: string, { id = null, ...fields }: Row): Promise<void> {

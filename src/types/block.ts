@@ -21,5 +21,12 @@ export interface Block {
 	durationMs: number | null;
 	/** Null until recognition has finished; empty when it found nothing. */
 	ocrText: string | null;
+	/** For a PDF, where each page's text starts in `ocrText`. */
+	pageStarts: number[] | null;
 	createdAt: string;
+}
+
+/** The page of a PDF, counted from 0, that holds this offset of its recognised text. */
+export function pageAt({ pageStarts }: Pick<Block, "pageStarts">, offset: number): number {
+	return Math.max(0, (pageStarts ?? []).filter((start) => start <= offset).length - 1);
 }

@@ -35,4 +35,10 @@ export interface Entry extends EntrySummary {
 	/** Of a pasted answer as first saved, or of the title and the text that a page gave. */
 	textHash: string | null;
 	createdAt: string;
+	/** The owner never set the title, so it follows the text. */
+	hasAutoTitle: boolean;
+	/** The text as it arrived differs from the body, and is kept beside it. */
+	hasOriginal: boolean;
+	/** Where in the body the owner stopped reading. */
+	readingPlace: number;
 }

@@ -149,7 +149,7 @@ test.each([
 	["a blank passphrase", () => archive, " ", /cannot be empty/],
 	["an empty file", () => new Uint8Array(), PASSPHRASE, /is empty/],
 	["another kind of file", () => Buffer.from("%PDF-1.7"), PASSPHRASE, /not a library archive/],
-	["a newer format", () => changed(22, 2), PASSPHRASE, /newer version/],
+	["a newer format", () => changed(22, 99), PASSPHRASE, /newer version/],
 	["a cut header", () => archive.subarray(0, 10), PASSPHRASE, /incomplete or damaged/],
 	["an altered key slot", () => changed(500), PASSPHRASE, /incomplete or damaged/],
 	["a cut end", () => archive.subarray(0, -1), PASSPHRASE, /incomplete or damaged/],

@@ -2,7 +2,6 @@ import { createDecipheriv } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { seededRandom } from "@/bench/seeded";
-import { fetchArticle, saveLink } from "@/src/actions/capture/article";
 import {
 	createEntry,
 	deleteEntry,
@@ -11,15 +10,15 @@ import {
 	setTags,
 } from "@/src/actions/entries/entries";
 import { searchLibrary } from "@/src/actions/entries/search";
-import { tidyLibrary } from "@/src/actions/library/maintenance";
+import { maintainLibrary, maintainOnLeaving } from "@/src/actions/library/maintenance";
+import { updateBlock } from "@/src/actions/notebook/blocks";
 import { addTextBlock } from "@/src/actions/notebook/notebook";
 import { DATABASE_FILE } from "@/src/device/db/contract";
 import { nodeStorage } from "@/src/device/storage/node";
 import { DATABASE_FOLDER } from "@/src/stores/library";
-import { hasLeftovers, LEFT_IN } from "@/src/stores/search-index";
+import { readPurge } from "@/src/stores/maintenance";
 import { temporaryFolder } from "../support/folders";
 import { openTestLibrary } from "../support/library";
-import { responseOf, standInWeb, TIDE_PAGE } from "../support/web-page";
 
 const PAGE = 4096;
 const RESERVED = 80;
@@ -64,16 +63,16 @@ test.each([0, 1, 150])(
 		const edited = await save("Edited", "yttriumfog");
 		for (let n = 0; n < others; n++) await save(`Other ${n}`, `kept ${n * 7919} words`);
 		await reviseEntry(library, edited, () => ({ bodyMd: "yttriumfog kept" }));
-		await tidyLibrary(library);
+		await maintainLibrary(library);
 		expect(left()).toHaveLength(4);
 
 		// The index is one segment now, which a merge could take for finished.
 		await deleteEntry(library, deleted);
-		await tidyLibrary(library);
+		await maintainLibrary(library);
 		expect(left()).toEqual(["ttriumfog"]);
 
 		await reviseEntry(library, edited, () => ({ bodyMd: "kept" }));
-		await tidyLibrary(library);
+		await maintainOnLeaving(library);
 		expect(left()).toEqual([]);
 		expect((await searchLibrary(library, { query: "kept", limit: 200 })).items).toHaveLength(
 			others + 1,
@@ -104,42 +103,49 @@ test("a deleted entry leaves no copy on a page that it was moved from", async ()
 	const isLeft = () => decryptAll(path, key).includes("uokkabane");
 
 	// The rewrite waits for a time when it may take long, and for room on the disk.
-	await tidyLibrary(library, undefined, 0);
-	await tidyLibrary({ ...library, files: { ...library.files, freeBytes: async () => 1e6 } });
-	expect(isLeft()).toBe(true);
-	await tidyLibrary(library);
-	expect(isLeft()).toBe(false);
+	await maintainLibrary(library, undefined, 0);
+	await maintainLibrary({ ...library, files: { ...library.files, freeBytes: async () => 1e6 } });
+	expect(await readPurge(library.db)).toBe("pages");
+	await maintainLibrary(library);
+	expect([await readPurge(library.db), isLeft()]).toEqual([null, false]);
 	await library.close();
 });
 
-test("the whole index is merged only for a change that removes text", async () => {
-	const library = await openTestLibrary();
-	const needsMerge = () => hasLeftovers(library.db, LEFT_IN.index);
-	const id = await saveLink(library, "https://www.coast.example/tides/", "For the walk");
-	await fetchArticle(
-		library,
-		standInWeb(() => responseOf(TIDE_PAGE)),
-		id,
-	);
-	// A part of another word, which is still removed with the tag.
-	await setTags(library, id, ["arbour"]);
-	await addTextBlock(
-		library,
-		await createEntry(library, { kind: "notebook", title: "Walk" }),
-		"Boots",
-	);
-	expect(await needsMerge()).toBe(false);
-	expect((await searchLibrary(library, { query: "moon arbour" })).items).toHaveLength(1);
+test("edited-away words go on leaving the app, at most once a day", async () => {
+	const folder = temporaryFolder();
+	const storage = nodeStorage(folder);
+	const library = await openTestLibrary(storage);
+	const key = await storage.keyStore.read();
+	const holds = (end) =>
+		decryptAll(join(folder, DATABASE_FOLDER, DATABASE_FILE), key).includes(end);
+	let clock = Date.UTC(2026, 0, 1);
+	library.now = () => new Date(clock);
+	const id = await createEntry(library, {
+		kind: "answer",
+		title: "Zebrafinch",
+		bodyMd: "kept",
+		original: "kept quokkabane",
+		tags: ["xylographs"],
+	});
+	const notebook = await createEntry(library, { kind: "notebook", title: "Walk" });
+	const block = await addTextBlock(library, notebook, "yttriumfog");
+	await maintainOnLeaving(library);
 
-	for (const remove of [
-		() => setTags(library, id, []),
-		() => renameEntry(library, id, "Tides"),
-		() => reviseEntry(library, id, () => ({ remark: null })),
-		() => reviseEntry(library, id, ({ bodyMd }) => ({ bodyMd: bodyMd.replace("moon", "") })),
-	]) {
+	for (const [end, remove] of Object.entries({
+		ebrafinch: () => renameEntry(library, id, "Birds"),
+		ylographs: () => setTags(library, id, []),
+		uokkabane: () => reviseEntry(library, id, () => ({ bodyMd: "kept too" })),
+		ttriumfog: () => updateBlock(library, block.id, { text: "Boots" }),
+	})) {
 		await remove();
-		expect(await needsMerge()).toBe(true);
-		await tidyLibrary(library);
+		clock += 23 * 3_600_000;
+		await maintainOnLeaving(library);
+		expect([end, holds(end)]).toEqual([end, true]);
+		clock += 3_600_000;
+		await maintainLibrary(library);
+		expect([end, holds(end)]).toEqual([end, true]);
+		await maintainOnLeaving(library);
+		expect([end, holds(end)]).toEqual([end, false]);
 	}
 	await library.close();
 });

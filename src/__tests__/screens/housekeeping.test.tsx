@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import * as tidy from "@/src/actions/library/maintenance";
+import * as maintenance from "@/src/actions/library/maintenance";
 import { eventually, fill, launch, seen, settle } from "../support/app";
 import { freshPhoneStorage } from "../support/phone";
 
@@ -15,7 +15,7 @@ const INPUTS = {
 test.each(Object.entries(INPUTS))("%s puts off the idle work", async (_, input) => {
 	freshPhoneStorage();
 	const runs: AbortSignal[] = [];
-	const spy = jest.spyOn(tidy, "tidyLibrary").mockImplementation(async (_, signal) => {
+	const spy = jest.spyOn(maintenance, "maintainLibrary").mockImplementation(async (_, signal) => {
 		runs.push(signal);
 	});
 	launch();

@@ -7,7 +7,7 @@ import { engine } from "expo-speech";
 import { AccessibilityInfo, Modal, Platform } from "react-native";
 import { showToast } from "@/components/ui/toast";
 import { createEntry } from "@/src/actions/entries/entries";
-import * as tidy from "@/src/actions/library/maintenance";
+import * as maintenance from "@/src/actions/library/maintenance";
 import { updateSettings } from "@/src/actions/library/settings";
 import { createLockGuard } from "@/src/actions/lock/lock";
 import { appPresence, whilePrompting } from "@/src/device/app-state";
@@ -72,7 +72,7 @@ describe.each(["ios", "android"])("on %s", (platform) => {
 		await seen(/heron/);
 		let finish = () => {};
 		const rewriting = new Promise((resolve) => (finish = resolve));
-		const spy = jest.spyOn(tidy, "tidyLibrary").mockReturnValueOnce(rewriting);
+		const spy = jest.spyOn(maintenance, "maintainOnLeaving").mockReturnValueOnce(rewriting);
 		await leaveFor(3_600_000);
 		await seen(/^Clearing deleted text/);
 		await act(async () => finish());

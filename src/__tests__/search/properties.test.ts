@@ -7,7 +7,7 @@ import {
 	setTags,
 } from "@/src/actions/entries/entries";
 import { searchLibrary } from "@/src/actions/entries/search";
-import { tidyLibrary } from "@/src/actions/library/maintenance";
+import { maintainOnLeaving } from "@/src/actions/library/maintenance";
 import { addBlock, getBlocks, updateBlock } from "@/src/actions/notebook/blocks";
 import { plainText } from "@/src/markdown/plain-text";
 import { findMatches } from "@/src/search/matches";
@@ -79,7 +79,7 @@ test("results equal a naive scan through random saves, edits and deletes", async
 					else if (action === 5) {
 						const block = await addBlock(library, id, { type: "image", ocrText: title });
 						await updateBlock(library, block.id, { ocrText: bodyMd });
-					} else if (action === 6) await tidyLibrary(library);
+					} else if (action === 6) await maintainOnLeaving(library);
 					else {
 						await deleteEntry(library, id);
 						ids = ids.filter((other) => other !== id);

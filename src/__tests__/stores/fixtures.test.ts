@@ -4,7 +4,7 @@ import { contentsOf } from "@/scripts/sample-library";
 import { importArchive } from "@/src/actions/archive/import";
 import { renameEntry } from "@/src/actions/entries/entries";
 import { searchLibrary } from "@/src/actions/entries/search";
-import { tidyLibrary } from "@/src/actions/library/maintenance";
+import { maintainOnLeaving } from "@/src/actions/library/maintenance";
 import { getSettings } from "@/src/actions/library/settings";
 import { nodeStorage } from "@/src/device/storage/node";
 import { indexAgreesWithEntries } from "@/src/stores/index-check";
@@ -40,7 +40,7 @@ describe.each(readdirSync(FIXTURES).filter((name) => name.startsWith("format-"))
 		};
 		expect(await marked()).toEqual([true]);
 		let steps = 0;
-		await tidyLibrary(library, {
+		await maintainOnLeaving(library, {
 			get aborted() {
 				return steps++ > 0;
 			},
@@ -49,7 +49,7 @@ describe.each(readdirSync(FIXTURES).filter((name) => name.startsWith("format-"))
 
 		library = await openTestLibrary(storage);
 		expect(await marked()).toEqual([true]);
-		await tidyLibrary(library);
+		await maintainOnLeaving(library);
 		expect(await marked()).toEqual([true]);
 		expect(await library.db.hold(indexAgreesWithEntries)).toBe(true);
 		expect(await contentsOf(library)).toMatchObject(contents);

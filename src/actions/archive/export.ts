@@ -2,16 +2,22 @@ import { withSource } from "@/src/device/files/bytes";
 import type { ByteSink } from "@/src/device/files/contract";
 import type { Storage } from "@/src/device/storage/contract";
 import { openEnvelope, writeEnvelope } from "@/src/stores/archive/envelope";
-import { countedStage, readAsStage } from "@/src/stores/archive/progress";
 import type { ArchivedBlock } from "@/src/stores/archive/record-schema";
 import { verifyContents, writeRecord } from "@/src/stores/archive/records";
-import { isSound, salvageEntry, salvageIds, salvageTitle } from "@/src/stores/archive/salvage";
+import {
+	isSound,
+	salvageEntry,
+	salvageIds,
+	salvageOriginal,
+	salvageTitle,
+} from "@/src/stores/archive/salvage";
 import { type Library, requireSpace } from "@/src/stores/library";
 import { extensionOf } from "@/src/stores/media/files";
 import type { Block } from "@/src/types/block";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
 import { Cancelled, OwnerError } from "@/src/utils/errors";
+import { countedStage, readAsStage } from "@/src/utils/progress";
 import { storageUsed } from "../library/erase";
 
 /** The share of the progress bar that writing takes. Reading back takes the rest. */
@@ -52,9 +58,10 @@ async function writeEntry(
 	for (const block of blocks) {
 		if (block.filePath && !(await isSound(library, block.filePath, { signal }))) lost.push(block);
 	}
-	const { preview: _, ...fields } = entry;
+	const { preview: _, hasOriginal, ...fields } = entry;
+	const original = hasOriginal ? await salvageOriginal(library, id) : null;
 	const records = blocks.map((block) => archived(block, lost.includes(block)));
-	await writeRecord(sink, { entry: fields, blocks: records });
+	await writeRecord(sink, { entry: { ...fields, original }, blocks: records });
 	for (const block of blocks) {
 		if (block.filePath && !lost.includes(block)) await library.media.readInto(block.filePath, sink);
 	}

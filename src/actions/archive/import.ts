@@ -4,7 +4,6 @@ import type { Storage } from "@/src/device/storage/contract";
 import { logAs } from "@/src/logger";
 import { openEnvelope } from "@/src/stores/archive/envelope";
 import { createPlacer, type Placement, placed } from "@/src/stores/archive/placement";
-import { countedStage, readAsStage } from "@/src/stores/archive/progress";
 import {
 	eachRecord,
 	type ReadRecord,
@@ -12,13 +11,15 @@ import {
 	verifyContents,
 } from "@/src/stores/archive/records";
 import { isSound } from "@/src/stores/archive/salvage";
-import { insertWholeEntry } from "@/src/stores/entries/write";
 import { type Library, requireSpace } from "@/src/stores/library";
+import { emptyLog } from "@/src/stores/maintenance";
 import { deleteLooseFiles, noteLooseFile } from "@/src/stores/media/loose-files";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
 import { createQueue } from "@/src/utils/async";
 import { OwnerError } from "@/src/utils/errors";
+import { countedStage, readAsStage } from "@/src/utils/progress";
+import { insertWholeEntry } from "../entries/save";
 import { startFresh } from "../library/erase";
 import { openLibrary } from "../library/open";
 
@@ -109,7 +110,7 @@ async function importContents(
 		throw error;
 	} finally {
 		// The log has grown to the size of all that was added, and would stay so.
-		await db.all("PRAGMA wal_checkpoint(TRUNCATE)").catch(logAs("Checkpoint after an import"));
+		await emptyLog(db).catch(logAs("Checkpoint after an import"));
 	}
 	library.changes.announce(null);
 	job.onProgress?.(1);

@@ -1,7 +1,8 @@
 import { toHex } from "@exodus/bytes/hex.js";
 import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
+import { titleOf } from "@/src/markdown/title";
+import { indexEntry, prepareDocument, relabelEntry, unindexEntry } from "@/src/search";
 import { readBlocks } from "@/src/stores/entries/blocks";
-import { addressAsTitle, cleanTags, cleanTitle } from "@/src/stores/entries/labels";
 import {
 	hasHashSince,
 	type ListCursor,
@@ -10,25 +11,35 @@ import {
 	readCounts,
 	readEntry,
 	readList,
+	readOriginal,
 	readTags,
 } from "@/src/stores/entries/read";
 import {
-	insertEntry,
-	prepareEntry,
+	cleanEntry,
+	type EntryFields,
 	removeEntry,
-	rewriteEntry,
+	updateEntry,
+	writeOriginal,
 	writePinned,
+	writeReadingPlace,
 } from "@/src/stores/entries/write";
 import { type Library, requireSpace } from "@/src/stores/library";
+import { noteEdit } from "@/src/stores/maintenance";
 import { MEDIA_FOLDER } from "@/src/stores/media/files";
 import { deleteLooseFiles, readLooseFiles } from "@/src/stores/media/loose-files";
 import type { Chip, Entry, EntrySummary } from "@/src/types/entry";
 import type { Page } from "@/src/types/page";
+import { repairingIndex } from "../library/indexing";
+import { commitChange, inEntryTurn, keptOriginal, prepareInsert } from "./save";
 
 const DUPLICATE_WINDOW_MS = 10 * 60_000;
-const TEXT_FIELDS = ["bodyMd", "sourceUrl", "sourceLabel", "byline", "remark"] as const;
+/** Changing only these is organising, which leaves the updated date as it is. */
+const ORGANISING: (keyof Entry)[] = ["title", "hasAutoTitle", "tags", "pinned"];
 
-export type EntryChange = Partial<Omit<Entry, "id" | "preview" | "createdAt" | "updatedAt">>;
+export interface EntryChange extends Partial<Omit<EntryFields, "id" | "createdAt" | "updatedAt">> {
+	/** The text as it arrived. A new body that comes without one drops the one that was kept. */
+	original?: string | null;
+}
 
 export const BLANK_ENTRY = {
 	bodyMd: "",
@@ -42,6 +53,8 @@ export const BLANK_ENTRY = {
 	tries: 0,
 	failureReason: null,
 	textHash: null,
+	hasAutoTitle: false,
+	readingPlace: 0,
 } satisfies Partial<Entry>;
 
 /** Pinned entries first, then the newest. */
@@ -58,6 +71,10 @@ export function countEntries({ db }: Library): Promise<Record<Chip, number>> {
 
 export function getEntry({ db }: Library, id: string): Promise<Entry | null> {
 	return db.hold((sql) => readEntry(sql, id));
+}
+
+export function getOriginal({ db }: Library, id: string): Promise<string | null> {
+	return readOriginal(db, id);
 }
 
 /** The most used first. */
@@ -79,80 +96,106 @@ export async function wasSavedRecently(library: Library, text: string): Promise<
 	return hasHashSince(library.db, await hashOf(library, text), since);
 }
 
-/** Resolves with the new entry's id. */
+/** Resolves with the new entry's id. Without a title, it gets one that follows its text. */
 export async function createEntry(
 	library: Library,
-	fields: EntryChange & Pick<Entry, "kind" | "title"> & { id?: string },
+	fields: EntryChange & Pick<Entry, "kind"> & { id?: string },
 ): Promise<string> {
-	const given = { ...BLANK_ENTRY, ...fields };
+	const given = { ...BLANK_ENTRY, hasAutoTitle: fields.title === undefined, ...fields };
 	await requireSpace(library);
 	const id = fields.id ?? library.cipher.randomId();
+	const title = fields.title ?? titleOf(given.bodyMd);
 	const now = library.now().toISOString();
 	const textHash = given.kind === "answer" ? await hashOf(library, given.bodyMd) : null;
-	const prepared = await prepareEntry(
-		{ ...given, id, textHash, createdAt: now, updatedAt: now },
-		[],
-	);
-	await library.db.transaction((sql) => insertEntry(sql, prepared));
+	const entry = { ...given, id, title, textHash, createdAt: now, updatedAt: now };
+	const insert = await prepareInsert(entry, []);
+	await repairingIndex(library, () => library.db.transaction(insert));
 	library.changes.announce(id);
 	return id;
 }
 
-/** As when a tag is added, or a link card that was titled by its address is filled. */
-function keepsAllText(before: Entry, after: Entry): boolean {
-	const isAddress =
-		before.kind === "link" && before.title === addressAsTitle(after.sourceUrl ?? "");
-	return (
-		(before.title === after.title || isAddress) &&
-		before.tags.every((tag) => after.tags.includes(tag)) &&
-		TEXT_FIELDS.every((field) => (after[field] ?? "").includes(before[field] ?? ""))
-	);
+/** The entry with the change made, and with what follows from it. */
+function revised(before: Entry, change: EntryChange): Entry & EntryChange {
+	const after = cleanEntry({ ...before, ...change });
+	after.hasAutoTitle = change.hasAutoTitle ?? (before.hasAutoTitle && after.title === before.title);
+	if (after.bodyMd === before.bodyMd) return after;
+	if (after.hasAutoTitle && after.title === before.title) after.title = titleOf(after.bodyMd);
+	if (after.readingPlace >= after.bodyMd.length) after.readingPlace = 0;
+	return after;
 }
 
 /**
- * Saves what `change` makes of the entry as it is inside the transaction, so that no other save is
+ * Saves what `change` makes of the entry as it is after every earlier save, so that none of those is
  * overwritten. Nothing happens if the entry is gone, or if `change` gives null or nothing new.
  */
-export async function reviseEntry(
+export function reviseEntry(
 	library: Library,
 	id: string,
-	change: (current: Entry) => EntryChange | null,
+	change: (current: Entry) => EntryChange | null | Promise<EntryChange | null>,
 ): Promise<void> {
-	await requireSpace(library);
-	await library.db.transaction(async (sql) => {
-		const current = await readEntry(sql, id);
-		if (!current) return;
-		const revised = { ...current, ...change(current) };
-		if (JSON.stringify(revised) === JSON.stringify(current)) return;
-		const updatedAt = library.now().toISOString();
-		await rewriteEntry(sql, { ...revised, updatedAt }, await readBlocks(sql, id), {
-			onlyAdds: keepsAllText(current, revised),
+	return inEntryTurn(id, async () => {
+		await requireSpace(library);
+		const before = await getEntry(library, id);
+		if (!before) return;
+		const { original, ...after } = revised(before, (await change(before)) ?? {});
+		const changed = (Object.keys(before) as (keyof Entry)[]).filter((field) =>
+			field === "tags"
+				? before.tags.join("\n") !== after.tags.join("\n")
+				: before[field] !== after[field],
+		);
+		if (changed.length === 0 && original === undefined) return;
+		if (changed.some((field) => !ORGANISING.includes(field))) {
+			after.updatedAt = library.now().toISOString();
+		}
+		const blocks = await readBlocks(library.db, id);
+		const document = changed.includes("bodyMd") && (await prepareDocument(after.bodyMd, blocks));
+		await commitChange(library, id, async (sql, key) => {
+			await updateEntry(sql, key, before, after, blocks);
+			if (document || original !== undefined) {
+				await writeOriginal(sql, key, keptOriginal(original, after.bodyMd));
+			}
+			await (document ? indexEntry(sql, key, document) : relabelEntry(sql, key));
+			await noteEdit(sql);
 		});
 	});
-	library.changes.announce(id);
+}
+
+/** Makes the text as it arrived the body. */
+export function restoreOriginal(library: Library, id: string): Promise<void> {
+	return reviseEntry(library, id, async () => {
+		const bodyMd = await getOriginal(library, id);
+		return bodyMd === null ? null : { bodyMd, readingPlace: 0 };
+	});
 }
 
 export function renameEntry(library: Library, id: string, title: string): Promise<void> {
-	return reviseEntry(library, id, () => ({ title: cleanTitle(title) }));
+	return reviseEntry(library, id, () => ({ title, hasAutoTitle: false }));
 }
 
 export function setTags(library: Library, id: string, tags: string[]): Promise<void> {
-	return reviseEntry(library, id, () => ({ tags: cleanTags(tags) }));
+	return reviseEntry(library, id, () => ({ tags }));
 }
 
-/** Leaves the updated date as it is. */
 export async function setPinned(library: Library, id: string, pinned: boolean): Promise<void> {
 	await writePinned(library.db, id, pinned);
 	library.changes.announce(id);
 }
 
-/** Deletes the entry with its blocks, media and index row. */
+/** `offset` counts characters of the body. No list shows it, so no screen is told. */
+export function saveReadingPlace({ db }: Library, id: string, offset: number): Promise<void> {
+	return writeReadingPlace(db, id, Math.max(0, Math.floor(offset)));
+}
+
+/** Deletes the entry with its blocks, media and all that search keeps of it. */
 export async function deleteEntry(library: Library, id: string): Promise<void> {
-	const folder = `${MEDIA_FOLDER}/${id}`;
-	const released = await library.db.transaction(async (sql) => {
-		await removeEntry(sql, id);
-		return (await readLooseFiles(sql)).filter((path) => path.startsWith(`${folder}/`));
+	await commitChange(library, id, async (sql, key) => {
+		await unindexEntry(sql, key);
+		await removeEntry(sql, key);
 	});
-	library.changes.announce(id);
-	await deleteLooseFiles(library, [...released, folder]);
+	const folder = `${MEDIA_FOLDER}/${id}`;
+	const loose = await readLooseFiles(library.db);
+	await deleteLooseFiles(library, [
+		...loose.filter((path) => path.startsWith(`${folder}/`)),
+		folder,
+	]);
 }

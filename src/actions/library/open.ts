@@ -12,6 +12,8 @@ import { DATABASE_FOLDER, type Library } from "@/src/stores/library";
 import { createMediaStore, MEDIA_FOLDER } from "@/src/stores/media/files";
 import { migrate, NewerLibraryError } from "@/src/stores/schema/migrations";
 import { readSettings } from "@/src/stores/settings";
+import type { Job } from "@/src/types/job";
+import { completeIndex, repairingIndex } from "./indexing";
 import { finishInterruptedWork } from "./maintenance";
 
 export type Trouble =
@@ -76,8 +78,14 @@ async function hasTables(db: Db): Promise<boolean> {
 	return (await db.all("SELECT 1 FROM sqlite_schema LIMIT 1")).length > 0;
 }
 
-/** Opens the library, creating it on the first run. In any trouble, what is stored stays as it is. */
-export async function openLibrary(storage: Storage): Promise<Opening> {
+/** The share of an upgrade's progress that moving the text takes. Indexing takes the rest. */
+const MIGRATED = 0.2;
+
+/**
+ * Opens the library, creating it on the first run. In any trouble, what is stored stays as it is.
+ * Progress is reported only when it has to be upgraded or indexed.
+ */
+export async function openLibrary(storage: Storage, { onProgress }: Job = {}): Promise<Opening> {
 	const { files, cipher, sqlite } = storage;
 	let db: Db | undefined;
 	try {
@@ -89,13 +97,17 @@ export async function openLibrary(storage: Storage): Promise<Opening> {
 		const media = createMediaStore(files, await cipher.sealerFor(key));
 		db = await openDb(() => sqlite.connect(DATABASE_FOLDER), key);
 		if (wasMade && !(await hasTables(db))) throw new DatabaseDamaged();
-		await migrate(db);
+		await migrate({ db, files }, { onProgress: (share) => onProgress?.(MIGRATED * share) });
 		// No screen shows without the settings, since they hold the lock.
 		await readSettings(db);
 		const changes = createChangeFeed();
 		const library = { db, media, cipher, files, changes, now: () => new Date(), close: db.close };
 		// A full disk or a damaged page must not keep the owner from the rest. The next launch tries again.
 		await finishInterruptedWork(library).catch(logAs("Finish interrupted work"));
+		const indexing: Job = {
+			onProgress: (share) => onProgress?.(MIGRATED + (1 - MIGRATED) * share),
+		};
+		await repairingIndex(library, () => completeIndex(library, indexing)).catch(logAs("Index"));
 		if (!isMarked) await files.write(MARK, async () => undefined).catch(logAs("Mark the library"));
 		return { status: "open", library };
 	} catch (cause) {

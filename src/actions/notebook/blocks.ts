@@ -1,6 +1,8 @@
 import type { Sql } from "@/src/device/db/contract";
 import type { ByteSource } from "@/src/device/files/contract";
 import { logAs } from "@/src/logger";
+import { titleOf } from "@/src/markdown/title";
+import { indexEntry, prepareDocument, relabelEntry } from "@/src/search";
 import {
 	insertBlock,
 	nextOrder,
@@ -12,13 +14,17 @@ import {
 	writeRemovedAt,
 } from "@/src/stores/entries/blocks";
 import { readEntry } from "@/src/stores/entries/read";
-import { rewriteEntry } from "@/src/stores/entries/write";
+import { storable } from "@/src/stores/entries/storable";
+import { updateEntry } from "@/src/stores/entries/write";
 import { type Library, requireSpace } from "@/src/stores/library";
+import { noteEdit } from "@/src/stores/maintenance";
 import { mediaPath } from "@/src/stores/media/files";
 import { deleteLooseFiles, noteLooseFile } from "@/src/stores/media/loose-files";
 import type { Block } from "@/src/types/block";
 import type { Job } from "@/src/types/job";
 import { OwnerError, stopIfCancelled } from "@/src/utils/errors";
+import { getEntry } from "../entries/entries";
+import { commitChange, inEntryTurn } from "../entries/save";
 
 export const UNDO_MS = 5000;
 /** Honours a tap on Undo in its last moment. */
@@ -41,41 +47,69 @@ export const BLANK_BLOCK = {
 	placeLabel: null,
 	durationMs: null,
 	ocrText: null,
+	pageStarts: null,
 } satisfies Required<BlockChange>;
 
 export function getBlocks({ db }: Library, entryId: string): Promise<Block[]> {
 	return readBlocks(db, entryId);
 }
 
-/** Brings a notebook's preview, chips and index row in line with its blocks. */
+/** Brings a notebook's date, automatic title, preview and chips in line with its blocks. */
 async function refreshNotebook(
 	sql: Sql,
+	key: number,
 	entryId: string,
+	blocks: Block[],
 	updated: Date | null,
-	{ onlyAdds = false } = {},
 ): Promise<void> {
-	const entry = await readEntry(sql, entryId);
-	if (!entry) return;
-	const updatedAt = updated?.toISOString() ?? entry.updatedAt;
-	await rewriteEntry(sql, { ...entry, updatedAt }, await readBlocks(sql, entryId), { onlyAdds });
+	const before = await readEntry(sql, entryId);
+	if (!before) return;
+	const opening = blocks.find(({ text }) => text?.trim())?.text ?? "";
+	const title = before.hasAutoTitle ? titleOf(opening) : before.title;
+	const updatedAt = updated?.toISOString() ?? before.updatedAt;
+	await updateEntry(sql, key, before, { ...before, title, updatedAt }, blocks);
+	await noteEdit(sql);
 }
 
-/** Runs `write` and the index change as one transaction. False when the block no longer exists. */
-async function changeBlock(
+interface BlockSave {
+	/** Whether the block is on the page afterwards. Left out, that stays as it is. */
+	isShown?: boolean;
+	/** Set when the owner changed nothing. */
+	keepsDate?: boolean;
+	write(sql: Sql, block: Block): Promise<void>;
+}
+
+/** Writes a block, its notebook's row and the index as one transaction. Call it in the notebook's turn. */
+async function saveBlock(
 	library: Library,
-	id: string,
-	updated: Date | null,
-	write: (sql: Sql, block: Block) => Promise<void>,
+	block: Block,
+	{ isShown, keepsDate, write }: BlockSave,
 ): Promise<boolean> {
-	const block = await library.db.transaction(async (sql) => {
-		const current = await readBlock(sql, id);
-		if (!current) return null;
-		await write(sql, current);
-		await refreshNotebook(sql, current.entryId, updated);
-		return current;
+	const before = await getBlocks(library, block.entryId);
+	const blocks = before.filter(({ id }) => id !== block.id);
+	if (isShown ?? blocks.length < before.length) blocks.push(storable(block));
+	blocks.sort((a, b) => a.order - b.order);
+	const entry = await getEntry(library, block.entryId);
+	const document = await prepareDocument(entry?.bodyMd ?? "", blocks);
+	return commitChange(library, block.entryId, async (sql, key) => {
+		await write(sql, block);
+		await refreshNotebook(sql, key, block.entryId, blocks, keepsDate ? null : library.now());
+		await indexEntry(sql, key, document);
 	});
-	if (block) library.changes.announce(block.entryId);
-	return block !== null;
+}
+
+/** Runs `work` on a block in its notebook's turn. False when the block no longer exists. */
+async function withBlock(
+	{ db }: Library,
+	id: string,
+	work: (block: Block) => Promise<boolean>,
+): Promise<boolean> {
+	const entryId = (await readBlock(db, id))?.entryId;
+	if (!entryId) return false;
+	return inEntryTurn(entryId, async () => {
+		const block = await readBlock(db, id);
+		return block !== null && work(block);
+	});
 }
 
 /** Adds a block at the end. Its media is encrypted first, and `source` is left open. */
@@ -98,17 +132,13 @@ export async function addBlock(
 			await library.media.write(filePath, media.source, job);
 		}
 		stopIfCancelled(job?.signal);
-		const block = await db.transaction(async (sql) => {
-			if (!(await readEntry(sql, entryId))) throw new OwnerError("This notebook has been deleted.");
-			const now = library.now();
-			const place = { id, entryId, order: await nextOrder(sql, entryId) };
-			const added = { ...BLANK_BLOCK, ...fields, ...file, ...place, createdAt: now.toISOString() };
-			await insertBlock(sql, added);
-			await refreshNotebook(sql, entryId, now, { onlyAdds: true });
-			return added;
+		return await inEntryTurn(entryId, async () => {
+			const place = { id, entryId, order: await nextOrder(db, entryId) };
+			const createdAt = library.now().toISOString();
+			const block = { ...BLANK_BLOCK, ...fields, ...file, ...place, createdAt };
+			if (await saveBlock(library, block, { isShown: true, write: insertBlock })) return block;
+			throw new OwnerError("This notebook has been deleted.");
 		});
-		library.changes.announce(entryId);
-		return block;
 	} catch (error) {
 		if (media) await deleteLooseFiles(library, [filePath]);
 		throw error;
@@ -121,27 +151,48 @@ export async function updateBlock(
 	change: BlockChange,
 ): Promise<void> {
 	await requireSpace(library);
-	await changeBlock(library, id, library.now(), (sql, block) =>
-		writeBlock(sql, { ...block, ...change }),
+	await withBlock(library, id, (block) =>
+		saveBlock(library, { ...block, ...change }, { write: writeBlock }),
 	);
 }
 
-/** The owner changed nothing, so the notebook keeps its updated date. */
 export async function saveRecognisedText(
 	library: Library,
 	id: string,
 	ocrText: string,
+	pageStarts: number[] | null = null,
 ): Promise<void> {
 	await requireSpace(library);
-	await changeBlock(library, id, null, (sql, block) => writeBlock(sql, { ...block, ocrText }));
+	await withBlock(library, id, (block) =>
+		saveBlock(library, { ...block, ocrText, pageStarts }, { keepsDate: true, write: writeBlock }),
+	);
 }
 
-/** Moves a block to `index` among its notebook's blocks. */
+/** Moves a block to `index` among its notebook's blocks. No text changes, so none is indexed again. */
 export async function moveBlock(library: Library, id: string, index: number): Promise<void> {
-	await changeBlock(library, id, library.now(), async (sql, block) => {
-		const target = (await readBlocks(sql, block.entryId))[index];
-		if (target) await shiftBlock(sql, block, target.order);
-	});
+	await withBlock(library, id, (block) =>
+		commitChange(library, block.entryId, async (sql, key) => {
+			const blocks = await readBlocks(sql, block.entryId);
+			const target = blocks[index];
+			if (!target) return;
+			await shiftBlock(sql, block, target.order);
+			await refreshNotebook(
+				sql,
+				key,
+				block.entryId,
+				await readBlocks(sql, block.entryId),
+				library.now(),
+			);
+			await relabelEntry(sql, key);
+		}),
+	);
+}
+
+function setRemovedAt(library: Library, id: string, removedAt: string | null): Promise<boolean> {
+	const write = (sql: Sql): Promise<void> => writeRemovedAt(sql, id, removedAt);
+	return withBlock(library, id, (block) =>
+		saveBlock(library, block, { isShown: !removedAt, write }),
+	);
 }
 
 export interface Removal {
@@ -157,18 +208,20 @@ export interface Removal {
  * If the app stops before then, the next launch does that.
  */
 export async function removeBlock(library: Library, id: string): Promise<Removal> {
-	const now = library.now();
-	const removedAt = now.toISOString();
-	await changeBlock(library, id, now, (sql) => writeRemovedAt(sql, id, removedAt));
+	const removedAt = library.now().toISOString();
+	await setRemovedAt(library, id, removedAt);
 	const open = new AbortController();
 	let timer: ReturnType<typeof setTimeout> | undefined;
 
 	function purge(): void {
 		open.abort();
-		library.db
-			.transaction((sql) => purgeRemovedBlocks(sql, { id, removedAt }))
-			.then((paths) => deleteLooseFiles(library, paths))
-			.catch(logAs("Purge a deleted block"));
+		withBlock(library, id, async () => {
+			const paths = await library.db.transaction((sql) =>
+				purgeRemovedBlocks(sql, { id, removedAt }),
+			);
+			await deleteLooseFiles(library, paths);
+			return true;
+		}).catch(logAs("Purge a deleted block"));
 	}
 
 	function prolong(): boolean {
@@ -182,9 +235,7 @@ export async function removeBlock(library: Library, id: string): Promise<Removal
 		prolong,
 		decided: new Promise((resolve) => open.signal.addEventListener("abort", () => resolve())),
 		async undo() {
-			const restored = await changeBlock(library, id, library.now(), (sql) =>
-				writeRemovedAt(sql, id, null),
-			);
+			const restored = await setRemovedAt(library, id, null);
 			if (!restored) throw new OwnerError("It is too late to undo that.");
 			clearTimeout(timer);
 			open.abort();

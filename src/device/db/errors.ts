@@ -1,3 +1,4 @@
+import { logError } from "@/src/logger";
 import { OwnerError } from "@/src/utils/errors";
 import { NotEnoughStorage } from "../files/errors";
 
@@ -28,4 +29,11 @@ export function explained(error: unknown): unknown {
 	if (/disk is full|SQLITE_FULL/.test(message)) return new NotEnoughStorage();
 	if (DAMAGE.test(message)) return new DatabaseDamaged();
 	return error;
+}
+
+/** For `.catch`, where the work goes on without what is damaged. */
+export function unlessDamaged(error: unknown): null {
+	if (!(error instanceof DatabaseDamaged)) throw error;
+	logError("Read the database", error);
+	return null;
 }

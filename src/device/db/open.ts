@@ -6,6 +6,8 @@ import { DatabaseDamaged, explained, WrongKey } from "./errors";
 const CONNECTION_SETTINGS = `
 	PRAGMA journal_mode = WAL;
 	PRAGMA synchronous = FULL;
+	-- On iOS a plain sync leaves the data in the drive's cache.
+	PRAGMA fullfsync = ON;
 	PRAGMA foreign_keys = ON;
 	PRAGMA secure_delete = ON;
 	PRAGMA temp_store = MEMORY;`;

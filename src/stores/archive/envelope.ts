@@ -10,13 +10,17 @@ import { KEY_SLOT_BYTES, makeKeySlot, openKeySlot } from "./key-slot";
 
 /* An archive is: the signature, a format byte, the key slot, its SHA-256, then a sealed stream. */
 const SIGNATURE = utf8fromString("PrivateLibraryArchive\n");
-const FORMAT = 1;
+const FORMAT = 2;
 const SLOT_START = SIGNATURE.length + 1;
 const SLOT_END = SLOT_START + KEY_SLOT_BYTES;
 const HEADER_BYTES = SLOT_END + 32;
 
-async function streamKey({ cipher }: Storage, key: Uint8Array): Promise<StreamKey> {
-	return { sealer: await cipher.sealerFor(key), name: `archive ${FORMAT}` };
+async function streamKey(
+	{ cipher }: Storage,
+	key: Uint8Array,
+	format = FORMAT,
+): Promise<StreamKey> {
+	return { sealer: await cipher.sealerFor(key), name: `archive ${format}` };
 }
 
 export async function writeEnvelope(
@@ -57,6 +61,7 @@ export async function openEnvelope(
 	const slot = header.subarray(SLOT_START, SLOT_END);
 	// Without the checksum, a damaged slot would be blamed on the passphrase.
 	if (!sameBytes(await storage.cipher.sha256(slot), header.subarray(SLOT_END))) archiveDamaged();
-	const key = await streamKey(storage, await openKeySlot(storage, passphrase, slot));
+	const format = header[SIGNATURE.length];
+	const key = await streamKey(storage, await openKeySlot(storage, passphrase, slot), format);
 	return openSealed(sliceOf(file, HEADER_BYTES, file.size - HEADER_BYTES), key, archiveDamaged);
 }

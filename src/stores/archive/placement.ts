@@ -3,6 +3,7 @@ import { utf8fromString } from "@exodus/bytes/utf8.js";
 import type { Block } from "@/src/types/block";
 import { readBlock, readBlocks } from "../entries/blocks";
 import { readEntry } from "../entries/read";
+import type { EntryFields } from "../entries/write";
 import type { Library } from "../library";
 import { mediaPath } from "../media/files";
 import type { ArchivedBlock, ArchiveRecord } from "./record-schema";
@@ -39,7 +40,7 @@ export function placed(
 }
 
 /** What the owner would miss. Pins, recognised text and fetch attempts make no second version. */
-function contentOf({ entry, blocks }: PlacedEntry): string {
+function contentOf({ entry, blocks }: { entry: EntryFields; blocks: Block[] }): string {
 	return JSON.stringify([
 		[entry.kind, entry.title, entry.bodyMd, entry.sourceUrl, entry.sourceLabel],
 		[entry.byline, entry.remark, [...entry.tags].sort()],

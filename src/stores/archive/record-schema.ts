@@ -27,6 +27,7 @@ const block = z.object({
 	placeLabel: text,
 	durationMs: number,
 	ocrText: text,
+	pageStarts: z._default(z.nullable(z.array(count)), null),
 	createdAt: date,
 });
 
@@ -47,9 +48,12 @@ const entry = z.object({
 	textHash: text,
 	createdAt: date,
 	updatedAt: date,
+	original: z._default(text, null),
+	hasAutoTitle: z._default(z.boolean(), false),
+	readingPlace: z._default(count, 0),
 });
 
-/** Fields that it does not name are dropped. */
+/** Fields that it does not name are dropped. Those with a default are absent from format 1. */
 export const recordSchema = z.object({ entry, blocks: z.array(block) });
 
 export type ArchiveRecord = z.infer<typeof recordSchema>;

@@ -1,19 +1,14 @@
-import { DatabaseDamaged } from "@/src/device/db/errors";
+import { unlessDamaged } from "@/src/device/db/errors";
 import { NOWHERE } from "@/src/device/files/bytes";
 import type { Block } from "@/src/types/block";
 import type { Entry } from "@/src/types/entry";
 import type { Job } from "@/src/types/job";
 import { stopIfCancelled } from "@/src/utils/errors";
 import { readBlocks } from "../entries/blocks";
-import { readEntry, readEntryIds } from "../entries/read";
+import { readEntry, readEntryIds, readOriginal } from "../entries/read";
 import type { Library } from "../library";
 
 /* Reads that get what they can out of a library that may be damaged in places. */
-
-function unlessDamaged(error: unknown): null {
-	if (error instanceof DatabaseDamaged) return null;
-	throw error;
-}
 
 /** Oldest first, or when a page of the list is damaged, as the index of ids has them. */
 export async function salvageIds({ db }: Library): Promise<string[]> {
@@ -35,6 +30,10 @@ export async function salvageEntry(
 	const blocks = await readBlocks(db, id).catch(unlessDamaged);
 	// Damage among the blocks must not cost an entry of a kind that has none.
 	return blocks || read.entry?.kind !== "notebook" ? { ...read, blocks: blocks ?? [] } : null;
+}
+
+export function salvageOriginal({ db }: Library, id: string): Promise<string | null> {
+	return readOriginal(db, id).catch(unlessDamaged);
 }
 
 export async function salvageTitle({ db }: Library, id: string): Promise<string | null> {

@@ -1,31 +1,40 @@
 import type { Sql } from "@/src/device/db/contract";
 import type { Block } from "@/src/types/block";
-import { noteDeletedWords } from "../search-index";
-import { insertRow, updateRow } from "../sql";
+import { noteDeletion } from "../maintenance";
+import { insertRow, type Row, updateRow } from "../sql";
 import { storable } from "./storable";
 
 const COLUMNS = `id, entryId, "order", type, text, filePath, fileName, mimeType, sizeBytes, width, height,
-	pageCount, lat, lng, placeLabel, durationMs, ocrText, createdAt`;
+	pageCount, lat, lng, placeLabel, durationMs, ocrText, pageStarts, createdAt`;
+
+async function selectBlocks(sql: Sql, condition: string, value: string): Promise<Block[]> {
+	const rows = await sql.all<Omit<Block, "pageStarts"> & { pageStarts: string | null }>(
+		`SELECT ${COLUMNS} FROM blocks WHERE ${condition} ORDER BY "order"`,
+		[value],
+	);
+	return rows.map((row) => ({ ...row, pageStarts: JSON.parse(row.pageStarts ?? "null") }));
+}
+
+function toRow(block: Block): Row {
+	return { ...storable(block), pageStarts: block.pageStarts && JSON.stringify(block.pageStarts) };
+}
 
 /** A removed block keeps its place, so `order` may have gaps. */
 export function readBlocks(sql: Sql, entryId: string): Promise<Block[]> {
-	return sql.all(
-		`SELECT ${COLUMNS} FROM blocks WHERE entryId = ? AND removedAt IS NULL ORDER BY "order"`,
-		[entryId],
-	);
+	return selectBlocks(sql, "entryId = ? AND removedAt IS NULL", entryId);
 }
 
 export async function readBlock(sql: Sql, id: string): Promise<Block | null> {
-	const [block] = await sql.all<Block>(`SELECT ${COLUMNS} FROM blocks WHERE id = ?`, [id]);
+	const [block] = await selectBlocks(sql, "id = ?", id);
 	return block ?? null;
 }
 
-export function insertBlock(sql: Sql, block: Block): Promise<void> {
-	return insertRow(sql, "blocks", { ...storable(block) });
+export async function insertBlock(sql: Sql, block: Block): Promise<void> {
+	await insertRow(sql, "blocks", toRow(block));
 }
 
 export function writeBlock(sql: Sql, block: Block): Promise<void> {
-	return updateRow(sql, "blocks", { ...storable(block) });
+	return updateRow(sql, "blocks", toRow(block));
 }
 
 export async function nextOrder(sql: Sql, entryId: string): Promise<number> {
@@ -67,6 +76,6 @@ export async function purgeRemovedBlocks(
 		RETURNING filePath`,
 		only ? [only.id, only.removedAt] : [],
 	);
-	if (rows.length > 0) await noteDeletedWords(sql);
+	if (rows.length > 0) await noteDeletion(sql);
 	return rows.flatMap(({ filePath }) => filePath ?? []);
 }

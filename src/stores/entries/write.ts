@@ -1,139 +1,99 @@
 import type { Sql } from "@/src/device/db/contract";
-import { buildDocument, type SearchDocument } from "@/src/search/document";
+import { PREVIEWED_LENGTH, previewOf } from "@/src/markdown/preview";
+import { textToMarkdown } from "@/src/markdown/write/escape";
 import type { Block } from "@/src/types/block";
-import type { Chip, Entry, EntryKind } from "@/src/types/entry";
-import { deletePieces, writePieces } from "../pieces";
-import { addToIndex, LEFT_IN, noteDeletedWords, removeFromIndex } from "../search-index";
-import { insertRow, updateRow } from "../sql";
+import type { Entry } from "@/src/types/entry";
+import { cutBetweenCharacters } from "@/src/utils/text";
+import { noteDeletion } from "../maintenance";
+import { insertRow, type Row, updateRow } from "../sql";
 import { insertBlock } from "./blocks";
 import { cleanTags, cleanTitle } from "./labels";
-import { storable } from "./storable";
+import { storable, storableText } from "./storable";
 
-const CHIP_OF_KIND: Record<EntryKind, Chip> = {
-	answer: "answers",
-	article: "articles",
-	link: "articles",
-	notebook: "notebooks",
-};
+/** An entry without what is worked out from the rest of it. */
+export type EntryFields = Omit<Entry, "preview" | "hasOriginal">;
 
-type EntryFields = Omit<Entry, "preview">;
-
-interface Place {
-	slot: number;
-	updatedAt: string;
+/** The same entry, as it will read back once stored. */
+export function cleanEntry<Fields extends EntryFields>(fields: Fields): Fields {
+	return storable({ ...fields, title: cleanTitle(fields.title), tags: cleanTags(fields.tags) });
 }
 
-/** An entry with the slow work of saving it done, so that its transaction is short. */
-interface PreparedEntry {
-	entry: EntryFields;
-	chips: Chip[];
-	document: SearchDocument;
+function asMarkdown(plain: string | null): string {
+	return textToMarkdown(cutBetweenCharacters(plain ?? "", PREVIEWED_LENGTH));
 }
 
-export async function prepareEntry(fields: EntryFields, blocks: Block[]): Promise<PreparedEntry> {
-	const entry = storable({
-		...fields,
-		title: cleanTitle(fields.title),
-		tags: cleanTags(fields.tags),
-	});
-	const chips = [CHIP_OF_KIND[entry.kind]];
-	if (blocks.some(({ type }) => type === "pdf")) chips.push("pdfs");
-	if (blocks.some(({ type }) => type === "image" || type === "voice")) chips.push("media");
-	return { entry, chips, document: await buildDocument(entry, blocks, chips) };
-}
-
-/**
- * The first free slot after the entry that precedes this date. Slots keep pace with the minutes
- * of the clock, which leaves room for older entries to be imported in their place.
- */
-async function freeSlot(sql: Sql, updatedAt: string): Promise<number> {
-	const minute = Math.floor(Date.parse(updatedAt) / 60_000) || 0;
-	const [top] = await sql.all<Place>(
-		"SELECT slot, updatedAt FROM entries ORDER BY slot DESC LIMIT 1",
-	);
-	if (top && top.updatedAt <= updatedAt) return Math.max(minute, top.slot + 1);
-	const preceding = (pinned: number): string =>
-		`ifnull((SELECT slot + 1 FROM entries WHERE pinned = ${pinned} AND updatedAt <= ?
-		ORDER BY updatedAt DESC, slot DESC LIMIT 1), 1)`;
-	const [free] = await sql.all<{ slot: number }>(
-		`WITH RECURSIVE tried (slot) AS (
-			SELECT max(CAST(? AS INTEGER), ${preceding(0)}, ${preceding(1)})
-			UNION ALL SELECT slot + 1 FROM tried JOIN entries USING (slot)
-		) SELECT max(slot) AS slot FROM tried`,
-		[minute, updatedAt, updatedAt],
-	);
-	return free?.slot ?? 1;
-}
-
-async function store(
-	sql: Sql,
-	{ entry, chips, document }: PreparedEntry,
-	slot: number,
-	writeRow: typeof insertRow,
-): Promise<void> {
-	const { bodyMd: _, ...fields } = entry;
-	await writeRow(sql, "entries", {
-		...fields,
-		slot,
-		preview: document.preview,
-		pieceCount: document.pieces.length,
-		pinned: Number(entry.pinned),
-		tags: JSON.stringify(entry.tags),
-		hasPdf: Number(chips.includes("pdfs")),
-		hasMedia: Number(chips.includes("media")),
-	});
-	await writePieces(sql, slot, document);
-	await addToIndex(sql, slot, document.tokens);
-}
-
-export async function insertEntry(sql: Sql, prepared: PreparedEntry): Promise<void> {
-	await store(sql, prepared, await freeSlot(sql, prepared.entry.updatedAt), insertRow);
-}
-
-/** Removes what is stored under an entry's slot, and returns where the entry stood. */
-async function vacate(sql: Sql, id: string): Promise<Place | undefined> {
-	const [place] = await sql.all<Place>("SELECT slot, updatedAt FROM entries WHERE id = ?", [id]);
-	if (place) {
-		await removeFromIndex(sql, place.slot);
-		await deletePieces(sql, place.slot);
+/** From the body, a notebook's first blocks, or else the remark that came with a link. */
+export function previewFor({ title, bodyMd, remark }: EntryFields, blocks: Block[]): string {
+	let opening = bodyMd;
+	for (const { text, placeLabel, ocrText } of blocks) {
+		if (opening.length >= PREVIEWED_LENGTH) break;
+		opening += `\n\n${text ?? asMarkdown(placeLabel ?? ocrText)}`;
 	}
-	return place;
+	return storableText(previewOf(opening, title) || previewOf(asMarkdown(remark), title));
 }
 
-/**
- * Replaces a stored entry, and its row in the index, with `fields`. Clearing out the old text
- * takes a merge of the whole index, which is spared when the change `onlyAdds` to it.
- */
-export async function rewriteEntry(
-	sql: Sql,
-	fields: EntryFields,
-	blocks: Block[],
-	{ onlyAdds = false } = {},
-): Promise<void> {
-	const prepared = await prepareEntry(fields, blocks);
-	const place = await vacate(sql, fields.id);
-	if (!onlyAdds) await noteDeletedWords(sql, LEFT_IN.index);
-	const slot =
-		place?.updatedAt === fields.updatedAt ? place.slot : await freeSlot(sql, fields.updatedAt);
-	await store(sql, prepared, slot, updateRow);
+function columnsOf({ bodyMd: _, ...fields }: EntryFields): Row {
+	const columns = Object.entries(fields).map(([name, value]) => [
+		name,
+		typeof value === "boolean" ? Number(value) : value,
+	]);
+	return { ...Object.fromEntries(columns), tags: JSON.stringify(fields.tags) };
 }
 
-/** Adds an entry that the library does not have, keeping its ids and dates. Oldest first is best. */
-export async function insertWholeEntry(
-	sql: Sql,
-	entry: EntryFields,
-	blocks: Block[],
-): Promise<void> {
-	await insertEntry(sql, await prepareEntry(entry, blocks));
+function derivedColumns(entry: EntryFields, blocks: Block[]): Row {
+	return {
+		preview: previewFor(entry, blocks),
+		hasPdf: Number(blocks.some(({ type }) => type === "pdf")),
+		hasMedia: Number(blocks.some(({ type }) => type === "image" || type === "voice")),
+	};
+}
+
+/** Resolves with the entry's key, which never changes. */
+export async function insertEntry(sql: Sql, entry: EntryFields, blocks: Block[]): Promise<number> {
+	const row = { ...columnsOf(entry), ...derivedColumns(entry, blocks) };
+	const key = await insertRow(sql, "entries", row);
+	await sql.run("INSERT INTO bodies VALUES (?, ?)", [key, entry.bodyMd]);
 	for (const block of blocks) await insertBlock(sql, block);
+	return key;
 }
 
-export async function removeEntry(sql: Sql, id: string): Promise<void> {
-	await vacate(sql, id);
-	await noteDeletedWords(sql);
-	await sql.run("DELETE FROM entries WHERE id = ?", [id]);
+/** Writes only what differs, and brings the preview and chips in line with it and with `blocks`. */
+export async function updateEntry(
+	sql: Sql,
+	key: number,
+	before: EntryFields,
+	after: EntryFields,
+	blocks: Block[],
+): Promise<void> {
+	const stored = columnsOf(before);
+	const changed = Object.entries(columnsOf(after)).filter(
+		([name, value]) => stored[name] !== value,
+	);
+	await updateRow(sql, "entries", {
+		...Object.fromEntries(changed),
+		...derivedColumns(after, blocks),
+		id: before.id,
+	});
+	if (after.bodyMd === before.bodyMd) return;
+	await sql.run("UPDATE bodies SET text = ? WHERE key = ?", [after.bodyMd, key]);
+}
+
+/** With null, the original is removed. */
+export async function writeOriginal(sql: Sql, key: number, text: string | null): Promise<void> {
+	await sql.run("UPDATE entries SET hasOriginal = ? WHERE key = ?", [Number(text !== null), key]);
+	if (text === null) await sql.run("DELETE FROM originals WHERE key = ?", [key]);
+	else await sql.run("REPLACE INTO originals VALUES (?, ?)", [key, text]);
+}
+
+export async function removeEntry(sql: Sql, key: number): Promise<void> {
+	await sql.run("DELETE FROM entries WHERE key = ?", [key]);
+	await noteDeletion(sql);
 }
 
 export function writePinned(sql: Sql, id: string, pinned: boolean): Promise<void> {
-	return sql.run("UPDATE entries SET pinned = ? WHERE id = ?", [Number(pinned), id]);
+	return updateRow(sql, "entries", { id, pinned: Number(pinned) });
+}
+
+export function writeReadingPlace(sql: Sql, id: string, readingPlace: number): Promise<void> {
+	return updateRow(sql, "entries", { id, readingPlace });
 }

@@ -1,7 +1,10 @@
-import type { Db } from "@/src/device/db/contract";
+import type { Job } from "@/src/types/job";
 import { OwnerError } from "@/src/utils/errors";
 import { DRAFTS_TABLE } from "../entries/drafts";
+import { type Library, requireSpace } from "../library";
+import { readFileBytes } from "../maintenance";
 import { FORMAT_1 } from "./format-1";
+import { FORMAT_4, moveBodies } from "./format-4";
 
 const IDLE_INDEXING = `
 -- Entries below this slot wait to be indexed by the current tokenizer.
@@ -11,7 +14,7 @@ UPDATE search_state SET holdsDeletedWords = 3 WHERE EXISTS (SELECT 1 FROM entrie
 INSERT INTO search_index (search_index, rank) VALUES ('usermerge', 2)`;
 
 /** Migration n takes a library to format n. A released migration is never edited. */
-const MIGRATIONS = [FORMAT_1, DRAFTS_TABLE, IDLE_INDEXING];
+const MIGRATIONS = [FORMAT_1, DRAFTS_TABLE, IDLE_INDEXING, FORMAT_4];
 
 export class NewerLibraryError extends OwnerError {
 	constructor() {
@@ -20,12 +23,21 @@ export class NewerLibraryError extends OwnerError {
 }
 
 /** Brings the schema up to date. Each step commits together with its format number. */
-export async function migrate(db: Db): Promise<void> {
+export async function migrate(
+	library: Pick<Library, "db" | "files">,
+	job: Job = {},
+): Promise<void> {
+	const { db } = library;
 	const [stored] = await db.all<{ user_version: number }>("PRAGMA user_version");
 	const format = stored?.user_version ?? 0;
 	if (format > MIGRATIONS.length) throw new NewerLibraryError();
+	// For a while, the text stands in both forms and in the log.
+	if (format > 0 && format < MIGRATIONS.length) {
+		await requireSpace(library, 2 * (await readFileBytes(db)));
+	}
 	for (const [index, script] of MIGRATIONS.entries()) {
 		if (index < format) continue;
 		await db.transaction((sql) => sql.exec(`${script}; PRAGMA user_version = ${index + 1}`));
 	}
+	await moveBodies(db, job);
 }

@@ -1,6 +1,5 @@
-import type { ByteSource } from "@/src/device/files/contract";
 import type { Job } from "@/src/types/job";
-import { stopIfCancelled } from "@/src/utils/errors";
+import { stopIfCancelled } from "./errors";
 
 /** Finer steps than this would redraw the screen for nothing. */
 const STEP = 0.005;
@@ -32,12 +31,22 @@ export function countedStage(
 	};
 }
 
+interface Readable {
+	size: number;
+	read(offset: number, length: number): Promise<Uint8Array>;
+}
+
 /** A stage that consists of reading `source` from start to end. */
-export function readAsStage(source: ByteSource, job: Job, from: number, to: number): ByteSource {
+export function readAsStage<Source extends Readable>(
+	source: Source,
+	job: Job,
+	from: number,
+	to: number,
+): Source {
 	const report = stageOf(job, from, to);
 	return {
 		...source,
-		async read(offset, length) {
+		async read(offset: number, length: number) {
 			report(offset / source.size);
 			return source.read(offset, length);
 		},

@@ -1,0 +1,61 @@
+import type { Sql } from "@/src/device/db/contract";
+
+const PAGE_BYTES = 4096;
+const DAY_MS = 24 * 60 * 60_000;
+
+/** Where words that the owner removed may still lie. The index is cleared first, then the pages. */
+type Purge = "index" | "pages" | null;
+
+export async function readPurge(sql: Sql): Promise<Purge> {
+	const [row] = await sql.all<{ purge: Purge }>("SELECT purge FROM maintenance");
+	return row?.purge ?? null;
+}
+
+export function writePurge(sql: Sql, purge: Purge): Promise<void> {
+	return sql.run("UPDATE maintenance SET purge = ?", [purge]);
+}
+
+/** The purge that this asks for takes the words of earlier edits too. */
+export function noteDeletion(sql: Sql): Promise<void> {
+	return sql.run("UPDATE maintenance SET purge = 'index', hasEdits = 0");
+}
+
+export function noteEdit(sql: Sql): Promise<void> {
+	return sql.run("UPDATE maintenance SET hasEdits = 1 WHERE NOT hasEdits");
+}
+
+/** Asks for a purge of edited-away words, unless one was asked for within a day of `now`. */
+export function scheduleEditPurge(sql: Sql, now: Date): Promise<void> {
+	return sql.run(
+		`UPDATE maintenance SET purge = 'index', hasEdits = 0, editsPurgedAt = ?
+		WHERE hasEdits AND abs(? - editsPurgedAt) >= ${DAY_MS}`,
+		[now.getTime(), now.getTime()],
+	);
+}
+
+export async function readFileBytes(sql: Sql): Promise<number> {
+	const [size] = await sql.all<{ page_count: number }>("PRAGMA page_count");
+	return (size?.page_count ?? 0) * PAGE_BYTES;
+}
+
+/** The write-ahead log keeps earlier versions of pages, and never shrinks by itself. */
+export async function emptyLog(sql: Sql): Promise<void> {
+	await sql.all("PRAGMA wal_checkpoint(TRUNCATE)");
+}
+
+/**
+ * When SQLite rebuilds a page to share rows with its neighbours, it leaves the old bytes in the
+ * page's unused middle, even with `secure_delete`. Only a rewrite reaches those. It is one
+ * transaction, and needs room for a temporary copy and for the log.
+ */
+export async function rewriteFile(sql: Sql): Promise<void> {
+	// SQLCipher encrypts the copy, so it can lie on disk. The browser's engine keeps it in memory.
+	const isSqlcipher = (await sql.all("PRAGMA cipher_provider")).length > 0;
+	if (isSqlcipher) await sql.exec("PRAGMA temp_store = FILE");
+	try {
+		await sql.exec("VACUUM");
+	} finally {
+		await sql.exec("PRAGMA temp_store = MEMORY");
+		await emptyLog(sql);
+	}
+}
