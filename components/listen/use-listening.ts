@@ -7,17 +7,23 @@ import { getSettings } from "@/src/actions/library/settings";
 import { createNarrator, type Narration, type Narrator } from "@/src/actions/listen/read-aloud";
 import { listVoices, NO_VOICE } from "@/src/actions/listen/voices";
 import { speech } from "@/src/device/speech";
-import { type Sentence, sentencesOf } from "@/src/markdown/sentences";
+import { readWhole } from "@/src/markdown/reading";
+import { type Sentence, sentencesFrom } from "@/src/markdown/sentences";
 import { OwnerError, reportFailure } from "@/src/utils/errors";
+import { finishBetweenFrames } from "@/src/utils/steps";
 
 type Session = Narration<Sentence> & { narrator: Narrator };
+type Place = Pick<Sentence, "row" | "start">;
+
+const TOP: Place = { row: 0, start: 0 };
 
 export interface Listening {
 	open: boolean;
 	/** The sentence to highlight and scroll to. */
 	spoken: Sentence | null;
 	session: Session | null;
-	start(): void;
+	/** Starts with the sentence at `place`, or at the top when nothing is left to read from there. */
+	start(place?: Place): void;
 	close(): void;
 }
 
@@ -26,20 +32,26 @@ export function useListening(markdown: string): Listening {
 	const library = useLibrary();
 	const locked = useLocked();
 	const focused = useIsFocused();
-	const [wanted, setWanted] = useState(false);
+	const [wanted, setWanted] = useState<Place | null>(null);
 	const [session, setSession] = useState<Session | null>(null);
-	if (wanted && !focused) setWanted(false);
+	if (wanted && !focused) setWanted(null);
 
 	useEffect(() => {
 		if (!wanted) return;
 		let ended = false;
 		let pause = (): void => {};
-		Promise.all([listVoices(speech), getSettings(library)])
-			.then(([voices, { ttsRate, ttsVoiceId }]) => {
+		Promise.all([
+			listVoices(speech),
+			getSettings(library),
+			finishBetweenFrames(readWhole(markdown)),
+		])
+			.then(([voices, { ttsRate, ttsVoiceId }, reading]) => {
 				if (ended) return;
 				if (voices.length === 0) throw new OwnerError(NO_VOICE);
+				const place = sentencesFrom(reading, wanted, 1).next().done ? TOP : wanted;
 				const narrator = createNarrator(speech, {
-					sentences: sentencesOf(markdown),
+					sentences: sentencesFrom(reading, place, 1),
+					earlier: sentencesFrom(reading, place, -1),
 					voices,
 					voiceId: ttsVoiceId,
 					rate: ttsRate,
@@ -50,7 +62,7 @@ export function useListening(markdown: string): Listening {
 			})
 			.catch((error: unknown) => {
 				showToast(reportFailure(error, "Reading aloud could not start. Try again."));
-				setWanted(false);
+				setWanted(null);
 			});
 		return () => {
 			ended = true;
@@ -67,7 +79,7 @@ export function useListening(markdown: string): Listening {
 		open: session !== null,
 		spoken: session?.spoken ?? null,
 		session,
-		start: () => setWanted(true),
-		close: () => setWanted(false),
+		start: (place = TOP) => setWanted(place),
+		close: () => setWanted(null),
 	};
 }

@@ -80,6 +80,10 @@ export function InlineMarkdown({
 		strong: styled(styles.strong),
 		em: styled(styles.emphasis),
 		s: styled(styles.struck),
+		u: styled(styles.link),
+		mark: styled(styles.marked),
+		sub: styled(null),
+		sup: styled(null),
 		code_inline: (node) => (
 			<Text
 				key={node.index}

@@ -12,7 +12,8 @@ import { drawDiagram } from "@/src/markdown/diagram/draw";
 import { drawFormula } from "@/src/markdown/formula/draw";
 import { highlight } from "@/src/markdown/highlight";
 import { plainText } from "@/src/markdown/plain-text";
-import { sentencesOf } from "@/src/markdown/sentences";
+import { readWhole } from "@/src/markdown/reading";
+import { sentencesFrom } from "@/src/markdown/sentences";
 import { findMatches } from "@/src/search/matches";
 import type { Library } from "@/src/stores/library";
 import { OwnerError } from "@/src/utils/errors";
@@ -37,7 +38,7 @@ async function read(markdown: string): Promise<void> {
 	const parts = document.blocks.map(({ start, end }) => markdown.slice(start, end));
 	demand(parts.join("") === markdown, "the blocks do not add up to the text");
 	plainText(markdown);
-	Array.from(sentencesOf(markdown));
+	Array.from(sentencesFrom(finish(readWhole(markdown)), { row: 0, start: 0 }, 1));
 	for (const block of document.blocks) {
 		// Copying text needs no device.
 		for (const { verb, make } of block.kind === "image" ? [] : blockFormats(block, document))

@@ -3,11 +3,17 @@ import type { TextRange } from "@/src/types/text-range";
 import { parser } from "./parser";
 import { readTable, type Table } from "./tables";
 
+const ALERTS = ["note", "tip", "important", "warning", "caution"] as const;
+
+/** The kind of a quote that opens with a marker such as `[!NOTE]`. */
+export type Alert = (typeof ALERTS)[number];
+
 /** A quote, list item or footnote around an element. */
 export type Container = { isFirstElement: boolean } & (
-	| { kind: "quote" | "bullet" }
+	| { kind: "quote"; alert?: Alert }
+	| { kind: "bullet" }
 	| { kind: "number"; number: number }
-	| { kind: "task"; isDone: boolean }
+	| { kind: "task"; isDone: boolean; number?: number }
 	| { kind: "footnote"; label: string }
 );
 
@@ -15,7 +21,12 @@ export type Container = { isFirstElement: boolean } & (
 export type Figure =
 	| { kind: "code"; code: string; language: string }
 	| { kind: "diagram"; code: string }
-	| { kind: "formula"; tex: string }
+	| {
+			kind: "formula";
+			tex: string;
+			/** What follows the formula to end its sentence or clause. */
+			punctuation?: string;
+	  }
 	| { kind: "table"; table: Table }
 	| { kind: "image"; address: string; label: string };
 
@@ -48,9 +59,10 @@ function contentOf(token: Token, next: Token | undefined): Content | null {
 			return { kind: "heading", text: next?.content ?? "", level: Number(token.tag[1]) };
 		case "fence":
 		case "code_block":
+		case "ruled_code":
 			return fenceContent(token);
 		case "formula_block":
-			return { kind: "formula", tex: token.content };
+			return { kind: "formula", tex: token.content, punctuation: token.info || undefined };
 		case "table":
 			return { kind: "table", table: readTable(token.content) };
 		case "hr":
@@ -58,6 +70,26 @@ function contentOf(token: Token, next: Token | undefined): Content | null {
 		default:
 			return null;
 	}
+}
+
+/** A marker at the start of its text makes a list item a task, and a quote an alert. */
+function readMarker(item: Container, text: string): { container: Container; text: string } | null {
+	if (item.kind === "quote") {
+		const [marker, word = ""] = /^\[!([A-Za-z]{3,12})\][-+]?(?:\s+|$)/.exec(text) ?? [];
+		if (!marker) return null;
+		const name = word.toLowerCase();
+		const title = `**${name.replace(/./, (first) => first.toUpperCase())}**`;
+		return {
+			container: { ...item, alert: ALERTS.find((alert) => alert === name) ?? "note" },
+			text: `${title}  \n${text.slice(marker.length)}`.trimEnd(),
+		};
+	}
+	const box = item.kind !== "footnote" && /^\[([ xX])\](?:\s+|$)/.exec(text);
+	if (!box) return null;
+	return {
+		container: { ...item, kind: "task", isDone: box[1] !== " " },
+		text: text.slice(box[0].length),
+	};
 }
 
 /** Turns block tokens into elements. It keeps track of lists and quotes from window to window. */
@@ -98,12 +130,11 @@ export class ElementReader {
 
 	private add(content: Content, range: TextRange): void {
 		const item = this.containers.at(-1);
-		if (content.kind === "paragraph" && item?.isFirstElement && /bullet|number/.test(item.kind)) {
-			const box = /^\[([ xX])\](?:\s+|$)/.exec(content.text);
-			if (box) {
-				content.text = content.text.slice(box[0].length);
-				const task: Container = { kind: "task", isDone: box[1] !== " ", isFirstElement: true };
-				this.containers = [...this.containers.slice(0, -1), task];
+		if (content.kind === "paragraph" && item?.isFirstElement) {
+			const marked = readMarker(item, content.text);
+			if (marked) {
+				content.text = marked.text;
+				this.containers = [...this.containers.slice(0, -1), marked.container];
 			}
 		}
 		this.elements.push(Object.assign(content, range, { containers: this.containers }));

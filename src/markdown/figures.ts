@@ -4,10 +4,11 @@ import { type BlockElement, continued, type Figure } from "./elements";
 import { inlineEnv, inlineTokens, tokenText } from "./inline";
 import { parser } from "./parser";
 
-const FIGURE_START = /!\[|\$\$|\\\[/;
+const FIGURE_START = /!\[|\$\$|\\\[|\\begin\{/;
+const PUNCTUATION = / ?(?:[.,;:](?!\S)|[。，])/y;
 
 function figureOf(source: string, definitions: Definitions): Figure | null {
-	if (!/^(\[?!\[|\$\$|\\\[)./s.test(source)) return null;
+	if (!/^(\[?!\[|\$\$|\\\[|\\begin)./s.test(source)) return null;
 	const tokens = inlineTokens(source, definitions).filter(({ tag }) => tag !== "a");
 	const [token] = tokens;
 	if (!token || tokens.length > 1) return null;
@@ -71,7 +72,12 @@ export function* splitAtFigures(
 		// The quote marks before a figure on a line of its own belong to the figure.
 		const lineBreak = source.slice(textEnd, start).lastIndexOf("\n");
 		addText(from, lineBreak < 0 ? start : textEnd + lineBreak + 1);
-		add(figure, endIn(source, piece, start));
+		PUNCTUATION.lastIndex = state.pos;
+		if (figure.kind === "formula" && PUNCTUATION.test(text)) {
+			state.pos = PUNCTUATION.lastIndex;
+			figure.punctuation = text.charAt(state.pos - 1);
+		}
+		add(figure, endIn(source, text.slice(from, state.pos), start));
 		textFrom = state.pos;
 	}
 	addText(text.length, source.length);

@@ -1,5 +1,6 @@
 import type { Env, Token } from "markdown-it";
 import type { Definitions } from "./definitions";
+import { texToText } from "./formula/text";
 import { parser } from "./parser";
 
 const MARKUP = /[*_`[<&\\$~]|\s\n|\n\s/;
@@ -28,6 +29,11 @@ export function inlineTokens(source: string, definitions: Definitions): Token[] 
 export function tokenText(token: Token): string {
 	if (token.type === "softbreak" || token.type === "hardbreak") return "\n";
 	return token.children ? token.children.map(tokenText).join("") : token.content;
+}
+
+/** The same for a place that cannot draw: a formula is its values, not its TeX. */
+export function readableText(token: Token): string {
+	return token.type.endsWith("formula") ? texToText(token.content) : tokenText(token);
 }
 
 export function inlineText(source: string, definitions: Definitions): string {

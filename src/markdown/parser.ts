@@ -1,24 +1,16 @@
-import createMarkdownIt, { type MarkdownIt, type StateInline } from "markdown-it";
+import createMarkdownIt, { type MarkdownIt } from "markdown-it";
 import cjkFriendly from "markdown-it-cjk-friendly";
 import footnotes from "markdown-it-footnote";
+import { literalMarks } from "./rules/emphasis";
 import { maths } from "./rules/maths";
+import { ruledLines } from "./rules/ruled-lines";
 import { lazyTables } from "./rules/tables";
-
-const BREAK_TAG = /<br\s?\/?>/iy;
-
-function breakTag(state: StateInline, silent: boolean): boolean {
-	if (state.src[state.pos] !== "<") return false;
-	BREAK_TAG.lastIndex = state.pos;
-	if (!BREAK_TAG.test(state.src) || BREAK_TAG.lastIndex > state.posMax) return false;
-	if (!silent) state.push("hardbreak", "br", 0);
-	state.pos = BREAK_TAG.lastIndex;
-	return true;
-}
+import { harmlessTags } from "./rules/tags";
 
 function createParser(): MarkdownIt {
 	const md = createMarkdownIt({ linkify: true });
 	md.use(cjkFriendly).use(footnotes).use(maths).use(lazyTables);
-	md.inline.ruler.before("autolink", "break_tag", breakTag);
+	md.use(literalMarks).use(harmlessTags).use(ruledLines);
 	md.linkify.add("//", null).add("www.", {
 		validate: (text, at, linkify) =>
 			Math.max(0, linkify.testSchemaAt(`//${text.slice(at)}`, "http:", 0) - 2),
@@ -35,5 +27,5 @@ function createParser(): MarkdownIt {
 	return md;
 }
 
-/** CommonMark with GFM, footnotes and formulas. HTML other than `<br>` stays text. */
+/** CommonMark with GFM, footnotes and formulas. HTML other than a few harmless tags stays text. */
 export const parser = createParser();

@@ -1,12 +1,13 @@
 import type { Token } from "markdown-it";
 import { parser } from "./parser";
 
-const LEAF = /^(paragraph_open|heading_open|fence|code_block|formula_block|table|hr|reference_def)/;
+const ELEMENT =
+	/^(paragraph_open|heading_open|fence|code_block|ruled_code|formula_block|table|hr|reference_def)/;
 const CONTAINER = /^(list_item|blockquote|footnote_reference)_(open|close)$/;
 export const MARKERS = /^(?:[ \t]*(?:>|(?:[-+*]|\d+[.)])(?![^ \t])|\[\^[^\s\]]+\]:))*[ \t]*/;
 const MAY_DEFINE = /^\[[^\]]*(\]:|$)/;
 
-export const isElementToken = ({ type }: Token): boolean => LEAF.test(type);
+export const isElementToken = ({ type }: Token): boolean => ELEMENT.test(type);
 const isDefinition = (token?: Token): boolean => token?.type === "reference_definition";
 
 /** Where a window is left, and how the next one gets back into the same lists and quotes. */

@@ -1,7 +1,8 @@
 import type { TextRange } from "@/src/types/text-range";
-import { finish } from "@/src/utils/steps";
-import { inlineTokens, tokenText } from "./inline";
-import { readWhole } from "./reading";
+import { oneLine } from "@/src/utils/text";
+import { inlineTokens, readableText, tokenText } from "./inline";
+import type { Reading } from "./reading";
+import { withPlainScripts } from "./scripts";
 
 /** A sentence, and where it stands in the text of its row. */
 export interface Sentence extends TextRange {
@@ -10,40 +11,47 @@ export interface Sentence extends TextRange {
 	text: string;
 }
 
-const SENTENCE_END = /[.?!]["'”’)\]]*(?=\s)|[。？！][。？！」』”）]*|\n/g;
-const NOTHING_TO_SAY = /^[\s!-/:-@[-`{-~\u2000-\u206F\u3000-\u3003]*$/;
+const SENTENCE_END = /[.?!؟۔]["'”’»)\]]*(?=\s)|[。？！।॥][。？！」』”）]*|\n/g;
+const NOTHING_TO_SAY = /^[\s!-/:-@[-`{-~\u2000-\u206F\u2500-\u257F\u3000-\u3003]*$/;
+/** Holds a formula's place, so that offsets stay true and no sentence ends within it. */
+const FORMULA = /\uFDD0\uFDD1*/g;
 
-/** TeX's commands and signs become spaces, so that offsets hold and only its letters are heard. */
-function withoutTex(tex: string): string {
-	return tex.replace(/\\(?:frac|left|right|text|math[a-z]+|begin|end)\b|[\\{}^_&.?!\n]/g, (sign) =>
-		" ".repeat(sign.length),
-	);
+function sentencesIn({ rows, document }: Reading, row: number): Sentence[] {
+	const { element, content = "" } = rows[row] ?? {};
+	if (element?.kind !== "paragraph" && element?.kind !== "heading") return [];
+	const formulas: string[] = [];
+	const pieces = inlineTokens(content, document.definitions).map((token) => {
+		// Text that was wrapped at a fixed width breaks its lines in mid-sentence.
+		if (!token.type.endsWith("formula")) return token.type === "softbreak" ? " " : tokenText(token);
+		formulas.push(readableText(token));
+		return "\uFDD0".padEnd(token.content.length, "\uFDD1");
+	});
+	const shown = pieces.join("");
+	const ends = Array.from(shown.matchAll(SENTENCE_END), (end) => end.index + end[0].length);
+	return [...ends, shown.length].flatMap((to, at) => {
+		const from = ends[at - 1] ?? 0;
+		const stretch = shown.slice(from, to);
+		const text = oneLine(withPlainScripts(stretch.replace(FORMULA, () => formulas.shift() ?? "")));
+		const range = { start: to - stretch.trimStart().length, end: from + stretch.trimEnd().length };
+		return NOTHING_TO_SAY.test(text) ? [] : [{ row, ...range, text }];
+	});
 }
 
-function* sentencesIn(text: string, row: number): Generator<Sentence> {
-	const ends = Array.from(text.matchAll(SENTENCE_END), (end) => end.index + end[0].length);
-	let from = 0;
-	for (const to of [...ends, text.length]) {
-		const stretch = text.slice(from, to);
-		if (!NOTHING_TO_SAY.test(stretch)) {
-			const start = to - stretch.trimStart().length;
-			const end = from + stretch.trimEnd().length;
-			yield { row, start, end, text: text.slice(start, end).replace(/\s+/g, " ") };
-		}
-		from = to;
-	}
-}
-
-/** The sentences of prose and headings, found as they are asked for. Figures are not read. */
-export function* sentencesOf(markdown: string): Generator<Sentence> {
-	const { document, rows } = finish(readWhole(markdown));
-	for (const [row, { element, content }] of rows.entries()) {
-		if (element.kind !== "paragraph" && element.kind !== "heading") continue;
-		const pieces = inlineTokens(content, document.definitions).map((token) => {
-			if (token.type.endsWith("formula")) return withoutTex(token.content);
-			// Text that was wrapped at a fixed width breaks its lines in mid-sentence.
-			return token.type === "softbreak" ? " " : tokenText(token);
-		});
-		yield* sentencesIn(pieces.join(""), row);
+/**
+ * The sentences of prose and headings from the one that holds `place`, or backwards from the one
+ * before it. They are found as they are asked for. Figures are not read.
+ */
+export function* sentencesFrom(
+	reading: Reading,
+	place: Pick<Sentence, "row" | "start">,
+	step: 1 | -1,
+): Generator<Sentence> {
+	const isEarlier = ({ row, end }: Sentence): boolean =>
+		row < place.row || (row === place.row && end <= place.start);
+	for (let row = place.row; row >= 0 && row < reading.rows.length; row += step) {
+		const sentences = sentencesIn(reading, row);
+		yield* step > 0
+			? sentences.filter((s) => !isEarlier(s))
+			: sentences.filter(isEarlier).reverse();
 	}
 }

@@ -8,9 +8,10 @@ import { speech } from "@/src/device/speech";
 const texts = () => engine.asked.map(({ text }) => text);
 let narration: Narration<{ text: string }>;
 
-async function narrate(sentences, voiceId = null) {
+async function narrate(sentences, voiceId = null, earlier = []) {
 	const narrator = createNarrator(speech, {
 		sentences: sentences.map((text) => ({ text })),
+		earlier: earlier.map((text) => ({ text })),
 		voices: await listVoices(speech, "en-US"),
 		voiceId,
 		rate: 1,
@@ -54,6 +55,12 @@ test("pausing keeps the place, and skipping stops at both ends", async () => {
 	narrator.play();
 	narrator.skip(-1);
 	expect(texts()).toEqual(["One.", "Two.", "One."]);
+});
+
+test("a reading that began in the middle can step back past its start", async () => {
+	const narrator = await narrate(["Three."], null, ["Two.", "One."]);
+	for (const step of [-1, -1, -1, 1, 1]) narrator.skip(step);
+	expect(texts()).toEqual(["Three.", "Two.", "One.", "One.", "Two.", "Three."]);
 });
 
 test("late events of a stopped utterance change nothing", async () => {
@@ -127,6 +134,7 @@ describe("voices", () => {
 			["en-gb-x-rjs-local", "en-GB"],
 			["ja-jp-x-jab-local", "ja-JP"],
 			["cmn-cn-x-ccc-local", "zh-CN"],
+			...["uk-UA", "ru-RU", "fa-IR", "ar-XA", "hi-IN", "el-GR"].map((tag) => [`${tag}-local`, tag]),
 		),
 	);
 
@@ -143,6 +151,13 @@ describe("voices", () => {
 		["今日は晴れです。", null, "ja-JP"],
 		["今天天气很好。", null, "zh-CN"],
 		["東京駅。", "ja-jp-x-jab-local", "ja-JP"],
+		["Доброе утро.", null, "ru-RU"],
+		["Доброго ранку.", "uk-UA-local", "uk-UA"],
+		["Привіт усім.", null, "uk-UA"],
+		["صباح الخير.", null, "ar-XA"],
+		["صبح بخیر.", null, "fa-IR"],
+		["सुप्रभात।", null, "hi-IN"],
+		["α = 2π.", null, "en-GB"],
 		["안녕하세요.", null, "en-GB"],
 	])("%s with the choice %s is read in %s", async (text, chosenId, language) => {
 		expect(voiceFor(text, await listVoices(speech, "en-GB"), chosenId).language).toBe(language);

@@ -55,6 +55,15 @@ const LINES = [
 	'ends"',
 	"[ ] task",
 	"note[^a]",
+	"--------",
+	"────────",
+	"run();",
+	"\\begin{align}",
+	"\\end{align}.",
+	"$$y$$.",
+	"<details>",
+	"</details>",
+	"[!NOTE]",
 ];
 const markdown = fc
 	.tuple(
@@ -150,6 +159,41 @@ test("images and display formulas that share a line with text become blocks", ()
 	]);
 	expect(kinds("![a][later]\n\n[later]: https://a.test/a.png")).toEqual(["image"]);
 	expect(kinds("`![a](b)` and **bold ![a](b) text** and \\[1\\]")).toEqual(["prose"]);
+});
+
+test.each([
+	["The area is $$A=\\pi r^2$$.", "A=\\pi r^2"],
+	["So\n\\[\na = b\n\\].", "a = b"],
+	[
+		"So\n\\begin{align*}\na &= b \\\\\n- c\n\\end{align*}.",
+		"\\begin{align*}\na &= b \\\\\n- c\n\\end{align*}",
+	],
+])("the full stop of %j belongs to its formula", (text, tex) => {
+	expect(splitBlocks(text).blocks).toMatchObject([{ kind: "prose" }, { tex, punctuation: "." }]);
+});
+
+test("a numbered task keeps its number, and an alert knows its kind", () => {
+	const [{ elements }] = splitBlocks("3. [x] third\n\n> [!tip] Rest\n>\n> Often").blocks;
+	expect(elements.map(({ containers }) => containers)).toMatchObject([
+		[{ kind: "task", number: 3, isDone: true }],
+		[{ alert: "tip" }],
+		[{ alert: "tip" }],
+	]);
+});
+
+test("code between two long rules is code, and prose or a worked sum is not", () => {
+	const code = "# Adds up\nimport os\n\ndef total(*items):\n\n    return sum(items)";
+	for (const rule of ["-".repeat(30), "─".repeat(30)]) {
+		const between = (text) => `Here:\n\n${rule}\n${text}\n\n${rule}\n\nDone.`;
+		expect(splitBlocks(between(code)).blocks).toMatchObject([{}, { code }, { source: "Done." }]);
+		for (const prose of [
+			"Step 2\n\nCall run();",
+			"x = 2 + 3\nf(x) = 25",
+			"- one (1);\n- two (2);",
+		]) {
+			expect(kinds(between(prose))).toEqual(["prose"]);
+		}
+	}
 });
 
 test("rules and link definitions never make a block to copy", () => {

@@ -24,6 +24,8 @@ export interface Narrator {
 interface Reading<Sentence> {
 	/** Drawn on only as far as the reading has come, so a long text starts at once. */
 	sentences: Iterable<Sentence>;
+	/** What stands before the first of them, the nearest first. */
+	earlier?: Iterable<Sentence>;
 	voices: Voice[];
 	voiceId: string | null;
 	rate: number;
@@ -33,10 +35,11 @@ interface Reading<Sentence> {
 /** Speaks one sentence at a time. Android cannot pause, so pausing stops and remembers the place. */
 export function createNarrator<Sentence extends { text: string }>(
 	speech: Speech,
-	{ sentences, voices, voiceId, rate, onChange }: Reading<Sentence>,
+	{ sentences, earlier = [], voices, voiceId, rate, onChange }: Reading<Sentence>,
 ): Narrator {
 	const upcoming = sentences[Symbol.iterator]();
-	const reached: Sentence[] = [];
+	const passed = earlier[Symbol.iterator]();
+	const reached = new Map<number, Sentence | undefined>();
 	let position = 0;
 	let narration: Narration<Sentence> = { playing: false, rate, spoken: null, problem: null };
 	/** Engines report on an utterance after it was stopped; only the current one is heard. */
@@ -49,11 +52,8 @@ export function createNarrator<Sentence extends { text: string }>(
 	}
 
 	function sentenceAt(index: number): Sentence | undefined {
-		if (index === reached.length) {
-			const next = upcoming.next();
-			if (!next.done) reached.push(next.value);
-		}
-		return reached[index];
+		if (!reached.has(index)) reached.set(index, (index < 0 ? passed : upcoming).next().value);
+		return reached.get(index);
 	}
 
 	function silence(): void {
@@ -122,7 +122,7 @@ export function createNarrator<Sentence extends { text: string }>(
 		play,
 		pause: () => halt(),
 		skip(step) {
-			const target = Math.max(0, position + step);
+			const target = step < 0 && !sentenceAt(position - 1) ? position : position + step;
 			const sentence = sentenceAt(target);
 			if (!sentence) return;
 			position = target;

@@ -1,3 +1,4 @@
+import { areOperands } from "@/src/markdown/rules/emphasis";
 import {
 	escapeBrackets,
 	escapeInline,
@@ -153,7 +154,9 @@ function keepReadableEmphasis(paragraph: string, italic: string): string {
 			const [, lead = "", core = "", tail = ""] = EDGE_PUNCTUATION.exec(inside) ?? [];
 			const opens = freeStart || (worksInsideWords && LETTER.test(core.charAt(0)));
 			const closes = freeEnd || (worksInsideWords && LETTER.test(core.slice(-1)));
-			if (!opens || !closes) return inside;
+			const isLikeSum = areOperands(before + lead, core) || areOperands(core, tail + after);
+			const isWithinWord = /^[A-Za-z]{1,30}$/.test(inside) && (style !== ITALIC || freeStart);
+			if (!opens || !closes || (isLikeSum && !isWithinWord)) return inside;
 			const start = freeStart ? style.open + lead : lead + style.open;
 			return start + core + (freeEnd ? tail + style.close : style.close + tail);
 		});

@@ -2,6 +2,7 @@ import type { MarkdownIt, StateBlock, StateInline } from "markdown-it";
 import { lineText } from "./lines";
 
 const MAX_FORMULA_LINES = 200;
+const CLOSING_PUNCTUATION = /^ ?[.,;:。，]?$/;
 
 interface Delimiters {
 	pattern: RegExp;
@@ -11,13 +12,38 @@ interface Delimiters {
 
 const TEX_SIGN = /\\[a-zA-Z]|[=^+<>]|[^\\]_/;
 
+/** What may touch a word or a number, as in `CO$_2$`, `25$^\circ$C` and `3$\times$4`. */
+const ATTACHED = /^(?:\{\})?[_^](?:[{\\]|[\w+*-]{1,2}$|\w[_^])|^\\(?:[a-zA-Z]{2}|[,%])|^[<>]$/;
+/** One end of a range or a sum of prices, as in `$.50-$.99`. */
+const OPEN_AMOUNT = /^\s*[-+−]?[.,]?\d[^\\^_]*[-–—−+×*/=~<>]\s*$/;
+const NO_OPERAND = /^[-–—\s/,|~+]*$/;
+
 /** Tells `$x$` from prices and shell variables. */
 function isDollarMaths(tex: string, before: string, after: string): boolean {
-	if (/[A-Za-z0-9$]/.test(before) || /\d/.test(after)) return false;
-	if (/^\s/.test(tex)) return /\s$/.test(tex) && TEX_SIGN.test(tex);
-	if (/[\s([]$/.test(tex)) return false;
-	if (/[A-Za-z{(]/.test(after) && /[/:;_.,=-]$|^\{|^[A-Z_]{3}/.test(tex)) return false;
+	if (/\s$/.test(tex) !== /^\s/.test(tex) || OPEN_AMOUNT.test(tex)) return false;
+	if (ATTACHED.test(tex)) return true;
+	if (/[A-Za-z0-9$]$/.test(before) || /\d/.test(after)) return false;
+	if (after === "$" && NO_OPERAND.test(tex)) return false;
+	// The sign follows its amount in `10 $ + 5 $`.
+	if (/\d\s$/.test(before) && /\d\s?$/.test(tex) && /^[\s/+-][^\\^_]*$/.test(tex)) return false;
+	if (/^\s/.test(tex)) return TEX_SIGN.test(tex);
+	if (/[([]$/.test(tex)) return false;
+	if (/^[A-Za-z{(]/.test(after) && /[/:;_.,=-]$|^\{|^[A-Z_]{3}/.test(tex)) return false;
 	return !/^\d[\d,.]*[kKMB]?[\s*]+[a-z]{2}/.test(tex) || TEX_SIGN.test(tex);
+}
+
+/** Tells `$$x$$` from price levels, as in `$$-$$$` and `$$ (moderate) or $$$`. */
+function isDoubleDollarMaths(tex: string, before: string, after: string): boolean {
+	if (NO_OPERAND.test(tex) || /^[,.;)]|^\s+(?:[a-z]{2,}\s+)*$/.test(tex)) return false;
+	return !(before.endsWith("$") || after === "$") || /\\[a-zA-Z]|[\^_]/.test(tex);
+}
+
+const ENVIRONMENT = String.raw`\\begin\{((?:equation|align(?:ed)?(?:at)?|flalign|gather(?:ed)?|multline|eqnarray|split|d?cases|array|[pbBvV]?matrix)\*?)\}`;
+const ENVIRONMENT_START = new RegExp(ENVIRONMENT, "y");
+
+/** Braces with what they hold, to the given depth. */
+function group(depth: number): string {
+	return String.raw`\{(?:[^\\{}$]|\\.${depth > 1 ? `|${group(depth - 1)}` : ""}){0,500}\}`;
 }
 
 // No pattern runs past the next opener, so unclosed openers cost linear time.
@@ -25,7 +51,7 @@ const DELIMITERS: Delimiters[] = [
 	{
 		pattern: /\$\$((?:[^\\$`]|\\[^`]){1,8000})\$\$/y,
 		display: true,
-		isMaths: (tex) => !/^[,.;)]|^\s+(?:[a-z]{2,}\s+)*$/.test(tex),
+		isMaths: isDoubleDollarMaths,
 	},
 	{ pattern: /\$((?:[^\\$`\n]|\\.){1,2000})\$/y, display: false, isMaths: isDollarMaths },
 	{ pattern: /\\\(((?:[^\\]|\\[^()]){1,2000})\\\)/y, display: false, isMaths: () => true },
@@ -34,6 +60,19 @@ const DELIMITERS: Delimiters[] = [
 		pattern: /\\\[((?:[^\\]|\\[^[\]]){1,8000})\\\]/y,
 		display: true,
 		isMaths: (tex) => TEX_SIGN.test(tex) || /^\s+\S.*\s$/s.test(tex),
+	},
+	{
+		pattern: new RegExp(
+			String.raw`(${ENVIRONMENT}(?:(?!\\begin\{\2\})[^\x60]){1,8000}?\\end\{\2\})`,
+			"y",
+		),
+		display: true,
+		isMaths: (tex) => /[&=^_]|\\\\/.test(tex),
+	},
+	{
+		pattern: new RegExp(String.raw`(\\boxed${group(5)})`, "y"),
+		display: false,
+		isMaths: (tex) => !tex.endsWith("d{}"),
 	},
 ];
 
@@ -45,7 +84,7 @@ function formulaInText(state: StateInline, silent: boolean): boolean {
 		const tex = pattern.exec(src)?.[1];
 		const end = pattern.lastIndex;
 		if (!tex?.trim() || end > state.posMax) continue;
-		if (!isMaths(tex, src.charAt(pos - 1), src.charAt(end))) continue;
+		if (!isMaths(tex, src.substring(pos - 2, pos), src.charAt(end))) continue;
 		if (!silent) state.push(display ? "display_formula" : "formula", "", 0).content = tex.trim();
 		state.pos = end;
 		return true;
@@ -67,26 +106,41 @@ function formulaEnd(
 		if (state.isEmpty(line)) continue;
 		const text = lineText(state, line);
 		if ((state.sCount[line] ?? 0) < state.blkIndent || /^(```|#+ |\\\[)/.test(text)) break;
-		if (text.includes(closer)) return text.indexOf(closer) === text.length - 2 ? line + 1 : null;
+		const at = text.indexOf(closer);
+		if (at >= 0) return CLOSING_PUNCTUATION.test(text.slice(at + closer.length)) ? line + 1 : null;
 	}
 	return null;
+}
+
+/** What closes the display formula that opens at `start`, if one does. */
+function closerOf(source: string, start: number): string | undefined {
+	if (source.startsWith("$$", start)) return "$$";
+	if (source[start] !== "\\") return undefined;
+	if (source[start + 1] === "[") return "\\]";
+	ENVIRONMENT_START.lastIndex = start;
+	const name = ENVIRONMENT_START.exec(source)?.[1];
+	return name && `\\end{${name}}`;
 }
 
 /** A formula over several lines, some of which may look like lists or heading underlines. */
 function formulaBlock(state: StateBlock, first: number, limit: number, silent: boolean): boolean {
 	const start = (state.bMarks[first] ?? 0) + (state.tShift[first] ?? 0);
-	const isDollars = state.src.startsWith("$$", start);
-	if (!isDollars && !state.src.startsWith("\\[", start)) return false;
+	const closer = closerOf(state.src, start);
+	if (!closer) return false;
 	// An outer quote marks a line that it has taken as a paragraph's next one with a negative indent.
 	const indent = state.sCount[first] ?? 0;
 	if (indent < 0 || indent - state.blkIndent >= 4) return false;
-	const closer = isDollars ? "$$" : "\\]";
 	if (lineText(state, first).includes(closer, 2)) return false;
 	const end = formulaEnd(state, first, limit, closer);
 	if (end === null) return false;
 	if (silent) return true;
 	const token = state.push("formula_block", "", 0);
-	token.content = state.getLines(first, end, state.blkIndent, false).trim().slice(2, -2).trim();
+	const source = state.getLines(first, end, state.blkIndent, false).trim();
+	const length = source.lastIndexOf(closer) + closer.length;
+	token.content = closer.endsWith("}")
+		? source.slice(0, length)
+		: source.slice(2, length - 2).trim();
+	token.info = source.slice(length).trim();
 	token.map = [first, end];
 	state.line = end;
 	return true;

@@ -23,7 +23,7 @@ const SYNTAX_FORMS = [
 const INLINE_SYNTAX = new RegExp(`(?=${ANY_SYNTAX.source})(?:${SYNTAX_FORMS.join("|")})`, "g");
 
 /** A dollar that could end a formula. Prices, as in "$5 and $10", have none. */
-const CLOSING_DOLLAR = /\$\$|\$[^$]*[^ $]\$(?!\d)|\$\s[^$]* \$(?!\d)/;
+const CLOSING_DOLLAR = /\$\$|\$[\\^_{<>][^$]*\$|\$[^$]*[^ $]\$(?!\d)|\$\s[^$]* \$(?!\d)/;
 
 const BLOCK_MARKER = /^(?:#{1,6}(?= |$)|>|[-+](?= |$)|[-=:|](?=[-=:| ]*$))/gm;
 
