@@ -46,7 +46,8 @@ const SUSPECT_WORDS = names(`
 	video player gallery caption credit copyright disclaimer skip search expand`);
 
 /** Remarks that an author sets beside the text. */
-const NOTE_WORDS = names("note admonition callout tip warning caution footnote sidenote");
+const NOTE_WORDS = names("note admonition callout tip warning caution");
+const NOTES = /(?:foot|end|side|margin)[-_]?note/i;
 
 /** Classes that say what a part has, as `has-sidebar` does, or how it looks on some screen. */
 const DESCRIBING_CLASS = /\b(?:has|with|no|is)[-_]\S+|(?:^|\s)[^\s:[]*[:[]\S*/g;
@@ -59,9 +60,8 @@ const MAX_LABEL_LENGTH = 1000;
 export function boilerplateJudge(keepsComments: boolean): (tag: Tag) => BoilerplateLevel {
 	const judged = new Map<string, BoilerplateLevel | undefined>();
 	return (tag) => {
-		const { role = "" } = tag.attributes;
-		if (CERTAIN_TAGS.has(tag.name) || CERTAIN_ROLES.has(role)) return Boilerplate.certain;
-		if (LIKELY_ROLES.has(role)) return Boilerplate.likely;
+		if (isLandmark(tag) && !isNotes(tag)) return Boilerplate.certain;
+		if (LIKELY_ROLES.has(tag.attributes.role ?? "")) return Boilerplate.likely;
 		const label = labelOf(tag);
 		if (!judged.has(label)) judged.set(label, judgeLabel(label, keepsComments));
 		return (
@@ -70,7 +70,18 @@ export function boilerplateJudge(keepsComments: boolean): (tag: Tag) => Boilerpl
 	};
 }
 
-function labelOf({ name, parent, attributes: { class: classes = "", id, itemprop } }: Tag): string {
+/** An author's footnotes and side notes, which may be as short and as linked as any menu. */
+export function isNotes({ attributes: { class: classes = "", id = "", role = "" } }: Tag): boolean {
+	return NOTES.test(classes + id + role);
+}
+
+/** Its tag or role says what it is, where a class or an id only hints. */
+export function isLandmark({ name, attributes: { role = "" } }: Tag): boolean {
+	return CERTAIN_TAGS.has(name) || CERTAIN_ROLES.has(role);
+}
+
+export function labelOf({ name, parent, attributes }: Tag): string {
+	const { class: classes = "", id, itemprop = attributes["data-role"] } = attributes;
 	// The id of a section or a heading is made from its title.
 	const isChosen =
 		id &&

@@ -1,7 +1,7 @@
+import type { Steps } from "@/src/utils/steps";
 import {
 	ancestorsOf,
 	BLOCKS,
-	findTag,
 	findTags,
 	type HtmlNode,
 	hasClass,
@@ -11,6 +11,7 @@ import {
 } from "../html/tree";
 import { DATE } from "./boilerplate";
 import type { Metadata } from "./metadata";
+import { scanTags } from "./scan";
 
 const MAX_BYLINE_LENGTH = 200;
 const MAX_LABEL_LENGTH = 60;
@@ -24,7 +25,11 @@ const CAPTION =
 const TYPED_BYLINE = /^(?:By|Von|Por|Par) [A-ZÀ-Þ]\S* [A-ZÀ-Þ].*[^.:]$/;
 
 /** The author that the page declares, or else the one that it shows near the title. */
-export function findByline(root: Tag, heading: Tag | undefined, metadata: Metadata): string {
+export function* findByline(
+	root: Tag,
+	heading: Tag | undefined,
+	metadata: Metadata,
+): Steps<string> {
 	const declared = metadata.author.replace(INTRODUCTION, "");
 	if (
 		/^[^,]/.test(declared) &&
@@ -35,9 +40,9 @@ export function findByline(root: Tag, heading: Tag | undefined, metadata: Metada
 		return declared;
 	}
 	for (const around of heading ? ancestorsOf(heading, 5) : [root]) {
-		const typed = (): string =>
-			lineOf(findTag(around, isTypedByline) ?? "").replace(INTRODUCTION, "");
-		const shown = findAuthor(around, /comment|related|sidebar/i) || typed();
+		const shown =
+			(yield* findAuthor(around, /comment|related|sidebar/i)) ||
+			lineOf((yield* scanTags(around, isTypedByline))[0] ?? "").replace(INTRODUCTION, "");
 		// Beyond the part that holds the text, a name is someone else's.
 		if (shown || around.textLength > MIN_TEXT_LENGTH) return shown;
 	}
@@ -50,10 +55,10 @@ export function isTypedByline(tag: Tag): boolean {
 }
 
 /** The first name that markup calls an author's, outside the parts whose class matches `skip`. */
-export function findAuthor(within: Tag, skip?: RegExp): string {
+export function* findAuthor(within: Tag, skip?: RegExp): Steps<string> {
 	const isSkipped = (tag: Tag): boolean =>
 		skip !== undefined && hasClass(tag, skip) && tag.textLength < within.textLength / 2;
-	const tags = findTags(within, (one) => isSkipped(one) || isAuthor(one));
+	const tags = yield* scanTags(within, (one) => isSkipped(one) || isAuthor(one));
 	// A class may name a whole row of credits, so a tag that is marked as the author comes first.
 	const marked = tags.flatMap((tag) =>
 		isSkipped(tag) ? [] : isMarked(tag) ? tag : findTags(tag, isMarked),

@@ -1,8 +1,8 @@
 import { isCaption } from "../html/images";
-import { findTag, HEADINGS, hasClass, lineOf, names, type Tag } from "../html/tree";
+import { findTag, HEADINGS, hasClass, lineOf, names } from "../html/tree";
 import { Boilerplate } from "./boilerplate";
-import { EMPTY_LABEL, POINTER } from "./labels";
-import { type Part, paragraphsIn } from "./part";
+import { EMPTY_LABEL, LEAD_IN, POINTER, SITE_LABEL } from "./labels";
+import type { Part } from "./part";
 
 /** What keeps its pieces together, however short or linked they are. */
 export const WHOLES = names("table pre blockquote");
@@ -11,6 +11,7 @@ const WITHIN_SENTENCES = names("a span time em strong b i");
 /** With this much prose a part is more than a label or a list of links. */
 const MIN_PROSE = 100;
 const MAX_LABEL_LENGTH = 40;
+const MAX_LEAD_IN_LENGTH = 5000;
 
 /** Whether a part within the article is the site's and not the author's. */
 export function isClutter(part: Part, main: Part): boolean {
@@ -20,8 +21,7 @@ export function isClutter(part: Part, main: Part): boolean {
 	if (isWrapper && boilerplate !== Boilerplate.certain) return false;
 	// A name or a date within a sentence is part of it.
 	if (parent && parent.ownText > 40 && WITHIN_SENTENCES.has(tag.name)) return false;
-	if (boilerplate && boilerplate !== Boilerplate.certain && readsAsSection(part)) return false;
-	if (boilerplate >= Boilerplate.likely) return !isOnlyCode(part);
+	if (boilerplate >= Boilerplate.likely) return true;
 	if (HEADINGS.has(tag.name)) return isPointer(part);
 	if (parent && HEADINGS.has(parent.tag.name) && text === parent.text) return false;
 	if (isCaption(tag)) return !captionsExhibit(part);
@@ -33,22 +33,11 @@ export function isClutter(part: Part, main: Part): boolean {
 	return isSignpost(part);
 }
 
-/** A report's "recommendations" have a heading and text, and lead nowhere. */
-function readsAsSection(part: Part): boolean {
-	const isPlain = part.links === 0 && part.noise === 0 && part.opening === "heading";
-	return isPlain && paragraphsIn(part) > 2;
-}
-
-function isOnlyCode({ tag, text }: Part): boolean {
-	return findTag(tag, ({ name }) => name === "pre", 2)?.textLength === text;
-}
-
 /** Code, tables and a gallery's pictures are content, though none of them is prose. */
-function holdsContent({ tag, text, links }: Part): boolean {
+function holdsContent({ tag, text, links, hasExhibit }: Part): boolean {
+	if (links > text / 2) return false;
 	const isGallery = hasClass(tag, /caption|gallery|figure/i);
-	const isContent = ({ name }: Tag): boolean =>
-		name === "pre" || name === "table" || (isGallery && name === "img");
-	return links <= text / 2 && (isContent(tag) || findTag(tag, isContent, 8) !== undefined);
+	return hasExhibit || (isGallery && findTag(tag, ({ name }) => name === "img", 8) !== undefined);
 }
 
 /** Links to elsewhere with next to no text of their own. A list of outside sources is not one. */
@@ -97,9 +86,19 @@ function isPointer({ tag, text, siteLinks }: Part): boolean {
 }
 
 /** Whether it is a list that the author's own sentence leads up to, which no site's label does. */
-export function isAnnounced({ tag, boilerplate }: Part, before: Part | undefined): boolean {
-	if (boilerplate || !/^[uo]l$/.test(tag.name) || before?.tag.name !== "p") return false;
-	return before.ownProse > MAX_LABEL_LENGTH * 1.5 && /[:：]$/.test(lineOf(before.tag));
+export function isAnnounced(part: Part): boolean {
+	const { previous } = part;
+	if (!previous?.ownProse || previous.text > MAX_LEAD_IN_LENGTH || !isList(part)) return false;
+	const sentence =
+		lineOf(previous.tag)
+			.split(/[.!?] |。(?!$)/)
+			.at(-1) ?? "";
+	const isLabel = sentence.length < MAX_LABEL_LENGTH * 1.5 && SITE_LABEL.test(sentence);
+	return previous.sentences > 0 && LEAD_IN.test(sentence) && !isLabel;
+}
+
+function isList({ tag, text, children: [first] }: Part): boolean {
+	return /^[uod]l$/.test(tag.name) || (first?.text === text && isList(first));
 }
 
 /** Whether a short line, such as "More on this", only stands over the links that follow it. */

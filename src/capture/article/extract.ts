@@ -30,17 +30,17 @@ export function extractArticle(html: string, url: string): Article {
 
 export function* extractInSteps(html: string, url: string): Steps<Article> {
 	const root = yield* parseInSteps(html);
-	const metadata = readMetadata(root, url);
-	const isThread = callsItselfThread(html, metadata.types, url);
-	if (html.includes('<template id="')) placeStreamedParts(root);
+	const metadata = yield* readMetadata(root, url);
+	const isThread = callsItselfThread(metadata.types, url);
+	if (html.includes('<template id="')) yield* placeStreamedParts(root);
 	yield;
 	const footnotes = simplify(root, { guessesCaptions: true });
 	yield;
-	const { title, heading } = findHeadline(root, metadata, url);
-	const pageByline = findByline(root, heading, metadata);
+	const { title, heading } = yield* findHeadline(root, metadata, url);
+	const pageByline = yield* findByline(root, heading, metadata);
 	const isLive = metadata.types.includes("LiveBlogPosting");
 	const page = { root, url, title, heading, description: metadata.description, isThread, isLive };
-	const { nodes, main, author } = findContent(page);
+	const { nodes, main, author } = yield* findContent(page);
 	yield;
 
 	const shown = createTag("div", nodes);

@@ -1,5 +1,7 @@
-import { findTag, findTags, HEADINGS, hasClass, lineOf, type Tag } from "../html/tree";
+import type { Steps } from "@/src/utils/steps";
+import { findTag, HEADINGS, hasClass, lineOf, type Tag } from "../html/tree";
 import type { Metadata } from "./metadata";
+import { scanTags } from "./scan";
 
 interface Headline {
 	title: string;
@@ -12,12 +14,12 @@ const NAME_AFTER_DASH = /(?<=.{10}) [-–—](?: [A-ZÀ-ÞА-Я][^\s?!]*){1,3}$/
 const MAX_HEADING_LENGTH = 300;
 
 /** The page's own heading is the best title, when its metadata confirms it. */
-export function findHeadline(root: Tag, metadata: Metadata, url: string): Headline {
+export function* findHeadline(root: Tag, metadata: Metadata, url: string): Steps<Headline> {
 	const site = [metadata.siteName, ...(url.match(/\/\/([^/:]+)/)?.[1]?.split(".") ?? [])];
 	const titles = metadata.titles.map((title) =>
 		withoutSite(title.slice(0, 2 * MAX_HEADING_LENGTH), site),
 	);
-	const headings = findTags(root, isHeadline)
+	const headings = (yield* scanTags(root, isHeadline))
 		.filter(({ textLength }) => textLength > 0 && textLength < MAX_HEADING_LENGTH)
 		.filter(({ name }, index) => index < (name === "h1" ? 2000 : 200))
 		.filter((heading) => !isSiteName(lineOf(heading), site) && !findTag(heading, leadsHome));

@@ -5,6 +5,14 @@ export const EMPTY_LABEL =
 /** "Read also:" or an arrow, before a link. */
 export const POINTER = /^(?:[^.:]{2,30}:|[>»►▶→➤➡])/;
 
+/** A sentence that leads up to a list. */
+export const LEAD_IN =
+	/[:：]$|\b(?:the following|as follows|below|these|here are|folgende\w*|suivant\w*|siguientes?)\b|以下|如下/i;
+
+/** How a site, and not an author, introduces its other pages. */
+export const SITE_LABEL =
+	/^(?:related|more|most|trending|share)\b|read (?:also|more|next)|also (?:read|like|enjoy)|be interested|lesen sie|mehr zum|interess?(?:ieren|ar|er)|lire aussi|(?:lee|leia) tamb|leggi anche|(?:czytaj|zobacz) (?:też|także|również)|читайте также|関連記事/i;
+
 /** The credit for a picture that stands elsewhere. */
 export const PICTURE_CREDIT =
 	/^(?:(?:ph|f)otos?|images?|imagen|\w*bild(?:er|quelle|nachweis)?|zdjęcie)(?: [^\s\d]+)? ?:/i;

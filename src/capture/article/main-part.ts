@@ -1,5 +1,6 @@
+import { eachInSteps, type Steps } from "@/src/utils/steps";
 import { findTag, HEADINGS, hasClass, names, type Tag } from "../html/tree";
-import { contains, heaviestIn, LONG_LINE, type Part, paragraphsIn, partsAround } from "./part";
+import { heaviestIn, LONG_LINE, type Part, partsAround } from "./part";
 
 const BODY_CLASS =
 	/(?:article|entry|post|story|blog|news)[-_]*(?:body|content|text)|markdown|\bprose\b/i;
@@ -9,32 +10,27 @@ const MIN_FRAME_PROSE = 400;
 const MIN_LOOSE_TEXT = 200;
 
 /** The part that holds the article. `top` is the part that shows the title. */
-export function findMainPart(parts: Part[], top: Part | undefined): Part | undefined {
-	const best = bestOf(parts, top);
+export function* findMainPart(parts: Part[], top: Part | undefined): Steps<Part | undefined> {
+	const best = yield* bestOf(parts, top);
 	if (!best) return undefined;
 	// The search stays within the `article` or `main` around the title, if that has its share of text.
 	const least = Math.max(MIN_FRAME_PROSE, best.prose * 0.15);
 	const frame = top && partsAround(top).find((part) => part.prose >= least && isFrame(part));
-	const framed =
-		frame &&
-		bestOf(
-			parts.filter((part) => contains(frame, part)),
-			top,
-		);
+	const framed = frame && (yield* bestOf(parts.slice(frame.order, frame.end), top));
 	return narrow(framed ?? best, top);
 }
 
 /** The most prose for the least noise. */
-function bestOf(parts: Part[], top: Part | undefined): Part | undefined {
+function* bestOf(parts: Part[], top: Part | undefined): Steps<Part | undefined> {
 	let best: Part | undefined;
 	let bestScore = 0;
-	for (const part of parts) {
+	yield* eachInSteps(parts, (part) => {
 		const isAboveTitle = top !== undefined && part.end <= top.order;
 		// Noise never makes a part count for less than the boilerplate beside it.
 		const worth = part.prose - Math.min(part.noise * 0.4, part.prose * 0.99);
 		const score = part.trust * (isAboveTitle ? 0.5 : 1) * worth;
 		if (score > bestScore && !PIECES.has(part.tag.name)) [best, bestScore] = [part, score];
-	}
+	});
 	return best;
 }
 
@@ -61,7 +57,7 @@ function isFrame({ tag, parent, order }: Part): boolean {
 	return !parent?.children.some(isSection);
 }
 
-function isNamedBody(tag: Tag): boolean {
+export function isNamedBody(tag: Tag): boolean {
 	return (
 		tag.attributes.itemprop === "articleBody" || tag.name === "article" || hasClass(tag, BODY_CLASS)
 	);
@@ -82,20 +78,16 @@ function continues(inner: Part, other: Part, top: Part | undefined): boolean {
 	const isAfter = order > inner.order;
 	const isBetween = !isAfter && top !== undefined && order > top.order;
 	// A recipe's ingredients stand between its title and its text.
-	if (isBetween && noise < prose && findTag(tag, isExhibit, 3)) return true;
+	if (isBetween && noise < prose && other.hasExhibit) return true;
 	if (prose < LONG_LINE || noise > prose / 4) return false;
 	if (noise === 0) {
 		const isSection = opening === "heading" && !HEADINGS.has(tag.name);
 		if (isSection && (isAfter || isBetween) && !isNamedBody(inner.tag)) return true;
-		if (isAfter && prose > text * 0.9 && paragraphsIn(other) >= 2) return true;
+		if (isAfter && prose > text * 0.9 && other.paragraphs >= 2) return true;
 	}
 	const isPlain = tag.attributes.class === undefined;
 	if (tag.name === "pre" || (tag.name === "p" && isPlain)) return true;
 	return kindOf(tag) === kindOf(inner.tag) && !(isPlain && tag.name === "div");
-}
-
-function isExhibit({ name }: Tag): boolean {
-	return name === "table" || name === "pre";
 }
 
 /** Tags of one kind share their name and their first class. */

@@ -1,6 +1,7 @@
-import { BLOCKS, HEADINGS, names, type Tag } from "../html/tree";
+import { type Steps, walkInSteps } from "@/src/utils/steps";
+import { BLOCKS, HEADINGS, type HtmlNode, names, type Tag } from "../html/tree";
 import { Boilerplate, boilerplateJudge } from "./boilerplate";
-import { emptyPart, LONG_LINE, type Part } from "./part";
+import { emptyPart, isParagraph, LONG_LINE, type Part } from "./part";
 
 interface Page {
 	url: string;
@@ -25,13 +26,13 @@ const SAYS = /^(?:says|wrote|sagt|schrieb|dice|dit|pisze|disse)\s?:$/;
 /** Where a few words are content too. */
 const TERSE = names("p li dt dd td");
 /** The dates in these belong to what an article quotes or shows. */
-const EXHIBITS = names("blockquote figure pre");
+const QUOTING = names("blockquote figure pre");
 
 /** Measures every block of a simplified page. The parts come in the page's order, the root first. */
-export function measureParts(
+export function* measureParts(
 	root: Tag,
 	{ url, aroundTitle, keepsComments }: Page,
-): [Part, ...Part[]] {
+): Steps<[Part, ...Part[]]> {
 	const judge = boilerplateJudge(keepsComments);
 	const host = hostOf(url);
 	const parts: [Part, ...Part[]] = [emptyPart(root, null, Boilerplate.none, 0)];
@@ -43,42 +44,41 @@ export function measureParts(
 		return target === host || target.endsWith(`.${host}`) ? "site" : "outside";
 	}
 
-	function measure(part: Part, reach: Reach): void {
-		const line: Line = {
-			text: 0,
-			links: 0,
-			siteLinks: 0,
-			start: "",
-			end: "",
-			opensWithLink: false,
-		};
-		gather(part.tag, part, line, reach);
+	let place: Place = { part: parts[0], line: emptyLine(), reach: "nowhere" };
+	const outerPlaces: Place[] = [];
+
+	function enter(node: HtmlNode): HtmlNode[] | undefined {
+		const { part, line, reach } = place;
+		if (typeof node === "string") return void addText(line, node.trim(), reach);
+		if (node.textLength === 0 && node.tagCount === 0) return undefined;
+		outerPlaces.push(place);
+		const holdsTitle = aroundTitle.has(node);
+		const boilerplate = holdsTitle || node.parent?.name === "code" ? Boilerplate.none : judge(node);
+		if (boilerplate || holdsTitle || BLOCKS.has(node.name) || node.name.includes("-")) {
+			if (line.opensWithLink && line.text === line.siteLinks) part.opening ??= "link";
+			place = { part: emptyPart(node, part, boilerplate, parts.length), line: emptyLine(), reach };
+			parts.push(place.part);
+		}
+		if (node.name === "a") place = { ...place, reach: reachOf(node, place.part) };
+		else if (node.name === "form" || node.name === "button") place.part.hasControl = true;
+		else if (node.name === "table" || node.name === "pre") place.part.hasExhibit = true;
+		return node.children;
+	}
+
+	function leave(node: HtmlNode): void {
+		const { part, line } = place;
+		place = outerPlaces.pop() ?? place;
+		if (part.tag !== node) return;
 		addLine(part, line);
 		part.end = parts.length;
 		// Without the room that it kept for growing.
 		part.children = part.children.slice();
+		if (part.hasExhibit) part.hasControl = false;
+		if (part.parent) addPart(part.parent, part);
 	}
 
-	function gather(tag: Tag, part: Part, line: Line, outerReach: Reach): void {
-		const reach = tag.name === "a" ? reachOf(tag, part) : outerReach;
-		for (const child of tag.children) {
-			if (typeof child === "string") {
-				addText(line, child.trim(), reach);
-			} else if (child.textLength > 0 || child.tagCount > 0) {
-				const holdsTitle = aroundTitle.has(child);
-				const boilerplate = holdsTitle || tag.name === "code" ? Boilerplate.none : judge(child);
-				if (boilerplate || holdsTitle || BLOCKS.has(child.name) || child.name.includes("-")) {
-					if (line.opensWithLink && line.text === line.siteLinks) part.opening ??= "link";
-					const inner = emptyPart(child, part, boilerplate, parts.length);
-					parts.push(inner);
-					measure(inner, reach);
-					addPart(part, inner);
-				} else gather(child, part, line, reach);
-			}
-		}
-	}
-
-	measure(parts[0], "nowhere");
+	yield* walkInSteps(root.children, enter, leave);
+	leave(root);
 	return parts;
 }
 
@@ -94,6 +94,17 @@ interface Line {
 	start: string;
 	end: string;
 	opensWithLink: boolean;
+}
+
+/** What the text at some point of the page counts towards. */
+interface Place {
+	part: Part;
+	line: Line;
+	reach: Reach;
+}
+
+function emptyLine(): Line {
+	return { text: 0, links: 0, siteLinks: 0, start: "", end: "", opensWithLink: false };
 }
 
 function addText(line: Line, words: string, reach: Reach): void {
@@ -122,6 +133,8 @@ function addLine(part: Part, { text, links, siteLinks, start, end, opensWithLink
 	else if (text >= LONG_LINE || isSentence || name === "pre") part.ownProse = text - links;
 	else if (TERSE.has(name) || (text >= 16 && name === "div" && !/\d\d/.test(start)))
 		part.ownProse = (text - links) / 2;
+	if (isSentence) part.sentences += part.ownProse;
+	if (isParagraph(part)) part.paragraphs++;
 
 	if (HEADINGS.has(name)) part.opening = isLink ? "linked heading" : "heading";
 	else if (opensWithLink && name === "li" && CUT_SHORT.test(end.slice(-4))) {
@@ -138,6 +151,10 @@ function addPart(parent: Part, child: Part): void {
 	parent.text += child.text;
 	parent.links += child.links;
 	parent.siteLinks += child.siteLinks;
+	parent.sentences += child.sentences;
+	parent.paragraphs += child.paragraphs;
+	parent.hasControl ||= child.hasControl;
+	parent.hasExhibit ||= child.hasExhibit;
 	parent.opening ??= child.opening;
-	parent.isDated ||= child.isDated && !EXHIBITS.has(child.tag.name);
+	parent.isDated ||= child.isDated && !QUOTING.has(child.tag.name);
 }

@@ -1,6 +1,8 @@
 import { decodeHTMLStrict } from "entities/decode";
-import { attributeOf, findTags, lineOf, names, type Tag, textOf } from "../html/tree";
+import type { Steps } from "@/src/utils/steps";
+import { attributeOf, lineOf, names, type Tag, textOf } from "../html/tree";
 import { resolveAddress } from "../links";
+import { scanTags } from "./scan";
 
 /** What a page says about itself, outside its visible text. */
 export interface Metadata {
@@ -30,13 +32,19 @@ const SOURCES = names("meta title base script svg");
 const MAX_LINKED_DATA_LENGTH = 500_000;
 
 /** Reads the whole tree, since some pages put their `meta` tags far into the body. */
-export function readMetadata(root: Tag, url: string): Metadata {
+export function* readMetadata(root: Tag, url: string): Steps<Metadata> {
 	const meta = new Map<string, string>();
 	const things: Thing[] = [];
 	const note = (key: string, value: string): void => {
 		if (value && !meta.has(key)) meta.set(key, value);
 	};
-	for (const tag of findTags(root, ({ name }) => SOURCES.has(name))) {
+	const itemTypes = new Set<string>();
+	const sources = yield* scanTags(root, ({ name, attributes: { itemtype } }) => {
+		if (itemtype) itemTypes.add(itemtype);
+		return SOURCES.has(name);
+	});
+	for (const tag of sources) {
+		yield;
 		const { property, name, itemprop, type } = tag.attributes;
 		if (tag.name === "title") note("<title>", lineOf(tag));
 		else if (tag.name === "base") note("<base>", attributeOf(tag, "href"));
@@ -67,7 +75,7 @@ export function readMetadata(root: Tag, url: string): Metadata {
 		isArticle: meta.get("og:type") === "article" || /Article|Posting/.test(String(work["@type"])),
 		isPlayer:
 			/^(?:video|music)/.test(meta.get("og:type") ?? "") || meta.get("twitter:card") === "player",
-		types: things.map((thing) => String(thing["@type"])),
+		types: [...things.map((thing) => String(thing["@type"])), ...itemTypes],
 	};
 }
 

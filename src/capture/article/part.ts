@@ -1,3 +1,4 @@
+import { type Steps, walkInSteps } from "@/src/utils/steps";
 import type { Tag } from "../html/tree";
 import { Boilerplate, type BoilerplateLevel } from "./boilerplate";
 
@@ -6,6 +7,7 @@ export interface Part {
 	tag: Tag;
 	parent: Part | null;
 	children: Part[];
+	previous: Part | undefined;
 	/** Its place in the page's order. The parts inside it follow, up to `end`. */
 	order: number;
 	end: number;
@@ -17,6 +19,11 @@ export interface Part {
 	/** Text that reads as content, leaving out what is set aside. */
 	prose: number;
 	ownProse: number;
+	/** The page's prose up to it. */
+	proseBefore: number;
+	/** Its text in whole sentences, and its number of long paragraphs, whatever is set aside. */
+	sentences: number;
+	paragraphs: number;
 	/** Text that speaks against it: lists of links, and what is set aside. */
 	noise: number;
 	ownNoise: number;
@@ -24,6 +31,10 @@ export interface Part {
 	opening: "heading" | "linked heading" | "link" | "prose" | null;
 	/** Whether one of its short lines gives a day or a time, or signs a comment. */
 	isDated: boolean;
+	/** Whether it is or holds a form or a button, other than an exhibit's own. */
+	hasControl: boolean;
+	/** Whether it is or holds a table or code. */
+	hasExhibit: boolean;
 	/** What its markup says of it. */
 	boilerplate: BoilerplateLevel;
 	/** What its shape says of it, whatever its name. */
@@ -47,6 +58,7 @@ export function emptyPart(
 		tag,
 		parent,
 		children: [],
+		previous: parent?.children.at(-1),
 		order,
 		end: order,
 		text: 0,
@@ -55,27 +67,48 @@ export function emptyPart(
 		siteLinks: 0,
 		prose: 0,
 		ownProse: 0,
+		proseBefore: 0,
+		sentences: 0,
+		paragraphs: 0,
 		noise: 0,
 		ownNoise: 0,
 		opening: null,
 		isDated: false,
+		hasControl: false,
+		hasExhibit: false,
 		boilerplate,
 		shape: null,
 		trust: 1,
 	};
 }
 
-/** Adds up prose and noise through a part, as its children are judged at present. */
-export function weigh(part: Part): void {
-	const level = part.shape === "reply" ? Boilerplate.certain : part.boilerplate;
-	part.trust = Math.min(part.parent?.trust ?? 1, TRUST[level]);
-	part.prose = part.ownProse;
-	part.noise = part.ownNoise;
-	for (const child of part.children) {
-		weigh(child);
-		if (!isSetAside(child)) part.prose += child.prose;
-		part.noise += isSetAside(child) ? Math.min(child.text, MAX_ASIDE_NOISE) : child.noise;
+/** Visits parts in the page's order, going into those for which `visit` gives true. */
+export function walkParts(parts: Part[], visit: (part: Part) => boolean): Steps<void> {
+	return walkInSteps(parts, (part) => (visit(part) ? part.children : undefined));
+}
+
+/** Adds up prose and noise through the page, as its parts are judged at present. */
+export function weigh(root: Part): Steps<void> {
+	let prose = 0;
+	let asideUntil = 0;
+	function enter(part: Part): Part[] {
+		const level = part.shape === "reply" ? Boilerplate.certain : part.boilerplate;
+		part.trust = Math.min(part.parent?.trust ?? 1, TRUST[level]);
+		part.prose = part.ownProse;
+		part.noise = part.ownNoise;
+		part.proseBefore = prose;
+		if (part.end > asideUntil && isSetAside(part)) asideUntil = part.end;
+		if (part.order >= asideUntil) prose += part.ownProse;
+		return part.children;
 	}
+	function leave(part: Part): void {
+		const { parent } = part;
+		if (!parent) return;
+		const isAside = isSetAside(part);
+		if (!isAside) parent.prose += part.prose;
+		parent.noise += isAside ? Math.min(part.text, MAX_ASIDE_NOISE) : part.noise;
+	}
+	return walkInSteps([root], enter, leave);
 }
 
 /** Whether its text counts for nothing in the parts around it. */
@@ -89,10 +122,6 @@ export function contains(outer: Part, inner: Part): boolean {
 
 export function isParagraph({ tag, ownProse }: Part): boolean {
 	return tag.name === "p" && ownProse >= LONG_LINE;
-}
-
-export function paragraphsIn(part: Part): number {
-	return part.children.reduce((sum, child) => sum + paragraphsIn(child), isParagraph(part) ? 1 : 0);
 }
 
 /** The child with the most prose, among those that are not set aside. */
@@ -113,10 +142,6 @@ export function partsAround(part: Part): Part[] {
 
 /** The prose between two places in the page's order, leaving out what is set aside. */
 export function proseBetween(parts: Part[], start: number, end: number): number {
-	let prose = 0;
-	for (let part = parts[start]; part && part.order < end; ) {
-		if (!isSetAside(part)) prose += part.ownProse;
-		part = parts[isSetAside(part) ? part.end : part.order + 1];
-	}
-	return prose;
+	const all = parts[0]?.prose ?? 0;
+	return Math.max(0, (parts[end]?.proseBefore ?? all) - (parts[start]?.proseBefore ?? all));
 }

@@ -1,38 +1,34 @@
+import type { Steps } from "@/src/utils/steps";
 import { erase, lineOf } from "../html/tree";
-import { Boilerplate } from "./boilerplate";
+import { Boilerplate, isNotes } from "./boilerplate";
 import { introduces, isAnnounced, isClutter, WHOLES } from "./clutter";
-import { heaviestIn, isSetAside, type Part } from "./part";
+import { heaviestIn, isSetAside, type Part, walkParts } from "./part";
 
 const MIN_COPY_LENGTH = 2000;
 
 /** Erases what is not the article's own from the part that holds it. Gives the parts that stay. */
-export function prune(main: Part): Part[] {
+export function* prune(main: Part): Steps<Part[]> {
 	// Where cards outweigh the rest, they are the content: a guide's chapters, or a list of picks.
-	const keepsCards = teaserText(main) > main.prose * 1.5;
+	const keepsCards = (yield* teaserText(main)) > main.prose * 1.5;
 	const kept: Part[] = [];
 	const isCopy = copyFinder();
 	const isInnocent = classedLikeText(main);
-	const visit = (parent: Part): void => {
-		for (const [index, part] of parent.children.entries()) {
-			if (part.boilerplate === Boilerplate.suspect && isInnocent(part))
-				part.boilerplate = Boilerplate.none;
-			const before = parent.children[index - 1];
-			if (isAnnounced(part, before)) {
-				kept.push(part);
-				continue;
-			}
-			const isUnwanted = part.shape === "teaser" ? !keepsCards : isClutter(part, main);
-			if (isCopy(part) || isUnwanted) {
-				if (before && introduces(before, part)) erase(before.tag);
-				erase(part.tag);
-				continue;
-			}
+	yield* walkParts(main.children, (part) => {
+		const { tag, previous, shape } = part;
+		if (part.boilerplate === Boilerplate.suspect && isInnocent(part))
+			part.boilerplate = Boilerplate.none;
+		if (isAnnounced(part) || (part.prose < main.prose / 2 && isNotes(tag))) {
 			kept.push(part);
-			const isWhole = part.shape || (WHOLES.has(part.tag.name) && part.prose <= main.prose / 2);
-			if (!isWhole) visit(part);
+			return false;
 		}
-	};
-	visit(main);
+		if (isCopy(part) || (shape === "teaser" ? !keepsCards : isClutter(part, main))) {
+			if (previous && introduces(previous, part)) erase(previous.tag);
+			erase(tag);
+			return false;
+		}
+		kept.push(part);
+		return !shape && !(WHOLES.has(tag.name) && part.prose <= main.prose / 2);
+	});
 	return kept;
 }
 
@@ -68,9 +64,11 @@ function openingOf(part: Part): string {
 	return inner ? openingOf(inner) : lineOf(part.tag);
 }
 
-function teaserText(part: Part): number {
-	if (part.shape === "teaser") return part.text - part.links;
-	let text = 0;
-	for (const child of part.children) if (!child.boilerplate) text += teaserText(child);
-	return text;
+function* teaserText(main: Part): Steps<number> {
+	let length = 0;
+	yield* walkParts(main.children, ({ boilerplate, shape, text, links, siteLinks }) => {
+		if (!boilerplate && shape === "teaser") length += text - links;
+		return !boilerplate && shape !== "teaser" && siteLinks > 0;
+	});
+	return length;
 }

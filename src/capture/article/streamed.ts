@@ -1,4 +1,6 @@
-import { ancestorsOf, findTags, isTag, type Tag } from "../html/tree";
+import type { Steps } from "@/src/utils/steps";
+import { ancestorsOf, isTag, type Tag } from "../html/tree";
+import { scanTags } from "./scan";
 
 /** A slot is `B:1` or `P:1`, and what fills it is `S:1`. */
 const STREAM_ID = /^[BPS]:\w+$/;
@@ -8,17 +10,15 @@ const MAX_SLOT_DEPTH = 100;
  * A page streamed by React sends its slower parts last, hidden, for a script to move into the
  * slots that were left for them. This does the moving.
  */
-export function placeStreamedParts(root: Tag): void {
-	const slots = new Map<string, Tag>();
-	const visit = (within: Tag): void => {
-		for (const tag of findTags(within, ({ attributes }) => STREAM_ID.test(attributes.id ?? ""))) {
-			const number = tag.attributes.id?.slice(2) ?? "";
-			const slot = slots.get(number);
-			if (tag.name === "template") slots.set(number, tag);
-			else if (slot?.name === "template" && fill(slot, tag)) visit(slot);
-		}
-	};
-	visit(root);
+export function* placeStreamedParts(within: Tag, slots = new Map<string, Tag>()): Steps<void> {
+	for (const tag of yield* scanTags(within, ({ attributes }) =>
+		STREAM_ID.test(attributes.id ?? ""),
+	)) {
+		const number = tag.attributes.id?.slice(2) ?? "";
+		const slot = slots.get(number);
+		if (tag.name === "template") slots.set(number, tag);
+		else if (slot?.name === "template" && fill(slot, tag)) yield* placeStreamedParts(slot, slots);
+	}
 }
 
 function fill(slot: Tag, part: Tag): boolean {

@@ -1,3 +1,4 @@
+import { eachInSteps, type Steps } from "@/src/utils/steps";
 import {
 	attributeOf,
 	createTag,
@@ -25,34 +26,34 @@ interface Kind {
 	text: number;
 }
 
-const THREAD_TYPES = ["DiscussionForumPosting", "QAPage"];
+const THREAD_TYPE = /DiscussionForumPosting|QAPage/;
 const THREAD_ADDRESS =
 	/\/\/(?:(?:foro|discuss\w*|boards?|community)\.|[^/]*forums?\.)|\?topic=|\/(?:td|m)-p\/|\/(?:forums?|threads?|discussions?)\/|(?:view|show)(?:topic|thread)|\/(?:t|d|topic|questions|issues|comments)\/(?:[^/]+\/)?\d|\/item\?id=/i;
 const NEVER_A_POST = names("p li pre ul ol h1 h2 h3 h4 h5 h6");
 
 /** Whether the page says that it is a discussion, in which replies are content and not comments. */
-export function callsItselfThread(html: string, types: string[], url: string): boolean {
-	const isDeclared = (type: string): boolean =>
-		types.some((one) => one.includes(type)) || html.includes(`schema.org/${type}`);
-	return THREAD_ADDRESS.test(url) || THREAD_TYPES.some(isDeclared);
+export function callsItselfThread(types: string[], url: string): boolean {
+	return THREAD_ADDRESS.test(url) || types.some((type) => THREAD_TYPE.test(type));
 }
 
 /** The posts of a thread. Repeated parts that nobody signed are only an article's sections. */
-export function findPosts(parts: Part[], top: Part | undefined): Post[] {
-	for (const bodies of likelyBodies(parts.slice(top?.end))) {
-		const posts = bodies.map((body, index) =>
-			signed(body, bodies[index - 1] ?? top, bodies[index + 1]),
-		);
+export function* findPosts(parts: Part[], top: Part | undefined): Steps<Post[]> {
+	for (const bodies of yield* likelyBodies(parts.slice(top?.end))) {
+		const posts: Post[] = [];
+		for (const [index, body] of bodies.entries()) {
+			posts.push(yield* signed(body, bodies[index - 1] ?? top, bodies[index + 1]));
+			yield;
+		}
 		if (posts.filter((post) => post.author).length * 2 >= posts.length) return posts;
 	}
 	return [];
 }
 
 /** The repeated kinds of part that have most of the prose and the least of anything else. */
-function likelyBodies(parts: Part[]): Part[][] {
+function* likelyBodies(parts: Part[]): Steps<Part[][]> {
 	const kinds = new Map<string, Kind>();
-	for (const part of parts) {
-		if (part.text === 0 || part.shape || NEVER_A_POST.has(part.tag.name)) continue;
+	yield* eachInSteps(parts, (part) => {
+		if (part.text === 0 || part.shape || NEVER_A_POST.has(part.tag.name)) return;
 		for (const name of kindsOf(part)) {
 			const kind = kinds.get(name) ?? { parts: [], prose: 0, text: 0 };
 			kinds.set(name, kind);
@@ -61,7 +62,7 @@ function likelyBodies(parts: Part[]): Part[][] {
 			kind.prose += part.prose * part.trust;
 			kind.text += part.text;
 		}
-	}
+	});
 	const scoreOf = ({ prose, text }: Kind): number => prose * (prose / text) ** 2;
 	const ranked = [...kinds.values()]
 		.filter((kind) => kind.parts.length > 1 && kind.prose > 0)
@@ -82,7 +83,11 @@ function kindsOf({ tag, parent }: Part): string[] {
 }
 
 /** Reads a post's author and date from the widest frame around it that holds no other post. */
-export function signed(body: Part, previous: Part | undefined, next: Part | undefined): Post {
+export function* signed(
+	body: Part,
+	previous: Part | undefined,
+	next: Part | undefined,
+): Steps<Post> {
 	const around: HtmlNode[] = [];
 	let named = "";
 	let frame = body;
@@ -104,7 +109,7 @@ export function signed(body: Part, previous: Part | undefined, next: Part | unde
 	const profile = findTag(details, isProfileLink);
 	const author =
 		named ||
-		findAuthor(details) ||
+		(yield* findAuthor(details)) ||
 		(profile && labelsIn(profile).find(isName)) ||
 		labels.slice(0, Math.max(0, dateAt)).findLast(isName);
 	return { body, frame, author: author ?? "", date: labels[dateAt] ?? lineOf(time ?? "") };

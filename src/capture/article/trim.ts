@@ -1,3 +1,4 @@
+import { eachInSteps, type Steps } from "@/src/utils/steps";
 import { erase, findTag, HEADINGS, lineOf, names, type Tag } from "../html/tree";
 import { DATE } from "./boilerplate";
 import { isTypedByline } from "./byline";
@@ -10,26 +11,31 @@ const MAX_LABEL_LENGTH = 100;
 const MIN_VERSE_LINES = 4;
 
 /** Drops the labels that stand before an article's first text and after its last. */
-export function trimEdges(kept: Part[], main: Part, top: Part | undefined, title: string): void {
+export function* trimEdges(
+	kept: Part[],
+	main: Part,
+	top: Part | undefined,
+	title: string,
+): Steps<void> {
 	// Text that stands loose in the main part has no place in this order.
 	if (main.ownText > main.prose / 2) return;
-	const blocks = textBlocks(kept);
-	trimStart(blocks, top && contains(main, top) ? top : undefined, keyOf(title));
+	const blocks = yield* textBlocks(kept);
+	yield* trimStart(blocks, top && contains(main, top) ? top : undefined, keyOf(title));
 	trimEnd(blocks);
 }
 
-function textBlocks(parts: Part[]): Part[] {
-	let end = 0;
-	return parts.filter((part) => {
+function* textBlocks(parts: Part[]): Steps<Part[]> {
+	const blocks: Part[] = [];
+	yield* eachInSteps(parts, (part) => {
 		const isBlock = part.ownText > 0 || part.shape !== null || STRUCTURES.has(part.tag.name);
-		if (!isBlock || part.order < end) return false;
-		end = part.end;
-		return true;
+		if (isBlock && part.order >= (blocks.at(-1)?.end ?? 0)) blocks.push(part);
 	});
+	return blocks;
 }
 
-function trimStart(blocks: Part[], top: Part | undefined, titleKey: string): void {
+function* trimStart(blocks: Part[], top: Part | undefined, titleKey: string): Steps<void> {
 	for (const part of blocks) {
+		yield;
 		const { tag } = part;
 		const isAboveTitle = top !== undefined && part.end <= top.order;
 		const isTitle = part.text < 300 && titleKey !== "" && keyOf(lineOf(tag)) === titleKey;

@@ -62,6 +62,10 @@ export const DISCUSSIONS: Record<string, Layout> = {
 		path: "/r/sea/comments/5a/tides/",
 		body: `<main><site-post>${H1}<div slot="text-body"><div class="md">${times(2, P)}</div></div></site-post>${times(4, `<site-comment author="WHO"><div slot="meta"><a href="/user/§">WHO</a><time>§mo ago</time></div><div class="md" slot="comment">${P}</div></site-comment>`)}</main>`,
 	},
+	"posts that end with an edit's date and a signature": {
+		path: "/topic/5-tides/",
+		body: `${H1}${times(3, `<article><a class="username" href="/u/§">WHO</a><time>May §, 2024</time><div class="wrap">${P}<span><b>Edited <time>May §, 2024</time> by junk</b></span><div data-role="memberSignature"><p>NOISE</p></div></div></article>`)}`,
+	},
 	"a board in French": {
 		path: "/sujet-5.html",
 		language: "fr",

@@ -1,19 +1,23 @@
-import { createTag, findTag, hasClass, lineOf, type Tag, textOf } from "../html/tree";
-import { Boilerplate } from "./boilerplate";
+import type { Steps } from "@/src/utils/steps";
+import { createTag, findTag, hasClass, lineOf, type Tag } from "../html/tree";
+import { Boilerplate, isNotes } from "./boilerplate";
 import { keyOf } from "./headline";
 import { contains, isSetAside, type Part } from "./part";
+import { firstWords, scanTags } from "./scan";
 
 const MIN_LEAD_LENGTH = 70;
 /** Further from the title than this many parts, text belongs to something else. */
 const MAX_DISTANCE = 150;
 const LEAD_CLASS =
 	/sub-?_?(?:title|head)|standfirst|\bde?c?k\b|\blead\b|summary|intro|teaser|bajada|chapo|vorspann/i;
+const NOTES_HEADING =
+	/^(?:(?:foot|end)?notes|references|anmerkungen|fußnoten|notas|przypisy|примечания|脚注|注释):? /i;
 const KEY_LENGTH = 60;
 
 /** The opening paragraphs and picture, which pages often set apart between the title and the body. */
 export function findLead(parts: Part[], top: Part, main: Part, description: string): Tag[] {
 	const lead: Tag[] = [];
-	const said = [keyOf(textOf(main.tag).slice(0, 3000)), keyOf(lineOf(top.tag))];
+	const said = [keyOf(firstWords(main.tag, 3000)), keyOf(lineOf(top.tag))];
 	const descriptionKey = keyOf(description).slice(0, KEY_LENGTH);
 	let picture: Tag | undefined;
 	let skipUntil = 0;
@@ -37,6 +41,24 @@ export function findLead(parts: Part[], top: Part, main: Part, description: stri
 		}
 	}
 	return lead;
+}
+
+/** The notes that stand apart below an article that has marks for them. */
+export function* findNotes(parts: Part[], main: Part): Steps<Tag[]> {
+	const notes: Part[] = [];
+	for (const part of parts.slice(main.end, main.end + MAX_DISTANCE)) {
+		if (part.text === 0 || part.order < (notes.at(-1)?.end ?? 0)) continue;
+		const isHeaded = part.opening === "heading" && NOTES_HEADING.test(firstWords(part.tag, 20));
+		if (isNotes(part.tag) || (isHeaded && part.children[1]?.tag.name === "ol")) notes.push(part);
+	}
+	if (notes.length === 0) return [];
+	const marks = yield* scanTags(
+		main.tag,
+		({ name, children }) =>
+			name === "sup" ||
+			children.some((child) => typeof child === "string" && /\[1\]|[¹†]/.test(child)),
+	);
+	return marks.length > 0 ? notes.map(({ tag }) => tag) : [];
 }
 
 function isAside(part: Part): boolean {

@@ -1,0 +1,115 @@
+import type { Steps } from "@/src/utils/steps";
+import { HEADINGS, names } from "../html/tree";
+import { Boilerplate, isLandmark, labelOf } from "./boilerplate";
+import { APPEAL } from "./labels";
+import { isNamedBody } from "./main-part";
+import {
+	isParagraph,
+	LONG_LINE,
+	type Part,
+	partsAround,
+	proseBetween,
+	walkParts,
+	weigh,
+} from "./part";
+import { firstWords } from "./scan";
+import { isNotice, speaksAsWall } from "./walls";
+
+/** What sites set at the head and the foot of an article, in sentences like its own. */
+const CREDITS =
+	/author|autor|bio|byline|meta|copyright|disclaimer|footer|cta|promo|gallery|caption/i;
+const TEXT_BLOCKS = names("p ul ol dl");
+const NEVER_A_BODY = names("footer nav aside");
+/** With this much prose under the title, a page is more than its replies. */
+export const MIN_BODY_LENGTH = 200;
+const MAX_NOTICE_LENGTH = 2000;
+const MAX_APPEAL_LENGTH = 400;
+const MAX_LEAD_LENGTH = 800;
+/** An article begins within this many parts of its title. */
+const MAX_DISTANCE = 400;
+
+/** Weighs the page so that no name sets aside the article, or what stands in its own flow. */
+export function* overruleNames(parts: [Part, ...Part[]], top: Part | undefined): Steps<void> {
+	const [root] = parts;
+	yield* weigh(root);
+	const body = top && findMisnamedBody(parts, top);
+	for (const part of body ? partsAround(body) : []) part.boilerplate = Boilerplate.none;
+	let flow: Part | undefined;
+	let clearedUntil = 0;
+	yield* walkParts([root], (part) => {
+		if (part.shape) return false;
+		if (flow && part.order >= flow.end) flow = undefined;
+		if (!part.boilerplate) {
+			if (!flow && isFlow(part, top)) flow = part;
+			return true;
+		}
+		if (!flow || part.order < (top?.end ?? 0) || !isPlain(part)) return false;
+		const before = proseBetween(parts, Math.max(flow.order, top?.end ?? 0), part.order);
+		const after = proseBetween(parts, part.end, flow.end);
+		const isContent = HEADINGS.has(part.tag.name)
+			? proseBetween(parts, part.end, part.end + 2) > 0
+			: readsAsContent(part, Math.min(before, after) < LONG_LINE, flow);
+		if (!isContent && part.order >= clearedUntil) return false;
+		part.boilerplate = Boilerplate.none;
+		clearedUntil = Math.max(clearedUntil, part.end);
+		return true;
+	});
+	if (body || clearedUntil > 0) yield* weigh(root);
+}
+
+/** Whether an article's text runs through it. */
+function isFlow({ tag, children }: Part, top: Part | undefined): boolean {
+	return isNamedBody(tag) || children.some((child) => child === top || isParagraph(child));
+}
+
+/** A site's own parts lead somewhere or ask for something. */
+function isPlain({ tag, text, links, hasControl, hasExhibit }: Part): boolean {
+	return links < text * (hasExhibit ? 0.6 : 0.35) && !hasControl && !isLandmark(tag);
+}
+
+function readsAsContent(part: Part, isAtEdge: boolean, flow: Part): boolean {
+	const { tag, text, links, sentences, isDated } = part;
+	if (isAtEdge && (CREDITS.test(labelOf(tag)) || (isDated && sentences > 0))) return false;
+	if (part.hasExhibit) return true;
+	const isSection = part.opening === "heading" && isRunningText(part);
+	if (!isSection && (sentences < text / 3 || isDated)) return false;
+	if (!isSection && isAtEdge && !(isRunningText(part) && isNamedBody(flow.tag))) return false;
+	const words = firstWords(tag, MAX_NOTICE_LENGTH);
+	const mayAppeal = text < MAX_APPEAL_LENGTH && (links > 0 || !isSection);
+	return !speaksAsWall(words) && !(mayAppeal && APPEAL.test(words));
+}
+
+/** An author's paragraphs stand side by side, where comments and teasers come in a box each. */
+function isRunningText({ tag, text, children }: Part): boolean {
+	return (
+		TEXT_BLOCKS.has(tag.name) ||
+		children.some(
+			(child) =>
+				TEXT_BLOCKS.has(child.tag.name) || (child.text > text * 0.7 && isRunningText(child)),
+		)
+	);
+}
+
+/** The long text that follows the title is the article, even when it is named like boilerplate. */
+function findMisnamedBody(parts: Part[], top: Part): Part | undefined {
+	const least = Math.max(MIN_BODY_LENGTH, proseBetween(parts, top.end, parts.length) * 0.7);
+	const isBody = (part: Part): boolean =>
+		part.boilerplate >= Boilerplate.likely &&
+		part.prose > Math.max(least, part.noise) &&
+		proseBetween(parts, top.end, part.order) < roomForLead(part) &&
+		!isTrulyAside(part);
+	return parts.slice(top.end, top.end + MAX_DISTANCE).find(isBody);
+}
+
+/** How much text may come before a body. Above a comment, even a little is the article. */
+function roomForLead({ isDated, boilerplate, prose }: Part): number {
+	if (isDated && boilerplate === Boilerplate.certain) return MIN_BODY_LENGTH;
+	return Math.min(MAX_LEAD_LENGTH, MIN_BODY_LENGTH + prose / 10);
+}
+
+function isTrulyAside(part: Part): boolean {
+	const isShort = part.prose < MAX_NOTICE_LENGTH;
+	const isAside = ({ shape, tag }: Part): boolean =>
+		shape !== null || NEVER_A_BODY.has(tag.name) || (isShort && isNotice(tag));
+	return partsAround(part).some(isAside) || speaksAsWall(firstWords(part.tag, MAX_NOTICE_LENGTH));
+}
