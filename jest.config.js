@@ -13,6 +13,7 @@ const transformed = [
 	"markdown-it-",
 	"get-east-asian-width",
 	"@mermaid-js",
+	"mediabunny",
 ];
 
 module.exports = {
