@@ -9,9 +9,10 @@ interface FormatMenuProps {
 	/** Sends the chosen format. Without it, the menu does, and confirms a copy with a toast. */
 	onChoose?: (format: Format) => void;
 	onClose: () => void;
+	children?: ReactNode;
 }
 
-export function FormatMenu({ formats, onChoose, onClose }: FormatMenuProps): ReactNode {
+export function FormatMenu({ formats, onChoose, onClose, children }: FormatMenuProps): ReactNode {
 	const { send } = useSender(showToast);
 	const noun = formats[0]?.what ?? "";
 	return (
@@ -23,6 +24,8 @@ export function FormatMenu({ formats, onChoose, onClose }: FormatMenuProps): Rea
 				onPress: () => (onChoose ?? send)(format),
 			}))}
 			onClose={onClose}
-		/>
+		>
+			{children}
+		</Menu>
 	);
 }

@@ -18,6 +18,16 @@ const NAMES: Record<Figure["kind"], string> = {
 	image: "Image",
 };
 
+export function figureName({
+	kind,
+	language,
+}: {
+	kind: Figure["kind"];
+	language?: string;
+}): string {
+	return language || NAMES[kind];
+}
+
 function FigureBody({ figure, ...props }: RowProps & { figure: Figure }): ReactNode {
 	switch (figure.kind) {
 		case "code":
@@ -44,7 +54,7 @@ export function FigurePart({
 			{row.startsElement && (
 				<View style={styles.banner}>
 					<Text variant="chip" tone="quiet" numberOfLines={1} style={styles.name}>
-						{(figure.kind === "code" && figure.language) || NAMES[figure.kind]}
+						{figureName(figure)}
 					</Text>
 					{controls}
 				</View>

@@ -54,7 +54,7 @@ export function MarkdownRow({ controls, isFirst, ...props }: MarkdownRowProps): 
 
 	function content(): ReactNode {
 		if (element.kind === "rule") return <View role="separator" style={styles.rule} />;
-		if (isProse(element)) return <ProsePart isFromRight={isFromRight} {...props} />;
+		if (isProse(element)) return <ProsePart selectable isFromRight={isFromRight} {...props} />;
 		return <FigurePart figure={element} controls={controls} {...props} />;
 	}
 

@@ -17,7 +17,8 @@ export function ProsePart({
 	document,
 	marks,
 	isFromRight,
-}: RowProps & { isFromRight: boolean }): ReactNode {
+	selectable,
+}: RowProps & { isFromRight: boolean; selectable: boolean }): ReactNode {
 	const { element } = row;
 	const isAside = element.containers.some(({ kind }) => kind === "quote" || kind === "footnote");
 	const heading = element.kind === "heading" && {
@@ -26,7 +27,7 @@ export function ProsePart({
 	};
 	return (
 		<Text
-			selectable
+			selectable={selectable}
 			variant={variantOf(element)}
 			tone={isAside || (element.kind === "heading" && element.level > 3) ? "quiet" : "text"}
 			style={[heading && styles.heading, isFromRight && styles.fromRight]}

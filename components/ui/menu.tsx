@@ -20,13 +20,16 @@ interface MenuProps {
 	items: MenuItem[];
 	/** Called before the chosen item's `onPress`, and on dismissal. */
 	onClose: () => void;
+	/** What the items act on, shown above them. */
+	children?: ReactNode;
 }
 
 /** A sheet of actions, open while it is mounted. */
-export function Menu({ title, items, onClose }: MenuProps): ReactNode {
+export function Menu({ title, items, onClose, children }: MenuProps): ReactNode {
 	const styles = useStyles();
 	return (
 		<Sheet title={title} onClose={onClose}>
+			{children}
 			<View role="menu">
 				{items.map(({ label, icon, onPress, destructive }) => (
 					<Touchable

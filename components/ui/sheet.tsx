@@ -15,6 +15,8 @@ interface SheetProps {
 	title: string;
 	onClose: () => void;
 	children: ReactNode;
+	/** Its content is a list, which does its own scrolling. */
+	holdsList?: boolean;
 }
 
 /** A bottom sheet, open while it is mounted. Its content scrolls. */
@@ -26,7 +28,7 @@ export function Sheet(props: SheetProps): ReactNode {
 	);
 }
 
-function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
+function SheetPanel({ title, onClose, children, holdsList }: SheetProps): ReactNode {
 	const styles = useStyles();
 	const { bottom } = useSafeAreaInsets();
 	const pulled = useSharedValue(0);
@@ -39,6 +41,7 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
 			if (translationY > DISMISS_DISTANCE) onClose();
 			pulled.set(withSpring(0));
 		});
+	const content = [styles.content, { paddingBottom: bottom + SPACE.lg }];
 	return (
 		<Animated.View style={[styles.sheet, following]}>
 			<GestureDetector gesture={pull}>
@@ -52,12 +55,13 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
 					</View>
 				</View>
 			</GestureDetector>
-			<ScrollView
-				keyboardShouldPersistTaps="handled"
-				contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.lg }]}
-			>
-				{children}
-			</ScrollView>
+			{holdsList ? (
+				<View style={[content, styles.shrinking]}>{children}</View>
+			) : (
+				<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
+					{children}
+				</ScrollView>
+			)}
 		</Animated.View>
 	);
 }
@@ -81,5 +85,6 @@ const useStyles = themedStyles((colors) => ({
 	},
 	titleRow: { flexDirection: "row", alignItems: "center", padding: SPACE.sm },
 	title: { flex: 1, marginLeft: SIZE.target },
+	shrinking: { flexShrink: 1 },
 	content: { gap: SPACE.md, paddingHorizontal: SPACE.lg },
 }));
