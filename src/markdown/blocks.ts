@@ -1,11 +1,12 @@
 import type { TextRange } from "@/src/types/text-range";
 import { finish, type Steps } from "@/src/utils/steps";
-import type { Definitions } from "./definitions";
+import { findTurns, type Turn } from "./conversation";
+import { type Definitions, noDefinitions } from "./definitions";
 import { type BlockElement, type Figure, isProse } from "./elements";
 import { splitAtFigures } from "./figures";
 import { readElements, WINDOW_SIZE } from "./windows";
 
-const LEAVES_PER_STEP = 200;
+const ELEMENTS_PER_STEP = 200;
 
 interface Prose {
 	kind: "prose";
@@ -19,6 +20,7 @@ export type ReaderBlock = (Figure | Prose) &
 		/** The block's exact Markdown, without the blank lines, rules and link definitions around it. */
 		source: string;
 		elements: BlockElement[];
+		turn?: Turn;
 	};
 
 export type Excerpt = TextRange & { elements: BlockElement[] };
@@ -27,6 +29,8 @@ export interface MarkdownDocument {
 	markdown: string;
 	blocks: ReaderBlock[];
 	definitions: Definitions;
+	/** Empty unless the text is a chat. */
+	turns: Turn[];
 }
 
 function headingLevelOf(element: BlockElement): number | null {
@@ -67,12 +71,15 @@ function blockOf(elements: BlockElement[], range: TextRange, markdown: string): 
 	return { ...own, ...range, source: startsMidLine ? source.trimStart() : source, elements };
 }
 
-/** Parses in short steps, so that a long text can be read between frames. */
-export function* readDocument(markdown: string, windowSize = WINDOW_SIZE): Steps<MarkdownDocument> {
-	const { elements, definitions } = yield* readElements(markdown, windowSize);
+function* groupElements(
+	elements: BlockElement[],
+	range: TextRange,
+	markdown: string,
+	definitions: Definitions,
+): Steps<ReaderBlock[]> {
 	const blocks: ReaderBlock[] = [];
 	let run: BlockElement[] = [];
-	let start = 0;
+	let { start } = range;
 	let count = 0;
 	for (const whole of elements) {
 		for (const element of yield* splitAtFigures(whole, markdown, definitions)) {
@@ -83,10 +90,55 @@ export function* readDocument(markdown: string, windowSize = WINDOW_SIZE): Steps
 			}
 			run.push(element);
 		}
-		if (++count % LEAVES_PER_STEP === 0) yield;
+		if (++count % ELEMENTS_PER_STEP === 0) yield;
 	}
-	if (markdown) blocks.push(blockOf(run, { start, end: markdown.length }, markdown));
-	return { markdown, blocks, definitions };
+	if (start < range.end) blocks.push(blockOf(run, { start, end: range.end }, markdown));
+	return blocks;
+}
+
+function speakerLabel({ start, contentStart: end }: Turn, markdown: string): ReaderBlock {
+	const text = markdown
+		.slice(start, end)
+		.replace(/^[\s#]+/, "")
+		.trimEnd();
+	return blockOf(
+		[{ kind: "paragraph", text, start, end, containers: [] }],
+		{ start, end },
+		markdown,
+	);
+}
+
+/** The label that opens a turn of a chat. Its pair acts on the whole turn. */
+export function isSpeakerLabel({ turn, start }: ReaderBlock): boolean {
+	return turn !== undefined && start < turn.contentStart;
+}
+
+/** Parses in short steps, so that a long text can be read between frames. */
+export function* readDocument(markdown: string, windowSize = WINDOW_SIZE): Steps<MarkdownDocument> {
+	const turns = yield* findTurns(markdown);
+	const definitions = noDefinitions();
+	// Each turn is parsed by itself, so that no list or table runs on into the next.
+	const parts: { turn?: Turn; range: TextRange; elements: BlockElement[] }[] = [];
+	for (const turn of [undefined, ...turns]) {
+		const range = {
+			start: turn?.contentStart ?? 0,
+			end: turn?.end ?? turns[0]?.start ?? markdown.length,
+		};
+		parts.push({
+			turn,
+			range,
+			elements: yield* readElements(markdown, range, definitions, windowSize),
+		});
+		yield;
+	}
+	const blocks: ReaderBlock[] = [];
+	for (const { turn, range, elements } of parts) {
+		const own = yield* groupElements(elements, range, markdown, definitions);
+		if (turn && turn.start < turn.contentStart) own.unshift(speakerLabel(turn, markdown));
+		for (const block of own) blocks.push(turn ? { ...block, turn } : block);
+		yield;
+	}
+	return { markdown, blocks, definitions, turns };
 }
 
 export function splitBlocks(markdown: string): MarkdownDocument {

@@ -1,10 +1,21 @@
 import type { Token } from "markdown-it";
 import type { TextRange } from "@/src/types/text-range";
-import { contentOf, type Excerpt, type MarkdownDocument, type ReaderBlock } from "./blocks";
+import { onceEach } from "@/src/utils/once-each";
+import { cutBetweenCharacters, oneLine } from "@/src/utils/text";
+import {
+	contentOf,
+	type Excerpt,
+	isSpeakerLabel,
+	type MarkdownDocument,
+	type ReaderBlock,
+} from "./blocks";
+import type { Turn } from "./conversation";
 import type { Definitions } from "./definitions";
 import type { BlockElement } from "./elements";
 import { inlineText, inlineTokens } from "./inline";
 import { cellsOf, type Table } from "./tables";
+
+const QUESTION_LENGTH = 200;
 
 /** Each footnote, by label. The first of a label wins. */
 function footnotesOf({ markdown, blocks }: MarkdownDocument): Map<string, Excerpt> {
@@ -49,15 +60,43 @@ export function definitionsUsedBy(excerpt: Excerpt, document: MarkdownDocument):
 	return sources.map((lines) => lines.slice(lines.indexOf("[")).trimEnd());
 }
 
-/** From a block's heading to the next heading of its rank. */
+/** From a block's heading to the next heading of its rank, or the end of its turn. */
 export function sectionOf(block: ReaderBlock, { markdown, blocks }: MarkdownDocument): Excerpt {
 	const level = (block.kind === "prose" && block.headingLevel) || 6;
-	const rest = blocks.filter(({ start }) => start >= block.start);
+	const rest = blocks.filter(({ start, turn }) => start >= block.start && turn === block.turn);
 	const next = rest.findIndex(
 		(other, at) => at > 0 && other.kind === "prose" && (other.headingLevel ?? 7) <= level,
 	);
 	const elements = rest.slice(0, next < 0 ? undefined : next).flatMap((other) => other.elements);
-	return { start: block.start, end: rest[next]?.start ?? markdown.length, elements };
+	return {
+		start: block.start,
+		end: rest[next]?.start ?? block.turn?.end ?? markdown.length,
+		elements,
+	};
+}
+
+/** A turn without its label, and without the rule that an exporter draws under it. */
+export function turnContent(turn: Turn, document: MarkdownDocument): Excerpt {
+	const elements = elementsByTurn(document).get(turn) ?? [];
+	const last = elements.at(-1);
+	return { start: turn.contentStart, end: last?.kind === "rule" ? last.start : turn.end, elements };
+}
+
+const elementsByTurn = onceEach(({ blocks, turns }: MarkdownDocument) => {
+	const byTurn = new Map<Turn | undefined, BlockElement[]>(turns.map((turn) => [turn, []]));
+	for (const block of blocks.filter((each) => !isSpeakerLabel(each)))
+		for (const element of block.elements) byTurn.get(block.turn)?.push(element);
+	return byTurn;
+});
+
+/** The start of a question, on one line. */
+export function questionText(turn: Turn, document: MarkdownDocument): string {
+	const { elements } = turnContent(turn, document);
+	const words = elements.flatMap((element) => ("text" in element ? element.text : [])).join("\n");
+	const shown = words
+		? inlineText(cutBetweenCharacters(words, 4 * QUESTION_LENGTH), document.definitions)
+		: (elements.find((element) => "code" in element)?.code ?? "");
+	return oneLine(cutBetweenCharacters(shown, QUESTION_LENGTH)) || "Question";
 }
 
 export function blockAt(offset: number, { blocks }: MarkdownDocument): ReaderBlock | undefined {
@@ -88,7 +127,7 @@ export function headingAbove(
 	{ blocks, definitions }: MarkdownDocument,
 ): string {
 	const heading = blocks
-		.filter(({ start }) => start <= block.start)
+		.filter(({ start, turn }) => start <= block.start && turn === block.turn)
 		.flatMap(({ elements }) => elements)
 		.findLast((element) => element.kind === "heading");
 	return heading ? inlineText(heading.text, definitions) : "";

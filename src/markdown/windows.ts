@@ -1,7 +1,7 @@
 import type { Env, Token } from "markdown-it";
 import type { TextRange } from "@/src/types/text-range";
 import type { Steps } from "@/src/utils/steps";
-import { collectDefinitions, type Definitions, noDefinitions } from "./definitions";
+import { collectDefinitions, type Definitions } from "./definitions";
 import { type BlockElement, ElementReader } from "./elements";
 import { parser } from "./parser";
 import { findStop, isElementToken, type Stop } from "./resuming";
@@ -18,22 +18,23 @@ function lineStarts(text: string, offset: number): number[] {
 	return starts;
 }
 
-/** Finds a text's elements one window at a time, and yields after each. */
+/** Finds the elements in a range of a text, one window at a time, and adds to its definitions. */
 export function* readElements(
 	markdown: string,
+	{ start: first, end: limit }: TextRange,
+	definitions: Definitions,
 	windowSize: number,
-): Steps<{ elements: BlockElement[]; definitions: Definitions }> {
+): Steps<BlockElement[]> {
 	const reader = new ElementReader();
-	const definitions = noDefinitions();
-	let start = 0;
+	let start = first;
 	let size = windowSize;
 	let leadIn: string[] = [];
 	/** What earlier windows held of a paragraph that runs on into this one. */
 	let unfinished: { start: number; text: string } | null = null;
 	while (true) {
-		const end = markdown.indexOf("\n", start + size) + 1 || markdown.length;
+		const end = start + size < limit ? markdown.indexOf("\n", start + size) + 1 || limit : limit;
 		const text = markdown.slice(start, end);
-		const env: Env = { isCutShort: end < markdown.length };
+		const env: Env = { isCutShort: end < limit };
 		const tokens: Token[] = [];
 		parser.block.parse([...leadIn, text.replace(/\r\n?/g, "\n")].join("\n"), parser, env, tokens);
 
@@ -68,7 +69,7 @@ export function* readElements(
 		const kept = tokens.slice(from, stop ? stop.index + elementLength : undefined);
 		reader.read(kept, rangeOf);
 		collectDefinitions(definitions, kept, env, rangeOf);
-		if (!stop || !last) return { elements: reader.elements, definitions };
+		if (!stop || !last) return reader.elements;
 
 		const range = rangeOf(last);
 		unfinished = stop.isUnfinished ? { start: range.start, text: lastText?.content ?? "" } : null;

@@ -1,5 +1,12 @@
 import { isEmbeddedImage } from "@/src/markdown/addresses";
-import { type MarkdownDocument, type ReaderBlock, readDocument } from "@/src/markdown/blocks";
+import {
+	type Excerpt,
+	isSpeakerLabel,
+	type MarkdownDocument,
+	type ReaderBlock,
+	readDocument,
+} from "@/src/markdown/blocks";
+import type { Turn } from "@/src/markdown/conversation";
 import type { Drawing } from "@/src/markdown/drawing/drawing";
 import { diagramOf, formulaOf } from "@/src/markdown/drawing/on-demand";
 import { svgFile } from "@/src/markdown/drawing/svg-file";
@@ -11,6 +18,7 @@ import {
 	sectionOf,
 	startsItem,
 	tableTexts,
+	turnContent,
 } from "@/src/markdown/excerpts";
 import { codeFileName } from "@/src/markdown/export/code-file-name";
 import { blockMarkdown, excerptMarkdown, partMarkdown } from "@/src/markdown/export/markdown";
@@ -47,6 +55,7 @@ export function blockFormats(
 ): Formats {
 	if (whole !== undefined)
 		return readOnTap(blockFormats(block, document), block.start, () => whole);
+	if (block.turn && isSpeakerLabel(block)) return turnFormats(block.turn, document);
 	const noun = block.kind === "prose" ? "text" : block.kind;
 	const stem = (): string => headingAbove(block, document) || noun;
 	const as = (extension: string, text: string): Content => ({
@@ -120,6 +129,20 @@ export function blockFormats(
 			);
 		}
 	}
+}
+
+function turnFormats(turn: Turn, document: MarkdownDocument): Formats {
+	const content = (): Excerpt => turnContent(turn, document);
+	return [
+		...copyAndShare(turn.role, () => ({
+			text: excerptMarkdown(content(), document),
+			name: `${turn.role}.md`,
+		})),
+		...copyAndShare("as plain text", () => ({
+			text: toPlainText(content().elements, document.definitions),
+			name: `${turn.role}.txt`,
+		})),
+	];
 }
 
 /** What one paragraph, heading or list item gives. */

@@ -1,7 +1,7 @@
 import type { Block } from "@/src/types/block";
 import type { Entry } from "@/src/types/entry";
 import { formatDate, formatDuration } from "@/src/utils/format";
-import { parser } from "../parser";
+import { withFenceClosed } from "../conversation";
 import { textToMarkdown } from "../write/escape";
 
 function degreesOf({ lat, lng }: Block): [lat: string, lng: string] {
@@ -29,12 +29,6 @@ function fileSection(noun: string, { fileName, ocrText }: Block): string {
 	const caption = textToMarkdown(fileName ? `${noun}: ${fileName}` : noun);
 	const text = ocrText === null ? "(Its text could not be read.)" : textToMarkdown(ocrText);
 	return [`**${caption}**`, text].filter(Boolean).join("\n\n");
-}
-
-/** A fence left open in one block would swallow all the blocks after it. */
-function withFenceClosed(markdown: string): string {
-	const last = parser.parse(`${markdown}\n\nend`, {}).at(-1);
-	return last?.type === "fence" ? `${markdown}\n${last.markup}` : markdown;
 }
 
 function sectionOfBlock(block: Block): string {

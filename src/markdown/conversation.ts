@@ -1,0 +1,184 @@
+import type { TextRange } from "@/src/types/text-range";
+import { finish, isPause, type Steps } from "@/src/utils/steps";
+import { pageOf } from "./code-lines";
+import { parser } from "./parser";
+import { assistantAt, type Role, type SpeakerLabel, speakerLabelOn } from "./speakers";
+
+/** One question or answer of a chat, from its speaker's label to the next. */
+export interface Turn extends TextRange {
+	role: Role;
+	/** "You", the assistant's name, or "Assistant". */
+	speaker: string;
+	/** Where the label ends. A selection can start after the first one, and then it is `start`. */
+	contentStart: number;
+}
+
+interface Label extends SpeakerLabel {
+	start: number;
+	contentStart: number;
+	/** The turn's words follow on the same line. */
+	isInline: boolean;
+	/** The last line of text since the label before. */
+	above: string;
+}
+
+const UNNAMED = "Assistant";
+/** A chat's first label is within this many characters of its start. */
+const OPENING_LENGTH = 8192;
+/** An exporter's header can hold a false label or two, such as "User: Anonymous". */
+const FALSE_STARTS = 2;
+/** The fields above an exported note or chat. */
+export const FRONT_MATTER =
+	/^\ufeff?---\r?\n[\w-]+:.*\r?\n(?:(?:[\w-]+:|[ -] ).*\r?\n){0,50}---\r?\n(?=\s*\S)/;
+const HEADING = /^#{1,6}\s/;
+const EXPORT_NOTE =
+	/^[\W_]*(?:exported|this is a copy of|this conversation)|^[-*_\s]*$|^\W*[\w ]{2,20}[*_]*:[*_]*\s.*[^.!?:]$|^\S*https?:\S+$/i;
+const SENTENCE = /[.:!。：][*_)]*$|^.{120}/;
+
+function* labelsIn(markdown: string): Steps<Label[]> {
+	const { lines, kinds } = yield* pageOf(markdown);
+	const labels: Label[] = [];
+	let start = 0;
+	for (const [at, line] of lines.entries()) {
+		const next = Math.min(start + line.length + 1, markdown.length);
+		const label = kinds[at] === "prose" && speakerLabelOn(line);
+		if (label) {
+			const isInline = label.length < line.length;
+			const before = markdown.slice(labels.at(-1)?.contentStart, start).trimEnd();
+			const above = before.slice(before.lastIndexOf("\n") + 1);
+			labels.push({
+				...label,
+				start,
+				contentStart: isInline ? start + label.length : next,
+				isInline,
+				above,
+			});
+		}
+		start = next;
+		if (isPause(at)) yield;
+	}
+	return labels;
+}
+
+/** Only a title, an exporter's fields or a page's buttons stand above a chat. Prose quotes one. */
+function canIntroduce(text: string, { style, isInline }: Label): boolean {
+	const lines = text
+		.replace(FRONT_MATTER, "")
+		.split("\n")
+		.map((line) => line.trim())
+		.filter((line) => HEADING.test(line) || !EXPORT_NOTE.test(line));
+	if (lines.some((line) => !HEADING.test(line) && SENTENCE.test(line))) return false;
+	return lines.length <= 1 || (style === "said" && !isInline);
+}
+
+/** The labels of the two who speak first, less those of an exchange that an answer quotes. */
+function ownLabels(labels: Label[]): Label[] {
+	const keys = new Map<Role, string>();
+	const own: Label[] = [];
+	let isQuoting = false;
+	for (const label of labels) {
+		const last = own.at(-1);
+		if (last && label.style !== last.style) continue;
+		const isOtherModel = label.assistant && last?.role === "question";
+		if ((keys.get(label.role) ?? label.key) !== label.key && !isOtherModel) continue;
+		keys.set(label.role, label.key);
+		if (label.role === "question")
+			isQuoting = label.style !== "said" && last?.role === "answer" && /[:：]$/.test(label.above);
+		if (!isQuoting && !(label.isInline && label.role === last?.role)) own.push(label);
+	}
+	return own;
+}
+
+function isChat(labels: Label[], markdown: string): boolean {
+	const [first] = labels;
+	if (!first) return false;
+	const before = markdown.slice(0, first.start);
+	const hasBoth = labels.some(({ role }) => role !== first.role);
+	const isNamed = labels.some(({ assistant }) => assistant);
+	const isAppLabel = first.style === "said" && !first.isInline;
+	if (first.role === "answer")
+		return isNamed && isAppLabel && (hasBoth || /^.*[?？]$/.test(before.trim()));
+	if (!hasBoth || !canIntroduce(before, first)) return false;
+	if (isAppLabel) return true;
+	// "Response" answers only "Prompt". Beside "User" it names a part of some program.
+	if (!first.key.endsWith(" prompt") && labels.some(({ key }) => key.endsWith(" response")))
+		return false;
+	// Examples of prompts stand under headings of their own, and a script has directions or a cast.
+	if (labels.slice(1).some(({ above }) => HEADING.test(above))) return false;
+	return (
+		isNamed || first.style === "heading" || !isScript(markdown.slice(0, OPENING_LENGTH), first)
+	);
+}
+
+const DIRECTION =
+	/^(?:[^:\n]{1,20}:)?[*_ ]*(?:\([^)\n]{3,200}\)|\[[^\]\n]{3,200}\](?![(:[]))|^[*_]*(?:narrator|interviewer|host|scene|act)\b[^:\n]{0,6}:/im;
+
+function isScript(opening: string, { start, key, isInline }: Label): boolean {
+	// "You" and "Assistant" under a title is as likely a scene in a shop.
+	const hasTitle = opening.slice(0, start).trim() !== "";
+	return DIRECTION.test(opening) || (hasTitle && isInline && !key.endsWith(" user"));
+}
+
+/** The turns of a saved chat, or none when the text is not surely one. */
+export function* findTurns(markdown: string): Steps<Turn[]> {
+	if (!markdown.slice(0, OPENING_LENGTH).split("\n").some(speakerLabelOn)) return [];
+	const found = yield* labelsIn(markdown);
+	const labels = found
+		.flatMap(({ role }, at) => (at === 0 || role === "question" ? at : []))
+		.slice(0, FALSE_STARTS + 1)
+		.map((at) => ownLabels(found.slice(at)))
+		.find((own) => isChat(own, markdown));
+	const turns = (labels ?? []).map(
+		({ role, assistant, start, contentStart }, at, all): Turn => ({
+			role,
+			speaker: role === "question" ? "You" : (assistant ?? UNNAMED),
+			start,
+			contentStart,
+			end: all[at + 1]?.start ?? markdown.length,
+		}),
+	);
+	const [first] = turns;
+	if (first?.role === "answer" && markdown.slice(0, first.start).trim())
+		turns.unshift({
+			role: "question",
+			speaker: "You",
+			start: 0,
+			contentStart: 0,
+			end: first.start,
+		});
+	return turns;
+}
+
+/** The assistant that an address or a text's labels name. */
+export function assistantOf(markdown: string, address?: string | null): string | null {
+	const opening = markdown.slice(0, 8 * OPENING_LENGTH).trimStart();
+	const turns = finish(findTurns(opening));
+	const answer = turns.find(({ role }) => role === "answer");
+	if (answer && answer.speaker !== UNNAMED) return answer.speaker;
+	// An exporter writes the chat's address above it, and one answer may be copied with its label.
+	const header = opening.slice(0, turns[0]?.start ?? 0);
+	const [line = ""] = opening.split("\n", 1);
+	const label = speakerLabelOn(line);
+	return (
+		assistantAt(address ?? /https:[^\s)\]>]+/.exec(header)?.[0] ?? "") ??
+		(label?.style === "said" ? label.assistant : null)
+	);
+}
+
+/** A fence left open in one part of a document would swallow all the parts after it. */
+export function withFenceClosed(markdown: string): string {
+	if (!/```|~~~/.test(markdown)) return markdown;
+	const last = parser.parse(`${markdown}\n\nend`, {}).at(-1);
+	return last?.type === "fence" ? `${markdown}\n${last.markup}` : markdown;
+}
+
+/** A chat as Markdown in which `findTurns` finds the same turns. */
+export function writeTurns(turns: { role: Role; markdown: string }[], assistant = UNNAMED): string {
+	return turns
+		.flatMap(({ role, markdown }, at) => [
+			role !== turns[at - 1]?.role && `## ${role === "question" ? "You" : assistant} said:`,
+			withFenceClosed(markdown.trimEnd()),
+		])
+		.filter(Boolean)
+		.join("\n\n");
+}
