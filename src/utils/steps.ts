@@ -31,6 +31,8 @@ export async function finishBetweenFrames<Result>(
 }
 
 const ITEMS_PER_STEP = 100;
+/** A longer text is a step's work by itself. */
+const TEXT_PER_STEP = 500;
 
 /** Whether a loop has come far enough to offer the screen a turn. */
 export const isPause = (count: number): boolean => count % ITEMS_PER_STEP === ITEMS_PER_STEP - 1;
@@ -41,7 +43,7 @@ export function* mapInSteps<Item, Result>(
 ): Steps<Result[]> {
 	const results: Result[] = [];
 	for (const item of items) {
-		if (isPause(results.length)) yield;
+		if (isPause(results.length) || (typeof item === "string" && item.length > TEXT_PER_STEP)) yield;
 		results.push(convert(item, results.length));
 	}
 	return results;
@@ -71,7 +73,9 @@ export function* walkInSteps<Node>(
 	for (let at = 0, count = 1; ; count++) {
 		if (count % ITEMS_PER_STEP === 0) yield;
 		if (at < nodes.length) {
-			const children = enter(nodes[at++] as Node);
+			const node = nodes[at++] as Node;
+			if (typeof node === "string" && node.length > TEXT_PER_STEP) yield;
+			const children = enter(node);
 			if (!children) continue;
 			above.push({ nodes, at });
 			nodes = children;

@@ -34,7 +34,7 @@ export function* extractInSteps(html: string, url: string): Steps<Article> {
 	const isThread = callsItselfThread(metadata.types, url);
 	if (html.includes('<template id="')) yield* placeStreamedParts(root);
 	yield;
-	const footnotes = simplify(root, { guessesCaptions: true });
+	const footnotes = yield* simplify(root, { isPage: true });
 	yield;
 	const { title, heading } = yield* findHeadline(root, metadata, url);
 	const pageByline = yield* findByline(root, heading, metadata);
@@ -45,7 +45,7 @@ export function* extractInSteps(html: string, url: string): Steps<Article> {
 
 	const shown = createTag("div", nodes);
 	const shownText = wordsOf(shown);
-	const declared = declaredBody(metadata, title, shownText.length * 2);
+	const declared = yield* declaredBody(metadata, title, shownText.length * 2);
 	const text = declared ? wordsOf(declared) : shownText;
 	const byline = (metadata.author ? pageByline : (author ?? pageByline)) || null;
 	const about = { title, byline, description: metadata.description || null };
@@ -61,20 +61,20 @@ export function* extractInSteps(html: string, url: string): Steps<Article> {
 	yield;
 	return {
 		...about,
-		markdown: writeMarkdown([declared ?? shown], footnotes, metadata.baseUrl),
+		markdown: yield* writeMarkdown([declared ?? shown], footnotes, metadata.baseUrl),
 		outcome: text.length < MIN_ARTICLE_LENGTH ? "short" : "article",
 	};
 }
 
 /** A page that leaves its text to a script may still give it whole in its linked data. */
-function declaredBody(
+function* declaredBody(
 	{ body, headline }: Metadata,
 	title: string,
 	longerThan: number,
-): Tag | undefined {
+): Steps<Tag | undefined> {
 	if (body.length <= longerThan || isOtherStory(headline, title)) return undefined;
 	const markup = /<\/\w+>|<br/.test(body) ? body : body.replaceAll("<", "&lt;");
 	const root = parseHtml(markup.includes("</p>") ? markup : markup.replaceAll("\n", "<br><br>"));
-	simplify(root);
+	yield* simplify(root);
 	return root.textLength > longerThan ? root : undefined;
 }

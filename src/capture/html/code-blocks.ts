@@ -1,125 +1,190 @@
+import { looksLikeCode } from "../paste/code-or-prose";
+import { isLanguage } from "../paste/widget-words";
 import { takeInnerBanner, takeOuterBanners } from "./code-banners";
-import { isEditor, isEditorText } from "./editors";
-import { rowsOf } from "./tables";
+import { isEditor, isEditorText, isGutter, isMonospace, keepsSpaces, startOf } from "./code-parts";
+import { rowsAmong } from "./tables";
 import {
 	ancestorsOf,
 	BLOCKS,
-	findTag,
-	findTags,
+	firstTags,
 	type HtmlNode,
 	hasClass,
 	isTag,
 	rewrite,
 	type Tag,
-	textOf,
 } from "./tree";
-import { isControl, isHidden } from "./visibility";
+import { isControl, isHidden, isIcon, isSpokenOnly } from "./visibility";
+import type { Descent, Visitor } from "./walk";
 
 const LANGUAGE_CLASS =
 	/(?:^|\s)(?:lang(?:uage)?-|highlight-(?:source-|text-)?|brush:\s*|sourceCode\s+)([\w+#-]+)/;
-const NO_LANGUAGE = /^(?:none|default|undefined|null|auto|code|wrap\w*|container|block|lines?)$/;
-const GUTTER_CLASS = /line-?_?n(?:o|um)|gutter|\b(?:lnt?|num|nums|numbers?)\b/i;
+const NO_LANGUAGE =
+	/^(?:none|default|undefined|null|auto|code|wrap\w*|container|block|lines?|override)$/;
+const CODE_CLASS =
+	/(?:code[_-]?(?:block|lines|snippet|sample|example|listing|content)|source-?code|hljs|prettyprint|(?:^|\s)(?:code|terminal))(?:\s|$)/i;
+/** Spares most of a page's divisions the closer look. */
+const ANY_CODE_SIGN =
+	/code|hljs|pretty|terminal|lang|highlight|syntax|editor|cm-|lines|ace_|mono|courier|consol|menlo|monaco|\bpre/i;
+/** Longer code in a line would be no easier to read than as a block. */
+const MAX_SPAN_LENGTH = 5000;
 
 /** A `pre`, or code that a page lays out as a block by other means. */
 export function isCodeBlock(tag: Tag): boolean {
 	switch (tag.name) {
 		case "pre":
 			return true;
-		case "code":
-			return (
-				findTag(tag, ({ name }) => name === "br" || name === "div", 2) !== undefined ||
-				(hasClass(tag, LANGUAGE_CLASS) &&
-					tag.children.some((child) => !isTag(child) && child.includes("\n")))
-			);
+		case "code": {
+			if (tag.textLength + tag.tagCount > MAX_SPAN_LENGTH) return true;
+			if (firstTags(tag).some(({ name }) => name === "br" || BLOCKS.has(name))) return true;
+			const standsAlone = tag.textLength === tag.parent?.textLength;
+			const keepsLines = standsAlone || hasClass(tag, LANGUAGE_CLASS) || keepsSpaces(tag);
+			return keepsLines && startOf(tag, "").includes("\n");
+		}
 		case "table":
 			return isNumberedListing(tag);
-		case "div": {
-			if (isEditor(tag)) return true;
-			const css = tag.attributes.style ?? "";
-			return css.includes("monospace") && /white-space:\s*pre\s*(?:;|$)/.test(css);
-		}
+		case "div":
+			return isStyledAsCode(tag);
+		case "span":
+			return isPreformatted(tag) && startOf(tag, "").includes("\n");
 		default:
 			return false;
 	}
 }
 
-/** A table of line numbers beside code. */
-function isNumberedListing(table: Tag): boolean {
-	const first = findTag(table, ({ name }) => name === "td" || name === "th");
-	const code = first?.parent?.children.filter(isTag)[1];
-	if (!first || !code || first.tagCount > code.tagCount + code.textLength + 2) return false;
-	if (findTag(first, ({ name }) => name === "table") || !/^[\d\s]*$/.test(textOf(first)))
+const isPreformatted = (tag: Tag): boolean =>
+	tag.attributes.style !== undefined && keepsSpaces(tag) && isMonospace(tag);
+
+function isStyledAsCode(div: Tag): boolean {
+	const {
+		class: classes = "",
+		style = "",
+		"data-lang": lang,
+		"data-language": language,
+	} = div.attributes;
+	if (div.textLength === 0 || !(lang || language || ANY_CODE_SIGN.test(classes + style)))
 		return false;
-	if (hasClass(first, GUTTER_CLASS) && hasClass(code, /code|line/)) return true;
-	return [first, code].every((cell) => findTag(cell, ({ name }) => name === "pre"));
+	if (isEditor(div) || isEditorText(div)) return true;
+	const isWrapper = (tag: Tag): boolean =>
+		/^(?:pre|p|h\d|ul|ol|table|img)$/.test(tag.name) || isEditor(tag);
+	if (firstTags(div, 300).some(isWrapper)) return false;
+	if (hasClass(div, CODE_CLASS) || isLanguage(languageOn(div))) return true;
+	if (isMonospace(div) && keepsSpaces(div)) return true;
+	const mayBeCode =
+		isMonospace(div) ||
+		/highlight|syntax/.test(classes) ||
+		/white-space:\s*pre\s*(?:;|$)/.test(style);
+	const lines = mayBeCode ? startOf(div, "").split(/\n+/) : [];
+	return lines.length > 1 && lines.filter((line) => looksLikeCode(line)).length >= lines.length / 2;
+}
+
+/** A table of line numbers beside code. A selection may start after the first line's number. */
+function isNumberedListing(table: Tag): boolean {
+	const tags = firstTags(table);
+	if (tags.some(({ name }) => name === "table")) return false;
+	return rowsAmong(tags)
+		.slice(0, 2)
+		.some(([first], at, rows) => {
+			const cells = first?.parent?.children.slice(0, 9).filter(isTag) ?? [];
+			const code = cells.pop();
+			if (!code || cells.length === 0 || !cells.every(isGutter)) return false;
+			if (at > 0 && rows[0]?.length !== 1) return false;
+			const isCode = (tag: Tag): boolean =>
+				/^(?:pre|code)$/.test(tag.name) || isMonospace(tag) || keepsSpaces(tag);
+			const whole = firstTags(code, 5).filter(({ textLength }) => textLength === code.textLength);
+			const isNamed = hasClass(code, /code|(?:^|[\s_-])line/) || hasClass(table, /code|highlight/);
+			return isNamed || [table, code, ...whole].some(isCode);
+		});
 }
 
 /** Reduces a block of code and the widget around it to a `pre` with its text and language. */
-export function simplifyCodeBlock(block: Tag, previous: HtmlNode | undefined): void {
+export function simplifyCodeBlock(block: Tag, previous: Tag | undefined): Descent {
 	const inner = takeInnerBanner(block);
 	const outer = takeOuterBanners(block, previous);
-	const edited = findTags(block, isEditorText);
-	const own = edited.length > 0 ? edited : [block];
-	const cells = block.name === "table" ? rowsOf(block).flatMap((row) => row.slice(1)) : own;
-	const language = declaredLanguage(block, edited[0]) ?? inner ?? outer;
-	const lines: string[] = [];
-	for (const cell of cells) {
-		const parts: string[] = [];
-		gatherCode(cell, parts);
-		lines.push(parts.join("").replace(/\n$/, ""));
-	}
-	const code = lines
-		.join("\n")
-		.replaceAll("\u00A0", " ")
-		.replace(/^\u200B$/gm, "")
-		.replace(/^\s*\n/, "")
-		.trimEnd();
-	rewrite(block, "pre", { language }, code);
-}
-
-function declaredLanguage(block: Tag, editorText = block): string | undefined {
-	const code = findTag(block, ({ name }) => name === "code");
-	for (const tag of [code ?? block, editorText, block, ...ancestorsOf(block, 3)]) {
-		const { attributes } = tag;
-		const language = (
-			attributes["data-language"] ??
-			attributes["data-lang"] ??
-			attributes.class?.match(LANGUAGE_CLASS)?.[1] ??
-			(tag.name === "pre" ? attributes.lang : undefined) ??
-			(hasClass(tag, /^mermaid$/) ? "mermaid" : "")
-		).toLowerCase();
-		if (/^[\w+#-]+$/.test(language) && !NO_LANGUAGE.test(language)) return language;
-	}
-	return undefined;
-}
-
-function gatherCode(tag: Tag, parts: string[]): void {
-	const endLine = (): void => {
-		if (parts.length > 0 && !parts.at(-1)?.endsWith("\n")) parts.push("\n");
+	const language = declaredLanguage(block) ?? inner.language ?? outer;
+	const listing = new Listing();
+	return {
+		nodes: block.children,
+		visit: isEditor(block) ? listing.searchEditor : listing.gather,
+		done() {
+			const code = listing.code.replace(/^\s{0,1000}\n/, "").trimEnd();
+			rewrite(block, "pre", { language, caption: inner.caption }, code);
+			block.shown = listing.shown;
+		},
 	};
-	let afterBlock = false;
-	for (const child of tag.children) {
-		if (!isTag(child)) {
-			// A line that is a block has ended already.
-			const text: string = afterBlock ? child.replace(/^[ \t]*\n/, "") : child;
-			if (text !== "" && !(afterBlock && text.trim() === "")) parts.push(text);
-			afterBlock = false;
-		} else if (child.name === "br") {
-			parts.push("\n");
-		} else if (!isHidden(child) && !isControl(child) && !isGutter(child)) {
-			afterBlock = BLOCKS.has(child.name);
-			const isLine = hasClass(child, /(?:^|[\s_-])line(?:\s|$)/);
-			if (afterBlock || isLine) endLine();
-			const before = parts.length;
-			gatherCode(child, parts);
-			if (afterBlock && isLine && parts.length === before) parts.push("\n");
-			if (afterBlock) endLine();
-		}
-	}
 }
 
-/** Highlighters also call the numbers in code "number", so a gutter must be named as more. */
-function isGutter(tag: Tag): boolean {
-	const named = hasClass(tag, /line-?_?n(?:o|um)|gutter|(?:^|\s)lnt?(?:\s|$)/i);
-	return named && tag.textLength <= tag.tagCount * 6 + 6 && /^[\d\s]*$/.test(textOf(tag));
+function languageOn({ name, attributes }: Tag): string {
+	return (
+		attributes["data-language"] ??
+		attributes["data-lang"] ??
+		attributes["data-mode-id"] ??
+		attributes.class?.match(LANGUAGE_CLASS)?.[1] ??
+		(name === "pre" ? attributes.lang : undefined) ??
+		(attributes.class === "mermaid" ? "mermaid" : "")
+	).toLowerCase();
+}
+
+function declaredLanguage(block: Tag): string | undefined {
+	const holders = firstTags(block).filter(
+		(tag) => tag.name === "code" || isEditorText(tag) || "data-mode-id" in tag.attributes,
+	);
+	return [...holders, block, ...ancestorsOf(block, 3)]
+		.map(languageOn)
+		.find((language) => /^[\w+#-]+$/.test(language) && !NO_LANGUAGE.test(language));
+}
+
+/** Gathers code from the tags that a highlighter or an editor has cut it into. */
+class Listing {
+	code = "";
+	/** The code, with the line numbers and buttons that stood in it. */
+	shown: HtmlNode[] = [];
+	private isLineOpen = false;
+	private followsBlock = false;
+
+	gather: Visitor = (node) => {
+		if (!isTag(node)) return this.addText(node);
+		if (node.name === "br") return this.add("\n");
+		if (node.shown || isControl(node) || isIcon(node) || isSpokenOnly(node) || isGutter(node)) {
+			this.shown.push(node);
+			return false;
+		}
+		if (isHidden(node)) return false;
+		if (isEditor(node)) return { nodes: node.children, visit: this.searchEditor };
+		const isBlock = BLOCKS.has(node.name);
+		const isLine = node.name === "tr" || hasClass(node, /(?:^|[\s_-])line(?:\s|$)/);
+		this.followsBlock = false;
+		if (isBlock || isLine) this.endLine();
+		if (!isBlock) return true;
+		const { length } = this.code;
+		const done = (): void => {
+			if (isLine && this.code.length === length) this.add("\n");
+			this.endLine();
+			this.followsBlock = true;
+		};
+		return { nodes: node.children, visit: this.gather, done };
+	};
+
+	searchEditor: Visitor = (node) => {
+		if (isTag(node)) return isEditorText(node) ? { nodes: [node], visit: this.gather } : true;
+		if (/^[\d\s]+$/.test(node)) this.shown.push(node);
+		return false;
+	};
+
+	private addText(text: string): false {
+		// A line that is a block has ended already.
+		const own = this.followsBlock ? text.replace(/^\s*$|^[ \t]*\n/, "") : text;
+		this.followsBlock = false;
+		this.shown.push(text);
+		return this.add(own === "\u200B" ? "" : own.replaceAll("\u00A0", " "));
+	}
+
+	private add(text: string): false {
+		this.code += text;
+		if (text !== "") this.isLineOpen = !text.endsWith("\n");
+		return false;
+	}
+
+	private endLine(): void {
+		if (this.isLineOpen) this.add("\n");
+	}
 }

@@ -1,45 +1,109 @@
-import { ancestorsOf, erase, findTags, hasClass, lineOf, names, rewrite, type Tag } from "./tree";
+import { isPause, type Steps } from "@/src/utils/steps";
+import {
+	ancestorsOf,
+	dropClutter,
+	findTags,
+	firstTags,
+	hasClass,
+	lineOf,
+	names,
+	rewrite,
+	type Tag,
+} from "./tree";
 
 const NOTE_BLOCKS = names("li p div aside dd");
+const NOTES_NAME = /(?:foot|end|side|margin)[_-]?note/i;
+const SIDE_NOTE_CLASS = /(?:^|\s)(?:side|margin|inline-foot)-?note(?:\s|$)/i;
+/** A raised number that follows this is no exponent: a sentence's end, or more than a unit's name. */
+const BEFORE_MARK = /(?:[.,;:!?”"’。、]|[^\s\d]{4}[^\s\d)])$/;
 const MAX_NOTE_LENGTH = 5000;
 
 /** Pairs each footnote's mark with its text while a page is walked in order. */
 export class Footnotes {
-	private marks = new Map<string, Tag[]>();
-	private targets = new Map<string, Tag>();
+	/** By the anchor that they link to, or by their number when they are no links. */
+	private marks = new Map<string | number, Tag[]>();
+	private targets = new Map<Tag[], Tag>();
+	private sideNotes: Tag[] = [];
+	/** The number of the latest item in each list of notes. */
+	private itemNumbers = new Map<Tag | null, number>();
 
-	/** Call for every tag, before its children. */
-	notice(tag: Tag): void {
+	/** Call for every tag, before its children, with the text that it follows on its line. */
+	notice(tag: Tag, before: string): void {
 		const { id, name, href } = tag.attributes;
-		const anchor = id ?? name;
 		// A note follows its mark. The link back from a note looks alike but points upwards.
-		if (anchor !== undefined && this.marks.has(anchor)) this.targets.set(anchor, tag);
-		if (href?.includes("#") && isMark(tag)) {
-			const target = href.slice(href.indexOf("#") + 1);
-			const marks = this.marks.get(target) ?? [];
-			marks.push(tag);
-			this.marks.set(target, marks);
+		const linked = this.marks.get(id ?? name ?? -1);
+		if (linked) this.targets.set(linked, tag);
+		else if (tag.name === "ol" || tag.name === "li") this.noticeListed(tag);
+		else if (tag.name === "span" && isSideNote(tag)) this.sideNotes.push(tag);
+		if (href?.includes("#") && isMark(tag)) this.addMark(href.slice(href.indexOf("#") + 1), tag);
+		if (tag.name === "sup" && tag.tagCount === 0 && tag.textLength < 4) {
+			const number = Number(lineOf(tag));
+			if (number > 0 && BEFORE_MARK.test(before)) this.addMark(number, tag);
 		}
 	}
 
 	/** Takes the notes out of the page, and gives the note of each mark. */
-	lift(): Map<Tag, Tag> {
+	*lift(): Steps<Map<Tag, Tag>> {
 		const lifted = new Map<Tag, Tag>();
-		for (const [anchor, target] of this.targets) {
-			const marks = this.marks.get(anchor) ?? [];
-			const block = noteAt(target);
-			if (!block || marks.some((mark) => ancestorsOf(mark).includes(block))) continue;
-			for (const link of findTags(block, isWayBack)) erase(link);
+		let count = 0;
+		const pair = (marks: Tag[], block: Tag): void => {
+			for (const link of findTags(block, isWayBack)) dropClutter(link);
 			const note = { ...block };
-			erase(block);
+			dropClutter(block);
 			for (const mark of marks) {
+				dropClutter(mark);
 				rewrite(mark, "#footnote", {}, "");
 				lifted.set(mark, note);
 			}
+		};
+		for (const [marks, target] of this.targets) {
+			if (isPause(count++)) yield;
+			const block = noteAt(target);
+			if (block && !marks.some((mark) => ancestorsOf(mark).includes(block))) pair(marks, block);
+		}
+		for (const note of this.sideNotes) {
+			if (isPause(count++)) yield;
+			pair([note], note);
 		}
 		return lifted;
 	}
+
+	private addMark(key: string | number, mark: Tag): void {
+		const marks = this.marks.get(key) ?? [];
+		marks.push(mark);
+		this.marks.set(key, marks);
+	}
+
+	/** Marks that are no links find their notes by number, in a list that is set aside for notes. */
+	private noticeListed(tag: Tag): void {
+		if (this.marks.size === 0) return;
+		if (tag.name === "ol") {
+			const start = Number(tag.attributes.start ?? 1);
+			if ([tag, ...ancestorsOf(tag, 2)].some(holdsNotes)) this.itemNumbers.set(tag, start - 1);
+			return;
+		}
+		const previous = this.itemNumbers.get(tag.parent);
+		if (previous === undefined) return;
+		this.itemNumbers.set(tag.parent, previous + 1);
+		const marks = this.marks.get(previous + 1);
+		const isLink = ({ name, textLength }: Tag): boolean =>
+			name === "a" && textLength === tag.textLength;
+		if (!marks || firstTags(tag).some(isLink)) return;
+		this.targets.set(marks, tag);
+		this.marks.delete(previous + 1);
+	}
 }
+
+function holdsNotes({ name, attributes }: Tag): boolean {
+	const { class: classes, id, role } = attributes;
+	return name === "aside" || NOTES_NAME.test(`${classes} ${id} ${role}`);
+}
+
+const isNoteSized = ({ textLength, tagCount }: Tag): boolean =>
+	textLength > 0 && textLength <= MAX_NOTE_LENGTH && tagCount < 500;
+
+/** A note that is written inside its sentence, for a style sheet to move into the margin. */
+const isSideNote = (tag: Tag): boolean => hasClass(tag, SIDE_NOTE_CLASS) && isNoteSized(tag);
 
 function isMark(link: Tag): boolean {
 	if (link.textLength > 10 || link.tagCount > 5) return false;
@@ -54,9 +118,9 @@ function isMark(link: Tag): boolean {
 
 /** The target is the note itself, or an anchor at its start. */
 function noteAt(target: Tag): Tag | undefined {
+	if (isSideNote(target)) return target;
 	const block = [target, ...ancestorsOf(target, 2)].find(({ name }) => NOTE_BLOCKS.has(name));
-	const isNote = block && block.textLength > 0 && block.textLength <= MAX_NOTE_LENGTH;
-	return isNote && block.tagCount < 500 ? block : undefined;
+	return block && isNoteSized(block) ? block : undefined;
 }
 
 function isWayBack(tag: Tag): boolean {

@@ -1,4 +1,5 @@
 import { decodeHTMLAttribute } from "entities/decode";
+import { TEX_COMMAND } from "../paste/code-or-prose";
 import { mathMlToTex } from "./mathml/to-tex";
 import {
 	attributeOf,
@@ -22,7 +23,7 @@ const TYPED_TEX =
 export function simplifyFormula(tag: Tag): boolean {
 	const tex = texOf(tag)?.trim();
 	if (!tex) return false;
-	const math = tag.name === "math" ? tag : findTag(tag, ({ name }) => name === "math");
+	const math = tag.name === "math" ? tag : findTag(tag, ({ name }) => name === "math", 6);
 	const display =
 		math?.attributes.display === "block" ||
 		tag.attributes.display === "true" ||
@@ -46,10 +47,16 @@ function texOf(tag: Tag): string | undefined {
 		return source ? textOf(source) : attributeOf(tag, "alttext") || mathMlToTex(tag);
 	}
 	if (name === "script") return attributes.type?.startsWith("math/tex") ? textOf(tag) : undefined;
-	if (name === "img")
-		return hasClass(tag, /latex|\btex\b|math/) ? attributeOf(tag, "alt") : undefined;
-	const given = attributes["data-math"] || attributes["data-latex"] || attributes["data-tex"];
+	const given =
+		attributes["data-math"] ||
+		attributes["data-latex"] ||
+		attributes["data-tex"] ||
+		attributes["data-xpm-latex"];
 	if (given) return decodeHTMLAttribute(given);
+	if (name === "img") {
+		const label = attributeOf(tag, "alt");
+		return hasClass(tag, /latex|\btex\b|math/) || TEX_COMMAND.test(label) ? label : undefined;
+	}
 	const isWrapper = name === "mjx-container" || (name === "span" && hasClass(tag, WRAPPER_CLASS));
 	if (!isWrapper || isMathJaxDrawing(tag)) return undefined;
 	const math = findTag(tag, (inner) => inner.name === "math", 4);

@@ -2,6 +2,7 @@ import {
 	ancestorsOf,
 	attributeOf,
 	BLOCKS,
+	dropClutter,
 	erase,
 	findTag,
 	type HtmlNode,
@@ -116,7 +117,7 @@ export function attachCaption(caption: Tag, imageBefore: Tag | null): void {
 			.trim()
 			.slice(0, 2 * MAX_CAPTION_LENGTH);
 	}
-	erase(caption);
+	dropClutter(caption);
 }
 
 function spacedText(node: HtmlNode): string {

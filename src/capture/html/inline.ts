@@ -7,7 +7,8 @@ import {
 } from "@/src/markdown/write/escape";
 import { resolveAddress, stripTracking } from "../links";
 import { BOLD, ITALIC, LINK, type Paragraph, STRUCK, type Style } from "./paragraph";
-import { attributeOf, lineOf, type Tag } from "./tree";
+import { attributeOf, BLOCKS, findTag, hasClass, lineOf, type Tag, textOf } from "./tree";
+import { isControl } from "./visibility";
 
 const TAG_STYLES = new Map([
 	["b", BOLD],
@@ -21,7 +22,9 @@ const TAG_STYLES = new Map([
 	["strike", STRUCK],
 ]);
 
-const SCRIPTS = { plain: "0123456789+-−=()", sup: "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁼⁽⁾", sub: "₀₁₂₃₄₅₆₇₈₉₊₋₋₌₍₎" };
+type Script = "sup" | "sub";
+
+const SCRIPTS = { plain: "0123456789+-−=()n", sup: "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁼⁽⁾ⁿ", sub: "₀₁₂₃₄₅₆₇₈₉₊₋₋₌₍₎ₙ" };
 
 /** The style that a tag gives its text, if any. */
 export function styleOf(tag: Tag, baseUrl: string | undefined): Style | undefined {
@@ -30,6 +33,7 @@ export function styleOf(tag: Tag, baseUrl: string | undefined): Style | undefine
 	const css = tag.attributes.style;
 	if (css && /font-weight:\s*(?:normal|400)/.test(css) && tag.name === "b") return undefined;
 	if (css && tag.name === "span") {
+		if (/text-decoration[\w-]*:[^;]*line-through/.test(css)) return STRUCK;
 		if (/font-weight:\s*(?:bold|[6-9]00)/.test(css)) return BOLD;
 		if (/font-style:\s*italic/.test(css)) return ITALIC;
 	}
@@ -66,11 +70,40 @@ export function addImage(paragraph: Paragraph, image: Tag, baseUrl: string | und
 	paragraph.addMarkup(`![${escapeBrackets(escapeInline(label))}](${escapeAddress(address)})`, []);
 }
 
-/** Markdown cannot raise or lower text, and 10⁶ must not read as 106. */
-export function scriptDigits(tag: Tag): string | null {
-	const [text] = tag.children;
-	if (tag.children.length !== 1 || typeof text !== "string") return null;
-	if (!/^[\d+\-−=()]+$/.test(text)) return null;
-	const digits = tag.name === "sup" ? SCRIPTS.sup : SCRIPTS.sub;
-	return text.replace(/./g, (character) => digits.charAt(SCRIPTS.plain.indexOf(character)));
+/** Whether a tag raises or lowers its text. Editors do that with a style. */
+export function scriptOf({ name, attributes: { style } }: Tag): Script | undefined {
+	if (name === "sup" || name === "sub") return name;
+	const place = name === "span" ? style?.match(/vertical-align:\s*(su[pb])/)?.[1] : undefined;
+	return place as Script | undefined;
+}
+
+/** Raised or lowered text in characters that need no markup, or null when there are none for it. */
+export function scriptText(tag: Tag, script: Script): string | null {
+	if (tag.textLength > 40 || tag.tagCount > 5) return null;
+	if (findTag(tag, ({ name }) => name === "a" || name.startsWith("#"))) return null;
+	const text = textOf(tag);
+	if (!/^[\d+\-−=()n\s]+$/.test(text)) return null;
+	return text.replace(/\S/g, (sign) => SCRIPTS[script].charAt(SCRIPTS.plain.indexOf(sign)));
+}
+
+/** An ordinal's ending, a sign such as ™ or a mark in brackets reads the same on the line. */
+export function readsUnraised(tag: Tag): boolean {
+	if (tag.textLength > 200 || tag.tagCount > 20) return true;
+	if (findTag(tag, ({ name }) => BLOCKS.has(name) || name === "br")) return true;
+	return /^(?:st|nd|rd|th|\[.*\]|[™®©°ºª*†‡§, ]*)$/.test(lineOf(tag));
+}
+
+const BOX_STYLE = /display:\s*(?:block|(?:inline-)?(?:flex|grid))/;
+const BOX_CLASS = /(?:^|[\s_-])(?:badge|chip|pill|flex)(?:\s|$)|(?:^|\s)block(?:\s|$)/;
+
+/** Whether a browser draws a tag as a box of its own, although no space stands beside it. */
+export function standsApart(tag: Tag): boolean {
+	const { parent } = tag;
+	if (isControl(tag) || hasClass(tag, BOX_CLASS)) return true;
+	if (BOX_STYLE.test(tag.attributes.style ?? "")) return true;
+	if (!parent) return false;
+	return (
+		/display:\s*(?:inline-)?(?:flex|grid)/.test(parent.attributes.style ?? "") ||
+		hasClass(parent, /(?:^|\s)(?:d-|inline-)?(?:flex|grid)(?:\s|$)/)
+	);
 }

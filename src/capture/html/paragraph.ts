@@ -2,9 +2,11 @@ import { areOperands } from "@/src/markdown/rules/emphasis";
 import {
 	escapeBrackets,
 	escapeInline,
+	escapeLineStarts,
 	MARKUP,
 	withoutInvisibles,
 } from "@/src/markdown/write/escape";
+import { wouldFuse } from "../guard";
 import { singleSpaced } from "./tree";
 
 /** What encloses a stretch of text. Until the paragraph is finished, both ends are placeholders. */
@@ -28,12 +30,15 @@ const LINK_LABEL = /\uFDD7([^\uFDD8]*)/g;
 const LETTER = /[\p{L}\p{N}\p{M}]/u;
 const BOUNDARY = /^$|[\s\p{P}\p{S}\uFDD0-\uFDD8]/u;
 const EDGE_PUNCTUATION = /^([\s\p{P}]{0,4})(.*?)([\s\p{P}]{0,4})$/su;
+/** A longer paragraph is escaped part by part, so that no step is long. */
+const PART_LENGTH = 8000;
 
 /**
  * Gathers one paragraph's text. Spaces and styles are written only once text follows them, so no
  * style is empty, padded with spaces or split in two.
  */
 export class Paragraph {
+	private finished = "";
 	private text = "";
 	private gap = "";
 	private bullet = "";
@@ -41,9 +46,19 @@ export class Paragraph {
 	/** What the `MARKUP` placeholders and the ends of links stand for, in order. */
 	private markup: string[] = [];
 	private lastMarkup = "";
+	private last = "";
+	private isSeparated = false;
+
+	/** `isBlock` is false for the text of a heading or a cell. */
+	constructor(private isBlock: boolean) {}
 
 	get isEmpty(): boolean {
-		return this.text === "";
+		return this.last === "";
+	}
+
+	/** The character that the next text would touch. */
+	get touching(): string {
+		return this.gap === "" ? this.last.slice(-1) : "";
 	}
 
 	get endsWithBreak(): boolean {
@@ -58,6 +73,7 @@ export class Paragraph {
 		const joinsNote = this.lastMarkup.startsWith("[^") && /^[(:]/.test(words);
 		if (spaced.startsWith(" ") || joinsNote) this.gap ||= " ";
 		if (words === "") return;
+		if (this.isSeparated && wouldFuse(this.last, words)) this.gap ||= " ";
 		this.append(words, styles);
 		if (spaced.endsWith(" ")) this.gap = " ";
 	}
@@ -79,15 +95,33 @@ export class Paragraph {
 		this.gap = "\n";
 	}
 
-	/** Its Markdown, escaped for use within a line. */
+	/** Keeps the next word from running into the last. */
+	separate(): void {
+		this.isSeparated = true;
+	}
+
 	finish(): string {
+		this.endPart(this.finished !== "");
+		return this.finished;
+	}
+
+	private endPart(hasOthers: boolean): void {
 		this.closeStyles(0);
-		if (!/[\uFDD0-\uFDD8]/.test(this.text)) return escapeInline(this.text);
+		const part = this.escaped(hasOthers);
+		this.finished += this.isBlock ? escapeLineStarts(part) : part;
+		this.text = "";
+		this.written = [];
+		this.markup = [];
+	}
+
+	/** Another part may hold the dollar that would make a formula with one in this. */
+	private escaped(hasOthers: boolean): string {
+		if (!/[\uFDD0-\uFDD8]/.test(this.text)) return escapeInline(this.text, hasOthers);
 		// Beside bold, stars would run together into one ambiguous delimiter.
 		const italic = this.text.includes(BOLD.open) ? "_" : "*";
 		const text = keepReadableEmphasis(this.text, italic);
 		const placeholders = text.match(PLACEHOLDERS) ?? [];
-		const hasDollars = this.markup.some((markup) => markup.includes("$"));
+		const hasDollars = hasOthers || this.markup.some((markup) => markup.includes("$"));
 		let at = 0;
 		let markupAt = 0;
 		return escapeInline(text.replace(PLACEHOLDERS, MARKUP), hasDollars)
@@ -107,6 +141,8 @@ export class Paragraph {
 	}
 
 	private append(content: string, styles: readonly Style[]): void {
+		const mayEndPart = this.gap !== "" || this.written.length + styles.length === 0;
+		if (mayEndPart && this.text.length > PART_LENGTH) this.endPart(true);
 		let shared = 0;
 		while (shared < styles.length && styles[shared] === this.written[shared]) shared++;
 		this.closeStyles(shared);
@@ -117,6 +153,8 @@ export class Paragraph {
 		this.gap = "";
 		this.bullet = "";
 		this.lastMarkup = "";
+		this.last = content;
+		this.isSeparated = false;
 	}
 
 	private closeStyles(keep: number): void {

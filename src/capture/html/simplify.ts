@@ -1,3 +1,5 @@
+import { mapInSteps, type Steps } from "@/src/utils/steps";
+import { isCitation, setCitationApart } from "./citations";
 import { isCodeBlock, simplifyCodeBlock } from "./code-blocks";
 import { Footnotes } from "./footnotes";
 import { isMathJaxDrawing, simplifyFormula, typesetsText, withTypedFormulas } from "./formulas";
@@ -8,68 +10,108 @@ import {
 	readsAsCaption,
 	simplifyImage,
 } from "./images";
-import { erase, findTag, HEADINGS, hasClass, lineOf, type Tag } from "./tree";
-import { isControl, isHidden } from "./visibility";
+import {
+	attributeOf,
+	BLOCKS,
+	createTag,
+	dropClutter,
+	erase,
+	findTag,
+	findTags,
+	firstTags,
+	HEADINGS,
+	type HtmlNode,
+	hasClass,
+	lineOf,
+	type Tag,
+	textOf,
+} from "./tree";
+import { isControl, isHidden, isIcon, isSpokenOnly, isUnspoken, isWorded } from "./visibility";
+import { type Descent, walk } from "./walk";
 
 /** Less than this in a `noscript` asks for JavaScript. More is the page's content. */
 const MIN_NOSCRIPT_LENGTH = 400;
+/** How much of the text before a tag the rules are shown. */
+const CONTEXT_LENGTH = 16;
 
 /**
- * Reduces a tree to what a reader sees, with one form each for code, formulas, images and
- * footnotes. Gives the text of the footnote that each mark refers to. A line that only looks
- * like a caption is taken for one in a site's page, and never in what the owner pastes.
+ * Reduces a tree to what a reader sees, with one form each for code, formulas, images, citations
+ * and footnotes. Gives the text of the footnote that each mark refers to. A site's page is guessed
+ * at more freely than a selection, all of which the owner saw and chose.
  */
-export function simplify(root: Tag, { guessesCaptions = false } = {}): Map<Tag, Tag> {
+export function* simplify(root: Tag, { isPage = false } = {}): Steps<Map<Tag, Tag>> {
 	const footnotes = new Footnotes();
-	const hasTypesetter = findTag(root, typesetsText) !== undefined;
+	const citations: Tag[] = [];
+	/** The tags whose text may hold TeX for a script to typeset. */
+	const texts: Tag[] = [root];
+	let hasTypesetter = false;
 	/** The latest image, until text follows it. */
 	let openImage: Tag | null = null;
+	/** The end of the text so far on this line. */
+	let before = "";
+	let inCitation = false;
 
-	function visitChildren(tag: Tag, showsText: boolean): void {
-		if (
-			showsText &&
-			(hasTypesetter || hasClass(tag, /\bmath\b|arithmatex/)) &&
-			tag.name !== "code"
-		) {
-			tag.children = tag.children.flatMap((child) =>
-				typeof child === "string" ? withTypedFormulas(child, tag) : child,
-			);
+	function visit(node: HtmlNode): Descent | boolean {
+		if (typeof node === "string") {
+			const isBlank = node.trim() === "";
+			if (!isBlank) openImage = null;
+			if (!isBlank || before !== "") before = (before + node).slice(-CONTEXT_LENGTH);
+			return false;
 		}
-		if (!showsText) tag.children = tag.children.filter((child) => typeof child !== "string");
-		let previous: Tag | undefined;
-		for (const child of tag.children) {
-			if (typeof child !== "string") {
-				visit(child, showsText, previous);
-				previous = child;
-			} else if (openImage && child.trim() !== "") openImage = null;
-		}
+		const { children, attributes } = node;
+		if (BLOCKS.has(node.name) || node.name === "br") before = "";
+		if (simplifyFormula(node)) {
+			if (!isPage) node.shown = glyphsOf([...children, attributes.alt ?? ""], node);
+			before = "x";
+		} else if (node.name === "img") visitImage(node);
+		else if (isClutter(node)) dropClutter(node);
+		else if (isUnseen(node)) (isSpokenOnly(node) ? dropClutter : erase)(node);
+		else return visitShown(node);
+		return false;
 	}
 
-	function visit(tag: Tag, showsText: boolean, previous: Tag | undefined): void {
-		if (simplifyFormula(tag)) return;
-		if (tag.name === "img") {
-			visitImage(tag);
-		} else if (isUnseen(tag)) {
-			erase(tag);
-		} else if (isCodeBlock(tag)) {
-			simplifyCodeBlock(tag, previous);
+	function visitShown(tag: Tag): Descent | boolean {
+		if (isCodeBlock(tag)) {
 			openImage = null;
-		} else if (isCaption(tag) || (guessesCaptions && openImage && readsAsCaption(tag))) {
-			const image = openImage;
-			visitChildren(tag, showsText);
-			attachCaption(tag, image);
-			openImage = image;
-		} else {
-			if (tag.name === "picture") notePictureSource(tag);
-			footnotes.notice(tag);
-			const onlyImages =
-				(tag.name === "noscript" && tag.textLength < MIN_NOSCRIPT_LENGTH) || isControl(tag);
-			visitChildren(tag, showsText && !onlyImages);
+			return simplifyCodeBlock(tag, tagBefore(tag));
 		}
+		if (tag.name === "picture") notePictureSource(tag);
+		if (tag.name !== "code" && (hasTypesetter || hasClass(tag, /\bmath\b|arithmatex/))) {
+			texts.push(tag);
+		}
+		if (isCaption(tag) || (isPage && openImage && readsAsCaption(tag))) return visitCaption(tag);
+		footnotes.notice(tag, before);
+		if (inCitation) return true;
+		if (before !== "" && isCitation(tag, before)) {
+			citations.push(tag);
+			inCitation = true;
+			return { nodes: tag.children, done: leaveCitation };
+		}
+		const asksForScripts = tag.name === "noscript" && tag.textLength < MIN_NOSCRIPT_LENGTH;
+		if (asksForScripts || (isControl(tag) && !isWorded(tag, isPage))) {
+			tag.shown = tag.children;
+			tag.children = findTags(tag, ({ name }) => name === "img" || name === "picture");
+		}
+		return true;
+	}
+
+	function leaveCitation(): void {
+		inCitation = false;
+		before = "]";
+	}
+
+	function visitCaption(caption: Tag): Descent {
+		const image = openImage;
+		const done = (): void => {
+			attachCaption(caption, image);
+			openImage = image;
+		};
+		return { nodes: caption.children, done };
 	}
 
 	function visitImage(image: Tag): void {
-		if (isHidden(image)) erase(image);
+		image.shown = [attributeOf(image, "alt")];
+		if (isHidden(image) || isUnspoken(image)) erase(image);
 		else simplifyImage(image);
 		if (image.name !== "img") return;
 		// A lazy image is often given twice, the second time for browsers without scripts.
@@ -81,16 +123,53 @@ export function simplify(root: Tag, { guessesCaptions = false } = {}): Map<Tag, 
 
 	function isUnseen(tag: Tag): boolean {
 		if (tag.name === "input") return isControl(tag) || isHidden(tag);
-		if (isMathJaxDrawing(tag) || isPermalink(tag)) return true;
+		if (!isHidden(tag) && !(isPage && isOrnament(tag))) return false;
 		// A page may arrive hidden, for a script to reveal. An unclosed head holds the body too.
 		const isWholePage = tag.textLength > root.textLength / 2 && tag.tagCount > 0;
-		return (
-			isHidden(tag) && !(isWholePage && findTag(tag, ({ name }) => name === "h1" || name === "p"))
-		);
+		return !(isWholePage && findTag(tag, ({ name }) => name === "h1" || name === "p"));
 	}
 
-	visitChildren(root, true);
-	return footnotes.lift();
+	/** Of what a page hides from screen readers, words in a sentence and code are still its text. */
+	function isOrnament(tag: Tag): boolean {
+		if (!isUnspoken(tag)) return false;
+		if (before !== "" && tag.tagCount < 10) return !/[^\s!-/:-@\u2000-\u2bff]/.test(textOf(tag));
+		return ![tag, ...firstTags(tag, 10)].some(isCodeBlock);
+	}
+
+	/** Where the last search among a tag's children ended, since they are met in order. */
+	const places = new Map<Tag | null, number>();
+
+	function tagBefore(tag: Tag): Tag | undefined {
+		const siblings = tag.parent?.children ?? [];
+		const at = Math.max(0, siblings.indexOf(tag, places.get(tag.parent)));
+		places.set(tag.parent, at);
+		return siblings.slice(Math.max(0, at - 2), at).findLast((node) => typeof node !== "string");
+	}
+
+	yield* walk(root.children, (node) => {
+		if (typeof node === "string" || hasTypesetter) return false;
+		hasTypesetter = typesetsText(node);
+		return node.tagCount > 0;
+	});
+	yield* walk(root.children, visit);
+	yield* mapInSteps(hasTypesetter ? texts : texts.slice(1), (tag) => {
+		tag.children = tag.children.flatMap((child) =>
+			typeof child === "string" ? withTypedFormulas(child, tag) : child,
+		);
+	});
+	const lifted = yield* footnotes.lift();
+	yield* mapInSteps(citations, setCitationApart);
+	return lifted;
+}
+
+/** A selection may show a formula's glyphs in any grouping, and its source between two drawings. */
+function glyphsOf(drawing: HtmlNode[], formula: Tag): string[] {
+	const glyphs = [...textOf(createTag("span", drawing))].join(" ");
+	return [glyphs, [...textOf(formula)].join(" "), glyphs];
+}
+
+function isClutter(tag: Tag): boolean {
+	return isMathJaxDrawing(tag) || isPermalink(tag) || isIcon(tag);
 }
 
 /** The sign beside a heading that links to it, or to the top of the page. */

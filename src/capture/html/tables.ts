@@ -1,84 +1,89 @@
-import { escapeLineStarts } from "@/src/markdown/write/escape";
-import { findTag, findTags, HEADINGS, isTag, type Tag } from "./tree";
+import { firstTags, HEADINGS, type Tag } from "./tree";
 
 /** Spans and padding apply to this many columns, so a table cannot grow far beyond its source. */
 const MAX_SPANNED_COLUMNS = 40;
 /** A table without a header that has a longer cell is a page's layout. */
 const MAX_CELL_LENGTH = 1000;
+const NODES_JUDGED = 2000;
 
-export function rowsOf(table: Tag): Tag[][] {
-	const isCell = (tag: Tag): boolean => tag.name === "td" || tag.name === "th";
-	return findTags(table, (tag) => tag.name === "tr")
-		.map((row) => findTags(row, isCell))
-		.filter((cells) => cells.length > 0);
+export const isCell = ({ name }: Tag): boolean => name === "td" || name === "th";
+
+/** The cells among a table's tags, row by row. */
+export function rowsAmong(tags: Tag[]): Tag[][] {
+	const rows: Tag[][] = [];
+	for (const tag of tags) {
+		if (tag.name === "tr") rows.push([]);
+		else if (isCell(tag)) rows.at(-1)?.push(tag);
+	}
+	return rows.filter((cells) => cells.length > 0);
 }
 
 /** False for a table that only places things on the page. */
 export function isDataTable(table: Tag): boolean {
 	if (/^(?:presentation|none)$/.test(table.attributes.role ?? "")) return false;
-	if (findTag(table, (tag) => tag.name === "table")) return false;
-	const rows = rowsOf(table);
-	const cells = rows.flat();
-	if (cells.reduce((sum, cell) => sum + cell.textLength, 0) < table.textLength / 2) return false;
+	const tags = firstTags(table, NODES_JUDGED);
+	if (tags.some(({ name }) => name === "table")) return false;
+	const rows = rowsAmong(tags);
 	if (rows[0]?.every((cell) => cell.name === "th")) return true;
 	if (rows.length < 2 || rows.every((row) => row.length < 2)) return false;
-	if (cells.some((cell) => cell.textLength > MAX_CELL_LENGTH)) return false;
-	return !findTag(table, (tag) => tag.name === "pre" || HEADINGS.has(tag.name));
+	if (rows.flat().some((cell) => cell.textLength > MAX_CELL_LENGTH)) return false;
+	return !tags.some(({ name }) => name === "pre" || HEADINGS.has(name));
 }
 
 /** A pipe table whose header is the first row. A span leaves the cells that it covers empty. */
-export function tableMarkdown(table: Tag, writeCell: (cell: Tag) => string): string {
-	const grid = placeCells(rowsOf(table));
-	const texts = grid
-		.map((row) => row.map((cell) => (cell ? oneLine(writeCell(cell)) : "")))
-		.filter((row, index) => index === 0 || row.some(Boolean));
-	const width = texts.reduce((widest, row) => Math.max(widest, row.length), 0);
-	if (!texts.some((row) => row.some(Boolean))) return "";
+export class Table {
+	private header: string[] | null = null;
+	private rules: string[] = [];
+	private body = "";
+	private width = 0;
+	private row: string[] = [];
+	private rowCount = 0;
+	private column = 0;
+	/** For each column, the row in which a span from above ends. */
+	private coveredUntil: number[] = new Array(MAX_SPANNED_COLUMNS).fill(0);
 
-	const [header = [], ...body] = texts;
-	const rules = Array.from({ length: width }, (_, column) => ruleFor(grid[0]?.[column]));
-	const lines = [
-		lineFor(header, width),
-		lineFor(rules, width),
-		...body.map((row) => lineFor(row, Math.min(width, MAX_SPANNED_COLUMNS))),
-	];
-	const caption = table.children.filter(isTag).find((tag) => tag.name === "caption");
-	const label = caption && writeCell(caption);
-	return (label ? `${escapeLineStarts(label)}\n\n` : "") + lines.join("\n");
-}
+	addCell(cell: Tag, markdown: string): void {
+		const { row, rowCount, coveredUntil } = this;
+		let { column } = this;
+		while ((coveredUntil[column] ?? 0) > rowCount) column++;
+		while (row.length < column) row.push("");
+		row.push(markdown.replaceAll("|", "\\|").replaceAll("\n", "<br>"));
+		if (!this.header) this.rules[column] = ruleFor(cell);
+		const end = Math.min(column + spanOf(cell.attributes.colspan), MAX_SPANNED_COLUMNS);
+		coveredUntil.fill(rowCount + spanOf(cell.attributes.rowspan), column, end);
+		this.column = Math.max(end, column + 1);
+	}
 
-function placeCells(rows: Tag[][]): (Tag | null)[][] {
-	const coveredUntil: number[] = new Array(MAX_SPANNED_COLUMNS).fill(0);
-	return rows.map((cells, rowIndex) => {
-		const row: (Tag | null)[] = [];
-		let column = 0;
-		for (const cell of cells) {
-			while ((coveredUntil[column] ?? 0) > rowIndex) column++;
-			while (row.length < column) row.push(null);
-			row.push(cell);
-			const end = Math.min(column + spanOf(cell.attributes.colspan), MAX_SPANNED_COLUMNS);
+	endRow(): void {
+		const { row } = this;
+		if (row.length === 0) return;
+		this.width = Math.max(this.width, row.length);
+		const padding = Math.min(this.width, MAX_SPANNED_COLUMNS);
+		if (this.header && row.some(Boolean)) this.body += `\n${lineFor(row, padding)}`;
+		this.header ??= row;
+		this.row = [];
+		this.column = 0;
+		this.rowCount++;
+	}
 
-			coveredUntil.fill(rowIndex + spanOf(cell.attributes.rowspan), column, end);
-			column = Math.max(end, column + 1);
-		}
-		return row;
-	});
+	finish(): string {
+		this.endRow();
+		const { header, body, width } = this;
+		if (!header || (body === "" && !header.some(Boolean))) return "";
+		const rules = Array.from({ length: width }, (_, column) => this.rules[column] ?? "---");
+		return `${lineFor(header, width)}\n${lineFor(rules, width)}${body}`;
+	}
 }
 
 function spanOf(value: string | undefined): number {
 	return value ? Math.max(1, Number.parseInt(value, 10) || 1) : 1;
 }
 
-function oneLine(markdown: string): string {
-	return markdown.replaceAll("|", "\\|").replaceAll("\n", "<br>");
-}
-
 function lineFor(cells: string[], width: number): string {
 	return `| ${cells.join(" | ")} |${"  |".repeat(Math.max(0, width - cells.length))}`;
 }
 
-function ruleFor(cell: Tag | null | undefined): string {
-	const { align, style } = cell?.attributes ?? {};
+function ruleFor({ attributes: { align, style } }: Tag): string {
 	const side = align ?? style?.match(/text-align:\s*(\w+)/)?.[1];
 	if (side === "center") return ":-:";
 	return side === "right" ? "--:" : "---";

@@ -2,6 +2,7 @@ import { decodeHTML, decodeHTMLAttribute } from "entities/decode";
 import { Parser } from "htmlparser2";
 import { OwnerError } from "@/src/utils/errors";
 import { finish, type Steps } from "@/src/utils/steps";
+import { cutBetweenCharacters } from "@/src/utils/text";
 
 export interface Tag {
 	name: string;
@@ -13,12 +14,15 @@ export interface Tag {
 	textLength: number;
 	/** The tags inside it when parsed. Rules look only into small tags, which keeps them linear. */
 	tagCount: number;
+	/** What a selection shows here, once a rule has dropped it as clutter or given it another form. */
+	shown?: HtmlNode[];
 }
 
 export type HtmlNode = Tag | string;
 
 const MAX_DEPTH = 512;
-const SLICE_LENGTH = 100_000;
+const SLICE_LENGTH = 16_000;
+const LONGEST_ENTITY = 40;
 
 export function names(list: string): Set<string> {
 	return new Set(list.trim().split(/\s+/));
@@ -82,15 +86,25 @@ export function* parseInSteps(html: string): Steps<Tag> {
 	// Left to itself, the tokenizer would inspect every character in search of entities.
 	const options = { decodeEntities: false, detachStrings: false };
 	const parser = new Parser({ onopentag, ontext, onclosetag }, options);
-	for (let start = 0, end = 0; end >= 0; start = end) {
-		// A slice ends before a tag, so that no text or entity is cut in two.
-		end = html.indexOf("<", start + SLICE_LENGTH);
-		const slice = html.slice(start, end < 0 ? undefined : end);
+	for (let start = 0; start < html.length; ) {
+		const slice = sliceFrom(html, start);
+		start += slice.length;
 		parser.write(slice.replaceAll("\r\n", "\n").replaceAll("\r", "\n"));
 		yield;
 	}
 	parser.end();
 	return root;
+}
+
+/** Ends before a tag if it can. A longer text is cut where no entity or character is split. */
+function sliceFrom(html: string, start: number): string {
+	const slice = html.slice(start, start + SLICE_LENGTH);
+	if (slice.length < SLICE_LENGTH) return slice;
+	for (const sign of "<\r\n &") {
+		const end = slice.lastIndexOf(sign);
+		if (end > (sign === "<" ? 0 : LONGEST_ENTITY)) return slice.slice(0, end);
+	}
+	return cutBetweenCharacters(slice, SLICE_LENGTH - 2);
 }
 
 /** How many tags a new paragraph, item or cell closes. The parser misses the last one behind a `<font>`. */
@@ -115,6 +129,12 @@ export function rewrite(tag: Tag, name: string, attributes: Tag["attributes"], t
 /** Leaves nothing of a tag. Its parent's list stays as it is, so a walk over that goes on. */
 export function erase(tag: Tag): void {
 	rewrite(tag, "#erased", {}, "");
+}
+
+/** Erases a tag and declares that its words may be missing where they stood. */
+export function dropClutter(tag: Tag): void {
+	tag.shown ??= tag.children;
+	erase(tag);
 }
 
 export function isTag(node: HtmlNode | undefined): node is Tag {
@@ -176,6 +196,19 @@ export function findTags(within: Tag, matches: (tag: Tag) => boolean, found: Tag
 	}
 	return found;
 }
+
+/** The first nodes inside a tag, in page order. A rule judges a tag of any size by these. */
+export function firstNodes(within: Tag, limit: number, found: HtmlNode[] = []): HtmlNode[] {
+	for (const child of within.children) {
+		if (found.length >= limit) break;
+		found.push(child);
+		if (typeof child !== "string") firstNodes(child, limit, found);
+	}
+	return found;
+}
+
+export const firstTags = (within: Tag, limit = 100): Tag[] =>
+	firstNodes(within, limit).filter(isTag);
 
 /** The tags around a tag, nearest first. */
 export function ancestorsOf(tag: Tag, limit = MAX_DEPTH): Tag[] {

@@ -1,13 +1,18 @@
-import { hasClass, names, type Tag } from "./tree";
+import { isButtonLabel } from "../paste/widget-words";
+import { ancestorsOf, BLOCKS, HEADINGS, hasClass, lineOf, names, type Tag, wordsOf } from "./tree";
 
 const NEVER_TEXT = names(`
 	head title meta link style script template svg canvas iframe object embed video audio map dialog
 	select textarea datalist rp noframes source`);
 
+const SPOKEN_CLASS =
+	/(?:sr-only|visually-?hidden|screen-?reader[\w-]*|(?:^|\s)offscreen)(?:\s|$)(?<!:\S+\s?)/i;
 const HIDING_CLASS =
 	/(?:^|\s)(?:[\w-]*(?:sr-only|visually-?hidden|screen-?reader[\w-]*|invisible)|offscreen|hidden|hide|d-none|is-hidden)(?:\s|$)/i;
 /** Utility classes that show it again on a wider screen. */
 const SHOWING_CLASS = /:(?:block|flex|grid|inline|table)|\bd-\w\w-(?!none)/;
+const ICON_CLASS = /material-(?:icons|symbols)|google-symbols|mat-icon/;
+const MAX_LABEL_LENGTH = 200;
 
 /** Whether a reader of the page would not see it. */
 export function isHidden(tag: Tag): boolean {
@@ -15,11 +20,25 @@ export function isHidden(tag: Tag): boolean {
 	const { attributes } = tag;
 	const hidden =
 		attributes.hidden !== undefined ||
-		attributes["aria-hidden"] === "true" ||
 		(attributes.style !== undefined &&
-			/display:\s*none|visibility:\s*hidden/i.test(attributes.style)) ||
+			/display:\s*none|(?<!-)visibility:\s*hidden/i.test(attributes.style)) ||
 		(hasClass(tag, HIDING_CLASS) && !hasClass(tag, SHOWING_CLASS));
 	return hidden && !isFolded(tag);
+}
+
+/** Hidden from screen readers. That marks ornaments and repeats, but also code in an editor. */
+export const isUnspoken = (tag: Tag): boolean =>
+	tag.attributes["aria-hidden"] === "true" && !isFolded(tag);
+
+/** A label for screen readers, which is not seen and yet is copied with a selection. */
+export const isSpokenOnly = (tag: Tag): boolean =>
+	tag.textLength < MAX_LABEL_LENGTH && tag.tagCount < 20 && hasClass(tag, SPOKEN_CLASS);
+
+/** Icon fonts draw names such as `content_copy` as pictures. */
+export function isIcon(tag: Tag): boolean {
+	if (tag.tagCount > 0 || tag.textLength === 0 || tag.textLength > 30) return false;
+	if (tag.name === "mat-icon" || hasClass(tag, ICON_CLASS)) return true;
+	return isUnspoken(tag) && (hasClass(tag, /icon/i) || /^[a-z]+_[a-z_]+$/.test(lineOf(tag)));
 }
 
 /** The closed parts of tabs and accordions are content, which one tap would show. */
@@ -31,7 +50,29 @@ function isFolded(tag: Tag): boolean {
 
 export function isControl(tag: Tag): boolean {
 	if (tag.name === "input") return tag.attributes.type !== "checkbox";
-	if (tag.name !== "button" && tag.attributes.role !== "button") return false;
-	// The heading of an accordion is a button too.
-	return tag.textLength < 200 && !/^h\d$/.test(tag.parent?.name ?? "");
+	const isButton = tag.name === "button" || tag.attributes.role === "button";
+	return isButton && tag.textLength < MAX_LABEL_LENGTH && tag.tagCount < 100;
+}
+
+/**
+ * Whether a button's words belong to the text, as a name that opens a card does. In a selection
+ * they do unless they are an app's command. A page is full of other buttons, so there they must
+ * stand in a sentence, a heading or a cell.
+ */
+export function isWorded(button: Tag, isPage: boolean): boolean {
+	if (button.textLength === 0) return false;
+	const around = ancestorsOf(button, 4);
+	const block = around.find(({ name }) => BLOCKS.has(name));
+	const hasWords = ({ children }: Tag): boolean =>
+		children.slice(0, 50).some((child) => typeof child === "string" && /[^\s|·•]/.test(child));
+	const isInSentence = around.slice(0, block && around.indexOf(block) + 1).some(hasWords);
+	if (isButtonLabel(wordsOf(button))) return isInSentence && isFollowedByText(button);
+	if (!isPage || isInSentence) return true;
+	return block !== undefined && (HEADINGS.has(block.name) || /^(?:t[dh]|dt)$/.test(block.name));
+}
+
+function isFollowedByText(tag: Tag): boolean {
+	const siblings = tag.parent?.children.slice(0, 50) ?? [];
+	const next = siblings[siblings.indexOf(tag) + 1];
+	return typeof next === "string" && next.trim() !== "";
 }

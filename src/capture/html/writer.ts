@@ -1,19 +1,31 @@
 import { fence } from "@/src/markdown/write/code";
-import { escapeLineStarts } from "@/src/markdown/write/escape";
-import { displayFormula, footnote, heading, list, quote } from "./blocks";
-import { addCode, addImage, scriptDigits, styleOf, withoutLink } from "./inline";
+import { isPause, type Steps } from "@/src/utils/steps";
+import { type Block, Blocks, displayFormula, heading, List } from "./blocks";
+import {
+	addCode,
+	addImage,
+	readsUnraised,
+	scriptOf,
+	scriptText,
+	standsApart,
+	styleOf,
+	withoutLink,
+} from "./inline";
 import { Paragraph, type Style } from "./paragraph";
-import { isDataTable, tableMarkdown } from "./tables";
-import { BLOCKS, HEADINGS, type HtmlNode, hasClass, lineOf, names, type Tag, textOf } from "./tree";
-
-/** What all the writers of one document share. */
-interface Source {
-	baseUrl: string | undefined;
-	/** The text of the footnote that each mark refers to. */
-	footnotes: Map<Tag, Tag>;
-	/** The footnotes met so far, with their numbers. */
-	numbers: Map<Tag, number>;
-}
+import { isCell, isDataTable, Table } from "./tables";
+import {
+	attributeOf,
+	BLOCKS,
+	createTag,
+	HEADINGS,
+	type HtmlNode,
+	hasClass,
+	lineOf,
+	names,
+	type Tag,
+	textOf,
+} from "./tree";
+import { type Descent, type Visitor, walk } from "./walk";
 
 /** What the tags around a node make of it. */
 interface Setting {
@@ -21,158 +33,295 @@ interface Setting {
 	keepsLines: boolean;
 	/** In a heading or a cell, where a block can only be a line. */
 	inLine: boolean;
-	nesting: number;
+	list: List | null;
+	table: Table | null;
 }
 
-/** Deeper lists and quotes are written flat: each level copies its text and narrows the page. */
+const TOP: Setting = { styles: [], keepsLines: false, inLine: false, list: null, table: null };
+
+/** Deeper lists and quotes are written flat, since each level narrows the page. */
 const MAX_NESTING = 10;
 const CODE_TAGS = names("code kbd samp tt");
+/** Arabic, Hebrew and Korean join small words to a linked one, and these alphabets do not. */
+const ENDS_BEFORE_LINK = /[A-Za-z\d.\u00c0-\u052f]/;
 
-/** Writes a simplified tree as Markdown. */
-export function writeMarkdown(
+/** Writes a simplified tree as Markdown, and leaves the tree as it is. */
+export function* writeMarkdown(
 	nodes: HtmlNode[],
 	footnotes: Map<Tag, Tag>,
 	baseUrl: string | undefined,
-): string {
-	const source: Source = { baseUrl, footnotes, numbers: new Map() };
-	const setting: Setting = { styles: [], keepsLines: false, inLine: false, nesting: 0 };
-	const blocks = new Writer(source).blocksOf(nodes, setting);
-	for (const [note, number] of source.numbers) {
-		blocks.push(footnote(number, new Writer(source).blocksOf(note.children, setting)));
-	}
-	return blocks.join("\n\n");
+): Steps<string> {
+	return yield* joinBlocks(yield* new Writer(footnotes, baseUrl, false).blocksOf(nodes));
 }
 
-/** Writes the blocks of one container: the document, a quote, an item or a cell. */
+/** Writes a simplified tree block by block, with the words of each for the guard to check. */
+export function writeBlocks(nodes: HtmlNode[], footnotes: Map<Tag, Tag>): Steps<Block[]> {
+	return new Writer(footnotes, undefined, true).blocksOf(nodes);
+}
+
+export function* joinBlocks(blocks: Block[]): Steps<string> {
+	let text = "";
+	let count = 0;
+	for (const { lead, markdown } of blocks) {
+		if (isPause(count++)) yield;
+		text += lead + markdown;
+	}
+	return text;
+}
+
 class Writer {
-	private blocks: string[] = [];
-	private paragraph = new Paragraph();
+	private blocks = new Blocks();
+	private paragraph = new Paragraph(true);
+	private setting = TOP;
+	/** The words met since the last block ended. */
+	private words = "";
+	/** The footnotes met so far, with their numbers. */
+	private numbers = new Map<Tag, number>();
 
-	constructor(private source: Source) {}
+	constructor(
+		private footnotes: Map<Tag, Tag>,
+		private baseUrl: string | undefined,
+		private notesWords: boolean,
+	) {}
 
-	blocksOf(nodes: HtmlNode[], setting: Setting): string[] {
-		for (const node of nodes) this.write(node, setting);
-		if (setting.inLine) return [this.paragraph.finish()];
-		this.endParagraph(setting);
-		return this.blocks;
-	}
-
-	private write(node: HtmlNode, setting: Setting): void {
-		if (typeof node === "string") {
-			this.writeText(node, setting);
-		} else if (BLOCKS.has(node.name)) {
-			this.endParagraph(setting);
-			if (setting.inLine) this.writeAsLines(node, setting);
-			else this.writeBlock(node, setting);
-			this.endParagraph(setting);
-		} else {
-			this.writeInline(node, setting);
+	*blocksOf(nodes: HtmlNode[]): Steps<Block[]> {
+		yield* walk(nodes, this.write);
+		this.endParagraph();
+		const last = this.blocks.all.at(-1);
+		if (last) last.words += this.words;
+		// A footnote's words were noted where it stood.
+		this.notesWords = false;
+		this.words = "";
+		for (const [note, number] of this.numbers) {
+			if (isPause(number)) yield;
+			this.blocks.open(`[^${number}]: `, "    ");
+			yield* walk(note.children, this.write);
+			this.endParagraph();
+			this.blocks.close();
 		}
+		return this.blocks.all;
 	}
 
-	private writeText(text: string, setting: Setting): void {
-		(setting.keepsLines ? text.split("\n") : [text]).forEach((line, index) => {
-			if (index > 0) this.breakLine(setting);
-			this.paragraph.addText(line, setting.styles);
-		});
+	private write: Visitor = (node) => {
+		if (typeof node === "string") return this.writeText(node);
+		if (node.name === "#shown") return { nodes: node.children, visit: this.noteShown };
+		if (!node.shown || !this.notesWords) return this.writeTag(node);
+		if (BLOCKS.has(node.name) || node.attributes.display) this.endParagraph();
+		return { nodes: [createTag("#shown", node.shown), { ...node, shown: undefined }] };
+	};
+
+	private noteShown: Visitor = (node) => {
+		this.note(` ${typeof node === "string" ? node : attributeOf(node, "alt")} `);
+		return typeof node !== "string" && { nodes: node.shown ?? node.children };
+	};
+
+	private note(words: string): void {
+		if (this.notesWords) this.words += words;
 	}
 
-	private writeChildren(tag: Tag, outer: Setting): void {
-		let setting = outer;
-		const style = styleOf(tag, this.source.baseUrl);
-		if (style && !outer.styles.some(({ open }) => open === style.open)) {
-			setting = { ...setting, styles: [...outer.styles, style] };
+	private writeTag(tag: Tag): Descent | boolean {
+		if (!BLOCKS.has(tag.name)) return tag.name !== "#erased" && this.writeInline(tag);
+		this.endParagraph();
+		return this.setting.inLine ? this.writeAsLines(tag) : this.writeBlock(tag);
+	}
+
+	private writeText(text: string): false {
+		const { keepsLines, styles } = this.setting;
+		if (keepsLines && text.includes("\n")) {
+			text.split("\n").forEach((line, index) => {
+				if (index > 0) this.breakLine();
+				this.writeText(line);
+			});
+		} else {
+			this.note(text);
+			this.paragraph.addText(text, styles);
+		}
+		return false;
+	}
+
+	/** Goes into a tag's children with another setting. */
+	private enter(tag: Tag, change: Partial<Setting> | null, done?: () => void): Descent | true {
+		if (!change) return done ? { nodes: tag.children, done } : true;
+		const outer = this.setting;
+		this.setting = { ...outer, ...change };
+		const leave = (): void => {
+			done?.();
+			this.setting = outer;
+		};
+		return { nodes: tag.children, done: leave };
+	}
+
+	private writeChildren(tag: Tag, done?: () => void): Descent | true {
+		let change: Partial<Setting> | null = null;
+		const { styles } = this.setting;
+		const style = styleOf(tag, this.baseUrl);
+		if (style && !styles.some(({ open }) => open === style.open)) {
+			change = { styles: [...styles, style] };
+			if (style.target && ENDS_BEFORE_LINK.test(this.paragraph.touching)) this.writeText(" ");
 		}
 		const space = tag.attributes.style?.match(/white-space(?:-collapse)?:\s*(\w+)/)?.[1];
 		if (space || hasClass(tag, /whitespace-pre/)) {
-			setting = { ...setting, keepsLines: /^(?:pre|break)/.test(space ?? "pre") };
+			change = { ...change, keepsLines: /^(?:pre|break)/.test(space ?? "pre") };
 		}
-		if (tag.name === "q") this.paragraph.addText("“", setting.styles);
-		for (const child of tag.children) this.write(child, setting);
-		if (tag.name === "q") this.paragraph.addText("”", setting.styles);
+		return this.enter(tag, change, done);
 	}
 
-	private writeInline(tag: Tag, setting: Setting): void {
+	private writeInline(tag: Tag): Descent | boolean {
 		const { name, attributes } = tag;
 		const { paragraph } = this;
-		const digits = (name === "sup" || name === "sub") && scriptDigits(tag);
-		if (digits) paragraph.addText(digits, setting.styles);
-		else if (name === "br") this.breakLine(setting);
-		else if (CODE_TAGS.has(name)) addCode(paragraph, textOf(tag), setting.styles);
-		else if (name === "img") addImage(paragraph, tag, this.source.baseUrl);
-		else if (name === "#formula") this.writeFormula(tag, setting);
-		else if (name === "#footnote") this.writeFootnoteMark(tag, setting);
-		else if (name === "input" && paragraph.isEmpty && setting.nesting > 0) {
-			paragraph.addMarkup(attributes.checked === undefined ? "[ ]" : "[x]", []);
-			paragraph.addText(" ", []);
-		} else this.writeChildren(tag, setting);
+		const script = scriptOf(tag);
+		if (script) return this.writeScript(tag, script);
+		if (name === "q") return { nodes: ["“", ...tag.children, "”"] };
+		if (name === "rt" && tag.textLength > 0) return { nodes: ["(", ...tag.children, ")"] };
+		if (name === "br") this.breakLine();
+		else if (CODE_TAGS.has(name)) this.writeCode(textOf(tag));
+		else if (name === "img") addImage(paragraph, tag, this.baseUrl);
+		else if (name === "#formula") this.writeFormula(tag);
+		else if (name === "#footnote") this.writeFootnoteMark(tag);
+		else if (name === "input" && paragraph.isEmpty && this.setting.list) {
+			this.writeMarkup(attributes.checked === undefined ? "[ ]" : "[x]", []);
+			this.writeText(" ");
+		} else if (standsApart(tag)) {
+			this.separate();
+			return this.writeChildren(tag, this.separate);
+		} else return this.writeChildren(tag);
+		return false;
 	}
 
-	private writeFormula(tag: Tag, setting: Setting): void {
-		if (tag.attributes.display && !setting.inLine) {
-			this.endParagraph(setting);
-			this.blocks.push(displayFormula(textOf(tag)));
-		} else this.paragraph.addMarkup(`$${lineOf(tag)}$`, setting.styles);
+	private writeMarkup(markup: string, styles = this.setting.styles): void {
+		this.note(markup);
+		this.paragraph.addMarkup(markup, styles);
 	}
 
-	private writeFootnoteMark(mark: Tag, setting: Setting): void {
-		const { footnotes, numbers } = this.source;
+	private writeCode(code: string): void {
+		this.note(` ${code} `);
+		addCode(this.paragraph, code, this.setting.styles);
+	}
+
+	/** 10⁶ must not read as 106, nor 2ⁿ as 2n. */
+	private writeScript(tag: Tag, script: "sup" | "sub"): Descent | boolean {
+		const text = scriptText(tag, script);
+		if (text !== null) {
+			const followsMark = /^[⁰¹²³⁴-⁹]{2}/.test(this.paragraph.touching + text);
+			this.note(` ${text} `);
+			this.paragraph.addText(followsMark ? ` ${text}` : text, this.setting.styles);
+			return false;
+		}
+		if (readsUnraised(tag)) return true;
+		this.writeMarkup(`<${script}>`);
+		return this.enter(tag, null, () => this.writeMarkup(`</${script}>`));
+	}
+
+	private writeFormula(tag: Tag): void {
+		if (tag.attributes.display && !this.setting.inLine) {
+			this.endParagraph();
+			this.note(textOf(tag));
+			this.addBlock(displayFormula(textOf(tag)));
+		} else this.writeMarkup(`$${lineOf(tag)}$`);
+	}
+
+	private writeFootnoteMark(mark: Tag): void {
+		const { footnotes, numbers } = this;
 		const note = footnotes.get(mark) ?? mark;
 		if (!numbers.has(note)) numbers.set(note, numbers.size + 1);
-		this.paragraph.addMarkup(`[^${numbers.get(note)}]`, withoutLink(setting.styles));
+		this.writeMarkup(`[^${numbers.get(note)}]`, withoutLink(this.setting.styles));
 	}
 
-	private writeBlock(tag: Tag, setting: Setting): void {
-		const block = this.blockFor(tag, setting);
-		if (block === null) this.writeChildren(tag, setting);
-		else if (block !== "") this.blocks.push(block);
-	}
-
-	/** Null for a block that only holds its children. */
-	private blockFor(tag: Tag, setting: Setting): string | null {
-		const { name } = tag;
-		if (HEADINGS.has(name)) return heading(Number(name.charAt(1)), this.linesIn(tag, setting));
-		if (name === "hr") return (this.blocks.at(-1) ?? "---") === "---" ? "" : "---";
-		if (name === "pre") return fence(textOf(tag), tag.attributes.language);
-		if (name === "table" && isDataTable(tag)) {
-			return tableMarkdown(tag, (cell) => this.linesIn(cell, setting));
+	private writeBlock(tag: Tag): Descent | boolean {
+		const { name, attributes } = tag;
+		const { list, table } = this.setting;
+		if (HEADINGS.has(name)) {
+			return this.writeLines(tag, (text) => this.addBlock(heading(Number(name.charAt(1)), text)));
 		}
-		if (setting.nesting >= MAX_NESTING) return null;
-		if (name === "ul" || name === "ol") return list(tag, (nodes) => this.nested(nodes, setting));
-		return name === "blockquote" ? quote(this.nested(tag.children, setting)) : null;
+		if (table && isCell(tag)) return this.writeLines(tag, (text) => table.addCell(tag, text));
+		if (table && name === "tr") return this.enter(tag, null, () => table.endRow());
+		if (name === "table" && isDataTable(tag)) return this.writeTable(tag);
+		if (this.blocks.depth < MAX_NESTING) {
+			if (name === "ul" || name === "ol") return this.writeList(tag);
+			if (name === "blockquote") return this.writeQuote(tag);
+		}
+		if (name === "li" && list) this.note(list.startItem());
+		if (name === "hr" && (this.blocks.last ?? "---") !== "---") this.addBlock("---");
+		if (name !== "pre") return this.writeChildren(tag, this.endParagraph);
+		this.paragraph.addText(attributes.caption ?? "", []);
+		this.endParagraph();
+		this.addBlock(fence(textOf(tag), attributes.language));
+		return false;
 	}
 
-	private writeAsLines(tag: Tag, setting: Setting): void {
+	private writeTable(tag: Tag): Descent | true {
+		const table = new Table();
+		return this.enter(tag, { table, list: null }, () => {
+			this.endParagraph();
+			this.addBlock(table.finish());
+		});
+	}
+
+	private writeList(tag: Tag): Descent | true {
+		const start = Number(/^\d{1,8}$/.exec(tag.attributes.start ?? "") ?? 1);
+		const followsText = this.setting.list !== null;
+		const list = new List(this.blocks, tag.name === "ol" ? start : null, followsText);
+		list.startItem();
+		return this.enter(tag, { list }, () => {
+			this.endParagraph();
+			list.end();
+		});
+	}
+
+	private writeQuote(tag: Tag): Descent | true {
+		this.blocks.open("> ", "> ");
+		return this.enter(tag, { list: null }, () => {
+			this.endParagraph();
+			this.blocks.close();
+		});
+	}
+
+	/** Hands the text of a heading or a cell to `take`. */
+	private writeLines(tag: Tag, take: (text: string) => void): Descent | true {
+		const outer = this.paragraph;
+		this.paragraph = new Paragraph(false);
+		return this.enter(tag, { inLine: true }, () => {
+			take(this.paragraph.finish());
+			this.paragraph = outer;
+		});
+	}
+
+	private writeAsLines(tag: Tag): Descent | boolean {
 		if (tag.name === "li" && tag.textLength > 0) this.paragraph.addBullet();
-		if (tag.name !== "pre") this.writeChildren(tag, setting);
-		else {
-			for (const line of textOf(tag).split("\n")) {
-				addCode(this.paragraph, line, setting.styles);
-				this.paragraph.addBreak();
-			}
-		}
+		if (tag.name !== "pre") return this.writeChildren(tag, this.endParagraph);
+		const writeLine: Visitor = (line) => {
+			this.writeCode(textOf(line));
+			this.paragraph.addBreak();
+			return false;
+		};
+		return { nodes: textOf(tag).split("\n"), visit: writeLine };
 	}
 
-	private nested(nodes: HtmlNode[], setting: Setting): string[] {
-		return new Writer(this.source).blocksOf(nodes, { ...setting, nesting: setting.nesting + 1 });
-	}
+	private separate = (): void => {
+		this.note(" ");
+		this.paragraph.separate();
+	};
 
-	private linesIn(tag: Tag, setting: Setting): string {
-		return new Writer(this.source).blocksOf(tag.children, { ...setting, inLine: true }).join("");
-	}
-
-	private breakLine(setting: Setting): void {
-		if (this.paragraph.endsWithBreak) this.endParagraph(setting);
+	private breakLine(): void {
+		this.note("\n");
+		if (this.paragraph.endsWithBreak) this.endParagraph();
 		else this.paragraph.addBreak();
 	}
 
-	private endParagraph(setting: Setting): void {
+	private endParagraph = (): void => {
+		this.note("\n");
 		if (this.paragraph.isEmpty) return;
-		if (setting.inLine) {
+		if (this.setting.inLine) {
 			this.paragraph.addBreak();
 			return;
 		}
-		this.blocks.push(escapeLineStarts(this.paragraph.finish()));
-		this.paragraph = new Paragraph();
+		this.addBlock(this.paragraph.finish());
+		this.paragraph = new Paragraph(true);
+	};
+
+	private addBlock(markdown: string): void {
+		if (markdown === "") return;
+		this.blocks.add(markdown, this.words);
+		this.words = "";
 	}
 }

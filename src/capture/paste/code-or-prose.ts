@@ -17,6 +17,9 @@ const CODE_SIGNS = [
 	/^(?:#!|#include|<[!?a-z]|@\w+|\\[a-z]+[{[]|[A-Z][a-z]+-[A-Z][a-z]+[A-Za-z]*(?: [-|$]|$)|\$\w+ ?=|[{[]\s*")/,
 ];
 
+export const TEX_COMMAND =
+	/(?<!\b[A-Z]:)\\(?:[dt]?frac|binom|angle|triangle|circ|perp|overline|subset(?:eq)?|forall|equiv|sqrt|sum|prod|int|lim|cdot|times|div|pm|approx|[lgn]eq?|infty|text|math[a-z]{2,4}|begin|left|boxed|hat|vec|bar|partial|nabla|sin|cos|tan|log|ln|alpha|beta|gamma|[dD]elta|epsilon|theta|lambda|mu|pi|rho|[sS]igma|tau|phi|[oO]mega|(?:right|Right)arrow|to|in)(?![a-zA-Z\\])/;
+
 const SHELL = /^(?:bash|sh|shell|zsh|console|cmd|powershell)$/;
 
 /** Whether a line shows positive signs of being code. */

@@ -86,6 +86,15 @@ export function bannerOn(line: string): Banner | null {
 	return null;
 }
 
+export const isLanguage = (word: string): boolean => LANGUAGES.includes(word);
+
+/** What the buttons around an answer say. */
+const COMMAND =
+	/^(?:(?:copy|edit|share|retry|regenerate|rewrite|export|download|show|hide|expand|collapse|read aloud|try again|(?:good|bad) response|thumbs?|(?:thought|reasoned) for)(?![a-z]).{0,24}|save|like|dislike|more|reply|follow|report|listen|close|(?:\d+ )?(?:sources?|web pages))$/i;
+
+export const isButtonLabel = (words: string): boolean =>
+	COMMAND.test(words) || withLabels(words, null).rest === "";
+
 export const saysCopy = (labels: string[]): boolean => labels.some((label) => COPY.includes(label));
 export const saysCopyCode = (labels: string[]): boolean =>
 	labels.some((label) => COPY_CODE.includes(label));

@@ -1,5 +1,7 @@
 /** A run of backticks that the code does not contain. */
 function backticksFor(code: string, atLeast: number): string {
+	const shortest = "`".repeat(atLeast);
+	if (!code.includes(shortest)) return shortest;
 	const runs = code.match(/`+/g) ?? [];
 	return "`".repeat(runs.reduce((longest, run) => Math.max(longest, run.length + 1), atLeast));
 }

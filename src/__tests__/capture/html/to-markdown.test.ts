@@ -26,7 +26,7 @@ describe("text", () => {
 		["keeps a button that is a heading", "<h3><button>Why?</button></h3>", "### Why?"],
 		[
 			"drops what is not shown",
-			'<p hidden>a</p><p style="display: none">b</p><p class="sr-only">c</p><button>d</button><p class="hidden md:block">shown</p><div role="tabpanel" hidden>tab</div>',
+			'<p hidden>a</p><p style="display: none">b</p><p class="sr-only">c</p><button>Share</button><p class="hidden md:block">shown</p><div role="tabpanel" hidden>tab</div>',
 			"shown\n\ntab",
 		],
 		["survives an unclosed head", "<head><title>T</title><p>The body.</p>", "The body."],

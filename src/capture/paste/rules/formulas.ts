@@ -1,4 +1,5 @@
 import type { Steps } from "@/src/utils/steps";
+import { TEX_COMMAND } from "../code-or-prose";
 import { replaceInProse } from "../prose";
 
 // Each pattern first steps over formulas that are already between dollars.
@@ -7,8 +8,6 @@ const BARE_DISPLAY =
 const AS_HEADING = /^(#{1,2} \[\n(?:(?:[^\n[\]].*)?\n){2,40}?)\]$/gm;
 const BARE_INLINE =
 	/\$\$[^$]*\$\$|\$[^$\n]+\$|(?<![^\s*])\(((?:[^()\n$`]|\([^()\n$`]{0,80}\)){1,200})\)/g;
-const TEX_COMMAND =
-	/\\(?:[dt]?frac|sqrt|sum|prod|int|lim|cdot|times|div|pm|approx|[lgn]eq?|infty|text|math[a-z]{2,4}|begin|left|boxed|hat|vec|bar|partial|nabla|sin|cos|tan|log|ln|alpha|beta|gamma|[dD]elta|epsilon|theta|lambda|mu|pi|rho|[sS]igma|tau|phi|[oO]mega|(?:right|Right)arrow|to|in)(?![a-zA-Z\\])/;
 
 /** Anything else between lone brackets is a list in some program's syntax, or a remark. */
 function isFormula(body: string): boolean {

@@ -1,0 +1,75 @@
+import { scriptOf } from "./inline";
+import { createTag, firstTags, type HtmlNode, rewrite, type Tag, wordsOf } from "./tree";
+import { isControl } from "./visibility";
+
+const CITATION_NAME = /citation|[\s_-]cite|sources?[_-]?(?:inline|chip|pill|badge|tag)|footnote/i;
+/** Names that other things have too, so they count only on a tag that touches a word. */
+const CHIP_NAME = /[\s_-](?:ref|reference|source|chip|pill|badge|rounded|inline-flex)s?[\s_-]/i;
+/** One app puts an unseen dash before the number. */
+const NUMBERS = /^[-[ ]*(\d{1,3}(?:[,– -]+\d{1,3})*)[\] ]*$/;
+/** How many more sources a chip would show when opened. The clipboard does not hold them. */
+const COUNT = / ?\+ ?\d{1,2}$/;
+const TOUCHES = /[^\s([{#$€£/§“"'‘+=–-]$/;
+const IN_BRACKETS = /[[(][\d,;– -]*$/;
+
+const isLink = (tag: Tag): boolean => tag.name === "a" && tag.attributes.href !== undefined;
+
+function namesOf({ name, attributes }: Tag): string {
+	const { class: classes, "data-testid": id, "aria-label": label } = attributes;
+	return ` ${name === "cite" ? "" : name} ${classes} ${id} ${label?.slice(0, 8)} ${Object.keys(attributes).join(" ")} `;
+}
+
+/** Whether a tag that follows the text `before` on its line names a source of what that says. */
+export function isCitation(tag: Tag, before: string): boolean {
+	if (tag.textLength === 0 || tag.textLength > 80 || tag.tagCount > 20) return false;
+	const tags = [tag, ...firstTags(tag)];
+	const label = wordsOf(tag);
+	const touches = TOUCHES.test(before);
+	const isNumber = NUMBERS.test(label);
+	const endsClaim = touches || /[.!?] $/.test(before) || COUNT.test(label);
+	if (!(isNumber || endsClaim) || IN_BRACKETS.test(before)) return false;
+	const names = tags.map(namesOf).join("");
+	const opens = tags.some((one) => isLink(one) || isControl(one));
+	if (isNumber) {
+		const isRaised = tags.some((one) => scriptOf(one) === "sup");
+		return CITATION_NAME.test(names) || ((touches || isRaised) && (opens || CHIP_NAME.test(names)));
+	}
+	// A phrase that ends in a chip is no chip itself.
+	const whole = tags.filter(({ textLength }) => textLength >= label.replace(COUNT, "").length);
+	const ownNames = whole.map(namesOf).join("");
+	if (/^[[(]/.test(label) || label.split(" ").length > 8) return false;
+	if (CITATION_NAME.test(ownNames)) return opens || COUNT.test(label) || !label.includes(" ");
+	return (
+		CHIP_NAME.test(ownNames) && (COUNT.test(label) || (touches && opens && /[!-~]$/.test(before)))
+	);
+}
+
+function linked(label: string, tags: Tag[]): HtmlNode {
+	const addresses = tags.flatMap(({ attributes }) =>
+		Object.keys(attributes).flatMap((name) => (/href|url/.test(name) ? [attributes[name]] : [])),
+	);
+	const link = createTag("a", []);
+	rewrite(link, "a", { href: addresses.find(Boolean) }, label);
+	return link;
+}
+
+function numbered(tag: Tag): HtmlNode {
+	const numbers = NUMBERS.exec(wordsOf(tag))?.[1] ?? wordsOf(tag);
+	const label = numbers.replace(/ ?([–-]) ?/g, "$1").replace(/[, ]+/g, ", ");
+	return linked(`[${label}]`, [tag, ...firstTags(tag)]);
+}
+
+/** Puts a number in square brackets and a name in round ones, so that neither reads as the text. */
+export function setCitationApart(tag: Tag): void {
+	const tags = [tag, ...firstTags(tag)];
+	const label = wordsOf(tag);
+	if (label === "" || tags.some(({ name }) => name === "#footnote")) return;
+	const links = tags.filter((one) => isLink(one) && one.textLength > 0);
+	const parts = links.length > 1 ? links : [tag];
+	const named = (part: Tag): HtmlNode[] => {
+		const name = wordsOf(part).replace(/ ?\+ ?\d{1,2}(?= |$)/g, "");
+		return name ? [" (", linked(name, [part, ...firstTags(part)]), ")"] : [];
+	};
+	const children = NUMBERS.test(label) ? parts.map(numbered) : parts.flatMap(named);
+	Object.assign(tag, { name: "span", attributes: {}, shown: tag.children, children });
+}

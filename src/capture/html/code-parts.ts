@@ -1,0 +1,51 @@
+import { isCell } from "./tables";
+import { firstNodes, hasClass, isTag, type Tag } from "./tree";
+import { isUnspoken } from "./visibility";
+
+const GUTTER_CLASS = /line-?_?n(?:o|um)|gutter|(?:^|\s)(?:lnt?|select-none)(?:\s|$)/i;
+const MONOSPACE = /font(?:-family)?:(?:&\w+;|[^;])*?(?:mono|courier|consolas|menlo|monaco)/i;
+
+/** Chat apps and notebooks show code in CodeMirror, Monaco or Ace. */
+export function isEditor(tag: Tag): boolean {
+	return hasClass(tag, /(?:^|\s)(?:cm-editor|CodeMirror|monaco-editor|ace_editor)(?:\s|$)/);
+}
+
+/** Beside this, an editor holds a gutter and sample text for measuring. */
+export function isEditorText(tag: Tag): boolean {
+	return hasClass(tag, /(?:^|\s)(?:cm-content|CodeMirror-code|view-lines|ace_text-layer)(?:\s|$)/);
+}
+
+export const isMonospace = (tag: Tag): boolean =>
+	MONOSPACE.test(tag.attributes.style ?? "") || hasClass(tag, /\bfont-mono|monospace/);
+
+export const keepsSpaces = (tag: Tag): boolean =>
+	/white-space(?:-collapse)?:\s*(?:pre(?!-line)|break)/.test(tag.attributes.style ?? "") ||
+	hasClass(tag, /whitespace-pre(?!-line)/);
+
+/** The start of a tag's text, with `edge` between the texts of its tags. */
+export function startOf(tag: Tag, edge: string): string {
+	return firstNodes(tag, 40)
+		.map((node) =>
+			isTag(node) ? (/^(?:br|div)$/.test(node.name) ? "\n" : "") : node.slice(0, 400),
+		)
+		.join(edge)
+		.trim();
+}
+
+/** A column of line numbers: each is one more than the one before. */
+export function countsLines(tag: Tag): boolean {
+	const numbers = startOf(tag, " ").split(/\s+/, 12).map(Number);
+	const [first = 0] = numbers;
+	return numbers.length > 1 && numbers.every((number, at) => number === first + at);
+}
+
+/** Highlighters also call the numbers in code "number", so a gutter must show more than that. */
+export function isGutter(tag: Tag): boolean {
+	const isSetAside =
+		hasClass(tag, GUTTER_CLASS) ||
+		isUnspoken(tag) ||
+		/user-select:\s*none/.test(tag.attributes.style ?? "") ||
+		(isCell(tag) && tag.parent?.children.findLast(isTag) !== tag);
+	if (!isSetAside || /^(?:code|pre)$/.test(tag.name) || isEditorText(tag)) return false;
+	return /^[\d\s]*$/.test(startOf(tag, " "));
+}
