@@ -1,9 +1,7 @@
 import { router } from "expo-router";
 import { showToast } from "@/components/ui/toast";
 import { useCaptures } from "@/contexts/captures";
-import { useLibrary } from "@/contexts/library";
-import { ownWriting } from "@/src/actions/capture/article";
-import type { PasteSource } from "@/src/actions/capture/paste";
+import { cardDefaults, type PasteSource } from "@/src/actions/capture/paste";
 import { type Pasted, routeOf } from "@/src/capture/paste/read-paste";
 import { clipboard } from "@/src/device/clipboard";
 import type { Entry } from "@/src/types/entry";
@@ -60,11 +58,11 @@ export function useTakeText(): (request: PasteRequest) => Promise<void> {
 
 /** Reads the clipboard and routes it. With a link card, its text fills that card. */
 export function usePaste(): (card?: Entry) => Promise<void> {
-	const library = useLibrary();
 	const takeText = useTakeText();
 	return (card) =>
-		Promise.all([clipboard.read(), card && ownWriting(library, card)]).then(
-			([content, own]) => takeText({ ...content, cardId: card?.id, cardTitle: own?.title }),
+		clipboard.read().then(
+			(content) =>
+				takeText({ ...content, cardId: card?.id, cardTitle: card && cardDefaults(card).title }),
 			(error: unknown) => showToast(reportFailure(error, "The clipboard could not be read")),
 		);
 }

@@ -54,9 +54,12 @@ export function LinkCard({ entry }: { entry: Entry }): ReactNode {
 				</>
 			) : (
 				<Notice tone={TONES[entry.state]} message={statusOf(entry)}>
-					{entry.state !== "ready" && (
-						<Button small label="Fetch again" onPress={() => fetchPage(entry.id)} />
-					)}
+					<Button
+						small
+						label="Fetch again"
+						variant={entry.state === "ready" ? "outline" : undefined}
+						onPress={() => fetchPage(entry.id)}
+					/>
 					<Button
 						small
 						label="Paste the text"

@@ -1,4 +1,5 @@
-import { fetchArticle, ownWriting, saveLink } from "@/src/actions/capture/article";
+import { fetchArticle, saveLink } from "@/src/actions/capture/article";
+import { ownWriting } from "@/src/actions/capture/card";
 import { savePaste } from "@/src/actions/capture/paste";
 import { getDraft, keepDraft, listDrafts } from "@/src/actions/entries/drafts";
 import { editBody } from "@/src/actions/entries/edit-body";
@@ -74,7 +75,7 @@ describe("a card whose page gave only a title and a description", () => {
 	test("gives both up for pasted text", async () => {
 		expect(await ownWriting(library, await getEntry(library, id))).toEqual({
 			title: null,
-			notes: null,
+			notes: "",
 		});
 		await paste();
 		expect(await bodyOf(id)).toBe("The page");

@@ -1,9 +1,9 @@
+import type { Article } from "@/src/capture/article/extract";
 import { stripTracking } from "@/src/capture/links";
 import { readDownload } from "@/src/capture/read-download";
 import type { WebPage } from "@/src/device/web-page/contract";
 import { hostOf } from "@/src/markdown/addresses";
 import { textToMarkdown } from "@/src/markdown/write/escape";
-import { addressAsTitle, cleanTitle } from "@/src/stores/entries/labels";
 import type { Library } from "@/src/stores/library";
 import type { Entry, EntrySummary } from "@/src/types/entry";
 import type { Job } from "@/src/types/job";
@@ -14,9 +14,9 @@ import {
 	type EntryChange,
 	findByUrl,
 	getEntry,
-	hashOf,
 	reviseEntry,
 } from "../entries/entries";
+import { addressAsTitle, filledWith, hashOfGiven, ownWriting } from "./card";
 import { downloadPage, FetchFailed } from "./download-page";
 
 export const MAX_TRIES = 3;
@@ -24,11 +24,10 @@ const BLOCKED = "The site sent a consent screen, a robot check or a page that ne
 
 /** The entry for this address, whichever scheme it was saved with and wherever in the page it points. */
 export async function findCaptured(library: Library, url: string): Promise<EntrySummary | null> {
-	const address = stripTracking(url).replace(/^https?:/i, "");
 	// A fragment that starts with / or ! is a page of its own.
-	const page = address.replace(/#(?![/!]).*/, "");
+	const page = stripTracking(url).replace(/^https?:|#(?![/!]).*/gi, "");
 	const otherEnding = page.endsWith("/") ? page.slice(0, -1) : `${page}/`;
-	for (const form of new Set([address, page, otherEnding])) {
+	for (const form of [page, otherEnding]) {
 		const found =
 			(await findByUrl(library, `https:${form}`)) ?? (await findByUrl(library, `http:${form}`));
 		if (found) return found;
@@ -49,54 +48,28 @@ export function saveLink(library: Library, url: string, remark: string | null): 
 	});
 }
 
-async function fetchContent(webPage: WebPage, url: string, job: Job): Promise<EntryChange> {
+async function fetchContent(webPage: WebPage, url: string, job: Job): Promise<Article> {
 	const { bytes, contentType, url: finalUrl } = await downloadPage(webPage, url, job);
-	if (!bytes) return { failureReason: "This link leads to a file, so only the link was kept." };
-	const { title, byline, description, markdown, outcome } = await finishBetweenFrames(
-		readDownload(bytes, contentType, finalUrl),
-		job.signal,
-	);
-	if (outcome === "article") return { kind: "article", title, byline, bodyMd: markdown };
-	return {
-		title,
-		byline,
-		bodyMd: description ? textToMarkdown(description) : markdown,
-		failureReason: outcome === "blocked" ? BLOCKED : null,
+	return finishBetweenFrames(readDownload(bytes, contentType, finalUrl), job.signal);
+}
+
+async function afterFetch(library: Library, card: Entry, page: Article): Promise<EntryChange> {
+	const own = await ownWriting(library, card);
+	const text =
+		page.outcome !== "article" && page.description
+			? textToMarkdown(page.description)
+			: page.markdown;
+	const filled = {
+		...filledWith(own.notes, text, null),
+		title: own.title ?? (page.title || card.title),
+		byline: page.byline,
 	};
+	if (page.outcome === "article") return { ...filled, kind: "article" };
+	const textHash = await hashOfGiven(library, page.title, text);
+	return { ...filled, textHash, failureReason: page.outcome === "blocked" ? BLOCKED : null };
 }
 
-/** Lets `ownWriting` tell later what the page gave. */
-async function withHashes(library: Library, content: EntryChange): Promise<EntryChange> {
-	const given = [cleanTitle(content.title ?? ""), content.bodyMd ?? ""];
-	const hashes = await Promise.all(given.map((text) => hashOf(library, text)));
-	return { ...content, textHash: hashes.join(" ") };
-}
-
-/** A card's title and text, each null while it is just what the address or the page gave. */
-export async function ownWriting(
-	library: Library,
-	{ title, bodyMd, sourceUrl, textHash }: Entry,
-): Promise<{ title: string | null; notes: string | null }> {
-	const unlessGiven = async (text: string): Promise<string | null> =>
-		!text || textHash?.includes(await hashOf(library, text)) ? null : text;
-	return {
-		title: title === addressAsTitle(sourceUrl ?? "") ? null : await unlessGiven(title),
-		notes: await unlessGiven(bodyMd),
-	};
-}
-
-/** The owner's own title and text stay. */
-function filled(card: Entry, url: string, content: EntryChange): EntryChange {
-	return {
-		state: "ready",
-		failureReason: null,
-		...content,
-		title: (card.title === addressAsTitle(url) && content.title) || card.title,
-		bodyMd: [card.bodyMd, content.bodyMd].filter(Boolean).join("\n\n"),
-	};
-}
-
-function afterFailure(card: Entry, error: unknown): EntryChange | null {
+function afterFailure(card: Entry, error: unknown): EntryChange {
 	if (error instanceof Cancelled) return { failureReason: "You cancelled the fetch." };
 	const failureReason = reportFailure(
 		error,
@@ -108,7 +81,10 @@ function afterFailure(card: Entry, error: unknown): EntryChange | null {
 	return { tries, state: tries >= MAX_TRIES ? "failed" : "pending", failureReason };
 }
 
-/** Fetches a link card's page and records the outcome on it. Rejects only when that cannot be saved. */
+/**
+ * Fetches a link card's page and records the outcome on it. A card that holds what an earlier fetch
+ * brought stays as it is when this one fails, and the failure is thrown.
+ */
 export async function fetchArticle(
 	library: Library,
 	webPage: WebPage,
@@ -117,17 +93,18 @@ export async function fetchArticle(
 ): Promise<void> {
 	const before = await getEntry(library, id);
 	const url = before?.sourceUrl;
-	if (!before || !url || before.state === "ready") return;
+	if (!url || before.kind !== "link") return;
 	if (before.state === "failed") {
 		await reviseEntry(library, id, () => ({ state: "pending", tries: 0 }));
 	}
-	const record = await fetchContent(webPage, url, job)
-		.then((content) => withHashes(library, content))
-		.then(
-			(content) => (card: Entry) => filled(card, url, content),
-			(error) => (card: Entry) => afterFailure(card, error),
-		);
-	await reviseEntry(library, id, (card) =>
-		card.state === "pending" && card.bodyMd === before.bodyMd ? record(card) : null,
+	const record = await fetchContent(webPage, url, job).then(
+		(page) => (card: Entry) => afterFetch(library, card, page),
+		(error) => (card: Entry) => {
+			if (card.state !== "ready") return afterFailure(card, error);
+			if (error instanceof Cancelled) return null;
+			throw error;
+		},
 	);
+	// Text that was pasted in the meantime has made it an article or an answer.
+	await reviseEntry(library, id, (card) => (card.kind === "link" ? record(card) : null));
 }

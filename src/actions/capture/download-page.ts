@@ -1,5 +1,5 @@
 import { joinBytes } from "@/src/device/files/bytes";
-import type { PageResponse, WebPage } from "@/src/device/web-page/contract";
+import { type PageResponse, REDIRECT_LOOP, type WebPage } from "@/src/device/web-page/contract";
 import type { Job } from "@/src/types/job";
 import { OwnerError, stopIfCancelled } from "@/src/utils/errors";
 
@@ -11,12 +11,11 @@ const TEXT_TYPE = /^\s*(text\/(html|plain|(x-)?markdown)|application\/xhtml\+xml
 /** The page did not arrive, and another try may bring it. */
 export class FetchFailed extends OwnerError {}
 
-export interface Download {
+interface Download {
 	/** Where the redirects ended. */
 	url: string;
 	contentType: string | null;
-	/** Null for a file that is no page or text, which is left unread. */
-	bytes: Uint8Array | null;
+	bytes: Uint8Array;
 }
 
 function secured(url: string): string {
@@ -24,8 +23,13 @@ function secured(url: string): string {
 }
 
 function meaningOf(status: number): string {
-	if (status === 404 || status === 410) return "The page was not found";
-	return status >= 500 ? "The site has a problem" : "The site refused to send the page";
+	if (status === REDIRECT_LOOP) return "The site keeps redirecting and never sends the page.";
+	if (status === 404 || status === 410) return `The page was not found (error ${status}).`;
+	return `The site ${status >= 500 ? "has a problem" : "refused to send the page"} (error ${status}).`;
+}
+
+function breakOff(): never {
+	throw new FetchFailed("The connection was cut before the whole page had arrived.");
 }
 
 async function readBody({ body, length }: PageResponse, job: Job): Promise<Uint8Array> {
@@ -33,8 +37,9 @@ async function readBody({ body, length }: PageResponse, job: Job): Promise<Uint8
 	const chunks: Uint8Array[] = [];
 	let received = 0;
 	while (Math.max(received, length ?? 0) <= MAX_PAGE_BYTES) {
-		const chunk = (await reader?.read())?.value;
-		if (!chunk) return joinBytes(chunks);
+		const chunk = (await reader?.read().catch(breakOff))?.value;
+		// Android's fetch reports no error for a body that broke off before it was first read.
+		if (!chunk) return received < (length ?? 0) ? breakOff() : joinBytes(chunks);
 		chunks.push(chunk);
 		received += chunk.length;
 		if (length) job.onProgress?.(Math.min(1, received / length));
@@ -51,8 +56,10 @@ async function receive(
 	const response = await webPage.get(secured(url), signal);
 	const { status, contentType } = response;
 	if (status >= 300) throw new FetchFailed(`${meaningOf(status)} (error ${status}).`);
-	const readable = !contentType || TEXT_TYPE.test(contentType);
-	return { url: response.url, contentType, bytes: readable ? await readBody(response, job) : null };
+	if (contentType && !TEXT_TYPE.test(contentType)) {
+		throw new OwnerError("This link leads to a file, so only the link was kept.");
+	}
+	return { url: response.url, contentType, bytes: await readBody(response, job) };
 }
 
 /** The one GET, within 15 seconds for the whole body and 10 MB. */
@@ -70,8 +77,8 @@ export async function downloadPage(webPage: WebPage, url: string, job: Job): Pro
 		return await Promise.race([hungUp, receive(webPage, url, request.signal, job)]);
 	} catch (error) {
 		stopIfCancelled(job.signal);
-		if (error instanceof OwnerError) throw error;
 		if (request.signal.aborted) throw new FetchFailed("The page took longer than 15 seconds.");
+		if (error instanceof OwnerError) throw error;
 		throw new FetchFailed(
 			(await webPage.isOffline())
 				? "You were offline."

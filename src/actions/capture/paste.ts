@@ -1,32 +1,49 @@
-import type { Version } from "@/src/capture/paste/read-paste";
 import type { Library } from "@/src/stores/library";
+import type { Entry } from "@/src/types/entry";
 import { createEntry, getEntry, reviseEntry } from "../entries/entries";
-import { ownWriting } from "./article";
+import { filledWith, isUntitled, ownWriting } from "./card";
 
 export const PASTE_SOURCES = ["AI chat", "Other"] as const;
 export type PasteSource = (typeof PASTE_SOURCES)[number];
 
-interface ChosenText extends Version {
+interface ChosenText {
+	markdown: string;
+	/** The clipboard's text. */
+	original?: string | null;
+	title: string;
+	isTitleTyped?: boolean;
 	source: PasteSource;
+	assistant?: string | null;
+}
+
+/** What the preview of a card's text starts with. The title is null while the card has none. */
+export function cardDefaults(card: Entry): { title: string | null; source: PasteSource } {
+	return { title: isUntitled(card) ? null : card.title, source: "Other" };
 }
 
 /** Saves a new answer, or makes it the text of the link card `cardId`, below the owner's notes. */
 export async function savePaste(
 	library: Library,
-	{ markdown, title, source }: ChosenText,
+	{ markdown, original = null, title, isTitleTyped, source, assistant }: ChosenText,
 	cardId?: string,
 ): Promise<string> {
-	const text = { title, bodyMd: markdown };
-	const card = cardId && (await getEntry(library, cardId));
-	if (card) {
-		const kind = source === "AI chat" ? "answer" : "article";
-		const filled = { ...text, kind, state: "ready", tries: 0, failureReason: null } as const;
-		const { notes } = await ownWriting(library, card);
-		await reviseEntry(library, card.id, ({ bodyMd }) => {
-			const kept = bodyMd === card.bodyMd ? notes : bodyMd;
-			return kept ? { ...filled, bodyMd: `${kept}\n\n${markdown}` } : filled;
+	const isChat = source === "AI chat";
+	if (!cardId || !(await getEntry(library, cardId))) {
+		return createEntry(library, {
+			kind: "answer",
+			title,
+			hasAutoTitle: !isTitleTyped,
+			bodyMd: markdown,
+			original,
+			sourceLabel: (isChat && assistant) || source,
 		});
-		return card.id;
 	}
-	return createEntry(library, { ...text, kind: "answer", sourceLabel: source });
+	await reviseEntry(library, cardId, async (card) => ({
+		...filledWith((await ownWriting(library, card)).notes, markdown, original),
+		kind: isChat ? "answer" : "article",
+		title,
+		hasAutoTitle: !isTitleTyped && title !== card.title,
+		sourceLabel: (isChat && assistant) || card.sourceLabel,
+	}));
+	return cardId;
 }

@@ -4,10 +4,13 @@ export interface PageResponse {
 	/** Where the redirects ended. */
 	url: string;
 	contentType: string | null;
-	/** As announced by the server, which may be wrong or count compressed bytes. */
+	/** The body's bytes, when the server announces them. */
 	length: number | null;
 	body: ReadableStream<Uint8Array> | null;
 }
+
+/** The status of a request that was given up after too many redirects. HTTP leaves it unassigned. */
+export const REDIRECT_LOOP = 310;
 
 export interface WebPage {
 	get(url: string, signal: AbortSignal): Promise<PageResponse>;

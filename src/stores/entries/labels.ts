@@ -22,8 +22,3 @@ export function cleanTags(typed: string[]): string[] {
 	}
 	return [...new Set(tags.filter(Boolean))];
 }
-
-/** Stands in until a link's page gives a title. */
-export function addressAsTitle(url: string): string {
-	return cleanTitle(url.replace(/^https?:\/\/([^/?#]*@)?(www\.)?|\/?([?#].*)?$/gi, ""));
-}
