@@ -1,5 +1,14 @@
 import { EventEmitter } from "node:events";
-import { leaveInCache, readSample, writeSample } from "@/src/__tests__/support/sample-media";
+import { readFileSync } from "node:fs";
+import { fileURLToPath } from "node:url";
+import { Platform } from "react-native";
+import {
+	leaveInCache,
+	m4aSeconds,
+	readSample,
+	silentAac,
+	writeSample,
+} from "@/src/__tests__/support/sample-media";
 
 export const audio = {
 	microphoneAllowed: true,
@@ -25,19 +34,25 @@ class AudioRecorder extends EventEmitter {
 	uri = "";
 	limitSeconds = 0;
 
-	constructor(readonly options: { extension: string }) {
+	constructor(readonly options: { extension: string; outputFormat: string }) {
 		super();
 		audio.recorder = this;
 	}
 
-	/** An MP4 file does not play until it has been finished. */
+	private get isAdts() {
+		const { extension, outputFormat } = this.options;
+		return Platform.OS === "ios" ? extension === ".aac" : outputFormat === "aac_adts";
+	}
+
 	async prepareToRecordAsync() {
-		this.uri = leaveInCache("ExpoAudio", this.options.extension.slice(1), {});
+		this.uri = leaveInCache("ExpoAudio", this.options.extension.slice(1), Buffer.alloc(0));
 	}
 
 	record({ forDuration }: { forDuration: number }) {
 		if (!audio.allowsRecording) throw new Error("Recording not allowed on iOS");
 		this.limitSeconds = forDuration;
+		// An MP4 file does not play until it has been finished.
+		if (this.isAdts) writeSample(this.uri, silentAac(audio.seconds));
 	}
 
 	/** As iOS does after an interruption. */
@@ -50,13 +65,21 @@ class AudioRecorder extends EventEmitter {
 	}
 
 	async stop() {
-		writeSample(this.uri, { seconds: Math.min(audio.seconds, this.limitSeconds) });
+		const seconds = Math.min(audio.seconds, this.limitSeconds);
+		writeSample(this.uri, this.isAdts ? silentAac(seconds) : { seconds });
 		this.emit("recordingStatusUpdate", { isFinished: true, url: this.uri });
 	}
 
 	release() {
 		audio.recorder = null;
 	}
+}
+
+/** As on Android, raw AAC loads and has no length. */
+function secondsOf(uri: string) {
+	const bytes = readFileSync(fileURLToPath(uri));
+	if (bytes[0] === 0xff) return 0;
+	return bytes.includes("mvhd") ? m4aSeconds(bytes) : readSample(uri).seconds;
 }
 
 class AudioPlayer extends EventEmitter {
@@ -70,8 +93,8 @@ class AudioPlayer extends EventEmitter {
 		super();
 		audio.players.add(this);
 		Promise.resolve(uri)
-			.then(readSample)
-			.then(({ seconds }) => seconds ?? Promise.reject())
+			.then(secondsOf)
+			.then((seconds) => seconds ?? Promise.reject())
 			.then(
 				(duration) => this.report({ isLoaded: true, duration }),
 				() => this.emit("playbackStatusUpdate", { ...this, error: "Source error" }),

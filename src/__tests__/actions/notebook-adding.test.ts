@@ -27,7 +27,7 @@ import {
 	openPhoneNotebook,
 	until,
 } from "../support/notebook";
-import { leaveInCache, readSample, sampleFile } from "../support/sample-media";
+import { leaveInCache, readSample, sampleFile, silentAac } from "../support/sample-media";
 
 const devices = { ...mediaDevices, pickers, locator, recorder };
 const PLENTY = disk.freeBytes;
@@ -183,14 +183,16 @@ test("each refused permission is named, and adds nothing", async () => {
 describe("recordings", () => {
 	test("one outlives the sweep at a lock, is saved when the page is left, and leaves no copy", async () => {
 		const { done } = await record();
-		expect(audio.recorder.options).toMatchObject({ extension: ".m4a", numberOfChannels: 1 });
+		expect(audio.recorder.options).toMatchObject({ extension: ".aac", numberOfChannels: 1 });
 		expect(awakeFor.size).toBe(1);
 		await devices.scratch.sweep();
 		expect(await recorder.leftovers()).toEqual([]);
 		expect(cachedFiles()).toHaveLength(1);
 		adder.setInSight(false);
 		await done;
-		expect(await blocks()).toMatchObject([{ type: "voice", durationMs: 3000 }]);
+		expect(await blocks()).toMatchObject([
+			{ fileName: "Voice memo.m4a", mimeType: "audio/mp4", durationMs: 3072 },
+		]);
 		expect([...cachedFiles(), ...awakeFor]).toEqual([]);
 		expect(await recoverRecordings(library, devices, recorder)).toBeNull();
 	});
@@ -229,22 +231,37 @@ describe("recordings", () => {
 	});
 
 	test.each([
-		[{ seconds: 42 }, "saved", [{ durationMs: 42_000 }]],
-		[{}, "lost", []],
-	])("the leftover %j is %s at the next launch", async (sample, outcome, expected) => {
+		["cut inside a frame", "saved", silentAac(32.1).subarray(0, -2), [{ durationMs: 32_000 }]],
+		["cut before any sound", "lost", silentAac(0), []],
+	])("a leftover %s is %s at the next launch", async (_, outcome, sample, expected) => {
 		await updateSettings(library, { recordingEntryId: entryId });
-		leaveInCache("Audio", "m4a", sample);
+		leaveInCache("Audio", "aac", sample);
 		expect(await recoverRecordings(library, devices, recorder)).toBe(outcome);
 		expect(await blocks()).toMatchObject(expected);
 		expect(cachedFiles()).toEqual([]);
 		expect(await recoverRecordings(library, devices, recorder)).toBeNull();
 	});
 
-	test("a leftover with no notebook gets one", async () => {
-		leaveInCache("ExpoAudio", "m4a", { seconds: 5 });
+	test("a leftover with no notebook gets one, if it plays", async () => {
+		for (const seconds of [0, 5]) leaveInCache("ExpoAudio", "aac", silentAac(seconds));
 		await recoverRecordings(library, devices, recorder);
+		expect((await listEntries(library)).items).toHaveLength(2);
 		const [{ id }] = (await listEntries(library, { chip: "media" })).items;
 		expect((await getEntry(library, id)).title).toBe("Recovered recording");
+	});
+
+	test.each([
+		["Call.AAC", "application/octet-stream"],
+		["Call", "audio/aac-adts"],
+		["Call.m4a", "audio/x-aac"],
+	])("raw AAC shared as %s (%s) gets a length, and its copy goes", async (name, mimeType) => {
+		const file = sampleFile(name, mimeType, silentAac(16));
+		expect(await addFileBlock(library, devices, entryId, file)).toMatchObject({
+			fileName: "Call.m4a",
+			filePath: expect.stringContaining(".m4a"),
+			durationMs: 16_000,
+		});
+		expect(cachedFiles()).toHaveLength(1);
 	});
 
 	test("one memo plays at a time, none during a recording, and each leaves no copy", async () => {

@@ -1,7 +1,9 @@
+import { readFileSync } from "node:fs";
+import { fileURLToPath } from "node:url";
 import { audio } from "expo-audio";
 import { awakeFor } from "expo-keep-awake";
 import { recorder } from "@/src/device/recorder";
-import { readSample } from "../support/sample-media";
+import { silentAac } from "../support/sample-media";
 
 test("a recording that was interrupted still ends at its limit", async () => {
 	jest.useFakeTimers();
@@ -12,5 +14,5 @@ test("a recording that was interrupted still ends at its limit", async () => {
 		await jest.advanceTimersByTimeAsync(1000);
 	}
 	expect([audio.recorder, awakeFor.size, jest.getTimerCount()]).toEqual([null, 0, 0]);
-	expect(readSample((await recording.finished).uri)).toEqual({ seconds: 60 });
+	expect(readFileSync(fileURLToPath((await recording.finished).uri))).toEqual(silentAac(60));
 });

@@ -17,13 +17,13 @@ export interface Sample {
 	seconds?: number;
 }
 
-export function writeSample(uri: string, sample: Sample): void {
+export function writeSample(uri: string, sample: Sample | Buffer): void {
 	mkdirSync(dirname(fileURLToPath(uri)), { recursive: true });
-	writeFileSync(fileURLToPath(uri), JSON.stringify(sample));
+	writeFileSync(fileURLToPath(uri), Buffer.isBuffer(sample) ? sample : JSON.stringify(sample));
 }
 
 /** Writes a plaintext file into the cache folder, as the native libraries do. */
-export function leaveInCache(folder: string, extension: string, sample: Sample): string {
+export function leaveInCache(folder: string, extension: string, sample: Sample | Buffer): string {
 	const path = join(fileURLToPath(Paths.cache.uri), folder, `${randomUUID()}.${extension}`);
 	writeSample(pathToFileURL(path).href, sample);
 	return pathToFileURL(path).href;
@@ -33,6 +33,21 @@ export function readSample(uri: string): Sample {
 	return JSON.parse(readFileSync(fileURLToPath(uri), "utf8"));
 }
 
-export function sampleFile(name: string, mimeType: string, sample: Sample) {
+/** 1,024 samples of mono silence at 8 kHz, after an ADTS header. */
+const SILENT_FRAME = "fff16c40017ffc01182007";
+export const FRAME_SECONDS = 0.128;
+
+/** Real raw AAC, as the recorder writes it, in whole frames. */
+export function silentAac(seconds: number): Buffer {
+	return Buffer.from(SILENT_FRAME.repeat(Math.ceil(seconds / FRAME_SECONDS)), "hex");
+}
+
+/** The length that an M4A file's header states. */
+export function m4aSeconds(bytes: Buffer): number {
+	const header = bytes.indexOf("mvhd");
+	return bytes.readUInt32BE(header + 20) / bytes.readUInt32BE(header + 16);
+}
+
+export function sampleFile(name: string, mimeType: string, sample: Sample | Buffer) {
 	return { uri: leaveInCache("DocumentPicker", "tmp", sample), name, mimeType };
 }

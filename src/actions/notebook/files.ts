@@ -64,6 +64,19 @@ async function describeAudio({ player }: MediaDevices, file: PlainFile): Promise
 	return { type: "voice", durationMs: playback.durationMs };
 }
 
+/** Android's player can neither measure raw AAC nor seek in it. Null for a file that stays as it is. */
+async function seekableCopy(
+	{ scratch }: MediaDevices,
+	file: PlainFile,
+	job?: Job,
+): Promise<PlainFile | null> {
+	if (!/\.aac$/i.test(file.name) && !/aac|adts/.test(file.mimeType)) return null;
+	const { remuxToM4a } = await import("./remux");
+	const bytes = await withSource(scratch.read(file), (source) => remuxToM4a(source, job?.signal));
+	const name = `${file.name.replace(/\.(aac|m4a)$/i, "")}.m4a`;
+	return bytes && scratch.write(name, "audio/mp4", (sink) => sink.write(bytes));
+}
+
 /** Checks a picture, PDF or audio file and stores it as the last block. The caller discards `file`. */
 export async function addFileBlock(
 	library: Library,
@@ -88,7 +101,12 @@ export async function addFileBlock(
 			),
 		);
 	if (type === "pdf") return store(file, await describePdf(devices, file));
-	if (type === "voice") return store(file, await describeAudio(devices, file));
+	if (type === "voice") {
+		const storeVoice = async (audio: PlainFile): Promise<Block> =>
+			store(audio, await describeAudio(devices, audio));
+		const copy = await seekableCopy(devices, file, job);
+		return copy ? consumeFile(scratch, copy, storeVoice) : storeVoice(file);
+	}
 
 	const { file: prepared, width, height } = await images.prepare(file);
 	const block = await consumeFile(scratch, prepared, () =>

@@ -4,9 +4,10 @@ import { BIT_RATE, type Recorder, type Recording } from "@/src/device/recorder/c
 import { type Library, requireSpace } from "@/src/stores/library";
 import type { PlainFile } from "@/src/types/plain-file";
 import type { Refusal } from "@/src/types/refusal";
-import { createEntry, getEntry } from "../entries/entries";
+import { createEntry, deleteEntry, getEntry } from "../entries/entries";
 import { getSettings, updateSettings } from "../library/settings";
 import { consumeFile } from "../media/temporary-files";
+import { getBlocks } from "./blocks";
 import { addFileBlock, MAX_VOICE_MS, UnplayableAudio } from "./files";
 
 const LONGEST_RECORDING_BYTES = (BIT_RATE / 8) * (MAX_VOICE_MS / 1000);
@@ -59,17 +60,15 @@ export async function recoverRecordings(
 	const { recordingEntryId } = await getSettings(library);
 	let outcome: "saved" | "lost" | null = recordingEntryId ? "lost" : null;
 	for (const file of await recorder.leftovers()) {
-		const playback = await devices.player.open(file).catch(() => null);
-		playback?.close();
-		if (playback) {
-			const stillThere = recordingEntryId && (await getEntry(library, recordingEntryId));
-			const entryId = stillThere
-				? stillThere.id
-				: await createEntry(library, { kind: "notebook", title: "Recovered recording" });
-			await saveRecording(library, devices, entryId, file);
-			outcome = "saved";
-		} else {
-			await devices.scratch.discard(file);
+		const notebook = recordingEntryId ? await getEntry(library, recordingEntryId) : null;
+		const entryId =
+			notebook?.id ??
+			(await createEntry(library, { kind: "notebook", title: "Recovered recording" }));
+		try {
+			if (await saveRecording(library, devices, entryId, file)) outcome = "saved";
+		} finally {
+			if (!notebook && (await getBlocks(library, entryId)).length === 0)
+				await deleteEntry(library, entryId);
 		}
 	}
 	if (recordingEntryId) await updateSettings(library, { recordingEntryId: null });

@@ -16,20 +16,24 @@ const FOLDERS = ["Audio", "ExpoAudio"];
 const AWAKE_TAG = "recording";
 const LIMIT_CHECK_MS = 1000;
 
-/** Mono AAC. The native constructor takes the platform's options at the top level. */
+/**
+ * Mono AAC as ADTS, which plays up to any cut. iOS takes the format from the extension.
+ * The native constructor takes the platform's options at the top level.
+ */
 function createRecorder(): AudioRecorder {
 	const { ios, android, web: _web, ...common } = RecordingPresets.HIGH_QUALITY;
-	const own = Platform.OS === "ios" ? ios : android;
+	const own = Platform.OS === "ios" ? ios : { ...android, outputFormat: "aac_adts" };
 	return new AudioModule.AudioRecorder({
 		...common,
 		...own,
+		extension: ".aac",
 		numberOfChannels: 1,
 		bitRate: BIT_RATE,
 	});
 }
 
 function recordedFile(uri: string): PlainFile {
-	return { uri, name: `${RECORDING_NAME}.m4a`, mimeType: "audio/mp4" };
+	return { uri, name: `${RECORDING_NAME}.aac`, mimeType: "audio/aac" };
 }
 
 let runningUri: string | null = null;
