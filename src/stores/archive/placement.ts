@@ -2,6 +2,7 @@ import { toHex } from "@exodus/bytes/hex.js";
 import { utf8fromString } from "@exodus/bytes/utf8.js";
 import type { Block } from "@/src/types/block";
 import { readBlock, readBlocks } from "../entries/blocks";
+import { cleanTitle } from "../entries/labels";
 import { readEntry } from "../entries/read";
 import type { EntryFields } from "../entries/write";
 import type { Library } from "../library";
@@ -29,12 +30,17 @@ function placeBlock(block: ArchivedBlock, entryId: string, id: string): Block {
 	return { ...fields, id, entryId, filePath, sizeBytes: named?.size ?? null };
 }
 
+/** In front, since a row cuts a long title short. */
+function asCopy(entry: PlacedEntry["entry"], id: string): PlacedEntry["entry"] {
+	return { ...entry, id, title: cleanTitle(`Imported copy: ${entry.title}`), hasAutoTitle: false };
+}
+
 export function placed(
 	{ entry, blocks }: ArchiveRecord,
 	{ entryId, blockIds }: Omit<Placement, "outcome">,
 ): PlacedEntry {
 	return {
-		entry: { ...entry, id: entryId },
+		entry: entryId === entry.id ? entry : asCopy(entry, entryId),
 		blocks: blocks.map((block, index) => placeBlock(block, entryId, blockIds[index] ?? block.id)),
 	};
 }
@@ -86,7 +92,13 @@ export function createPlacer({
 		let entryId = record.entry.id;
 		const digest = await digestOf(contentOf(placed(record, { entryId, blockIds: [] })));
 		for (let held = await versionAt(entryId); held; held = await versionAt(entryId)) {
-			if (held.digest === digest) return { outcome: "unchanged", entryId, blockIds: held.blockIds };
+			const placedDigest =
+				entryId === record.entry.id
+					? digest
+					: await digestOf(contentOf(placed(record, { entryId, blockIds: [] })));
+			// A copy may have lost its mark, or never had one.
+			if ([digest, placedDigest].includes(held.digest))
+				return { outcome: "unchanged", entryId, blockIds: held.blockIds };
 			// The same version always gets the same id, so a second import finds its copy.
 			entryId = asUuid(await digestOf(entryId + digest));
 		}
