@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { FindBar } from "@/components/markdown/find-bar";
@@ -6,12 +6,9 @@ import { Button } from "@/components/ui/button";
 import { CenteredMessage } from "@/components/ui/centered-message";
 import { Header } from "@/components/ui/header";
 import { Screen } from "@/components/ui/screen";
-import { useLibrary } from "@/contexts/library";
 import { goToLibrary } from "@/hooks/navigation";
 import { useEntryQuery } from "@/hooks/use-library-query";
-import { recognisePicturesSoon } from "@/src/actions/media/recognise";
 import { getNotebook, type Notebook } from "@/src/actions/notebook/notebook";
-import { mediaDevices } from "@/src/device/media";
 import { reportFailure } from "@/src/utils/errors";
 import { AddBar } from "./add-bar";
 import { BlockList } from "./block-list";
@@ -56,18 +53,11 @@ function NotebookPage({
 	isNew,
 	notebook: { entry, blocks },
 }: NotebookScreenProps & { notebook: Notebook }): ReactNode {
-	const library = useLibrary();
 	const editor = useNotebookEditor(entryId, isNew);
 	const adder = useBlockAdder(editor);
 	const arranging = useBlockArranging(editor, blocks);
 	const find = useNotebookFind(entryId, blocks);
 	const [editingId, setEditingId] = useState<string | null>(null);
-	const [blocksAtOpening] = useState(blocks);
-	// The app may have been closed before it had read them all.
-	useEffect(
-		() => recognisePicturesSoon(library, mediaDevices, blocksAtOpening),
-		[library, blocksAtOpening],
-	);
 
 	return (
 		<Screen>

@@ -3,10 +3,12 @@ import type { ReactNode } from "react";
 import { useHousekeeping } from "@/hooks/use-housekeeping";
 import { useTheme } from "@/theme/use-theme";
 import { COVERING } from "./covering";
+import { useRecognition } from "./use-recognition";
 import { useDraftRecovery, useMediaRecovery } from "./use-recovery";
 
 export function ScreenStack(): ReactNode {
 	useHousekeeping();
+	useRecognition();
 	useMediaRecovery();
 	useDraftRecovery();
 	const { colors } = useTheme();

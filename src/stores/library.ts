@@ -6,7 +6,7 @@ import type { ChangeFeed } from "./changes";
 import type { MediaStore } from "./media/files";
 
 export const DATABASE_FOLDER = "database";
-const RESERVED_BYTES = 50 * 1024 * 1024;
+export const RESERVED_BYTES = 50 * 1024 * 1024;
 
 /** An open, unlocked library: what every action works on. */
 export interface Library {

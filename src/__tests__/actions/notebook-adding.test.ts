@@ -8,6 +8,7 @@ import { awakeFor } from "expo-keep-awake";
 import { gps } from "expo-location";
 import { getEntry, listEntries } from "@/src/actions/entries/entries";
 import { updateSettings } from "@/src/actions/library/settings";
+import { startRecognition } from "@/src/actions/media/recognise";
 import { decryptToScratch } from "@/src/actions/media/temporary-files";
 import { type BlockAdder, createBlockAdder } from "@/src/actions/notebook/adding";
 import { getBlocks } from "@/src/actions/notebook/blocks";
@@ -55,6 +56,12 @@ async function record() {
 }
 
 describe("pictures", () => {
+	let stop: () => void;
+	beforeEach(() => {
+		stop = startRecognition(library, devices);
+	});
+	afterEach(() => stop());
+
 	test.each([
 		["image/jpeg", "IMG_1.JPG", 4000, 3000, { width: 2560, height: 1920, fileName: "IMG_1.jpg" }],
 		["image/heic", "IMG_2.HEIC", 3024, 4032, { width: 1920, height: 2560, mimeType: "image/jpeg" }],

@@ -44,13 +44,10 @@ async function withAllText(
 	blocks: Block[],
 	{ library, devices, job }: SendContext,
 ): Promise<Block[]> {
-	const unread = blocks.filter(
-		({ type, ocrText }) => ocrText === null && (type === "image" || type === "pdf"),
-	);
+	const files = blocks.filter(({ type }) => type === "image" || type === "pdf");
 	const texts = new Map<Block, string>();
-	for (const [index, block] of unread.entries()) {
-		const onProgress = (done: number): void => job.onProgress?.((index + done) / unread.length);
-		onProgress(0);
+	for (const [index, block] of files.entries()) {
+		const onProgress = (done: number): void => job.onProgress?.((index + done) / files.length);
 		try {
 			texts.set(block, await recogniseBlock(library, devices, block, { ...job, onProgress }));
 		} catch (error) {
@@ -58,7 +55,7 @@ async function withAllText(
 			logError("Recognise a file to copy", error);
 		}
 	}
-	return blocks.map((block) => ({ ...block, ocrText: texts.get(block) ?? block.ocrText }));
+	return blocks.map((block) => ({ ...block, ocrText: texts.get(block) ?? null }));
 }
 
 export function notebookFormats(block: Block): Formats {

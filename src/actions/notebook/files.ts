@@ -5,7 +5,6 @@ import type { Block } from "@/src/types/block";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
 import { OwnerError } from "@/src/utils/errors";
-import { recognisePicturesSoon } from "../media/recognise";
 import { consumeFile } from "../media/temporary-files";
 import { addBlock } from "./blocks";
 import { PREVIEW_SIDE } from "./pdf";
@@ -109,9 +108,5 @@ export async function addFileBlock(
 	}
 
 	const { file: prepared, width, height } = await images.prepare(file);
-	const block = await consumeFile(scratch, prepared, () =>
-		store(prepared, { type, width, height }),
-	);
-	recognisePicturesSoon(library, devices, [block]);
-	return block;
+	return consumeFile(scratch, prepared, () => store(prepared, { type, width, height }));
 }

@@ -1,11 +1,18 @@
 import type { Sql } from "@/src/device/db/contract";
 import type { Block } from "@/src/types/block";
 import { noteDeletion } from "../maintenance";
+import { noteIfUnread } from "../media/recognition";
 import { insertRow, type Row, updateRow } from "../sql";
 import { storable } from "./storable";
 
-const COLUMNS = `id, entryId, "order", type, text, filePath, fileName, mimeType, sizeBytes, width, height,
-	pageCount, lat, lng, placeLabel, durationMs, ocrText, pageStarts, createdAt`;
+/**
+ * Added to each stored order, so that all take three bytes. SQLite writes a row whole, with all its
+ * text, when a column changes its size, and otherwise only the page that differs.
+ */
+export const ORDER_BASE = 2 ** 15;
+
+const COLUMNS = `id, entryId, "order" - ${ORDER_BASE} AS "order", type, text, filePath, fileName, mimeType,
+	sizeBytes, width, height, pageCount, lat, lng, placeLabel, durationMs, ocrText, pageStarts, createdAt`;
 
 async function selectBlocks(sql: Sql, condition: string, value: string): Promise<Block[]> {
 	const rows = await sql.all<Omit<Block, "pageStarts"> & { pageStarts: string | null }>(
@@ -16,7 +23,11 @@ async function selectBlocks(sql: Sql, condition: string, value: string): Promise
 }
 
 function toRow(block: Block): Row {
-	return { ...storable(block), pageStarts: block.pageStarts && JSON.stringify(block.pageStarts) };
+	return {
+		...storable(block),
+		order: block.order + ORDER_BASE,
+		pageStarts: block.pageStarts && JSON.stringify(block.pageStarts),
+	};
 }
 
 /** A removed block keeps its place, so `order` may have gaps. */
@@ -31,6 +42,7 @@ export async function readBlock(sql: Sql, id: string): Promise<Block | null> {
 
 export async function insertBlock(sql: Sql, block: Block): Promise<void> {
 	await insertRow(sql, "blocks", toRow(block));
+	await noteIfUnread(sql, block);
 }
 
 export function writeBlock(sql: Sql, block: Block): Promise<void> {
@@ -42,7 +54,7 @@ export async function nextOrder(sql: Sql, entryId: string): Promise<number> {
 		`SELECT "order" FROM blocks WHERE entryId = ? ORDER BY "order" DESC LIMIT 1`,
 		[entryId],
 	);
-	return last ? last.order + 1 : 0;
+	return last ? last.order - ORDER_BASE + 1 : 0;
 }
 
 /** Gives `block` another's order, and shifts those between the two. */
@@ -50,10 +62,10 @@ export function shiftBlock(sql: Sql, block: Block, order: number): Promise<void>
 	const step = Math.sign(block.order - order);
 	return sql.run(
 		`UPDATE blocks SET "order" = iif(id = ?, ?, "order" + ?)
-		WHERE entryId = ? AND "order" BETWEEN ? AND ?`,
+		WHERE entryId = ? AND "order" - ${ORDER_BASE} BETWEEN ? AND ?`,
 		[
 			block.id,
-			order,
+			order + ORDER_BASE,
 			step,
 			block.entryId,
 			Math.min(block.order, order),

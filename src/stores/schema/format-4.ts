@@ -1,11 +1,15 @@
 import type { Db, Sql } from "@/src/device/db/contract";
 import { unlessDamaged } from "@/src/device/db/errors";
+import type { Block } from "@/src/types/block";
 import type { Job } from "@/src/types/job";
 import { yieldToScreen } from "@/src/utils/pause";
 import { countedStage } from "@/src/utils/progress";
-import { readBlocks } from "../entries/blocks";
+import { salvageIds } from "../archive/salvage";
+import { ORDER_BASE, readBlocks } from "../entries/blocks";
 import { readEntry } from "../entries/read";
 import { previewFor } from "../entries/write";
+import { noteIfUnread } from "../media/recognition";
+import { updateRow } from "../sql";
 import { dropTables, readTables } from "./tables";
 
 export const FORMAT_4 = `
@@ -27,12 +31,15 @@ CREATE TABLE originals (
 
 ALTER TABLE blocks ADD pageStarts TEXT;
 
--- The pages read so far of a file whose recognition has not finished, and the tries at the next.
+-- Pictures and PDFs whose text has not all been read, and the pages that have.
+CREATE TABLE unread_files (
+	blockId TEXT PRIMARY KEY REFERENCES blocks (id) ON DELETE CASCADE,
+	tries INTEGER NOT NULL
+) WITHOUT ROWID;
 CREATE TABLE recognised_pages (
-	blockId TEXT NOT NULL REFERENCES blocks (id) ON DELETE CASCADE,
+	blockId TEXT NOT NULL REFERENCES unread_files ON DELETE CASCADE,
 	page INTEGER NOT NULL,
-	tries INTEGER NOT NULL,
-	text TEXT,
+	text TEXT NOT NULL,
 	UNIQUE (blockId, page)
 );
 
@@ -42,43 +49,46 @@ INSERT INTO maintenance VALUES ('index', 0, 0)`;
 
 const ENTRIES_PER_STEP = 50;
 
-async function joinPieces(sql: Sql, ids: string[]): Promise<void> {
-	for (const id of ids) {
-		await sql.run(
-			`INSERT INTO bodies SELECT e.key, (
-				SELECT ifnull(group_concat(text, '' ORDER BY p.key), '') FROM pieces p
-				WHERE p.key BETWEEN e.key * 65536 AND e.key * 65536 + 65535
-			) FROM entries e WHERE id = ?`,
-			[id],
-		);
-		const entry = await readEntry(sql, id);
-		if (!entry) continue;
-		const blocks = entry.kind === "notebook" ? await readBlocks(sql, id) : [];
-		await sql.run("UPDATE entries SET preview = ?, readingPlace = 0 WHERE id = ?", [
-			previewFor(entry, blocks),
-			id,
-		]);
-	}
+async function upgradeBlocks(sql: Sql, entryId: string): Promise<Block[]> {
+	await sql.run(`UPDATE blocks SET "order" = "order" + ${ORDER_BASE} WHERE entryId = ?`, [entryId]);
+	const blocks = await readBlocks(sql, entryId);
+	for (const block of blocks) await noteIfUnread(sql, block);
+	return blocks;
+}
+
+async function upgradeEntry(sql: Sql, id: string): Promise<void> {
+	const joined = await sql.all(
+		`INSERT INTO bodies SELECT e.key, (
+			SELECT ifnull(group_concat(text, '' ORDER BY p.key), '') FROM pieces p
+			WHERE p.key BETWEEN e.key * 65536 AND e.key * 65536 + 65535
+		) FROM entries e WHERE id = ? AND e.key NOT IN (SELECT key FROM bodies) RETURNING key`,
+		[id],
+	);
+	const entry = joined.length > 0 && (await readEntry(sql, id));
+	if (!entry) return;
+	const blocks = entry.kind === "notebook" ? await upgradeBlocks(sql, id) : [];
+	await updateRow(sql, "entries", { id, preview: previewFor(entry, blocks), readingPlace: 0 });
 }
 
 /**
  * Earlier formats keep a body in pieces. This joins them, in steps that a later launch carries on,
- * and then drops those formats' index. An entry that was damaged gets no body, and so stays damaged.
+ * and drops those formats' index. An entry that was damaged gets no body, and so stays damaged.
  */
-export async function moveBodies(db: Db, job: Job): Promise<void> {
+export async function upgradeEntries(db: Db, job: Job): Promise<void> {
 	if ((await readTables(db, "pieces")).length === 0) return;
-	const waiting = await db.all<{ id: string }>(
-		"SELECT id FROM entries WHERE key NOT IN (SELECT key FROM bodies) ORDER BY +key",
-	);
+	const waiting = await salvageIds({ db });
 	const advance = countedStage(job, 0, 1, waiting.length);
-	job.onProgress?.(0);
 	// First, so that the bodies can take its room.
 	await dropTables(db, "search_*");
-	const move = (ids: string[]): Promise<unknown> =>
-		db.transaction((sql) => joinPieces(sql, ids)).catch(unlessDamaged);
+	const upgrade = (ids: string[]): Promise<unknown> =>
+		db
+			.transaction(async (sql) => {
+				for (const id of ids) await upgradeEntry(sql, id);
+			})
+			.catch(unlessDamaged);
 	while (waiting.length > 0) {
-		const ids = waiting.splice(0, ENTRIES_PER_STEP).map(({ id }) => id);
-		if ((await move(ids)) === null) for (const id of ids) await move([id]);
+		const ids = waiting.splice(0, ENTRIES_PER_STEP);
+		if ((await upgrade(ids)) === null) for (const id of ids) await upgrade([id]);
 		advance(ids.length);
 		await yieldToScreen();
 	}

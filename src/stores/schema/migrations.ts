@@ -1,10 +1,12 @@
+import { NotEnoughStorage } from "@/src/device/files/errors";
 import type { Job } from "@/src/types/job";
 import { OwnerError } from "@/src/utils/errors";
+import { formatBytes } from "@/src/utils/format";
 import { DRAFTS_TABLE } from "../entries/drafts";
-import { type Library, requireSpace } from "../library";
+import { hasSpace, type Library, RESERVED_BYTES } from "../library";
 import { readFileBytes } from "../maintenance";
 import { FORMAT_1 } from "./format-1";
-import { FORMAT_4, moveBodies } from "./format-4";
+import { FORMAT_4, upgradeEntries } from "./format-4";
 
 const IDLE_INDEXING = `
 -- Entries below this slot wait to be indexed by the current tokenizer.
@@ -22,6 +24,13 @@ export class NewerLibraryError extends OwnerError {
 	}
 }
 
+export class NoRoomToUpgrade extends NotEnoughStorage {
+	constructor(bytes: number) {
+		super();
+		this.message = `Updating it needs ${formatBytes(bytes + RESERVED_BYTES)} of free storage for a moment. Free some space, then try again.`;
+	}
+}
+
 /** Brings the schema up to date. Each step commits together with its format number. */
 export async function migrate(
 	library: Pick<Library, "db" | "files">,
@@ -33,11 +42,12 @@ export async function migrate(
 	if (format > MIGRATIONS.length) throw new NewerLibraryError();
 	// For a while, the text stands in both forms and in the log.
 	if (format > 0 && format < MIGRATIONS.length) {
-		await requireSpace(library, 2 * (await readFileBytes(db)));
+		const needed = 2 * (await readFileBytes(db));
+		if (!(await hasSpace(library, needed))) throw new NoRoomToUpgrade(needed);
 	}
 	for (const [index, script] of MIGRATIONS.entries()) {
 		if (index < format) continue;
 		await db.transaction((sql) => sql.exec(`${script}; PRAGMA user_version = ${index + 1}`));
 	}
-	await moveBodies(db, job);
+	await upgradeEntries(db, job);
 }
