@@ -1,5 +1,6 @@
 import { createContext, type ReactNode, use, useEffect, useSyncExternalStore } from "react";
-import { type Opening, openLibrary, type Trouble } from "@/src/actions/library/open";
+import { type FailedOpening, type Opening, openLibrary } from "@/src/actions/library/open";
+import { whileAwake } from "@/src/device/app-state";
 import { storage } from "@/src/device/storage";
 import { logAs } from "@/src/logger";
 import type { Library } from "@/src/stores/library";
@@ -8,11 +9,27 @@ import { createSignal } from "@/src/utils/signal";
 const LibraryContext = createContext<Library | null>(null);
 /** Null while the library is being opened. */
 const opening = createSignal<Opening | null>(null);
+const upgraded = createSignal<number | null>(null);
 
 export function useLibrary(): Library {
 	const library = use(LibraryContext);
 	if (!library) throw new Error("No library is open");
 	return library;
+}
+
+/** From 0 to 1 while opening has to upgrade or index the library, and otherwise null. */
+export function useUpgradeProgress(): number | null {
+	return useSyncExternalStore(upgraded.subscribe, upgraded.get);
+}
+
+function openWithProgress(): Promise<Opening> {
+	const opened: Promise<Opening> = openLibrary(storage, {
+		onProgress(share) {
+			if (upgraded.get() === null) void whileAwake(() => opened);
+			upgraded.set(share);
+		},
+	});
+	return opened;
 }
 
 /**
@@ -24,13 +41,14 @@ export async function reopenLibrary(whileAway?: () => Promise<unknown>): Promise
 	try {
 		await whileAway?.();
 	} finally {
-		opening.set(await openLibrary(storage));
+		opening.set(await openWithProgress());
+		upgraded.set(null);
 	}
 }
 
 interface LibraryProviderProps {
 	waiting: ReactNode;
-	renderTrouble: (trouble: Trouble) => ReactNode;
+	renderTrouble: (trouble: FailedOpening) => ReactNode;
 	children: ReactNode;
 }
 
@@ -51,6 +69,6 @@ export function LibraryProvider({
 		};
 	}, []);
 	if (!state) return waiting;
-	if (state.status !== "open") return renderTrouble(state.status);
+	if (state.status !== "open") return renderTrouble(state);
 	return <LibraryContext value={state.library}>{children}</LibraryContext>;
 }

@@ -23,12 +23,15 @@ export async function fillWithSamples(library: Library, pdfBytes = 3000): Promis
 		sourceLabel: "AI chat",
 		tags: ["maths", "größe"],
 		pinned: true,
+		readingPlace: 4000,
 	});
 	await createEntry(library, {
 		kind: "article",
 		title: "Keeping a sourdough starter",
 		bodyMd: "Feed it **twice** a day.",
 		sourceUrl: "https://example.com/starter",
+		original: "Accept cookies\n\nFeed it **twice** a day.",
+		hasAutoTitle: true,
 		byline: "The kitchen desk",
 	});
 	await createEntry(library, {
@@ -58,7 +61,14 @@ export async function fillWithSamples(library: Library, pdfBytes = 3000): Promis
 		2000,
 	);
 	await add(
-		{ type: "pdf", mimeType: "application/pdf", fileName: "Tides.pdf", pageCount: 2 },
+		{
+			type: "pdf",
+			mimeType: "application/pdf",
+			fileName: "Tides.pdf",
+			pageCount: 2,
+			ocrText: "Spring\n\nNeap",
+			pageStarts: [0, 8],
+		},
 		"pdf",
 		pdfBytes,
 	);

@@ -10,8 +10,9 @@ import { showToast, ToastHost } from "@/components/ui/toast";
 import { reopenLibrary } from "@/contexts/library";
 import { restoreArchive } from "@/src/actions/archive/import";
 import { startFresh } from "@/src/actions/library/erase";
-import { isBeyondRetry, type Trouble } from "@/src/actions/library/open";
+import { type FailedOpening, isBeyondRetry, type Trouble } from "@/src/actions/library/open";
 import { storage } from "@/src/device/storage";
+import { NoRoomToUpgrade } from "@/src/stores/schema/migrations";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
 
@@ -38,7 +39,12 @@ async function restore(file: PlainFile, passphrase: string, job: Job): Promise<v
 	await reopenLibrary();
 }
 
-export function TroubleScreen({ trouble }: { trouble: Trouble }): ReactNode {
+export function TroubleScreen({
+	trouble: { status, cause },
+}: {
+	trouble: FailedOpening;
+}): ReactNode {
+	const isUpgrade = cause instanceof NoRoomToUpgrade;
 	const [confirming, setConfirming] = useState(false);
 	return (
 		<>
@@ -46,11 +52,11 @@ export function TroubleScreen({ trouble }: { trouble: Trouble }): ReactNode {
 				<Screen backdrop={<Glow />}>
 					<CenteredMessage
 						icon="lock"
-						title="Library cannot be unlocked"
-						hint={`${CAUSES[trouble]} Nothing has been changed.`}
+						title={isUpgrade ? "Your library needs more room" : "Library cannot be unlocked"}
+						hint={`${isUpgrade ? cause.message : CAUSES[status]} Nothing has been changed.`}
 					>
 						<Button label="Try again" onPress={() => void reopenLibrary()} />
-						{isBeyondRetry(trouble) && (
+						{isBeyondRetry(status) && (
 							<ImportArchive
 								consequence="becomes your library. The old files are set aside on this device, still encrypted."
 								onImport={restore}
@@ -60,7 +66,7 @@ export function TroubleScreen({ trouble }: { trouble: Trouble }): ReactNode {
 								)}
 							</ImportArchive>
 						)}
-						{isBeyondRetry(trouble) && (
+						{isBeyondRetry(status) && (
 							<Button label="Start fresh" variant="secondary" onPress={() => setConfirming(true)} />
 						)}
 					</CenteredMessage>

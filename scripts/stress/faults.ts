@@ -5,7 +5,7 @@ import { CHUNK_BYTES } from "@/src/stores/media/sealed-stream";
 import { requireLibrary } from "../require-library";
 import { contentsOf, fillWithSamples } from "../sample-library";
 import { DAMAGE_TRIALS, HARM_NAMES } from "./damage";
-import { modelOf, passes } from "./inspect";
+import { EARLIER_FORMATS, modelOf, passes } from "./inspect";
 import { type Operation, perform, type SampleArchive } from "./operations";
 import {
 	FAILURES,
@@ -56,9 +56,14 @@ async function atEachWrite(
 }
 
 async function writeTrials(template: Template): Promise<Trial[]> {
-	const trials = await atEachWrite("migration", (failure, nth) =>
-		failMigration(template, failure, nth),
-	);
+	const trials: Trial[] = [];
+	for (const format of EARLIER_FORMATS) {
+		trials.push(
+			...(await atEachWrite(format, (failure, nth) =>
+				failMigration(template, format, failure, nth),
+			)),
+		);
+	}
 	for (const operation of OPERATIONS) {
 		trials.push(
 			...(await atEachWrite(operation.kind, (failure, nth) =>

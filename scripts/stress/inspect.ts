@@ -65,9 +65,13 @@ export async function inspectFolder(folder: string, allowed: Model[]): Promise<M
 	return inspect(library, allowed).finally(library.close);
 }
 
-/** Replaces `folder` with a library of the first format, and gives what that holds. */
-export function copyOldestLibrary(folder: string): Model {
-	const fixture = "src/__tests__/fixtures/format-1";
+/** The library formats that earlier releases saved. */
+export const EARLIER_FORMATS = ["format-1", "format-3"] as const;
+export type EarlierFormat = (typeof EARLIER_FORMATS)[number];
+
+/** Replaces `folder` with a library of an earlier format, and gives what that holds. */
+export function copyEarlierLibrary(folder: string, format: EarlierFormat): Model {
+	const fixture = `src/__tests__/fixtures/${format}`;
 	rmSync(folder, { recursive: true, force: true });
 	cpSync(fixture, folder, { recursive: true });
 	return modelOf(JSON.parse(readFileSync(join(fixture, "contents.json"), "utf8")));

@@ -3,12 +3,29 @@ import { rmSync } from "node:fs";
 import { join } from "node:path";
 import { seededRandom } from "@/bench/seeded";
 import { bundle } from "./bundle";
-import { copyOldestLibrary, demand, inspectFolder, passes } from "./inspect";
+import {
+	copyEarlierLibrary,
+	demand,
+	EARLIER_FORMATS,
+	type EarlierFormat,
+	inspectFolder,
+	passes,
+} from "./inspect";
 import { type Model, type Operation, predict, type SampleArchive } from "./operations";
 import type { Orders } from "./victim";
 
-const STAGES = ["creation", "migration", "save", "media", "edit", "import", "delete"] as const;
+const STAGES = [
+	"creation",
+	...EARLIER_FORMATS,
+	"save",
+	"media",
+	"edit",
+	"import",
+	"delete",
+] as const;
 type Stage = (typeof STAGES)[number];
+
+const isMigration = (stage: Stage): stage is EarlierFormat => stage.startsWith("format");
 
 /** Long enough for any stage to finish and be timed. */
 const UNTIMED_MS = 60_000;
@@ -20,7 +37,7 @@ function operationsFor(
 	archive: SampleArchive,
 	random: () => number,
 ): Operation[] {
-	if (stage === "creation" || stage === "migration") return [];
+	if (stage === "creation" || isMigration(stage)) return [];
 	const id = `entry-${Math.floor(random() * 2 ** 32)}`;
 	const make = (kind: Operation["kind"], target = id): Operation => ({
 		kind,
@@ -65,7 +82,7 @@ export async function stressKills(
 	let lost = 0;
 
 	async function trial(stage: Stage): Promise<void> {
-		if (stage === "migration") model = copyOldestLibrary(folder);
+		if (isMigration(stage)) model = copyEarlierLibrary(folder, stage);
 		if (stage === "creation") {
 			rmSync(folder, { recursive: true, force: true });
 			model = {};

@@ -33,7 +33,7 @@ async function largeArchive(): Promise<Figures> {
 }
 
 const PARTS: Record<string, (folder: string) => Promise<Figures>> = {
-	kills: async (folder) => stressKills(210, folder, await makeSampleArchive(folder)),
+	kills: async (folder) => stressKills(240, folder, await makeSampleArchive(folder)),
 	faults: async (folder) =>
 		stressFaults({ writeStride: 1, damageRounds: 25 }, folder, await makeSampleArchive(folder)),
 	inputs: () => stressInputs(12_000),

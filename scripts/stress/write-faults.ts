@@ -6,7 +6,7 @@ import type { Storage } from "@/src/device/storage/contract";
 import { nodeStorage } from "@/src/device/storage/node";
 import type { Library } from "@/src/stores/library";
 import { requireLibrary } from "../require-library";
-import { copyOldestLibrary, demand, inspectFolder } from "./inspect";
+import { copyEarlierLibrary, demand, type EarlierFormat, inspectFolder } from "./inspect";
 import { type Model, type Operation, perform, predict, type SampleArchive } from "./operations";
 import { watchingWrites } from "./watch-writes";
 
@@ -81,14 +81,15 @@ export async function failWrite(
 	return count.writes;
 }
 
-/** The same for opening a library of the first format, which must open whole at the next try. */
+/** The same for opening a library of an earlier format, which must open whole at the next try. */
 export async function failMigration(
 	template: Template,
+	format: EarlierFormat,
 	failure: Failure,
 	nth: number,
 ): Promise<number> {
 	const folder = copyOf(template);
-	const model = copyOldestLibrary(folder);
+	const model = copyEarlierLibrary(folder, format);
 	const count = { writes: 0 };
 	const opening = await openLibrary(failing(folder, failure, nth, count));
 	const expected = failure === "full disk" ? "no-space" : "storage-error";

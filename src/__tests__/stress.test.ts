@@ -7,7 +7,7 @@ const folder = temporaryFolder();
 const archive = makeSampleArchive(folder);
 
 test("a kill in each kind of operation loses nothing", async () => {
-	expect(await stressKills(7, folder, await archive)).toEqual({ kills: 7, lost: 0 });
+	expect(await stressKills(8, folder, await archive)).toEqual({ kills: 8, lost: 0 });
 });
 
 test("failed writes and damaged files never give wrong content", async () => {

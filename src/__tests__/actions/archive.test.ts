@@ -1,5 +1,3 @@
-import { readFileSync, writeFileSync } from "node:fs";
-import { join } from "node:path";
 import { disk } from "expo-file-system";
 import { contentsOf, type EntryContents, fillWithSamples } from "@/scripts/sample-library";
 import { exportArchive } from "@/src/actions/archive/export";
@@ -18,6 +16,7 @@ import { CHUNK_BYTES } from "@/src/stores/media/sealed-stream";
 import { Cancelled } from "@/src/utils/errors";
 import { temporaryFolder } from "../support/folders";
 import { openTestLibrary } from "../support/library";
+import { damagePages } from "../support/pages";
 import { freshPhoneStorage } from "../support/phone";
 
 const PASSPHRASE = "caf\u00e9 'x' 🙂";
@@ -82,6 +81,7 @@ test("an entry that differs is kept in both versions, once", async () => {
 	expect(both).toEqual(expect.arrayContaining(mine));
 	const shown = ({ blocks }) => blocks.map(({ text, fileDigest }) => text ?? fileDigest);
 	const copy = both.find(({ id }) => !mine.some((entry) => entry.id === id));
+	expect(copy.title).toBe("Imported copy: Harbour walk");
 	expect(shown(copy)).toEqual(shown(exported.find(({ id }) => id === notebookId)));
 
 	expect(await take(archive)).toEqual({ added: 0, copies: 0, unchanged: 4, repaired: 0 });
@@ -127,9 +127,7 @@ test.each([
 	const query = "SELECT rootpage FROM sqlite_schema WHERE name = ?";
 	const [{ rootpage }] = await first.library.db.all(query, [name]);
 	await first.library.close();
-	const bytes = readFileSync(join(folder, "database/library.db"));
-	bytes[rootpage * 4096 - 100] ^= 1;
-	writeFileSync(join(folder, "database/library.db"), bytes);
+	await damagePages(folder, (_, number) => number === rootpage);
 
 	const { library, storage } = await device(nodeStorage(folder));
 	const partial = await exportArchive(library, storage, PASSPHRASE).finally(library.close);

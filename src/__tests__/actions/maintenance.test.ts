@@ -1,6 +1,3 @@
-import { createDecipheriv } from "node:crypto";
-import { readFileSync } from "node:fs";
-import { join } from "node:path";
 import { seededRandom } from "@/bench/seeded";
 import {
 	createEntry,
@@ -13,33 +10,11 @@ import { searchLibrary } from "@/src/actions/entries/search";
 import { maintainLibrary, maintainOnLeaving } from "@/src/actions/library/maintenance";
 import { updateBlock } from "@/src/actions/notebook/blocks";
 import { addTextBlock } from "@/src/actions/notebook/notebook";
-import { DATABASE_FILE } from "@/src/device/db/contract";
 import { nodeStorage } from "@/src/device/storage/node";
-import { DATABASE_FOLDER } from "@/src/stores/library";
 import { readPurge } from "@/src/stores/maintenance";
 import { temporaryFolder } from "../support/folders";
 import { openTestLibrary } from "../support/library";
-
-const PAGE = 4096;
-const RESERVED = 80;
-const LOG_HEADER = 32;
-const FRAME_HEADER = 24;
-
-/** Every page of the database and its log, free ones too, as someone with the key reads them. */
-function decryptAll(path, key) {
-	const pages = [];
-	const database = readFileSync(path);
-	const log = readFileSync(`${path}-wal`);
-	for (let at = 0; at < database.length; at += PAGE) pages.push(database.subarray(at, at + PAGE));
-	for (let at = LOG_HEADER + FRAME_HEADER; at < log.length; at += FRAME_HEADER + PAGE) {
-		pages.push(log.subarray(at, at + PAGE));
-	}
-	const decrypt = (page) =>
-		createDecipheriv("aes-256-cbc", key, page.subarray(-RESERVED, 16 - RESERVED))
-			.setAutoPadding(false)
-			.update(page.subarray(0, -RESERVED));
-	return Buffer.concat(pages.map(decrypt));
-}
+import { decryptAll } from "../support/pages";
 
 test.each([0, 1, 150])(
 	"deleted and edited-away words are in no page after the idle clean-up, among %i entries",
@@ -47,12 +22,11 @@ test.each([0, 1, 150])(
 		const folder = temporaryFolder();
 		const storage = nodeStorage(folder);
 		const library = await openTestLibrary(storage);
-		const key = await storage.keyStore.read();
 		const save = (title, bodyMd, tags = []) =>
 			createEntry(library, { kind: "answer", title, bodyMd, tags });
 		// The index stores only the part of a word that differs from the one before, so look for endings.
-		const left = () => {
-			const pages = decryptAll(join(folder, DATABASE_FOLDER, DATABASE_FILE), key);
+		const left = async () => {
+			const pages = await decryptAll(folder);
 			return ["ebrafinch", "uokkabane", "ylographs", "ttriumfog"].filter((end) =>
 				pages.includes(end),
 			);
@@ -64,16 +38,16 @@ test.each([0, 1, 150])(
 		for (let n = 0; n < others; n++) await save(`Other ${n}`, `kept ${n * 7919} words`);
 		await reviseEntry(library, edited, () => ({ bodyMd: "yttriumfog kept" }));
 		await maintainLibrary(library);
-		expect(left()).toHaveLength(4);
+		expect(await left()).toHaveLength(4);
 
 		// The index is one segment now, which a merge could take for finished.
 		await deleteEntry(library, deleted);
 		await maintainLibrary(library);
-		expect(left()).toEqual(["ttriumfog"]);
+		expect(await left()).toEqual(["ttriumfog"]);
 
 		await reviseEntry(library, edited, () => ({ bodyMd: "kept" }));
 		await maintainOnLeaving(library);
-		expect(left()).toEqual([]);
+		expect(await left()).toEqual([]);
 		expect((await searchLibrary(library, { query: "kept", limit: 200 })).items).toHaveLength(
 			others + 1,
 		);
@@ -98,16 +72,14 @@ test("a deleted entry leaves no copy on a page that it was moved from", async ()
 		if (!isKept) ids.splice(random() * ids.length, 0, id);
 	}
 	for (const id of ids) await deleteEntry(library, id);
-	const path = join(folder, DATABASE_FOLDER, DATABASE_FILE);
-	const key = await storage.keyStore.read();
-	const isLeft = () => decryptAll(path, key).includes("uokkabane");
+	const isLeft = async () => (await decryptAll(folder)).includes("uokkabane");
 
 	// The rewrite waits for a time when it may take long, and for room on the disk.
 	await maintainLibrary(library, undefined, 0);
 	await maintainLibrary({ ...library, files: { ...library.files, freeBytes: async () => 1e6 } });
 	expect(await readPurge(library.db)).toBe("pages");
 	await maintainLibrary(library);
-	expect([await readPurge(library.db), isLeft()]).toEqual([null, false]);
+	expect([await readPurge(library.db), await isLeft()]).toEqual([null, false]);
 	await library.close();
 });
 
@@ -115,9 +87,7 @@ test("edited-away words go on leaving the app, at most once a day", async () => 
 	const folder = temporaryFolder();
 	const storage = nodeStorage(folder);
 	const library = await openTestLibrary(storage);
-	const key = await storage.keyStore.read();
-	const holds = (end) =>
-		decryptAll(join(folder, DATABASE_FOLDER, DATABASE_FILE), key).includes(end);
+	const holds = async (end) => (await decryptAll(folder)).includes(end);
 	let clock = Date.UTC(2026, 0, 1);
 	library.now = () => new Date(clock);
 	const id = await createEntry(library, {
@@ -140,12 +110,12 @@ test("edited-away words go on leaving the app, at most once a day", async () => 
 		await remove();
 		clock += 23 * 3_600_000;
 		await maintainOnLeaving(library);
-		expect([end, holds(end)]).toEqual([end, true]);
+		expect([end, await holds(end)]).toEqual([end, true]);
 		clock += 3_600_000;
 		await maintainLibrary(library);
-		expect([end, holds(end)]).toEqual([end, true]);
+		expect([end, await holds(end)]).toEqual([end, true]);
 		await maintainOnLeaving(library);
-		expect([end, holds(end)]).toEqual([end, false]);
+		expect([end, await holds(end)]).toEqual([end, false]);
 	}
 	await library.close();
 });

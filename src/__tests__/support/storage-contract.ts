@@ -182,7 +182,7 @@ export const STORAGE_CONTRACT: Record<string, Check> = {
 			return withDb(storage, async (db) => {
 				const [{ e, ...rest }] = await db.all<{ e: Uint8Array }>("SELECT * FROM t");
 				const [settings] = await db.all<object>(
-					"SELECT * FROM pragma_journal_mode, pragma_foreign_keys",
+					"SELECT * FROM pragma_journal_mode, pragma_foreign_keys, pragma_synchronous, pragma_fullfsync",
 				);
 				return { ...rest, e: toHex(Uint8Array.from(e)), ...settings };
 			});
@@ -194,6 +194,8 @@ export const STORAGE_CONTRACT: Record<string, Check> = {
 			d: null,
 			e: "00ff",
 			journal_mode: "wal",
+			synchronous: 2,
+			fullfsync: 1,
 			foreign_keys: 1,
 		},
 	},

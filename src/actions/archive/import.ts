@@ -1,3 +1,4 @@
+import type { Sql } from "@/src/device/db/contract";
 import { withSource } from "@/src/device/files/bytes";
 import type { ByteSource } from "@/src/device/files/contract";
 import type { Storage } from "@/src/device/storage/contract";
@@ -21,6 +22,7 @@ import { OwnerError } from "@/src/utils/errors";
 import { countedStage, readAsStage } from "@/src/utils/progress";
 import { insertWholeEntry } from "../entries/save";
 import { startFresh } from "../library/erase";
+import { repairingIndex } from "../library/indexing";
 import { openLibrary } from "../library/open";
 
 /** Entries: new ones, second versions of ones that differ, and ones that were already there. */
@@ -77,6 +79,7 @@ async function importContents(
 		((1 - PLANNED) * contents.size) / Math.max(1, contents.size + plan.newTextBytes * TEXT_WEIGHT);
 	const advance = countedStage(job, filesDone, 1, plan.newTextBytes);
 	const summary = { added: 0, copies: 0, unchanged: 0, repaired: 0 };
+	for (const { outcome } of plan.placements) summary[outcome]++;
 	const written: string[] = [];
 
 	async function writeFiles(record: ReadRecord, placement: Placement): Promise<void> {
@@ -94,17 +97,18 @@ async function importContents(
 		}
 	}
 
+	function addRows(sql: Sql): Promise<void> {
+		return eachPlaced(contents, plan, async (record, placement) => {
+			if (placement.outcome === "unchanged") return advance(0);
+			const { entry, blocks } = placed(record, placement);
+			await insertWholeEntry(sql, entry, blocks);
+			advance(record.textBytes);
+		});
+	}
+
 	try {
 		await eachPlaced(readAsStage(contents, job, PLANNED, filesDone), plan, writeFiles);
-		await db.transaction((sql) =>
-			eachPlaced(contents, plan, async (record, placement) => {
-				summary[placement.outcome]++;
-				if (placement.outcome === "unchanged") return advance(0);
-				const { entry, blocks } = placed(record, placement);
-				await insertWholeEntry(sql, entry, blocks);
-				advance(record.textBytes);
-			}),
-		);
+		await repairingIndex(library, () => db.transaction(addRows));
 	} catch (error) {
 		await deleteLooseFiles(library, written);
 		throw error;

@@ -27,7 +27,12 @@ export type Trouble =
 	| "no-space"
 	| "storage-error";
 
-export type Opening = { status: "open"; library: Library } | { status: Trouble; cause: unknown };
+export interface FailedOpening {
+	status: Trouble;
+	cause: unknown;
+}
+
+export type Opening = { status: "open"; library: Library } | FailedOpening;
 
 /** Whether trying again cannot help, so that the owner may start fresh or import an archive. */
 export function isBeyondRetry(trouble: Trouble): boolean {
