@@ -20,8 +20,9 @@ export interface PasteRequest extends Pasted {
 	isShared?: boolean;
 	/** The link card that the text is for. */
 	cardId?: string;
-	/** The title that the owner gave that card. */
+	/** That card's title, unless it is only its address. */
 	cardTitle?: string | null;
+	cardSource?: PasteSource;
 	/** With `choices`, for a preview that was open when the app was closed. */
 	draftId?: string;
 	choices?: PasteChoices;
@@ -44,7 +45,7 @@ export function useTakeText(): (request: PasteRequest) => Promise<void> {
 		const found = routeOf(request);
 		if (found.route === "empty") {
 			showToast(request.isShared ? "The share was empty" : "Clipboard is empty");
-		} else if (found.route !== "article") {
+		} else if (found.route !== "article" || (request.cardId && found.remark)) {
 			openPreview(request);
 		} else if (request.cardId) {
 			showToast("The clipboard holds a link. Copy the page's text first.");
@@ -61,8 +62,15 @@ export function usePaste(): (card?: Entry) => Promise<void> {
 	const takeText = useTakeText();
 	return (card) =>
 		clipboard.read().then(
-			(content) =>
-				takeText({ ...content, cardId: card?.id, cardTitle: card && cardDefaults(card).title }),
+			(content) => {
+				const defaults = card && cardDefaults(card);
+				const forCard = {
+					cardId: card?.id,
+					cardTitle: defaults?.title,
+					cardSource: defaults?.source,
+				};
+				return takeText({ ...content, ...forCard });
+			},
 			(error: unknown) => showToast(reportFailure(error, "The clipboard could not be read")),
 		);
 }

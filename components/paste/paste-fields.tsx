@@ -39,7 +39,7 @@ export function PasteFields({ form, draft }: PasteFieldsProps): ReactNode {
 					{PASTE_SOURCES.map((label) => (
 						<Chip
 							key={label}
-							label={label}
+							label={(label === "AI chat" && draft.assistant) || label}
 							selected={label === source}
 							onPress={() => form.choose({ source: label })}
 						/>
@@ -51,7 +51,7 @@ export function PasteFields({ form, draft }: PasteFieldsProps): ReactNode {
 					<View role="status" style={styles.group}>
 						<Icon name={keepsAsPasted ? "clipboard" : "check-circle"} size="small" tone="quiet" />
 						<Text variant="small" tone="quiet" style={styles.status}>
-							{keepsAsPasted ? "Exactly as pasted" : "Formatting cleaned up"}
+							{keepsAsPasted ? "Exactly as pasted" : draft.summary}
 						</Text>
 					</View>
 					<Chip

@@ -26,12 +26,12 @@ export interface PasteForm {
 	resumeEditing(): void;
 }
 
-const FIRST_CHOICES: PasteChoices = { title: null, source: "AI chat", keepsAsPasted: false };
-
 export function usePasteForm(draft: Draft, request: PasteRequest): PasteForm {
-	const { cardId, cardTitle = null, draftId, isShared } = request;
+	const { cardId, cardTitle = null, cardSource = "AI chat", draftId, isShared } = request;
 	const library = useLibrary();
-	const [choices, setChoices] = useState(request.choices ?? { ...FIRST_CHOICES, title: cardTitle });
+	const [choices, setChoices] = useState<PasteChoices>(
+		request.choices ?? { title: cardTitle, source: cardSource, keepsAsPasted: false },
+	);
 	const [stage, setStage] = useState<Stage>("editing");
 	const { busy, error, attempt } = useAttempt("The text could not be saved. Try again.");
 	const shown = (choices.keepsAsPasted && draft.asPasted) || draft.cleaned;
@@ -61,7 +61,15 @@ export function usePasteForm(draft: Draft, request: PasteRequest): PasteForm {
 		if (stage === "editing" && (await isDuplicate())) return setStage("duplicate");
 		setStage("editing");
 		const title = choices.title?.trim() || shown.title;
-		await savePaste(library, { markdown: shown.markdown, title, source: choices.source }, cardId);
+		const text = {
+			markdown: shown.markdown,
+			original: draft.asPasted?.markdown,
+			title,
+			isTitleTyped: title !== shown.title,
+			source: choices.source,
+			assistant: draft.assistant,
+		};
+		await savePaste(library, text, cardId);
 		setStage("saved");
 	}
 

@@ -53,8 +53,8 @@ const TRIALS: Record<InputKind, (input: Input, library: Library) => Promise<unkn
 		if (found.route === "article") await saveLink(library, found.url, found.remark);
 		if (found.route !== "answer") return;
 		const { cleaned } = finish(draftOf(pasted));
-		const once = finish(cleanUp(pasted.text));
-		demand(finish(cleanUp(once)) === once, "a second clean-up changed the text");
+		const once = finish(cleanUp(pasted.text)).markdown;
+		demand(finish(cleanUp(once)).markdown === once, "a second clean-up changed the text");
 		await savePaste(library, { ...cleaned, source: "AI chat" });
 	},
 	page: async ({ text }) =>

@@ -5,8 +5,11 @@ import { mapInSteps } from "@/src/utils/steps";
 export type LineKind = "prose" | "open" | "code" | "close";
 
 export interface Page {
+	text: string;
 	lines: string[];
 	kinds: LineKind[];
+	/** Where each line starts in the text, and where one more would. */
+	starts: number[];
 }
 
 export interface Fence {
@@ -56,6 +59,7 @@ function isTabbedLayout(line: string, next = ""): boolean {
 /** Finds the code in Markdown in one pass. Where CommonMark is subtler, it errs towards code. */
 export function* pageOf(text: string): Steps<Page> {
 	const lines = text.split("\n");
+	const starts = [0];
 	const listIndents: number[] = [];
 	let open: Fence | null = null;
 	let inParagraph = false;
@@ -74,6 +78,7 @@ export function* pageOf(text: string): Steps<Page> {
 	}
 
 	const kinds = yield* mapInSteps(lines, (line, at): LineKind => {
+		starts.push((starts[at] ?? 0) + line.length + 1);
 		if (open?.lead.includes(">") && !QUOTE.test(line)) open = null;
 		if (open) {
 			const fence = line.includes(open.marker) && fenceOn(line);
@@ -91,7 +96,7 @@ export function* pageOf(text: string): Steps<Page> {
 		inParagraph = kind === "prose" && !/^[\s>]*(?:#{1,6} |$)/.test(line);
 		return kind;
 	});
-	return { lines, kinds };
+	return { text, lines, kinds, starts };
 }
 
 /** The nearest line from `from` onwards, or backwards, that is not blank. */

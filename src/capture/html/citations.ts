@@ -1,5 +1,5 @@
 import { scriptOf } from "./inline";
-import { createTag, firstTags, type HtmlNode, rewrite, type Tag, wordsOf } from "./tree";
+import { createTag, firstTags, type HtmlNode, rewrite, type Tag, textOf, wordsOf } from "./tree";
 import { isControl } from "./visibility";
 
 const CITATION_NAME = /citation|[\s_-]cite|sources?[_-]?(?:inline|chip|pill|badge|tag)|footnote/i;
@@ -37,7 +37,8 @@ export function isCitation(tag: Tag, before: string): boolean {
 	// A phrase that ends in a chip is no chip itself.
 	const whole = tags.filter(({ textLength }) => textLength >= label.replace(COUNT, "").length);
 	const ownNames = whole.map(namesOf).join("");
-	if (/^[[(]/.test(label) || label.split(" ").length > 8) return false;
+	const staysOnPage = tags.some(({ attributes }) => attributes.href?.startsWith("#"));
+	if (staysOnPage || /^[[(]/.test(label) || label.split(" ").length > 8) return false;
 	if (CITATION_NAME.test(ownNames)) return opens || COUNT.test(label) || !label.includes(" ");
 	return (
 		CHIP_NAME.test(ownNames) && (COUNT.test(label) || (touches && opens && /[!-~]$/.test(before)))
@@ -70,6 +71,8 @@ export function setCitationApart(tag: Tag): void {
 		const name = wordsOf(part).replace(/ ?\+ ?\d{1,2}(?= |$)/g, "");
 		return name ? [" (", linked(name, [part, ...firstTags(part)]), ")"] : [];
 	};
-	const children = NUMBERS.test(label) ? parts.map(numbered) : parts.flatMap(named);
-	Object.assign(tag, { name: "span", attributes: {}, shown: tag.children, children });
+	const gap = /^\s/.test(textOf(tag)) ? " " : "";
+	const children = NUMBERS.test(label) ? [gap, ...parts.map(numbered)] : parts.flatMap(named);
+	if (/\s$/.test(textOf(tag))) children.push(" ");
+	Object.assign(tag, { name: "#citation", attributes: {}, shown: tag.children, children });
 }

@@ -1,6 +1,8 @@
+import type { Steps } from "@/src/utils/steps";
 import { isCell } from "./tables";
-import { firstNodes, hasClass, isTag, type Tag } from "./tree";
+import { firstNodes, firstTags, hasClass, isTag, type Tag } from "./tree";
 import { isUnspoken } from "./visibility";
+import { walk } from "./walk";
 
 const GUTTER_CLASS = /line-?_?n(?:o|um)|gutter|(?:^|\s)(?:lnt?|select-none)(?:\s|$)/i;
 const MONOSPACE = /font(?:-family)?:(?:&\w+;|[^;])*?(?:mono|courier|consolas|menlo|monaco)/i;
@@ -21,6 +23,18 @@ export const isMonospace = (tag: Tag): boolean =>
 export const keepsSpaces = (tag: Tag): boolean =>
 	/white-space(?:-collapse)?:\s*(?:pre(?!-line)|break)/.test(tag.attributes.style ?? "") ||
 	hasClass(tag, /whitespace-pre(?!-line)/);
+
+/** Whether all of a selection is set as code is, with nothing to say that it is code. */
+export function* isAllPreformatted(root: Tag): Steps<boolean> {
+	let isAll = root.textLength > 0;
+	yield* walk(root.children, (node) => {
+		if (!isTag(node)) isAll &&= node.trim() === "";
+		else if (node.name === "pre") isAll &&= !firstTags(node).some(({ name }) => name === "code");
+		else return isAll && node.textLength > 0 && !(isMonospace(node) && keepsSpaces(node));
+		return false;
+	});
+	return isAll;
+}
 
 /** The start of a tag's text, with `edge` between the texts of its tags. */
 export function startOf(tag: Tag, edge: string): string {

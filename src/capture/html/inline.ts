@@ -1,3 +1,4 @@
+import { inScript, type Script } from "@/src/markdown/scripts";
 import { codeSpan } from "@/src/markdown/write/code";
 import {
 	escapeAddress,
@@ -22,10 +23,6 @@ const TAG_STYLES = new Map([
 	["strike", STRUCK],
 ]);
 
-type Script = "sup" | "sub";
-
-const SCRIPTS = { plain: "0123456789+-−=()n", sup: "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁼⁽⁾ⁿ", sub: "₀₁₂₃₄₅₆₇₈₉₊₋₋₌₍₎ₙ" };
-
 /** The style that a tag gives its text, if any. */
 export function styleOf(tag: Tag, baseUrl: string | undefined): Style | undefined {
 	if (tag.name === "a") return linkStyle(attributeOf(tag, "href"), baseUrl);
@@ -43,7 +40,8 @@ export function styleOf(tag: Tag, baseUrl: string | undefined): Style | undefine
 function linkStyle(href: string, baseUrl: string | undefined): Style | undefined {
 	const address = href && !href.startsWith("#") ? resolveAddress(href, baseUrl) : null;
 	if (!address || !/^(?:https?|mailto):/i.test(address)) return undefined;
-	return { ...LINK, target: escapeAddress(stripTracking(address)) };
+	// In a selection, a campaign link may be what the answer was asked to build.
+	return { ...LINK, target: escapeAddress(baseUrl ? stripTracking(address) : address) };
 }
 
 export function withoutLink(styles: readonly Style[]): Style[] {
@@ -81,9 +79,9 @@ export function scriptOf({ name, attributes: { style } }: Tag): Script | undefin
 export function scriptText(tag: Tag, script: Script): string | null {
 	if (tag.textLength > 40 || tag.tagCount > 5) return null;
 	if (findTag(tag, ({ name }) => name === "a" || name.startsWith("#"))) return null;
-	const text = textOf(tag);
-	if (!/^[\d+\-−=()n\s]+$/.test(text)) return null;
-	return text.replace(/\S/g, (sign) => SCRIPTS[script].charAt(SCRIPTS.plain.indexOf(sign)));
+	// Other small letters are missing from many fonts, and are hard to search for.
+	const [, lead, text, trail] = /^(\s*)([\d+\-−=()n]+)(\s*)$/.exec(textOf(tag)) ?? [];
+	return text ? `${lead}${inScript(text, script)}${trail}` : null;
 }
 
 /** An ordinal's ending, a sign such as ™ or a mark in brackets reads the same on the line. */
@@ -91,6 +89,12 @@ export function readsUnraised(tag: Tag): boolean {
 	if (tag.textLength > 200 || tag.tagCount > 20) return true;
 	if (findTag(tag, ({ name }) => BLOCKS.has(name) || name === "br")) return true;
 	return /^(?:st|nd|rd|th|\[.*\]|[™®©°ºª*†‡§, ]*)$/.test(lineOf(tag));
+}
+
+/** Whether a link that touches the character before it is a source's name, and no part of that word. */
+export function startsOwnWord(link: Tag, touching: string): boolean {
+	if (!/[a-z\d.]/.test(touching) || link.textLength > 80 || link.tagCount > 20) return false;
+	return /^(?:[A-Z]|\w+\.[a-z]{2,})/.test(textOf(link));
 }
 
 const BOX_STYLE = /display:\s*(?:block|(?:inline-)?(?:flex|grid))/;

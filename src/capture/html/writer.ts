@@ -8,6 +8,7 @@ import {
 	scriptOf,
 	scriptText,
 	standsApart,
+	startsOwnWord,
 	styleOf,
 	withoutLink,
 } from "./inline";
@@ -42,8 +43,6 @@ const TOP: Setting = { styles: [], keepsLines: false, inLine: false, list: null,
 /** Deeper lists and quotes are written flat, since each level narrows the page. */
 const MAX_NESTING = 10;
 const CODE_TAGS = names("code kbd samp tt");
-/** Arabic, Hebrew and Korean join small words to a linked one, and these alphabets do not. */
-const ENDS_BEFORE_LINK = /[A-Za-z\d.\u00c0-\u052f]/;
 
 /** Writes a simplified tree as Markdown, and leaves the tree as it is. */
 export function* writeMarkdown(
@@ -157,7 +156,7 @@ class Writer {
 		const style = styleOf(tag, this.baseUrl);
 		if (style && !styles.some(({ open }) => open === style.open)) {
 			change = { styles: [...styles, style] };
-			if (style.target && ENDS_BEFORE_LINK.test(this.paragraph.touching)) this.writeText(" ");
+			if (style.target && startsOwnWord(tag, this.paragraph.touching)) this.writeText(" ");
 		}
 		const space = tag.attributes.style?.match(/white-space(?:-collapse)?:\s*(\w+)/)?.[1];
 		if (space || hasClass(tag, /whitespace-pre/)) {

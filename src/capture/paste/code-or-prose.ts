@@ -6,7 +6,7 @@ import { isPause } from "@/src/utils/steps";
 const SAMPLE = 400;
 
 const CODE_SIGNS = [
-	/[;{}[(\\]$|^=[A-Z]/,
+	/[;{}[(\\]$|^=[A-Z]|^\.\/\S/,
 	/^[\w$.[\]"'-]+(?:, ?\w+)*(?:: [\w[\], ]+)? ?(?:[-+*/:?]?=|<-) ?\S/,
 	/^(?:await |new )?[\w$.:!>-]+\(.*\)$|\) :- |^\S+-[->]>/,
 	/^(?:def|class|import|from|const|let|var|val|func|function|fn|fun|package|using|public|private|export|interface|struct|enum|async|local|library|require|resource|graph|flowchart)\b.*[^.!?]$/,
@@ -20,13 +20,14 @@ const CODE_SIGNS = [
 export const TEX_COMMAND =
 	/(?<!\b[A-Z]:)\\(?:[dt]?frac|binom|angle|triangle|circ|perp|overline|subset(?:eq)?|forall|equiv|sqrt|sum|prod|int|lim|cdot|times|div|pm|approx|[lgn]eq?|infty|text|math[a-z]{2,4}|begin|left|boxed|hat|vec|bar|partial|nabla|sin|cos|tan|log|ln|alpha|beta|gamma|[dD]elta|epsilon|theta|lambda|mu|pi|rho|[sS]igma|tau|phi|[oO]mega|(?:right|Right)arrow|to|in)(?![a-zA-Z\\])/;
 
+const COMMAND = /^(?:[a-z.~/]\S*|Rscript|Xvfb|VBox\w+|MSBuild\S*|\S+(?= --?[a-z])) .*[^.!?:]$/;
 const SHELL = /^(?:bash|sh|shell|zsh|console|cmd|powershell)$/;
 
 /** Whether a line shows positive signs of being code. */
 export function looksLikeCode(line: string, language: string | null = null): boolean {
 	const sample = line.trim().slice(0, SAMPLE);
 	// No list holds every command.
-	if (SHELL.test(language ?? "") && /^[a-z.~/]\S* .*[^.!?:]$/.test(sample)) return true;
+	if (SHELL.test(language ?? "") && COMMAND.test(sample)) return true;
 	if (KEYED.test(language ?? "") && /^(?:- )?[a-z][\w.-]*:(?: .*[^.!?])?$/.test(sample))
 		return true;
 	return CODE_SIGNS.some((sign) => sign.test(sample));
@@ -36,6 +37,8 @@ const NOT_PROSE =
 	/^(?:\s|#|\/\/|\/\*|\* |--\s|<!--|[;%']|(?:REM|echo|printf|print|puts|say|Write-\w+|RUN|MsgBox) )/;
 /** A list item, which may have lost its dot and start with the option that it explains. */
 const BULLET = /^\s*(?:[•◦]\s+[^=\s]|⸻)|^\t\d+\.\t|^\d\ufe0f?\u20e3|^--?[a-zA-Z][\w-]*: \p{L}/u;
+/** A heading or an item that opens in bold. */
+const BOLD_START = /^(?:#{1,6}|[-*+]|\d{1,2}\.) \*\*[^\s*]/;
 const CALLOUT = /^(?:Notes?|Tips?|Example|Explanation|Important|Warning):$/;
 /** A table, a rule or a list. */
 const OPENS_BLOCK = /^(?:\|.*\|$|-{3}$|- |\* [^{*]|\p{L}[\p{L} ]*\t\S)/u;
@@ -77,7 +80,8 @@ function isCaption(words: string, language: string, afterBlank: boolean): boolea
 }
 
 export function readsAsProse(line: string, language: string, afterBlank: boolean): boolean {
-	if (BULLET.test(line) || (LINKING_WORDS.test(line) && !isSql(language))) return true;
+	if (BOLD_START.test(line) || BULLET.test(line) || (LINKING_WORDS.test(line) && !isSql(language)))
+		return true;
 	const mayOpenBlock = afterBlank && !HAS_BLOCK_MARKS.test(language) && !/[;{]$/.test(line);
 	if (CALLOUT.test(line) || (mayOpenBlock && OPENS_BLOCK.test(line.slice(0, SAMPLE)))) return true;
 	if (NOT_PROSE.test(line)) return false;
@@ -92,6 +96,20 @@ export function readsAsProse(line: string, language: string, afterBlank: boolean
 	if (looksLikeCode(line.length > SAMPLE && endsSentence ? `${words.slice(0, 80)}.` : words))
 		return false;
 	return (endsSentence ? isSentence : isCaption)(words, language, afterBlank);
+}
+
+/** Whether a text that is set as code is code, rather than prose or Markdown in an editor. */
+export function readsAsCode(text: string): boolean {
+	const lines = text
+		.slice(0, 10 * SAMPLE)
+		.split("\n")
+		.filter((line) => !isBlank(line));
+	const isMarkup = (line: string): boolean =>
+		/^(?:##+|[-*>]) |^\||\]\(|(?:^| )\*\*\w.*\*\*/.test(line);
+	const isCode = (line: string): boolean =>
+		looksLikeCode(line, "yaml") || /^\s+[^\s*\d-]/.test(line);
+	const prose = lines.filter((line) => isMarkup(line) || readsAsProse(line, "", true));
+	return !text.includes("```") && lines.filter(isCode).length >= prose.length;
 }
 
 /** What closes the string, comment or here-document that this line leaves open. */
@@ -121,6 +139,27 @@ function markdownLength(lines: string[]): number {
 	return Math.min(lines.length, nearestFilled(lines, last + 1, 1) + 1);
 }
 
+/** Languages in which `#` starts no comment. */
+const NO_HASH_COMMENTS =
+	/^(?:json|[jt]sx?|java.*|typescript|s?css|html|xml|go|rust|swift|kotlin|c|cpp|c\+\+|csharp|c#)$/;
+
+function endsCode(lines: string[], at: number, language: string, afterBlank: boolean): boolean {
+	const [line = "", next = ""] = [lines[at], lines[at + 1]];
+	if (afterBlank && /^#{1,6} /.test(line)) {
+		if (NO_HASH_COMMENTS.test(language) || BOLD_START.test(line)) return true;
+		// `## Words` is a comment only above more code. One `#` always starts one.
+		const below = lines[nearestFilled(lines, at + 1, 1)] ?? "## ";
+		return line.startsWith("##") && (/^##+ /.test(below) || readsAsProse(below, language, true));
+	}
+	const isClosed =
+		language === "json" && /^[}\]]$/.test(lines[nearestFilled(lines, at - 1, -1)] ?? "");
+	if (isClosed && !/^[\s{}[\]/,"]/.test(line)) return true;
+	if (!readsAsProse(line, language, afterBlank) || continuesCode(next, language)) return false;
+	// Words with no full stop, directly between two lines of code, are code too.
+	const isEnclosed = !afterBlank && /^[A-Z].{0,80}\w$/.test(line) && looksLikeCode(next, language);
+	return !isEnclosed || readsAsProse(next, language, false);
+}
+
 /** Guesses where unfenced code that begins at `lines[0]` ends, and gives its number of lines. */
 export function* codeLength(lines: string[], language: string): Steps<number> {
 	if (isMarkdown(language)) return markdownLength(lines);
@@ -131,16 +170,10 @@ export function* codeLength(lines: string[], language: string): Steps<number> {
 		if (isPause(at)) yield;
 		if (isBlank(line)) continue;
 		const afterBlank = at > end;
-		// After a gap, `## Words` is a heading when prose follows it. One `#` starts a comment.
-		const isHash = afterBlank && /^#{2,6} /.test(line);
-		const judged = isHash ? nearestFilled(lines, at + 1, 1) : at;
-		const isProse =
-			at > 0 &&
-			readsAsProse(lines[judged] ?? "", language, afterBlank) &&
-			!continuesCode(lines[judged + 1] ?? "", language);
+		const isProse = at > 0 && endsCode(lines, at, language, afterBlank);
 		if (isProse && !awaited) return end;
 		if (isProse) endIfUnclosed ??= end;
-		if (!awaited) awaited = closerAwaited(line);
+		if (!awaited) awaited = line.length > 10 * SAMPLE ? null : closerAwaited(line);
 		else if (line.includes(awaited)) [awaited, endIfUnclosed] = [null, null];
 		end = at + 1;
 	}

@@ -1,82 +1,100 @@
+import { fence } from "@/src/markdown/write/code";
 import { OwnerError } from "@/src/utils/errors";
-import { htmlToMarkdown } from "../html/to-markdown";
-import { looksLikeCode } from "./code-or-prose";
-import { bannerOn } from "./widget-words";
+import type { Steps } from "@/src/utils/steps";
+import { isAllPreformatted } from "../html/code-parts";
+import { scriptOf } from "../html/inline";
+import { simplify } from "../html/simplify";
+import { parseInSteps, type Tag } from "../html/tree";
+import { labelTurns } from "../html/turns";
+import { walk } from "../html/walk";
+import { joinBlocks, writeBlocks } from "../html/writer";
+import { readsAsCode } from "./code-or-prose";
+import { guardedBlocks } from "./passages";
+import { eachMatch } from "./rule";
 
-/** Each kind of structure, as HTML writes it and as Markdown does. */
-const STRUCTURES: [html: RegExp, markdown: RegExp][] = [
-	[/<pre[\s>]/i, /^[ >]{0,40}(?:```|~~~)/m],
-	[/<table[\s>]/i, /\| ?:?-[-:|]|-{2}:? ?\||\| - \|/],
-	[
-		/<math[\s>]|data-(?:math|latex|tex)|math\/tex/i,
-		/\$\$|(?<!\\)\\[([]|\$[^\s$][^$\n]{0,200}(?<!\s)\$(?!\d)/,
-	],
-	[/<h[1-6][\s>]/i, /^#{1,6} |^(?:={3}|-{3})/m],
-	[/<li[\s>]/i, /^[ >]{0,40}(?:[-*+]|\d{1,9}[.)]) /m],
-	[/<(?:strong|b)[\s>]/i, /\*\*|__/],
-	[/<code[\s>]/i, /`/],
-	[/<a\s/i, /\[(?!http|www\.)[^[\]\n]{1,200}\](?:\(|: ?http)/],
-];
+/** Each kind of structure, as Markdown writes it. */
+const STRUCTURES = {
+	fence: /^[ >]{0,40}(?:```|~~~)/,
+	table: /\| ?:?-[-:|]|-{2}:? ?\||\| - \|/,
+	formula: /\$\$|\\(?<!\\\\)[([]|\$[^\s$][^$\n]{0,2000}(?<!\s)\$(?!\d)/,
+	heading: /^#{1,6} |^={3}/,
+	list: /^[ >]{0,40}(?:[-*+]|\d{1,9}[.)]) /,
+	quote: /^> /,
+	bold: /\*\*|__/,
+	struck: /~~/,
+	code: /`/,
+	link: /\[(?!http|www\.)(?=[^[\]\n]{1,200}\]\]?(?:\(|: ?http))/,
+};
+type Structure = keyof typeof STRUCTURES;
 
-/** Text with these is Markdown already, unless they are inside code, where they survive. */
-const SOURCE_MARKS = /^ {0,12}(?:#{1,6} |```)/m;
+const KINDS = Object.keys(STRUCTURES) as Structure[];
+const ANY_STRUCTURE = new RegExp(
+	KINDS.map((kind) => `(${STRUCTURES[kind].source})`).join("|"),
+	"gm",
+);
 
-/** Converting is one step that cannot pause, so more than this would freeze the screen. */
-const LONGEST_HTML = 3_000_000;
-const WORDS_SAMPLED = 200;
+/** As much as a fetched page. */
+const LONGEST_HTML = 10_000_000;
 
-/** Guards against HTML that holds only a part of the selection, or something else altogether. */
-function keepsTheWords(markdown: string, text: string): boolean {
-	const words = text
-		.split(/[\s!-/:-@[-`{-~]+/)
-		.filter((word) => word.length > 2 && !/\d/.test(word));
-	const step = Math.ceil(words.length / WORDS_SAMPLED);
-	const sample = words.filter((word, at) => at % step === 0 && bannerOn(word)?.rest !== "");
-	const missing = sample.filter((word) => !markdown.includes(word));
-	return missing.length <= Math.max(2, sample.length * 0.6);
+function* structuresIn(markdown: string): Steps<Set<Structure>> {
+	const found = new Set<Structure>();
+	yield* eachMatch(markdown, ANY_STRUCTURE, (match) => {
+		found.add(KINDS[match.indexOf(match[0], 1) - 1] as Structure);
+	});
+	return found;
 }
 
-/** Terminals and file viewers put whatever they show, prose too, in one bare `<pre>`. */
-function isOnlyPreformatted(markdown: string, text: string): boolean {
-	const inside = /^(`{3,})\n([\s\S]*)\n\1$/.exec(markdown.trim())?.[2];
-	return inside?.trim() === text.trim() && !looksLikeCode(text.trim().split("\n", 1)[0] ?? "");
+/** What a simplified tree has that plain text runs into its neighbours. */
+function* hasMarks(root: Tag): Steps<boolean> {
+	let found = false;
+	yield* walk(root.children, (node) => {
+		if (typeof node === "string" || found) return false;
+		found = node.name === "rt" || node.name === "#citation" || scriptOf(node) !== undefined;
+		return true;
+	});
+	return found;
 }
 
-/** A source's pill ends with the number of further sources, which the clipboard does not hold. */
-const SOURCE_COUNT = /(?<=>)\+\d{1,2}(?=(?:<\/span>){1,6}<\/a>)/g;
-
-function convert(html: string): string {
+/** Null past the nesting limit. */
+function* treeOf(html: string): Steps<Tag | null> {
 	try {
-		return htmlToMarkdown(html.replace(SOURCE_COUNT, ""));
+		return yield* parseInSteps(html);
 	} catch (error) {
-		if (error instanceof OwnerError) return "";
+		if (error instanceof OwnerError) return null;
 		throw error;
 	}
 }
 
-const fenceCount = (text: string): number => text.split("```").length - 1;
-
-/** Whether the text was selected around a block of code, so that any fences in it are that code's. */
-function showsCodeWidget(text: string, html: string): boolean {
-	if (!/<pre[\s>]/i.test(html)) return false;
-	if (/<button[\s>]/i.test(html) && /^Copy/m.test(text)) return true;
-	const isRendered = /<p[\s>]/i.test(html) && /<code[\s>]/i.test(html);
-	return isRendered && fenceCount(text) > 0 && fenceCount(text) === fenceCount(html);
-}
-
 /** The clipboard's HTML as Markdown, or null unless it holds structure that the text lacks. */
-export function richerMarkdown(pasted: string, html: string | null): string | null {
-	const text = pasted.replace(/\r\n?/g, "\n");
+export function* richerMarkdown(pasted: string, html: string | null): Steps<string | null> {
 	if (!html || html.length > LONGEST_HTML) return null;
-	if (!text.trim()) return convert(html) || null;
+	const text = pasted.replaceAll("\r\n", "\n").replaceAll("\r", "\n");
 	// Asked for HTML when there is none, a phone hands back the text.
-	if (html.replace(/\r\n?/g, "\n").includes(text.trim()) && /<[a-z]/i.test(text)) return null;
-	const lacking = STRUCTURES.filter(([tag, syntax]) => tag.test(html) && !syntax.test(text));
-	const hasWidget = showsCodeWidget(text, html);
-	if (lacking.length === 0 && !hasWidget) return null;
-	const markdown = convert(html);
-	const gains = hasWidget || lacking.some(([, syntax]) => syntax.test(markdown));
-	const loses = SOURCE_MARKS.test(text) && !SOURCE_MARKS.test(markdown);
-	const isFaithful = !loses && keepsTheWords(markdown, text) && !isOnlyPreformatted(markdown, text);
-	return gains && isFaithful ? markdown : null;
+	if (text.includes("<") && html.replaceAll("\r\n", "\n").includes(text.trim())) return null;
+	const root = yield* treeOf(html);
+	if (!root) return null;
+	const isPreformatted = yield* isAllPreformatted(root);
+	yield* labelTurns(root);
+	const footnotes = yield* simplify(root);
+	const converted = yield* writeBlocks(root.children, footnotes);
+	if (!text.trim()) return (yield* joinBlocks(converted)) || null;
+
+	// Terminals, file viewers and editors show whatever they hold in this way, prose too.
+	const opening = converted.length === 1 ? /^`{3,}(.?)/.exec(converted[0]?.markdown ?? "") : null;
+	if (isPreformatted && !opening?.[1]) {
+		const code = opening ? converted[0]?.markdown : fence(text.replaceAll("\u00a0", " ").trimEnd());
+		return readsAsCode(text) ? (code ?? null) : null;
+	}
+
+	const blocks = yield* guardedBlocks(text, converted);
+	if (!blocks) return null;
+	const markdown = yield* joinBlocks(blocks);
+	const [had, has] = [yield* structuresIn(text), yield* structuresIn(markdown)];
+	const isSource = (kinds: Set<Structure>): boolean => kinds.has("heading") || kinds.has("fence");
+	// Text with these is Markdown already, unless they are inside code, where they survive.
+	if (isSource(had) && !isSource(has)) return null;
+	const hasOuterFence = markdown.includes("````") && !text.includes("````");
+	if (hasOuterFence || KINDS.some((kind) => has.has(kind) && !had.has(kind))) return markdown;
+	const isMarkdown = isSource(had) || had.has("bold") || had.has("link") || text.includes("<su");
+	return !isMarkdown && (footnotes.size > 0 || (yield* hasMarks(root))) ? markdown : null;
 }

@@ -19,6 +19,28 @@ const WRITTEN_INTO_TEXT = [
 ];
 const CITATION = /\S \(\[[^[\]\n]{1,120}\]\(https?:/;
 
+/** How someone who passes a page on points to it. */
+const INVITATION =
+	/(?:^|[\s,])(?:check|look|read|watch|seen?|listen|found|schau|regarde|mira|guarda|veja|смотри)(?![a-z])|看|見て/i;
+/** Words after which a sentence still needs its object. */
+const LEADS_INTO =
+	/(?:(?:^|\s)(?:to|at|is|are|was|be|as|from|into|with|against|[uU]se|uses|using|[oO]pen|auf|unter|ist|lautet|est|sur|vers|à|es|en|é|è|на|это)|[为為是到至はを]|\w_\w+):?$/;
+/** What an app or its user adds after a shared link. */
+const SIGN_OFF = /^(?:via |from |shared |sent |[#@(（]|[-–—|·] |复制|来自)/i;
+const LETTER = /[\p{L}\p{N}]/u;
+
+/** Whether the address is a part of a sentence, which would not be whole without it. */
+function isUsedInSentence(before: string, after: string): boolean {
+	const left = before.replace(/[\s"'“«「<]+$/, "");
+	const [, mark = "", right = ""] = /^["'”»」>)]?([.!?。！？]?)[ ,，]*(.*)/.exec(after) ?? [];
+	const goesOn = !mark && LETTER.test(right) && !SIGN_OFF.test(right);
+	const startsLine = /(?:^|\n)\W*$/.test(before) && !LETTER.test(before.split("\n").at(-1) ?? "");
+	if (goesOn)
+		return !startsLine || /^(?:is|was|returns|gives|redirects) |^[^A-Z].*[.。]$/.test(right);
+	if (INVITATION.test(left) || (startsLine && !left.endsWith(":"))) return false;
+	return LEADS_INTO.test(left) || (/[.。]/.test(mark) && LETTER.test(left.slice(-1)));
+}
+
 /** The words around a link, closed up, without the brackets that held it. */
 function remarkAround(before: string, after: string): string {
 	const isWrapped = WRAPPERS.includes(before.slice(-1) + after.charAt(0));
@@ -42,10 +64,14 @@ export function sharedLinkIn(pasted: string): SharedLink | null {
 	// A wiki's titles may end in punctuation, which is the address's own when no sentence holds it.
 	const isWhole = run.includes("/wiki/") && /(?:^|\n)$/.test(before);
 	const url = isWhole ? run : addressIn(run);
-	const remark = remarkAround(before, text.slice(index + url.length));
+	const after = text.slice(index + url.length);
+	const remark = remarkAround(before, after);
 	const isCode = before.split("`").length % 2 === 0;
 	const isContent =
-		isCode || CITATION.test(pasted) || WRITTEN_INTO_TEXT.some((sign) => sign.test(before));
+		isCode ||
+		isUsedInSentence(before, after) ||
+		CITATION.test(pasted) ||
+		WRITTEN_INTO_TEXT.some((sign) => sign.test(before));
 	const isShort = [...remark].length <= LONGEST_REMARK && !/[\n\r]/.test(remark);
 	return isShort && !isContent && /^https?:\/\/[^/?#]/i.test(url)
 		? { url, remark: remark || null }

@@ -17,6 +17,7 @@ export interface Header {
 }
 
 const LONGEST_HEADER = 12;
+const LONGEST_FIRST_LINE = 2000;
 const ANY_LANGUAGE = /^[a-z][a-z\d+#-]{0,19}$/;
 
 function headerAt({ lines, kinds }: Page, start: number): Header | null {
@@ -51,8 +52,9 @@ function headerAt({ lines, kinds }: Page, start: number): Header | null {
 
 function runTogetherAt({ lines, kinds }: Page, at: number): Header | null {
 	const line = lines[at] ?? "";
-	if (kinds[at] !== "prose" || !/^[a-z]{2}/.test(line)) return null;
-	const banner = runTogetherBanner(line, /[:：]\s*$/.test(lines[at - 1] ?? ""));
+	if (kinds[at] !== "prose" || line.length > LONGEST_FIRST_LINE || !/^[a-z]{2}/.test(line))
+		return null;
+	const banner = runTogetherBanner(line, /[:：]\s*$/.test(lines[at - 1]?.slice(-20) ?? ""));
 	if (!banner || /[a-z][.?]$/.test(line)) return null;
 	return { ...banner, start: at, end: at + 1, indent: "", glued: banner.rest };
 }
@@ -94,7 +96,11 @@ interface Stretch {
 }
 
 /** All that could be a header's code: up to `limit`, a fence, a caution or the end of its list item. */
-export function stretchBelow({ lines, kinds }: Page, header: Header, limit: number): Stretch {
+export function* stretchBelow(
+	{ lines, kinds }: Page,
+	header: Header,
+	limit: number,
+): Steps<Stretch> {
 	const { end, glued } = header;
 	const first = glued ? end - 1 : nearestFilled(lines, end, 1);
 	const indent = lines[first]?.startsWith(header.indent) ? header.indent : "";
@@ -102,6 +108,7 @@ export function stretchBelow({ lines, kinds }: Page, header: Header, limit: numb
 	let at = first + code.length;
 	for (; at < limit && (kinds[at] !== "open" || isMarkdown(header.language)); at++) {
 		const line = lines[at] ?? "";
+		if (isPause(at)) yield;
 		if (isCaution(line) || !(line.startsWith(indent) || isBlank(line))) break;
 		code.push(line.slice(indent.length));
 	}

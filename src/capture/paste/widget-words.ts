@@ -49,6 +49,11 @@ const LANGUAGE = new RegExp(`^(?:${longestFirst([...LANGUAGES, ...PLAIN_CAPTIONS
 const COPY_CODE = labelsIn(COPY_CODE_LABELS);
 const COPY = [...COPY_CODE, ...labelsIn(COPY_LABELS)];
 const LABEL = new RegExp(`^ ?(?:${longestFirst([...COPY, ...labelsIn(OTHER_LABELS)])})`);
+/** A run of captions and buttons. One app's icon is copied as the word "code". */
+export const WIDGET_WORDS = new RegExp(
+	String.raw`(?:(?:${LABEL.source.slice(1)}|(?<![a-z])(?:${LANGUAGE.source.slice(1)}|code)(?=\s|$|${LABEL.source.slice(1)}))\s*)+`,
+	"i",
+);
 const MOST_LABELS = 5;
 const LONGEST_LANGUAGE = 12;
 
@@ -134,8 +139,8 @@ export function runTogetherBanner(line: string, isIntroduced: boolean): Banner |
 	return { language, labels: [], rest };
 }
 
-const CAUTION =
-	/^[ \t\u00a0]{0,12}(?:Use code with caution|Verwende Code mit Vorsicht|Utilisez [lc]e code avec précaution|Usa el código con precaución|Use o código com cuidado|Usa il codice con cautela|Используйте код с осторожностью|请谨慎使用代码|コードは注意してご使用ください|코드를 사용할 때는 주의가 필요합니다|Show more lines)[.。]? ?(?:Learn more)?(?:content_copy)? ?$/m;
+export const CAUTION =
+	/^[ \t\u00a0]{0,12}(?:Use code with caution|Verwende Code mit Vorsicht|Utilisez [lc]e code avec précaution|Usa el código con precaución|Use o código com cuidado|Usa il codice con cautela|Используйте код с осторожностью|请谨慎使用代码|コードは注意してご使用ください|코드를 사용할 때는 주의가 필요합니다|Show more lines)[.。]? ?(?:Learn more)?(?:content_copy)? ?$/;
 
-/** Whether a line, or any line of a text, is what some assistants print under each piece of code. */
+/** Whether a line is what some assistants print under each piece of code. */
 export const isCaution = (line: string): boolean => CAUTION.test(line);

@@ -1,8 +1,8 @@
 import fc from "fast-check";
-import { htmlToMarkdown } from "@/src/capture/html/to-markdown";
 import { parser } from "@/src/markdown/parser";
 import { plainText } from "@/src/markdown/plain-text";
 import { textToMarkdown } from "@/src/markdown/write/escape";
+import { htmlToMarkdown } from "./support";
 
 const RUNS = { seed: 5, numRuns: 1000 };
 

@@ -1,4 +1,4 @@
-import { htmlToMarkdown } from "@/src/capture/html/to-markdown";
+import { htmlToMarkdown } from "./support";
 
 const BASE = "https://site.example/guide/page.html";
 

@@ -49,23 +49,23 @@ test.each([
 
 test.each([
 	["See https://example.org/a?utm_source=chatgpt.com.", "See https://example.org/a."],
-	["(https://example.org/A_(b)?utm_source=x&p=2#top)", "(https://example.org/A_(b)?p=2#top)"],
-	["<https://example.org/?utm_medium=x>", "<https://example.org/>"],
+	["(https://example.org/A_(b)?utm_source=openai&p=2#top)", "(https://example.org/A_(b)?p=2#top)"],
+	["<https://example.org/?utm_source=perplexity&utm_medium=x>", "<https://example.org/>"],
 	[
-		"[a](https://a.org/?utm_source=x),[b](https://b.org/?utm_source=x)",
+		"[a](https://a.org/?utm_source=openai),[b](https://b.org/?utm_source=openai)",
 		"[a](https://a.org/),[b](https://b.org/)",
 	],
 	[
-		"[https://a.org/?utm_source=x](https://a.org/?utm_source=x)",
+		"[https://a.org/?utm_source=openai](https://a.org/?utm_source=openai)",
 		"[https://a.org/](https://a.org/)",
 	],
-	["**https://a.org/?utm_source=x**", "**https://a.org/**"],
-	["See https://a.org/?utm_source=x&p=2 now", "See https://a.org/?p=2 now"],
-	["On UTM: [a guide](https://a.org/?utm_source=x)", "On UTM: [a guide](https://a.org/)"],
+	["**https://a.org/?utm_source=openai**", "**https://a.org/**"],
+	["See https://a.org/?utm_source=openai&p=2 now", "See https://a.org/?p=2 now"],
+	["On UTM: [a guide](https://a.org/?utm_source=openai)", "On UTM: [a guide](https://a.org/)"],
 	["On UTM: https://a.org/?utm_source=perplexity", "On UTM: https://a.org/"],
-	["[1]: https://a.org/?fbclid=x", "[1]: https://a.org/"],
-	["请看https://a.org/?utm_source=x。谢谢", "请看https://a.org/。谢谢"],
-	["|a|b|\n|-|-|\n|https://a.org/?utm_source=x|2|", "|a|b|\n|-|-|\n|https://a.org/|2|"],
+	["[1]: https://a.org/?utm_source=copilot.com", "[1]: https://a.org/"],
+	["请看https://a.org/?utm_source=openai。谢谢", "请看https://a.org/。谢谢"],
+	["|a|b|\n|-|-|\n|https://a.org/?utm_source=openai|2|", "|a|b|\n|-|-|\n|https://a.org/|2|"],
 ])("tracking parameters: %j", (pasted, expected) => {
 	expect(clean(pasted)).toBe(expected);
 });
@@ -76,7 +76,10 @@ test.each([
 	["<think> Short. </think> Use two cups.", "Use two cups."],
 	["<think>\n\n</think>\n\nUse two cups.", "Use two cups."],
 	["<think>\n```js\ngo()\n```\n</think>\nUse two cups.", "Use two cups."],
-	["Ask\n\n<think>\nA\n</think>\nOne\n\n<think>\nB\n</think>\nTwo", "Ask\n\nOne\n\nTwo"],
+	[
+		"Why?\n\n<think>\nA\n</think>\nOne\n\n## Assistant\n<think>\nB\n</think>\nTwo",
+		"Why?\n\nOne\n\n## Assistant\nTwo",
+	],
 	["<think>\nIt was cut short.", "It was cut short."],
 	["<think>\nOnly this.\n</think>", "Only this.\n"],
 	["Short.\n</think>\n\nUse two cups.", "Short.\n\nUse two cups."],

@@ -152,7 +152,7 @@ describe("the clipboard's HTML", () => {
 		],
 		[
 			"See the chart[cite: 2].",
-			'<p>See <a href="https://a.org/?utm_source=x">the chart</a>[cite: 2].</p>',
+			'<p>See <a href="https://a.org/?utm_source=openai">the chart</a>[cite: 2].</p>',
 			"See [the chart](https://a.org/).",
 		],
 		[
@@ -192,6 +192,8 @@ test("the text as pasted stays on offer, with its own title", () => {
 	expect(draft("<think>\nHm.\n</think>\nMoss")).toEqual({
 		cleaned: { markdown: "Moss", title: "Moss" },
 		asPasted: { markdown: "<think>\nHm.\n</think>\nMoss", title: "<think> Hm. </think> Moss" },
+		summary: "Removed the reasoning",
+		assistant: null,
 		isTruncated: false,
 	});
 });

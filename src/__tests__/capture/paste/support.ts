@@ -4,7 +4,7 @@ import { finish } from "@/src/utils/steps";
 
 const parser = new MarkdownIt();
 
-export const clean = (text: string) => finish(cleanUp(text));
+export const clean = (text: string) => finish(cleanUp(text)).markdown;
 
 export const fence = (language: string, code: string) => `\`\`\`${language}\n${code}\n\`\`\``;
 

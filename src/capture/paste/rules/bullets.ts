@@ -1,6 +1,6 @@
 import type { Steps } from "@/src/utils/steps";
 import { mapInSteps } from "@/src/utils/steps";
-import { mapParagraphs, replaceInProse } from "../prose";
+import { type Rule, replaceInProse, replaceParagraphs } from "../rule";
 
 const DOT_ITEM = /^([ \t>]*)([•●·‣∙◦○▪■]|o(?=\t[^\t]+$))(?:[ \t\u00a0]+|(?<=•))(?=[^\s•])/;
 const TABBED_NUMBER = /^(\t*)(\d{1,9}[.)])\t(?=[^\t]*$)/;
@@ -13,7 +13,7 @@ const itemOn = (line: string): RegExpExecArray | null =>
 	DOT_ITEM.exec(line) ?? TABBED_NUMBER.exec(line);
 
 function asList(lines: string[]): Steps<string[]> {
-	const first = lines.find((line) => itemOn(line) || ANY_ITEM.test(line)) ?? "";
+	const first = lines.slice(0, 100).find((line) => itemOn(line) || ANY_ITEM.test(line)) ?? "";
 	const margin = /^\t+|^ +(?=\S {2})/.exec(first)?.[0] ?? "";
 	let solidIndent: string | null = null;
 	return mapInSteps(lines, (line, at) => {
@@ -34,13 +34,17 @@ function asList(lines: string[]): Steps<string[]> {
 	});
 }
 
-export function dotBulletsToLists(text: string): Steps<string> {
-	return mapParagraphs(text, /•|[●·‣∙◦○▪■][ \t\u00a0]|\d[.)]\t/, asList);
-}
+export const dotBullets: Rule = {
+	summary: ["repaired", "list"],
+	clutter: /^[ \t>]*o(?=\t[^\t\n]+$)/m,
+	find: (page) => replaceParagraphs(page, /^[ \t>]*(?:[•●·‣∙◦○▪■]|\d+[.)]\t)/, asList),
+};
 
 /** Asterisks, since dashes directly under a line of text would make it a heading. */
-export function longDashesToRules(text: string): Steps<string> {
-	return replaceInProse(text, /^[⸻⸺] ?$/gm, ({ index }) =>
-		index < 2 || text[index - 2] === "\n" ? "---" : "***",
-	);
-}
+export const longDashes: Rule = {
+	summary: ["repaired", "divider"],
+	find: (page) =>
+		replaceInProse(page, /^[⸻⸺] ?$/gm, ({ index }) =>
+			index < 2 || page.text[index - 2] === "\n" ? "---" : "***",
+		),
+};

@@ -1,19 +1,13 @@
-import { fenceOn, isBlank, nearestFilled, type Page, pageOf } from "@/src/markdown/code-lines";
-import type { Steps } from "@/src/utils/steps";
-import { isPause, mapInSteps } from "@/src/utils/steps";
+import { fenceOn, isBlank, nearestFilled, type Page } from "@/src/markdown/code-lines";
+import { isPause, mapInSteps, type Steps } from "@/src/utils/steps";
 import { codeLength, looksLikeCode, readsAsProse } from "../code-or-prose";
+import { type Change, type Edit, type Rule, replaceLines } from "../rule";
 import { findHeaders, type Header, stretchBelow } from "../widget-headers";
-import { isCaution, saysCopy, saysCopyCode } from "../widget-words";
-
-/** Lines `start` up to `end` give way to `lines`. */
-interface Edit {
-	start: number;
-	end: number;
-	lines: string[];
-}
+import { CAUTION, isCaution, saysCopy, saysCopyCode, WIDGET_WORDS } from "../widget-words";
 
 /** A header that stands above code that already has its fence. */
-function aboveFence({ lines, kinds }: Page, header: Header): Edit | null {
+function aboveFence(page: Page, header: Header): Edit | null {
+	const { lines, kinds } = page;
 	const { start, end, language, labels, glued } = header;
 	const below = nearestFilled(lines, end, 1);
 	const fence = kinds[below] === "open" && !glued ? fenceOn(lines[below] ?? "") : null;
@@ -25,11 +19,12 @@ function aboveFence({ lines, kinds }: Page, header: Header): Edit | null {
 		: isLowerCase || below === end;
 	if (!saysCopy(labels) && !(language && isBanner)) return null;
 	const opening = fence.lead + fence.marker + (fence.info || (language ?? ""));
-	return { start, end: below + 1, lines: [opening] };
+	return replaceLines(page, start, below + 1, [opening]);
 }
 
 /** Buttons that were left under code, fenced or bare. */
-function belowCode({ lines, kinds }: Page, header: Header): Edit | null {
+function belowCode(page: Page, header: Header): Edit | null {
+	const { lines, kinds } = page;
 	const { start, end, language, labels, glued } = header;
 	if (language !== null || glued) return null;
 	const above = nearestFilled(lines, start - 1, -1);
@@ -38,85 +33,130 @@ function belowCode({ lines, kinds }: Page, header: Header): Edit | null {
 		kinds[above] === "close"
 			? saysCopy(labels)
 			: saysCopyCode(labels) && opensNothing && looksLikeCode(lines[above] ?? "");
-	return trails ? { start: above + 1, end, lines: [] } : null;
+	return trails ? replaceLines(page, above + 1, end, []) : null;
 }
 
+/** Drops the language line and buttons from beside code that needs no fence. */
+export const codeLabels: Rule = {
+	summary: ["removed", "code label"],
+	clutter: WIDGET_WORDS,
+	*find(page) {
+		const changes: Change[] = [];
+		yield* mapInSteps(yield* findHeaders(page), (header) => {
+			const edit = aboveFence(page, header) ?? belowCode(page, header);
+			if (edit) changes.push([edit]);
+		});
+		return changes;
+	},
+};
+
 /** A copy button beside a language settles it. Anything less needs code to follow. */
-function opensBareCode(page: Page, header: Header, limit: number): boolean {
+function* opensBareCode(page: Page, header: Header, limit: number): Steps<boolean> {
 	const { start, language, labels, glued } = header;
-	const { code, hasFooter } = stretchBelow(page, header, limit);
 	if (glued || (language !== null && saysCopy(labels))) return true;
+	const { code, hasFooter } = yield* stretchBelow(page, header, limit);
 	const { lines } = page;
+	const above = lines[nearestFilled(lines, start - 1, -1)] ?? "";
+	const first = unescaped(code.slice(0, 50).find((line) => !/^\\?(?:#|\/\/|--) /.test(line)) ?? "");
 	const isIntroduced =
 		saysCopyCode(labels) &&
-		/[:：]\s*$/.test(lines[nearestFilled(lines, start - 1, -1)] ?? "") &&
+		/[:：]\s*$/.test(above.slice(-20)) &&
 		isBlank(lines[start - 1]) &&
 		!isBlank(lines[header.end]) &&
 		!readsAsProse(code[0] ?? "", "", false);
-	const hasCode =
-		hasFooter ||
-		isIntroduced ||
-		looksLikeCode(code.find((line) => !/^(?:#|\/\/|--) /.test(line)) ?? "", language);
-	if (!hasCode) return false;
+	if (!hasFooter && !isIntroduced && !looksLikeCode(first, language)) return false;
 	if (language === null) return saysCopyCode(labels) || (saysCopy(labels) && labels.length > 1);
-	// Below other code, `python` or `env` alone is a command.
-	return /^\s*$|^\s*[^\sa-z]|[.:]$/.test(lines[start - 1] ?? "");
+	// Amid other code, a word such as `env` or `Properties` is a line of that code.
+	if (first.trim() === "{" && !/^(?:js|java|type|$)/.test(language)) return false;
+	const followsProse = !looksLikeCode(above) && /^\s*[^\sa-z]|[.:]$|^$/.test(above.slice(0, 400));
+	if (header.indent)
+		return /^\s*(?:[-*+]|\d+[.)]) | \S+[.:] *$/.test(above.slice(0, 400)) && followsProse;
+	return followsProse || (isBlank(lines[start - 1]) && !isStatement(lines[start] ?? "", above));
 }
 
-function* fenceBareCode(page: Page, header: Header, limit: number): Steps<Edit | null> {
-	const { lines } = page;
-	const { start, indent, language } = header;
-	const { code, first, hasFooter } = stretchBelow(page, header, limit);
+/** A widget's caption is capitalised, unless an app has put it under a sentence. */
+const isStatement = (word: string, above: string): boolean =>
+	/^[a-z]/.test(word) && looksLikeCode(above, "bash");
+
+const ESCAPE = /\\([!-/:-@[-`{-~])/g;
+const LONGEST_EXPORTED_LINE = 2000;
+
+const unescaped = (line: string): string =>
+	line.length > LONGEST_EXPORTED_LINE ? line : line.replace(ESCAPE, "$1").replace(/ {2}$/, "");
+
+/** A word processor exports code as prose: all of Markdown's signs escaped, and lines ended by spaces. */
+function wasExported(code: string[], { language, labels }: Header): boolean {
+	if (labels.length > 0 || /tex$|regex/.test(language ?? "")) return false;
+	const sample = code
+		.slice(0, 100)
+		.map((line) => line.slice(0, 200))
+		.join("\n");
+	return /\w\\_\w| \\= |\S {2}\n/.test(sample) && !/\\\S|[_*]/.test(sample.replace(ESCAPE, ""));
+}
+
+function* fenced(page: Page, header: Header, limit: number): Steps<Change | null> {
+	const { text, lines, starts } = page;
+	const { start, indent, language, glued } = header;
+	const { code, first, hasFooter } = yield* stretchBelow(page, header, limit);
+	const plain = yield* mapInSteps(code, unescaped);
 	const length = hasFooter
 		? nearestFilled(code, code.length - 1, -1) + 1
-		: yield* codeLength(code, language ?? "");
+		: yield* codeLength(plain, language ?? "");
 	if (length === 0) return null;
-	const kept = code.slice(0, length);
-	const longest = kept.reduce((most, line) => Math.max(most, fenceOn(line)?.marker.length ?? 0), 2);
-	const marker = "`".repeat(longest + 1);
-	const block = [marker + (language ?? ""), ...kept, marker].map((line) => line && indent + line);
-	const end = first + length;
-	if (!isBlank(lines[start - 1])) block.unshift("");
-	if (!isBlank(lines[end])) block.push("");
-	return { start, end, lines: block };
+	let longest = 2;
+	const own = wasExported(code.slice(0, length), header) ? plain : code;
+	const kept = yield* mapInSteps(own.slice(0, length), (line) => {
+		longest = Math.max(longest, fenceOn(line)?.marker.length ?? 0);
+		return line && indent + line;
+	});
+	const marker = indent + "`".repeat(longest + 1);
+	const gap = (at: number): string => (isBlank(lines[at]) ? "" : "\n");
+	const body = replaceLines(page, first, first + length, kept);
+	if (glued) body.start += (lines[first] ?? "").lastIndexOf(glued);
+	const opening = `${gap(start - 1)}${marker}${language ?? ""}\n`;
+	return [
+		{ start: starts[start] ?? 0, end: body.start, text: opening },
+		...(body.text === text.slice(body.start, body.end) ? [] : [body]),
+		{ start: body.end, end: body.end, text: `\n${marker}${gap(first + length)}` },
+	];
 }
 
 /** Fences the code of each widget, and drops its language line and buttons. */
-export function* fenceCodeWidgets(text: string): Steps<string> {
-	const page = yield* pageOf(text);
-	const { lines } = page;
-	const headers = yield* findHeaders(page);
-	const judged = yield* mapInSteps(headers, (header, at) => {
-		const edit = aboveFence(page, header) ?? belowCode(page, header);
-		const isWidget = edit || opensBareCode(page, header, headers[at + 1]?.start ?? lines.length);
-		return isWidget ? { header, edit } : null;
-	});
-	const widgets = judged.filter((widget) => widget !== null);
-	const result: string[][] = [];
-	let copied = 0;
-	for (const [at, widget] of widgets.entries()) {
-		if (isPause(at)) yield;
-		const limit = widgets[at + 1]?.header.start ?? lines.length;
-		const edit = widget.edit ?? (yield* fenceBareCode(page, widget.header, limit));
-		if (!edit) continue;
-		result.push(lines.slice(copied, edit.start), edit.lines);
-		copied = edit.end;
-	}
-	return copied === 0 ? text : [...result, lines.slice(copied)].flat().join("\n");
-}
+export const bareCode: Rule = {
+	summary: ["fenced", "code block"],
+	clutter: WIDGET_WORDS,
+	*find(page) {
+		const headers = yield* findHeaders(page);
+		const widgets: Header[] = [];
+		for (const [at, header] of headers.entries()) {
+			if (isPause(at)) yield;
+			const limit = headers[at + 1]?.start ?? page.lines.length;
+			if (yield* opensBareCode(page, header, limit)) widgets.push(header);
+		}
+		const changes: Change[] = [];
+		for (const [at, header] of widgets.entries()) {
+			if (isPause(at)) yield;
+			const change = yield* fenced(page, header, widgets[at + 1]?.start ?? page.lines.length);
+			if (change) changes.push(change);
+		}
+		return changes;
+	},
+};
 
 /** Drops "Use code with caution." from under code, with the blank line above it. */
-export function* dropCautions(text: string): Steps<string> {
-	if (!isCaution(text)) return text;
-	const { lines, kinds } = yield* pageOf(text);
-	const dropped = new Set<number>();
-	yield* mapInSteps(lines, (line, at) => {
-		if (kinds[at] !== "prose" || !isCaution(line)) return;
-		const above = nearestFilled(lines, at - 1, -1);
-		if (kinds[above] !== "close" && !looksLikeCode(lines[above] ?? "")) return;
-		const last = lines[at + 1] === "content_copy" ? at + 1 : at;
-		const first = isBlank(lines[last + 1]) ? above + 1 : at;
-		for (let line = first; line <= last; line++) dropped.add(line);
-	});
-	return lines.filter((_, at) => !dropped.has(at)).join("\n");
-}
+export const cautions: Rule = {
+	summary: ["removed", "code label"],
+	clutter: new RegExp(`${CAUTION.source}(?:\ncontent_copy)?`, "m"),
+	*find(page) {
+		const { lines, kinds } = page;
+		const changes: Change[] = [];
+		yield* mapInSteps(lines, (line, at) => {
+			if (kinds[at] !== "prose" || !isCaution(line)) return;
+			const above = nearestFilled(lines, at - 1, -1);
+			if (kinds[above] !== "close" && !looksLikeCode(lines[above] ?? "")) return;
+			const end = lines[at + 1] === "content_copy" ? at + 2 : at + 1;
+			changes.push([replaceLines(page, isBlank(lines[end]) ? above + 1 : at, end, [])]);
+		});
+		return changes;
+	},
+};

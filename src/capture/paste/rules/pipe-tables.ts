@@ -1,7 +1,8 @@
 import type { Steps } from "@/src/utils/steps";
-import { isPause, mapInSteps } from "@/src/utils/steps";
+import { eachInSteps, isPause, mapInSteps } from "@/src/utils/steps";
 import { looksLikeCode } from "../code-or-prose";
-import { mapAroundCode, mapParagraphs } from "../prose";
+import { mapAroundCode } from "../inline-code";
+import { type Rule, replaceParagraphs } from "../rule";
 import {
 	cellsOf,
 	escapePipes,
@@ -16,8 +17,12 @@ const ROWS_JUDGED = 50;
 const SOUND_MARK = /^\s*:?-+:?\s*$/;
 const STARTS_BLOCK = /^[ \t>]*(?:$|#{1,6} |[-*+] |\d{1,9}[.)] |-{3}|\*{3})/;
 const CONTAINER = /^\s*(?:>|[-*+] |\d{1,9}[.)] )/;
-const DRAWN_BORDER = /^\s*\+[-=]{2}/;
-const FORMULA_OR_LINK = /\$[^\s$][^$]{0,200}(?<!\s)\$|\\\(.{1,200}?\\\)|\[[^[\]]{1,200}\][([]/g;
+/** A corner, a joint or an arrow. No table's separator has one. */
+const DRAWN = /(?:^|[ |])[+.'][-=]{2,}[+.']|[─-╿]{2}|--+>\||\|<--/;
+const ONLY_STROKES = /^[ |+=_/\\^v.'<>–—-]+$/;
+const HEADING_OR_ITEM = /^[ \t>]*(?:#{1,6}|[-*+]|\d{1,9}[.)]) +[^\s|]/;
+const INLINE_MARKUP =
+	/\$[^\s$][^$]{0,200}(?<!\s)\$|\\\(.{1,200}?\\\)|\[[^[\]]{1,200}\][([]|\*\*[^\s*|][^*]{0,200}[^\s*|]\*\*/g;
 
 /** A table splits its rows before it reads code or formulas, so their pipes need a backslash. */
 function escapeInnerPipes(row: string): string {
@@ -29,13 +34,12 @@ function fitRow(row: string, columns: number): string {
 	if (hasLoneBacktick && cellsOf(row).length <= columns) return row;
 	const escaped = escapeInnerPipes(row);
 	if (cellsOf(escaped).length <= columns) return escaped;
-	return escaped.replace(FORMULA_OR_LINK, escapePipes);
+	return escaped.replace(INLINE_MARKUP, escapePipes);
 }
 
 /** Without a separator row, only lines that could be nothing else are a table. */
-function looksLikeTable(all: string[]): boolean {
-	const rows = all.slice(0, ROWS_JUDGED);
-	const [header = [], ...body] = rows.map((row) => cellsOf(escapeInnerPipes(row)));
+function looksLikeTable(rows: string[]): boolean {
+	const [header = [], ...body] = rows.map((row) => cellsOf(fitRow(row, 0)));
 	if (header.length < 2 || body.length === 0) return false;
 	// The bars of |x| + |y| leave an operator where a heading would be.
 	if (header.some((cell) => /^\s*[-+=<>≤≥×·](?:\s|$)/.test(cell))) return false;
@@ -51,15 +55,19 @@ function looksLikeTable(all: string[]): boolean {
 }
 
 /** `rows` starts with the header, and holds the separator if there is one. */
-function* repairTable([first = "", ...rest]: string[]): Steps<string[]> {
-	const separator = isSeparator(rest[0]) ? rest.shift() : undefined;
+function* repairTable(rows: string[]): Steps<string[]> {
+	const [first = "", second] = rows;
+	const separator = isSeparator(second) ? second : undefined;
+	const rest = rows.slice(separator ? 2 : 1);
 	const marks = cellsOf(separator ?? "");
 	const header = fitRow(first, marks.length);
 	const named = cellsOf(header).length;
 	const body = yield* mapInSteps(rest, (row) => fitRow(row, named));
-	const widths = yield* mapInSteps(body, (row) => cellsOf(row).length);
 	// A reader drops the cells that have no heading, so the header grows to the widest row.
-	const columns = widths.reduce((most, width) => Math.max(most, width), named);
+	let columns = named;
+	yield* mapInSteps(body, (row) => {
+		columns = Math.max(columns, cellsOf(row).length);
+	});
 	const lead = leadOf(header);
 	const widened = [
 		...cellsOf(header).map((cell) => cell.trim()),
@@ -73,12 +81,12 @@ function* repairTable([first = "", ...rest]: string[]): Steps<string[]> {
 	return [
 		columns > named ? lead + tableRow(widened) : header,
 		separator && isSound ? separator : lead.replace(/[^\s>]/g, " ") + tableRow(alignments),
-		...body,
-	];
+	].concat(body);
 }
 
 const startsWithPipe = (line: string): boolean => line[leadOf(line).length] === "|";
-const hasPipe = (line: string): boolean => escapeInnerPipes(line).search(PIPE) >= 0;
+const hasPipe = (line: string): boolean =>
+	!HEADING_OR_ITEM.test(line) && escapeInnerPipes(line).search(PIPE) >= 0;
 /** Among rows with borders, a sentence may mention a pipe without being one of them. */
 const isRowNotSentence = (line: string): boolean =>
 	hasPipe(line) && (startsWithPipe(line) || !/[.:。：] ?$/.test(line));
@@ -86,13 +94,12 @@ const isRowNotSentence = (line: string): boolean =>
 /** The line after the table whose header is at `start`, or `start` when none begins there. */
 function* tableEnd(lines: string[], start: number): Steps<number> {
 	const header = lines[start] ?? "";
-	if (!header.includes("|") || isSeparator(header)) return start;
+	if (!header.includes("|") || isSeparator(header) || HEADING_OR_ITEM.test(header)) return start;
 	const above = lines[start - 1] ?? "";
 	const hasSeparator = isSeparator(lines[start + 1]);
 	const followsRow = isBordered(header) ? startsWithPipe(above) : above.includes("|");
 	const introducesTable = /[:：] ?$/.test(header) && isBordered(lines[start + 1] ?? "");
-	const isDrawn = DRAWN_BORDER.test(above) || DRAWN_BORDER.test(lines[start + 1] ?? "");
-	if (isDrawn || ((followsRow || introducesTable) && !hasSeparator)) return start;
+	if ((followsRow || introducesTable) && !hasSeparator) return start;
 	const isBorderedRow = hasSeparator ? isRowNotSentence : startsWithPipe;
 	const isRow = isBordered(header) ? isBorderedRow : hasPipe;
 	const startsNext = (below = ""): boolean => below.includes("---") && isSeparator(below);
@@ -100,11 +107,26 @@ function* tableEnd(lines: string[], start: number): Steps<number> {
 	while (isRow(lines[end] ?? "") && !startsNext(lines[end + 1])) {
 		if (isPause(end++)) yield;
 	}
-	return hasSeparator || looksLikeTable(lines.slice(start, end)) ? end : start;
+	return hasSeparator || looksLikeTable(lines.slice(start, Math.min(end, start + ROWS_JUDGED)))
+		? end
+		: start;
+}
+
+/** A table has one line of strokes, under its header. A box, a board or a chart has others. */
+function isDrawing(lines: string[]): boolean {
+	const isSound = (line: string): boolean =>
+		isSeparator(line) && cellsOf(line).every((mark) => SOUND_MARK.test(mark));
+	const strokes = lines.filter((line) => ONLY_STROKES.test(line) && !/^(?:-{3}|[ >]*)$/.test(line));
+	if (strokes.some((line) => DRAWN.test(line)) || strokes[0] === lines[0]) return true;
+	if (lines.some(isSound)) return false;
+	return (
+		strokes.length > 1 || !strokes.every(isSeparator) || lines.some((line) => DRAWN.test(line))
+	);
 }
 
 function* repairTables(lines: string[]): Steps<string[]> {
-	const result: string[][] = [];
+	if (isDrawing(lines.slice(0, ROWS_JUDGED))) return lines;
+	const result: string[] = [];
 	let containerWidth = 0;
 	for (let at = 0; at < lines.length; at++) {
 		const line = lines[at] ?? "";
@@ -112,24 +134,25 @@ function* repairTables(lines: string[]): Steps<string[]> {
 		const end = yield* tableEnd(lines, at);
 		if (end === at) {
 			containerWidth = CONTAINER.exec(line)?.[0].length ?? containerWidth;
-			result.push([line]);
+			result.push(line);
 			continue;
 		}
 		const gap = leadOf(line)
 			.replace(/[^\s>]/g, " ")
 			.trimEnd();
 		// A table may interrupt a paragraph, but not one in a list or quote that it stands outside.
-		if (leadOf(line).length < containerWidth) result.push([gap]);
-		result.push(yield* repairTable(lines.slice(at, end)));
+		if (leadOf(line).length < containerWidth) result.push(gap);
+		yield* eachInSteps(yield* repairTable(lines.slice(at, end)), (row) => result.push(row));
 		// A line of text directly below would become its last row.
 		const below = lines[end] ?? "";
-		if (!STARTS_BLOCK.test(below) && !below.startsWith(`${gap}>`)) result.push([gap]);
+		if (!STARTS_BLOCK.test(below) && !below.startsWith(`${gap}>`)) result.push(gap);
 		containerWidth = 0;
 		at = end - 1;
 	}
-	return result.flat();
+	return result;
 }
 
-export function repairPipeTables(text: string): Steps<string> {
-	return mapParagraphs(text, /\|/, repairTables);
-}
+export const pipeTables: Rule = {
+	summary: ["repaired", "table"],
+	find: (page) => replaceParagraphs(page, /\|/, repairTables),
+};

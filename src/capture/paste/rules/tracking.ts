@@ -1,31 +1,28 @@
-import type { Steps } from "@/src/utils/steps";
 import { stripTracking } from "../../links";
 import { ADDRESS_RUN, addressIn } from "../addresses";
-import { replaceInProse } from "../prose";
+import { type Rule, replaceInProse } from "../rule";
 
 /** A run may hold several links with no space between them, as in `[a](…),[b](…)` or a table row. */
 const LINK_BOUNDARY = /(\||\]\(|\)[,;]?\[)/;
+const ASSISTANT_TAG =
+	/[?&]utm_source=(?:chatgpt|openai|perplexity|copilot|gemini|claude|deepseek|grok)(?:\.[a-z.]+)?(?=[&#]|$)/i;
 
-const TAGGED_BY_ASSISTANT =
-	/[?&]utm_source=(?:chatgpt|openai|perplexity|copilot|gemini|claude|deepseek|grok)/i;
-
-/** The word outside any address, as in an answer about campaign links. */
-const NAMES_TRACKING = /(?<![?&;#])\butm(?![a-z])/i;
-
-/** Where tracking is the subject, an address in plain sight is an example and stays. */
-function untracked(part: string, before: string, isSubject: boolean): string {
+function untagged(part: string): string {
 	const address = addressIn(part);
-	const isClutter = !isSubject || /\](?:\(|: )$/.test(before) || TAGGED_BY_ASSISTANT.test(address);
-	if (!isClutter || !/^https?:/i.test(address)) return part;
-	return stripTracking(address) + part.slice(address.length);
+	if (!/^https?:/i.test(address) || !ASSISTANT_TAG.test(address)) return part;
+	const wasTagged = /[?&]utm_source=.*&utm_source=/.test(address);
+	const own = wasTagged
+		? address.replace(ASSISTANT_TAG, (tag) => (tag[0] === "&" ? "" : tag))
+		: stripTracking(address);
+	return own + part.slice(address.length);
 }
 
-export function dropTracking(text: string): Steps<string> {
-	const isSubject = NAMES_TRACKING.test(text);
-	return replaceInProse(text, ADDRESS_RUN, ({ 0: run, index }) => {
-		if (!run.includes("?")) return run;
-		const lead = text.slice(Math.max(0, index - 3), index);
-		const parts = run.split(LINK_BOUNDARY);
-		return parts.map((part, at) => untracked(part, parts[at - 1] ?? lead, isSubject)).join("");
-	});
-}
+/** An assistant tags each link that it shows. Any other campaign link may be what was asked for. */
+export const tracking: Rule = {
+	summary: ["removed", "tracking tag"],
+	clutter: /[?&](?:utm_\w+|\w*clid|srsltid)=[^&#\s)\]|]*/,
+	find: (page) =>
+		replaceInProse(page, ADDRESS_RUN, ([run]) =>
+			run.includes("utm_") ? run.split(LINK_BOUNDARY).map(untagged).join("") : run,
+		),
+};

@@ -1,6 +1,6 @@
-import type { Steps } from "@/src/utils/steps";
 import { mapInSteps } from "@/src/utils/steps";
-import { mapAroundCode, mapParagraphs } from "../prose";
+import { mapAroundCode } from "../inline-code";
+import { type Rule, replaceParagraphs } from "../rule";
 import { escapePipes, isSeparator, leadOf } from "../table-rows";
 
 const isWideRow = (line: string): boolean => line[leadOf(line).length] === "｜";
@@ -11,12 +11,14 @@ function narrowed(row: string): string {
 }
 
 /** Takes the full-width bars of a Chinese or Japanese keyboard for pipes, if a separator has them. */
-export function narrowWideBars(text: string): Steps<string> {
-	return mapParagraphs(text, /｜ ?:?[-–—]{2}/, (lines) => {
-		let isInTable = false;
-		return mapInSteps(lines, (line, at) => {
-			isInTable = isWideRow(line) && (isInTable || isSeparator(narrowed(lines[at + 1] ?? "")));
-			return isInTable ? narrowed(line) : line;
-		});
-	});
-}
+export const wideBars: Rule = {
+	summary: ["repaired", "table"],
+	find: (page) =>
+		replaceParagraphs(page, /｜ ?:?[-–—]{2}/, (lines) => {
+			let isInTable = false;
+			return mapInSteps(lines, (line, at) => {
+				isInTable = isWideRow(line) && (isInTable || isSeparator(narrowed(lines[at + 1] ?? "")));
+				return isInTable ? narrowed(line) : line;
+			});
+		}),
+};
