@@ -26,7 +26,7 @@ export function Undrawn({ noun, source, error }: UndrawnProps): ReactNode {
 	return (
 		<View style={styles.undrawn}>
 			<Notice tone="warning" message={whyUndrawn(noun, error)} />
-			<ScrollView horizontal tabIndex={0}>
+			<ScrollView horizontal scrollsChildToFocus={false} tabIndex={0}>
 				<Text variant="code" selectable>
 					{shown}
 				</Text>

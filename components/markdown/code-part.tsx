@@ -20,7 +20,7 @@ const widthOfListing = onceEach(({ code }: Listing) => codeWidth(code));
 
 export function CodePart({ row, marks, listing }: RowProps & { listing: Listing }): ReactNode {
 	const characterWidth = useCharacterWidth("code");
-	const width = widthOfListing(listing);
+	const width = codeWidth(row.content) === null ? null : widthOfListing(listing);
 	const tokens = useCodeTokens(row.content, listing.language);
 	const tokenMarks = marksByPart(
 		marks,

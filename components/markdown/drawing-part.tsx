@@ -6,19 +6,15 @@ import { Text } from "@/components/ui/text";
 import { SPACE } from "@/theme/sizes";
 import { Marked } from "./marked";
 import type { RowProps } from "./row-props";
-import { Sideways } from "./sideways";
 
 /** A diagram or formula. A drawing cannot be marked, so matches show in its source beneath it. */
 export function DrawingPart({ row, marks }: RowProps): ReactNode {
 	return (
 		<View style={row.element.kind === "diagram" && styles.inset}>
-			{row.element.kind === "diagram" ? (
-				<Diagram source={row.content} />
+			{row.element.kind === "formula" ? (
+				<Formula tex={row.content} punctuation={row.element.punctuation} />
 			) : (
-				<Formula
-					tex={row.content}
-					asBlock={(picture) => <Sideways row={row}>{picture}</Sideways>}
-				/>
+				<Diagram source={row.content} />
 			)}
 			{marks.length > 0 && (
 				<Text selectable variant="code" tone="quiet" style={styles.source}>

@@ -2,7 +2,14 @@ import { Image } from "expo-image";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/text";
+import { PALETTES } from "@/theme/palette";
 import { SIZE } from "@/theme/sizes";
+
+// Android reports the size that it shrank the picture to, so the first box must be roomy.
+const UNLOADED: Record<"width" | "height", number> = {
+	width: SIZE.contentWidth,
+	height: SIZE.contentWidth,
+};
 
 interface EmbeddedImageProps {
 	/** A `data:` address. */
@@ -13,11 +20,7 @@ interface EmbeddedImageProps {
 }
 
 export function EmbeddedImage({ address, label, isInline }: EmbeddedImageProps): ReactNode {
-	// Android reports the size that it shrank the picture to, so the first box must be roomy.
-	const [size, setSize] = useState<Record<"width" | "height", number>>({
-		width: SIZE.contentWidth,
-		height: SIZE.contentWidth,
-	});
+	const [size, setSize] = useState(UNLOADED);
 	const [hasFailed, setFailed] = useState(false);
 	if (hasFailed) {
 		return (
@@ -36,7 +39,7 @@ export function EmbeddedImage({ address, label, isInline }: EmbeddedImageProps):
 			contentFit="contain"
 			onLoad={({ source }) => source.width > 0 && source.height > 0 && setSize(source)}
 			onError={() => setFailed(true)}
-			style={{ width, aspectRatio: size.width / size.height }}
+			style={[{ width, aspectRatio: size.width / size.height }, size !== UNLOADED && styles.paper]}
 		/>
 	);
 	// A phone works out a height from the ratio before it applies `maxWidth`.
@@ -47,4 +50,8 @@ export function EmbeddedImage({ address, label, isInline }: EmbeddedImageProps):
 	);
 }
 
-const styles = StyleSheet.create({ frame: { width: "100%", alignSelf: "center" } });
+const styles = StyleSheet.create({
+	frame: { width: "100%", alignSelf: "center" },
+	// A transparent picture was drawn for a white page.
+	paper: { backgroundColor: PALETTES.light.page },
+});

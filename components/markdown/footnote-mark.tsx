@@ -1,12 +1,13 @@
-import { type ReactNode, useState } from "react";
-import { Text as NativeText } from "react-native";
+import { createContext, type ReactNode, useContext, useState } from "react";
+import { View } from "react-native";
 import { Sheet } from "@/components/ui/sheet";
-import { Text } from "@/components/ui/text";
 import type { MarkdownDocument } from "@/src/markdown/blocks";
-import { footnoteText } from "@/src/markdown/excerpts";
-import { useTheme } from "@/theme/use-theme";
+import { footnoteRows, type Row } from "@/src/markdown/rows";
+import { inScript } from "@/src/markdown/scripts";
+import { InlineLink } from "./inline-link";
 
-const RAISED_DIGITS = "⁰¹²³⁴⁵⁶⁷⁸⁹";
+/** How a note's rows are drawn. Rows hold marks, so importing that here would be a cycle. */
+export const DrawNoteRow = createContext<(row: Row, index: number) => ReactNode>(() => null);
 
 interface FootnoteMarkProps {
 	label: string;
@@ -15,22 +16,17 @@ interface FootnoteMarkProps {
 
 /** A footnote's number. A tap shows the note without leaving the place. */
 export function FootnoteMark({ label, document }: FootnoteMarkProps): ReactNode {
-	const { colors } = useTheme();
+	const draw = useContext(DrawNoteRow);
 	const [isOpen, setOpen] = useState(false);
 	const number = String(document.definitions.footnoteNumbers.get(label));
 	return (
 		<>
-			<NativeText
-				role="link"
-				aria-label={`Footnote ${number}`}
-				style={{ color: colors.link }}
-				onPress={() => setOpen(true)}
-			>
-				{`⁽${number.replace(/\d/g, (digit) => RAISED_DIGITS.charAt(Number(digit)))}⁾`}
-			</NativeText>
+			<InlineLink aria-label={`Footnote ${number}`} onPress={() => setOpen(true)}>
+				{inScript(`(${number})`, "sup")}
+			</InlineLink>
 			{isOpen && (
 				<Sheet title={`Footnote ${number}`} onClose={() => setOpen(false)}>
-					<Text selectable>{footnoteText(label, document)}</Text>
+					<View>{footnoteRows(label, document).map(draw)}</View>
 				</Sheet>
 			)}
 		</>

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { Icon } from "@/components/ui/icon";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import type { Container } from "@/src/markdown/elements";
-import { SPACE } from "@/theme/sizes";
+import type { Alert, Container } from "@/src/markdown/elements";
+import type { Palette } from "@/theme/palette";
+import { ICON_SIZE, SPACE } from "@/theme/sizes";
 import { TYPE } from "@/theme/typography";
-import { themedStyles } from "@/theme/use-theme";
+import { useTheme } from "@/theme/use-theme";
 import { variantOf } from "./prose-part";
 import type { RowProps } from "./row-props";
 import { useCharacterWidth } from "./use-character-width";
@@ -13,6 +14,13 @@ import { useCharacterWidth } from "./use-character-width";
 /** Deeper nesting would leave no room for the text, so only the innermost levels are drawn. */
 const DEEPEST = 6;
 const BULLETS = ["•", "◦", "▪\uFE0E"];
+const ALERTS: Record<Alert, { name: IconName; tone: keyof Palette }> = {
+	note: { name: "info", tone: "link" },
+	tip: { name: "zap", tone: "success" },
+	important: { name: "alert-circle", tone: "text" },
+	warning: { name: "alert-triangle", tone: "warning" },
+	caution: { name: "alert-octagon", tone: "danger" },
+};
 
 interface GutterProps extends Omit<RowProps, "marks"> {
 	/** The space above the row, through which a quote's bar runs on. */
@@ -22,12 +30,14 @@ interface GutterProps extends Omit<RowProps, "marks"> {
 
 /** The bullets, numbers, boxes and quote bars beside a row. */
 export function Gutter({ row, document, gap, isFromRight }: GutterProps): ReactNode {
-	const styles = useStyles();
+	const { colors } = useTheme();
+	const { fontScale } = useWindowDimensions();
 	const characterWidth = useCharacterWidth("body");
 	const { containers } = row.element;
 
 	function labelOf(container: Container, depth: number): string {
-		if (container.kind === "number") return `${container.number}.`;
+		if ("number" in container) return `${container.number}.`;
+		if (container.kind === "task") return "";
 		if (container.kind === "footnote") {
 			return `${document.definitions.footnoteNumbers.get(container.label)}.`;
 		}
@@ -38,39 +48,45 @@ export function Gutter({ row, document, gap, isFromRight }: GutterProps): ReactN
 	function level(container: Container, depth: number): ReactNode {
 		if (depth < containers.length - DEEPEST) return null;
 		const opens = container.isFirstElement && row.startsElement;
+		const across = [styles.level, isFromRight && styles.fromRight];
+		const iconBox = [across, styles.icon, { height: TYPE.body.lineHeight * fontScale }];
 		if (container.kind === "quote") {
-			const margins = isFromRight ? styles.barAtRight : styles.barAtLeft;
-			return <View key={depth} style={[styles.bar, margins, opens && { marginTop: gap }]} />;
+			const alert = container.alert && ALERTS[container.alert];
+			return (
+				<View key={depth} style={[across, styles.quote, opens && { marginTop: gap }]}>
+					<View style={[styles.bar, { backgroundColor: colors[alert?.tone ?? "border"] }]} />
+					<View style={alert && iconBox}>{alert && opens && <Icon {...alert} />}</View>
+				</View>
+			);
 		}
 		const label = labelOf(container, depth);
-		const width =
-			(container.kind === "bullet" ? 2 : Math.max(2.8, label.length + 0.5)) * characterWidth;
+		const characters = container.kind === "bullet" ? 2 : Math.max(2.8, label.length + 0.5);
 		return (
-			<View
-				key={depth}
-				style={[{ minWidth: width, marginTop: gap }, isFromRight && styles.fromRight]}
-			>
-				{opens && container.kind === "task" && (
-					<View
-						accessible
-						role="img"
-						aria-label={container.isDone ? "Done" : "To do"}
-						style={styles.box}
-					>
-						<Icon
-							name={container.isDone ? "check-square" : "square"}
-							tone={container.isDone ? "success" : "quiet"}
-						/>
+			<View key={depth} style={[across, { marginTop: gap }]}>
+				{label !== "" && (
+					<View style={[across, { minWidth: characters * characterWidth }]}>
+						{opens && (
+							<Text
+								variant={variantOf(row.element)}
+								tone="quiet"
+								style={[styles.label, isFromRight && styles.labelFromRight]}
+							>
+								{label}
+							</Text>
+						)}
 					</View>
 				)}
-				{opens && container.kind !== "task" && (
-					<Text
-						variant={variantOf(row.element)}
-						tone="quiet"
-						style={[styles.label, isFromRight && styles.labelFromRight]}
-					>
-						{label}
-					</Text>
+				{container.kind === "task" && (
+					<View style={iconBox}>
+						{opens && (
+							<View accessible role="img" aria-label={container.isDone ? "Done" : "To do"}>
+								<Icon
+									name={container.isDone ? "check-square" : "square"}
+									tone={container.isDone ? "success" : "quiet"}
+								/>
+							</View>
+						)}
+					</View>
 				)}
 			</View>
 		);
@@ -79,12 +95,12 @@ export function Gutter({ row, document, gap, isFromRight }: GutterProps): ReactN
 	return containers.map(level);
 }
 
-const useStyles = themedStyles((colors) => ({
-	bar: { width: SPACE.xs, backgroundColor: colors.border },
-	barAtLeft: { marginRight: SPACE.md },
-	barAtRight: { marginLeft: SPACE.md },
-	fromRight: { alignItems: "flex-end" },
-	box: { minHeight: TYPE.body.lineHeight, justifyContent: "center" },
+const styles = StyleSheet.create({
+	level: { flexDirection: "row" },
+	fromRight: { flexDirection: "row-reverse" },
+	quote: { gap: SPACE.md },
+	bar: { width: SPACE.xs },
+	icon: { width: ICON_SIZE.medium + SPACE.sm, alignItems: "center" },
 	label: { fontVariant: ["tabular-nums"], paddingHorizontal: 2 },
 	labelFromRight: { writingDirection: "rtl" },
-}));
+});

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { isProse } from "@/src/markdown/elements";
-import { isRightToLeft } from "@/src/markdown/measures";
+import { NO_MARKS } from "@/src/markdown/marks";
 import type { Row } from "@/src/markdown/rows";
 import { SIZE, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 import { FigurePart } from "./figure-part";
+import { DrawNoteRow } from "./footnote-mark";
 import { Gutter } from "./gutter";
 import { ProsePart, variantOf } from "./prose-part";
 import { RowBoundary } from "./row-boundary";
@@ -45,12 +46,14 @@ function useFitsBesideControls({ element, content }: Row): boolean {
 export function MarkdownRow({ controls, isFirst, ...props }: MarkdownRowProps): ReactNode {
 	const styles = useStyles();
 	const { row, document } = props;
-	const { element } = row;
+	const { element, isFromRight } = row;
 	const floatsControls = Boolean(controls) && isProse(element);
 	const isBeside = useFitsBesideControls(row) && floatsControls;
 	const usualGap = isFirst ? (floatsControls ? SPACE.md : 0) : gapAbove(row);
 	const gap = floatsControls && !isBeside ? SIZE.target : usualGap;
-	const isFromRight = isProse(element) && isRightToLeft(row.content);
+	const drawNoteRow = (note: Row, at: number): ReactNode => (
+		<MarkdownRow key={at} row={note} document={document} marks={NO_MARKS} isFirst={at === 0} />
+	);
 
 	function content(): ReactNode {
 		if (element.kind === "rule") return <View role="separator" style={styles.rule} />;
@@ -64,7 +67,7 @@ export function MarkdownRow({ controls, isFirst, ...props }: MarkdownRowProps): 
 				<Gutter row={row} document={document} gap={gap} isFromRight={isFromRight} />
 				<View style={[styles.content, { marginTop: gap }, isBeside && styles.underControls]}>
 					<RowBoundary source={row.content} controls={floatsControls ? null : controls}>
-						{content()}
+						<DrawNoteRow value={drawNoteRow}>{content()}</DrawNoteRow>
 					</RowBoundary>
 				</View>
 			</View>

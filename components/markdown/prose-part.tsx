@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Text } from "@/components/ui/text";
 import type { BlockElement } from "@/src/markdown/elements";
 import type { TYPE } from "@/theme/typography";
 import { InlineMarkdown } from "./inline-markdown";
@@ -20,30 +19,28 @@ export function ProsePart({
 	selectable,
 }: RowProps & { isFromRight: boolean; selectable: boolean }): ReactNode {
 	const { element } = row;
-	const isAside = element.containers.some(({ kind }) => kind === "quote" || kind === "footnote");
+	const isAside = element.containers.some(
+		(around) => around.kind === "footnote" || (around.kind === "quote" && !around.alert),
+	);
 	const heading = element.kind === "heading" && {
 		role: "heading" as const,
 		"aria-level": element.level,
 	};
 	return (
-		<Text
+		<InlineMarkdown
+			source={row.content}
+			document={document}
+			marks={marks}
+			isFromRight={isFromRight}
 			selectable={selectable}
 			variant={variantOf(element)}
 			tone={isAside || (element.kind === "heading" && element.level > 3) ? "quiet" : "text"}
-			style={[heading && styles.heading, isFromRight && styles.fromRight]}
+			style={heading && styles.heading}
 			{...heading}
-		>
-			<InlineMarkdown
-				source={row.content}
-				document={document}
-				marks={marks}
-				variant={variantOf(element)}
-			/>
-		</Text>
+		/>
 	);
 }
 
 const styles = StyleSheet.create({
 	heading: { fontWeight: "700" },
-	fromRight: { writingDirection: "rtl", textAlign: "right" },
 });

@@ -10,35 +10,38 @@ import { useTheme } from "@/theme/use-theme";
 const positionOf = onceEach(() => createSignal({ x: 0, movedBy: "" }));
 
 interface SidewaysProps {
-	row: Row;
+	/** Makes it scroll together with the other rows of the same table or listing. */
+	row?: Row;
+	/** The content starts at the right, and distances count from there. */
+	isFromRight?: boolean;
 	/** A point to bring into view. */
 	reveal?: number;
 	children: ReactNode;
 }
 
-/** Scrolls sideways, together with the other rows of the same table or listing. */
-export function Sideways({ row, reveal, children }: SidewaysProps): ReactNode {
+export function Sideways({ row, isFromRight, reveal, children }: SidewaysProps): ReactNode {
 	const id = useId();
 	const scroller = useRef<ScrollView>(null);
 	const [width, setWidth] = useState(0);
 	const [contentWidth, setContentWidth] = useState(0);
 	const { colors } = useTheme();
-	const position = positionOf(row.element);
+	const [alone] = useState({});
+	const position = positionOf(row?.element ?? alone);
 	const goesOn = (): boolean => width > 0 && contentWidth - width - position.get().x > SPACE.lg;
 	const hasMore = useSyncExternalStore(position.subscribe, goesOn, goesOn);
+	const origin = isFromRight ? Math.max(0, contentWidth - width) : 0;
+	const sign = isFromRight ? -1 : 1;
 
 	useEffect(() => {
 		if (width === 0) return;
-		const follow = (): void => {
-			const { x, movedBy } = position.get();
-			if (movedBy !== id) scroller.current?.scrollTo({ x, animated: false });
-		};
+		const catchUp = (): void =>
+			scroller.current?.scrollTo({ x: origin + sign * position.get().x, animated: false });
 		if (reveal !== undefined) {
 			position.set({ x: reveal < width * 0.75 ? 0 : reveal - width / 2, movedBy: "" });
 		}
-		scroller.current?.scrollTo({ x: position.get().x, animated: false });
-		return position.subscribe(follow);
-	}, [position, id, reveal, width]);
+		catchUp();
+		return position.subscribe(() => position.get().movedBy !== id && catchUp());
+	}, [position, id, reveal, width, origin, sign]);
 
 	// Only the row under the finger reports, or the others' late echoes would pull it back.
 	const takeLead = (): void => position.set({ ...position.get(), movedBy: id });
@@ -49,7 +52,8 @@ export function Sideways({ row, reveal, children }: SidewaysProps): ReactNode {
 				horizontal
 				testID="sideways"
 				tabIndex={0}
-				showsHorizontalScrollIndicator={row.endsElement}
+				showsHorizontalScrollIndicator={row?.endsElement ?? true}
+				scrollsChildToFocus={false}
 				scrollEventThrottle={16}
 				contentContainerStyle={styles.content}
 				onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
@@ -60,7 +64,7 @@ export function Sideways({ row, reveal, children }: SidewaysProps): ReactNode {
 				onScroll={({ nativeEvent }) => {
 					// The browser reports once more after a row has left the page, at offset 0.
 					if (!scroller.current || position.get().movedBy !== id) return;
-					position.set({ x: nativeEvent.contentOffset.x, movedBy: id });
+					position.set({ x: sign * (nativeEvent.contentOffset.x - origin), movedBy: id });
 				}}
 			>
 				{children}
@@ -70,7 +74,7 @@ export function Sideways({ row, reveal, children }: SidewaysProps): ReactNode {
 					colors={[`${colors.rule.slice(0, 7)}00`, colors.rule]}
 					start={[0, 0]}
 					end={[1, 0]}
-					style={styles.shade}
+					style={[styles.shade, isFromRight ? styles.atLeft : styles.atRight]}
 				/>
 			)}
 		</View>
@@ -83,9 +87,10 @@ const styles = StyleSheet.create({
 	shade: {
 		position: "absolute",
 		top: 0,
-		right: 0,
 		bottom: 0,
 		width: SPACE.lg,
 		pointerEvents: "none",
 	},
+	atRight: { right: 0 },
+	atLeft: { left: 0, transform: [{ scaleX: -1 }] },
 });

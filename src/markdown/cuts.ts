@@ -1,4 +1,4 @@
-import { splitRow, type Table } from "./tables";
+import { cellsOf, type Table } from "./tables";
 
 const MAX_PROSE_LENGTH = 3000;
 const MAX_CODE_LENGTH = 6000;
@@ -35,28 +35,21 @@ function cutLength(text: string, breaks: string[], suits: (part: string) => bool
 	return fallback || text.length - (/[\uD800-\uDBFF]/.test(text.slice(-1)) ? 1 : 0);
 }
 
-function cutAt(
+function* cutAt(
 	text: string,
 	limit: number,
 	lengthOf: (start: string, from: number) => number,
-): string[] {
-	const parts: string[] = [];
+): Generator<string> {
 	let from = 0;
 	while (text.length - from > limit) {
 		const to = from + lengthOf(text.slice(from, from + limit), from);
-		parts.push(text.slice(from, to).replace(/\n$/, ""));
+		yield text.slice(from, text[to - 1] === "\n" ? to - 1 : to);
 		from = to;
 	}
-	return from > 0 && from === text.length ? parts : [...parts, text.slice(from)];
+	if (from === 0 || from < text.length) yield text.slice(from);
 }
 
-function inGroups(lines: string[], size: number): string[] {
-	return Array.from({ length: Math.ceil(lines.length / size) }, (_, group) =>
-		lines.slice(group * size, (group + 1) * size).join("\n"),
-	);
-}
-
-export function cutProse(text: string): string[] {
+export function cutProse(text: string): Generator<string> {
 	return cutAt(text, MAX_PROSE_LENGTH, (start, from) => {
 		// An embedded image is long in the source but not on the page, and a cut would break it.
 		const imageEnd = OPEN_IMAGE.test(start) ? text.indexOf(")", from + start.length) : -1;
@@ -75,24 +68,37 @@ function codeLength(start: string): number {
 	return start.lastIndexOf("\n") + 1 || cutLength(start, CODE_BREAKS, () => true);
 }
 
-export function cutCode(code: string): string[] {
-	return cutAt(code, MAX_CODE_LENGTH, codeLength).flatMap((part) =>
-		inGroups(part.split("\n"), MAX_CODE_LINES),
-	);
+export function* cutCode(code: string): Generator<string> {
+	for (const part of cutAt(code, MAX_CODE_LENGTH, codeLength)) {
+		const lines = part.split("\n");
+		for (let at = 0; at < lines.length; at += MAX_CODE_LINES) {
+			yield lines.slice(at, at + MAX_CODE_LINES).join("\n");
+		}
+	}
 }
 
 /** A cell too long to draw at once runs on in rows of its own. */
-function cutRow(line: string): string[] {
-	if (line.length <= MAX_PROSE_LENGTH) return [line];
-	const cells = splitRow(line).map((cell) => cutProse(cell.replaceAll("|", "\\|")));
-	const height = cells.reduce((most, parts) => Math.max(most, parts.length), 0);
-	const row = (at: number): string => cells.map((parts) => parts[at] ?? "").join(" | ");
-	return Array.from({ length: height }, (_, at) => `| ${row(at)} |`);
+function* cutRow(line: string, table: Table): Generator<string> {
+	const cells = cellsOf(table, line).map(cutProse);
+	while (true) {
+		const parts = cells.map((cell) => cell.next());
+		if (parts.every(({ done }) => done)) return;
+		yield `| ${parts.map(({ value = "" }) => value.replaceAll("|", "\\|")).join(" | ")} |`;
+	}
 }
 
-export function cutTable({ lines: whole, alignments }: Table): string[] {
-	const lines = whole.flatMap(cutRow);
-	const averageLength = lines.reduce((sum, line) => sum + line.length, 0) / lines.length;
-	const size = Math.min(MAX_TABLE_CELLS / alignments.length, MAX_TABLE_LENGTH / averageLength);
-	return inGroups(lines, Math.ceil(size));
+export function* cutTable(table: Table): Generator<string> {
+	let lines: string[] = [];
+	let length = 0;
+	for (const whole of table.lines) {
+		for (const line of whole.length > MAX_PROSE_LENGTH ? cutRow(whole, table) : [whole]) {
+			if (length >= MAX_TABLE_LENGTH || lines.length * table.alignments.length >= MAX_TABLE_CELLS) {
+				yield lines.join("\n");
+				[lines, length] = [[], 0];
+			}
+			lines.push(line);
+			length += line.length;
+		}
+	}
+	yield lines.join("\n");
 }

@@ -139,11 +139,3 @@ export function tableTexts(table: Table, definitions: Definitions): string[][] {
 		cellsOf(table, line).map((cell) => inlineText(cell, definitions)),
 	);
 }
-
-export function footnoteText(label: string, document: MarkdownDocument): string {
-	return (footnotesOf(document).get(label)?.elements ?? [])
-		.flatMap((element) =>
-			"text" in element ? [inlineText(element.text, document.definitions)] : [],
-		)
-		.join("\n");
-}

@@ -36,7 +36,7 @@ export function readableText(token: Token): string {
 	return token.type.endsWith("formula") ? texToText(token.content) : tokenText(token);
 }
 
-export function inlineText(source: string, definitions: Definitions): string {
+export function inlineText(source: string, definitions: Definitions, textOf = tokenText): string {
 	if (!MARKUP.test(source)) return source;
-	return inlineTokens(source, definitions).map(tokenText).join("");
+	return inlineTokens(source, definitions).map(textOf).join("");
 }

@@ -1,12 +1,14 @@
-import type { Steps } from "@/src/utils/steps";
+import { finish, isPause, type Steps } from "@/src/utils/steps";
 import type { MarkdownDocument, ReaderBlock } from "./blocks";
 import { cutCode, cutProse, cutTable } from "./cuts";
 import type { Definitions } from "./definitions";
+import { sharesDirection, startsFromRight } from "./direction";
 import type { BlockElement } from "./elements";
 import { inlineText } from "./inline";
 import { cellsOf } from "./tables";
 
-const ROWS_PER_STEP = 200;
+/** The rest of a longer note is read where it is written. */
+const MAX_FOOTNOTE_ROWS = 50;
 
 /** What is drawn at once: an element, or a part of one that is too long for that. */
 export interface Row {
@@ -18,9 +20,11 @@ export interface Row {
 	startsBlock: boolean;
 	startsElement: boolean;
 	endsElement: boolean;
+	/** The rows of one list or quote all run the same way. */
+	isFromRight: boolean;
 }
 
-function partsOf(element: BlockElement): string[] {
+function partsOf(element: BlockElement): Iterable<string> {
 	switch (element.kind) {
 		case "paragraph":
 		case "heading":
@@ -40,22 +44,50 @@ function partsOf(element: BlockElement): string[] {
 	}
 }
 
-export function* readRows({ blocks }: MarkdownDocument): Steps<Row[]> {
+export function* readRows({ blocks }: Pick<MarkdownDocument, "blocks">): Steps<Row[]> {
+	const elements: BlockElement[] = [];
+	for (const block of blocks) {
+		for (const element of block.elements) if (isPause(elements.push(element))) yield;
+	}
 	const rows: Row[] = [];
+	let at = 0;
+	let isFromRight = false;
 	for (const block of blocks) {
 		const lead = block.elements.find(({ kind }) => kind !== "rule");
 		for (const element of block.elements) {
-			const parts = partsOf(element);
-			parts.forEach((content, index) => {
-				const startsElement = index === 0;
+			if (!sharesDirection(elements[at - 1], element)) isFromRight = startsFromRight(elements, at);
+			let last: Row | undefined;
+			for (const content of partsOf(element)) {
+				if (last) yield;
+				const startsElement: boolean = !last;
 				const startsBlock = startsElement && element === lead;
-				const endsElement = index === parts.length - 1;
-				rows.push({ block, element, content, startsBlock, startsElement, endsElement });
-			});
-			if (rows.length % ROWS_PER_STEP === 0) yield;
+				last = {
+					block,
+					element,
+					content,
+					startsBlock,
+					startsElement,
+					endsElement: false,
+					isFromRight,
+				};
+				rows.push(last);
+			}
+			if (last) last.endsElement = true;
+			if (isPause(at++)) yield;
 		}
 	}
 	return rows;
+}
+
+/** A footnote's content, as a text of its own would show it. */
+export function footnoteRows(label: string, document: MarkdownDocument): Row[] {
+	const blocks = document.blocks.flatMap((block) => {
+		const elements = block.elements
+			.filter(({ containers: [note] }) => note?.kind === "footnote" && note.label === label)
+			.map((element) => ({ ...element, containers: element.containers.slice(1) }));
+		return elements.length > 0 ? { ...block, elements } : [];
+	});
+	return finish(readRows({ blocks })).slice(0, MAX_FOOTNOTE_ROWS);
 }
 
 /** The text that a row shows. Tabs stand between a table's cells. */

@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { canOpen } from "@/src/markdown/addresses";
 import { noDefinitions } from "@/src/markdown/definitions";
+import { isRightToLeft } from "@/src/markdown/direction";
 import { texToText } from "@/src/markdown/formula/text";
 import { inlineTokens } from "@/src/markdown/inline";
-import { isRightToLeft } from "@/src/markdown/measures";
 import { plainText } from "@/src/markdown/plain-text";
 import { readWhole } from "@/src/markdown/reading";
 import { sentencesFrom } from "@/src/markdown/sentences";

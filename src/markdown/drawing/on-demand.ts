@@ -1,5 +1,5 @@
 import type { DiagramLook } from "../diagram/look";
-import type { FormulaDrawing } from "../formula/draw";
+import type { FormulaDrawing, FormulaTerm } from "../formula/draw";
 import type { Inks } from "../formula/paint";
 import type { Drawing } from "./drawing";
 
@@ -15,4 +15,8 @@ export async function formulaOf(
 	inks?: Inks,
 ): Promise<FormulaDrawing> {
 	return (await import("../formula/draw")).drawFormula(tex, display, inks);
+}
+
+export async function formulaTermsOf(tex: string, inks: Inks): Promise<FormulaTerm[]> {
+	return (await import("../formula/draw")).drawTerms(tex, inks);
 }

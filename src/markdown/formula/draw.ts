@@ -19,6 +19,8 @@ import { HTMLDocument } from "@mathjax/src/js/handlers/html/HTMLDocument.js";
 import { TeX } from "@mathjax/src/js/input/tex.js";
 import { SVG } from "@mathjax/src/js/output/svg.js";
 
+import type { Element } from "domhandler";
+import { DomUtils } from "htmlparser2";
 import { OwnerError } from "@/src/utils/errors";
 import type { Drawing } from "../drawing/drawing";
 import { parseSvg, readShapes } from "../drawing/read-svg";
@@ -39,11 +41,16 @@ export interface FormulaDrawing extends Drawing {
 	depth: number;
 }
 
+/** A part of an inline formula, after which the line may break. */
+export interface FormulaTerm extends FormulaDrawing {
+	/** The space before the next term. */
+	gap: number;
+}
+
 const adaptor = liteAdaptor();
 const output = new SVG({
 	fontData: MathJaxTexFont,
 	fontCache: "none",
-	linebreaks: { inline: false },
 });
 
 function startTypesetter(): HTMLDocument<unknown, unknown, unknown> {
@@ -59,20 +66,12 @@ function startTypesetter(): HTMLDocument<unknown, unknown, unknown> {
 
 let typesetter = startTypesetter();
 
-/** Draws TeX in `currentColor`, or throws an `OwnerError` that says why it cannot. */
-export function drawFormula(tex: string, display: boolean, inks?: Inks): FormulaDrawing {
+/** The first SVG of the formula. One that may break has a further one for each term. */
+function typeset(tex: string, display: boolean, mayBreak: boolean): Element {
 	if (tex.length > MAX_LENGTH) throw new OwnerError("It is longer than 5,000 characters.");
+	output.options.linebreaks.inline = mayBreak;
 	try {
-		const svg = parseSvg(adaptor.serializeXML(typesetter.convert(repairTex(tex), { display })));
-		const { viewBox } = svg.attribs;
-		if (!viewBox) throw new OwnerError("It needs the width of a page.");
-		strokeRules(svg);
-		if (inks) recolour(svg, inks);
-		const [, top = 0, width = 0, height = 0] = viewBox
-			.split(" ")
-			.map((units) => (Number(units) * FONT_SIZE) / UNITS_PER_EM);
-		const root = readShapes(svg, { "font-family": "Times New Roman, serif" });
-		return { width, height, depth: top + height, fontSize: FONT_SIZE, viewBox, root };
+		return parseSvg(adaptor.serializeXML(typesetter.convert(repairTex(tex), { display })));
 	} catch (error) {
 		throw error instanceof RangeError ? new OwnerError("It is nested too deeply.") : error;
 	} finally {
@@ -80,4 +79,32 @@ export function drawFormula(tex: string, display: boolean, inks?: Inks): Formula
 		if (/\\(?:(?:re)?new[a-z]+|def|let|Declare[A-Za-z]+|mathtoolsset)/.test(tex))
 			typesetter = startTypesetter();
 	}
+}
+
+function drawingOf(svg: Element, inks?: Inks): FormulaDrawing {
+	const { viewBox } = svg.attribs;
+	if (!viewBox) throw new OwnerError("It needs the width of a page.");
+	strokeRules(svg);
+	if (inks) recolour(svg, inks);
+	const [, top = 0, width = 0, height = 0] = viewBox
+		.split(" ")
+		.map((units) => (Number(units) * FONT_SIZE) / UNITS_PER_EM);
+	const root = readShapes(svg, { "font-family": "Times New Roman, serif" });
+	return { width, height, depth: top + height, fontSize: FONT_SIZE, viewBox, root };
+}
+
+/** Draws TeX in `currentColor`, or throws an `OwnerError` that says why it cannot. */
+export function drawFormula(tex: string, display: boolean, inks?: Inks): FormulaDrawing {
+	return drawingOf(typeset(tex, display, false), inks);
+}
+
+/** The same for a formula within a line of text. */
+export function drawTerms(tex: string, inks?: Inks): FormulaTerm[] {
+	const parts = DomUtils.getSiblings(typeset(tex, false, true));
+	return DomUtils.getElementsByTagName("svg", parts, false).map((svg) => {
+		// A break's size counts TeX's eighteenths of an em, less one. A forced break has none.
+		const after = DomUtils.nextElementSibling(svg);
+		const size = after ? Number(after.attribs.size ?? 17) : 0;
+		return { ...drawingOf(svg, inks), gap: size && ((size + 1) / 18) * FONT_SIZE };
+	});
 }

@@ -18,6 +18,13 @@ const CHEMISTRY_ARROWS = {
 	xLeftrightharpoons: "xrightleftharpoons",
 };
 
+const ALIASES = `Alpha:A Beta:B Epsilon:E Zeta:Z Eta:H Iota:I Kappa:K Mu:M Nu:N Omicron:O Rho:P Tau:T
+	Chi:X rarr:→ larr:← harr:↔ lrarr:↔ uarr:↑ darr:↓ rArr:⇒ Rarr:⇒ lArr:⇐ Larr:⇐ hArr:⇔ Harr:⇔ lang:⟨
+	rang:⟩ infin:∞ empty:∅ isin:∈ exist:∃ sub:⊂ sube:⊆ supe:⊇ sdot:⋅ plusmn:± bull:∙ reals:ℝ Reals:ℝ
+	natnums:ℕ Complex:ℂ dag:† ddag:‡ pounds:£ euro:€ copyright:© mapsfrom:↤ colonequals:≔ permil:‰`;
+const OPERATORS =
+	"tg ctg arctg arcctg cotg cosec sh ch th cth sech csch arccot sgn tr Tr rank diag Var Cov lcm";
+
 /** Commands that MathJax lacks. Chat apps draw with KaTeX, so their answers use its shorthands. */
 export const MACROS: Record<string, string | [body: string, argumentCount: number]> = {
 	...Object.fromEntries([..."NZQRC"].map((set) => [set, `\\mathbb{${set}}`])),
@@ -25,6 +32,21 @@ export const MACROS: Record<string, string | [body: string, argumentCount: numbe
 	...Object.fromEntries(
 		Object.entries(CHEMISTRY_ARROWS).map(([name, plain]) => [`mhchem${name}`, `\\${plain}`]),
 	),
+	...Object.fromEntries(ALIASES.split(/\s+/).map((pair) => pair.split(":"))),
+	...Object.fromEntries(OPERATORS.split(" ").map((name) => [name, `\\operatorname{${name}}`])),
+	abs: ["\\left|#1\\right|", 1],
+	norm: ["\\left\\|#1\\right\\|", 1],
+	dv: ["\\frac{d#1}{d#2}", 2],
+	pdv: ["\\frac{\\partial #1}{\\partial #2}", 2],
+	SI: ["#1\\,\\mathrm{#2}", 2],
+	si: "\\mathrm",
+	emph: "\\textit",
+	textsc: "\\text",
+	sout: "\\cancel",
+	widecheck: "\\check",
+	xlongequal: ["\\overset{#1}{=}", 1],
+	medspace: "\\:",
+	thickspace: "\\;",
 	bm: "\\boldsymbol",
 	bold: "\\mathbf",
 	mathbbm: "\\mathbf",

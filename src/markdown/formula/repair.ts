@@ -8,13 +8,40 @@ function withoutPageWidth(tex: string): string {
 		.replace(/(\\(?:begin|end)\{)flalign/g, "$1align");
 }
 
-/** Signs that answers leave bare. TeX refuses them in text, and drops all that follows a `%`. */
+/** What only a formula can hold, where answers write it in `\text`. */
+const MATHS_IN_TEXT = /(?<!\\)\^-?(?:\d+|\\?[a-z]+)|\\(?!text|(?:rm|bf|it|tt|sf)\b)[A-Za-z]{2,}/g;
+
+function repairText(text: string): string {
+	if (/(?<!\\)\$.*\$|\\\(/.test(text)) return text;
+	return text.replace(/(?<!\\)[_&#%$]/g, "\\$&").replace(MATHS_IN_TEXT, "\\($&\\)");
+}
+
+/** Signs that answers leave bare. TeX refuses them, and drops all that follows a `%`. */
 function withSignsEscaped(tex: string): string {
 	return tex
-		.replace(/\\text[a-z]*\{[^{}$]*\}/g, (text) => text.replace(/(?<!\\)[_&#%]/g, "\\$&"))
-		.replace(/(\d)%/g, "$1\\%");
+		.replace(
+			/(\\(?:text(?!color|style)[a-z]*|mbox)\{)([^{}]*)(?=\})/g,
+			(_, head, text) => head + repairText(text),
+		)
+		.replace(/(?<![\\\w])[a-z]{3,}(?:_[a-z]{3,})+\b/g, (name) => name.replaceAll("_", "\\_"))
+		.replace(tex.includes("\n") ? /(?<=\d)%/g : /(?<!\\)%/g, "\\%")
+		.replace(/(?<![\\{])#(?!\d)/g, "\\#");
+}
+
+/** Rows need an environment, and one that stands inside something else needs its inner form. */
+function withRowsAligned(tex: string): string {
+	if (!tex.includes("\\begin")) {
+		if (!/(?<!\\)&/.test(tex) || /\\(?:[a-z]?matrix|cases|eqalign)/.test(tex)) return tex;
+		return /\\\\|& ?=/.test(tex)
+			? `\\begin{aligned}${tex}\\end{aligned}`
+			: tex.replace(/(?<!\\)&/g, "\\&");
+	}
+	const rows = tex.replaceAll("{tabular}", "{array}");
+	return /^\s*\\begin\{(?!equation)/.test(rows)
+		? rows
+		: rows.replace(/\{(align|gather)\*?\}/g, "{$1ed}");
 }
 
 export function repairTex(tex: string): string {
-	return withoutPageWidth(withSignsEscaped(tex));
+	return withRowsAligned(withoutPageWidth(withSignsEscaped(tex)));
 }
