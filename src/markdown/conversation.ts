@@ -34,14 +34,20 @@ const HEADING = /^#{1,6}\s/;
 const EXPORT_NOTE =
 	/^[\W_]*(?:exported|this is a copy of|this conversation)|^[-*_\s]*$|^\W*[\w ]{2,20}[*_]*:[*_]*\s.*[^.!?:]$|^\S*https?:\S+$/i;
 const SENTENCE = /[.:!。：][*_)]*$|^.{120}/;
+const DIRECTION =
+	/^[*_]*[([][^)\]\n]{3,200}\.[)\]][*_]*\s*$|^[*_]*(?:(?:you|me|human|ai|assistant):[*_ ]*\(|(?:narrator|interviewer|host)[*_]*:)/im;
 
 function* labelsIn(markdown: string): Steps<Label[]> {
-	const { lines, kinds } = yield* pageOf(markdown);
+	// A fence may open on its label's line.
+	const bare = markdown.replace(/^[^`\n]{2,60}(?=```)/gm, (lead) =>
+		speakerLabelOn(lead)?.length === lead.length ? "" : lead,
+	);
+	const { kinds } = yield* pageOf(bare);
 	const labels: Label[] = [];
 	let start = 0;
-	for (const [at, line] of lines.entries()) {
+	for (const [at, line] of markdown.split("\n").entries()) {
 		const next = Math.min(start + line.length + 1, markdown.length);
-		const label = kinds[at] === "prose" && speakerLabelOn(line);
+		const label = kinds[at] !== "code" && speakerLabelOn(line);
 		if (label) {
 			const isInline = label.length < line.length;
 			const before = markdown.slice(labels.at(-1)?.contentStart, start).trimEnd();
@@ -103,20 +109,19 @@ function isChat(labels: Label[], markdown: string): boolean {
 	// "Response" answers only "Prompt". Beside "User" it names a part of some program.
 	if (!first.key.endsWith(" prompt") && labels.some(({ key }) => key.endsWith(" response")))
 		return false;
-	// Examples of prompts stand under headings of their own, and a script has directions or a cast.
+	// Examples of prompts stand under headings of their own.
 	if (labels.slice(1).some(({ above }) => HEADING.test(above))) return false;
 	return (
-		isNamed || first.style === "heading" || !isScript(markdown.slice(0, OPENING_LENGTH), first)
+		isNamed ||
+		first.style === "heading" ||
+		first.key.endsWith(" user") ||
+		!isScript(markdown.slice(0, OPENING_LENGTH), first)
 	);
 }
 
-const DIRECTION =
-	/^(?:[^:\n]{1,20}:)?[*_ ]*(?:\([^)\n]{3,200}\)|\[[^\]\n]{3,200}\](?![(:[]))|^[*_]*(?:narrator|interviewer|host|scene|act)\b[^:\n]{0,6}:/im;
-
-function isScript(opening: string, { start, key, isInline }: Label): boolean {
-	// "You" and "Assistant" under a title is as likely a scene in a shop.
-	const hasTitle = opening.slice(0, start).trim() !== "";
-	return DIRECTION.test(opening) || (hasTitle && isInline && !key.endsWith(" user"));
+/** "You" and "Assistant" can be parts in a scene, which has a title, directions or a narrator. */
+function isScript(opening: string, { start, isInline }: Label): boolean {
+	return DIRECTION.test(opening) || (isInline && opening.slice(0, start).trim() !== "");
 }
 
 /** The turns of a saved chat, or none when the text is not surely one. */

@@ -1,63 +1,169 @@
 import { MAX_TITLE_LENGTH } from "@/src/types/entry";
 import { finish } from "@/src/utils/steps";
 import { cutBetweenCharacters, oneLine } from "@/src/utils/text";
-import { splitBlocks } from "./blocks";
+import type { MarkdownDocument } from "./blocks";
 import { pageOf } from "./code-lines";
-import { inlineText } from "./inline";
-import { plainText } from "./plain-text";
-import { readWhole } from "./reading";
-import { rowText } from "./rows";
+import { FRONT_MATTER } from "./conversation";
+import type { Definitions } from "./definitions";
+import type { BlockElement } from "./elements";
+import { turnContent } from "./excerpts";
+import {
+	cutAtWord,
+	firstLines,
+	isSource,
+	linesOf,
+	parseOpening,
+	spokenElements,
+	withoutPleasantry,
+} from "./opening";
 
 const OPENING_LENGTH = 60;
 /** How much is parsed in full. Beyond it, only a `#` heading is looked for. */
 const PARSED_LENGTH = 16_384;
+/** More prose than this above a heading is no introduction to it. */
+const INTRODUCTION_LENGTH = 500;
+/** An opening this long names its subject, and a title this long that repeats it was cut from it. */
+const TELLING_LENGTH = 40;
+/** A line this long that ends in a colon says enough without what it introduces. */
+const LEAD_IN_LENGTH = 30;
 const HEADING_LINE = /^#{1,6} \S/m;
-/** The fields above an exported note, whose closing dashes would make them a heading. */
-const FRONT_MATTER = /^---\r?\n[\w-]+:.*\r?\n(?:(?:[\w-]+:|[ -] ).*\r?\n){0,50}---\r?\n(?=\s*\S)/;
-/** A copied chat puts a heading over each turn. */
-const SPEAKER =
-	/^\S+ said:?$|^(?:你|您|ChatGPT )[说說][:：]$|^(?:\S+ (?:dijo|disse|a dit|ha detto|sagte|zei)|You|Du|あなた|Dijiste|Vous avez dit|User|Assistant|ChatGPT|Claude|Gemini|Copilot) ?:$/;
+const BOLD_LINE = /^\*\*[^*\n]{1,100}[^*\n.!,:：]\*\*\s*(?:\n|$)/;
+const NAMED_TITLE =
+	/^(?:title|subject|título|titre|titel|titolo|тема|标题|题目|タイトル|제목) ?[:：] ?(.{2,})/i;
+const FEW_WORDS = /^(?:\S+ ){2,}\S*[^\s.,:;]$/;
+const COLON = /\s?[:：]$/;
+/** "[Intro music]", or "Strofa 1:" in any language. */
+const CUE = /^\[[^\]:]{1,40}\]$|^\S+ 1:$/;
 
-function firstHeading(markdown: string): string | undefined {
-	const { blocks, definitions } = splitBlocks(markdown.slice(0, PARSED_LENGTH));
-	return blocks
-		.flatMap(({ elements }) => elements)
-		.map((element) =>
-			element.kind === "heading" ? oneLine(inlineText(element.text, definitions)) : "",
-		)
-		.find((text) => text && !SPEAKER.test(text));
+/** "2." or "Step 2:", before a section's own words. */
+const SECTION_NUMBER =
+	/^[[(]?(?:act [i1], )?(?:(?:step|part|option|method|approach|solution|example|phase|stage|section|chapter|scene|act|verse|slide|question|problem|task|goal|(?:test )?case|class|lesson|day|week|paso|passo|étape|schritt|teil|шаг|步骤|ステップ) ?#?(?:\d{1,2}| [a-c]| [ivx]{1,4}| one)(?: ?[:.)\]】：–—-](?!\d)|$)|\d{1,2}[.)](?= )|[iv]{1,3}\.(?= )|\d\ufe0f?\u20e3|[一1]、|第[一1][步章][:：]?)\s*/i;
+const SECTION_NAME =
+	/^[[(\s\u2600-\u27bf\ud800-\udfff]*(?:\ufe0f )?(?:(?:the|key|main|quick|short|brief|final|positive|general|basic|detailed|step-by-step) )?(?:(?:ingredient|instruction|direction|step|material|requirement|prerequisite|example|note|tip|point|feature|benefit|takeaway|result|option|objective|goal|assumption|definition|character|content|pro|con|advantage|consideration|difference)s?|intro(?:duction)?|overview|summary|abstract|background|context|conclusion|explanation|analysis|solution|answer|question|problem(?: statement)?|approach|method|code|output|(?:example )?usage|setup|installation|equipment|scenario|meaning|given|chorus|verse|tl;dr|table of contents|what you(?:['’]ll| will)? need|ingr[eé]dient(?:es|s|i)|zutaten|introducción|introdução|einleitung|resumen|résumé|zusammenfassung|ингредиенты|введение|решение|дано|材料|概要|概述|简介|思路|はじめに|재료)[\s:：)\]]*$/i;
+/** What an app or exporter calls any chat. */
+const ANY_CHAT =
+	/^(?:\S+ )?(?:chat|conversation)(?: (?:history|export|transcript|log|with \S+))?$|^chatgpt$/i;
+
+const isSectionLabel = (text: string): boolean =>
+	SECTION_NUMBER.test(text) || SECTION_NAME.test(text);
+
+/** The first heading, unless it only labels a section. */
+function headingTitle(elements: BlockElement[], definitions: Definitions): string | undefined {
+	const textOf = (element: BlockElement): string => linesOf(element, definitions).join(" ");
+	// Several lines over a rule parse as a heading, and are seldom meant as one.
+	const headings = elements
+		.filter((element) => element.kind === "heading")
+		.filter(({ text }) => !text.includes("\n"));
+	const first = headings.find(textOf);
+	if (!first || isSectionLabel(textOf(first))) return undefined;
+	const above = elements.slice(0, elements.indexOf(first)).filter((element) => !isSource(element));
+	const introduction = firstLines(above, definitions, 2 * INTRODUCTION_LENGTH)
+		.map(withoutPleasantry)
+		.join("");
+	const next = headings.find(({ start, level }) => start > first.start && level <= first.level);
+	const isOneOfSeveral = next && (COLON.test(textOf(first)) || !isSectionLabel(textOf(next)));
+	if (introduction.length > (isOneOfSeveral ? TELLING_LENGTH : INTRODUCTION_LENGTH))
+		return undefined;
+	return textOf(first).replace(COLON, "");
 }
 
-function lateHeading(markdown: string): string | undefined {
-	if (markdown.length <= PARSED_LENGTH || !HEADING_LINE.test(markdown)) return undefined;
-	const { lines, kinds } = finish(pageOf(markdown));
-	return firstHeading(
-		lines.find((line, at) => kinds[at] === "prose" && HEADING_LINE.test(line)) ?? "",
+const isBoldLine = (element: BlockElement): boolean =>
+	element.kind === "paragraph" && element.containers.length === 0 && BOLD_LINE.test(element.text);
+
+/** A line in bold that is not one section's, or a few words with no full stop above a sentence. */
+function isSetApart([first, second, ...others]: BlockElement[]): boolean {
+	if (first?.kind !== "paragraph" || first.containers.length > 0 || !second) return false;
+	if (isBoldLine(first)) return isBoldLine(second) || !others.some(isBoldLine);
+	const letter = second.kind === "paragraph" ? second.text.charAt(0) : "";
+	const isShort = first.text.length <= OPENING_LENGTH && FEW_WORDS.test(first.text);
+	return isShort && letter !== letter.toLowerCase();
+}
+
+/** What a line says beyond a pleasantry or a section's label. */
+function ownWords(line: string): string {
+	const words = withoutPleasantry(line.replace(SECTION_NUMBER, ""));
+	return SECTION_NAME.test(words) || CUE.test(words) ? "" : words;
+}
+
+/** A first line that is written as a title, or else the first 60 characters that say something. */
+function openingTitle(elements: BlockElement[], definitions: Definitions): string {
+	const from = elements.findIndex(
+		(element) => !isSource(element) && linesOf(element, definitions).some(ownWords),
+	);
+	if (from < 0)
+		return cutAtWord(
+			oneLine(firstLines(elements, definitions, OPENING_LENGTH).join(" ")),
+			OPENING_LENGTH,
+		);
+	const to = elements.findIndex((element, at) => at > from && isSource(element));
+	const prose = elements.slice(from, to < 0 ? undefined : to);
+	const lines = firstLines(prose, definitions, INTRODUCTION_LENGTH);
+	const [line = "", ...below] = lines.slice(lines.findIndex(ownWords));
+	const first = ownWords(line);
+	const named = NAMED_TITLE.exec(first.replace(/^\[(.*)\]$/, "$1"))?.[1];
+	if (named) return cutAtWord(named.replace(/^["“]([^"“]*)["”]$/, "$1"), 2 * OPENING_LENGTH);
+	if (line === lines[0] && isSetApart(prose)) return first.replace(COLON, "");
+	const isLeadIn =
+		first.length >= LEAD_IN_LENGTH && (COLON.test(first) || prose[0]?.kind === "heading");
+	return cutAtWord(
+		oneLine(isLeadIn ? first.replace(COLON, "") : [first, ...below].join(" ")),
+		OPENING_LENGTH,
 	);
 }
 
-function opening(markdown: string): string {
-	const text = oneLine(plainText(cutBetweenCharacters(markdown.trimStart(), PARSED_LENGTH / 4)));
-	return cutBetweenCharacters(text, [...text].slice(0, OPENING_LENGTH).join("").length);
+/** The title that an exporter wrote, or that the chat's only answer opens with, or its first question. */
+function chatTitle(document: MarkdownDocument, markdown: string): string {
+	const { blocks, turns, definitions } = document;
+	const [question = [], answer = []] = turns
+		.slice(0, 2)
+		.map((turn) => turnContent(turn, document).elements);
+	const header = blocks.flatMap(({ turn, elements }) => (turn ? [] : elements));
+	const field = /^title: *["']?(.*?)["']?\s*$/m.exec(FRONT_MATTER.exec(markdown)?.[0] ?? "")?.[1];
+	const own = [field, headingTitle(header, definitions)].find(
+		(text) => text && !ANY_CHAT.test(text),
+	);
+	const isOneExchange = turns.length === 2 && markdown.length <= PARSED_LENGTH;
+	return (
+		own ||
+		(isOneExchange && headingTitle(answer.slice(0, 1), definitions)) ||
+		openingTitle(question, definitions) ||
+		openingTitle(answer, definitions)
+	);
 }
 
-/** The first heading outside code, without its markup, or else the first 60 characters. */
+function textTitle(document: MarkdownDocument, markdown: string): string {
+	const elements = spokenElements(document);
+	if (markdown.length > PARSED_LENGTH && elements.every(isSource) && HEADING_LINE.test(markdown)) {
+		const { lines, kinds } = finish(pageOf(markdown));
+		const late = lines.find((line, at) => kinds[at] === "prose" && HEADING_LINE.test(line));
+		if (late) return titleOf(late);
+	}
+	return (
+		headingTitle(elements, document.definitions) ?? openingTitle(elements, document.definitions)
+	);
+}
+
+/** A text's title, without markup. */
 export function titleOf(markdown: string): string {
-	const body = markdown.replace(FRONT_MATTER, "");
-	const title = firstHeading(body) ?? lateHeading(body) ?? opening(body);
-	return cutBetweenCharacters(title, MAX_TITLE_LENGTH).trimEnd() || "Untitled";
+	const document = parseOpening(markdown, PARSED_LENGTH);
+	const title = (document.turns.length > 0 ? chatTitle : textTitle)(document, markdown);
+	return (
+		cutBetweenCharacters(cutAtWord(oneLine(title), MAX_TITLE_LENGTH), MAX_TITLE_LENGTH) ||
+		"Untitled"
+	);
 }
-
-const COMPARED_LENGTH = 600;
-/** A title this long that the text starts with was cut from it, and is no coincidence. */
-const CUT_TITLE_LENGTH = 40;
 
 /** How a text's start already says its title, in which case the reader does not say it twice. */
 export function titleInBody(title: string, markdown: string): "heading" | "opening" | null {
-	const { rows, document } = finish(readWhole(markdown.slice(0, COMPARED_LENGTH)));
-	const texts = rows.map((row) => oneLine(rowText(row, document.definitions)));
-	if (texts[0] === title && rows[0]?.element.kind === "heading") return "heading";
-	const opening = oneLine(texts.join(" "));
-	const isCutFromIt = title.length >= CUT_TITLE_LENGTH && opening.startsWith(title);
-	return isCutFromIt || opening === title ? "opening" : null;
+	const { blocks, definitions } = parseOpening(
+		markdown.slice(0, 2 * INTRODUCTION_LENGTH),
+		2 * INTRODUCTION_LENGTH,
+	);
+	const elements = blocks.flatMap((block) => block.elements);
+	const lines = firstLines(elements, definitions, title.length + OPENING_LENGTH).map(oneLine);
+	if (lines[0] === title) return elements[0]?.kind === "heading" ? "heading" : "opening";
+	const opening = lines.join(" ");
+	const repeats = (text: string): boolean =>
+		text === title || (title.length >= TELLING_LENGTH && text.startsWith(title));
+	return repeats(opening) || repeats(withoutPleasantry(opening)) ? "opening" : null;
 }
