@@ -127,3 +127,28 @@ test("Paste the text keeps the notes and the title that the owner gave a card", 
 	await button(page, "Back").click();
 	await expect(row(page, "Mine")).toContainText(/My own note.*First words/);
 });
+
+test("saving an emptied editor asks first", async ({ page }) => {
+	const { text, field } = await edit(page, " ");
+	await button(page, "Save").click();
+	await button(page, "Keep editing").click();
+	await expect(field).toBeVisible();
+	await button(page, "Save").click();
+	await button(page, "Erase").click();
+	await expect(button(page, "Edit")).toBeVisible();
+	await expect(text.getByText("First words.")).toHaveCount(0);
+});
+
+test("the notice of an unsaved edit goes once that edit is open again", async ({ page }) => {
+	const { field } = await edit(page, "# Draft\n\nHalf a thought");
+	await page.waitForTimeout(2000);
+	page.on("dialog", (dialog) => dialog.accept());
+	await openApp(page);
+	const notice = page.getByText("An edit was not saved");
+	await expect(notice).toBeVisible();
+	await row(page, "Draft").click();
+	await button(page, "Edit").click();
+	await expect(field).toHaveValue(/Half a thought/);
+	await button(page, "Save").click();
+	expect(await notice.count()).toBe(0);
+});

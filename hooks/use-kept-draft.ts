@@ -4,6 +4,7 @@ import { keepDraft } from "@/src/actions/entries/drafts";
 import { appPresence } from "@/src/device/app-state";
 import { logAs } from "@/src/logger";
 
+export const UNSAVED_EDIT = "An edit was not saved";
 const WRITE_WITHIN_MS = 500;
 
 /**

@@ -2,15 +2,17 @@ import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Button } from "@/components/ui/button";
+import { Dialog } from "@/components/ui/dialog";
 import { LeaveGuard } from "@/components/ui/leave-guard";
 import { Notice } from "@/components/ui/notice";
 import { Progress } from "@/components/ui/progress";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
+import { dismissToast } from "@/components/ui/toast";
 import { useLibrary } from "@/contexts/library";
 import { goBack } from "@/hooks/navigation";
 import { useAttempt } from "@/hooks/use-attempt";
-import { useKeptDraft } from "@/hooks/use-kept-draft";
+import { UNSAVED_EDIT, useKeptDraft } from "@/hooks/use-kept-draft";
 import { useEntryQuery } from "@/hooks/use-library-query";
 import { getDraft } from "@/src/actions/entries/drafts";
 import { type Edit, editBody } from "@/src/actions/entries/edit-body";
@@ -39,9 +41,16 @@ function Editor({ entry, draft }: { entry: Entry; draft: Edit | null }): ReactNo
 	);
 	const [edit, setEdit] = useState(first);
 	const [isSaved, setSaved] = useState(false);
+	const [isAsking, setAsking] = useState(false);
 	const { busy, error, attempt } = useAttempt("Your changes could not be saved. Try again.");
 	const hasChanges = edit.text !== original && !isSaved;
 	const discardDraft = useKeptDraft(entry.id, hasChanges ? edit : null);
+
+	const isEmptied = hasChanges && !edit.text.trim() && original.trim() !== "";
+
+	useEffect(() => {
+		if (draft) dismissToast(UNSAVED_EDIT);
+	}, [draft]);
 
 	// Leaving waits for the redraw that switches the guard off.
 	useEffect(() => {
@@ -49,6 +58,7 @@ function Editor({ entry, draft }: { entry: Entry; draft: Edit | null }): ReactNo
 	}, [isSaved]);
 
 	function save(): void {
+		setAsking(false);
 		attempt(async () => {
 			if (hasChanges) await editBody(library, entry.id, edit);
 			setSaved(true);
@@ -62,7 +72,7 @@ function Editor({ entry, draft }: { entry: Entry; draft: Edit | null }): ReactNo
 				<Text role="heading" variant="header" numberOfLines={1} style={styles.title}>
 					Edit
 				</Text>
-				<Button label="Save" small busy={busy} onPress={save} />
+				<Button label="Save" small busy={busy} onPress={isEmptied ? () => setAsking(true) : save} />
 			</View>
 			{(error || first.text !== original) && (
 				<View style={styles.notice}>
@@ -87,6 +97,15 @@ function Editor({ entry, draft }: { entry: Entry; draft: Edit | null }): ReactNo
 				onChangeText={(text) => setEdit({ ...first, text })}
 				style={styles.field}
 			/>
+			{isAsking && (
+				<Dialog
+					title="Erase all the text?"
+					message="The entry will be empty. This cannot be undone."
+					cancelLabel="Keep editing"
+					confirm={{ label: "Erase", destructive: true, onPress: save }}
+					onCancel={() => setAsking(false)}
+				/>
+			)}
 			<LeaveGuard
 				when={hasChanges}
 				onDiscard={discardDraft}

@@ -3,6 +3,7 @@ import { useEffect, useRef } from "react";
 import { showToast } from "@/components/ui/toast";
 import { useLibrary } from "@/contexts/library";
 import { useLocked } from "@/contexts/lock";
+import { UNSAVED_EDIT } from "@/hooks/use-kept-draft";
 import { openPreview, type PasteRequest } from "@/hooks/use-paste";
 import { getDraft, listDrafts } from "@/src/actions/entries/drafts";
 import { recoverPicture, recoverRecordings } from "@/src/actions/notebook/recording";
@@ -13,7 +14,7 @@ import type { Library } from "@/src/stores/library";
 import { reportFailure } from "@/src/utils/errors";
 
 /** Runs once, when the library is first unlocked, so that what it shows is seen. */
-export function useOnceInSight(work: (library: Library) => Promise<void>): void {
+function useOnceInSight(work: (library: Library) => Promise<void>): void {
 	const library = useLibrary();
 	const locked = useLocked();
 	const started = useRef(false);
@@ -24,7 +25,7 @@ export function useOnceInSight(work: (library: Library) => Promise<void>): void 
 	}, [library, locked, work]);
 }
 
-const OFFER_MS = 15_000;
+const TOAST_MS = 15_000;
 
 /** A preview opens again by itself. An edit is offered, and also waits behind its entry's Edit. */
 async function recoverDrafts(library: Library): Promise<void> {
@@ -35,9 +36,9 @@ async function recoverDrafts(library: Library): Promise<void> {
 		const request = await getDraft<PasteRequest>(library, preview.id);
 		if (request) openPreview({ ...request, draftId: preview.id });
 	} else if (edit) {
-		showToast("An edit was not saved", {
+		showToast(UNSAVED_EDIT, {
 			action: { label: "Continue", onPress: () => router.navigate(`/entry/${edit.id}/edit`) },
-			durationMs: OFFER_MS,
+			durationMs: TOAST_MS,
 		});
 	}
 }
@@ -45,7 +46,9 @@ async function recoverDrafts(library: Library): Promise<void> {
 /** Brings back what was unsaved when the app was last closed. */
 export function useDraftRecovery(): void {
 	useOnceInSight((library) =>
-		recoverDrafts(library).catch(() => showToast("What you had not saved could not be read")),
+		recoverDrafts(library).catch((error) =>
+			showToast(reportFailure(error, "What you had not saved could not be read")),
+		),
 	);
 }
 
