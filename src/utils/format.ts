@@ -11,6 +11,13 @@ export function formatDate(iso: string): string {
 	return DATE.format(new Date(iso));
 }
 
+const two = (value: number): string => String(value).padStart(2, "0");
+
+/** The local day as `2027-01-31`, which sorts in a list of files. */
+export function formatIsoDay(date: Date): string {
+	return `${date.getFullYear()}-${two(date.getMonth() + 1)}-${two(date.getDate())}`;
+}
+
 /** The time for today, the day for this year, and otherwise the whole date. */
 export function formatWhen(iso: string, now: Date): string {
 	const date = new Date(iso);
@@ -21,7 +28,6 @@ export function formatWhen(iso: string, now: Date): string {
 /** `m:ss`, or `h:mm:ss` from an hour up. */
 export function formatDuration(ms: number): string {
 	const seconds = Math.round(ms / 1000);
-	const two = (value: number): string => String(value).padStart(2, "0");
 	const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];
 	return `${hours ? `${hours}:${two(minutes)}` : minutes}:${two(seconds % 60)}`;
 }

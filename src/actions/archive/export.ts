@@ -17,6 +17,7 @@ import type { Block } from "@/src/types/block";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
 import { Cancelled, OwnerError } from "@/src/utils/errors";
+import { formatIsoDay } from "@/src/utils/format";
 import { countedStage, readAsStage } from "@/src/utils/progress";
 import { storageUsed } from "../library/erase";
 
@@ -95,7 +96,7 @@ export async function exportArchive(
 	job: Job = {},
 ): Promise<Archive> {
 	const { scratch } = storage;
-	const name = `Library ${library.now().toISOString().slice(0, 10)}.pdlarchive`;
+	const name = `Library ${formatIsoDay(library.now())}.pdlarchive`;
 	let leftOut: Omission[] = [];
 	async function fill(sink: ByteSink): Promise<void> {
 		leftOut = await writeContents(library, sink, job);
