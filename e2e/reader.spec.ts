@@ -116,6 +116,20 @@ test("tags are added and removed, and a tap on one lists its entries", async ({ 
 	await expect(page.getByTestId("entry-row")).toHaveText([/Soup/]);
 });
 
+test("a tag is suggested after a comma, and joins those typed before it", async ({ page }) => {
+	const field = page.getByRole("textbox", { name: "New tag" });
+	await openAnswer(page, "# Soup");
+	await button(page, "Tags").click();
+	await field.fill("recipes");
+	await button(page, "Close").click();
+	await expect(button(page, "Show entries tagged recipes")).toBeVisible();
+	await openAnswer(page, "# Stew");
+	await button(page, "Tags").click();
+	await field.fill("work, rec");
+	await button(page, "Add tag recipes").click();
+	await expect(page.getByRole("button", { name: /^Remove tag/ })).toHaveText([/#work/, /#recipes/]);
+});
+
 test("Delete asks first and returns to the library", async ({ page }) => {
 	await openAnswer(page, "# Doomed\n\nText.");
 	await button(page, "Delete").click();

@@ -16,12 +16,19 @@ const AUTOMATIC = "Automatic";
 export function ListeningSettings(): ReactNode {
 	const { ttsRate, ttsVoiceId } = useLock().settings;
 	const save = useSaveSettings();
+	// Ahead of the saved one, so that a second quick tap counts.
+	const [rate, setRate] = useState(ttsRate);
 	const [voices, setVoices] = useState<Voice[] | null>(null);
 	const [choosing, setChoosing] = useState(false);
 	useEffect(() => {
 		listVoices(speech).then(setVoices, () => setVoices([]));
 	}, []);
 	const chosen = voices?.find(({ id }) => id === ttsVoiceId);
+
+	function changeRate(wanted: number): void {
+		setRate(wanted);
+		save({ ttsRate: wanted });
+	}
 
 	function choose(id: string | null): void {
 		save({ ttsVoiceId: id });
@@ -31,7 +38,7 @@ export function ListeningSettings(): ReactNode {
 	return (
 		<RowGroup label="Read aloud">
 			<ValueRow label="Default speed">
-				<SpeedStepper rate={ttsRate} onChange={(rate) => save({ ttsRate: rate })} />
+				<SpeedStepper rate={rate} onChange={changeRate} />
 			</ValueRow>
 			{voices?.length === 0 ? (
 				<Notice message={NO_VOICE} icon="volume-x" />

@@ -1,0 +1,30 @@
+import { recognisePicture } from "@/src/actions/media/recognise";
+import { joinBands } from "@/src/actions/media/tall-picture";
+import { mediaDevices as devices } from "@/src/device/media";
+import { cachedFiles } from "../support/notebook";
+import { freshPhoneStorage } from "../support/phone";
+import { readSample, sampleFile } from "../support/sample-media";
+
+test("a scrolling screenshot is read at its full width, each line once", async () => {
+	freshPhoneStorage();
+	const text = Array.from({ length: 200 }, (_, at) => `Line ${at}`).join("\n");
+	const file = sampleFile("Chat.png", "image/png", { width: 780, height: 8026, text });
+	const widths = new Set();
+	const read = (picture) => {
+		widths.add(readSample(picture.uri).width);
+		return devices.recogniser.read(picture);
+	};
+	expect(await recognisePicture({ ...devices, recogniser: { read } }, file)).toBe(text);
+	expect([...widths]).toEqual([780]);
+	await devices.scratch.discard(file);
+	expect(cachedFiles()).toEqual([]);
+});
+
+test.each([
+	["lines cut by the edges", "a\nb\nc\nd\n~e~", "~b~\nc\nd\ne\nf", "a\nb\nc\nd\ne\nf"],
+	["a line read two ways", "a\nb\nc1\nd", "b\ncl\nd\n\ne", "a\nb\ncl\nd\n\ne"],
+	["a gap in the overlap", "a\nb", "c\nd", "a\nb\nc\nd"],
+	["an empty band", "a", "", "a"],
+])("bands are joined across %s", (_, upper, lower, joined) => {
+	expect(joinBands(upper, lower)).toBe(joined);
+});
