@@ -1,7 +1,8 @@
 import { readFileSync } from "node:fs";
-import { button, openApp, row, saveAnswer, search } from "./support/library";
+import { button, openApp, readClipboard, row, saveAnswer, search } from "./support/library";
 import { enterPin, setTabVisible, turnLockOn } from "./support/lock";
 import { addPdf, addText, newNotebook, pdfOf } from "./support/notebook";
+import { openAnswer } from "./support/reader";
 import { expect, test } from "./support/test";
 
 const PASSPHRASE = "seven quiet herons";
@@ -176,4 +177,25 @@ test("Delete all data takes the PIN and a typed word, and leaves a new, empty li
 
 	const restarted = await browsers.restart(page);
 	await expect(restarted.getByText("Nothing saved yet")).toBeVisible();
+});
+
+test("the installed fonts and libraries are listed with their licences", async ({ page }) => {
+	await page.goto("/settings");
+	await page.getByRole("button", { name: "Open-source licences" }).click();
+	await page.getByRole("button", { name: /^@expo-google-fonts\/inter.*OFL-1.1/ }).click();
+	await expect(page.getByRole("dialog")).toContainText("SIL OPEN FONT LICENSE");
+});
+
+test("diagnostics name a failure and none of its words", async ({ page }) => {
+	await openAnswer(page, "# Swordfish");
+	await button(page, "Tags").click();
+	await page.getByRole("textbox", { name: "New tag" }).fill("swordfish".repeat(5));
+	await button(page, "Add").click();
+	await expect(page.getByRole("alert")).toBeVisible();
+	await button(page, "Close").click();
+	await button(page, "Back").click();
+	await button(page, "Settings").click();
+	await page.getByRole("button", { name: "Copy diagnostics" }).click();
+	await expect.poll(() => readClipboard(page)).toMatch(/tags could not be saved.*\(OwnerError\)/);
+	expect(await readClipboard(page)).not.toMatch(/swordfish/i);
 });

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { Header } from "@/components/ui/header";
 import { Screen } from "@/components/ui/screen";
 import { SPACE } from "@/theme/sizes";
+import { AboutSettings } from "./about-settings";
 import { DataSettings } from "./data-settings";
 import { ListeningSettings } from "./listening-settings";
 import { LockSettings } from "./lock-settings";
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactNode {
 				<LockSettings />
 				<ListeningSettings />
 				<DataSettings />
+				<AboutSettings />
 			</ScrollView>
 		</Screen>
 	);

@@ -4,13 +4,7 @@ const MAX_RECORDS = 200;
 export type FixedText<Text extends string> =
 	Record<never, never> extends Record<Text, true> ? never : Text;
 
-export interface LogRecord {
-	time: string;
-	where: string;
-	kind: string;
-}
-
-const records: LogRecord[] = [];
+const records: string[] = [];
 
 /** An error's class and code. Its message is left out, since it may hold a path or content. */
 function kindOf(error: unknown): string {
@@ -20,7 +14,7 @@ function kindOf(error: unknown): string {
 }
 
 export function logError<Where extends string>(where: FixedText<Where>, error: unknown): void {
-	records.push({ time: new Date().toISOString(), where, kind: kindOf(error) });
+	records.push(`${new Date().toISOString()} ${where} (${kindOf(error)})`);
 	if (records.length > MAX_RECORDS) records.shift();
 }
 
@@ -29,7 +23,7 @@ export function logAs<Where extends string>(where: FixedText<Where>): (error: un
 	return (error) => logError<Where>(where, error);
 }
 
-/** The failures since the app started, oldest first. They are held in memory only. */
-export function readLog(): readonly LogRecord[] {
-	return records;
+/** A line for each failure since the app started, oldest first. They are held in memory only. */
+export function readLog(): string {
+	return records.join("\n");
 }

@@ -1,3 +1,4 @@
+import { readLog } from "@/src/logger";
 import "@shopify/flash-list/jestSetup";
 import { readFileSync, utimesSync } from "node:fs";
 import { inspect } from "node:util";
@@ -137,7 +138,7 @@ test.each(["ios", "android"])(
 
 		expect(asked).toEqual([`GET ${ADDRESS}`]);
 		expect(otherApp.isStored()).toBe(false);
-		const elsewhere = [keychain.items, ...logs.flatMap((log) => log.mock.calls)];
+		const elsewhere = [keychain.items, readLog(), ...logs.flatMap((log) => log.mock.calls)];
 		const written = elsewhere.map((item) => inspect(item, { depth: 8, maxStringLength: null }));
 		expect(written.filter((text) => isTelling(Buffer.from(text)))).toEqual([]);
 	},
