@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
+import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { useSender } from "@/hooks/use-sender";
 import { useUndrawn } from "@/hooks/use-undrawn";
@@ -9,8 +10,11 @@ import { FormatMenu } from "./format-menu";
 /** The Copy and Share pair of a block. A long press on either lists all its formats. */
 export function BlockControls({
 	formats: [copy, share, ...rest],
+	labelled,
 }: {
 	formats: Formats;
+	/** Copy says in words what it copies. */
+	labelled?: boolean;
 }): ReactNode {
 	const { send, isCopied } = useSender();
 	const [isMenuOpen, setMenuOpen] = useState(false);
@@ -27,15 +31,25 @@ export function BlockControls({
 	};
 	return (
 		<View style={styles.pair}>
-			<IconButton
-				icon={isCopied ? "check" : "copy"}
-				tone={isCopied ? "success" : "quiet"}
-				size="small"
-				label={labelOf(copy)}
-				testID={isCopied ? "copied" : undefined}
-				onPress={() => send(copy)}
-				{...opensMenu}
-			/>
+			{labelled ? (
+				<Button
+					small
+					variant="secondary"
+					icon={isCopied ? "check" : "copy"}
+					label={labelOf(copy)}
+					onPress={() => send(copy)}
+				/>
+			) : (
+				<IconButton
+					icon={isCopied ? "check" : "copy"}
+					tone={isCopied ? "success" : "quiet"}
+					size="small"
+					label={labelOf(copy)}
+					testID={isCopied ? "copied" : undefined}
+					onPress={() => send(copy)}
+					{...opensMenu}
+				/>
+			)}
 			<IconButton
 				icon="share"
 				tone="quiet"

@@ -3,7 +3,8 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
-import { SPACE } from "@/theme/sizes";
+import { TextField } from "@/components/ui/text-field";
+import { SIZE, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 
 interface FindBarProps {
@@ -11,21 +12,55 @@ interface FindBarProps {
 	count: number | null;
 	/** From 0. */
 	index: number;
+	/** Lets the owner change what is sought. */
+	field?: { value: string; autoFocus: boolean; onChangeText: (text: string) => void };
 	onPrevious: () => void;
 	onNext: () => void;
 	onClose: () => void;
 }
 
+function progressOf(count: number | null, index: number): string {
+	if (count === null) return "Finding…";
+	return count === 0
+		? "No matches"
+		: `${(index + 1).toLocaleString()} of ${count.toLocaleString()}`;
+}
+
 /** Steps through the search matches. It goes under the header. */
-export function FindBar({ count, index, onPrevious, onNext, onClose }: FindBarProps): ReactNode {
+export function FindBar({
+	count,
+	index,
+	field,
+	onPrevious,
+	onNext,
+	onClose,
+}: FindBarProps): ReactNode {
 	const styles = useStyles();
 	return (
 		<View role="toolbar" aria-label="Matches" style={styles.bar}>
 			<Icon name="search" size="small" tone="quiet" />
-			<Text aria-live="polite" variant="label" style={styles.count}>
-				{count === null
-					? "Finding…"
-					: `${(index + 1).toLocaleString()} of ${count.toLocaleString()}`}
+			{field && (
+				<TextField
+					bare
+					label="Find in this entry"
+					placeholder="Find"
+					variant="label"
+					autoCapitalize="none"
+					autoCorrect={false}
+					returnKeyType="search"
+					blurOnSubmit={false}
+					onSubmitEditing={onNext}
+					style={styles.lead}
+					{...field}
+				/>
+			)}
+			<Text
+				aria-live="polite"
+				variant={field ? "chip" : "label"}
+				tone={field ? "quiet" : "text"}
+				style={[styles.count, field ? styles.beside : styles.lead]}
+			>
+				{field?.value.trim() !== "" && progressOf(count, index)}
 			</Text>
 			<IconButton icon="chevron-up" label="Previous match" disabled={!count} onPress={onPrevious} />
 			<IconButton icon="chevron-down" label="Next match" disabled={!count} onPress={onNext} />
@@ -42,5 +77,7 @@ const useStyles = themedStyles((colors) => ({
 		paddingRight: SPACE.sm,
 		backgroundColor: colors.card,
 	},
-	count: { flex: 1, marginLeft: SPACE.sm, fontVariant: ["tabular-nums"] },
+	lead: { flex: 1, minWidth: SIZE.target, marginLeft: SPACE.sm },
+	beside: { flexShrink: 1, marginLeft: SPACE.xs, textAlign: "right" },
+	count: { fontVariant: ["tabular-nums"] },
 }));

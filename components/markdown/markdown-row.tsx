@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { BlockControls } from "@/components/block-controls/block-controls";
+import type { Formats } from "@/src/actions/copy-and-share/format";
 import { isProse } from "@/src/markdown/elements";
 import { NO_MARKS } from "@/src/markdown/marks";
 import type { Row } from "@/src/markdown/rows";
@@ -17,10 +19,14 @@ const CONTROLS_WIDTH = 2 * SIZE.target - SPACE.xs;
 /** Centres the controls on the first line. */
 const CONTROLS_RISE = 9;
 const FEWEST_COLUMNS = 13;
+/** Sooner than a browser starts to select under a finger. */
+const LONG_PRESS_MS = 380;
 
 interface MarkdownRowProps extends RowProps {
 	/** The block's Copy and Share, given to its first row. */
-	controls?: ReactNode;
+	formats?: Formats;
+	/** On a paragraph, heading or list item. */
+	onLongPress?: () => void;
 	isFirst: boolean;
 }
 
@@ -43,29 +49,55 @@ function useFitsBesideControls({ element, content }: Row): boolean {
 	return columns >= FEWEST_COLUMNS && (element.kind === "heading" || content.length <= 3 * columns);
 }
 
-export function MarkdownRow({ controls, isFirst, ...props }: MarkdownRowProps): ReactNode {
+export function MarkdownRow({
+	formats,
+	onLongPress,
+	isFirst,
+	...props
+}: MarkdownRowProps): ReactNode {
 	const styles = useStyles();
 	const { row, document } = props;
 	const { element, isFromRight } = row;
-	const floatsControls = Boolean(controls) && isProse(element);
+	const floatsControls = formats !== undefined && isProse(element);
 	const isBeside = useFitsBesideControls(row) && floatsControls;
 	const usualGap = isFirst ? (floatsControls ? SPACE.md : 0) : gapAbove(row);
 	const gap = floatsControls && !isBeside ? SIZE.target : usualGap;
 	const drawNoteRow = (note: Row, at: number): ReactNode => (
 		<MarkdownRow key={at} row={note} document={document} marks={NO_MARKS} isFirst={at === 0} />
 	);
+	const controls = formats && <BlockControls formats={formats} />;
 
 	function content(): ReactNode {
 		if (element.kind === "rule") return <View role="separator" style={styles.rule} />;
-		if (isProse(element)) return <ProsePart selectable isFromRight={isFromRight} {...props} />;
-		return <FigurePart figure={element} controls={controls} {...props} />;
+		if (!isProse(element)) return <FigurePart figure={element} controls={controls} {...props} />;
+		// A phone would answer the same long press with its own selection menu.
+		const selectable = !onLongPress || Platform.OS === "web";
+		const prose = <ProsePart selectable={selectable} isFromRight={isFromRight} {...props} />;
+		if (!onLongPress) return prose;
+		return (
+			<Pressable
+				accessible={false}
+				tabIndex={-1}
+				delayLongPress={LONG_PRESS_MS}
+				onLongPress={onLongPress}
+				style={styles.pressable}
+			>
+				{prose}
+			</Pressable>
+		);
 	}
 
 	return (
 		<View>
 			<View style={[styles.row, isFromRight && styles.fromRight, isBeside && styles.beside]}>
 				<Gutter row={row} document={document} gap={gap} isFromRight={isFromRight} />
-				<View style={[styles.content, { marginTop: gap }, isBeside && styles.underControls]}>
+				<View
+					style={[
+						isProse(element) ? styles.prose : styles.figure,
+						{ marginTop: gap },
+						isBeside && styles.underControls,
+					]}
+				>
 					<RowBoundary source={row.content} controls={floatsControls ? null : controls}>
 						<DrawNoteRow value={drawNoteRow}>{content()}</DrawNoteRow>
 					</RowBoundary>
@@ -85,7 +117,10 @@ const useStyles = themedStyles((colors) => ({
 	row: { flexDirection: "row" },
 	fromRight: { flexDirection: "row-reverse" },
 	beside: { paddingRight: CONTROLS_WIDTH },
-	content: { flex: 1 },
+	// Starts from the width of its words, so that a bubble can fit them.
+	prose: { flexGrow: 1, flexShrink: 1 },
+	figure: { flex: 1 },
+	pressable: { cursor: "auto" },
 	underControls: { minHeight: SIZE.target - CONTROLS_RISE - SPACE.xs },
 	controls: { position: "absolute", right: 0 },
 	banner: {

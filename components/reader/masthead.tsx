@@ -8,7 +8,6 @@ import { openLink } from "@/hooks/open-link";
 import { hostOf } from "@/src/markdown/addresses";
 import { findMatches } from "@/src/search/matches";
 import type { Entry } from "@/src/types/entry";
-import { formatDate } from "@/src/utils/format";
 import { SPACE } from "@/theme/sizes";
 import { LinkCard } from "./link-card";
 import { TagChips } from "./tag-chips";
@@ -24,11 +23,10 @@ interface MastheadProps {
 
 /** What stands above the text: title, origin, the remark that came with a link, and tags. */
 export function Masthead({ entry, showsTitle, query }: MastheadProps): ReactNode {
-	const { title, byline, sourceUrl, sourceLabel, remark } = entry;
+	const { title, byline, sourceUrl, remark } = entry;
 	const marked = (text: string): ReactNode => (
 		<MarkedText text={text} marks={findMatches(text, query)} />
 	);
-	const origin = [byline, sourceUrl ? null : sourceLabel, formatDate(entry.createdAt)];
 	return (
 		<View style={styles.masthead}>
 			{showsTitle && (
@@ -42,9 +40,11 @@ export function Masthead({ entry, showsTitle, query }: MastheadProps): ReactNode
 				</Text>
 			)}
 			<View style={styles.origin}>
-				<Text selectable variant="small" tone="quiet" style={styles.shrinking}>
-					{marked(origin.filter(Boolean).join(" · "))}
-				</Text>
+				{byline ? (
+					<Text selectable variant="small" tone="quiet" style={styles.shrinking}>
+						{marked(byline)}
+					</Text>
+				) : null}
 				{sourceUrl && entry.kind !== "link" && (
 					<Touchable
 						role="link"
@@ -75,7 +75,7 @@ export function Masthead({ entry, showsTitle, query }: MastheadProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-	masthead: { paddingTop: SPACE.lg + SPACE.xs, gap: SPACE.xs },
+	masthead: { gap: SPACE.xs },
 	title: { marginBottom: SPACE.xs },
 	origin: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.md },
 	source: { flexDirection: "row", alignItems: "center", maxWidth: "100%" },

@@ -1,49 +1,159 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { type RefObject, useEffect } from "react";
+import { useEffect } from "react";
+import { useWindowDimensions } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
-import { depthOf } from "@/src/markdown/measures";
+import { END_SPACE } from "@/components/markdown/markdown-list";
+import { useCharacterWidth } from "@/components/markdown/use-character-width";
+import { depthOf, widthOf } from "@/src/markdown/measures";
+import type { Place } from "@/src/markdown/places";
 import type { Reading } from "@/src/markdown/reading";
 import { type Row, rowText } from "@/src/markdown/rows";
+import { SIZE, SPACE } from "@/theme/sizes";
+import { TYPE } from "@/theme/typography";
 
 // Shares of the list's height.
 const COMFORTABLE = { from: 0.08, to: 0.72 };
 const RESTING = 0.35;
 
-/** Scrolls to a place in a row's text whenever it changes, unless it is in easy view already. */
+const TOLERANCE = 2;
+const MAX_TRIES = 12;
+/** Time for a scroll to be reported and its rows to be measured. */
+const JUMP_MS = 60;
+const GLIDE_MS = 500;
+
+interface Target extends Place {
+	/** Points above that place. */
+	rise?: number;
+}
+
+interface Aim {
+	target: Target;
+	/** Where it is to stand, as a share of the list's height. */
+	share: number;
+	/** Where in the content it lay when the list came to rest on it. */
+	restedAt?: number;
+}
+
+export interface Scroller {
+	/** Puts a place at the list's top edge. */
+	jumpTo(place: Place): void;
+	/** Brings a place into easy view, unless it is there already. */
+	reveal(target: Target, animated: boolean): void;
+	/** What is at the list's top edge, or null while that is its header. */
+	top(): Place | null;
+	hasMoved(): boolean;
+	// The list reports to these.
+	attach(list: FlashListRef<Row> | null): void;
+	onLayout(): void;
+	onScroll(): void;
+	release(): void;
+}
+
+/**
+ * Rows have only estimated heights until they are drawn, and drawings and pictures arrive later
+ * still. So a place is aimed at again after every layout, until the owner scrolls away from it.
+ */
+export function createScroller(): Scroller {
+	let list: FlashListRef<Row> | null = null;
+	let hasLayout = false;
+	let aim: Aim | null = null;
+
+	const offset = (): number => list?.getAbsoluteLastScrollOffset() ?? 0;
+	/** 0 also in a browser while another screen covers this one. */
+	const height = (): number => (hasLayout && list?.getWindowSize().height) || 0;
+
+	function yOf({ row, depth, rise = 0 }: Target): number {
+		const layout = list?.getLayout(row);
+		if (!list || !layout) return 0;
+		return list.getFirstItemOffset() + layout.y + layout.height * depth - rise;
+	}
+
+	function isNear({ row }: Place): boolean {
+		if (!list || height() === 0) return false;
+		const { startIndex, endIndex } = list.computeVisibleIndices();
+		return row >= startIndex - 1 && row <= endIndex + 1;
+	}
+
+	function offsetFor({ target, share }: Aim): number {
+		if (!list) return 0;
+		const end = list.getFirstItemOffset() + list.getChildContainerDimensions().height + END_SPACE;
+		return Math.max(0, Math.min(yOf(target) - height() * share, end - height()));
+	}
+
+	const isOn = (own: Aim): boolean => Math.abs(offset() - offsetFor(own)) <= TOLERANCE;
+
+	async function pursue(own: Aim, animated = false): Promise<void> {
+		aim = own;
+		for (let tries = 0; list && aim === own && height() > 0 && tries < MAX_TRIES; tries++) {
+			if (!isNear(own.target)) {
+				const viewOffset = -height() * own.share;
+				await list.scrollToIndex({ index: own.target.row, viewOffset, animated: false });
+				continue;
+			}
+			if (isOn(own)) break;
+			const glides = animated && tries === 0;
+			list.scrollToOffset({ offset: offsetFor(own), animated: glides });
+			await new Promise((resolve) => setTimeout(resolve, glides ? GLIDE_MS : JUMP_MS));
+		}
+		own.restedAt = height() > 0 ? yOf(own.target) : Number.NaN;
+	}
+
+	return {
+		jumpTo: (target) => void pursue({ target, share: 0 }),
+		reveal(target, animated) {
+			const share = isNear(target) ? (yOf(target) - offset()) / height() : 1;
+			const stays = share > COMFORTABLE.from && share < COMFORTABLE.to;
+			void pursue({ target, share: stays ? share : RESTING }, animated);
+		},
+		top() {
+			if (!list || height() === 0 || offset() <= list.getFirstItemOffset()) return null;
+			const edge = offset() - list.getFirstItemOffset();
+			let row = list.getFirstVisibleIndex();
+			// A row of which only a sliver is left has been read.
+			if ((list.getLayout(row + 1)?.y ?? Infinity) <= edge + TOLERANCE) row++;
+			const layout = list.getLayout(row);
+			return layout ? { row, depth: Math.max(0, edge - layout.y) / (layout.height || 1) } : null;
+		},
+		hasMoved: () => offset() > 0,
+		attach(next) {
+			list = next;
+		},
+		onLayout() {
+			hasLayout = true;
+			if (aim?.restedAt === undefined || aim.restedAt === yOf(aim.target)) return;
+			void pursue({ target: aim.target, share: aim.share });
+		},
+		onScroll() {
+			if (aim?.restedAt !== undefined && height() > 0 && !isOn(aim)) aim = null;
+		},
+		release() {
+			aim = null;
+		},
+	};
+}
+
+/** Scrolls to an offset into a row's text whenever it is given a new one. */
 export function useReveal(
-	listRef: RefObject<FlashListRef<Row> | null>,
+	scroller: Scroller,
 	{ rows, document }: Reading,
 	place: { row: number; start: number } | null,
 ): void {
-	const isStill = useReducedMotion();
-	const index = place?.row ?? -1;
-	const start = place?.start ?? 0;
+	const animated = !useReducedMotion();
+	const { width, fontScale } = useWindowDimensions();
+	const columns = (Math.min(width, SIZE.contentWidth) - 2 * SPACE.xxl) / useCharacterWidth("code");
 	useEffect(() => {
-		const list = listRef.current;
-		const row = rows[index];
-		if (!list || !row) return;
-		const depth = depthOf(row, rowText(row, document.definitions), start);
-		let isLatest = true;
-
-		const settle = (animated: boolean): void => {
-			const layout = isLatest && list.getLayout(index);
-			if (!layout) return;
-			const { height } = list.getWindowSize();
-			const y = list.getFirstItemOffset() + layout.y + layout.height * depth;
-			const share = (y - list.getAbsoluteLastScrollOffset()) / height;
-			if (share > COMFORTABLE.from && share < COMFORTABLE.to) return;
-			list.scrollToOffset({ offset: Math.max(0, y - height * RESTING), animated });
-		};
-
-		// A row that is far away has only an estimated place until the list has drawn it.
-		const { startIndex, endIndex } = list.computeVisibleIndices();
-		if (index >= startIndex - 1 && index <= endIndex + 1) settle(!isStill);
-		else {
-			const viewPosition = Math.min(Math.max(depth, 0.2), 0.6);
-			void list.scrollToIndex({ index, viewPosition, animated: false }).then(() => settle(false));
-		}
-		return () => {
-			isLatest = false;
-		};
-	}, [listRef, rows, document, index, start, isStill]);
+		const row = place && rows[place.row];
+		if (!row) return;
+		const text = rowText(row, document.definitions);
+		if (row.element.kind === "diagram" || row.element.kind === "formula") {
+			// Its source stands beneath a drawing of any height, so lines are counted from the end.
+			const below = text.slice(place.start).split("\n");
+			const lines = below.reduce((sum, line) => sum + 1 + Math.floor(widthOf(line) / columns), 0);
+			scroller.reveal(
+				{ row: place.row, depth: 1, rise: lines * TYPE.code.lineHeight * fontScale },
+				animated,
+			);
+		} else scroller.reveal({ row: place.row, depth: depthOf(row, text, place.start) }, animated);
+		return scroller.release;
+	}, [scroller, rows, document, place, animated, columns, fontScale]);
 }

@@ -1,4 +1,5 @@
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
+import { useOpeningQuery } from "@/hooks/navigation";
 import { runInBackground } from "@/hooks/run-in-background";
 import { type Mark, NO_MARKS } from "@/src/markdown/marks";
 import type { Reading } from "@/src/markdown/reading";
@@ -13,66 +14,79 @@ interface Match extends TextRange {
 
 interface Found {
 	reading: Reading;
+	byRow: TextRange[][];
 	matches: Match[];
-	isComplete: boolean;
+	index: number;
 }
 
 interface Find {
+	query: string;
+	/** Whether its bar shows: when the owner asked for it, or a search has matches here. */
+	isOpen: boolean;
+	isAskedFor: boolean;
 	/** Null while they are still being counted. */
 	count: number | null;
 	index: number;
+	/** A new object after every step, even when there is only one match. */
 	current: Match | null;
 	marksOf(row: number): Mark[];
 	/** Goes round at either end. */
 	step(by: 1 | -1): void;
+	type(text: string): void;
+	close(): void;
 }
 
-function* findAll(
-	reading: Reading,
-	query: string,
-	onFirst: (match: Match) => void,
-): Steps<Match[]> {
-	const matches: Match[] = [];
-	for (const [index, row] of reading.rows.entries()) {
-		for (const range of findMatches(rowText(row, reading.document.definitions), query)) {
-			const match = { ...range, row: index };
-			if (matches.push(match) === 1) onFirst(match);
-		}
+function* findAll({ rows, document }: Reading, query: string): Steps<TextRange[][]> {
+	const byRow: TextRange[][] = [];
+	for (const row of rows) {
+		byRow.push(findMatches(rowText(row, document.definitions), query));
 		yield;
 	}
-	return matches;
+	return byRow;
 }
 
-/** The matches of a search in a text, once all of it is parsed. The first is known before the count. */
-export function useFind(reading: Reading, isWhole: boolean, query: string): Find {
+/** The matches in an entry of the search that opened it, or of what the owner types in Find. */
+export function useFind(entryId: string, reading: Reading, isWhole: boolean): Find {
+	const [query, setQuery] = useState(useOpeningQuery(entryId));
+	const [isAskedFor, setAskedFor] = useState(false);
 	const [latest, setFound] = useState<Found | null>(null);
-	const [steps, setSteps] = useState(0);
 	useEffect(() => {
 		if (!query || !isWhole) return;
-		return runInBackground(
-			findAll(reading, query, (first) =>
-				setFound({ reading, matches: [first], isComplete: false }),
-			),
-			(matches) => setFound({ reading, matches, isComplete: true }),
-		);
+		return runInBackground(findAll(reading, query), (byRow) => {
+			const matches = byRow.flatMap((ranges, row) => ranges.map((range) => ({ ...range, row })));
+			setFound({ reading, byRow, matches, index: 0 });
+		});
 	}, [reading, isWhole, query]);
 
 	const found = query && latest?.reading === reading ? latest : null;
-	const count = found?.matches.length ?? 0;
-	const index = count && ((steps % count) + count) % count;
-	const current = found?.matches[index] ?? null;
+	const count = query ? (found?.matches.length ?? null) : 0;
+	const current = useMemo(() => {
+		const match = found?.matches[found.index];
+		return match ? { ...match } : null;
+	}, [found]);
 	return {
-		count: !query || found?.isComplete ? count : null,
-		index,
+		query,
+		isOpen: isAskedFor || count !== 0,
+		isAskedFor,
+		count,
+		index: found?.index ?? 0,
 		current,
-		step: (by) => setSteps(index + by),
-		marksOf(at) {
-			const row = reading.rows[at];
-			if (!query || !row) return NO_MARKS;
-			return findMatches(rowText(row, reading.document.definitions), query).map((range) => ({
-				...range,
-				isCurrent: current?.row === at && current.start === range.start,
-			}));
+		marksOf(row) {
+			const ranges = found?.byRow[row] ?? NO_MARKS;
+			if (current?.row !== row) return ranges;
+			return ranges.map((range) => ({ ...range, isCurrent: range.start === current.start }));
+		},
+		step(by) {
+			if (found && count) setFound({ ...found, index: (found.index + by + count) % count });
+		},
+		type(text) {
+			setAskedFor(true);
+			setQuery(text);
+		},
+		close() {
+			setAskedFor(false);
+			setQuery("");
+			setFound(null);
 		},
 	};
 }

@@ -10,3 +10,8 @@ export async function openAnswer(page: Page, markdown: string) {
 	await expect(button(page, "Copy all")).toBeVisible();
 	return page.getByTestId("markdown");
 }
+
+export async function chooseFromMenu(page: Page, name: string) {
+	await button(page, "Show entry actions").click();
+	await page.getByRole("menuitem", { name, exact: true }).click();
+}
