@@ -28,6 +28,10 @@ export async function getStringAsync(options: { preferredFormat?: string } = {})
 	return html ?? (Platform.OS === "android" ? escaped : text);
 }
 
+export async function hasImageAsync() {
+	return pasteboard.held.image !== undefined;
+}
+
 export async function hasUrlAsync() {
 	if (Platform.OS !== "ios") throw new Error("hasUrlAsync is not available on Android");
 	return pasteboard.held.url !== undefined;

@@ -63,6 +63,9 @@ export function usePaste(): (card?: Entry) => Promise<void> {
 	return (card) =>
 		clipboard.read().then(
 			(content) => {
+				if (content.isPicture) {
+					return showToast("The clipboard holds a picture, not text. Add pictures in a notebook.");
+				}
 				const defaults = card && cardDefaults(card);
 				const forCard = {
 					cardId: card?.id,

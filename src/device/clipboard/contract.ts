@@ -3,6 +3,8 @@ import type { PlainFile } from "@/src/types/plain-file";
 export interface ClipboardContent {
 	text: string;
 	html: string | null;
+	/** It holds a picture and no text. */
+	isPicture?: boolean;
 }
 
 /** Each call rejects when the system refuses it. */

@@ -1,6 +1,7 @@
 import {
 	getStringAsync,
 	getUrlAsync,
+	hasImageAsync,
 	hasStringAsync,
 	hasUrlAsync,
 	StringFormat,
@@ -22,6 +23,7 @@ function unlessDenied(text: string | null): string {
 
 async function read(): Promise<ClipboardContent> {
 	if (!(await hasStringAsync())) {
+		if (await hasImageAsync()) return { text: "", html: null, isPicture: true };
 		const holdsLink = Platform.OS === "ios" && (await hasUrlAsync());
 		return { text: holdsLink ? unlessDenied(await getUrlAsync()) : "", html: null };
 	}

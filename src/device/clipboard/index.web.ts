@@ -11,10 +11,11 @@ async function read(): Promise<ClipboardContent> {
 	const items = await navigator.clipboard.read().catch(() => {
 		throw new OwnerError("Pasting was not allowed. Let this page see the clipboard and try again.");
 	});
-	return {
-		text: (await textOfType(items, "text/plain")) ?? "",
-		html: await textOfType(items, "text/html"),
-	};
+	const text = (await textOfType(items, "text/plain")) ?? "";
+	if (!text && items.some(({ types }) => types.includes("image/png"))) {
+		return { text, html: null, isPicture: true };
+	}
+	return { text, html: await textOfType(items, "text/html") };
 }
 
 /** PNG is the one picture format that browsers put on the clipboard. */
