@@ -4,7 +4,7 @@ import { isDeepStrictEqual } from "node:util";
 import { exportArchive } from "@/src/actions/archive/export";
 import { readAll } from "@/src/device/files/bytes";
 import { nodeStorage } from "@/src/device/storage/node";
-import { indexAgreesWithEntries } from "@/src/stores/index-check";
+import { indexAgreesWithEntries } from "@/src/search";
 import type { Library } from "@/src/stores/library";
 import { MEDIA_FOLDER } from "@/src/stores/media/files";
 import { CHUNK_BYTES } from "@/src/stores/media/sealed-stream";

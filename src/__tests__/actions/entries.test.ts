@@ -172,14 +172,14 @@ describe("search", () => {
 		expect(await listed()).toEqual(["Page", "N"]);
 	});
 
-	test("ranks titles and tags, then subjects, then mentions, each newest first", async () => {
+	test("ranks titles and tags, then subjects, then mentions", async () => {
 		const padding = "word ".repeat(400);
 		await save("Rye oven");
 		await save("Tagged", "", { tags: ["rye", "oven"] });
 		await save("Rye", `oven ${padding}`);
 		await save("Subject", `${"rye oven ".repeat(4)}${padding}`);
 		await save("Mention", `rye oven ${padding}`);
-		expect(await found("rye oven")).toEqual(["Tagged", "Rye oven", "Rye", "Subject", "Mention"]);
+		expect(await found("rye oven")).toEqual(["Rye oven", "Tagged", "Subject", "Rye", "Mention"]);
 	});
 
 	test("an imported entry takes its place by date", async () => {

@@ -3,7 +3,7 @@ import { contentsOf, fillWithSamples } from "@/scripts/sample-library";
 import { createEntry, deleteEntry } from "@/src/actions/entries/entries";
 import { searchLibrary } from "@/src/actions/entries/search";
 import { nodeStorage } from "@/src/device/storage/node";
-import { indexAgreesWithEntries } from "@/src/stores/index-check";
+import { indexAgreesWithEntries } from "@/src/search";
 import { dropTables } from "@/src/stores/schema/tables";
 import { temporaryFolder } from "../support/folders";
 import { openTestLibrary } from "../support/library";

@@ -6,7 +6,7 @@ import { renameEntry } from "@/src/actions/entries/entries";
 import { searchLibrary } from "@/src/actions/entries/search";
 import { getSettings } from "@/src/actions/library/settings";
 import { nodeStorage } from "@/src/device/storage/node";
-import { indexAgreesWithEntries } from "@/src/stores/index-check";
+import { indexAgreesWithEntries } from "@/src/search";
 import { temporaryFolder } from "../support/folders";
 import { openTestLibrary } from "../support/library";
 

@@ -1,11 +1,10 @@
+import type { SearchCursor, SearchHit } from "@/src/search";
 import type { ListCursor } from "@/src/stores/entries/read";
-import type { SearchHit } from "@/src/stores/hits";
 import type { Library } from "@/src/stores/library";
-import type { SearchCursor } from "@/src/stores/ranking";
 import type { Chip, EntrySummary } from "@/src/types/entry";
 import type { Page } from "@/src/types/page";
 import { listEntries } from "./entries";
-import { searchLibrary } from "./search";
+import { searchCloseMatches, searchLibrary } from "./search";
 
 /** What the home screen shows. With no query, the library in its own order. */
 export interface Listing {
@@ -26,6 +25,10 @@ function unmarked(entry: EntrySummary): LibraryRow {
 		entry,
 		title: { text: entry.title, marks: [] },
 		snippet: { text: entry.preview, marks: [] },
+		passage: null,
+		query: [],
+		spellings: [],
+		missing: [],
 	};
 }
 
@@ -49,4 +52,17 @@ export function readRows(library: Library, listing: Listing, first: number): Pro
 		const { items, next } = await listEntries(library, { ...listing, after, limit });
 		return { items: items.map(unmarked), next };
 	}, first);
+}
+
+/** What follows the last of a search's rows. It is asked for apart, so that it never delays them. */
+export function readCloseRows(
+	library: Library,
+	listing: Listing,
+	first: number,
+	language: string,
+): Promise<RowPage> {
+	return pageOf<SearchCursor>(
+		(after, limit) => searchCloseMatches(library, { ...listing, after, limit }, language),
+		first,
+	);
 }

@@ -1,24 +1,26 @@
-import { parseQuery } from "@/src/search/query";
-import { readHits, type SearchHit } from "@/src/stores/hits";
+import {
+	type SearchCursor,
+	type SearchHit,
+	type SearchRequest,
+	searchClose,
+	searchExact,
+} from "@/src/search";
 import type { Library } from "@/src/stores/library";
-import { type Filters, rankMatches, type SearchCursor } from "@/src/stores/ranking";
 import type { Page } from "@/src/types/page";
+import { repairingIndex } from "../library/indexing";
 
-interface SearchRequest extends Filters {
-	query: string;
-	after?: SearchCursor | null;
-	limit?: number;
+export function searchLibrary(
+	library: Library,
+	request: SearchRequest,
+): Promise<Page<SearchHit, SearchCursor>> {
+	return repairingIndex(library, () => searchExact(library.db, request));
 }
 
-/** Entries in which every word of the query starts a word. Title and tag hits come first. */
-export async function searchLibrary(
-	{ db }: Library,
-	{ query: typed, after = null, limit = 30, ...filters }: SearchRequest,
+/** `language` is the phone's, as a BCP 47 tag. */
+export function searchCloseMatches(
+	library: Library,
+	request: SearchRequest,
+	language: string,
 ): Promise<Page<SearchHit, SearchCursor>> {
-	const query = parseQuery(typed);
-	if (query.length === 0) return { items: [], next: null };
-	return db.hold(async (sql) => {
-		const { items, next } = await rankMatches(sql, query, filters, after, limit);
-		return { items: await readHits(sql, items, query), next };
-	});
+	return repairingIndex(library, () => searchClose(library.db, request, language));
 }

@@ -1,5 +1,5 @@
 import type { Sql } from "@/src/device/db/contract";
-import { compactStep, indexMissing, purgeStep } from "@/src/search";
+import { indexMissing, purgeStep } from "@/src/search";
 import { purgeRemovedBlocks } from "@/src/stores/entries/blocks";
 import { hasSpace, type Library } from "@/src/stores/library";
 import {
@@ -26,7 +26,7 @@ export async function finishInterruptedWork(library: Library): Promise<void> {
 
 /** Tells whether there is more to do. */
 async function mergeStep(sql: Sql): Promise<boolean> {
-	if ((await readPurge(sql)) !== "index") return compactStep(sql);
+	if ((await readPurge(sql)) !== "index") return false;
 	if (await purgeStep(sql)) return true;
 	await emptyLog(sql);
 	await writePurge(sql, "pages");

@@ -1,8 +1,9 @@
 /**
  * Text as search compares it: lower case, without accents, one spelling for each letter.
  * `shape` has a code for each UTF-16 unit of `text`, so that words are found without Unicode classes:
- * `a` letter, `A` capital, `k` Hangul, `0` digit, `u` a script written without spaces, `e` emoji,
- * `~` more of the same character, `-.,'+#` themselves, and a space for anything else.
+ * `a` letter, `A` capital, `0` digit, `u` a script that runs its words together, `e` emoji,
+ * `s` a sign beyond ASCII, `~` more of the same character, `-` a joiner, `.'+#=(` themselves, and a
+ * space for anything else.
  */
 interface Spelling {
 	text: string;
@@ -26,6 +27,9 @@ const CHARACTER = new RegExp(
 	`${LONE_ASCII}|(?:${FLAG}|[^])(?:${JOINED_EMOJI}|${ATTACHED}){0,30}`,
 	"gu",
 );
+
+/** Stands for a space between groups of digits. */
+const GROUP_SPACE = "\uf7fe";
 
 /** Letters that do not decompose, and signs that keyboards spell in several ways. */
 const RESPELLINGS: Record<string, string> = {
@@ -56,8 +60,12 @@ const RESPELLINGS: Record<string, string> = {
 	"\u05e4": "\u05e3",
 	"\u05e6": "\u05e5",
 	"'": "’‘ʼʻ′´\u05f3",
-	"-": "_‐·\u05be\u05f4",
+	"-": "‐·−\u05be\u05f4",
+	",": "\u066c",
+	".": "\u066b",
+	"/": "⁄",
 	"#": "♯",
+	" ": GROUP_SPACE,
 };
 /** The zero of the Arabic, Persian, Indic, Thai, Lao, Tibetan, Burmese and Khmer digits. */
 const ZEROS = [
@@ -65,7 +73,14 @@ const ZEROS = [
 	0x1040, 0x17e0,
 ];
 
+/** Each katakana, and the hiragana of the same sound. */
+export const KANA = Array.from(
+	{ length: 86 },
+	(_, index) => [String.fromCharCode(0x30a1 + index), String.fromCharCode(0x3041 + index)] as const,
+);
+
 const RESPELT = new Map([
+	...KANA,
 	...Object.entries(RESPELLINGS).flatMap(([plain, forms]) =>
 		[...forms].map((form) => [form, plain] as const),
 	),
@@ -74,9 +89,9 @@ const RESPELT = new Map([
 	),
 ]);
 
-/** Marks that people leave out when typing. Indic and Thai vowels and Japanese voicing stay. */
+/** Marks that people leave out when typing. Indic and Thai vowels, voicing and the stroke of ≠ stay. */
 const OPTIONAL_MARKS =
-	/(?=\p{M})[^\u0900-\u1aaf\u1b00-\u1dbf\u3099\u309a]|[\u093c\u0640\uf7ff]|\p{Cf}/gu;
+	/(?=\p{M})(?!\u0338)[^\u0900-\u1aaf\u1b00-\u1dbf\u3099\u309a]|[\u093c\u0640\uf7ff]|\p{Cf}/gu;
 const EMOJI = /^[\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}]/u;
 const EMOJI_STYLING = /\ufe0e|\ufe0f|\u200d|[\u{1f3fb}-\u{1f3ff}]/gu;
 const INVISIBLE_BREAK = /[\u200b\u200c]/;
@@ -86,25 +101,31 @@ const HANGUL = /[\u1100-\u11ff\uac00-\ud7ff]/;
 /** Thai, Lao, Burmese, Khmer, kana, bopomofo and Han. */
 const UNSPACED =
 	/[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005-\u3007\u3040-\u312f\u31f0-\u31ff\u3400-\u9fff\uf900-\ufaff\u{20000}-\u{3ffff}]/u;
-/** Currencies, ticks, arrows and keys, but not the lines of drawn boxes. */
-const PICTURE = /[£¥\u20a0-\u20bf\u2190-\u21ff\u2300-\u23ff\u2600-\u27bf]/;
+const SIGN = /[\p{S}§¶†‡‰※•]/u;
 
 /** Stands for a line break that may lie inside a word, and folds to nothing. */
-export const WRAP = "\uf7ff";
+const WRAP = "\uf7ff";
 const WRAPPED = new RegExp(`\\n(?=${UNSPACED.source})(?<=${UNSPACED.source}\\n)`, "gu");
+const SPACE_IN_NUMBER = /(\d\)?)[ \u00a0\u2007\u2009\u202f](?=\(?\d\d)/g;
 
-/** A script without spaces wraps anywhere, so a line's end is no word's end. Offsets are kept. */
-export function unwrapped(text: string): string {
-	return text.replace(WRAPPED, WRAP);
+/**
+ * Replaces the white space that may lie inside a word: a script without spaces wraps anywhere, and
+ * digits stand in groups. Offsets are kept.
+ */
+export function bridgeSpaces(text: string): string {
+	return text.replace(WRAPPED, WRAP).replace(SPACE_IN_NUMBER, `$1${GROUP_SPACE}`);
+}
+
+export function withPlainSpaces(bridged: string): string {
+	return bridged.replaceAll(WRAP, " ").replaceAll(GROUP_SPACE, " ");
 }
 
 function shapeOf(point: string): string {
-	if ("-.,'+#".includes(point)) return point;
+	if (point === "_") return "-";
+	if ("-.'+#=(".includes(point)) return point;
 	if (point >= "0" && point <= "9") return "0";
-	if (PICTURE.test(point)) return "e";
-	if (!LETTER.test(point)) return " ";
-	if (UNSPACED.test(point)) return "u";
-	return HANGUL.test(point) ? "k" : "a";
+	if (!LETTER.test(point)) return point > "\x7f" && SIGN.test(point) ? "s" : " ";
+	return UNSPACED.test(point) || HANGUL.test(point) ? "u" : "a";
 }
 
 function respell(text: string): string {
@@ -123,7 +144,7 @@ function foldCharacter(character: string): Spelling {
 	let shape = [...text].map((point) => shapeOf(point).padEnd(point.length, "~")).join("");
 	if (/^a+$/.test(shape)) shape = (lower === bare ? "a" : "A").padEnd(shape.length, "~");
 	// Like a hyphen, a zero-width space may be typed as a space or left out.
-	const breaks = INVISIBLE_BREAK.test(character) && /^[aAk]/.test(shape);
+	const breaks = INVISIBLE_BREAK.test(character) && /^[aA]/.test(shape);
 	return breaks ? { text: `${text}-`, shape: `${shape}-` } : { text, shape };
 }
 
@@ -154,4 +175,8 @@ export function fold(original: string): Folded {
 		offset += character.length;
 	}
 	return folded;
+}
+
+export function hasWord(text: string): boolean {
+	return LETTER.test(text) || [...text].some((point) => EMOJI.test(point));
 }

@@ -1,0 +1,59 @@
+import { MARKERS, SHORT_PREFIX } from "../text/tokens";
+import { phraseOf, type Query, type QueryWord, type Term } from "./parse";
+
+// FTS5 expressions. Every token is quoted, so nothing that is typed can become syntax.
+
+function quoted(tokens: string[], marker: string): string {
+	return `"${tokens.map((token) => marker + token.replaceAll('"', '""')).join(" ")}"`;
+}
+
+function asTerm({ match, tokens }: Term, marker: string): string {
+	return quoted(tokens, marker) + (match === "prefix" ? "*" : "");
+}
+
+function asSpelling(terms: Term[], marker: string): string {
+	const [first, second] = terms;
+	const longest = { prefix: SHORT_PREFIX, run: 1, whole: 0 };
+	if (first && !second && [...first.text].length <= longest[first.match]) {
+		return quoted([MARKERS.start + first.text], marker);
+	}
+	return terms.map((term) => asTerm(term, marker)).join(" + ");
+}
+
+const anyOf = (parts: string[]): string => `(${[...new Set(parts)].join(" OR ")})`;
+const allOf = (parts: string[]): string => `(${[...new Set(parts)].join(" AND ")})`;
+
+export function asWord({ spellings }: QueryWord, marker = ""): string {
+	return anyOf(spellings.map((terms) => asSpelling(terms, marker)));
+}
+
+function asPhrase(query: Query): string[] {
+	const terms = phraseOf(query.map(({ typed }) => typed).join(" "));
+	return query.length > 1 && terms.every(({ tokens }) => tokens.length > 0)
+		? [asSpelling(terms, "")]
+		: [];
+}
+
+function asWholeWord({ spellings }: QueryWord, marker: string): string[] {
+	const [term, second] = spellings[0] ?? [];
+	return term?.match === "prefix" && !second ? [quoted(term.tokens, marker)] : [];
+}
+
+/**
+ * Matches the sections that have every word. BM25 adds up all that an expression names, so it also
+ * names what makes a match better: the words whole, in the title or tags, and side by side.
+ */
+export function asRanking(query: Query): string {
+	const words = query.map((word) =>
+		anyOf([asWord(word), asWord(word, MARKERS.label), ...asWholeWord(word, "")]),
+	);
+	// A phrase leaves out the query's signs, so it may stand in only for one of its words.
+	const last = query.findLastIndex(({ typed }) => phraseOf(typed).length > 0);
+	return allOf(words.map((word, at) => (at === last ? anyOf([word, ...asPhrase(query)]) : word)));
+}
+
+export function asLabelled(query: Query): string {
+	return allOf(
+		query.map((word) => anyOf([asWord(word, MARKERS.label), ...asWholeWord(word, MARKERS.label)])),
+	);
+}
