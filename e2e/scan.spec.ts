@@ -1,11 +1,11 @@
-import { button, openApp, readClipboard, row } from "./support/library";
+import { button, openApp, readClipboard, row, setClipboard } from "./support/library";
 import { expect, test } from "./support/test";
 
 /** A real screenshot of `html`, taken in a tab of its own. */
 async function screenshotOf(page, html) {
 	const tab = await page.context().newPage();
 	await tab.setContent(`<body style="font: 26px sans-serif; padding: 12px">${html}</body>`);
-	const buffer = await tab.screenshot();
+	const buffer = await tab.screenshot({ fullPage: true });
 	await tab.close();
 	return { name: "Screenshot.png", mimeType: "image/png", buffer };
 }
@@ -59,4 +59,32 @@ test("a blank picture finds no text, and edited text goes into a notebook", asyn
 	await page.getByRole("dialog").getByRole("button", { name: "New notebook" }).click();
 	await page.getByRole("radio", { name: "Notebooks" }).click();
 	await expect(row(page, "Lantern oil and wicks")).toBeVisible();
+});
+
+test("a saved scan is copied as it was on screen", async ({ page }) => {
+	const text = "Dough\n1. Mix\n    _blue*Fox_42";
+	await openApp(page);
+	await button(page, "Scan text").click();
+	await scan(page, "Lantern oil");
+	await recognised(page).fill(text, RECOGNITION);
+	await button(page, "Save as new entry").click();
+	await row(page, "Dough").click();
+	for (const control of ["Copy text", "Copy all"]) {
+		await setClipboard(page, "other");
+		await button(page, control).click();
+		await expect.poll(() => readClipboard(page)).toBe(text);
+	}
+});
+
+test("a scrolling screenshot keeps every line, and its first is the title", async ({ page }) => {
+	test.slow();
+	const lines = Array.from({ length: 133 }, (_, at) => `Crate ${at + 200} holds lantern oil`);
+	const style = "font-size: 20px; line-height: 60px; width: 740px";
+	await openApp(page);
+	await button(page, "Scan text").click();
+	await scan(page, `<div style="${style}">${lines.join("<br>")}</div>`);
+	const text = await recognised(page).inputValue({ timeout: 240_000 });
+	expect(text.split(/\n+/)).toEqual(lines);
+	await button(page, "Save as new entry").click();
+	await expect(row(page, "Crate").getByText(lines[0], { exact: true })).toBeVisible();
 });

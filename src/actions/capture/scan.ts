@@ -1,17 +1,20 @@
 import { titleOf } from "@/src/markdown/title";
-import { textToMarkdown } from "@/src/markdown/write/escape";
+import { verbatimMarkdown } from "@/src/markdown/write/verbatim";
 import type { Library } from "@/src/stores/library";
 import { createEntry, deleteEntry } from "../entries/entries";
 import { addTextBlock } from "../notebook/notebook";
 
 // Scanned text is plain, so its stars, hashes and dollars are escaped and read as they were seen.
 
+const firstLineOf = (text: string): string =>
+	titleOf(verbatimMarkdown(/\S.*/.exec(text)?.[0] ?? ""));
+
 export function saveScan(library: Library, text: string): Promise<string> {
-	const bodyMd = textToMarkdown(text);
 	return createEntry(library, {
 		kind: "answer",
-		title: titleOf(bodyMd),
-		bodyMd,
+		title: firstLineOf(text),
+		hasAutoTitle: true,
+		bodyMd: verbatimMarkdown(text),
 		sourceLabel: "Scanned text",
 	});
 }
@@ -22,11 +25,10 @@ export async function addScanToNotebook(
 	text: string,
 	notebookId: string | null,
 ): Promise<string> {
-	const markdown = textToMarkdown(text);
 	const id =
-		notebookId ?? (await createEntry(library, { kind: "notebook", title: titleOf(markdown) }));
+		notebookId ?? (await createEntry(library, { kind: "notebook", title: firstLineOf(text) }));
 	try {
-		await addTextBlock(library, id, markdown);
+		await addTextBlock(library, id, verbatimMarkdown(text));
 	} catch (error) {
 		if (notebookId === null) await deleteEntry(library, id);
 		throw error;

@@ -9,6 +9,7 @@ import {
 } from "@/src/markdown/export/entry";
 import { toPlainText } from "@/src/markdown/export/text";
 import { titleOf } from "@/src/markdown/title";
+import { unescapedIfVerbatim } from "@/src/markdown/write/verbatim";
 import type { Block } from "@/src/types/block";
 import type { PlainFile } from "@/src/types/plain-file";
 import { OwnerError, stopIfCancelled } from "@/src/utils/errors";
@@ -69,7 +70,10 @@ export function notebookFormats(block: Block): Formats {
 		case "text": {
 			const text = block.text ?? "";
 			return [
-				...copyAndShare("text", () => ({ text, name: `${titleOf(text)}.md` })),
+				...copyAndShare("text", () => ({
+					text: unescapedIfVerbatim(text),
+					name: `${titleOf(text)}.md`,
+				})),
 				...copyAndShare("as plain text", () => {
 					const { blocks, definitions } = splitBlocks(text);
 					const elements = blocks.flatMap((each) => each.elements);

@@ -8,15 +8,18 @@ import {
 import { definitionsUsedBy } from "../excerpts";
 import { MARKERS } from "../resuming";
 import type { Table } from "../tables";
+import { unescapedIfVerbatim } from "../write/verbatim";
 
 const INDENT = /^((?:> ?)*)(?!>)([ \t]*)(?=\S)/gm;
 
-/** Adds the link definitions and footnotes that the excerpt uses, so that it stands on its own. */
-function withDefinitions(markdown: string, excerpt: Excerpt, document: MarkdownDocument): string {
+/** An excerpt as it stands on its own: with the link definitions and footnotes that it uses. */
+function standalone(markdown: string, excerpt: Excerpt, document: MarkdownDocument): string {
 	const definitions = definitionsUsedBy(excerpt, document);
 	// Directly under a footnote, a link's definition would be read as more of the note.
 	const lines = definitions.map((text) => (text.startsWith("[^") ? `${text}\n` : text));
-	return lines.length > 0 ? `${markdown}\n\n${lines.join("\n").trimEnd()}` : markdown;
+	return lines.length > 0
+		? `${markdown}\n\n${lines.join("\n").trimEnd()}`
+		: unescapedIfVerbatim(markdown, document.markdown);
 }
 
 /** Without the indent of the list that it was cut from, which would read as code. */
@@ -49,12 +52,12 @@ export function blockMarkdown(block: ReaderBlock, document: MarkdownDocument): s
 		block.kind === "table"
 			? tableSource(block.table, block.source)
 			: proseSource(block, document.markdown);
-	return withDefinitions(source, contentOf(block), document);
+	return standalone(source, contentOf(block), document);
 }
 
 export function excerptMarkdown(excerpt: Excerpt, document: MarkdownDocument): string {
 	const source = document.markdown.slice(excerpt.start, excerpt.end);
-	return withDefinitions(source.replace(/^\s*\n/, "").trimEnd(), excerpt, document);
+	return standalone(source.replace(/^\s*\n/, "").trimEnd(), excerpt, document);
 }
 
 /** A paragraph without the markers around it. A list item that holds more keeps its own marker. */
@@ -64,5 +67,5 @@ export function partMarkdown(part: Excerpt, document: MarkdownDocument): string 
 		first && !second && "text" in first
 			? first.text
 			: outdented(document.markdown.slice(part.start, part.end)).trimEnd();
-	return withDefinitions(source, part, document);
+	return standalone(source, part, document);
 }

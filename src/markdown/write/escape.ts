@@ -61,15 +61,6 @@ export function textToMarkdown(text: string): string {
 		.join("\n\n");
 }
 
-/** Markdown that reads as this text with its indents and spacing. Its escapes are all that is added. */
-export function verbatimMarkdown(text: string): string {
-	return text
-		.split(/(\n\s*\n)/)
-		.map((part) => escapeLineStarts(escapeInline(part)))
-		.join("")
-		.replace(/^[ \t](?=[ \t]*\S)/gm, (space) => `&#${space.charCodeAt(0)};`);
-}
-
 /** An address as the target of a link or an image. */
 export function escapeAddress(address: string): string {
 	return address
