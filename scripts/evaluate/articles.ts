@@ -1,6 +1,6 @@
-import { decodePage } from "@/src/capture/article/decode";
-import { extractArticle } from "@/src/capture/article/extract";
+import { readDownload } from "@/src/capture/read-download";
 import { OwnerError } from "@/src/utils/errors";
+import { finish } from "@/src/utils/steps";
 import { readSavedPages } from "./saved-pages";
 
 /** The Markdown of each page in a folder. A page that is refused has none. */
@@ -8,7 +8,7 @@ export async function evaluate(folder: string): Promise<Record<string, string>> 
 	const results: Record<string, string> = {};
 	for (const { name, url, bytes } of readSavedPages(folder)) {
 		try {
-			results[name] = extractArticle(decodePage(bytes), url).markdown;
+			results[name] = finish(readDownload(bytes, "text/html", url)).markdown;
 		} catch (error) {
 			if (!(error instanceof OwnerError)) throw error;
 			console.error(`${name}: ${error.message}`);

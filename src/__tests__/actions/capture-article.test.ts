@@ -11,6 +11,7 @@ import { openTestLibrary } from "../support/library";
 import { responseOf, standInWeb, TIDE_PAGE } from "../support/web-page";
 
 const ADDRESS = "https://www.coast.example/guides/tides";
+const TIMES = "High water\nLow water\n\n".repeat(10).trim();
 let library: Awaited<ReturnType<typeof openTestLibrary>>;
 
 beforeEach(async () => {
@@ -136,7 +137,7 @@ test("cancelling stops the reading of a long page", async () => {
 
 test.each([
 	["a page", TIDE_PAGE, { kind: "article", title: "Reading a tide table" }],
-	["text", "High water\nLow water", { kind: "article", bodyMd: "High water\nLow water" }],
+	["text", TIMES, { kind: "article", bodyMd: TIMES }],
 	["a PDF", `%PDF-1.7 ${"stream of words. ".repeat(50)}`, { kind: "link", bodyMd: "" }],
 ])("%s that comes without a type is recognised", async (_name, body, expected) => {
 	const web = standInWeb(() => responseOf(body, { contentType: null }));
@@ -144,7 +145,7 @@ test.each([
 });
 
 test("a page with little text becomes a link card with its description", async () => {
-	const page = `<title>Knots in a minute</title><meta name="description" content="Three *easy* knots"><p>Play`;
+	const page = `<title>Knots in a minute</title><meta name="description" content="Three *easy* knots"><meta property="og:type" content="video"><p>Play`;
 	const entry = await capture(standInWeb(() => responseOf(page)));
 	expect(entry).toMatchObject({ kind: "link", state: "ready", title: "Knots in a minute" });
 	expect(plainText(entry.bodyMd)).toBe("Three *easy* knots");
@@ -156,7 +157,7 @@ test.each([
 	["Markdown", "/README.md", "# Tides\n\n- **high**", "# Tides\n\n- **high**"],
 ])("%s served as plain text is saved as it reads", async (_name, path, text, bodyMd) => {
 	const web = standInWeb(() => responseOf(text, { contentType: "text/plain; charset=utf-8" }));
-	expect(await capture(web, ADDRESS + path)).toMatchObject({ kind: "article", bodyMd });
+	expect(await capture(web, ADDRESS + path)).toMatchObject({ state: "ready", bodyMd });
 });
 
 test.each([

@@ -1,13 +1,14 @@
-import type { Article } from "@/src/capture/article/extract";
+import { keyOf } from "@/src/capture/article/headline";
 import { stripTracking } from "@/src/capture/links";
-import { readDownload } from "@/src/capture/read-download";
+import { type Capture, readDownload } from "@/src/capture/read-download";
 import type { WebPage } from "@/src/device/web-page/contract";
 import { hostOf } from "@/src/markdown/addresses";
+import { plainText } from "@/src/markdown/plain-text";
 import { textToMarkdown } from "@/src/markdown/write/escape";
 import type { Library } from "@/src/stores/library";
 import type { Entry, EntrySummary } from "@/src/types/entry";
 import type { Job } from "@/src/types/job";
-import { Cancelled, reportFailure } from "@/src/utils/errors";
+import { Cancelled, OwnerError, reportFailure } from "@/src/utils/errors";
 import { finishBetweenFrames } from "@/src/utils/steps";
 import {
 	createEntry,
@@ -20,7 +21,20 @@ import { addressAsTitle, filledWith, hashOfGiven, ownWriting } from "./card";
 import { downloadPage, FetchFailed } from "./download-page";
 
 export const MAX_TRIES = 3;
-const BLOCKED = "The site sent a consent screen, a robot check or a page that needs JavaScript.";
+
+/** Why a page that arrived leaves a link card. */
+const REASONS = {
+	short: null,
+	part: "Only a part of this article was saved. The site keeps the rest for subscribers.",
+	signIn:
+		"The site asks you to sign in or subscribe. Open the link, copy its text and paste it here.",
+	consent: "The site sent a consent screen. Open the link, copy its text and paste it here.",
+	robot: "The site sent a robot check. Try later, or open the link and copy its text.",
+	script:
+		"The page came empty, or it needs JavaScript. Try later, or open the link and copy its text.",
+	outage: "The site is busy or down for maintenance. Try again later.",
+	unreadChat: "This chat cannot be read from its link. Open it, copy its text and paste it here.",
+};
 
 /** The entry for this address, whichever scheme it was saved with and wherever in the page it points. */
 export async function findCaptured(library: Library, url: string): Promise<EntrySummary | null> {
@@ -48,25 +62,38 @@ export function saveLink(library: Library, url: string, remark: string | null): 
 	});
 }
 
-async function fetchContent(webPage: WebPage, url: string, job: Job): Promise<Article> {
+async function fetchContent(webPage: WebPage, url: string, job: Job): Promise<Capture> {
 	const { bytes, contentType, url: finalUrl } = await downloadPage(webPage, url, job);
 	return finishBetweenFrames(readDownload(bytes, contentType, finalUrl), job.signal);
 }
 
-async function afterFetch(library: Library, card: Entry, page: Article): Promise<EntryChange> {
+/** What little the page said, and its description where that adds something. */
+function cardText({ markdown, description, outcome }: Capture): string {
+	if (!description || outcome === "part") return markdown;
+	const [said, described] = [keyOf(plainText(markdown)), keyOf(description)];
+	if (said.includes(described)) return markdown;
+	return `${described.includes(said) ? "" : `${markdown}\n\n`}${textToMarkdown(description)}`;
+}
+
+async function afterFetch(library: Library, card: Entry, page: Capture): Promise<EntryChange> {
+	const { outcome, original } = page;
 	const own = await ownWriting(library, card);
-	const text =
-		page.outcome !== "article" && page.description
-			? textToMarkdown(page.description)
-			: page.markdown;
-	const filled = {
-		...filledWith(own.notes, text, null),
-		title: own.title ?? (page.title || card.title),
-		byline: page.byline,
-	};
-	if (page.outcome === "article") return { ...filled, kind: "article" };
-	const textHash = await hashOfGiven(library, page.title, text);
-	return { ...filled, textHash, failureReason: page.outcome === "blocked" ? BLOCKED : null };
+	const labels = { title: own.title ?? (page.title || card.title), byline: page.byline };
+	if (outcome === "article" || outcome === "chat") {
+		return {
+			...filledWith(own.notes, page.markdown, original),
+			...labels,
+			kind: outcome === "chat" ? "answer" : "article",
+			sourceLabel: page.assistant ?? card.sourceLabel,
+		};
+	}
+	const failureReason = REASONS[outcome];
+	// A wall never takes the place of words that an earlier fetch brought.
+	if (failureReason && !page.markdown && card.bodyMd !== own.notes)
+		throw new OwnerError(failureReason);
+	const text = cardText(page);
+	const textHash = await hashOfGiven(library, own.title ? "" : labels.title, text);
+	return { ...filledWith(own.notes, text, original), ...labels, textHash, failureReason };
 }
 
 function afterFailure(card: Entry, error: unknown): EntryChange {

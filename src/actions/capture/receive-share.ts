@@ -7,6 +7,7 @@ import { MAX_BODY_BYTES } from "@/src/types/entry";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
 import { Cancelled, reportFailure, stopIfCancelled } from "@/src/utils/errors";
+import { finishBetweenFrames } from "@/src/utils/steps";
 import { createEntry, deleteEntry } from "../entries/entries";
 import { addFileBlock } from "../notebook/files";
 
@@ -26,7 +27,9 @@ function readText({ scratch }: MediaDevices, file: PlainFile): Promise<string> {
 	// Enough to pass the limit in any encoding, so that the preview can say the text was cut.
 	const enough = MAX_BODY_BYTES * 2 + 8;
 	return withSource(scratch.read(file), async (source) =>
-		decodePage(await source.read(0, Math.min(source.size, enough)), "text/plain; charset=utf-8"),
+		finishBetweenFrames(
+			decodePage(await source.read(0, Math.min(source.size, enough)), "text/plain; charset=utf-8"),
+		),
 	);
 }
 

@@ -2,7 +2,7 @@ import { isCaption } from "../html/images";
 import { findTag, HEADINGS, hasClass, lineOf, names } from "../html/tree";
 import { Boilerplate } from "./boilerplate";
 import { EMPTY_LABEL, LEAD_IN, POINTER, SITE_LABEL } from "./labels";
-import type { Part } from "./part";
+import { LONG_LINE, type Part } from "./part";
 
 /** What keeps its pieces together, however short or linked they are. */
 export const WHOLES = names("table pre blockquote");
@@ -18,6 +18,8 @@ export function isClutter(part: Part, main: Part): boolean {
 	const { tag, text, prose, boilerplate, parent } = part;
 	if (part.shape) return true;
 	const isWrapper = prose > main.prose * (boilerplate === Boilerplate.likely ? 2 : 0.5);
+	if (boilerplate === Boilerplate.suspect && main.prose < MIN_PROSE && part.links === 0)
+		return false;
 	if (isWrapper && boilerplate !== Boilerplate.certain) return false;
 	// A name or a date within a sentence is part of it.
 	if (parent && parent.ownText > 40 && WITHIN_SENTENCES.has(tag.name)) return false;
@@ -26,7 +28,7 @@ export function isClutter(part: Part, main: Part): boolean {
 	if (parent && HEADINGS.has(parent.tag.name) && text === parent.text) return false;
 	if (isCaption(tag)) return !captionsExhibit(part);
 	if (isPointer(part) || asksForSomething(part)) return true;
-	if (boilerplate === Boilerplate.suspect && text > 0 && prose < Math.max(MIN_PROSE, text * 0.6)) {
+	if (boilerplate === Boilerplate.suspect && text > 0 && prose < Math.max(LONG_LINE, text * 0.6)) {
 		return !holdsContent(part);
 	}
 	if (part.ownText > 0 && text < 50 && EMPTY_LABEL.test(lineOf(tag))) return true;

@@ -11,6 +11,7 @@ import { firstWords } from "./scan";
 import { findReplies, markTeasers } from "./shapes";
 import { findPosts, postNodes, signed } from "./thread";
 import { trimEdges } from "./trim";
+import { findPaywall, opensAsPaywall } from "./walls";
 
 /** A simplified page, and what is known of it so far. */
 interface Page {
@@ -37,6 +38,8 @@ interface Content {
 	main: Part;
 	/** Who began a thread. Empty when the page does not say. */
 	author?: string;
+	/** Whether a paywall holds back the rest. */
+	isPart?: boolean;
 }
 
 const MIN_OPENING_LENGTH = 80;
@@ -74,10 +77,13 @@ function* measurePage({ root, url, heading }: Page, keepsComments: boolean): Ste
 
 function* articleContent(page: Page, { parts, top }: Measured): Steps<Content> {
 	const main = (yield* findMainPart(parts, top)) ?? parts[0];
+	const paywall = findPaywall(parts, main);
 	yield* trimEdges(yield* prune(main), main, top, page.title);
 	const lead = top ? findLead(parts, top, main, page.description) : [];
 	if (page.heading) erase(page.heading);
-	return { nodes: [...lead, main.tag, ...(yield* findNotes(parts, main))], main };
+	if (paywall && opensAsPaywall(paywall)) erase(paywall.tag);
+	const notes = yield* findNotes(parts, main);
+	return { nodes: [...lead, main.tag, ...notes], main, isPart: paywall !== undefined };
 }
 
 function* threadContent(page: Page): Steps<Content | undefined> {

@@ -1,8 +1,9 @@
-import { legacyHookDecode, normalizeEncoding } from "@exodus/bytes/encoding.js";
+import { normalizeEncoding, TextDecoder } from "@exodus/bytes/encoding.js";
 import { latin1fromString, latin1toString } from "@exodus/bytes/single-byte.js";
-import { utf8toString } from "@exodus/bytes/utf8.js";
+import { utf8toStringLoose } from "@exodus/bytes/utf8.js";
 import { detect } from "chardet";
 import sniffEncoding from "html-encoding-sniffer";
+import type { Steps } from "@/src/utils/steps";
 
 const CHARSET = /charset\s*=\s*["']?([\w:-]+)/i;
 const META_CHARSET = new RegExp(`<meta\\s[^<>]{0,200}?${CHARSET.source}`, "i");
@@ -11,17 +12,29 @@ const HEAD_BYTES = 65_536;
 /** Markup would read as English, so the detector is shown only text, from its first odd byte on. */
 const TELLING_TEXT = /[\x80-\xFF][^<>]*/g;
 const SAMPLE_BYTES = 8192;
+const SLICE_BYTES = 65_536;
 
 /** A response's text. The encoding that it names counts unless its bytes say otherwise. */
-export function decodePage(bytes: Uint8Array, contentType?: string | null): string {
+export function* decodePage(bytes: Uint8Array, contentType?: string | null): Steps<string> {
 	const named = sniff(bytes, contentType?.match(CHARSET)?.[1]) || declaredLate(bytes) || "utf-8";
 	// These two may pass for UTF-8. Other encodings do not, by any chance worth counting.
-	if (/^(?:utf-16|iso-2022)/i.test(named)) return legacyHookDecode(bytes, named);
+	if (/^(?:utf-16|iso-2022)/i.test(named)) return yield* decode(bytes, named);
 	try {
-		return utf8toString(bytes).replace(/^\uFEFF/, "");
+		return yield* decode(bytes, "utf-8", true);
 	} catch {
-		return legacyHookDecode(bytes, /^utf-8$/i.test(named) ? detected(bytes) : named);
+		const isWrong = /^(?:utf-8|replacement)$/i.test(named);
+		return yield* decode(bytes, isWrong ? yield* detected(bytes) : named);
 	}
+}
+
+function* decode(bytes: Uint8Array, encoding: string, fatal = false): Steps<string> {
+	const decoder = new TextDecoder(encoding, { fatal });
+	const pieces: string[] = [];
+	for (let at = 0; at < bytes.length; at += SLICE_BYTES) {
+		pieces.push(decoder.decode(bytes.subarray(at, at + SLICE_BYTES), { stream: true }));
+		yield;
+	}
+	return [...pieces, decoder.decode()].join("");
 }
 
 function sniff(bytes: Uint8Array, transportLayerEncodingLabel: string | undefined): string {
@@ -38,11 +51,16 @@ function declaredLate(bytes: Uint8Array): string | null {
 	return normalizeEncoding(META_CHARSET.exec(head)?.[1]?.replace(/^utf-16.*/i, "") ?? "");
 }
 
-function detected(bytes: Uint8Array): string {
+function* detected(bytes: Uint8Array): Steps<string> {
+	let telling = "";
+	for (let at = 0; at < bytes.length && telling.length < SAMPLE_BYTES; at += SLICE_BYTES) {
+		const slice = latin1toString(bytes.subarray(at, at + SLICE_BYTES));
+		telling += slice.match(TELLING_TEXT)?.join(" ") ?? "";
+		yield;
+	}
+	const sample = latin1fromString(telling);
 	// A site that cuts an excerpt within a character is still UTF-8. Other encodings mostly break.
-	const beyondAscii = legacyHookDecode(bytes, "utf-8").replace(/[ -~\t\n\r]+/g, "");
+	const beyondAscii = utf8toStringLoose(sample).replace(/[ -~\t\n\r]+/g, "");
 	if (beyondAscii.replaceAll("\uFFFD", "").length * 2 >= beyondAscii.length) return "utf-8";
-	const sample = latin1toString(bytes).match(TELLING_TEXT)?.join(" ") ?? "";
-	const name = detect(latin1fromString(sample.slice(0, SAMPLE_BYTES)));
-	return normalizeEncoding(name ?? "") ?? "windows-1252";
+	return normalizeEncoding(detect(sample.subarray(0, SAMPLE_BYTES)) ?? "") ?? "windows-1252";
 }

@@ -1,27 +1,33 @@
 import { finish, type Steps } from "@/src/utils/steps";
 import { simplify } from "../html/simplify";
-import { createTag, parseHtml, parseInSteps, type Tag, wordsOf } from "../html/tree";
+import { createTag, parseInSteps, type Tag } from "../html/tree";
 import { writeMarkdown } from "../html/writer";
 import { findByline } from "./byline";
 import { findContent } from "./content";
 import { findHeadline, isOtherStory } from "./headline";
 import { type Metadata, readMetadata } from "./metadata";
+import { firstWords } from "./scan";
 import { placeStreamedParts } from "./streamed";
 import { callsItselfThread } from "./thread";
-import { isWall, speaksAsWall } from "./walls";
+import type { Wall } from "./wall-phrases";
+import { findWall, isOfWall, MAX_WALL_LENGTH } from "./walls";
 
 export interface Article {
 	/** Plain text, like the byline and the description. Empty when the page names none. */
 	title: string;
 	byline: string | null;
 	description: string | null;
-	/** Empty when the page is blocked. */
+	/** Empty behind a wall. */
 	markdown: string;
-	/** "short" is under 200 characters. "blocked" is a consent wall, a challenge or a script's shell. */
-	outcome: "article" | "short" | "blocked";
+	/** All that the page shows, before anything was chosen or cleaned. */
+	original: string | null;
+	/** "short" is under 200 characters, and "part" is what a paywall lets through. */
+	outcome: "article" | "short" | "part" | Wall;
 }
 
-const MIN_ARTICLE_LENGTH = 200;
+export const MIN_ARTICLE_LENGTH = 200;
+/** A paid article of this length or more has come whole, for a script to cover. */
+const MAX_TEASER_LENGTH = 1000;
 
 /** Reads a page fetched from `url`. Throws `OwnerError` past the nesting limit. */
 export function extractArticle(html: string, url: string): Article {
@@ -33,48 +39,54 @@ export function* extractInSteps(html: string, url: string): Steps<Article> {
 	const metadata = yield* readMetadata(root, url);
 	const isThread = callsItselfThread(metadata.types, url);
 	if (html.includes('<template id="')) yield* placeStreamedParts(root);
-	yield;
 	const footnotes = yield* simplify(root, { isPage: true });
-	yield;
+	const original = yield* writeMarkdown(root.children, footnotes, metadata.baseUrl);
 	const { title, heading } = yield* findHeadline(root, metadata, url);
 	const pageByline = yield* findByline(root, heading, metadata);
 	const isLive = metadata.types.includes("LiveBlogPosting");
 	const page = { root, url, title, heading, description: metadata.description, isThread, isLive };
-	const { nodes, main, author } = yield* findContent(page);
-	yield;
+	const { nodes, main, author, isPart } = yield* findContent(page);
 
 	const shown = createTag("div", nodes);
-	const shownText = wordsOf(shown);
-	const declared = yield* declaredBody(metadata, title, shownText.length * 2);
-	const text = declared ? wordsOf(declared) : shownText;
+	const declared = yield* declaredBody(metadata, title, shown);
+	const text = firstWords(declared ?? shown, MAX_WALL_LENGTH);
 	const byline = (metadata.author ? pageByline : (author ?? pageByline)) || null;
-	const about = { title, byline, description: metadata.description || null };
+	const description = metadata.description || null;
 	const isSigned = byline !== null || metadata.isArticle;
-	if (!declared && isWall({ html, text, main, hasHeading: heading !== undefined, isSigned })) {
+	const isCut = (isPart && !declared) || (metadata.isPaid && text.length < MAX_TEASER_LENGTH);
+	const found = { html, url, title, text, main, hasHeading: heading !== undefined, isSigned };
+	const wall = !declared && findWall(found);
+	if (wall) {
+		const isOwn = (label: string): boolean => metadata.isArticle || !isOfWall(label);
 		return {
-			...about,
-			title: speaksAsWall(title) ? "" : title,
+			title: isOwn(title) ? title : "",
+			byline,
+			description: isOwn(metadata.description) ? description : null,
 			markdown: "",
-			outcome: metadata.isPlayer ? "short" : "blocked",
+			original,
+			outcome: metadata.isPlayer ? "short" : isCut ? "signIn" : wall,
 		};
 	}
-	yield;
-	return {
-		...about,
-		markdown: yield* writeMarkdown([declared ?? shown], footnotes, metadata.baseUrl),
-		outcome: text.length < MIN_ARTICLE_LENGTH ? "short" : "article",
-	};
+	const isShort = text.length < MIN_ARTICLE_LENGTH;
+	// The few words beside a player are its controls.
+	const said = isShort && metadata.isPlayer && description ? [] : [declared ?? shown];
+	const markdown = yield* writeMarkdown(said, footnotes, metadata.baseUrl);
+	const outcome = isCut ? "part" : isShort ? "short" : "article";
+	return { title, byline, description, markdown, original, outcome };
 }
 
 /** A page that leaves its text to a script may still give it whole in its linked data. */
 function* declaredBody(
 	{ body, headline }: Metadata,
 	title: string,
-	longerThan: number,
+	shown: Tag,
 ): Steps<Tag | undefined> {
+	const longerThan = 2 * firstWords(shown, body.length).length;
 	if (body.length <= longerThan || isOtherStory(headline, title)) return undefined;
 	const markup = /<\/\w+>|<br/.test(body) ? body : body.replaceAll("<", "&lt;");
-	const root = parseHtml(markup.includes("</p>") ? markup : markup.replaceAll("\n", "<br><br>"));
+	const root = yield* parseInSteps(
+		markup.includes("</p>") ? markup : markup.replaceAll("\n", "<br><br>"),
+	);
 	yield* simplify(root);
 	return root.textLength > longerThan ? root : undefined;
 }

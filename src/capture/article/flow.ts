@@ -13,7 +13,7 @@ import {
 	weigh,
 } from "./part";
 import { firstWords } from "./scan";
-import { isNotice, speaksAsWall } from "./walls";
+import { isNotice, wallSpeaking } from "./walls";
 
 /** What sites set at the head and the foot of an article, in sentences like its own. */
 const CREDITS =
@@ -76,7 +76,7 @@ function readsAsContent(part: Part, isAtEdge: boolean, flow: Part): boolean {
 	if (!isSection && isAtEdge && !(isRunningText(part) && isNamedBody(flow.tag))) return false;
 	const words = firstWords(tag, MAX_NOTICE_LENGTH);
 	const mayAppeal = text < MAX_APPEAL_LENGTH && (links > 0 || !isSection);
-	return !speaksAsWall(words) && !(mayAppeal && APPEAL.test(words));
+	return !wallSpeaking(words) && !(mayAppeal && APPEAL.test(words));
 }
 
 /** An author's paragraphs stand side by side, where comments and teasers come in a box each. */
@@ -111,5 +111,5 @@ function isTrulyAside(part: Part): boolean {
 	const isShort = part.prose < MAX_NOTICE_LENGTH;
 	const isAside = ({ shape, tag }: Part): boolean =>
 		shape !== null || NEVER_A_BODY.has(tag.name) || (isShort && isNotice(tag));
-	return partsAround(part).some(isAside) || speaksAsWall(firstWords(part.tag, MAX_NOTICE_LENGTH));
+	return partsAround(part).some(isAside) || !!wallSpeaking(firstWords(part.tag, MAX_NOTICE_LENGTH));
 }

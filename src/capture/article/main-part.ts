@@ -1,18 +1,28 @@
 import { eachInSteps, type Steps } from "@/src/utils/steps";
 import { findTag, HEADINGS, hasClass, names, type Tag } from "../html/tree";
-import { heaviestIn, LONG_LINE, type Part, partsAround } from "./part";
+import { contains, heaviestIn, LONG_LINE, type Part, partsAround } from "./part";
 
 const BODY_CLASS =
 	/(?:article|entry|post|story|blog|news)[-_]*(?:body|content|text)|markdown|\bprose\b/i;
 /** What is only ever a piece of an article. */
 const PIECES = names("p pre ul ol li dl dd blockquote");
 const MIN_FRAME_PROSE = 400;
+const MIN_TRUST = 0.1;
+const MAX_POST_ORDER = 5000;
 const MIN_LOOSE_TEXT = 200;
 
 /** The part that holds the article. `top` is the part that shows the title. */
 export function* findMainPart(parts: Part[], top: Part | undefined): Steps<Part | undefined> {
 	const best = yield* bestOf(parts, top);
-	if (!best) return undefined;
+	if (!best || best.trust < MIN_TRUST) {
+		// A post of a few words is no prose, and counts for less than the site's footer.
+		const post = parts
+			.slice(0, MAX_POST_ORDER)
+			.find(
+				(part) => part.text - part.links > (top?.text ?? 0) && part.trust === 1 && isFrame(part),
+			);
+		if (!best || (post && !contains(post, best))) return post;
+	}
 	// The search stays within the `article` or `main` around the title, if that has its share of text.
 	const least = Math.max(MIN_FRAME_PROSE, best.prose * 0.15);
 	const frame = top && partsAround(top).find((part) => part.prose >= least && isFrame(part));

@@ -22,6 +22,8 @@ export interface Metadata {
 	isArticle: boolean;
 	/** Whether it calls itself a video or a sound, which has no text to miss. */
 	isPlayer: boolean;
+	/** Whether it says that it is for paying readers. */
+	isPaid: boolean;
 }
 
 type Thing = Record<string, unknown>;
@@ -75,6 +77,7 @@ export function* readMetadata(root: Tag, url: string): Steps<Metadata> {
 		isArticle: meta.get("og:type") === "article" || /Article|Posting/.test(String(work["@type"])),
 		isPlayer:
 			/^(?:video|music)/.test(meta.get("og:type") ?? "") || meta.get("twitter:card") === "player",
+		isPaid: /^false$/i.test(String(work.isAccessibleForFree)),
 		types: [...things.map((thing) => String(thing["@type"])), ...itemTypes],
 	};
 }

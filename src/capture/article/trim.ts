@@ -17,8 +17,8 @@ export function* trimEdges(
 	top: Part | undefined,
 	title: string,
 ): Steps<void> {
-	// Text that stands loose in the main part has no place in this order.
-	if (main.ownText > main.prose / 2) return;
+	// Text that stands loose in the main part has no place in this order, and a short post is all edge.
+	if (main.ownText > main.prose / 2 || main.prose < MAX_LABEL_LENGTH) return;
 	const blocks = yield* textBlocks(kept);
 	yield* trimStart(blocks, top && contains(main, top) ? top : undefined, keyOf(title));
 	trimEnd(blocks);

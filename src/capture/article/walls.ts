@@ -1,10 +1,14 @@
-import { ancestorsOf, type Tag } from "../html/tree";
-import type { Part } from "./part";
-import { WALL_PHRASE } from "./wall-phrases";
+import { ancestorsOf, lineOf, type Tag } from "../html/tree";
+import { labelOf } from "./boilerplate";
+import { type Part, partsAround, proseBetween } from "./part";
+import { firstWords } from "./scan";
+import { OUTAGE_NAME, PAYWALL_PHRASE, SIGN_IN_NAME, WALL_PHRASES, type Wall } from "./wall-phrases";
 
 /** What was taken for a page's article. */
 interface Found {
 	html: string;
+	url: string;
+	title: string;
 	text: string;
 	main: Part;
 	hasHeading: boolean;
@@ -13,41 +17,100 @@ interface Found {
 }
 
 /** Walls are short. A longer text is an article, whatever it mentions. */
-const MAX_WALL_LENGTH = 6000;
+export const MAX_WALL_LENGTH = 6000;
+const MAX_FORM_LENGTH = 1000;
+/** A paywall stands within this many parts of the end of what it lets through. */
+const PAYWALL_DISTANCE = 40;
 /** How many characters of a wall one of its phrases accounts for. */
 const REACH = 500;
 /** A page with the marks of an article may be about walls, so it must consist of little else. */
 const REACH_IN_ARTICLE = 150;
 const QUOTATION = /[“„«"][^“”„«»"]{0,300}[”“»"]/g;
+/** A wall is a small page, so its widgets come early. */
+const WIDGET_REACH = 200_000;
+const SIGN_IN_FIELD = /<input[^<>]{0,200}=["']?(?:password|username|email)\b/i;
+const CONSENT_NAME = /cookie|consent|gdpr|onetrust/i;
 const CHALLENGE_WIDGET =
 	/(?:class|id)=["'][^"'<>]{0,60}(?:captcha|turnstile|challenge-(?:form|stage))/i;
 
-/** Whether it is a consent wall, a bot challenge or the shell of a page that a script would fill. */
-export function isWall({ html, text, main, hasHeading, isSigned }: Found): boolean {
+/** What the site sent in place of the page, if it did. */
+export function findWall(found: Found): Wall | undefined {
+	const { html, title, text, main, hasHeading, isSigned } = found;
 	const around = [main.tag, ...ancestorsOf(main.tag)];
-	if (text.length > MAX_WALL_LENGTH)
-		return main.trust < 1 && speaksAsWall(text.slice(0, MAX_WALL_LENGTH));
-	if (text === "" || (main.trust < 1 && around.some(isNotice))) return true;
-	if (!hasHeading && !isSigned && text.length < REACH && CHALLENGE_WIDGET.test(html)) return true;
+	if (text.length >= MAX_WALL_LENGTH) return main.trust < 1 ? wallSpeaking(text) : undefined;
 	const isArticle = hasHeading && (isSigned || around.some(({ name }) => name === "article"));
+	if (!isSigned && text.length < MAX_FORM_LENGTH) {
+		if (asksToSignIn(found, isArticle)) return "signIn";
+		if (OUTAGE_NAME.test(title) || wallSpeaking(title) === "outage") return "outage";
+	}
 	const reach = isArticle ? REACH_IN_ARTICLE : REACH;
 	// A wall soon says what it wants, so most articles are cleared by their opening.
-	return speaksAsWall(text.slice(0, 4 * reach), 4 * reach) && speaksAsWall(text, reach);
+	const speaking = wallSpeaking(text.slice(0, 4 * reach), 4 * reach) && wallSpeaking(text, reach);
+	if (speaking) return speaking;
+	const isBare = !hasHeading && !isSigned && text.length < REACH;
+	if (isBare && CHALLENGE_WIDGET.test(html.slice(0, WIDGET_REACH))) return "robot";
+	const notice = main.trust < 1 && around.find(isNotice);
+	if (notice && CONSENT_NAME.test(labelOf(notice))) return "consent";
+	return notice || text === "" ? (wallSpeaking(title) ?? "script") : undefined;
 }
 
-/** Whether a text has a wall's phrase for every `reach` characters, quotations aside. */
-export function speaksAsWall(text: string, reach = REACH): boolean {
-	const phrases = text.replace(QUOTATION, "").toLowerCase().match(WALL_PHRASE)?.length ?? 0;
-	return phrases > 0 && phrases * reach >= text.length;
+/** Any page may have a field for signing in, or be about that, so it takes two signs. */
+function asksToSignIn({ html, url, title, text, main }: Found, isArticle: boolean): boolean {
+	const opening = html.slice(0, WIDGET_REACH);
+	const signs = [
+		SIGN_IN_NAME.test(title),
+		SIGN_IN_NAME.test(url),
+		SIGN_IN_FIELD.test(opening),
+		!isArticle && main.hasControl && main.paragraphs < 3 && /type=["']?password/i.test(opening),
+		wallSpeaking(text, MAX_FORM_LENGTH) === "signIn",
+	];
+	return signs.filter(Boolean).length >= 2;
+}
+
+/** The wall whose voice a text has: a phrase for every `reach` characters, quotations aside. */
+export function wallSpeaking(text: string, reach = REACH): Wall | undefined {
+	const said = unquoted(text);
+	const found = WALL_PHRASES.map(([wall, phrase]) => ({
+		wall,
+		count: said.match(phrase)?.length ?? 0,
+	}));
+	const phrases = found.reduce((sum, { count }) => sum + count, 0);
+	if (phrases === 0 || phrases * reach < text.length) return undefined;
+	return found.reduce((most, one) => (one.count > most.count ? one : most)).wall;
+}
+
+/** Whether a title or a description is the wall's, and not that of the page behind it. */
+export function isOfWall(label: string): boolean {
+	return SIGN_IN_NAME.test(label) || OUTAGE_NAME.test(label) || wallSpeaking(label) !== undefined;
+}
+
+/** The box that asks for payment where an article breaks off. */
+export function findPaywall(parts: Part[], main: Part): Part | undefined {
+	const start = Math.max(main.order, main.end - PAYWALL_DISTANCE);
+	const line = parts
+		.slice(start, main.end + PAYWALL_DISTANCE)
+		.find(({ tag, text, ownText, order, end }) => {
+			if (ownText === 0 || text < 15 || text > REACH) return false;
+			const apart = proseBetween(parts, end, main.end) + proseBetween(parts, main.end, order);
+			return apart < REACH && PAYWALL_PHRASE.test(unquoted(lineOf(tag)));
+		});
+	const opensWithIt = ({ tag }: Part): boolean =>
+		!!line && firstWords(tag, 15) === firstWords(line.tag, 15);
+	return line && partsAround(line).findLast(opensWithIt);
+}
+
+/** Whether it is the site's request alone, and not a paragraph of the article that ends in that. */
+export function opensAsPaywall({ tag }: Part): boolean {
+	return PAYWALL_PHRASE.test(unquoted(firstWords(tag, REACH)).split(/[.…。]/)[0] ?? "");
+}
+
+function unquoted(text: string): string {
+	return text.replace(QUOTATION, "").toLowerCase();
 }
 
 /** What a page still shows when its content is missing. */
-export function isNotice({ name, attributes }: Tag): boolean {
-	const label = `${attributes.class} ${attributes.id}`;
-	if (name === "footer" || name === "nav") return true;
-	return (
-		name !== "body" &&
-		name !== "html" &&
-		/cookie|consent|gdpr|onetrust|(?:^| |site-|page-)footer(?: |$)/i.test(label)
-	);
+export function isNotice(tag: Tag): boolean {
+	if (tag.name === "footer" || tag.name === "nav") return true;
+	const label = tag.name === "body" || tag.name === "html" ? "" : labelOf(tag);
+	return CONSENT_NAME.test(label) || /(?:^| |site-|page-)footer(?: |$)/i.test(label);
 }

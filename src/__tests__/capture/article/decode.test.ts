@@ -1,4 +1,7 @@
-import { decodePage } from "@/src/capture/article/decode";
+import { decodePage as decodeInSteps } from "@/src/capture/article/decode";
+import { finish } from "@/src/utils/steps";
+
+const decodePage = (bytes, type?) => finish(decodeInSteps(bytes, type));
 
 const page = (head: string, hex: string) =>
 	Uint8Array.from(Buffer.concat([Buffer.from(head, "latin1"), Buffer.from(hex, "hex")]));
@@ -70,4 +73,13 @@ describe.each([
 test.each([1, 5])("a stray byte does not turn %d lines of UTF-8 into another encoding", (lines) => {
 	const text = "Größe, Höhe und Länge der Häfen. ".repeat(lines);
 	expect(decodePage(page("", `${Buffer.from(text).toString("hex")}e920`))).toBe(`${text}\uFFFD `);
+});
+
+test.each([
+	["utf-8", "e697a5f09f8c8a", "日🌊"],
+	["Shift_JIS", "93fa967b21", "日本!"],
+])("no character of a long page in %s is cut in two", (charset, hex, text) => {
+	expect(decodePage(page("", hex.repeat(60_000)), `text/html; charset=${charset}`)).toBe(
+		text.repeat(60_000),
+	);
 });

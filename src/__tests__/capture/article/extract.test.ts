@@ -128,8 +128,11 @@ describe("the body", () => {
 		expect(markdown).toBe(Array(3000).fill(sentence("Salt & sea")).join("\n\n"));
 	});
 
-	test.each(["site-footer", "cookie-banner"])("is not an empty page's %s", (name) => {
-		expect(extract(`${HEADING}<div class="${name}">${BODY}</div>`, TITLE).outcome).toBe("blocked");
+	test.each([
+		["site-footer", "script"],
+		["cookie-banner", "consent"],
+	])("is not an empty page's %s", (name, wall) => {
+		expect(extract(`${HEADING}<div class="${name}">${BODY}</div>`, TITLE).outcome).toBe(wall);
 	});
 
 	test("is put together when it is streamed", () => {
@@ -144,6 +147,17 @@ describe("the body", () => {
 			"(https://www.gazette.example/data/chart)",
 		);
 	});
+});
+
+test("the original is all that the page shows", () => {
+	const { markdown, original } = extract(
+		`<nav><a href="/">Home</a></nav><article>${HEADING}${BODY}</article><p hidden>Unseen</p><div id="comments"><p>Well <b>said</b></p></div>`,
+		TITLE,
+	);
+	expect(markdown).toBe(BODY_TEXT);
+	expect(original).toBe(
+		`[Home](https://www.gazette.example/)\n\n# The tide turns\n\n${BODY_TEXT}\n\nWell **said**`,
+	);
 });
 
 describe("a thread", () => {
