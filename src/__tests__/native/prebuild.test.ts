@@ -1,9 +1,21 @@
 import { execFileSync } from "node:child_process";
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import {
+	cpSync,
+	existsSync,
+	mkdtempSync,
+	readdirSync,
+	readFileSync,
+	rmSync,
+	symlinkSync,
+} from "node:fs";
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 import { runInNewContext } from "node:vm";
+import kotlin from "@ast-grep/lang-kotlin";
+import swift from "@ast-grep/lang-swift";
+import { parse, registerDynamicLanguage } from "@ast-grep/napi";
 import { DomUtils, parseDocument } from "htmlparser2";
+import { deviceExtras } from "@/src/device/device-extras";
 
 const project = mkdtempSync(join(tmpdir(), "prebuild-"));
 const MANIFEST = "android/app/src/main/AndroidManifest.xml";
@@ -63,7 +75,7 @@ test("both platforms build SQLite with SQLCipher and full-text search", () => {
 	]);
 });
 
-test.each(["android", "ios"])("the clock that counts sleep is linked on %s", (platform) => {
+test.each(["android", "ios"])("the app's own module is linked on %s", (platform) => {
 	expect(linked(platform)).toContain("device-extras");
 });
 
@@ -187,9 +199,102 @@ test("Safari hands over the page's own address, not its <base>, and none of its 
 
 test("iOS fetches without a disk cache, and a rebuilt Android activity forgets its old share", () => {
 	expect(read("ios/PrivateLibrary/AppDelegate.swift")).toMatch(
-		/URLSessionConfiguration\.ephemeral[\s\S]+startReactNative/,
+		/URLSessionConfiguration\.ephemeral[\s\S]+ExpoReactNativeFactory\(/,
 	);
 	expect(read("android/app/src/main/java/app/privatelibrary/MainActivity.kt")).toMatch(
 		/savedInstanceState != null\) intent\.setType\(null\)[\s\S]+super\.onCreate/,
 	);
+});
+
+test("iOS starts through a scene, without which version 27 stops the app at launch", () => {
+	expect(plist("ios/PrivateLibrary/Info.plist").UISceneDelegateClassName).toBe(
+		"EXExpoAppSceneDelegate",
+	);
+	const delegate = read("ios/PrivateLibrary/AppDelegate.swift");
+	expect(delegate).toContain("ExpoAppDelegate, ExpoReactNativeFactoryProvider");
+	expect(delegate).not.toContain("startReactNative");
+});
+
+test("from Android 13, each activity keeps its picture out of the app switcher", () => {
+	expect(read("android/app/src/main/java/app/privatelibrary/MainActivity.kt")).toMatch(
+		/fun onCreate[^}]+SDK_INT >= 33\) setRecentsScreenshotEnabled\(false\)/,
+	);
+});
+
+describe("the Kotlin and Swift", () => {
+	registerDynamicLanguage({ kotlin, swift });
+	const isNative = (path: string) => /\.(kt|swift)$/.test(path);
+	const patched = readdirSync("patches")
+		.flatMap((name) => readFileSync(`patches/${name}`, "utf8").match(/(?<=^\+\+\+ b\/).+/gm))
+		.filter(isNative);
+
+	function treeOf(path: string, source = read(path)) {
+		if (path.endsWith(".kt")) return parse("kotlin", source).root();
+		// The grammar knows neither word, and the share extension's template has a gap to fill.
+		const filled = source.replace("<HIDEVIEW>", "true");
+		return parse(
+			"swift",
+			filled.replace(/\bnonisolated\b(\(unsafe\))?|(?<=\btry[?!]? )await\b/g, ""),
+		).root();
+	}
+
+	/** The lines where the parser skipped text, or made up a token that is missing. */
+	function faultyLines(node): number[] {
+		const isFaulty = node.kind() === "ERROR" || (node.isLeaf() && node.text() === "");
+		return isFaulty ? [node.range().start.line + 1] : node.children().flatMap(faultyLines);
+	}
+
+	test("that the app writes, generates or patches has valid syntax; no types are checked", () => {
+		const own = ["modules", "android", "ios"].flatMap((folder) =>
+			readdirSync(join(project, folder), { recursive: true }).map((name) => `${folder}/${name}`),
+		);
+		const paths = [...own.filter(isNative), ...patched];
+		for (const name of ["DeviceExtrasModule.kt", "AppDelegate.swift", "SpeechModule.kt"]) {
+			expect(paths).toContainEqual(expect.stringContaining(name));
+		}
+		for (const path of paths) {
+			expect([path, faultyLines(treeOf(path))]).toEqual([path, []]);
+			const unclosed = read(path).replace(/\}(?=[^}]*$)/, "");
+			expect([path, faultyLines(treeOf(path, unclosed))]).not.toEqual([path, []]);
+		}
+	});
+
+	test("of a patch is built, also where its package ships compiled", () => {
+		const { android, ios } = JSON.parse(read("package.json")).expo.autolinking;
+		const ignored = patched.filter((path) => {
+			const name = path.split("/")[1];
+			const [sign, { buildFromSource }] = path.endsWith(".kt")
+				? ["local-maven-repo", android]
+				: ["spm.config.json", ios];
+			return existsSync(`node_modules/${name}/${sign}`) && !buildFromSource.includes(name);
+		});
+		expect(ignored).toEqual([]);
+	});
+
+	test.each([
+		"android/src/main/java/expo/modules/deviceextras/DeviceExtrasModule.kt",
+		"ios/DeviceExtrasModule.swift",
+	])("in %s has the calls of its stand-in", (path) => {
+		const calls = read(`modules/device-extras/${path}`).match(/(?<=Function(<\w+>)?\(")\w+/g);
+		expect(calls).toEqual(Object.keys(deviceExtras()));
+	});
+
+	test("of Android's speech outlives an activity, and uses no voice that needs the network", () => {
+		const source = read(
+			"node_modules/expo-speech/android/src/main/java/expo/modules/speech/SpeechModule.kt",
+		);
+		expect(source.match(/\w+(?= \{\s+\S+shutdown\(\))/g)).toEqual(["OnDestroy"]);
+		expect(source).toMatch(/fun speaksOnDevice.+\s+!voice\.isNetworkConnectionRequired/);
+		expect(source.match(/textToSpeech\.voices.+/g)).toEqual(
+			Array(2).fill(expect.stringContaining("speaksOnDevice(it)")),
+		);
+		expect(source).toMatch(/if \(voice == null .+\s+sendEvent\(speakingErrorEvent.+\s+return\n/);
+	});
+
+	test.each([
+		"android/src/main/java/expo/modules/fetch/ExpoFetchModule.kt",
+		"ios/Fetch/ExpoFetchModule.swift",
+	])("in %s fails a body that broke off before its first read", (path) => {
+		expect(read(`node_modules/expo/${path}`)).toMatch(/throw error\s+\}\s+return.+startStreaming/);
+	});
 });

@@ -12,6 +12,7 @@ import { updateSettings } from "@/src/actions/library/settings";
 import { createLockGuard } from "@/src/actions/lock/lock";
 import { appPresence, whilePrompting } from "@/src/device/app-state";
 import { biometrics } from "@/src/device/biometrics";
+import { deviceExtras } from "@/src/device/device-extras";
 import { scratch } from "@/src/device/scratch";
 import type { Library } from "@/src/stores/library";
 import { enterPin, eventually, fill, launch, seen, settle, tap } from "../support/app";
@@ -48,7 +49,7 @@ async function unlockedAt(location: string) {
 
 describe.each(["ios", "android"])("on %s", (platform) => {
 	beforeEach(async () => {
-		jest.spyOn(performance, "now").mockImplementation(() => RealDate.now() + skippedMs);
+		jest.spyOn(deviceExtras(), "sinceBoot").mockImplementation(() => skippedMs);
 		globalThis.Date = SkippingDate;
 		skippedMs += 60_000;
 		jest.replaceProperty(Platform, "OS", platform);
@@ -85,7 +86,7 @@ describe.each(["ios", "android"])("on %s", (platform) => {
 	test("a cold start mounts no content, and five wrong PINs earn a wait", async () => {
 		launch(`/entry/${entryId}`);
 		for (let i = 0; i < 5; i++) await enterPin("1111", "Unlock");
-		await seen(/^Try again in 0:(30|2\d)/);
+		await seen("Try again in 0:30");
 		expect(screen.getByRole("button", { name: "2" })).toBeDisabled();
 		expect(JSON.stringify(screen.toJSON())).not.toMatch(/heron|Nest/);
 		expect(platform === "ios" ? switcher.blur === 1 : switcher.secure).toBe(true);

@@ -11,9 +11,9 @@ import { appPresence } from "@/src/device/app-state";
 import { biometrics } from "@/src/device/biometrics";
 import { mediaDevices } from "@/src/device/media";
 import type { Library } from "@/src/stores/library";
-import { enterPin, eventually, launch, seen, tap } from "../support/app";
+import { announced, enterPin, eventually, launch, seen, tap } from "../support/app";
 import { cachedFiles, openPhoneNotebook, until } from "../support/notebook";
-import { controlAppState } from "../support/presence";
+import { controlAppState, holdTimers } from "../support/presence";
 import { leaveInCache, sampleFile } from "../support/sample-media";
 
 let become: ReturnType<typeof controlAppState>;
@@ -60,6 +60,9 @@ beforeEach(async () => {
 afterEach(() => library.close());
 
 test("a screen reader moves, deletes and restores a block", async () => {
+	// Undo stays, however slow the machine is.
+	holdTimers(3000);
+	const date = jest.spyOn(Date, "now").mockReturnValue(Date.now());
 	for (const text of ["One", "Two"]) await addTextBlock(library, entryId, text);
 	const expectOrder = (texts: string[]) =>
 		eventually(() => {
@@ -72,7 +75,7 @@ test("a screen reader moves, deletes and restores a block", async () => {
 	await expectOrder(["Two", "One"]);
 	await choose("Delete", "Text");
 	await expectOrder(["One"]);
-	await tap("Undo");
+	await tap("Undo").finally(() => date.mockRestore());
 	await expectOrder(["Two", "One"]);
 	expect(await stored()).toMatchObject([{ text: "Two" }, { text: "One" }]);
 });
@@ -121,6 +124,7 @@ test("a recording that could not be saved is not left behind without a question"
 });
 
 test("a running recording and typing that could not be saved outlive a lock", async () => {
+	holdTimers(3000);
 	await addTextBlock(library, entryId, "Old");
 	await openLockedPage();
 	await tap("Add block");
@@ -129,12 +133,8 @@ test("a running recording and typing that could not be saved outlive a lock", as
 	await choose("Edit", "Text");
 	disk.freeBytes = 0;
 	fireEvent.changeText(screen.getByDisplayValue("Old"), "New");
-	// A permission prompt that has only just been answered excuses a departure.
-	await eventually(async () => {
-		await moveTo("background");
-		await moveTo("active");
-		screen.getByText("Library locked");
-	});
+	await moveTo("background");
+	await moveTo("active");
 	await unlock();
 
 	await seen(/Not enough storage/);
@@ -146,10 +146,10 @@ test("a running recording and typing that could not be saved outlive a lock", as
 	expect(await stored()).toMatchObject([{ text: "New" }, { type: "voice" }]);
 });
 
-test("a recording that the closing app cut short is removed with a notice", async () => {
+test("a recording that the closing app cut short before any sound is removed with a notice", async () => {
 	await updateSettings(library, { recordingEntryId: entryId });
-	leaveInCache("ExpoAudio", "m4a", {});
+	leaveInCache("ExpoAudio", "aac", Buffer.alloc(0));
 	openPage();
-	await seen(/A recording was cut short/);
+	await announced(/A recording was cut short/);
 	expect(cachedFiles()).toEqual([]);
 });

@@ -11,14 +11,14 @@ import { engine } from "expo-speech";
 import { Platform } from "react-native";
 import { eventually, launch, settle } from "../support/app";
 import { freshPhoneStorage } from "../support/phone";
-import { controlAppState } from "../support/presence";
-import { leaveInCache } from "../support/sample-media";
+import { controlAppState, holdTimers } from "../support/presence";
+import { leaveInCache, silentAac } from "../support/sample-media";
 import { ADDRESS, PLANTED, takeTour, UNSEARCHED } from "../support/tour";
 import { responseOf, TIDE_PAGE } from "../support/web-page";
 
 const WORDS = Object.values({ ...PLANTED, ...UNSEARCHED });
 /** What the stand-ins' pictures, PDFs and recordings are made of. */
-const MEDIA_SIGNS = ['"height":', '"pages":', '"seconds":'];
+const MEDIA_SIGNS = ['"height":', '"pages":', '"seconds":', "ftypisom"];
 const SIGNS = [...WORDS, ...WORDS.map((word) => word.toLowerCase()), ...MEDIA_SIGNS].flatMap(
 	(sign) => [Buffer.from(sign), Buffer.from(sign, "utf16le")],
 );
@@ -27,7 +27,7 @@ const ARTICLE = TIDE_PAGE.replace(
 	`</h1><p>The ${PLANTED.article} opens at low water.</p><img src="https://pictures.example/pool.jpg" alt="A pool">`,
 );
 
-const isTelling = (bytes: Buffer) => SIGNS.some((sign) => bytes.includes(sign));
+const isTelling = (bytes: Buffer) => [...SIGNS, silentAac(1)].some((sign) => bytes.includes(sign));
 
 /** The app's files whose name or content gives something away. */
 const readableFiles = () =>
@@ -55,16 +55,6 @@ function watchNetwork() {
 	return asked;
 }
 
-const startTimer = setTimeout;
-
-/** Holds back the timers that wait for minutes, and returns the function that runs them. */
-function holdLongTimers() {
-	const held: (() => unknown)[] = [];
-	globalThis.setTimeout = (work, ms, ...rest) =>
-		ms > 120_000 ? held.push(work) : startTimer(work, ms, ...rest);
-	return () => Promise.all(held.splice(0).map((work) => work()));
-}
-
 const hostViews = () => screen.UNSAFE_root.findAll(({ type }) => typeof type === "string");
 
 /** A native view fetches a web address by itself, and expo-image caches on disk unless told not to. */
@@ -85,7 +75,6 @@ function expectNoBareStrings() {
 
 afterEach(async () => {
 	await settle();
-	globalThis.setTimeout = startTimer;
 	jest.restoreAllMocks();
 });
 
@@ -99,7 +88,7 @@ test.each(["ios", "android"])(
 		sheet.files = [];
 		const become = controlAppState();
 		const asked = watchNetwork();
-		const letMinutesPass = holdLongTimers();
+		const letMinutesPass = holdTimers(121_000);
 		const logs = ["log", "info", "warn", "error", "debug"].map((name) => jest.spyOn(console, name));
 		const visited = new Map<string, string[]>();
 		async function whileAway(work: () => void) {
@@ -129,11 +118,8 @@ test.each(["ios", "android"])(
 		await letMinutesPass();
 		expect(readableFiles()).toEqual(copied);
 		for (const path of copied) utimesSync(path, 0, 0);
-		// Leaving just after a picker has opened does not count as leaving.
-		await eventually(async () => {
-			await whileAway(() => undefined);
-			screen.getByText("Library locked");
-		});
+		await whileAway(() => undefined);
+		expect(screen.getByText("Library locked")).toBeVisible();
 		await eventually(() => expect(readableFiles()).toEqual([]));
 
 		expect(asked).toEqual([`GET ${ADDRESS}`]);

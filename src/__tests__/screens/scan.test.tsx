@@ -6,7 +6,7 @@ import { createEntry, listEntries } from "@/src/actions/entries/entries";
 import { getBlocks } from "@/src/actions/notebook/blocks";
 import { links } from "@/src/device/links";
 import type { Library } from "@/src/stores/library";
-import { eventually, fill, launch, seen, settle, tap } from "../support/app";
+import { announced, eventually, fill, launch, seen, settle, tap } from "../support/app";
 import { openTestLibrary } from "../support/library";
 import { freshPhoneStorage } from "../support/phone";
 
@@ -29,7 +29,7 @@ test("a photo's text is copied and saved, and no copy of the photo stays", async
 	await tap("Copy");
 	await eventually(() => expect(pasteboard.held.text).toBe("Grey heron\nby the weir"));
 	await tap("Save as new entry");
-	await seen("Saved");
+	await announced("Saved");
 	const { items } = await listEntries(library);
 	expect(items).toMatchObject([{ title: expect.stringMatching(/^Grey heron/) }]);
 	expect(disk.paths().filter((path) => readFileSync(path).includes("heron"))).toEqual([]);
@@ -47,7 +47,7 @@ test("edited text outlasts a full phone, and goes into the chosen notebook", asy
 	disk.freeBytes = 2 ** 32;
 	await tap("Add to notebook");
 	await tap(/^Birds/);
-	await seen("Added to notebook");
+	await announced("Added to notebook");
 	expect(await getBlocks(library, id)).toMatchObject([{ type: "text", text: "Purple heron" }]);
 });
 

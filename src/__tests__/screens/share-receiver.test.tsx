@@ -4,7 +4,7 @@ import { act, screen } from "@testing-library/react-native";
 import { disk, Paths } from "expo-file-system";
 import { systemLinks } from "expo-linking";
 import { otherApp, ShareIntentModule } from "expo-share-intent";
-import { AccessibilityInfo, Platform } from "react-native";
+import { Platform } from "react-native";
 import { requireLibrary } from "@/scripts/require-library";
 import { getEntry, listEntries } from "@/src/actions/entries/entries";
 import { createLockGuard } from "@/src/actions/lock/lock";
@@ -14,7 +14,7 @@ import { biometrics } from "@/src/device/biometrics";
 import { scratch } from "@/src/device/scratch";
 import { webPage } from "@/src/device/web-page";
 import type { Library } from "@/src/stores/library";
-import { enterPin, eventually, launch, seen, settle, tap } from "../support/app";
+import { announced, enterPin, eventually, launch, seen, settle, tap } from "../support/app";
 import { freshPhoneStorage } from "../support/phone";
 import { controlAppState } from "../support/presence";
 import { responseOf, TIDE_PAGE } from "../support/web-page";
@@ -128,10 +128,7 @@ describe.each(["ios", "android"])("on %s", (platform) => {
 		expect([await entries(), plaintextCopies().length]).toEqual([[], 3]);
 
 		await enterPin("1111", "Unlock");
-		// The toast itself may come and go while the notebook's code is first loaded.
-		await eventually(() =>
-			expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Saved 3 files"),
-		);
+		await announced("Saved 3 files");
 		const [notebook, ...others] = await entries();
 		const blocks = await getBlocks(library, notebook.id);
 		expect([blocks.map(({ type }) => type), others]).toEqual([["image", "pdf", "voice"], []]);
@@ -141,7 +138,7 @@ describe.each(["ios", "android"])("on %s", (platform) => {
 		await running();
 		const named = (seconds: number) => ({ ...MEMO, name: "Memo #1 (50%).m4a", seconds });
 		await share(() => otherApp.shareFiles(named(1), named(2)));
-		await seen("Saved 2 files");
+		await announced("Saved 2 files");
 		const blocks = await getBlocks(library, (await entries())[0].id);
 		expect(blocks.map(({ durationMs }) => durationMs)).toEqual([1000, 2000]);
 		expect(plaintextCopies()).toEqual([]);
@@ -187,16 +184,16 @@ describe.each(["ios", "android"])("on %s", (platform) => {
 	test("an empty or failed share says so", async () => {
 		await running();
 		await share(() => otherApp.shareText(null));
-		await seen("The share was empty");
+		await announced("The share was empty");
 		await share(() => otherApp.fail());
-		await seen(/^The share could not be read/);
+		await announced(/^The share could not be read/);
 	});
 
 	if (platform === "android") {
 		test("the owner's original is left where it is", async () => {
 			otherApp.shareFiles(MEMO);
 			launch();
-			await seen("Saved 1 file");
+			await announced("Saved 1 file");
 			expect(await entries()).toMatchObject([{ title: "Memo" }]);
 			expect(disk.paths().filter((path) => path.includes("Other apps"))).toHaveLength(1);
 		});

@@ -12,3 +12,16 @@ export function controlAppState() {
 		for (const listener of [...listeners]) listener(state);
 	};
 }
+
+const startTimer = setTimeout;
+afterEach(() => {
+	globalThis.setTimeout = startTimer;
+});
+
+/** For the rest of a test, holds back timers of `fromMs` or more. Returns the function that runs them. */
+export function holdTimers(fromMs = 0) {
+	const held: (() => unknown)[] = [];
+	globalThis.setTimeout = (work, ms = 0, ...rest) =>
+		ms >= fromMs ? held.push(work) : startTimer(work, ms, ...rest);
+	return () => Promise.all(held.splice(0).map((work) => work()));
+}

@@ -2,35 +2,35 @@ const COOKIES = "(?:cookie|ciastecz|çerez|куки|쿠키|クッキー|eväste|
 
 /** What walls say to the visitor. An article about the same things speaks of others. */
 const PHRASES = {
-consent: [
-	String.raw`\b(?:we|(?:web)?site)\b[^.]{0,40}\b(?:uses?|store|place)\b[^.]{0,40}cookie`,
-	String.raw`\b(?:wir|nous|noi|wij|vi|(?:web)?seite|ce site|este si\w+|questo sito|deze (?:web)?site|ta strona)\b[^.]{0,40}(?:verwend|nutz|setz|utili[sz]|usa|gebruik|använd|bruker|używa|korzysta)[^.]{0,40}${COOKIES}`,
-	`(?:utilizamos|usamos|utilizziamo|używamy|wykorzystujemy|používáme|мы используем|сайт использует|我们使用|本网站使用|我們使用|当サイト|このサイト)[^.。]{0,60}${COOKIES}`,
-	`${COOKIES}[^.。]{0,30}(?:kullanıyoruz|を使用し(?:てい)?ます|사용합니다)`,
-	"(?:accept|reject|allow|decline) all|alle (?:akzeptieren|ablehnen|accepteren)|tout (?:accepter|refuser)|(?:acepta|rechaza|aceita|rejeita)r (?:tod|tudo)|(?:accetta|rifiuta) tutt|akceptuj|принять все|全部接受|すべて(?:同意|許可)",
-	"(?:and|und|et|y|e|en|i) (?:our|unsere|nos|nuestros|i nostri|nossos|onze|nasi) (?:\\d+ )?(?:partner|partenaires|socios|parceiros)",
-	"your (?:consent|privacy|cookie)|(?:ihre|deine) (?:einwilligung|zustimmung)|votre (?:consentement|accord)|[ts]u consentimiento|tuo consenso|seu consentimento|uw toestemming|twoj[aą] zgod|ваше согласие",
-	"(?:cookie|privacy)[- ](?:settings|preferences|einstellungen)|datenschutzeinstellungen|personali[sz]ed (?:ads|content)|personalisierte (?:werbung|anzeigen)|publicités? personnalisées?",
-],
-script: [
-	"(?:enable|turn on|activate|requires?|needs?|aktivieren sie|aktiviere|activer|activez|activ[ae]r?|habilit[ae]r?|abilita(?:re)?|attiva(?:re)?|ativ[ae]r?|włącz|включит[еь]|启用|开启|啟用)[^.。]{0,20}javascript",
-	"javascript[^.。]{0,30}(?:disabled|required|not available|enabled|turned off|aktivier|désactivé|requis|desactivado|deshabilitado|disabilitato|desativado|uitgeschakeld|wyłącz|отключ|有効|無効|활성화)",
-	"(?:unsupported|supported|update your|upgrade your) browser|browser is (?:not|no longer) supported|(?:disable|turn off) (?:your|any) ad ?block",
-],
-robot: [
-	"(?:you(?: a|'|’)re|are you|i(?: a|'|’)m) (?:not )?(?:a )?(?:human|robot|bot|real person)|ein mensch sind|kein roboter|êtes (?:un )?humain|pas un robot|(?:eres|es) (?:un )?(?:ser )?humano|no (?:eres|es|soy) un robot|(?:sei|essere) un (?:essere umano|robot)|você (?:é humano|não é um rob)|jesteś człowiekiem|вы (?:не робот|человек)|人間であること|ロボットではない|您是真人|人机验证|安全验证|사람인지",
-	"checking (?:your browser|if the site)|just a moment|attention required|security of your connection|unusual (?:traffic|activity) from your|(?:complete|solve) the (?:security check|captcha|challenge)|press (?:&|and) hold|ray id|incident id|security (?:service|verification)|sicherheit ihrer verbindung|sécurité de votre connexion|seguridad de [ts]u conexión",
-	"you(?: have|'ve|’ve) been blocked|why have i been blocked|your (?:request|access|ip)[^.]{0,30}(?:blocked|denied)|access (?:to this page has been )?denied|you don.t have permission to access|zugriff verweigert|accès refusé|acceso denegado|доступ запрещ|pardon our interruption|made us think you were a bot",
-],
-signIn: [
-	"(?:log|sign) ?in to (?:continue|view|see|read|access|your account)|log in or sign up|you agree to our|you (?:must|need to) (?:be )?(?:log|sign)\\w* in",
-	"forgot(?:ten)? (?:your )?password|(?:don.t have|need) an account|passwort vergessen|mot de passe oublié|olvid\\S+ [ts]u contraseña|password dimenticata|esqueceu \\S+ senha|забыли пароль|パスワードをお忘れ|忘记密码",
-],
-outage: [
-	"(?:down|closed|offline) for \\w* ?maintenance|(?:site|page|service|we)\\b[^.]{0,40}(?:under|undergoing|performing|doing|carrying out)[^.]{0,20} maintenance|maintenance mode|(?:we.ll|we will|should) be (?:right )?back|(?:site|page|service)[^.]{0,30} unavailable|try again (?:later|in a)|check back (?:soon|later|shortly|in a)",
-	"rate limit (?:exceeded|reached)|being rate.limited|too many requests|internal server error|bad gateway|error establishing a database",
-	"wartungsmodus|seite[^.]{0,40}(?:wartungsarbeiten|gewartet)|später (?:erneut|noch einmal)|site[^.]{0,30} en maintenance|réessay\\S+ plus tard|(?:sitio|estamos)[^.]{0,30} mantenimiento|sito[^.]{0,30} manutenzione|(?:site|estamos)[^.]{0,30} manutenção|przerwa techniczna|технические работы|メンテナンス中|系统维护|维护中",
-],
+	consent: [
+		String.raw`\b(?:we|(?:web)?site)\b[^.]{0,40}\b(?:uses?|store|place)\b[^.]{0,40}cookie`,
+		String.raw`\b(?:wir|nous|noi|wij|vi|(?:web)?seite|ce site|este si\w+|questo sito|deze (?:web)?site|ta strona)\b[^.]{0,40}(?:verwend|nutz|setz|utili[sz]|usa|gebruik|använd|bruker|używa|korzysta)[^.]{0,40}${COOKIES}`,
+		`(?:utilizamos|usamos|utilizziamo|używamy|wykorzystujemy|používáme|мы используем|сайт использует|我们使用|本网站使用|我們使用|当サイト|このサイト)[^.。]{0,60}${COOKIES}`,
+		`${COOKIES}[^.。]{0,30}(?:kullanıyoruz|を使用し(?:てい)?ます|사용합니다)`,
+		"(?:accept|reject|allow|decline) all|alle (?:akzeptieren|ablehnen|accepteren)|tout (?:accepter|refuser)|(?:acepta|rechaza|aceita|rejeita)r (?:tod|tudo)|(?:accetta|rifiuta) tutt|akceptuj|принять все|全部接受|すべて(?:同意|許可)",
+		"(?:and|und|et|y|e|en|i) (?:our|unsere|nos|nuestros|i nostri|nossos|onze|nasi) (?:\\d+ )?(?:partner|partenaires|socios|parceiros)",
+		"your (?:consent|privacy|cookie)|(?:ihre|deine) (?:einwilligung|zustimmung)|votre (?:consentement|accord)|[ts]u consentimiento|tuo consenso|seu consentimento|uw toestemming|twoj[aą] zgod|ваше согласие",
+		"(?:cookie|privacy)[- ](?:settings|preferences|einstellungen)|datenschutzeinstellungen|personali[sz]ed (?:ads|content)|personalisierte (?:werbung|anzeigen)|publicités? personnalisées?",
+	],
+	script: [
+		"(?:enable|turn on|activate|requires?|needs?|aktivieren sie|aktiviere|activer|activez|activ[ae]r?|habilit[ae]r?|abilita(?:re)?|attiva(?:re)?|ativ[ae]r?|włącz|включит[еь]|启用|开启|啟用)[^.。]{0,20}javascript",
+		"javascript[^.。]{0,30}(?:disabled|required|not available|enabled|turned off|aktivier|désactivé|requis|desactivado|deshabilitado|disabilitato|desativado|uitgeschakeld|wyłącz|отключ|有効|無効|활성화)",
+		"(?:unsupported|supported|update your|upgrade your) browser|browser is (?:not|no longer) supported|(?:disable|turn off) (?:your|any) ad ?block",
+	],
+	robot: [
+		"(?:you(?: a|'|’)re|are you|i(?: a|'|’)m) (?:not )?(?:a )?(?:human|robot|bot|real person)|ein mensch sind|kein roboter|êtes (?:un )?humain|pas un robot|(?:eres|es) (?:un )?(?:ser )?humano|no (?:eres|es|soy) un robot|(?:sei|essere) un (?:essere umano|robot)|você (?:é humano|não é um rob)|jesteś człowiekiem|вы (?:не робот|человек)|人間であること|ロボットではない|您是真人|人机验证|安全验证|사람인지",
+		"checking (?:your browser|if the site)|just a moment|attention required|security of your connection|unusual (?:traffic|activity) from your|(?:complete|solve) the (?:security check|captcha|challenge)|press (?:&|and) hold|ray id|incident id|security (?:service|verification)|sicherheit ihrer verbindung|sécurité de votre connexion|seguridad de [ts]u conexión",
+		"you(?: have|'ve|’ve) been blocked|why have i been blocked|your (?:request|access|ip)[^.]{0,30}(?:blocked|denied)|access (?:to this page has been )?denied|you don.t have permission to access|zugriff verweigert|accès refusé|acceso denegado|доступ запрещ|pardon our interruption|made us think you were a bot",
+	],
+	signIn: [
+		"(?:log|sign) ?in to (?:continue|view|see|read|access|your account)|log in or sign up|you agree to our|you (?:must|need to) (?:be )?(?:log|sign)\\w* in",
+		"forgot(?:ten)? (?:your )?password|(?:don.t have|need) an account|passwort vergessen|mot de passe oublié|olvid\\S+ [ts]u contraseña|password dimenticata|esqueceu \\S+ senha|забыли пароль|パスワードをお忘れ|忘记密码",
+	],
+	outage: [
+		"(?:down|closed|offline) for \\w* ?maintenance|(?:site|page|service|we)\\b[^.]{0,40}(?:under|undergoing|performing|doing|carrying out)[^.]{0,20} maintenance|maintenance mode|(?:we.ll|we will|should) be (?:right )?back|(?:site|page|service)[^.]{0,30} unavailable|try again (?:later|in a)|check back (?:soon|later|shortly|in a)",
+		"rate limit (?:exceeded|reached)|being rate.limited|too many requests|internal server error|bad gateway|error establishing a database",
+		"wartungsmodus|seite[^.]{0,40}(?:wartungsarbeiten|gewartet)|später (?:erneut|noch einmal)|site[^.]{0,30} en maintenance|réessay\\S+ plus tard|(?:sitio|estamos)[^.]{0,30} mantenimiento|sito[^.]{0,30} manutenzione|(?:site|estamos)[^.]{0,30} manutenção|przerwa techniczna|технические работы|メンテナンス中|系统维护|维护中",
+	],
 };
 
 export type Wall = keyof typeof PHRASES;
@@ -42,7 +42,8 @@ export const WALL_PHRASES = Object.entries(PHRASES).map(
 /** A title, or a step of an address, that says nothing else. */
 export const SIGN_IN_NAME =
 	/(?:^|\/|[|–—-] )(?:please )?(?:(?:log|sign)[-_ ]?(?:in|on)|anmeld\w+|einloggen|connexion|se connecter|inici\w+ sesión|accedi|entrar|inloggen|zaloguj się|вход|войти|ログイン|登录|로그인)(?:$|[/?.]| [|·•–—-]| to | required)/i;
-export const OUTAGE_NAME = /^(?:(?:site|scheduled|planned|under) )*(?:maintenance|wartung\w*)(?:$| [|·•–—-]| in progress)/i;
+export const OUTAGE_NAME =
+	/^(?:(?:site|scheduled|planned|under) )*(?:maintenance|wartung\w*)(?:$| [|·•–—-]| in progress)/i;
 
 /** What stands where the rest of an article is held back. */
 export const PAYWALL_PHRASE = new RegExp(

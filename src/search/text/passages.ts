@@ -66,13 +66,11 @@ function* markdownRows(markdown: string, origin: Partial<Passage>): Steps<PlainR
 function fieldRows(block: Block, field: "ocrText" | "placeLabel" | "fileName"): PlainRow[] {
 	const whole = block[field] ?? "";
 	let end = 0;
-	return [...cutProse(whole)]
-		.filter(Boolean)
-		.map((text) => {
-			const textOffset = whole.indexOf(text, end);
-			end = textOffset + text.length;
-			return [text, 0, { blockId: block.id, field, textOffset }];
-		});
+	return [...cutProse(whole)].filter(Boolean).map((text) => {
+		const textOffset = whole.indexOf(text, end);
+		end = textOffset + text.length;
+		return [text, 0, { blockId: block.id, field, textOffset }];
+	});
 }
 
 /** Sections of like length, since BM25 would favour a short last one. */
