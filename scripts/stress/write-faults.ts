@@ -1,7 +1,7 @@
 import { cpSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { openLibrary } from "@/src/actions/library/open";
-import { NotEnoughStorage } from "@/src/device/files/errors";
+import { NotEnoughStorage } from "@/src/device/files/contract";
 import type { Storage } from "@/src/device/storage/contract";
 import { nodeStorage } from "@/src/device/storage/node";
 import type { Library } from "@/src/stores/library";

@@ -1,7 +1,7 @@
 import type { Cipher } from "@/src/device/cipher/contract";
 import type { Db } from "@/src/device/db/contract";
 import type { Files } from "@/src/device/files/contract";
-import { NotEnoughStorage } from "@/src/device/files/errors";
+import { NotEnoughStorage } from "@/src/device/files/contract";
 import type { ChangeFeed } from "./changes";
 import type { MediaStore } from "./media/files";
 

@@ -4,7 +4,7 @@ import { pathToFileURL } from "node:url";
 import { disk } from "expo-file-system";
 import fc from "fast-check";
 import { scratch } from "@/src/device/scratch";
-import { safeFileName } from "@/src/device/scratch/safe-name";
+import { safeFileName } from "@/src/device/scratch/common";
 
 function leave(path: string) {
 	const whole = join(disk.root, path);

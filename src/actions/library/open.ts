@@ -4,7 +4,7 @@ import { CipherMissing, DatabaseDamaged, DatabaseInUse, WrongKey } from "@/src/d
 import { openDb } from "@/src/device/db/open";
 import { sameBytes } from "@/src/device/files/bytes";
 import type { StoredFile } from "@/src/device/files/contract";
-import { NotEnoughStorage } from "@/src/device/files/errors";
+import { NotEnoughStorage } from "@/src/device/files/contract";
 import type { Storage } from "@/src/device/storage/contract";
 import { logAs, logError } from "@/src/logger";
 import { createChangeFeed } from "@/src/stores/changes";

@@ -1,4 +1,4 @@
-import { NotEnoughStorage } from "@/src/device/files/errors";
+import { NotEnoughStorage } from "@/src/device/files/contract";
 import type { MediaDevices } from "@/src/device/media/contract";
 import type { PdfDocument } from "@/src/device/pdf/contract";
 import { logAs, logError } from "@/src/logger";

@@ -1,6 +1,6 @@
 import { logError } from "@/src/logger";
 import { OwnerError } from "@/src/utils/errors";
-import { NotEnoughStorage } from "../files/errors";
+import { NotEnoughStorage } from "../files/contract";
 
 export class CipherMissing extends Error {}
 

@@ -2,7 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 import { openDatabaseAsync } from "expo-sqlite";
 import { logAs } from "@/src/logger";
-import { excludeFromBackups } from "../files/backups";
+import { excludeFromBackups } from "../files";
 import { writePhoneFile } from "../files/handles";
 import { libraryFolder } from "../files/index";
 import { DATABASE_FILE, type Driver, type Sqlite } from "./contract";

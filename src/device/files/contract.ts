@@ -1,3 +1,5 @@
+import { OwnerError } from "@/src/utils/errors";
+
 export interface ByteSource {
 	size: number;
 	read(offset: number, length: number): Promise<Uint8Array>;
@@ -30,4 +32,16 @@ export interface Files {
 	remove(path: string): Promise<void>;
 	/** Null when the system does not say. */
 	freeBytes(): Promise<number | null>;
+}
+
+export class NotEnoughStorage extends OwnerError {
+	constructor() {
+		super("Not enough storage");
+	}
+}
+
+/** Names a full disk, as Android and Node, iOS and browsers each report it. */
+export function rethrowWriteError(error: unknown): never {
+	const isFull = /ENOSPC|No space left|enough space|out of space|QuotaExceeded/.test(String(error));
+	throw isFull ? new NotEnoughStorage() : error;
 }

@@ -1,6 +1,6 @@
 import { logAs } from "@/src/logger";
 import type { Files } from "./contract";
-import { rethrowWriteError } from "./errors";
+import { rethrowWriteError } from "./contract";
 
 export const UNFINISHED_SUFFIX = ".part";
 

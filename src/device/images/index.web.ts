@@ -1,6 +1,13 @@
-import { canvasFile } from "./canvas-file";
+import type { PlainFile } from "@/src/types/plain-file";
 import type { Images } from "./contract";
-import { cropOf, encodingOf, fitWithin, LONGEST_SIDE, refuseUnreadable } from "./encoding";
+import {
+	cropOf,
+	encodingOf,
+	fitWithin,
+	JPEG_QUALITY,
+	LONGEST_SIDE,
+	refuseUnreadable,
+} from "./encoding";
 
 export const images: Images = {
 	async prepare(file, longestSide = LONGEST_SIDE, band) {
@@ -26,3 +33,15 @@ export const images: Images = {
 		return { file: await canvasFile(canvas, encodingOf(file)), ...size };
 	},
 };
+
+/** Encodes what the browser drew as a temporary file. */
+export async function canvasFile(
+	canvas: HTMLCanvasElement,
+	{ name, mimeType }: Omit<PlainFile, "uri">,
+): Promise<PlainFile> {
+	const blob = await new Promise<Blob | null>((resolve) =>
+		canvas.toBlob(resolve, mimeType, JPEG_QUALITY),
+	);
+	if (!blob) throw new Error("The canvas could not be encoded");
+	return { uri: URL.createObjectURL(blob), name, mimeType };
+}

@@ -1,4 +1,5 @@
 import type { PlainFile } from "@/src/types/plain-file";
+import { OwnerError } from "@/src/utils/errors";
 import type { Picture } from "../images/contract";
 
 /** Pages count from 0. */
@@ -14,4 +15,13 @@ export interface PdfDocument {
 export interface Pdf {
 	/** Rejects with the cause when the file is damaged or needs a password. */
 	open(file: PlainFile): Promise<PdfDocument>;
+}
+
+/** PDFKit, Android's renderer and pdf.js all word a locked file's error with "password". */
+export function refusePdf(error: unknown): never {
+	throw new OwnerError(
+		/password (required|given)/i.test(String(error))
+			? "This PDF is protected by a password. Save a copy without one and add that."
+			: "This file is damaged or is not a PDF",
+	);
 }

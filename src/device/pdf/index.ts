@@ -3,7 +3,7 @@ import PdfThumbnail from "react-native-pdf-thumbnail";
 import { images } from "../images";
 import type { Picture } from "../images/contract";
 import type { Pdf } from "./contract";
-import { refusePdf } from "./failure";
+import { refusePdf } from "./contract";
 
 const PAST_THE_LAST_PAGE = 2 ** 31 - 1;
 

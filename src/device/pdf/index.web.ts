@@ -1,8 +1,8 @@
 import type { PDFPageProxy } from "pdfjs-dist";
-import { canvasFile } from "../images/canvas-file";
 import type { Picture } from "../images/contract";
+import { canvasFile } from "../images/index.web";
 import type { Pdf } from "./contract";
-import { refusePdf } from "./failure";
+import { refusePdf } from "./contract";
 
 const VENDOR = "/vendor/pdfjs";
 

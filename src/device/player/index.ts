@@ -1,6 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import type { Player } from "./contract";
-import { loadedDurationMs } from "./loading";
+import { loadedDurationMs } from "./contract";
 
 export const player: Player = {
 	async open({ uri }, onChange) {

@@ -1,5 +1,5 @@
 import type { Player } from "./contract";
-import { loadedDurationMs } from "./loading";
+import { loadedDurationMs } from "./contract";
 
 function measure(audio: HTMLAudioElement): Promise<number | "failed"> {
 	return new Promise((resolve) => {

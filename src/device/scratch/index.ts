@@ -1,11 +1,10 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
-import { rethrowWriteError } from "../files/errors";
+import { rethrowWriteError } from "../files/contract";
 import { readPhoneFile, writePhoneFile } from "../files/handles";
+import { safeFileName, sparedFiles } from "./common";
 import type { Scratch } from "./contract";
 import { isTemporary, type Leftover, leftovers, localPath } from "./leftovers";
-import { safeFileName } from "./safe-name";
-import { sparedFiles } from "./spared";
 
 const FOLDER = "scratch";
 /** Time for a share or a picked file to be announced to JavaScript, and spared. */

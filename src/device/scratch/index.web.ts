@@ -3,9 +3,8 @@ import type { Fill } from "../files/contract";
 import { fileAt, files } from "../files/index.web";
 import { folderAt, SCRATCH_FOLDER, unlessMissing } from "../files/opfs";
 import { blobOf, madeBlobs } from "./blobs";
+import { safeFileName, sparedFiles } from "./common";
 import type { Scratch } from "./contract";
-import { safeFileName } from "./safe-name";
-import { sparedFiles } from "./spared";
 
 const { spare, uris } = sparedFiles();
 /** What deletes each of this page's files on disk, by its id. */

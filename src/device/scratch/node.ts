@@ -1,7 +1,6 @@
 import type { Files } from "../files/contract";
+import { safeFileName, sparedFiles } from "./common";
 import type { Scratch } from "./contract";
-import { safeFileName } from "./safe-name";
-import { sparedFiles } from "./spared";
 
 const FOLDER = "scratch";
 

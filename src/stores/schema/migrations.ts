@@ -1,4 +1,4 @@
-import { NotEnoughStorage } from "@/src/device/files/errors";
+import { NotEnoughStorage } from "@/src/device/files/contract";
 import type { Job } from "@/src/types/job";
 import { OwnerError } from "@/src/utils/errors";
 import { formatBytes } from "@/src/utils/format";
