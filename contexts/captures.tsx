@@ -3,6 +3,7 @@ import { Menu } from "@/components/ui/menu";
 import { showToast } from "@/components/ui/toast";
 import { openEntry } from "@/hooks/navigation";
 import { fetchArticle, findCaptured, saveLink } from "@/src/actions/capture/article";
+import { getEntry } from "@/src/actions/entries/entries";
 import { webPage } from "@/src/device/web-page";
 import { reportFailure } from "@/src/utils/errors";
 import { useLibrary } from "./library";
@@ -46,6 +47,8 @@ export function CapturesProvider({ children }: { children: ReactNode }): ReactNo
 			setRunning((all) => ({ ...all, [id]: { share, cancel: () => stop.abort() } }));
 		show(null);
 		void fetchArticle(library, webPage, id, { signal: stop.signal, onProgress: show })
+			// Reads wait their turn, so by now the card has its outcome and never flashes as pending.
+			.then(() => getEntry(library, id))
 			.catch((error) => showToast(reportFailure(error, "The article could not be saved")))
 			.finally(() => {
 				started.delete(id);

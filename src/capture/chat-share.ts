@@ -2,7 +2,8 @@ import * as z from "zod/mini";
 import { logError } from "@/src/logger";
 import { assistantAt } from "@/src/markdown/speakers";
 import { fence } from "@/src/markdown/write/code";
-import { textToMarkdown, verbatimMarkdown } from "@/src/markdown/write/escape";
+import { textToMarkdown } from "@/src/markdown/write/escape";
+import { verbatimMarkdown } from "@/src/markdown/write/verbatim";
 import type { Steps } from "@/src/utils/steps";
 
 interface Turn {

@@ -24,7 +24,7 @@ export const MAX_TRIES = 3;
 
 /** Why a page that arrived leaves a link card. */
 const REASONS = {
-	short: null,
+	short: "This page has too little text for an article, so it is kept as a link.",
 	part: "Only a part of this article was saved. The site keeps the rest for subscribers.",
 	signIn:
 		"The site asks you to sign in or subscribe. Open the link, copy its text and paste it here.",
@@ -89,8 +89,7 @@ async function afterFetch(library: Library, card: Entry, page: Capture): Promise
 	}
 	const failureReason = REASONS[outcome];
 	// A wall never takes the place of words that an earlier fetch brought.
-	if (failureReason && !page.markdown && card.bodyMd !== own.notes)
-		throw new OwnerError(failureReason);
+	if (!page.markdown && card.bodyMd !== own.notes) throw new OwnerError(failureReason);
 	const text = cardText(page);
 	const textHash = await hashOfGiven(library, own.title ? "" : labels.title, text);
 	return { ...filledWith(own.notes, text, original), ...labels, textHash, failureReason };

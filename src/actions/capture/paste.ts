@@ -1,3 +1,4 @@
+import { assistantAt } from "@/src/markdown/speakers";
 import type { Library } from "@/src/stores/library";
 import type { Entry } from "@/src/types/entry";
 import { createEntry, getEntry, reviseEntry } from "../entries/entries";
@@ -18,7 +19,8 @@ interface ChosenText {
 
 /** What the preview of a card's text starts with. The title is null while the card has none. */
 export function cardDefaults(card: Entry): { title: string | null; source: PasteSource } {
-	return { title: isUntitled(card) ? null : card.title, source: "Other" };
+	const source = assistantAt(card.sourceUrl ?? "") ? "AI chat" : "Other";
+	return { title: isUntitled(card) ? null : card.title, source };
 }
 
 /** Saves a new answer, or makes it the text of the link card `cardId`, below the owner's notes. */
@@ -43,7 +45,7 @@ export async function savePaste(
 		kind: isChat ? "answer" : "article",
 		title,
 		hasAutoTitle: !isTitleTyped && title !== card.title,
-		sourceLabel: (isChat && assistant) || card.sourceLabel,
+		sourceLabel: (isChat && (assistant ?? assistantAt(card.sourceUrl ?? ""))) || card.sourceLabel,
 	}));
 	return cardId;
 }
