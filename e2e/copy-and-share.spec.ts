@@ -118,7 +118,7 @@ test("a long press offers the other forms, and without a share sheet files downl
 	await expectCopy(
 		page,
 		await choose(page, "Copy text", "Copy as plain text"),
-		"Prices\n\nSee the list.",
+		"Prices\n\nSee the list (https://example.com/list).",
 	);
 	await expectCopy(page, await choose(page, "Copy text", "Copy whole section"), ANSWER);
 	await expectCopy(
@@ -144,6 +144,36 @@ test("a long press offers the other forms, and without a share sheet files downl
 		name: "Prices.md",
 		text: TABLE,
 	});
+});
+
+/** Pastes into a rich editor and a plain field on a page of their own. */
+async function pasteElsewhere(page: Page) {
+	const other = await page.context().newPage();
+	await other.setContent("<div contenteditable></div><textarea></textarea>");
+	for (const field of ["div", "textarea"])
+		await other.locator(field).first().press("ControlOrMeta+V");
+	return { editor: other.locator("[contenteditable]"), field: other.locator("textarea") };
+}
+
+test("one tap pastes as rich text into an editor, and as Markdown into a plain field", async ({
+	page,
+}) => {
+	await openAnswer(page);
+	await expectCopy(page, button(page, "Copy all"), ANSWER);
+	const all = await pasteElsewhere(page);
+	await expect(all.field).toHaveValue(ANSWER);
+	await expect(all.editor.getByRole("heading")).toHaveText("Prices");
+	await expect(all.editor.locator("strong")).toHaveText("the");
+	await expect(all.editor.getByRole("link", { name: "list" })).toHaveAttribute(
+		"href",
+		"https://example.com/list",
+	);
+	await expect(all.editor.locator("th, td")).toHaveText(["Item", "Change", "\u2060=A1", "-5"]);
+	await expect(all.editor.locator("img")).toHaveCount(0);
+
+	await page.bringToFront();
+	await expectCopy(page, button(page, "Copy code"), CODE);
+	expect(await clipboardTypes(page)).toEqual(["text/plain"]);
 });
 
 test("the tick follows a copy for two seconds, and a refused copy says so instead", async ({

@@ -13,7 +13,7 @@ import type { Turn } from "./conversation";
 import type { Definitions } from "./definitions";
 import type { BlockElement } from "./elements";
 import { inlineText, inlineTokens } from "./inline";
-import { cellsOf, type Table } from "./tables";
+import { cellsOf } from "./tables";
 
 const QUESTION_LENGTH = 200;
 
@@ -131,11 +131,4 @@ export function headingAbove(
 		.flatMap(({ elements }) => elements)
 		.findLast((element) => element.kind === "heading");
 	return heading ? inlineText(heading.text, definitions) : "";
-}
-
-/** A table's cells as plain text, the header first. */
-export function tableTexts(table: Table, definitions: Definitions): string[][] {
-	return table.lines.map((line) =>
-		cellsOf(table, line).map((cell) => inlineText(cell, definitions)),
-	);
 }

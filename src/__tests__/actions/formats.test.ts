@@ -83,7 +83,26 @@ test("plain text keeps paragraphs, numbers and nesting", () => {
 	const markdown =
 		"## A **plan**\n\nSee [this](https://example.com).\n\n3. One\n   - [x] done\n4. Two\n   lines\n\n> Said";
 	expect(outputs(markdown, "prose")["Copy as plain text"].text).toBe(
-		"A plan\n\nSee this.\n\n3. One\n   ☑ done\n4. Two\n   lines\n\nSaid",
+		"A plan\n\nSee this (https://example.com).\n\n3. One\n   ☑ done\n4. Two\n   lines\n\nSaid",
+	);
+});
+
+test.each([
+	[
+		"~~$50~~ $30. See [docs](https://example.com/d).",
+		"~~$50~~ $30. See docs (https://example.com/d).",
+	],
+	["<del>old</del> [me](mailto:a@example.com)", "~~old~~ me (a@example.com)"],
+	[
+		"<https://example.com/>, www.example.com, a@example.com, [top](#top)",
+		"https://example.com/, www.example.com, a@example.com, top",
+	],
+	["Compute 2*3*4 for $$-$$$ or 10 $ + 5 $", "Compute 2*3*4 for $$-$$$ or 10 $ + 5 $"],
+	["H<sub>2</sub>O, <kbd>Ctrl</kbd> and $x^2$", "H₂O, Ctrl and x^2"],
+])("%j keeps its meaning as plain text, and in a spreadsheet", (markdown, text) => {
+	expect(outputs(markdown, "prose")["Copy as plain text"].text).toBe(text);
+	expect(outputs(`| a |\n|---|\n| ${markdown} |`, "table")["Copy for a spreadsheet"].text).toBe(
+		`a\n${text}`,
 	);
 });
 

@@ -83,19 +83,32 @@ describe("in the reader", () => {
 		showReaderBlock(kind);
 		await tap(`Copy ${noun}`);
 		await tap(`Share ${noun}`);
-		expect(pasteboard.held).toEqual({ text });
+		expect(pasteboard.held.text).toBe(text);
 		expect(sharedTexts()).toEqual([text]);
 	});
 
 	test.each([
-		["prose", "Copy as plain text", "Prices\n\nSee the list."],
+		["prose", "Copy text", expect.stringContaining("<strong>the</strong>")],
+		["prose", "Copy whole section", expect.stringMatching(/<h2>.*<pre>.*<table/s)],
+		["table", "Copy table", expect.stringMatching(/^<table/)],
+		["table", "Copy as Markdown", undefined],
+		["prose", "Copy as plain text", undefined],
+		["code", "Copy code", undefined],
+	])("%s: %s writes HTML beside the text only if it is rich", async (kind, label, html) => {
+		showReaderBlock(kind);
+		await tap(label);
+		await waitFor(() => expect(pasteboard.held).toEqual({ text: expect.any(String), html }));
+	});
+
+	test.each([
+		["prose", "Copy as plain text", "Prices\n\nSee the list (https://example.com/list)."],
 		["prose", "Copy whole section", `${SECTION}\n\n${LINK}`],
 		["code", "Copy as fenced Markdown", "```python\nif x:\n\tprint('é')  \n```"],
 		["table", "Copy for a spreadsheet", "Item\tChange\n'=A1\t-5"],
 	])("a long press on %s offers %s", async (kind, choice, text) => {
 		showReaderBlock(kind);
 		await tap(choice);
-		expect(pasteboard.held).toEqual({ text });
+		expect(pasteboard.held.text).toBe(text);
 	});
 
 	test.each([
@@ -172,7 +185,7 @@ describe("while only the opening of a long text is parsed", () => {
 		const block = document.blocks.find((block) => block.kind === kind);
 		show(<BlockControls formats={blockFormats(block, document, whole)} />);
 		await tap(choice);
-		await waitFor(() => expect(pasteboard.held).toEqual({ text }));
+		await waitFor(() => expect(pasteboard.held.text).toBe(text));
 	});
 });
 
@@ -289,8 +302,8 @@ describe("feedback", () => {
 
 	test("a refused copy says so", async () => {
 		jest.spyOn(nativeClipboard, "setStringAsync").mockRejectedValueOnce(new Error("refused"));
-		showReaderBlock("table");
-		await tap("Copy table");
+		showReaderBlock("code");
+		await tap("Copy code");
 		expect(screen.getByText("Could not copy. Try again.")).toBeTruthy();
 		expectNoSuccess();
 	});

@@ -29,6 +29,29 @@ test("on iOS, a bare link is text and a denied prompt is not an empty clipboard"
 	await expect(readOn("ios", { text: "a" }, true)).rejects.toThrow("Pasting was not allowed");
 });
 
+async function copyRich(system: string, text: string) {
+	jest.replaceProperty(Platform, "OS", system);
+	const format = copy("all", () => ({ text, name: "Answer.md", isRich: true }));
+	await send(format, { devices: { clipboard }, job: {} });
+	return pasteboard.held;
+}
+
+test.each(["ios", "android"])(
+	"on %s, both flavours are held as given, and text alone replaces both",
+	async (system) => {
+		const both = { text: "**é** < 2", html: "<p><strong>é</strong> &lt; 2</p>" };
+		expect(await readOn(system, await copyRich(system, both.text))).toEqual(both);
+		await clipboard.writeText("ls");
+		expect(await clipboard.read()).toEqual({ text: "ls", html: null });
+	},
+);
+
+test("when both flavours would pass Android's limit, the text goes alone", async () => {
+	const text = "Some words.\n\n".repeat(22_000);
+	expect(await copyRich("android", text)).toEqual({ text });
+	expect(await copyRich("ios", text)).toEqual({ text, html: "<p>Some words.</p>".repeat(22_000) });
+});
+
 test("a copy too long for Android points to Share", async () => {
 	jest.replaceProperty(Platform, "OS", "android");
 	const format = copy("all", () => ({ text: "a".repeat(2_000_000), name: "Answer.md" }));

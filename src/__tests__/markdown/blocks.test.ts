@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { readDocument, splitBlocks } from "@/src/markdown/blocks";
-import { definitionsUsedBy, sectionOf, tableTexts } from "@/src/markdown/excerpts";
+import { definitionsUsedBy, sectionOf } from "@/src/markdown/excerpts";
+import { tableTexts } from "@/src/markdown/export/text";
 import { parser } from "@/src/markdown/parser";
 import { readOpening, readWhole } from "@/src/markdown/reading";
 import { finish } from "@/src/utils/steps";

@@ -35,7 +35,7 @@ export function entryFormats(entryId: string): Formats {
 		const entry = await getEntry(context.library, entryId);
 		if (!entry) throw new OwnerError("This entry has been deleted");
 		const blocks = await withAllText(await getBlocks(context.library, entryId), context);
-		return { text: entryDocument(entry, blocks), name: `${entry.title}.md` };
+		return { text: entryDocument(entry, blocks), name: `${entry.title}.md`, isRich: true };
 	}
 	return [recognising(copy("all", document)), recognising(share("entry", document))];
 }
@@ -69,17 +69,17 @@ export function notebookFormats(block: Block): Formats {
 	switch (block.type) {
 		case "text": {
 			const text = block.text ?? "";
-			return [
-				...copyAndShare("text", () => ({
-					text: unescapedIfVerbatim(text),
-					name: `${titleOf(text)}.md`,
-				})),
-				...copyAndShare("as plain text", () => {
+			return proseFormats("text", {
+				stem: () => titleOf(text),
+				markdown: () => text,
+				plain(): string {
 					const { blocks, definitions } = splitBlocks(text);
-					const elements = blocks.flatMap((each) => each.elements);
-					return { text: toPlainText(elements, definitions), name: `${titleOf(text)}.txt` };
-				}),
-			];
+					return toPlainText(
+						blocks.flatMap(({ elements }) => elements),
+						definitions,
+					);
+				},
+			});
 		}
 		case "image":
 			return imageFormats(decrypt, recognise);

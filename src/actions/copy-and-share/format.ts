@@ -24,8 +24,16 @@ export interface Format {
 
 export type Formats = [copy: Format, share: Format, ...others: Format[]];
 
-/** What goes to the clipboard or the share sheet. Text too long for a sheet goes as the file `name`. */
-export type Content = { text: string; name: string } | { file: PlainFile };
+/** What goes to the clipboard or the share sheet. */
+export type Content = Text | { file: PlainFile };
+
+interface Text {
+	text: string;
+	/** Of the file that it becomes when it is too long for a share sheet. */
+	name: string;
+	/** The text is Markdown, and the clipboard gets it as HTML too. */
+	isRich?: boolean;
+}
 
 export interface SendContext {
 	library: Library;
@@ -45,6 +53,19 @@ export const labelOf = ({ verb, what }: Format): string => `${verb} ${what}`;
 
 export function copyAndShare(what: string, make: Format["make"]): Formats {
 	return [copy(what, make), share(what, make)];
+}
+
+/** The formats of prose. `stem` names its files. */
+export function proseFormats(
+	noun: string,
+	{ stem, markdown, plain }: Record<"stem" | "markdown" | "plain", () => string>,
+): Formats {
+	const source = (): Text => ({ text: markdown(), name: `${stem()}.md` });
+	return [
+		...copyAndShare(noun, () => ({ ...source(), isRich: true })),
+		...copyAndShare("as plain text", () => ({ text: plain(), name: `${stem()}.txt` })),
+		copy("as Markdown", source),
+	];
 }
 
 export async function textFile(

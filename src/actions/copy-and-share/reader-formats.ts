@@ -17,13 +17,12 @@ import {
 	partAt,
 	sectionOf,
 	startsItem,
-	tableTexts,
 	turnContent,
 } from "@/src/markdown/excerpts";
 import { codeFileName } from "@/src/markdown/export/code-file-name";
 import { blockMarkdown, excerptMarkdown, partMarkdown } from "@/src/markdown/export/markdown";
 import { toCsv, toTsv } from "@/src/markdown/export/spreadsheet";
-import { toPlainText } from "@/src/markdown/export/text";
+import { tableTexts, toPlainText } from "@/src/markdown/export/text";
 import { fence } from "@/src/markdown/write/code";
 import type { PlainFile } from "@/src/types/plain-file";
 import { OwnerError } from "@/src/utils/errors";
@@ -40,6 +39,8 @@ import {
 	copyAndShare,
 	type Format,
 	type Formats,
+	labelOf,
+	proseFormats,
 	type SendContext,
 	share,
 	textFile,
@@ -54,15 +55,22 @@ export function blockFormats(
 	whole?: string,
 ): Formats {
 	if (whole !== undefined)
-		return readOnTap(blockFormats(block, document), block.start, () => whole);
-	if (block.turn && isSpeakerLabel(block)) return turnFormats(block.turn, document);
+		return parsedOnTap(
+			blockFormats(block, document),
+			() => whole,
+			(parsed) => formatsAt(block.start, parsed),
+		);
+	const { turn } = block;
+	if (turn && isSpeakerLabel(block))
+		return excerptFormats(turn.role, () => turnContent(turn, document), document);
 	const noun = block.kind === "prose" ? "text" : block.kind;
 	const stem = (): string => headingAbove(block, document) || noun;
 	const as = (extension: string, text: string): Content => ({
 		text,
 		name: `${stem()}.${extension}`,
 	});
-	const markdown = (): Content => as("md", blockMarkdown(block, document));
+	const rich = (text: string): Content => ({ ...as("md", text), isRich: true });
+	const markdown = (): string => blockMarkdown(block, document);
 
 	function drawingFormats(
 		extension: string,
@@ -80,13 +88,10 @@ export function blockFormats(
 
 	switch (block.kind) {
 		case "prose": {
-			const section = (): Content =>
-				as("md", excerptMarkdown(sectionOf(block, document), document));
+			const plain = (): string => toPlainText(block.elements, document.definitions);
+			const section = (): Content => rich(excerptMarkdown(sectionOf(block, document), document));
 			return [
-				...copyAndShare(noun, markdown),
-				...copyAndShare("as plain text", () =>
-					as("txt", toPlainText(block.elements, document.definitions)),
-				),
+				...proseFormats(noun, { stem, markdown, plain }),
 				...(block.headingLevel ? copyAndShare("whole section", section) : []),
 			];
 		}
@@ -106,11 +111,12 @@ export function blockFormats(
 		case "table": {
 			const cells = (): string[][] => tableTexts(block.table, document.definitions);
 			return [
-				...copyAndShare(noun, markdown),
+				...copyAndShare(noun, () => rich(markdown())),
 				copy("for a spreadsheet", () => as("tsv", toTsv(cells()))),
 				share("as CSV file", (context) =>
 					textFile(context, toCsv(cells()), `${stem()}.csv`, "text/csv"),
 				),
+				copy("as Markdown", () => as("md", markdown())),
 			];
 		}
 		case "diagram":
@@ -131,44 +137,39 @@ export function blockFormats(
 	}
 }
 
-function turnFormats(turn: Turn, document: MarkdownDocument): Formats {
-	const content = (): Excerpt => turnContent(turn, document);
-	return [
-		...copyAndShare(turn.role, () => ({
-			text: excerptMarkdown(content(), document),
-			name: `${turn.role}.md`,
-		})),
-		...copyAndShare("as plain text", () => ({
-			text: toPlainText(content().elements, document.definitions),
-			name: `${turn.role}.txt`,
-		})),
-	];
+function excerptFormats(
+	noun: string,
+	excerpt: () => Excerpt,
+	document: MarkdownDocument,
+	write = excerptMarkdown,
+): Formats {
+	return proseFormats(noun, {
+		stem: () => noun,
+		markdown: () => write(excerpt(), document),
+		plain: () => toPlainText(excerpt().elements, document.definitions),
+	});
 }
 
 /** What one paragraph, heading or list item gives. */
 export function partFormats(
 	element: BlockElement,
-	shown: MarkdownDocument,
+	document: MarkdownDocument,
 	whole?: string,
 ): Formats {
 	const noun = startsItem(element) ? "list item" : element.kind;
-	const as =
-		(extension: string, write: typeof partMarkdown): Format["make"] =>
-		async ({ job }) => {
-			const document =
-				whole === undefined ? shown : await finishBetweenFrames(readDocument(whole), job.signal);
-			return {
-				text: write(partAt(element.start, document), document),
-				name: `${noun}.${extension}`,
-			};
-		};
-	return [
-		...copyAndShare(noun, as("md", partMarkdown)),
-		copy(
-			"as plain text",
-			as("txt", (part, { definitions }) => toPlainText(part.elements, definitions)),
-		),
-	];
+	const formats = excerptFormats(
+		noun,
+		() => partAt(element.start, document),
+		document,
+		partMarkdown,
+	);
+	return whole === undefined
+		? formats
+		: parsedOnTap(
+				formats,
+				() => whole,
+				(parsed) => partFormats(element, parsed),
+			);
 }
 
 /** The pair of the block at `offset` in an entry's body, or in one of a notebook's texts. */
@@ -178,33 +179,38 @@ export function storedBlockFormats(
 	kind: ReaderBlock["kind"],
 	blockId?: string | null,
 ): Formats {
-	return readOnTap(copyAndShare(kind, refuseChanged), offset, async ({ library }) =>
-		blockId
+	const read = async ({ library }: SendContext): Promise<string> =>
+		(blockId
 			? (await getBlocks(library, entryId)).find(({ id }) => id === blockId)?.text
-			: (await getEntry(library, entryId))?.bodyMd,
+			: (await getEntry(library, entryId))?.bodyMd) ?? refuseChanged();
+	return parsedOnTap(copyAndShare(kind, refuseChanged), read, (parsed) =>
+		formatsAt(offset, parsed),
 	);
 }
 
-/** The same formats, made from the block at `offset` in a text that has yet to be parsed. */
-function readOnTap(
-	[first, second, ...others]: Formats,
-	offset: number,
-	read: (context: SendContext) => string | Promise<string | null | undefined>,
+function formatsAt(offset: number, document: MarkdownDocument): Formats {
+	return blockFormats(blockAt(offset, document) ?? refuseChanged(), document);
+}
+
+/** Keeps the labels of `shown`, and makes each from a text that is read and parsed only on the tap. */
+function parsedOnTap(
+	shown: Formats,
+	read: (context: SendContext) => string | Promise<string>,
+	formatsOf: (document: MarkdownDocument) => Formats,
 ): Formats {
-	const deferred = (format: Format): Format => ({
+	return shown.map((format) => ({
 		...format,
 		activity: "Reading the text",
 		async make(context: SendContext): Promise<Content> {
-			const markdown = (await read(context)) ?? "";
-			const document = await finishBetweenFrames(readDocument(markdown), context.job.signal);
-			const block = blockAt(offset, document) ?? refuseChanged();
-			const formats = blockFormats(block, document).filter(({ verb }) => verb === format.verb);
-			// The rest of a text can make another kind of block of what its opening showed.
-			const found = formats.find(({ what }) => what === format.what) ?? formats[0];
-			return (found ?? refuseChanged()).make(context);
+			const parsed = await finishBetweenFrames(
+				readDocument(await read(context)),
+				context.job.signal,
+			);
+			const [first, second, ...others] = formatsOf(parsed);
+			const other = others.find((each) => labelOf(each) === labelOf(format));
+			return (other ?? (format.verb === "Copy" ? first : second)).make(context);
 		},
-	});
-	return [deferred(first), deferred(second), ...others.map(deferred)];
+	})) as Formats;
 }
 
 function refuseChanged(): never {

@@ -1,12 +1,12 @@
 import type { Scratch } from "@/src/device/scratch/contract";
 import type { Share } from "@/src/device/share/contract";
+import { toHtml } from "@/src/markdown/export/html";
 import type { PlainFile } from "@/src/types/plain-file";
 import { OwnerError, stopIfCancelled } from "@/src/utils/errors";
+import { finishBetweenFrames } from "@/src/utils/steps";
 import { consumeFile, holdFile } from "../media/temporary-files";
 import { type Content, type Format, type SendContext, textFile } from "./format";
 
-/** Android refuses a clip of about 1 MB, at two bytes a character. */
-const RISKY_LENGTH = 250_000;
 /** Android's sheet closes before the chosen app has read the file. */
 const READING_TIME_MS = 5 * 60_000;
 
@@ -21,21 +21,40 @@ export async function send(
 ): Promise<Content> {
 	const { devices, job } = context;
 	const content = await format.make(context);
+	const html = format.verb === "Copy" ? await htmlOf(content, context) : undefined;
 	if (job.signal?.aborted && "file" in content) await devices.scratch.discard(content.file);
 	stopIfCancelled(job.signal);
 	if ("text" in content && !content.text.trim()) throw new OwnerError("There is no text here yet");
 	onMade?.();
-	await (format.verb === "Copy" ? toClipboard : toShareSheet)(content, context);
+	await (format.verb === "Copy"
+		? toClipboard(content, html, context)
+		: toShareSheet(content, context));
 	return content;
 }
 
-async function toClipboard(content: Content, { devices }: SendContext): Promise<void> {
+/** The second flavour of a rich text, when the clipboard has room for both. */
+async function htmlOf(
+	content: Content,
+	{ devices, job }: SendContext,
+): Promise<string | undefined> {
+	if ("file" in content || !content.isRich) return undefined;
+	const room = devices.clipboard.maxLength - content.text.length;
+	if (room <= 0) return undefined;
+	const html = await finishBetweenFrames(toHtml(content.text), job.signal);
+	return html && html.length <= room ? html : undefined;
+}
+
+async function toClipboard(
+	content: Content,
+	html: string | undefined,
+	{ devices }: SendContext,
+): Promise<void> {
 	const { clipboard, scratch } = devices;
 	if ("file" in content) return consumeFile(scratch, content.file, clipboard.writeImage);
 	try {
-		await clipboard.writeText(content.text);
+		await clipboard.writeText(content.text, html);
 	} catch (error) {
-		if (content.text.length < RISKY_LENGTH) throw error;
+		if (content.text.length < clipboard.maxLength / 2) throw error;
 		throw new OwnerError("Could not copy this much text. Share sends it as a file.");
 	}
 }

@@ -3,6 +3,14 @@ const SIGNED_NUMBER = /^[-+−][$€£¥₹]?\.?\d[\d.,]*(?:e[-+]?\d+)?(?: ?[%�
 /** A dash or plus sign alone marks an empty cell and runs nothing. */
 const FORMULA = /^\s*(?:[=@＝＠]|[-+－＋](?![-+]*$))/;
 
+/** A call, a link to another program, or a sum: more than "-5 kg", "--force" or "@name". */
+const RUNNABLE = /^\s*[=＝].*[^\s=]|[\w.]\s*\(|\|.*!|^\W+[A-Z]{1,2}\d|^[^a-z]+\d\s?[+*/^]\s?\d/i;
+
+export const looksLikeFormula = (cell: string): boolean =>
+	FORMULA.test(cell) && !SIGNED_NUMBER.test(cell);
+
+export const canRun = (cell: string): boolean => looksLikeFormula(cell) && RUNNABLE.test(cell);
+
 /** An apostrophe makes a spreadsheet keep as text what it would otherwise run. */
 function inert(cell: string): string {
 	if (SIGNED_NUMBER.test(cell)) return cell.replace("−", "-");

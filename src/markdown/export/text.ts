@@ -1,16 +1,21 @@
+import type { Token } from "markdown-it";
+import { canOpen } from "../addresses";
 import type { Definitions } from "../definitions";
 import type { BlockElement, Container } from "../elements";
-import { tableTexts } from "../excerpts";
 import { inlineTokens, tokenText } from "../inline";
+import { cellsOf, type Table } from "../tables";
 
-function markerOf(container: Container, { footnoteNumbers }: Definitions): string {
+export function markerOf(container: Container, { footnoteNumbers }: Definitions): string {
 	switch (container.kind) {
 		case "bullet":
 			return "• ";
 		case "number":
 			return `${container.number}. `;
 		case "task":
-			return container.isDone ? "☑ " : "☐ ";
+			return (
+				(container.number === undefined ? "" : `${container.number}. `) +
+				(container.isDone ? "☑ " : "☐ ")
+			);
 		case "footnote":
 			return `[${footnoteNumbers.get(container.label)}] `;
 		case "quote":
@@ -18,25 +23,52 @@ function markerOf(container: Container, { footnoteNumbers }: Definitions): strin
 	}
 }
 
+export function footnoteMark({ meta }: Token, { footnoteNumbers }: Definitions): string {
+	return `[${footnoteNumbers.get(`${meta?.label}`)}]`;
+}
+
+function withAddress(words: string, address: string): string {
+	const bare = (text: string): string => text.replace(/^(?:https?:\/\/|mailto:)|\/$/gi, "");
+	if (!canOpen(address) || bare(words) === bare(address)) return words;
+	const shown = address.replace(/^mailto:/i, "");
+	return words ? `${words} (${shown})` : shown;
+}
+
+/** Drops the markup, but not what it means: struck words stay marked, and a link keeps its address. */
+function inlineWords(source: string, definitions: Definitions): string {
+	let text = "";
+	const links: { before: string; address: string }[] = [];
+	for (const token of inlineTokens(source, definitions)) {
+		const link = token.type === "link_close" && links.pop();
+		if (link) text = link.before + withAddress(text, link.address);
+		else if (token.type === "link_open") {
+			links.push({ before: text, address: String(token.attrGet("href")) });
+			text = "";
+		} else if (token.type === "footnote_ref") text += footnoteMark(token, definitions);
+		else text += token.tag === "s" ? "~~" : tokenText(token);
+	}
+	return text;
+}
+
+/** A table's cells as plain text, the header first. */
+export function tableTexts(table: Table, definitions: Definitions): string[][] {
+	return table.lines.map((line) =>
+		cellsOf(table, line).map((cell) => inlineWords(cell, definitions)),
+	);
+}
+
 function wordsOf(element: BlockElement, definitions: Definitions): string {
 	switch (element.kind) {
 		case "paragraph":
 		case "heading":
-			return inlineTokens(element.text, definitions)
-				.map((token) => {
-					const note =
-						token.type === "footnote_ref" &&
-						definitions.footnoteNumbers.get(`${token.meta?.label}`);
-					return note ? `[${note}]` : tokenText(token);
-				})
-				.join("");
+			return inlineWords(element.text, definitions);
 		case "code":
 		case "diagram":
 			return element.code;
 		case "formula":
-			return element.tex.trim();
+			return element.tex.trim() + (element.punctuation ?? "");
 		case "image":
-			return element.label;
+			return withAddress(element.label, element.address);
 		case "table":
 			return tableTexts(element.table, definitions)
 				.map((cells) => cells.join("\t"))
