@@ -10,7 +10,6 @@ import {
 	type ReaderBlock,
 } from "./blocks";
 import type { Turn } from "./conversation";
-import type { Definitions } from "./definitions";
 import type { BlockElement } from "./elements";
 import { inlineText, inlineTokens } from "./inline";
 import { cellsOf } from "./tables";

@@ -24,13 +24,12 @@ const PARSED_LENGTH = 16_384;
 const INTRODUCTION_LENGTH = 500;
 /** An opening this long names its subject, and a title this long that repeats it was cut from it. */
 const TELLING_LENGTH = 40;
-/** A line this long that ends in a colon says enough without what it introduces. */
-const LEAD_IN_LENGTH = 30;
+/** A sentence this long says enough without the line after it. */
+const SENTENCE_LENGTH = 30;
 const HEADING_LINE = /^#{1,6} \S/m;
 const BOLD_LINE = /^\*\*[^*\n]{1,100}[^*\n.!,:：]\*\*\s*(?:\n|$)/;
 const NAMED_TITLE =
 	/^(?:title|subject|título|titre|titel|titolo|тема|标题|题目|タイトル|제목) ?[:：] ?(.{2,})/i;
-const FEW_WORDS = /^(?:\S+ ){2,}\S*[^\s.,:;]$/;
 const COLON = /\s?[:：]$/;
 /** "[Intro music]", or "Strofa 1:" in any language. */
 const CUE = /^\[[^\]:]{1,40}\]$|^\S+ 1:$/;
@@ -67,16 +66,15 @@ function headingTitle(elements: BlockElement[], definitions: Definitions): strin
 	return textOf(first).replace(COLON, "");
 }
 
-const isBoldLine = (element: BlockElement): boolean =>
-	element.kind === "paragraph" && element.containers.length === 0 && BOLD_LINE.test(element.text);
+const isBoldLine = (element?: BlockElement): boolean =>
+	element?.kind === "paragraph" && element.containers.length === 0 && BOLD_LINE.test(element.text);
 
-/** A line in bold that is not one section's, or a few words with no full stop above a sentence. */
-function isSetApart([first, second, ...others]: BlockElement[]): boolean {
-	if (first?.kind !== "paragraph" || first.containers.length > 0 || !second) return false;
-	if (isBoldLine(first)) return isBoldLine(second) || !others.some(isBoldLine);
-	const letter = second.kind === "paragraph" ? second.text.charAt(0) : "";
-	const isShort = first.text.length <= OPENING_LENGTH && FEW_WORDS.test(first.text);
-	return isShort && letter !== letter.toLowerCase();
+/** Whether a title stops with this line, and does not run on into the next. */
+function standsAlone(line: string, next: string, endsParagraph: boolean): boolean {
+	if (/[,;{(，、]$/.test(line)) return false;
+	if (/[.!?:。！？：]$/.test(line)) return line.length >= SENTENCE_LENGTH;
+	// A sentence can go on in a formula or quotation that is set apart.
+	return !endsParagraph || next.charAt(0) !== next.charAt(0).toLowerCase();
 }
 
 /** What a line says beyond a pleasantry or a section's label. */
@@ -102,13 +100,13 @@ function openingTitle(elements: BlockElement[], definitions: Definitions): strin
 	const first = ownWords(line);
 	const named = NAMED_TITLE.exec(first.replace(/^\[(.*)\]$/, "$1"))?.[1];
 	if (named) return cutAtWord(named.replace(/^["“]([^"“]*)["”]$/, "$1"), 2 * OPENING_LENGTH);
-	if (line === lines[0] && isSetApart(prose)) return first.replace(COLON, "");
-	const isLeadIn =
-		first.length >= LEAD_IN_LENGTH && (COLON.test(first) || prose[0]?.kind === "heading");
-	return cutAtWord(
-		oneLine(isLeadIn ? first.replace(COLON, "") : [first, ...below].join(" ")),
-		OPENING_LENGTH,
-	);
+	const [lead, second, ...others] = prose;
+	const isBold = line === lines[0] && isBoldLine(lead);
+	// A line in bold is a title, unless later ones show that it heads a section.
+	if (isBold && (isBoldLine(second) || !others.some(isBoldLine))) return first;
+	const endsParagraph = firstLines(prose, definitions, 1).at(-1) === line;
+	const isWhole = !isBold && standsAlone(first, below[0] ?? "", endsParagraph);
+	return cutAtWord(oneLine(isWhole ? first.replace(COLON, "") : [first, ...below].join(" ")), OPENING_LENGTH);
 }
 
 /** The title that an exporter wrote, or that the chat's only answer opens with, or its first question. */

@@ -67,6 +67,8 @@ test.each([
 	["Sure, iOS has one.", "iOS has one."],
 	["I'd be glad to help you plan the garden.", "Plan the garden."],
 	["Sure!", "Sure!"],
+["Shopping\nmilk\neggs", "Shopping"],
+["Dear all,\n\nWe moved.", "Dear all, We moved."],
 	["```sh\nls -la\n```", "ls -la"],
 	["Half is $\\frac{1}{2}$ of $10^3$.", "Half is 1/2 of 10³."],
 	[`当然可以！${"先把米泡半小时，".repeat(9)}`, "先把米泡半小时，".repeat(7).slice(0, -1)],

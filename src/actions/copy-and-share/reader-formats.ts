@@ -6,7 +6,6 @@ import {
 	type ReaderBlock,
 	readDocument,
 } from "@/src/markdown/blocks";
-import type { Turn } from "@/src/markdown/conversation";
 import type { Drawing } from "@/src/markdown/drawing/drawing";
 import { diagramOf, formulaOf } from "@/src/markdown/drawing/on-demand";
 import { svgFile } from "@/src/markdown/drawing/svg-file";
@@ -37,7 +36,6 @@ import {
 	type Content,
 	copy,
 	copyAndShare,
-	type Format,
 	type Formats,
 	labelOf,
 	proseFormats,
