@@ -146,6 +146,13 @@ test("a long press offers the other forms, and without a share sheet files downl
 	});
 });
 
+test("a button lists the other formats too", async ({ page }) => {
+	await openAnswer(page);
+	await button(page, "Choose a format for table").click();
+	await expectCopy(page, page.getByRole("menuitem", { name: "Copy as Markdown" }), TABLE);
+	expect(await clipboardTypes(page)).toEqual(["text/plain"]);
+});
+
 /** Pastes into a rich editor and a plain field on a page of their own. */
 async function pasteElsewhere(page: Page) {
 	const other = await page.context().newPage();

@@ -7,14 +7,17 @@ import { useUndrawn } from "@/hooks/use-undrawn";
 import { type Formats, labelOf } from "@/src/actions/copy-and-share/format";
 import { FormatMenu } from "./format-menu";
 
-/** The Copy and Share pair of a block. A long press on either lists all its formats. */
+/** The Copy and Share pair of a block. A third button, or a long press, lists all its formats. */
 export function BlockControls({
 	formats: [copy, share, ...rest],
 	labelled,
+	compact = labelled,
 }: {
 	formats: Formats;
 	/** Copy says in words what it copies. */
 	labelled?: boolean;
+	/** Leaves out the button for the other formats, where only the pair has room. */
+	compact?: boolean;
 }): ReactNode {
 	const { send, isCopied } = useSender();
 	const [isMenuOpen, setMenuOpen] = useState(false);
@@ -31,6 +34,15 @@ export function BlockControls({
 	};
 	return (
 		<View style={styles.pair}>
+			{opensMenu && !compact && (
+				<IconButton
+					icon="more-horizontal"
+					tone="quiet"
+					size="small"
+					label={`Choose a format for ${copy.what}`}
+					onPress={() => setMenuOpen(true)}
+				/>
+			)}
 			{labelled ? (
 				<Button
 					small

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Menu } from "@/components/ui/menu";
+import { Menu, type MenuItem } from "@/components/ui/menu";
 import { showToast } from "@/components/ui/toast";
 import { useSender } from "@/hooks/use-sender";
 import { type Format, labelOf } from "@/src/actions/copy-and-share/format";
@@ -12,17 +12,21 @@ interface FormatMenuProps {
 	children?: ReactNode;
 }
 
+export function formatItems(formats: Format[], send: (format: Format) => void): MenuItem[] {
+	return formats.map((format) => ({
+		label: labelOf(format),
+		icon: format.verb === "Copy" ? "copy" : "share",
+		onPress: () => send(format),
+	}));
+}
+
 export function FormatMenu({ formats, onChoose, onClose, children }: FormatMenuProps): ReactNode {
 	const { send } = useSender(showToast);
 	const noun = formats[0]?.what ?? "";
 	return (
 		<Menu
 			title={noun.charAt(0).toUpperCase() + noun.slice(1)}
-			items={formats.map((format) => ({
-				label: labelOf(format),
-				icon: format.verb === "Copy" ? "copy" : "share",
-				onPress: () => (onChoose ?? send)(format),
-			}))}
+			items={formatItems(formats, onChoose ?? send)}
 			onClose={onClose}
 		>
 			{children}

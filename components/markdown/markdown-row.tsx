@@ -15,7 +15,7 @@ import { RowBoundary } from "./row-boundary";
 import type { RowProps } from "./row-props";
 import { useCharacterWidth } from "./use-character-width";
 
-const CONTROLS_WIDTH = 2 * SIZE.target - SPACE.xs;
+const PAIR_WIDTH = 2 * SIZE.target - SPACE.xs;
 /** Centres the controls on the first line. */
 const CONTROLS_RISE = 9;
 const FEWEST_COLUMNS = 13;
@@ -42,9 +42,9 @@ function gapAbove({ element, startsElement, startsBlock }: Row): number {
 }
 
 /** Headings and short text make room for the controls. Other text starts under them. */
-function useFitsBesideControls({ element, content }: Row): boolean {
+function useFitsBesideControls({ element, content }: Row, controlsWidth: number): boolean {
 	const width = Math.min(useWindowDimensions().width, SIZE.contentWidth);
-	const room = width - CONTROLS_WIDTH - SPACE.xxl * (1 + element.containers.length);
+	const room = width - controlsWidth - SPACE.xxl * (1 + element.containers.length);
 	const columns = room / useCharacterWidth(variantOf(element));
 	return columns >= FEWEST_COLUMNS && (element.kind === "heading" || content.length <= 3 * columns);
 }
@@ -59,13 +59,15 @@ export function MarkdownRow({
 	const { row, document } = props;
 	const { element, isFromRight } = row;
 	const floatsControls = formats !== undefined && isProse(element);
-	const isBeside = useFitsBesideControls(row) && floatsControls;
+	// Beside text there is only the pair, except at the top, where the other formats are discovered.
+	const controlsWidth = PAIR_WIDTH + (isFirst ? SIZE.target : 0);
+	const isBeside = useFitsBesideControls(row, controlsWidth) && floatsControls;
 	const usualGap = isFirst ? (floatsControls ? SPACE.md : 0) : gapAbove(row);
 	const gap = floatsControls && !isBeside ? SIZE.target : usualGap;
 	const drawNoteRow = (note: Row, at: number): ReactNode => (
 		<MarkdownRow key={at} row={note} document={document} marks={NO_MARKS} isFirst={at === 0} />
 	);
-	const controls = formats && <BlockControls formats={formats} />;
+	const controls = formats && <BlockControls formats={formats} compact={isBeside && !isFirst} />;
 
 	function content(): ReactNode {
 		if (element.kind === "rule") return <View role="separator" style={styles.rule} />;
@@ -89,7 +91,13 @@ export function MarkdownRow({
 
 	return (
 		<View>
-			<View style={[styles.row, isFromRight && styles.fromRight, isBeside && styles.beside]}>
+			<View
+				style={[
+					styles.row,
+					isFromRight && styles.fromRight,
+					isBeside && { paddingRight: controlsWidth },
+				]}
+			>
 				<Gutter row={row} document={document} gap={gap} isFromRight={isFromRight} />
 				<View
 					style={[
@@ -116,7 +124,6 @@ export function MarkdownRow({
 const useStyles = themedStyles((colors) => ({
 	row: { flexDirection: "row" },
 	fromRight: { flexDirection: "row-reverse" },
-	beside: { paddingRight: CONTROLS_WIDTH },
 	// Starts from the width of its words, so that a bubble can fit them.
 	prose: { flexGrow: 1, flexShrink: 1 },
 	figure: { flex: 1 },

@@ -1,10 +1,13 @@
 import { type ReactNode, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { BlockControls } from "@/components/block-controls/block-controls";
+import { formatItems } from "@/components/block-controls/format-menu";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Menu, type MenuItem } from "@/components/ui/menu";
 import { Text } from "@/components/ui/text";
+import { showToast } from "@/components/ui/toast";
+import { useSender } from "@/hooks/use-sender";
 import { notebookFormats } from "@/src/actions/copy-and-share/entry-formats";
 import { haptics } from "@/src/device/haptics";
 import type { Block, BlockType } from "@/src/types/block";
@@ -27,6 +30,8 @@ interface BlockHeadingProps {
 /** The top of every card: the handle that drags it, its menu, and Copy and Share. */
 export function BlockHeading({ block, actions, onDrag }: BlockHeadingProps): ReactNode {
 	const [isOpen, setOpen] = useState(false);
+	const { send } = useSender(showToast);
+	const formats = notebookFormats(block);
 	const name = `${NAMES[block.type]} block`;
 	return (
 		<View style={styles.heading}>
@@ -55,8 +60,14 @@ export function BlockHeading({ block, actions, onDrag }: BlockHeadingProps): Rea
 				}
 				onPress={() => setOpen(true)}
 			/>
-			<BlockControls formats={notebookFormats(block)} />
-			{isOpen && <Menu title={name} items={actions} onClose={() => setOpen(false)} />}
+			<BlockControls formats={formats} compact />
+			{isOpen && (
+				<Menu
+					title={name}
+					items={[...formatItems(formats.slice(2), send), ...actions]}
+					onClose={() => setOpen(false)}
+				/>
+			)}
 		</View>
 	);
 }

@@ -32,7 +32,7 @@ export function Speaker({ turn: { role, speaker }, formats, marks }: SpeakerProp
 			>
 				<Marked text={speaker} marks={marks.length > 0 ? [mark] : marks} />
 			</Text>
-			<BlockControls formats={formats} labelled={isAnswer} />
+			<BlockControls formats={formats} labelled={isAnswer} compact />
 		</View>
 	);
 }

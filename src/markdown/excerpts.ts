@@ -56,7 +56,12 @@ export function definitionsUsedBy(excerpt: Excerpt, document: MarkdownDocument):
 		}
 	}
 	const sources = [...used].slice(1).map(({ start, end }) => document.markdown.slice(start, end));
-	return sources.map((lines) => lines.slice(lines.indexOf("[")).trimEnd());
+	const own = document.markdown.slice(excerpt.start, excerpt.end);
+	// Each answer of a chat can have a "[1]" of its own.
+	const held = new Set(own.match(/^\[[^\]\n]+\]:/gm));
+	return sources
+		.map((lines) => lines.slice(lines.indexOf("[")).trimEnd())
+		.filter((text) => !held.has(text.slice(0, text.indexOf("]") + 2)));
 }
 
 /** From a block's heading to the next heading of its rank, or the end of its turn. */

@@ -21,11 +21,6 @@ export function runTogether(text: string): string {
 	return oneLine(text.trim().replace(/([^\s.,;:!?。、，！？…]) ?[\t\n]\s*(?=[^\sa-z])/g, "$1 · "));
 }
 
-/** A row shows the title already, so a heading that repeats it is left out. */
-export function withoutTitle(opening: string, title: string): string {
-	return opening.startsWith(`${title}\n`) ? opening.slice(title.length).trimStart() : opening;
-}
-
 /** The lines that the title does not show already. Where it was cut from a line, the rest goes on. */
 function afterTitle(lines: string[], title: string): string[] {
 	if (lines.includes(title)) return lines.filter((line) => line !== title);

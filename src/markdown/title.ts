@@ -71,7 +71,7 @@ const isBoldLine = (element?: BlockElement): boolean =>
 
 /** Whether a title stops with this line, and does not run on into the next. */
 function standsAlone(line: string, next: string, endsParagraph: boolean): boolean {
-	if (/[,;{(，、]$/.test(line)) return false;
+	if (/[,;{(>，、]$/.test(line)) return false;
 	if (/[.!?:。！？：]$/.test(line)) return line.length >= SENTENCE_LENGTH;
 	// A sentence can go on in a formula or quotation that is set apart.
 	return !endsParagraph || next.charAt(0) !== next.charAt(0).toLowerCase();
@@ -106,7 +106,10 @@ function openingTitle(elements: BlockElement[], definitions: Definitions): strin
 	if (isBold && (isBoldLine(second) || !others.some(isBoldLine))) return first;
 	const endsParagraph = firstLines(prose, definitions, 1).at(-1) === line;
 	const isWhole = !isBold && standsAlone(first, below[0] ?? "", endsParagraph);
-	return cutAtWord(oneLine(isWhole ? first.replace(COLON, "") : [first, ...below].join(" ")), OPENING_LENGTH);
+	return cutAtWord(
+		oneLine(isWhole ? first.replace(COLON, "") : [first, ...below].join(" ")),
+		OPENING_LENGTH,
+	);
 }
 
 /** The title that an exporter wrote, or that the chat's only answer opens with, or its first question. */

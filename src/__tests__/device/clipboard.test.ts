@@ -31,7 +31,7 @@ test("on iOS, a bare link is text and a denied prompt is not an empty clipboard"
 
 async function copyRich(system: string, text: string) {
 	jest.replaceProperty(Platform, "OS", system);
-	const format = copy("all", () => ({ text, name: "Answer.md", isRich: true }));
+	const format = copy("all", () => ({ text, name: "Answer.md", markdown: text }));
 	await send(format, { devices: { clipboard }, job: {} });
 	return pasteboard.held;
 }

@@ -9,7 +9,6 @@ import {
 } from "@/src/markdown/export/entry";
 import { toPlainText } from "@/src/markdown/export/text";
 import { titleOf } from "@/src/markdown/title";
-import { unescapedIfVerbatim } from "@/src/markdown/write/verbatim";
 import type { Block } from "@/src/types/block";
 import type { PlainFile } from "@/src/types/plain-file";
 import { OwnerError, stopIfCancelled } from "@/src/utils/errors";
@@ -23,6 +22,8 @@ import {
 	copyAndShare,
 	type Format,
 	type Formats,
+	proseFormats,
+	richText,
 	type SendContext,
 	share,
 } from "./format";
@@ -35,7 +36,7 @@ export function entryFormats(entryId: string): Formats {
 		const entry = await getEntry(context.library, entryId);
 		if (!entry) throw new OwnerError("This entry has been deleted");
 		const blocks = await withAllText(await getBlocks(context.library, entryId), context);
-		return { text: entryDocument(entry, blocks), name: `${entry.title}.md`, isRich: true };
+		return richText(entryDocument(entry, blocks), entry.title);
 	}
 	return [recognising(copy("all", document)), recognising(share("entry", document))];
 }
@@ -69,17 +70,12 @@ export function notebookFormats(block: Block): Formats {
 	switch (block.type) {
 		case "text": {
 			const text = block.text ?? "";
-			return proseFormats("text", {
-				stem: () => titleOf(text),
-				markdown: () => text,
-				plain(): string {
-					const { blocks, definitions } = splitBlocks(text);
-					return toPlainText(
-						blocks.flatMap(({ elements }) => elements),
-						definitions,
-					);
-				},
-			});
+			function plain(): string {
+				const { blocks, definitions } = splitBlocks(text);
+				const elements = blocks.flatMap((each) => each.elements);
+				return toPlainText(elements, definitions);
+			}
+			return proseFormats("text", () => richText(text, titleOf(text)), plain);
 		}
 		case "image":
 			return imageFormats(decrypt, recognise);

@@ -2,6 +2,7 @@ import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
 import type { Clipboard } from "@/src/device/clipboard/contract";
 import type { MediaDevices } from "@/src/device/media/contract";
 import type { Share } from "@/src/device/share/contract";
+import { unescapedIfVerbatim } from "@/src/markdown/write/verbatim";
 import type { Library } from "@/src/stores/library";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
@@ -27,12 +28,12 @@ export type Formats = [copy: Format, share: Format, ...others: Format[]];
 /** What goes to the clipboard or the share sheet. */
 export type Content = Text | { file: PlainFile };
 
-interface Text {
+export interface Text {
 	text: string;
 	/** Of the file that it becomes when it is too long for a share sheet. */
 	name: string;
-	/** The text is Markdown, and the clipboard gets it as HTML too. */
-	isRich?: boolean;
+	/** What the clipboard also gets as HTML. */
+	markdown?: string;
 }
 
 export interface SendContext {
@@ -55,16 +56,23 @@ export function copyAndShare(what: string, make: Format["make"]): Formats {
 	return [copy(what, make), share(what, make)];
 }
 
-/** The formats of prose. `stem` names its files. */
-export function proseFormats(
-	noun: string,
-	{ stem, markdown, plain }: Record<"stem" | "markdown" | "plain", () => string>,
-): Formats {
-	const source = (): Text => ({ text: markdown(), name: `${stem()}.md` });
+/** Markdown, cut from `whole`, for both flavours. A scanned text loses the escapes it is stored with. */
+export function richText(markdown: string, stem: string, whole = markdown): Text {
+	return { text: unescapedIfVerbatim(markdown, whole), name: `${stem}.md`, markdown };
+}
+
+/** The text alone, for an app that would take the HTML if it were there. */
+export const copyAsMarkdown = (rich: () => Text): Format =>
+	copy("as Markdown", () => ({ ...rich(), markdown: undefined }));
+
+export function proseFormats(noun: string, rich: () => Text, plain: () => string): Formats {
 	return [
-		...copyAndShare(noun, () => ({ ...source(), isRich: true })),
-		...copyAndShare("as plain text", () => ({ text: plain(), name: `${stem()}.txt` })),
-		copy("as Markdown", source),
+		...copyAndShare(noun, rich),
+		...copyAndShare("as plain text", () => ({
+			text: plain(),
+			name: rich().name.replace(/md$/, "txt"),
+		})),
+		copyAsMarkdown(rich),
 	];
 }
 

@@ -36,11 +36,14 @@ import {
 	type Content,
 	copy,
 	copyAndShare,
+	copyAsMarkdown,
 	type Formats,
 	labelOf,
 	proseFormats,
+	richText,
 	type SendContext,
 	share,
+	type Text,
 	textFile,
 } from "./format";
 
@@ -67,8 +70,7 @@ export function blockFormats(
 		text,
 		name: `${stem()}.${extension}`,
 	});
-	const rich = (text: string): Content => ({ ...as("md", text), isRich: true });
-	const markdown = (): string => blockMarkdown(block, document);
+	const rich = (): Text => richText(blockMarkdown(block, document), stem(), document.markdown);
 
 	function drawingFormats(
 		extension: string,
@@ -87,9 +89,10 @@ export function blockFormats(
 	switch (block.kind) {
 		case "prose": {
 			const plain = (): string => toPlainText(block.elements, document.definitions);
-			const section = (): Content => rich(excerptMarkdown(sectionOf(block, document), document));
+			const section = (): Content =>
+				richText(excerptMarkdown(sectionOf(block, document), document), stem());
 			return [
-				...proseFormats(noun, { stem, markdown, plain }),
+				...proseFormats(noun, rich, plain),
 				...(block.headingLevel ? copyAndShare("whole section", section) : []),
 			];
 		}
@@ -109,12 +112,12 @@ export function blockFormats(
 		case "table": {
 			const cells = (): string[][] => tableTexts(block.table, document.definitions);
 			return [
-				...copyAndShare(noun, () => rich(markdown())),
+				...copyAndShare(noun, rich),
 				copy("for a spreadsheet", () => as("tsv", toTsv(cells()))),
 				share("as CSV file", (context) =>
 					textFile(context, toCsv(cells()), `${stem()}.csv`, "text/csv"),
 				),
-				copy("as Markdown", () => as("md", markdown())),
+				copyAsMarkdown(rich),
 			];
 		}
 		case "diagram":
@@ -141,11 +144,11 @@ function excerptFormats(
 	document: MarkdownDocument,
 	write = excerptMarkdown,
 ): Formats {
-	return proseFormats(noun, {
-		stem: () => noun,
-		markdown: () => write(excerpt(), document),
-		plain: () => toPlainText(excerpt().elements, document.definitions),
-	});
+	return proseFormats(
+		noun,
+		() => richText(write(excerpt(), document), noun, document.markdown),
+		() => toPlainText(excerpt().elements, document.definitions),
+	);
 }
 
 /** What one paragraph, heading or list item gives. */

@@ -37,10 +37,10 @@ async function htmlOf(
 	content: Content,
 	{ devices, job }: SendContext,
 ): Promise<string | undefined> {
-	if ("file" in content || !content.isRich) return undefined;
+	if ("file" in content || !content.markdown) return undefined;
 	const room = devices.clipboard.maxLength - content.text.length;
 	if (room <= 0) return undefined;
-	const html = await finishBetweenFrames(toHtml(content.text), job.signal);
+	const html = await finishBetweenFrames(toHtml(content.markdown), job.signal);
 	return html && html.length <= room ? html : undefined;
 }
 

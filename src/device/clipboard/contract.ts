@@ -9,8 +9,11 @@ export interface ClipboardContent {
 
 /** Each call rejects when the system refuses it. */
 export interface Clipboard {
+	/** The most characters that a copy is sure to hold, over all its flavours. */
+	maxLength: number;
 	/** An empty clipboard gives empty text. A refused paste rejects with an `OwnerError`. */
 	read(): Promise<ClipboardContent>;
-	writeText(text: string): Promise<void>;
+	/** With `html`, one item holds both flavours as given, and the app that pastes picks one. */
+	writeText(text: string, html?: string): Promise<void>;
 	writeImage(file: PlainFile): Promise<void>;
 }

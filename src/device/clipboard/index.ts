@@ -12,6 +12,7 @@ import { File } from "expo-file-system";
 import { Platform } from "react-native";
 import type { PlainFile } from "@/src/types/plain-file";
 import { OwnerError } from "@/src/utils/errors";
+import { deviceExtras } from "../device-extras";
 import type { Clipboard, ClipboardContent } from "./contract";
 
 /** iOS says without asking that it holds something, and gives nothing when its prompt is denied. */
@@ -34,9 +35,14 @@ async function read(): Promise<ClipboardContent> {
 }
 
 export const clipboard: Clipboard = {
+	// Android passes a clip, at up to two bytes a character, through a shared buffer of 1 MB.
+	get maxLength(): number {
+		return Platform.OS === "android" ? 400_000 : Number.POSITIVE_INFINITY;
+	},
 	read,
-	async writeText(text: string): Promise<void> {
-		await setStringAsync(text);
+	async writeText(text: string, html?: string): Promise<void> {
+		// expo-clipboard would derive the text from the HTML, and lose the Markdown.
+		await (html ? deviceExtras().copyTextAndHtml(text, html) : setStringAsync(text));
 	},
 	async writeImage(file: PlainFile): Promise<void> {
 		await setImageAsync(await new File(file.uri).base64());

@@ -29,8 +29,12 @@ async function asPng(file: PlainFile): Promise<Blob> {
 }
 
 export const clipboard: Clipboard = {
+	maxLength: Number.POSITIVE_INFINITY,
 	read,
-	writeText: (text: string): Promise<void> => navigator.clipboard.writeText(text),
+	writeText: (text: string, html?: string): Promise<void> =>
+		html
+			? navigator.clipboard.write([new ClipboardItem({ "text/plain": text, "text/html": html })])
+			: navigator.clipboard.writeText(text),
 	writeImage: (file: PlainFile): Promise<void> =>
 		navigator.clipboard.write([new ClipboardItem({ "image/png": asPng(file) })]),
 };

@@ -3,7 +3,6 @@ import type { Entry } from "@/src/types/entry";
 import { formatDate, formatDuration } from "@/src/utils/format";
 import { withFenceClosed } from "../conversation";
 import { textToMarkdown } from "../write/escape";
-import { unescapedIfVerbatim } from "../write/verbatim";
 
 function degreesOf({ lat, lng }: Block): [lat: string, lng: string] {
 	return [(lat ?? 0).toFixed(6), (lng ?? 0).toFixed(6)];
@@ -51,9 +50,7 @@ function sectionOfBlock(block: Block): string {
 export function entryDocument(entry: Entry, blocks: Block[]): string {
 	const { kind, title, byline, sourceUrl, remark, bodyMd } = entry;
 	if (kind === "answer")
-		return sourceUrl
-			? `${bodyMd.trimEnd()}\n\nSource: <${sourceUrl}>`
-			: unescapedIfVerbatim(bodyMd);
+		return sourceUrl ? `${bodyMd.trimEnd()}\n\nSource: <${sourceUrl}>` : bodyMd;
 	const heading = `# ${textToMarkdown(title)}`;
 	const body = `${bodyMd}\n`.startsWith(`${heading}\n`) ? bodyMd.slice(heading.length) : bodyMd;
 	return [

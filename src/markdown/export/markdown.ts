@@ -8,7 +8,6 @@ import {
 import { definitionsUsedBy } from "../excerpts";
 import { MARKERS } from "../resuming";
 import type { Table } from "../tables";
-import { unescapedIfVerbatim } from "../write/verbatim";
 
 const INDENT = /^((?:> ?)*)(?!>)([ \t]*)(?=\S)/gm;
 
@@ -17,9 +16,7 @@ function standalone(markdown: string, excerpt: Excerpt, document: MarkdownDocume
 	const definitions = definitionsUsedBy(excerpt, document);
 	// Directly under a footnote, a link's definition would be read as more of the note.
 	const lines = definitions.map((text) => (text.startsWith("[^") ? `${text}\n` : text));
-	return lines.length > 0
-		? `${markdown}\n\n${lines.join("\n").trimEnd()}`
-		: unescapedIfVerbatim(markdown, document.markdown);
+	return lines.length > 0 ? `${markdown}\n\n${lines.join("\n").trimEnd()}` : markdown;
 }
 
 /** Without the indent of the list that it was cut from, which would read as code. */
@@ -65,7 +62,7 @@ export function partMarkdown(part: Excerpt, document: MarkdownDocument): string 
 	const [first, second] = part.elements;
 	const source =
 		first && !second && "text" in first
-			? first.text
+			? (first.kind === "heading" ? `${"#".repeat(first.level)} ` : "") + first.text
 			: outdented(document.markdown.slice(part.start, part.end)).trimEnd();
 	return standalone(source, part, document);
 }
