@@ -1,5 +1,5 @@
 export { indexAgreesWithEntries } from "./index/check";
-export { openIndex } from "./index/tables";
+export { INDEX_PAGE_BYTES, openIndex } from "./index/tables";
 export {
 	countUnindexed,
 	indexEntry,

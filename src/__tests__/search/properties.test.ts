@@ -6,7 +6,7 @@ import {
 	reviseEntry,
 	setTags,
 } from "@/src/actions/entries/entries";
-import { searchLibrary } from "@/src/actions/entries/search";
+import { searchCloseMatches, searchLibrary } from "@/src/actions/entries/search";
 import { maintainOnLeaving } from "@/src/actions/library/maintenance";
 import { addBlock, getBlocks, updateBlock } from "@/src/actions/notebook/blocks";
 import { plainText } from "@/src/markdown/plain-text";
@@ -131,6 +131,7 @@ test("no query is an error", async () => {
 		"\0",
 	]) {
 		await expect(searchLibrary(library, { query })).resolves.toHaveProperty("items");
+		await expect(searchCloseMatches(library, { query }, "fr")).resolves.toHaveProperty("items");
 	}
 	await library.close();
 });

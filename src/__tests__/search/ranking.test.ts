@@ -45,7 +45,7 @@ test.each([
 	expect(await titles(query)).toEqual(entries.map(([title]) => title));
 });
 
-test.each([130])(
+test.each([130, 600])(
 	"old titles and phrases lead %i newer matches, and scrolling reaches each once",
 	async (more) => {
 		await save("Memory leaks", "Some tips.");

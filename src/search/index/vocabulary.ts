@@ -25,8 +25,8 @@ export async function readTerms(
 	return rows.map(({ term }) => term);
 }
 
-/** For each token, the section of each of its uses, oldest first and at most `limit` of them. */
-export async function readUses(sql: Sql, terms: string[], limit: number): Promise<number[][]> {
+/** For each token, the section of each of its uses, or of the first `limit`. */
+export async function readUses(sql: Sql, terms: string[], limit = -1): Promise<number[][]> {
 	const rows = await sql.all<{ sections: string }>(
 		`SELECT (
 			SELECT json_group_array(doc) FROM (SELECT doc FROM temp.term_uses WHERE term = value LIMIT ${limit})

@@ -2,11 +2,14 @@ import type { Sql, SqlValue } from "@/src/device/db/contract";
 import { filterBy } from "@/src/stores/entries/read";
 import type { Chip } from "@/src/types/entry";
 import { entryOf, entrySql } from "../index/tables";
-import { asLabelled, asRanking, asWord } from "./expression";
-import type { Query } from "./parse";
+import { asLabelled, asPhrase, asRanking, asWord } from "./expression";
+import { ENGLISH, isStopWord } from "./language";
+import type { Query, QueryWord } from "./parse";
 
 /** Scoring is most of what a common word costs, so only this many matches are scored at first. */
 const NEWEST_MATCHES = 500;
+/** A longer query seldom matches, which is quicker to find out than to rank it. */
+const FEW_WORDS = 3;
 /** A use in the title or tags counts as four in the text. */
 const SCORED = "json_array(rowid, bm25(search_index, 1, 4))";
 
@@ -49,21 +52,19 @@ async function selectMatches<Value>(
 	return JSON.parse(`[${row?.list ?? ""}]`);
 }
 
-async function readBest(
-	sql: Sql,
-	expression: string,
-	filters: Filters,
-	limit?: number,
-): Promise<Ranked[]> {
-	const scored = await selectMatches<[number, number]>(sql, SCORED, expression, filters, limit);
-	return scored.sort(([, a], [, b]) => a - b).map(([section]) => [section]);
+type Scored = [section: number, score: number];
+
+function bestFirst(scored: Scored[]): Ranked[] {
+	return scored.sort((a, b) => a[1] - b[1]).map(([section]) => [section]);
 }
 
 /** The entries that have every word, in one section or in several, newest first. */
 export async function readMatching(sql: Sql, query: Query, filters: Filters): Promise<Ranked[]> {
-	const longestFirst = [...query].sort((a, b) => b.typed.length - a.typed.length);
+	// The likely rarest first, so that a question runs out of entries before its common words are read.
+	const rarity = ({ typed }: QueryWord): number => (isStopWord(typed, ENGLISH) ? 0 : typed.length);
+	const words = [...query].sort((a, b) => rarity(b) - rarity(a));
 	let matching: Map<number, Ranked> | undefined;
-	for (const word of new Set(longestFirst.map((word) => asWord(word)))) {
+	for (const word of new Set(words.map((word) => asWord(word)))) {
 		const kept = new Map<number, Ranked>();
 		for (const section of await selectMatches<number>(sql, "rowid", word, filters)) {
 			const key = entryOf(section);
@@ -80,17 +81,21 @@ export async function readMatching(sql: Sql, query: Query, filters: Filters): Pr
  * First the entries with every word in their title or tags, then the others by the BM25 of their best
  * section, and last those whose words lie in different sections.
  */
-export function rankExact(query: Query, filters: Filters): Tier[] {
-	const expression = asRanking(query);
+export async function rankExact(sql: Sql, query: Query, filters: Filters): Promise<Tier[]> {
+	if (query.length > FEW_WORDS && (await readMatching(sql, query, filters)).length === 0) return [];
+	const score = (sql: Sql, expression: string, limit?: number): Promise<Scored[]> =>
+		selectMatches(sql, SCORED, expression, filters, limit);
 	let hasOlder = false;
+	async function newest(sql: Sql): Promise<Ranked[]> {
+		const scored = await score(sql, asRanking(query), NEWEST_MATCHES);
+		hasOlder = scored.length === NEWEST_MATCHES;
+		const phrase = hasOlder && asPhrase(query);
+		return bestFirst(phrase ? scored.concat(await score(sql, phrase, NEWEST_MATCHES)) : scored);
+	}
 	return [
-		(sql) => readBest(sql, asLabelled(query), filters, NEWEST_MATCHES),
-		async (sql) => {
-			const newest = await readBest(sql, expression, filters, NEWEST_MATCHES);
-			hasOlder = newest.length === NEWEST_MATCHES;
-			return newest;
-		},
-		async (sql) => (hasOlder ? readBest(sql, expression, filters) : []),
+		async (sql) => bestFirst(await score(sql, asLabelled(query), NEWEST_MATCHES)),
+		newest,
+		async (sql) => (hasOlder ? bestFirst(await score(sql, asRanking(query))) : []),
 		async (sql) => (query.length > 1 ? readMatching(sql, query, filters) : []),
 	];
 }

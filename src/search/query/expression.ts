@@ -1,3 +1,4 @@
+import { hasWord } from "../text/fold";
 import { MARKERS, SHORT_PREFIX } from "../text/tokens";
 import { phraseOf, type Query, type QueryWord, type Term } from "./parse";
 
@@ -27,11 +28,13 @@ export function asWord({ spellings }: QueryWord, marker = ""): string {
 	return anyOf(spellings.map((terms) => asSpelling(terms, marker)));
 }
 
-function asPhrase(query: Query): string[] {
+/** The words side by side. Null for one word, and where a sign or a lone character has no place in the index. */
+export function asPhrase(query: Query): string | null {
 	const terms = phraseOf(query.map(({ typed }) => typed).join(" "));
-	return query.length > 1 && terms.every(({ tokens }) => tokens.length > 0)
-		? [asSpelling(terms, "")]
-		: [];
+	const isPlaced =
+		terms.every(({ tokens }) => tokens.length > 0) &&
+		query.every(({ typed }) => hasWord([...typed][0] ?? ""));
+	return query.length > 1 && isPlaced ? asSpelling(terms, "") : null;
 }
 
 function asWholeWord({ spellings }: QueryWord, marker: string): string[] {
@@ -47,9 +50,8 @@ export function asRanking(query: Query): string {
 	const words = query.map((word) =>
 		anyOf([asWord(word), asWord(word, MARKERS.label), ...asWholeWord(word, "")]),
 	);
-	// A phrase leaves out the query's signs, so it may stand in only for one of its words.
-	const last = query.findLastIndex(({ typed }) => phraseOf(typed).length > 0);
-	return allOf(words.map((word, at) => (at === last ? anyOf([word, ...asPhrase(query)]) : word)));
+	const phrase = asPhrase(query);
+	return phrase ? anyOf([allOf(words), phrase]) : allOf(words);
 }
 
 export function asLabelled(query: Query): string {

@@ -33,7 +33,7 @@ export interface SearchHit {
 }
 
 /** Where a search has got to: what it looks for, the entries it has given, and those still to come. */
-export interface SearchCursor extends Partial<Pick<CloseRanking, "missingIn">> {
+export interface SearchCursor extends Partial<Pick<CloseRanking, "missing">> {
 	query: Query;
 	given: number[];
 	entries: Ranked[];
@@ -48,11 +48,11 @@ export interface SearchRequest extends Filters {
 
 type HitRow = Stored<EntrySummary> & Source & { key: number };
 
-/** For each word of the query that the text has only in another spelling, the first of those. */
-function spellingsIn(text: string, matcher: Matcher): string[] {
-	const matches = matcher.match(text, 1);
+/** How the texts first write each word of the query, where that is not how it was typed. */
+function spellingsIn(texts: string[], matcher: Matcher): string[] {
 	const others = matcher.query.flatMap(({ typed }, word) => {
-		const [first] = matches[word] ?? [];
+		const text = texts.find((text) => matcher.match(text)[word]?.length) ?? "";
+		const [first] = matcher.match(text)[word] ?? [];
 		const written = first && text.slice(first.start, first.end);
 		return written && fold(written).text !== fold(typed).text ? written : [];
 	});
@@ -79,8 +79,8 @@ function hitOf(
 		snippet,
 		passage: inText?.passage ?? null,
 		query: matcher.query,
-		spellings: cursor.missingIn ? spellingsIn(texts.join(PASSAGE_BREAK), matcher) : [],
-		missing: cursor.missingIn?.(key) ?? [],
+		spellings: cursor.missing ? spellingsIn(texts, matcher) : [],
+		missing: cursor.missing?.get(key) ?? [],
 	};
 }
 
@@ -145,7 +145,9 @@ export function searchExact(
 	db: Db,
 	request: SearchRequest,
 ): Promise<Page<SearchHit, SearchCursor>> {
-	return search(db, request, async (_, query) => ({ tiers: rankExact(query, request) }));
+	return search(db, request, async (sql, query) => ({
+		tiers: await rankExact(sql, query, request),
+	}));
 }
 
 /** The other entries that have much of it, also misspelt or in forms of English or of `language`. */

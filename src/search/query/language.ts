@@ -6,7 +6,7 @@ export interface Language {
 	stem(word: string): string;
 	/** Folded words such as "the" and "of", which tell no entry from another. */
 	stopWords: Set<string>;
-	/** Each letter that folding changes, after what it becomes. */
+	/** The letters of its endings that folding changes, each after what it becomes. */
 	accented: [plain: string, letter: string][];
 }
 
@@ -42,18 +42,32 @@ const MODULES: Record<string, () => Modules> = {
 	uk: () => [import("@orama/stemmers/ukrainian"), import("@orama/stopwords/ukrainian")],
 };
 
+const ACCENTS: Record<string, string> = {
+	bg: "й",
+	da: "ø",
+	es: "áéíó",
+	fi: "äö",
+	fr: "éè",
+	ga: "áíú",
+	hu: "áéöőü",
+	it: "àò",
+	lt: "ąėįų",
+	pt: "áãçêõ",
+	ro: "ăâţ",
+	ru: "й",
+	sr: "ćš",
+	sv: "ö",
+	tr: "ığşü",
+	uk: "їй",
+};
 /** How far from a word's end its accents are tried. */
-const ENDING_LENGTH = 4;
+const ENDING_LENGTH = 5;
 
-function createLanguage(stem: Language["stem"], stopWords: string[]): Language {
-	// A language's commonest words have all the letters of its endings.
-	const letters = [...new Set(stopWords.join("").toLowerCase())];
+function createLanguage(stem: Language["stem"], stopWords: string[], accents = ""): Language {
 	return {
 		stem,
 		stopWords: new Set(stopWords.map((word) => fold(word).text)),
-		accented: letters
-			.map((letter): [string, string] => [fold(letter).text, letter])
-			.filter(([plain, letter]) => plain !== letter),
+		accented: [...accents].map((letter) => [fold(letter).text, letter]),
 	};
 }
 
@@ -70,7 +84,7 @@ export async function loadLanguages(tag: string): Promise<Language[]> {
 	const modules = loaded.has(code) ? undefined : MODULES[code]?.();
 	if (modules) {
 		const [{ stemmer }, { stopwords }] = await Promise.all(modules);
-		loaded.set(code, createLanguage(stemmer, stopwords));
+		loaded.set(code, createLanguage(stemmer, stopwords, ACCENTS[code]));
 	}
 	const language = loaded.get(code);
 	return language ? [ENGLISH, language] : [ENGLISH];

@@ -4,7 +4,7 @@ import { bridgeSpaces, hasWord, KANA } from "../text/fold";
 import { PASSAGE_BREAK } from "../text/passages";
 import { ordinaryWord, SEPARATORS, type Word, wordsOf } from "../text/words";
 import { ENGLISH, isStopWord } from "./language";
-import { parseQuery, type Query, type QueryWord, type Term } from "./parse";
+import { parseQuery, type Query, type Term } from "./parse";
 
 /** Where a term, a word of the query or all of it stands in a text. */
 export interface Match extends TextRange {
@@ -19,14 +19,14 @@ const NEXT_SEPARATOR = new RegExp(SEPARATOR, "g");
 
 /** Each further letter makes a clue slower to compile than it is quicker to run. */
 const CLUE_LENGTH = 4;
-const JOINER = "[-_.,'()–]?";
+const JOINER = "[-_.,'’()–]?";
 /** Characters that fold only to their other case: plain Greek and Cyrillic, Thai, kana, Han and Hangul. */
 const STEADY = "Α-Ωα-ρσ-ωА-ИК-ик-я\\u0e01-\\u0e32\\u0e34-\\u0e4eぁ-ゖァ-ー一-\\u9fff가-힣“”–—「」";
 const KATAKANA_OF = new Map(KANA.map(([katakana, hiragana]) => [hiragana, katakana]));
 
 /** Finds wherever a match is possible, so that most of a text is never folded. */
-function clueOf({ spellings }: QueryWord): RegExp {
-	const starts = spellings.flat().map(({ text }) => {
+function clueOf(terms: Term[]): RegExp {
+	const starts = terms.map(({ text }) => {
 		const [first, ...rest] = text
 			.slice(0, CLUE_LENGTH)
 			.split("")
@@ -36,7 +36,9 @@ function clueOf({ spellings }: QueryWord): RegExp {
 		const boundary = /^[a-z]/.test(text) ? `(?<![a-zA-Z]${text.charAt(0)})` : "";
 		return [first + boundary, ...rest].join(JOINER);
 	});
-	const unsteady = `[^\\0-$&-[\\]-\\x7f](?<![${STEADY}${SEPARATORS}])`;
+	const steady = terms.some(({ text }) => text.includes("'")) ? STEADY : `${STEADY}’`;
+	// A backslash or a percent sign may start an escape.
+	const unsteady = `[^\\0-$&-[\\]-\\x7f](?<![${steady}${SEPARATORS}])`;
 	return new RegExp([...new Set(starts), unsteady].join("|"), "g");
 }
 
@@ -56,6 +58,36 @@ function placesIn({ kind, text, parts }: Word, term: Term): number[] {
 	return places;
 }
 
+function matchTerms(stretch: string, terms: Term[]): [Term, Match][] {
+	const [ordinary, sign = ""] = ordinaryWord(stretch) ?? [];
+	if (ordinary && !terms.some(({ text }) => text === sign)) {
+		return terms
+			.filter(({ text, match }) =>
+				match === "whole" ? ordinary === text : ordinary.startsWith(text),
+			)
+			.map((term) => [term, matchAt(0, term.text.length, ordinary.length)]);
+	}
+	const matches: [Term, Match][] = [];
+	for (const word of wordsOf(stretch)) {
+		for (const term of terms) {
+			if (!word.text.includes(term.text)) continue;
+			for (const place of placesIn(word, term)) {
+				const end = word.ends[place + term.text.length - 1] ?? 0;
+				const wordEnd = word.kind === "run" ? end : (word.ends.at(-1) ?? 0);
+				matches.push([term, matchAt(word.starts[place] ?? 0, end, wordEnd)]);
+			}
+		}
+	}
+	return matches;
+}
+
+function stretchAround(text: string, at: number): TextRange {
+	let start = at;
+	while (start > 0 && !SEPARATOR.test(text.charAt(start - 1))) start--;
+	NEXT_SEPARATOR.lastIndex = at;
+	return { start, end: NEXT_SEPARATOR.exec(text)?.index ?? text.length };
+}
+
 /** Wherever one match of each list follows the last, with nothing but signs and spaces between. */
 export function sideBySide(text: string, [first = [], ...others]: Match[][]): Match[] {
 	return others.reduce((before, matches) => {
@@ -71,61 +103,64 @@ export function sideBySide(text: string, [first = [], ...others]: Match[][]): Ma
 	}, first);
 }
 
-/** Finds the words of one query in any number of texts. */
+/** Finds the words of one query in any number of texts, looking at each text and stretch once. */
 export class Matcher {
-	private readonly sought: { spellings: Term[][]; clue: RegExp }[];
-	private readonly words = new Map<string, Word[]>();
+	/** Whether each word is worth a stop: all but "of" and its like, unless there is no other. */
+	readonly isTelling: boolean[];
+	private readonly terms: Term[];
+	private readonly clue: RegExp;
+	private readonly stretches = new Map<string, [Term, Match][]>();
+	private readonly texts = new Map<string, Match[][]>();
 
 	constructor(readonly query: Query) {
-		this.sought = query.map((word) => ({ ...word, clue: clueOf(word) }));
+		const isTelling = query.map(({ typed }) => !isStopWord(typed, ENGLISH));
+		this.isTelling = isTelling.includes(true) ? isTelling : isTelling.fill(true);
+		this.terms = query.flatMap(({ spellings }) => spellings.flat());
+		this.clue = clueOf(this.terms);
 	}
 
-	/** For each word of the query, its matches in order: all, or at least the first `limit`. */
-	match(original: string, limit = Infinity): Match[][] {
+	/** For each word of the query, its matches in order. */
+	match(text: string): Match[][] {
+		const matches = this.texts.get(text) ?? this.matchFirst(text, Infinity);
+		this.texts.set(text, matches);
+		return matches;
+	}
+
+	/** The same, but only as far as the first `limit` matches of any terms. */
+	matchFirst(original: string, limit: number): Match[][] {
 		const text = bridgeSpaces(original);
-		return this.sought.map(({ spellings, clue }) => {
-			const found = spellings.map((terms) => terms.map((): Match[] => []));
-			for (const [stretch, start] of stretchesWith(clue, text)) {
-				spellings.forEach((terms, spelling) => {
-					terms.forEach((term, at) => {
-						for (const match of this.matchTerm(stretch, start, term))
-							found[spelling]?.[at]?.push(match);
-					});
-				});
-				if (found.some(([first = [], second]) => !second && first.length >= limit)) break;
+		const found = new Map<Term, Match[]>();
+		const { clue } = this;
+		clue.lastIndex = 0;
+		for (let count = 0; count < limit; ) {
+			const at = clue.exec(text)?.index;
+			if (at === undefined) break;
+			const { start, end } = stretchAround(text, at);
+			clue.lastIndex = end + 1;
+			for (const [term, match] of this.matchStretch(text.slice(start, end))) {
+				const matches = found.get(term) ?? [];
+				matches.push(matchAt(start + match.start, start + match.end, start + match.wordEnd));
+				found.set(term, matches);
+				count++;
 			}
-			return found.flatMap((terms) => sideBySide(text, terms)).sort((a, b) => a.start - b.start);
-		});
-	}
-
-	private matchTerm(stretch: string, start: number, term: Term): Match[] {
-		const [ordinary] = ordinaryWord(stretch) ?? [];
-		if (ordinary && term.text >= "a") {
-			const matches =
-				term.match === "whole" ? ordinary === term.text : ordinary.startsWith(term.text);
-			return matches ? [matchAt(start, start + term.text.length, start + ordinary.length)] : [];
 		}
-		const words = this.words.get(stretch) ?? wordsOf(stretch);
-		this.words.set(stretch, words);
-		return words.flatMap((word) =>
-			placesIn(word, term).map((place) => {
-				const end = start + (word.ends[place + term.text.length - 1] ?? 0);
-				const wordEnd = word.kind === "run" ? end : start + (word.ends.at(-1) ?? 0);
-				return matchAt(start + (word.starts[place] ?? 0), end, wordEnd);
-			}),
+		return this.query.map(({ spellings }) =>
+			spellings
+				.filter((terms) => terms.every((term) => found.has(term)))
+				.flatMap((terms) =>
+					sideBySide(
+						text,
+						terms.map((term) => found.get(term) ?? []),
+					),
+				)
+				.sort((a, b) => a.start - b.start),
 		);
 	}
-}
 
-function* stretchesWith(clue: RegExp, text: string): Generator<[stretch: string, start: number]> {
-	clue.lastIndex = 0;
-	for (let found = clue.exec(text); found; found = clue.exec(text)) {
-		let start = found.index;
-		while (start > 0 && !SEPARATOR.test(text.charAt(start - 1))) start--;
-		NEXT_SEPARATOR.lastIndex = found.index;
-		const end = NEXT_SEPARATOR.exec(text)?.index ?? text.length;
-		clue.lastIndex = end + 1;
-		yield [text.slice(start, end), start];
+	private matchStretch(stretch: string): [Term, Match][] {
+		const matches = this.stretches.get(stretch) ?? matchTerms(stretch, this.terms);
+		this.stretches.set(stretch, matches);
+		return matches;
 	}
 }
 
@@ -140,25 +175,18 @@ export function merged(ranges: TextRange[]): TextRange[] {
 	return result;
 }
 
-/** Whether each word of a query is worth a stop: all but "of" and its like, unless there is no other. */
-export function tellingWords(query: Query): boolean[] {
-	const telling = query.map(({ typed }) => !isStopWord(typed, ENGLISH));
-	return telling.includes(true) ? telling : query.map(() => true);
-}
-
 /**
  * The matches in each of an entry's plain texts, in order and never overlapping. If the words of the
  * query stand side by side anywhere, only those places count. Otherwise each word does.
  */
 export function* findAcross(texts: Iterable<string>, query: string | Query): Steps<TextRange[][]> {
 	const matcher = new Matcher(typeof query === "string" ? parseQuery(query) : query);
-	const isTelling = tellingWords(matcher.query);
 	const phrases: TextRange[][] = [];
 	const words: TextRange[][] = [];
 	for (const text of texts) {
 		const matches = matcher.match(text);
 		phrases.push(merged(sideBySide(text, matches)));
-		words.push(merged(matches.filter((_, index) => isTelling[index]).flat()));
+		words.push(merged(matches.filter((_, index) => matcher.isTelling[index]).flat()));
 		yield;
 	}
 	return phrases.some(({ length }) => length > 0) ? phrases : words;

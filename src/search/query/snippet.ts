@@ -3,7 +3,7 @@ import type { TextRange } from "@/src/types/text-range";
 import { cutBetweenCharacters } from "@/src/utils/text";
 import { bridgeSpaces, withPlainSpaces } from "../text/fold";
 import { locate, PASSAGE_BREAK, type Passage, type Section } from "../text/passages";
-import { type Match, type Matcher, merged, sideBySide, tellingWords } from "./matches";
+import { type Match, type Matcher, merged, sideBySide } from "./matches";
 
 /** Text with the matched characters marked. */
 export interface Snippet {
@@ -24,60 +24,69 @@ const CANDIDATES = 8;
 /** Matches that lie close together, and which words of the query they are of. */
 interface Place {
 	section: Section;
+	start: number;
 	matches: Match[];
 	words: number[];
+	isPhrase: boolean;
 }
-
-const isWhole = ({ end, wordEnd }: Match): boolean => end === wordEnd;
-const startOf = ({ matches }: Place): number => Math.min(...matches.map(({ start }) => start));
 
 export function marked(text: string, matcher: Matcher): Snippet {
 	const matches = matcher.match(text).flat();
 	return { text, marks: merged(matches.flatMap(({ marks }) => marks)) };
 }
 
-/** The places where the whole query stands side by side, and those that start at one of its words. */
-function placesIn(
-	section: Section,
-	from: number,
-	matcher: Matcher,
-): { phrases: Place[]; others: Place[] } {
-	const { query } = matcher;
-	const all = matcher
-		.match(section.text, query.length > 1 ? Infinity : CANDIDATES)
-		.map((matches) => matches.filter(({ start }) => start >= from));
-	const everyWord = query.map((_, word) => word);
+/** Where the whole query stands side by side, or failing that, the places that start at one of its words. */
+function placesIn(section: Section, from: number, matcher: Matcher): Place[] {
+	const { query, isTelling } = matcher;
+	const isOneTerm = query.flatMap(({ spellings }) => spellings.flat()).length === 1;
+	const found = isOneTerm
+		? matcher.matchFirst(section.text, CANDIDATES)
+		: matcher.match(section.text);
+	const all = found.map((matches) => matches.filter(({ start }) => start >= from));
+	const everyWord = [...query.keys()];
 	const phrases = sideBySide(section.text, all).slice(0, CANDIDATES);
 	if (phrases.length > 0) {
-		return {
-			phrases: phrases.map((match) => ({ section, matches: [match], words: everyWord })),
-			others: [],
-		};
+		return phrases.map((match) => ({
+			section,
+			start: match.start,
+			matches: [match],
+			words: everyWord,
+			isPhrase: true,
+		}));
 	}
-	const isTelling = tellingWords(query);
-	const telling = all.map((matches, word) => (isTelling[word] ? matches : []));
-	const others = telling
-		.flatMap((matches) => matches.slice(0, CANDIDATES))
-		.map((first) => {
-			const near = telling.map((matches) =>
-				matches.find(({ start, end }) => start >= first.start && end <= first.end + SNIPPET_LENGTH),
-			);
-			const words = everyWord.filter((word) => near[word]);
-			return { section, matches: near.filter((match) => match !== undefined), words };
+	const present = everyWord.filter((word) => isTelling[word] && all[word]?.length);
+	return present
+		.flatMap((word) => all[word]?.slice(0, CANDIDATES) ?? [])
+		.sort((a, b) => a.start - b.start)
+		.map(({ start, end }) => {
+			const place: Place = { section, start, matches: [], words: [], isPhrase: false };
+			for (const word of present) {
+				const next = all[word]?.find((match) => match.start >= start);
+				if (!next || next.end > end + SNIPPET_LENGTH) continue;
+				place.matches.push(next);
+				place.words.push(word);
+			}
+			return place;
 		});
-	return { phrases: [], others: others.sort((a, b) => startOf(a) - startOf(b)) };
 }
 
-/** Each in turn shows most of what is not shown yet. Longer words count for more, and whole ones. */
-function bestPlaces(places: Place[], matcher: Matcher): Place[] {
-	const worth = matcher.query.map(({ typed }) => typed.length);
+/** Each in turn shows most of what is not shown yet. Longer words count for more. */
+function bestPlaces(places: Place[], { query }: Matcher): Place[] {
+	const worth = query.map(({ typed }) => typed.length);
+	// Between equals, whole words win, and then a command over the sentence that mentions it.
+	const tieBreaks = places.map(({ section, start, matches, isPhrase }) => {
+		const isCommand =
+			isPhrase && query.length > 1 && locate(section, start).passage.kind === "code";
+		return (
+			(matches.every(({ end, wordEnd }) => end === wordEnd) ? 0.5 : 0) + (isCommand ? 0.25 : 0)
+		);
+	});
 	const chosen: Place[] = [];
 	while (chosen.length < SHOWN_PLACES) {
-		const scores = places.map(({ words, matches }) => {
-			const letters = words.reduce((sum, word) => sum + (worth[word] ?? 0), 0);
-			return letters && letters + (matches.every(isWhole) ? 0.5 : 0);
-		});
-		const best = places[scores.indexOf(Math.max(0.5, ...scores))];
+		const scores = places.map(({ words }, at) =>
+			words.reduce((sum, word) => sum + (worth[word] ?? 0), tieBreaks[at] ?? 0),
+		);
+		const best = places[scores.indexOf(Math.max(1, ...scores))];
 		if (!best) break;
 		chosen.push(best);
 		for (const word of best.words) worth[word] = 0;
@@ -146,23 +155,22 @@ export function snippetOf(
 	// A row shows the title already, so a heading that repeats it is left out.
 	const heading = title + PASSAGE_BREAK;
 	const from = sections[0]?.text.startsWith(heading) ? heading.length : 0;
-	const found = sections.map((section, index) => placesIn(section, index ? 0 : from, matcher));
-	const phrases = found.flatMap((places) => places.phrases);
-	const candidates = phrases.length > 0 ? phrases : found.flatMap((places) => places.others);
-	const chosen = bestPlaces(candidates, matcher);
+	const places = sections.flatMap((section, index) => placesIn(section, index ? 0 : from, matcher));
+	const phrases = places.filter(({ isPhrase }) => isPhrase);
+	const chosen = bestPlaces(phrases.length > 0 ? phrases : places, matcher);
 	const [best] = chosen;
 	if (!best) return null;
-	const { passage, start, end } = locate(best.section, startOf(best));
+	const { passage, start, end } = locate(best.section, best.start);
 	if (passage.kind !== "prose") {
-		const lines = linesAround(best.section.text.slice(start, end), startOf(best) - start);
+		const lines = linesAround(best.section.text.slice(start, end), best.start - start);
 		return { snippet: marked(lines, matcher), passage };
 	}
 	const [first = best] = chosen.sort(
-		(a, b) => sections.indexOf(a.section) - sections.indexOf(b.section) || startOf(a) - startOf(b),
+		(a, b) => sections.indexOf(a.section) - sections.indexOf(b.section) || a.start - b.start,
 	);
 	const { text, marks } = marked(proseAround(sections, chosen, from), matcher);
 	return {
 		snippet: { text: withPlainSpaces(text), marks },
-		passage: { ...locate(first.section, startOf(first)).passage, kind: "prose" },
+		passage: { ...locate(first.section, first.start).passage, kind: "prose" },
 	};
 }

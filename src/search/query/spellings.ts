@@ -1,20 +1,26 @@
 import editDistance from "damerau-levenshtein";
 import type { Sql } from "@/src/device/db/contract";
-import { readTerms } from "../index/vocabulary";
+import { readTerms, readUses } from "../index/vocabulary";
 import { fold } from "../text/fold";
 import { MARKERS, reversed } from "../text/tokens";
 import { type Language, stemsOf } from "./language";
 
 /** How much a use of each kind of spelling counts, beside one of the typed word. */
-const WEIGHTS = { form: 0.85, completion: 0.6, compound: 0.6, oneEdit: 0.7, twoEdits: 0.6 };
+const WEIGHTS = { form: 0.9, completion: 0.6, compound: 0.6, oneEdit: 0.7, twoEdits: 0.6 };
 const MOST_OF_A_KIND = { form: 16, completion: 3, compound: 16, typo: 3 };
 
 const LONGEST_ENDING = 8;
-const SHORTEST_TYPO = 4;
+const SHORTEST_WORD = 3;
+/** How a compound's last part may go on, in the languages that are rich in compounds. */
+const COMPOUND_ENDINGS = ["", "s", "e", "n", "en", "er"];
 const TWO_EDITS_FROM = 6;
-/** A typo is looked for among the words that share its first two letters, or nearly its first four. */
+/** A typo is looked for among the words that share its first two letters, nearly its first four, or its last six. */
 const SHARED_START = 2;
 const EDITED_START = 4;
+const SHARED_END = 6;
+
+/** Numbers, versions, emoji and names such as C++ have no other spelling. */
+const FIXED = /[\d+#\ud800-\udfff]/;
 
 /** Tokens of the library that may stand for a typed one, each with its weight. */
 export type Spellings = Map<string, number>;
@@ -55,11 +61,37 @@ function nearest(word: string, terms: string[], mostEdits: number): Spellings {
 	);
 }
 
+/** The long words that have one of these endings, and a length in this range. */
+async function readEndingIn(
+	sql: Sql,
+	endings: string[],
+	shortest: number,
+	longest: number,
+): Promise<string[]> {
+	const starts = endings.map((ending) => MARKERS.reversed + reversed(ending));
+	const terms = await readTerms(sql, starts, shortest + 1, longest + 1);
+	return terms.map((term) => reversed(term.slice(1)));
+}
+
 async function readCorrections(sql: Sql, word: string): Promise<Spellings> {
-	if (word.length < SHORTEST_TYPO) return new Map();
 	const edits = word.length < TWO_EDITS_FROM ? 1 : 2;
-	const terms = await readTerms(sql, likelyStarts(word), word.length - edits, word.length + edits);
-	return nearest(word, terms, edits);
+	const lengths = [word.length - edits, word.length + edits] as const;
+	const terms = new Set([
+		...(await readTerms(sql, likelyStarts(word), ...lengths)),
+		...(await readEndingIn(sql, [word.slice(-SHARED_END)], ...lengths)),
+	]);
+	// Spares most of the comparing. Any three letters are one edit from some word, so they may only swap.
+	const mostLost = word.length > SHORTEST_WORD ? edits : 0;
+	const letters = [...word];
+	const isAlike = (term: string): boolean =>
+		letters.filter((letter) => !term.includes(letter)).length <= mostLost && !FIXED.test(term);
+	return nearest(word, [...terms].filter(isAlike), edits);
+}
+
+/** For two Hangul syllables that the library lacks, those with one letter changed in the second. */
+async function readSyllables(sql: Sql, pair: string): Promise<Spellings> {
+	const terms = await readTerms(sql, [pair.charAt(0)], 2, 2);
+	return terms.includes(pair) ? new Map() : nearest(pair, terms, 1);
 }
 
 /** How the forms of a word start. A stem's last letter may change, as in `city` and `cities`. */
@@ -70,48 +102,41 @@ function formStarts(word: string, stems: string[]): string[] {
 	});
 }
 
-/** The word's forms and the compounds that it ends. If the library has none, what it may be a typo of. */
+/** The word's forms and the compounds that it ends. If the library lacks it, what it may have meant too. */
 export async function readSpellings(
 	sql: Sql,
 	word: string,
 	languages: Language[],
 ): Promise<Spellings> {
-	const spellings: Spellings = new Map();
-	function add(terms: string[], kind: "form" | "completion" | "compound"): void {
-		const fresh = terms.filter((term) => !spellings.has(term));
-		for (const term of fresh.slice(0, MOST_OF_A_KIND[kind])) spellings.set(term, WEIGHTS[kind]);
-	}
+	if (/^[가-힣]{2}$/.test(word)) return readSyllables(sql, word);
+	if (word.length < SHORTEST_WORD || FIXED.test(word)) return new Map();
 	const stems = languages.map((language) => stemsOf(word, language));
-	const terms = await readTerms(
-		sql,
-		formStarts(word, stems.flat()),
-		2,
-		word.length + LONGEST_ENDING,
-	);
+	const starts = formStarts(word, stems.flat());
+	const terms = await readTerms(sql, starts, 2, word.length + LONGEST_ENDING);
+	const isKnown = terms.includes(word);
 	const isForm = (term: string): boolean =>
 		languages.some((language, at) =>
 			stemsOf(term, language).some((stem) => stems[at]?.includes(stem)),
 		);
-	add(terms.filter(isForm), "form");
-	const isKnown = terms.includes(word);
-	if (!isKnown)
-		add(
-			terms.filter((term) => term.startsWith(word)),
-			"completion",
-		);
-	if (word.length > 3) {
-		const ending = MARKERS.reversed + reversed(word);
-		const compounds = await readTerms(sql, [ending], ending.length + 4, Infinity);
-		add(
-			compounds.map((term) => reversed(term.slice(1))),
-			"compound",
-		);
-	}
-	return isKnown ? spellings : new Map([...(await readCorrections(sql, word)), ...spellings]);
+	const endings =
+		word.length > SHORTEST_WORD ? COMPOUND_ENDINGS.map((ending) => word + ending) : [];
+	const weighed = (found: string[], kind: "form" | "completion" | "compound"): [string, number][] =>
+		found.slice(0, MOST_OF_A_KIND[kind]).map((term) => [term, WEIGHTS[kind]]);
+	return new Map([
+		...weighed(await readEndingIn(sql, endings, word.length + SHORTEST_WORD, Infinity), "compound"),
+		...weighed(isKnown ? [] : terms.filter((term) => term.startsWith(word)), "completion"),
+		...(isKnown ? [] : await readCorrections(sql, word)),
+		...weighed(terms.filter(isForm), "form"),
+	]);
 }
 
-/** For two Hangul syllables that the library lacks, those with one letter changed in the second. */
-export async function readSyllables(sql: Sql, pair: string): Promise<Spellings> {
-	const terms = await readTerms(sql, [pair.charAt(0)], 2, 2);
-	return terms.includes(pair) ? new Map() : nearest(pair, terms, 1);
+/** The two words of the library that this one runs together, if it does. */
+export async function readHalves(sql: Sql, word: string): Promise<string[]> {
+	if (word.length <= 2 * SHORTEST_WORD || FIXED.test(word)) return [];
+	const pairs = Array.from(word, (_, at) => [word.slice(0, at), word.slice(at)]).slice(
+		SHORTEST_WORD,
+		1 - SHORTEST_WORD,
+	);
+	const uses = await readUses(sql, pairs.flat(), 1);
+	return pairs.find((_, at) => uses[2 * at]?.length && uses[2 * at + 1]?.length) ?? [];
 }

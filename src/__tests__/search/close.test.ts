@@ -1,0 +1,127 @@
+import { createEntry, deleteEntry, reviseEntry } from "@/src/actions/entries/entries";
+import { searchCloseMatches, searchLibrary } from "@/src/actions/entries/search";
+import { findMatches } from "@/src/search";
+import type { Library } from "@/src/stores/library";
+import { openTestLibrary } from "../support/library";
+
+let library: Library;
+beforeEach(async () => {
+	library = await openTestLibrary();
+});
+afterEach(() => library.close());
+
+const save = (title, bodyMd, more = {}) =>
+	createEntry(library, { kind: "answer", title, bodyMd, ...more });
+const close = async (query, language = "en-GB", filters = {}) =>
+	(await searchCloseMatches(library, { query, ...filters }, language)).items;
+const titles = async (...request) => (await close(...request)).map(({ entry }) => entry.title);
+
+/** A body, a query, the spellings used or null when it is no close match, and the phone's language. */
+const KINDS = {
+	typos: [
+		["Feed the sourdough.", "sourdouhg", "sourdough"],
+		["Feed the sourdough.", "suordogh", "sourdough"],
+		["Feed the sourdough.", "dourdough", "sourdough"],
+		["Feed the sourdough.", "ourdough", "sourdough"],
+		["A rhythm section.", "rythem", "rhythm"],
+		["Ask a psychologist.", "sycologist", "psychologist"],
+		["The philosopher slept.", "filosopher", "philosopher"],
+		["Use git rebase.", "gti rebase", "git"],
+		["Рецепт со сметаной.", "смитаной", "сметаной"],
+		["Рецепт со сметаной.", "рицепт", "Рецепт"],
+		["Η βιβλιοθήκη άνοιξε.", "βηβλιοθήκη", "βιβλιοθήκη"],
+		["גרנו בירושלים", "ירושלם", "ירושלים"],
+		["ذهبت إلى المستشفى", "مستشغى", "مستشفى"],
+		["यह पुस्तकालय है", "पूस्तकालय", "पुस्तकालय"],
+		["ეს ბიბლიოთეკა", "ბიბლიოტეკა", "ბიბლიოთეკა"],
+		["오늘은 찌개를 먹었다", "찌게", "찌개"],
+		["Call loadUserProfile.", "loaduserporfile", "loadUserProfile"],
+	],
+	"word forms": [
+		["Then merge it.", "merging", "merge"],
+		["A large city.", "cities", "city"],
+		["She was running.", "runs", "running"],
+		["Das Haus ist alt.", "Häuser", "Haus", "de-CH"],
+		["La información llegó.", "informar", "información", "es"],
+		["Elles sont mangées.", "mangerons", "mangées", "fr_CA"],
+		["Это красный дом.", "красного", "красный", "ru"],
+		["Veja as informações.", "informação", "informações", "pt-BR"],
+		["Gözlükler burada.", "gözlükten", "Gözlükler", "tr"],
+		["Asun talossa.", "taloilla", "talossa", "fi"],
+		["Then merge it.", "merging", "merge", "xx"],
+	],
+	"joined words": [
+		["Die Krankenversicherung zahlt.", "versicherung", "Krankenversicherung"],
+		["Die Krankenversicherungen zahlen.", "versicherung", "Krankenversicherungen", "de"],
+		["Ein Apfelkuchen.", "kuchen", "Apfelkuchen"],
+		["ירושלים יפה", "ובירושלים", "ירושלים"],
+		["A pan seasoned well.", "well-seasoned", ""],
+		["Try machine learning.", "machinelearning", ""],
+		["Pack a toothbrush.", "tooth brush", "toothbrush"],
+		["김치 찌개를 먹었다", "김치찌개", ""],
+	],
+	"half a memory": [
+		["Feed the starter each morning.", "starter evening", ""],
+		["Descale the kettle with vinegar.", "How do I descale my old kettle?", ""],
+		["红烧肉的做法：先把五花肉切块。", "红烧肉的做法是什么？", ""],
+		["红烧肉的做法：先把五花肉切块。", "明天的天气和做法是什么样", null],
+		["東京で美味しいラーメン屋を紹介します。", "東京のラーメン屋はどこですか", ""],
+		["駅はどこですか。", "東京のラーメン屋はどこですか", null],
+	],
+	"nothing is close to": [
+		["What is the time of day?", "what is the airspeed of swallows", null],
+		["Das ist der Hund.", "wo ist der Bahnhof", null, "de"],
+		["Feed the sourdough.", "xqzvkj", null],
+		["Mice nibble.", "blorf gnarp wibble", null],
+		["Needs 3.11.", "3.12", null],
+		["Built in 2024.", "2025", null],
+		["Use sha256.", "sha265", null],
+		["Use utf8.", "utfx", null],
+		["Prefer x == y.", "===", null],
+	],
+};
+
+describe.each(Object.entries(KINDS))("%s", (_kind, cases) => {
+	test.each(
+		cases.map(([body, query, spellings, language]) => ({ body, query, spellings, language })),
+	)("$query gives $spellings", async ({ body, query, spellings, language }) => {
+		await save("—", body);
+		expect((await searchLibrary(library, { query })).items).toEqual([]);
+		const hits = await close(query, language);
+		expect(hits.map((hit) => hit.spellings.join("|"))).toEqual(
+			spellings === null ? [] : [spellings],
+		);
+		for (const hit of hits) {
+			expect(hit.snippet.marks).not.toEqual([]);
+			expect(findMatches(body, hit.query).map(({ start }) => start)).toContain(
+				hit.passage.textOffset,
+			);
+		}
+	});
+});
+
+test("close matches leave out the exact ones, have the most words first, and name what they lack", async () => {
+	await save("Both", "Merge the branch.");
+	await save("One", "A branches list.", { tags: ["git"] });
+	await save("Exact", "Merging branches.");
+	await save("None", "Water the ferns.");
+	const hits = await close("merging branches");
+	expect(hits.map(({ entry, missing }) => [entry.title, missing])).toEqual([
+		["Both", []],
+		["One", ["merging"]],
+	]);
+	expect(await titles("merging branches", "en", { tag: "git" })).toEqual(["One"]);
+	expect(await titles("merging branches", "en", { chip: "articles" })).toEqual([]);
+});
+
+test("a word that was deleted or edited away is never suggested", async () => {
+	const deleted = await save("Deleted", "quokka");
+	const edited = await save("Edited", "quokki");
+	await save("Further", "quolls quakko");
+	expect(await titles("quokku")).toEqual(["Edited", "Deleted"]);
+	await deleteEntry(library, deleted);
+	await reviseEntry(library, edited, () => ({ bodyMd: "wombat" }));
+	const [hit, ...others] = await close("quokku");
+	expect([hit.spellings, others]).toEqual([["quakko"], []]);
+	expect(JSON.stringify(hit)).not.toMatch(/quokk[ai]/);
+});

@@ -1,0 +1,62 @@
+import type { Sql } from "@/src/device/db/contract";
+import { tokensOf } from "../text/tokens";
+import { isInSequence, type Word, wordsOf } from "../text/words";
+import { isStopWord, type Language } from "./language";
+import type { Query } from "./parse";
+import { readHalves, readSpellings, type Spellings } from "./spellings";
+
+const MOST_KEYWORDS = 24;
+
+/** A word of the query, or a pair of characters of a run, that a close match may have or lack. */
+export interface Keyword {
+	typed: string;
+	token: string;
+	match: "whole" | "run";
+	spellings: Spellings;
+}
+
+function keywordOf(typed: string, tokens: string[], match: Keyword["match"]): Keyword {
+	const spellings = new Map(tokens.map((token) => [token, 1]));
+	return { typed, token: tokens[0] ?? "", match, spellings };
+}
+
+function keywordsIn(text: string, word: Word): Keyword[] {
+	const typed = text.slice(word.starts[0], word.ends.at(-1));
+	const tokens = tokensOf(word);
+	if (word.kind === "run") {
+		// Pairs of hiragana are the endings and particles of Japanese.
+		const isGrammar = (pair: string): boolean => /^[ぁ-ゖ]+$/.test(pair) && typed.includes(pair);
+		const pairs = tokens.every(isGrammar) ? tokens : tokens.filter((pair) => !isGrammar(pair));
+		return (pairs.length > 0 ? pairs : [word.text]).map((pair) => keywordOf(pair, [pair], "run"));
+	}
+	if (/\d/.test(word.text)) return [keywordOf(typed, tokens.slice(0, 1), "whole")];
+	if (word.joints.length === 0) return [keywordOf(typed, tokens, "whole")];
+	return [0, ...word.joints]
+		.map((start, at) => word.text.slice(start, word.joints[at]))
+		.filter(({ length }) => length > 1)
+		.map((part) => keywordOf(part, [part, word.text], "whole"));
+}
+
+/** The query's words that tell entries apart, each with the spellings that the library has for it. */
+export async function readKeywords(
+	sql: Sql,
+	query: Query,
+	languages: Language[],
+): Promise<Keyword[]> {
+	const telling = query
+		.flatMap(({ typed }) =>
+			wordsOf(typed)
+				.filter(isInSequence)
+				.flatMap((word) => keywordsIn(typed, word)),
+		)
+		.filter(({ typed }) => !languages.some((language) => isStopWord(typed, language)));
+	const distinct = new Map(telling.map((keyword) => [keyword.token, keyword]));
+	const keywords: Keyword[] = [];
+	for (const keyword of [...distinct.values()].slice(0, MOST_KEYWORDS)) {
+		const others = await readSpellings(sql, keyword.token, languages);
+		const halves = others.size > 0 ? [] : await readHalves(sql, keyword.token);
+		if (halves.length > 0) keywords.push(...halves.map((half) => keywordOf(half, [half], "whole")));
+		else keywords.push({ ...keyword, spellings: new Map([...others, ...keyword.spellings]) });
+	}
+	return keywords;
+}
