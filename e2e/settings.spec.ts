@@ -22,6 +22,8 @@ async function exportLibrary(page) {
 	await button(page, "Save or share").click({ timeout: 60_000 });
 	const download = await downloading;
 	const buffer = readFileSync(await download.path());
+	await expect(button(page, "Save or share")).toBeVisible();
+	await button(page, "Done").click();
 	return { name: download.suggestedFilename(), mimeType: "application/octet-stream", buffer };
 }
 

@@ -1,11 +1,12 @@
-import { type ReactNode, useLayoutEffect } from "react";
+import { type ReactNode, useLayoutEffect, useState } from "react";
 import { View } from "react-native";
 import { Dialog } from "@/components/ui/dialog";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
 import type { Archive, Omission } from "@/src/actions/archive/export";
-import { shareFile } from "@/src/actions/copy-and-share/send";
+import { discardOnceRead, openShareSheet } from "@/src/actions/copy-and-share/send";
+import { holdFile } from "@/src/actions/media/temporary-files";
 import { scratch } from "@/src/device/scratch";
 import { share } from "@/src/device/share";
 import { reportFailure } from "@/src/utils/errors";
@@ -41,17 +42,20 @@ interface ArchiveReadyProps {
 
 export function ArchiveReady({ archive, onClose }: ArchiveReadyProps): ReactNode {
 	useLayoutEffect(() => scratch.spare(archive), [archive]);
+	const [wasShared, setShared] = useState(false);
 	const isWhole = archive.leftOut.length === 0;
 
-	function offer(): void {
-		shareFile({ share, scratch }, archive).catch((error) =>
-			showToast(reportFailure(error, "The archive could not be shared. Export it again.")),
+	// No share sheet tells whether the file was saved, so the archive stays until the owner is done.
+	function openSheet(): void {
+		openShareSheet(share, archive).then(
+			() => setShared(true),
+			(error) => showToast(reportFailure(error, "The archive could not be shared. Try again.")),
 		);
-		onClose();
 	}
 
-	function discard(): void {
-		void scratch.discard(archive);
+	function close(): void {
+		if (wasShared) discardOnceRead(holdFile(scratch, archive));
+		else void scratch.discard(archive);
 		onClose();
 	}
 
@@ -64,9 +68,9 @@ export function ArchiveReady({ archive, onClose }: ArchiveReadyProps): ReactNode
 					: undefined
 			}
 			holdsWork
-			confirm={{ label: "Save or share", onPress: offer }}
-			cancelLabel="Discard"
-			onCancel={discard}
+			confirm={{ label: "Save or share", onPress: openSheet }}
+			cancelLabel={wasShared ? "Done" : "Discard"}
+			onCancel={close}
 		>
 			{!isWhole && (
 				<>

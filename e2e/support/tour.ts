@@ -200,6 +200,7 @@ async function settings(page: Page, visit: Visit) {
 	await visit("export");
 	await button(page, "Export").click();
 	await download(page, "Save or share");
+	await button(page, "Done").click();
 	await page.goto("/");
 	await expect(button(page, "Unlock")).toBeVisible();
 	await visit("lock");

@@ -99,7 +99,11 @@ test("an export gives an equal library under another key, after that key was los
 	await tap("Export");
 	await tap("Save or share");
 	await eventually(() => expect(sheet.files).toHaveLength(1));
-	copyFileSync(sheet.files[0].path, path);
+	// The first sheet was closed without saving.
+	await tap("Save or share");
+	await eventually(() => expect(sheet.files).toHaveLength(2));
+	await tap("Done");
+	copyFileSync(sheet.files[1].path, path);
 	documentPicker.chosen = { name: "Library.pdlarchive", path };
 
 	for (const [loseKey, start] of [

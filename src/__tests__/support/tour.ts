@@ -186,6 +186,7 @@ async function archiving() {
 	for (const name of ["Passphrase", "Repeat passphrase"]) await fill(name, UNSEARCHED.passphrase);
 	await tap("Export");
 	await share("Save or share");
+	await tap("Done");
 	const path = join(temporaryFolder(), "Library.pdlarchive");
 	copyFileSync(sheet.files.at(-1).path, path);
 	documentPicker.chosen = { name: "Library.pdlarchive", path };

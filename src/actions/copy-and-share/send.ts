@@ -72,6 +72,11 @@ async function requireSheet(share: Share): Promise<void> {
 	if (!(await share.isAvailable())) throw new OwnerError("Sharing is not available on this device");
 }
 
+export async function openShareSheet(share: Share, file: PlainFile): Promise<void> {
+	await requireSheet(share);
+	await share.shareFile(file);
+}
+
 /** Hands a temporary file to the share sheet, and deletes it once it has had time to be read. */
 export async function shareFile(
 	{ share, scratch }: { share: Share; scratch: Scratch },
@@ -79,11 +84,14 @@ export async function shareFile(
 ): Promise<void> {
 	const discard = holdFile(scratch, file);
 	try {
-		await requireSheet(share);
-		await share.shareFile(file);
+		await openShareSheet(share, file);
 	} catch (error) {
 		await discard();
 		throw error;
 	}
+	discardOnceRead(discard);
+}
+
+export function discardOnceRead(discard: () => Promise<void>): void {
 	setTimeout(discard, READING_TIME_MS);
 }
