@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useState } from "react";
+import type { SearchHit } from "@/src/search";
 import type { EntrySummary } from "@/src/types/entry";
 import { createSignal } from "@/src/utils/signal";
 
@@ -13,9 +14,17 @@ export function goToLibrary(): void {
 	router.dismissTo("/");
 }
 
-/** With a query, the screen lands on its first match. */
-export function openEntry({ id, kind }: Pick<EntrySummary, "id" | "kind">, query = ""): void {
-	searchHandoff.set({ entryId: id, query });
+/** A search as it was typed, and what it found in one entry. */
+export interface OpenedResult extends Pick<SearchHit, "query" | "passage"> {
+	typed: string;
+}
+
+/** From a result, the screen lands on the passage that it showed. */
+export function openEntry(
+	{ id, kind }: Pick<EntrySummary, "id" | "kind">,
+	result?: OpenedResult,
+): void {
+	searchHandoff.set({ entryId: id, result });
 	router.navigate(kind === "notebook" ? `/notebook/${id}` : `/entry/${id}`);
 }
 
@@ -26,13 +35,15 @@ export function listTagged(tag: string): void {
 
 // The owner's words pass between screens in memory, because a browser writes routes to disk.
 
-export const searchHandoff = createSignal({ entryId: "", query: "" });
+export const searchHandoff = createSignal<{ entryId: string; result?: OpenedResult }>({
+	entryId: "",
+});
 
 /** The tag whose entries the library lists. */
 export const tagFilter = createSignal<string | null>(null);
 
-/** The search that led to this entry, or "" when it was opened another way. */
-export function useOpeningQuery(entryId: string): string {
+/** The result that led to this entry, unless it was opened another way. */
+export function useOpenedResult(entryId: string): OpenedResult | undefined {
 	const [handed] = useState(searchHandoff.get);
-	return handed.entryId === entryId ? handed.query : "";
+	return handed.entryId === entryId ? handed.result : undefined;
 }

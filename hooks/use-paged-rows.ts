@@ -4,15 +4,19 @@ import {
 	type LibraryRow,
 	type Listing,
 	type RowPage,
+	readCloseRows,
 	readRows,
 } from "@/src/actions/entries/listing";
+import type { Library } from "@/src/stores/library";
 
 const PAGE_SIZE = 30;
+
+export type ListedRow = LibraryRow & { isClose?: boolean };
 
 interface PagedRows {
 	/** What the rows answer. It lags behind the listing asked for, and is null before the first read. */
 	listing: Listing | null;
-	rows: LibraryRow[];
+	rows: ListedRow[];
 	failed: boolean;
 }
 
@@ -23,6 +27,31 @@ function reusing(shown: LibraryRow[], read: LibraryRow[]): LibraryRow[] {
 		const before = known.get(row.entry.id);
 		return before && JSON.stringify(before) === JSON.stringify(row) ? before : row;
 	});
+}
+
+function asClose({ rows, readNext }: RowPage): RowPage {
+	return {
+		rows: rows.map((row): ListedRow => ({ ...row, isClose: true })),
+		readNext: readNext && ((limit) => readNext(limit).then(asClose)),
+	};
+}
+
+function followedBy(last: RowPage["readNext"], { rows, readNext }: RowPage): RowPage {
+	return {
+		rows,
+		readNext: readNext ? async (limit) => followedBy(last, await readNext(limit)) : last,
+	};
+}
+
+/** Close matches are pages after the exact ones, which therefore never wait for them. */
+async function readListing(library: Library, listing: Listing, first: number): Promise<RowPage> {
+	const page = await readRows(library, listing, first);
+	if (!listing.query) return page;
+	const readClose = (limit: number): Promise<RowPage> =>
+		readCloseRows(library, listing, limit, Intl.DateTimeFormat().resolvedOptions().locale).then(
+			asClose,
+		);
+	return followedBy(readClose, page);
 }
 
 /** The library's rows or a search's results, a page at a time, kept current. */
@@ -36,32 +65,37 @@ export function usePagedRows(
 
 	useEffect(() => {
 		const listing = { query, chip, tag };
-		let shown: RowPage = { rows: [], readNext: null };
+		let read: RowPage = { rows: [], readNext: null };
+		let drawn: LibraryRow[] = [];
 		let latest = 0;
 		// A list asks for more only once, so the request has to outlast a reload.
 		let wanted = firstPageSize;
 		function readMissing(): void {
-			const missing = wanted - shown.rows.length;
-			if (missing > 0 && shown.readNext) show(shown.readNext(missing), shown.rows);
+			const missing = wanted - read.rows.length;
+			if (missing > 0 && read.readNext) show(read.readNext(missing), read.rows);
 		}
 		function show(reading: Promise<RowPage>, kept: LibraryRow[]): void {
 			latest += 1;
 			const turn = latest;
-			shown = { ...shown, readNext: null };
+			read = { ...read, readNext: null };
 			reading.then(
 				({ rows, readNext }) => {
 					if (turn !== latest) return;
-					shown = { rows: [...kept, ...reusing(shown.rows, rows)], readNext };
-					setPaged({ listing, rows: shown.rows, failed: false });
+					read = { rows: [...kept, ...reusing(drawn, rows)], readNext };
+					// While more is to come, the list neither shrinks nor says that nothing was found.
+					if (!readNext || read.rows.length >= Math.min(wanted, drawn.length || 1)) {
+						drawn = read.rows;
+						setPaged({ listing, rows: drawn, failed: false });
+					}
 					readMissing();
 				},
-				() => turn === latest && setPaged({ listing, rows: shown.rows, failed: true }),
+				() => turn === latest && setPaged({ listing, rows: read.rows, failed: true }),
 			);
 		}
 		// As many rows as were asked for, so that the list keeps its position.
-		const reload = (): void => show(readRows(library, listing, wanted), []);
+		const reload = (): void => show(readListing(library, listing, wanted), []);
 		more.current = () => {
-			wanted = shown.rows.length + PAGE_SIZE;
+			wanted = drawn.length + PAGE_SIZE;
 			readMissing();
 		};
 		reload();

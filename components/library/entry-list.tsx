@@ -8,15 +8,16 @@ import {
 } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { EntryMenu } from "@/components/entry-menu/entry-menu";
-import type { LibraryRow } from "@/src/actions/entries/listing";
+import type { ListedRow } from "@/hooks/use-paged-rows";
 import { appPresence } from "@/src/device/app-state";
 import type { EntrySummary } from "@/src/types/entry";
 import { formatWhen } from "@/src/utils/format";
 import { SIZE, SPACE } from "@/theme/sizes";
 import { EntryCard } from "./entry-card";
+import { CloseMatchesHeading } from "./no-rows";
 
 interface EntryListProps {
-	rows: LibraryRow[];
+	rows: ListedRow[];
 	query: string;
 	header: ReactElement | null;
 	/** The list goes back to its top whenever this rises. */
@@ -35,7 +36,7 @@ export function EntryList({
 }: EntryListProps): ReactNode {
 	const [chosen, setChosen] = useState<EntrySummary | null>(null);
 	const today = useSyncExternalStore(appPresence.watch, startOfToday, startOfToday);
-	const list = useRef<FlatList<LibraryRow>>(null);
+	const list = useRef<FlatList<ListedRow>>(null);
 	useEffect(() => {
 		if (additions > 0) list.current?.scrollToOffset({ offset: 0, animated: false });
 	}, [additions]);
@@ -47,13 +48,18 @@ export function EntryList({
 				testID="entry-list"
 				data={rows}
 				keyExtractor={({ entry }) => entry.id}
-				renderItem={({ item }) => (
-					<EntryCard
-						row={item}
-						query={query}
-						when={formatWhen(item.entry.updatedAt, new Date(today))}
-						onMenu={setChosen}
-					/>
+				renderItem={({ item, index }) => (
+					<>
+						{item.isClose && !rows[index - 1]?.isClose && (
+							<CloseMatchesHeading query={query} isAlone={index === 0} />
+						)}
+						<EntryCard
+							row={item}
+							query={query}
+							when={formatWhen(item.entry.updatedAt, new Date(today))}
+							onMenu={setChosen}
+						/>
+					</>
 				)}
 				ListHeaderComponent={header}
 				onEndReached={onEndReached}

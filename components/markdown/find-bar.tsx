@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import type { ReactNode, Ref } from "react";
+import { type TextInput, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
@@ -13,7 +13,7 @@ interface FindBarProps {
 	/** From 0. */
 	index: number;
 	/** Lets the owner change what is sought. */
-	field?: { value: string; autoFocus: boolean; onChangeText: (text: string) => void };
+	field?: { value: string; ref: Ref<TextInput>; onChangeText: (text: string) => void };
 	onPrevious: () => void;
 	onNext: () => void;
 	onClose: () => void;

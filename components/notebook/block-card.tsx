@@ -83,7 +83,7 @@ export function BlockCard({
 							/>
 						)}
 						{type === "image" && <ImageBody block={block} />}
-						{type === "pdf" && <PdfBody block={block} />}
+						{type === "pdf" && <PdfBody block={block} foundPage={found?.page} />}
 						{type === "location" && (
 							<LocationBody
 								block={block}

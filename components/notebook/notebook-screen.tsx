@@ -14,6 +14,7 @@ import { AddBar } from "./add-bar";
 import { BlockList } from "./block-list";
 import { NotebookHeader } from "./notebook-header";
 import { NotebookTitle } from "./notebook-title";
+import { FoundPdf } from "./pdf-viewer";
 import { SaveFailure } from "./save-failure";
 import { useBlockAdder } from "./use-block-adder";
 import { useBlockArranging } from "./use-block-arranging";
@@ -84,6 +85,7 @@ function NotebookPage({
 					<SaveFailure editor={editor} adder={adder} />
 				</AddBar>
 			</KeyboardAvoidingView>
+			<FoundPdf blocks={blocks} find={find} />
 		</Screen>
 	);
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useMemo, useState } from "react";
 import { View } from "react-native";
 import { FlatList } from "react-native-gesture-handler";
+import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useLibrary } from "@/contexts/library";
 import { createPagePreviews } from "@/src/actions/notebook/pdf";
@@ -9,14 +10,15 @@ import type { Block } from "@/src/types/block";
 import { formatBytes, formatCount } from "@/src/utils/format";
 import { SPACE } from "@/theme/sizes";
 import { PageThumbnail, THUMBNAIL_HEIGHT } from "./page-thumbnail";
-import { PdfViewer } from "./pdf-viewer";
+import { PdfViewer, pageShape } from "./pdf-viewer";
 
-/** The first page's width over its height, within what a row can show. */
-function pageShape({ width, height }: Block): number {
-	return Math.min(2, Math.max(0.5, (width ?? 3) / (height ?? 4)));
+interface PdfBodyProps {
+	block: Block;
+	/** The page of the search match that the card shows. */
+	foundPage?: number;
 }
 
-export function PdfBody({ block }: { block: Block }): ReactNode {
+export function PdfBody({ block, foundPage }: PdfBodyProps): ReactNode {
 	const library = useLibrary();
 	const { id, filePath, mimeType } = block;
 	const previews = useMemo(
@@ -30,6 +32,14 @@ export function PdfBody({ block }: { block: Block }): ReactNode {
 	const stride = width + SPACE.sm;
 	return (
 		<>
+			{foundPage !== undefined && (
+				<Button
+					small
+					variant="secondary"
+					label={`Show the match on page ${foundPage + 1}`}
+					onPress={() => setOpenPage(foundPage)}
+				/>
+			)}
 			<FlatList
 				horizontal
 				data={Array.from({ length: pageCount }, (_, page) => page)}
@@ -50,12 +60,7 @@ export function PdfBody({ block }: { block: Block }): ReactNode {
 				</Text>
 			</View>
 			{openPage !== null && (
-				<PdfViewer
-					block={block}
-					shape={pageShape(block)}
-					firstPage={openPage}
-					onClose={() => setOpenPage(null)}
-				/>
+				<PdfViewer block={block} firstPage={openPage} onClose={() => setOpenPage(null)} />
 			)}
 		</>
 	);

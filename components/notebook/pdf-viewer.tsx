@@ -10,6 +10,7 @@ import type { Block } from "@/src/types/block";
 import type { PlainFile } from "@/src/types/plain-file";
 import { SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
+import type { NotebookFind } from "./use-notebook-find";
 import { useDecryptedFile } from "./use-temporary-file";
 
 const PdfPages = lazy(async () => ({ default: (await import("./pdf-pages")).PdfPages }));
@@ -24,12 +25,17 @@ export interface PdfPagesProps {
 	onFailure: () => void;
 }
 
-interface PdfViewerProps extends Pick<PdfPagesProps, "shape" | "firstPage"> {
+/** The first page's width over its height, within what a row can show. */
+export function pageShape({ width, height }: Block): number {
+	return Math.min(2, Math.max(0.5, (width ?? 3) / (height ?? 4)));
+}
+
+interface PdfViewerProps extends Pick<PdfPagesProps, "firstPage"> {
 	block: Block;
 	onClose: () => void;
 }
 
-export function PdfViewer({ block, shape, firstPage, onClose }: PdfViewerProps): ReactNode {
+export function PdfViewer({ block, firstPage, onClose }: PdfViewerProps): ReactNode {
 	const styles = useStyles();
 	const { file, share, failure } = useDecryptedFile(block);
 	const [page, setPage] = useState(firstPage);
@@ -55,7 +61,7 @@ export function PdfViewer({ block, shape, firstPage, onClose }: PdfViewerProps):
 							{file ? (
 								<PdfPages
 									file={file}
-									shape={shape}
+									shape={pageShape(block)}
 									firstPage={page}
 									onPage={setPage}
 									onFailure={() => setBroken(true)}
@@ -72,6 +78,16 @@ export function PdfViewer({ block, shape, firstPage, onClose }: PdfViewerProps):
 			</Screen>
 		</Overlay>
 	);
+}
+
+/** Opens once, over its notebook, the PDF in which a result's passage lies. */
+export function FoundPdf({ blocks, find }: { blocks: Block[]; find: NotebookFind }): ReactNode {
+	const [opened, setOpened] = useState(() => {
+		const block = blocks.find(({ id }) => id === find.currentBlockId);
+		const firstPage = block && find.foundIn(block.id)?.page;
+		return block && firstPage !== undefined ? { block, firstPage } : null;
+	});
+	return opened && <PdfViewer {...opened} onClose={() => setOpened(null)} />;
 }
 
 const useStyles = themedStyles((colors) => ({

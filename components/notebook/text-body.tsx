@@ -2,8 +2,6 @@ import { type ReactNode, useState } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import { MarkdownText } from "@/components/markdown/markdown-text";
 import { Text } from "@/components/ui/text";
-import { plainText } from "@/src/markdown/plain-text";
-import { findMatches } from "@/src/search/matches";
 import { cutBetweenCharacters } from "@/src/utils/text";
 import { SIZE } from "@/theme/sizes";
 import { GrowingField } from "./growing-field";
@@ -30,11 +28,7 @@ export function TextBody({ text, found, isEditing, onEdit, onType }: TextBodyPro
 	return (
 		<Pressable accessible={false} tabIndex={-1} {...press} style={styles.text}>
 			{text.trim() ? (
-				<MarkdownText
-					markdown={drawn}
-					marks={found && findMatches(plainText(drawn), found.query)}
-					currentMark={found?.current}
-				/>
+				<MarkdownText markdown={drawn} marks={found?.marks} currentMark={found?.current} />
 			) : (
 				<Text tone="quiet">{PLACEHOLDER}</Text>
 			)}

@@ -6,7 +6,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { openLink } from "@/hooks/open-link";
 import { hostOf } from "@/src/markdown/addresses";
-import { findMatches } from "@/src/search/matches";
+import { findMatches, type Query } from "@/src/search";
 import type { Entry } from "@/src/types/entry";
 import { SPACE } from "@/theme/sizes";
 import { LinkCard } from "./link-card";
@@ -18,7 +18,7 @@ const SHORT_TITLE = 60;
 interface MastheadProps {
 	entry: Entry;
 	showsTitle: boolean;
-	query: string;
+	query: string | Query;
 }
 
 /** What stands above the text: title, origin, the remark that came with a link, and tags. */

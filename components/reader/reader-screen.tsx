@@ -1,11 +1,13 @@
 import { Redirect } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
+import type { TextInput } from "react-native";
 import { ListenBar } from "@/components/listen/listen-bar";
 import { useListening } from "@/components/listen/use-listening";
 import { FindBar } from "@/components/markdown/find-bar";
 import { useReading } from "@/components/markdown/use-reading";
 import { Header } from "@/components/ui/header";
-import { useOpeningQuery } from "@/hooks/navigation";
+import { EXIT_MS } from "@/components/ui/overlay-layer";
+import { useOpenedResult } from "@/hooks/navigation";
 import { characterAt } from "@/src/markdown/places";
 import { titleInBody } from "@/src/markdown/title";
 import type { Entry } from "@/src/types/entry";
@@ -43,14 +45,16 @@ function captionOf({ sourceUrl, sourceLabel, createdAt }: Entry): string {
 function Reader({ entry }: { entry: Entry }): ReactNode {
 	const { reading, isWhole, isOpening } = useReading(entry.bodyMd);
 	const [scroller] = useState(createScroller);
+	const findField = useRef<TextInput>(null);
 	const [isScrolled, setScrolled] = useState(false);
-	const find = useFind(entry.id, reading, isWhole);
+	const result = useOpenedResult(entry.id);
+	const find = useFind(reading, isWhole, result);
 	const listening = useListening(entry.bodyMd);
 	const { spoken } = listening;
 	useReveal(scroller, reading, spoken ?? find.current);
 	const keepPlace = useReadingPlace({
 		entryId: entry.id,
-		returnTo: useOpeningQuery(entry.id) || !isWhole ? null : entry.readingPlace,
+		returnTo: result || !isWhole ? null : entry.readingPlace,
 		rows: reading.rows,
 		scroller,
 	});
@@ -58,7 +62,9 @@ function Reader({ entry }: { entry: Entry }): ReactNode {
 
 	function openFind(): void {
 		listening.close();
-		find.type(find.query);
+		find.open(scroller.top()?.row ?? 0);
+		// Nothing under the menu can take the focus until that has closed.
+		setTimeout(() => findField.current?.focus(), EXIT_MS);
 	}
 
 	function listen(): void {
@@ -74,7 +80,7 @@ function Reader({ entry }: { entry: Entry }): ReactNode {
 			</Header>
 			{find.isOpen && (
 				<FindBar
-					field={{ value: find.query, autoFocus: find.isAskedFor, onChangeText: find.type }}
+					field={{ value: find.typed, ref: findField, onChangeText: find.type }}
 					count={find.count}
 					index={find.index}
 					onPrevious={() => find.step(-1)}

@@ -1,12 +1,12 @@
 import { useEffect, useMemo, useState } from "react";
-import { useOpeningQuery } from "@/hooks/navigation";
+import type { OpenedResult } from "@/hooks/navigation";
 import { runInBackground } from "@/hooks/run-in-background";
 import { type Mark, NO_MARKS } from "@/src/markdown/marks";
+import { characterOf } from "@/src/markdown/places";
 import type { Reading } from "@/src/markdown/reading";
 import { rowText } from "@/src/markdown/rows";
-import { findMatches } from "@/src/search/matches";
+import { findAcross, type Passage, type Query } from "@/src/search";
 import type { TextRange } from "@/src/types/text-range";
-import type { Steps } from "@/src/utils/steps";
 
 interface Match extends TextRange {
 	row: number;
@@ -19,11 +19,19 @@ interface Found {
 	index: number;
 }
 
-interface Find {
-	query: string;
+interface Sought {
+	typed: string;
+	query: string | Query;
+	/** Where to start, for a result and for typed words. */
+	passage?: Passage | null;
+	fromRow?: number;
+}
+
+const NOTHING: Sought = { typed: "", query: "" };
+
+interface Find extends Pick<Sought, "typed" | "query"> {
 	/** Whether its bar shows: when the owner asked for it, or a search has matches here. */
 	isOpen: boolean;
-	isAskedFor: boolean;
 	/** Null while they are still being counted. */
 	count: number | null;
 	index: number;
@@ -32,31 +40,34 @@ interface Find {
 	marksOf(row: number): Mark[];
 	/** Goes round at either end. */
 	step(by: 1 | -1): void;
+	/** What is typed is looked for from this row on. */
+	open(row: number): void;
 	type(text: string): void;
 	close(): void;
 }
 
-function* findAll({ rows, document }: Reading, query: string): Steps<TextRange[][]> {
-	const byRow: TextRange[][] = [];
-	for (const row of rows) {
-		byRow.push(findMatches(rowText(row, document.definitions), query));
-		yield;
-	}
-	return byRow;
+function* textsOf({ rows, document }: Reading): Generator<string> {
+	for (const row of rows) yield rowText(row, document.definitions);
 }
 
-/** The matches in an entry of the search that opened it, or of what the owner types in Find. */
-export function useFind(entryId: string, reading: Reading, isWhole: boolean): Find {
-	const [query, setQuery] = useState(useOpeningQuery(entryId));
-	const [isAskedFor, setAskedFor] = useState(false);
+/** The matches in an entry of the result that opened it, or of what the owner types in Find. */
+export function useFind(reading: Reading, isWhole: boolean, result?: OpenedResult): Find {
+	const [sought, setSought] = useState<Sought>(result ?? NOTHING);
+	const [askedAt, setAskedAt] = useState<number | null>(null);
 	const [latest, setFound] = useState<Found | null>(null);
+	const { typed, query } = sought;
 	useEffect(() => {
+		const { query, passage, fromRow = 0 } = sought;
 		if (!query || !isWhole) return;
-		return runInBackground(findAll(reading, query), (byRow) => {
+		return runInBackground(findAcross(textsOf(reading), query), (byRow) => {
 			const matches = byRow.flatMap((ranges, row) => ranges.map((range) => ({ ...range, row })));
-			setFound({ reading, byRow, matches, index: 0 });
+			const from = passage ? characterOf(reading, passage) : { row: fromRow, start: 0 };
+			const next = matches.findIndex(
+				({ row, end }) => row > from.row || (row === from.row && end > from.start),
+			);
+			setFound({ reading, byRow, matches, index: Math.max(0, next) });
 		});
-	}, [reading, isWhole, query]);
+	}, [reading, isWhole, sought]);
 
 	const found = query && latest?.reading === reading ? latest : null;
 	const count = query ? (found?.matches.length ?? null) : 0;
@@ -65,9 +76,9 @@ export function useFind(entryId: string, reading: Reading, isWhole: boolean): Fi
 		return match ? { ...match } : null;
 	}, [found]);
 	return {
+		typed,
 		query,
-		isOpen: isAskedFor || count !== 0,
-		isAskedFor,
+		isOpen: askedAt !== null || count !== 0,
 		count,
 		index: found?.index ?? 0,
 		current,
@@ -79,13 +90,15 @@ export function useFind(entryId: string, reading: Reading, isWhole: boolean): Fi
 		step(by) {
 			if (found && count) setFound({ ...found, index: (found.index + by + count) % count });
 		},
+		open: setAskedAt,
 		type(text) {
-			setAskedFor(true);
-			setQuery(text);
+			const fromRow = askedAt ?? current?.row ?? 0;
+			setAskedAt(fromRow);
+			setSought({ typed: text, query: text.trim(), fromRow });
 		},
 		close() {
-			setAskedFor(false);
-			setQuery("");
+			setAskedAt(null);
+			setSought(NOTHING);
 			setFound(null);
 		},
 	};

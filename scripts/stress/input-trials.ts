@@ -14,7 +14,7 @@ import { highlight } from "@/src/markdown/highlight";
 import { plainText } from "@/src/markdown/plain-text";
 import { readWhole } from "@/src/markdown/reading";
 import { sentencesFrom } from "@/src/markdown/sentences";
-import { findMatches } from "@/src/search/matches";
+import { findMatches } from "@/src/search";
 import type { Library } from "@/src/stores/library";
 import { OwnerError } from "@/src/utils/errors";
 import { finish } from "@/src/utils/steps";

@@ -10,6 +10,12 @@ export interface Place {
 	depth: number;
 }
 
+/** An offset into the text that a row shows. */
+interface Character {
+	row: number;
+	start: number;
+}
+
 /** The rows of one element take equal shares of its source. */
 function rangeOf(rows: Row[], index: number): TextRange {
 	const element = rows[index]?.element;
@@ -38,10 +44,7 @@ export function placeAt(rows: Row[], offset: number): Place {
 }
 
 /** The first word of a row's shown text that lies at a place or below it. */
-export function characterAt(
-	{ rows, document }: Reading,
-	place: Place,
-): { row: number; start: number } {
+export function characterAt({ rows, document }: Reading, place: Place): Character {
 	const row = rows[place.row];
 	if (!row || !("text" in row.element)) return { row: place.row, start: 0 };
 	const text = rowText(row, document.definitions);
@@ -50,4 +53,19 @@ export function characterAt(
 		row: place.row,
 		start: starts.find((at) => depthOf(row, text, at) >= place.depth) ?? text.length,
 	};
+}
+
+/** The character `textOffset` into the shown text of the element that starts at `offset`. */
+export function characterOf(
+	{ rows, document }: Reading,
+	{ offset, textOffset }: { offset: number; textOffset: number },
+): Character {
+	let row = rows.findIndex(({ element }) => element.start >= offset);
+	let start = textOffset;
+	for (let part = rows[row]; part && !part.endsElement; part = rows[++row]) {
+		const { length } = rowText(part, document.definitions);
+		if (start <= length) break;
+		start -= length + 1;
+	}
+	return { row, start };
 }

@@ -1,0 +1,93 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { figureName } from "@/components/markdown/figure-part";
+import { MarkedText } from "@/components/ui/marked-text";
+import { Text } from "@/components/ui/text";
+import type { Figure } from "@/src/markdown/elements";
+import { marksByPart } from "@/src/markdown/marks";
+import type { Snippet } from "@/src/search";
+import { RADIUS, SPACE } from "@/theme/sizes";
+import { themedStyles } from "@/theme/use-theme";
+
+const SHOWN_COLUMNS = 3;
+
+function split({ text, marks }: Snippet, separator: string): Snippet[] {
+	const parts = text.split(separator);
+	return marksByPart(marks, parts, 1).map((own, at) => ({ text: parts[at] ?? "", marks: own }));
+}
+
+/** The columns around the first match. */
+function TableLines({ lines }: { lines: Snippet[] }): ReactNode {
+	const styles = useStyles();
+	const rows = lines.map((line) => split(line, "\t"));
+	const [first = []] = rows;
+	const matched = first.findIndex(({ marks }) => marks.length > 0);
+	const from = Math.max(0, Math.min(matched - 1, first.length - SHOWN_COLUMNS));
+	// A line that was cut short would stand under the wrong columns.
+	const aligned = rows.filter(({ length }) => length === first.length);
+	const cell = (snippet: Snippet, column: number): ReactNode => (
+		<Text
+			key={column}
+			variant="small"
+			numberOfLines={snippet.marks.length > 0 ? undefined : 2}
+			style={{ flex: from + column === matched ? 3 : 2 }}
+		>
+			<MarkedText {...snippet} />
+		</Text>
+	);
+	const row = (cells: Snippet[], line: number): ReactNode => (
+		<View key={line} style={styles.tableRow}>
+			{cells.slice(from, from + SHOWN_COLUMNS).map(cell)}
+		</View>
+	);
+	return aligned.map(row);
+}
+
+/** The lines of a listing, table, formula or diagram in which a search matched. */
+export function FigureSnippet({
+	kind,
+	snippet,
+}: {
+	kind: Figure["kind"];
+	snippet: Snippet;
+}): ReactNode {
+	const styles = useStyles();
+	const lines = split(snippet, "\n");
+	const source = (line: Snippet, at: number): ReactNode => (
+		<Text
+			key={at}
+			variant="code"
+			numberOfLines={line.marks.length > 0 ? undefined : 1}
+			style={styles.source}
+		>
+			<MarkedText {...line} />
+		</Text>
+	);
+	return (
+		<View style={styles.figure}>
+			<Text variant="chip" tone="quiet" numberOfLines={1} style={styles.name}>
+				{figureName({ kind })}
+			</Text>
+			{kind === "table" ? <TableLines lines={lines} /> : lines.map(source)}
+		</View>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	figure: {
+		marginTop: SPACE.xs,
+		paddingHorizontal: SPACE.md,
+		paddingVertical: SPACE.sm,
+		borderRadius: RADIUS.media,
+		backgroundColor: colors.page,
+	},
+	name: { marginBottom: SPACE.xs },
+	source: { writingDirection: "ltr", textAlign: "left" },
+	tableRow: {
+		flexDirection: "row",
+		gap: SPACE.sm,
+		paddingVertical: SPACE.xs,
+		borderTopWidth: 1,
+		borderTopColor: colors.rule,
+	},
+}));
