@@ -35,3 +35,20 @@ test("a huge drawing is painted into a bitmap that Android accepts", () => {
 	const pixels = 9000 * paintableScale({ width: 9000, height: 9000 }, 2) * PixelRatio.get();
 	expect(pixels * pixels * 4).toBeLessThan(50e6);
 });
+
+test.each([
+	"font-size:large",
+	"font-size:1.2rem",
+	"rx:0.5rem",
+	"stroke-width:thick",
+	"stroke-width:2PX",
+	"stroke-dasharray:dashed",
+	"font-weight:semibold",
+	"font-style:Italic",
+	"text-decoration:underline wavy",
+])("%s, which Android throws on, does not reach it", async (style) => {
+	const drawing = await diagramOf(`graph TD\nA[Label]\nstyle A ${style}`, LOOK);
+	const handed = JSON.stringify(render(<DrawingView drawing={drawing} scale={1} />).toJSON());
+	expect(handed).toContain("Label");
+	expect(handed).not.toContain(style.split(":")[1]);
+});

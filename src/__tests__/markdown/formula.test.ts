@@ -1,6 +1,6 @@
 import { textsOf } from "@/src/markdown/drawing/drawing";
 import { svgFile } from "@/src/markdown/drawing/svg-file";
-import { drawFormula } from "@/src/markdown/formula/draw";
+import { drawFormula, drawTerms } from "@/src/markdown/formula/draw";
 import { OwnerError } from "@/src/utils/errors";
 
 const r = String.raw;
@@ -19,6 +19,10 @@ test.each([
 	r`\ce{2H2 + O2 -> 2H2O} \quad \ce{N2 <=> X} \quad \ce{A ->[heat] B}`,
 	r`\boxed{\cancel{x}} \textcolor{red}{y} \braket{\phi|\psi} \text{50\% \textbf{off}}`,
 	r`\text{user_id} + \text{R&D}`,
+	r`a &= b \\ &= c`,
+	r`\boxed{\begin{align*} a &= b \end{align*}}`,
+	r`\text{Cost in $} \cdot \text{5 \mu m^2} + #items + max_batch_size`,
+	r`\Alpha \rarr \abs{x} \isin \reals, \tg x, \SI{5}{kg}`,
 	r`x × y ≤ 5 − π`,
 ])("%s is drawn from outlines alone", (tex) => {
 	const drawing = drawFormula(tex, true);
@@ -75,4 +79,12 @@ test.each([
 ])("what cannot be drawn says why (%#)", (tex, reason) => {
 	expect(() => drawFormula(tex, true)).toThrow(OwnerError);
 	expect(() => drawFormula(tex, true)).toThrow(reason);
+});
+
+test("the terms of an inline formula add up to the whole", () => {
+	const tex = r`x = 1200 + \frac{1}{2}`;
+	const terms = drawTerms(tex);
+	expect(terms).toHaveLength(3);
+	const width = terms.reduce((sum, term) => sum + term.width + term.gap, 0);
+	expect(width).toBeCloseTo(drawFormula(tex, false).width, 0);
 });

@@ -1,4 +1,6 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import { ScrollView, StyleSheet } from "react-native";
+import { MarkdownList } from "@/components/markdown/markdown-list";
 import { MarkdownText } from "@/components/markdown/markdown-text";
 import { links } from "@/src/device/links";
 import { plainText } from "@/src/markdown/plain-text";
@@ -36,4 +38,22 @@ test("a tap hands a web link to the system, and other schemes are not links", ()
 	render(<MarkdownText markdown="[call](tel:1) or [read](https://a.test/x)" />);
 	fireEvent.press(screen.getByRole("link"));
 	expect(open.mock.calls).toEqual([["https://a.test/x"]]);
+});
+
+test.each([
+	["prose", (text) => text],
+	["a cell", (text) => `| ${text} |\n|-|`],
+])("in %s, only a line with a tall formula gives up its set height", async (_, within) => {
+	render(<MarkdownText markdown={`${within("Low $x^2$")}\n\n${within("Tall $\\dfrac{a}{b}$")}`} />);
+	await screen.findByLabelText("\\dfrac{a}{b}", {}, { timeout: 100_000 });
+	const lineHeight = (text) => StyleSheet.flatten(screen.getByText(text).props.style).lineHeight;
+	expect(lineHeight(/Low/)).toBeGreaterThan(0);
+	expect(lineHeight(/Tall/)).toBeUndefined();
+});
+
+test("no scroller jumps to the text that a tap has focused", () => {
+	const markdown = "```\nx\n```\n\n| a |\n|-|";
+	render(<><MarkdownList markdown="Words" /><MarkdownText markdown={markdown} /></>);
+	const settings = screen.UNSAFE_getAllByType(ScrollView).map(({ props }) => props.scrollsChildToFocus);
+	expect(settings).toEqual([false, false, false]);
 });

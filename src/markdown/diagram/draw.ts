@@ -4,6 +4,8 @@ import { yieldToScreen } from "@/src/utils/pause";
 import type { Drawing } from "../drawing/drawing";
 import { parseSvg, readShapes } from "../drawing/read-svg";
 import { keepReadable } from "./contrast";
+import type { Element } from "domhandler";
+import { crowdedAxisLength, spreadPercentages, thinDates } from "./crowding";
 import { startEngine } from "./engine";
 import { forPhones, lowerToBaseline, sinkBlendedLinks } from "./for-phones";
 import { configFor, type DiagramLook, turnedToFit } from "./look";
@@ -23,6 +25,16 @@ function reasonFor({ code, line, shortMessage }: MermaidError): string {
 	return `Line ${line}: ${shortMessage}`;
 }
 
+async function layOut(mermaid: Mermaid, text: string, look: DiagramLook, crowdedLabels = 0): Promise<Element> {
+	const options = { availableWidth: look.width, config: configFor(look, crowdedLabels) };
+	// Unlike `render`, this pair needs no id and gives each diagram's gradients their own.
+	await mermaid.prepare(text, options);
+	await yieldToScreen();
+	const { svg } = mermaid.renderSync(text, options);
+	await yieldToScreen();
+	return parseSvg(fromAscii(svg));
+}
+
 /** Draws Mermaid source, or throws an `OwnerError` that says why it cannot. */
 export async function drawDiagram(source: string, look: DiagramLook): Promise<Drawing> {
 	if (source.length > MAX_DIAGRAM_LENGTH)
@@ -31,13 +43,11 @@ export async function drawDiagram(source: string, look: DiagramLook): Promise<Dr
 	const mermaid = await engine;
 	try {
 		const text = turnedToFit(await repairDiagram(mermaid, source), look);
-		const options = { availableWidth: look.width, config: configFor(look) };
-		// Unlike `render`, this pair needs no id and gives each diagram's gradients their own.
-		await mermaid.prepare(text, options);
-		await yieldToScreen();
-		const { svg: markup } = mermaid.renderSync(text, options);
-		await yieldToScreen();
-		const svg = parseSvg(fromAscii(markup));
+		let svg = await layOut(mermaid, text, look);
+		const axisLength = crowdedAxisLength(svg);
+		if (axisLength > 0) svg = await layOut(mermaid, text, look, axisLength);
+		thinDates(svg);
+		spreadPercentages(svg);
 		sinkBlendedLinks(svg);
 		lowerToBaseline(svg);
 		keepReadable(svg, look.page);
@@ -49,12 +59,7 @@ export async function drawDiagram(source: string, look: DiagramLook): Promise<Dr
 			"stroke-width": line = "1",
 		} = svg.attribs;
 		const [, , width = 0, height = 0] = viewBox.split(" ").map(Number);
-		const root = readShapes(svg, {
-			fill,
-			"font-family": FONT,
-			"font-size": size,
-			"stroke-width": line,
-		});
+const root = readShapes(svg, FONT, { fill, "font-size": size, "stroke-width": line });
 		return { width, height, viewBox, root: forPhones(root) };
 	} catch (error) {
 		throw error instanceof MermaidError ? new OwnerError(reasonFor(error)) : error;

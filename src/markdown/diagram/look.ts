@@ -8,15 +8,26 @@ export interface DiagramLook {
 }
 
 const NARROW = 600;
+const LABEL_PITCH = 24;
+/** Black text can be read on each, and neighbours differ in hue and in lightness. */
+const SLICES = "#5AA9FF #FFB454 #4FC48A #FF8FA3 #F5E663 #B28DFF #8CE8EE #C9976B #D9D9DE #E86FD0 #B5E27A #8C96A8";
 
-export function configFor({ dark, page, width }: DiagramLook): InitializeConfig {
-	const chart = { width: Math.max(width, 420), height: Math.max(width, 420) * 0.75 };
+/** `crowdedLabels` is how many labels a chart's axis has to make room for. */
+export function configFor({ dark, page, width }: DiagramLook, crowdedLabels: number): InitializeConfig {
+	const chartWidth = Math.max(width, 420, (crowdedLabels + 5) * LABEL_PITCH);
+	const chart = { width: chartWidth, height: chartWidth * (crowdedLabels > 0 ? 0.9 : 0.75) };
 	return {
 		theme: dark ? "dark" : "default",
 		// Labels cannot be read on Mermaid's own red.
 		themeVariables: {
 			background: page,
 			critBkgColor: dark ? "#BC1F16" : "#FFB3AD",
+			...Object.fromEntries(SLICES.split(" ").map((colour, at) => [`pie${at + 1}`, colour])),
+			pieSectionTextColor: "#000000",
+			pieStrokeColor: page,
+			pieSectionTextSize: "21px",
+			pieLegendTextSize: "21px",
+			pieTitleTextSize: "26px",
 			radar: { graticuleOpacity: 0.1 },
 		},
 		// The app's theme and font hold, whatever the diagram asks for.
@@ -33,7 +44,7 @@ export function configFor({ dark, page, width }: DiagramLook): InitializeConfig 
 		packet: { bitWidth: 16 },
 		radar: { width: 320, height: 320, marginLeft: 80, marginRight: 80 },
 
-		xyChart: chart,
+		xyChart: { ...chart, xAxis: { labelRotation: crowdedLabels > 0 ? -45 : 0 } },
 		sankey: chart,
 		venn: chart,
 	};

@@ -1,16 +1,7 @@
 import { type Element, isTag, isText } from "domhandler";
 import { DomUtils, parseDocument } from "htmlparser2";
+import { drawableAttributes } from "./attributes";
 import { type Attributes, type Shape, TAGS } from "./drawing";
-
-/** Anything else is dropped: it would name an address, or only a browser would understand it. */
-const KEPT_ATTRIBUTES = new Set(
-	`x y x1 y1 x2 y2 cx cy r rx ry dx dy d points width height transform opacity
-	fill fill-opacity fill-rule stroke stroke-width stroke-opacity stroke-dasharray
-	stroke-linecap stroke-linejoin font-size font-weight font-style text-anchor text-decoration
-	offset stop-color stop-opacity gradientUnits xml:space`.split(/\s+/),
-);
-
-const OUTSIDE_PAINT = /url\((?!#)|\\/i;
 
 export function parseSvg(markup: string): Element {
 	const document = parseDocument(markup, { xmlMode: true });
@@ -27,11 +18,11 @@ export function classesOf(element: Element): string[] {
 function windowOf({ attribs }: Element, children: Shape["children"]): Shape {
 	const [x = "0", y = "0", width = "0", height = "0"] = attribs.viewBox?.split(" ") ?? [];
 	const id = ["window", x, y, width, height].join("_");
-	const frame: Shape = { tag: "rect", attributes: { x, y, width, height }, children: [] };
+	const frame: Shape = { tag: "rect", attributes: drawableAttributes({ x, y, width, height }), children: [] };
 	const shift = [Number(attribs.x ?? 0) - Number(x), Number(attribs.y ?? 0) - Number(y)];
 	return {
 		tag: "g",
-		attributes: { transform: `translate(${shift})` },
+		attributes: drawableAttributes({ transform: `translate(${shift})` }),
 		children: [
 			{ tag: "clipPath", attributes: { id }, children: [frame] },
 			{ tag: "g", attributes: { "clip-path": `url(#${id})` }, children },
@@ -49,19 +40,15 @@ function shapesOf(element: Element): Shape["children"] {
 	if (element.name === "svg") return [windowOf(element, children)];
 	const tag = TAGS.find((name) => name === element.name);
 	if (!tag) return [];
-	const attributes = Object.fromEntries(
-		Object.entries(element.attribs).filter(([name, value]) =>
-			name === "id"
-				? tag === "linearGradient"
-				: KEPT_ATTRIBUTES.has(name) && !OUTSIDE_PAINT.test(value),
-		),
-	);
+	const attributes = drawableAttributes(element.attribs);
+	if (tag === "linearGradient") attributes.id = element.attribs.id ?? "";
 	// Each group is a native view, and formulas have many that do nothing.
 	if (tag === "g" && Object.keys(attributes).length === 0) return children;
 	return [{ tag, attributes, children }];
 }
 
 /** The content of an SVG as one group, since react-native-svg passes no font down from its root. */
-export function readShapes(svg: Element, attributes: Attributes): Shape {
+export function readShapes(svg: Element, font: string, inherited: Attributes = {}): Shape {
+	const attributes = { ...drawableAttributes(inherited), "font-family": font };
 	return { tag: "g", attributes, children: svg.children.filter(isTag).flatMap(shapesOf) };
 }

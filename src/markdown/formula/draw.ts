@@ -89,7 +89,7 @@ function drawingOf(svg: Element, inks?: Inks): FormulaDrawing {
 	const [, top = 0, width = 0, height = 0] = viewBox
 		.split(" ")
 		.map((units) => (Number(units) * FONT_SIZE) / UNITS_PER_EM);
-	const root = readShapes(svg, { "font-family": "Times New Roman, serif" });
+	const root = readShapes(svg, "Times New Roman, serif");
 	return { width, height, depth: top + height, fontSize: FONT_SIZE, viewBox, root };
 }
 
