@@ -1,7 +1,7 @@
 import type { Token } from "markdown-it";
 import type { TextRange } from "@/src/types/text-range";
 import { parser } from "./parser";
-import { readTable, type Table } from "./tables";
+import { type Table, tableOf } from "./tables";
 
 const ALERTS = ["note", "tip", "important", "warning", "caution"] as const;
 
@@ -44,7 +44,7 @@ export function isProse(element: BlockElement): element is Exclude<BlockElement,
 }
 
 function fenceContent(token: Token): Figure {
-	const code = token.content.replace(/\n$/, "");
+	const code = token.content.endsWith("\n") ? token.content.slice(0, -1) : token.content;
 	const [language = ""] = parser.utils.unescapeAll(token.info).trim().split(/\s/, 1);
 	if (language.toLowerCase() === "mermaid") return { kind: "diagram", code };
 	if (language === "math") return { kind: "formula", tex: code };
@@ -64,7 +64,7 @@ function contentOf(token: Token, next: Token | undefined): Content | null {
 		case "formula_block":
 			return { kind: "formula", tex: token.content, punctuation: token.info || undefined };
 		case "table":
-			return { kind: "table", table: readTable(token.content) };
+			return { kind: "table", table: tableOf(token) };
 		case "hr":
 			return { kind: "rule" };
 		default:

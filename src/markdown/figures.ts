@@ -6,6 +6,16 @@ import { parser } from "./parser";
 
 const FIGURE_START = /!\[|\$\$|\\\[|\\begin\{/;
 const PUNCTUATION = / ?(?:[.,;:](?!\S)|[。，])/y;
+const PLAIN_RUN = /[^!$*<[\\`]{1,8000}/y;
+const SEARCHED_AT_ONCE = 20_000;
+
+function* mayHoldFigure(text: string): Steps<boolean> {
+	for (let at = 0; at < text.length; at += SEARCHED_AT_ONCE) {
+		if (at > 0) yield;
+		if (FIGURE_START.test(text.slice(at, at + SEARCHED_AT_ONCE + "\\begin{".length))) return true;
+	}
+	return false;
+}
 
 function figureOf(source: string, definitions: Definitions): Figure | null {
 	if (!/^(\[?!\[|\$\$|\\\[|\\begin)./s.test(source)) return null;
@@ -31,7 +41,7 @@ export function* splitAtFigures(
 	markdown: string,
 	definitions: Definitions,
 ): Steps<BlockElement[]> {
-	if (element.kind !== "paragraph" || !FIGURE_START.test(element.text)) return [element];
+	if (element.kind !== "paragraph" || !(yield* mayHoldFigure(element.text))) return [element];
 	const { text } = element;
 	const source = markdown.slice(element.start, element.end);
 	const parts: BlockElement[] = [];
@@ -56,7 +66,9 @@ export function* splitAtFigures(
 	while (state.pos < text.length) {
 		yield;
 		const from = state.pos;
-		parser.inline.skipToken(state);
+		PLAIN_RUN.lastIndex = from;
+		if (PLAIN_RUN.test(text)) state.pos = PLAIN_RUN.lastIndex;
+		else parser.inline.skipToken(state);
 		const piece = text.slice(from, state.pos);
 		// Cutting inside emphasis would strand its markers, so such a figure stays in its line.
 		if (piece === "*" && text[from - 1] !== "*") {

@@ -1,10 +1,14 @@
 import type { Token } from "markdown-it";
 import { parser } from "./parser";
+import { tableOf } from "./tables";
 
 const ELEMENT =
 	/^(paragraph_open|heading_open|fence|code_block|ruled_code|formula_block|table|hr|reference_def)/;
 const CONTAINER = /^(list_item|blockquote|footnote_reference)_(open|close)$/;
 export const MARKERS = /^(?:[ \t]*(?:>|(?:[-+*]|\d+[.)])(?![^ \t])|\[\^[^\s\]]+\]:))*[ \t]*/;
+const MAY_RUN_ON = /^(paragraph_open|fence|code_block|table)$/;
+/** Every window parses its lead-in again. */
+export const LONGEST_LEAD_IN = 20_000;
 const MAY_DEFINE = /^\[[^\]]*(\]:|$)/;
 
 export const isElementToken = ({ type }: Token): boolean => ELEMENT.test(type);
@@ -14,7 +18,7 @@ const isDefinition = (token?: Token): boolean => token?.type === "reference_defi
 export interface Stop {
 	/** The index of the last element to keep. */
 	index: number;
-	/** The element is a paragraph that runs on, and its last line is read again. */
+	/** The element runs on, and its last line is read again. */
 	isUnfinished: boolean;
 	/** A line for each container around the element, then a short stand-in for the element. */
 	leadIn: string[];
@@ -33,10 +37,11 @@ function lastSettledElement(tokens: Token[], from: number): Omit<Stop, "leadIn">
 	if (settled !== undefined) return { index: settled, isUnfinished: false };
 
 	const index = elements.at(-1) ?? 0;
-	const { type, map } = tokens[index] ?? {};
-	const isLong = type === "paragraph_open" && map && map[1] - map[0] > 2;
+	const { type = "", map } = tokens[index] ?? {};
+	const isLong = MAY_RUN_ON.test(type) && map && map[1] - map[0] > 3;
 	const isPlain =
-		!mayBeTitle(elements.length - 1) && !MAY_DEFINE.test(tokens[index + 1]?.content ?? "");
+		!mayBeTitle(elements.length - 1) &&
+		!MAY_DEFINE.test(tokens[index + 1]?.content.slice(0, LONGEST_LEAD_IN) ?? "");
 	return isLong && isPlain ? { index, isUnfinished: true } : null;
 }
 
@@ -62,9 +67,45 @@ export function findStop(
 		const markers = MARKERS.exec(line)?.[0] ?? "";
 		return markers === line ? line : markers + (at === lines.length - 1 ? standIn : "#");
 	});
+	if (stop.isUnfinished && element.type !== "paragraph_open") {
+		// Code or a table is entered through its own first lines.
+		const first = element.map?.[0] ?? 0;
+		leadIn.splice(-1, 1, ...(element.type === "table" ? [first, first + 1] : [first]).map(lineAt));
+		if (leadIn.some(({ length }) => length > LONGEST_LEAD_IN)) return null;
+	}
 	// With the lines between them left out, oddly indented lines can nest another way.
 	const replayed: Token[] = [];
 	parser.block.parse(leadIn.join("\n"), parser, {}, replayed);
-	const { level, map } = replayed.findLast(isElementToken) ?? {};
+	const { type, level, map } = replayed.findLast(isElementToken) ?? {};
+	if ((stop.isUnfinished || type === "code_block") && type !== element.type) return null;
 	return level === element.level && map?.[1] === leadIn.length ? { ...stop, leadIn } : null;
+}
+
+/** A paragraph's or heading's text is in the token after it. */
+export function textToken(tokens: Token[], index: number): Token | undefined {
+	return tokens[index + (tokens[index]?.nesting ?? 0)];
+}
+
+/** Takes its last line from an element that runs on, since the next window reads that again. */
+export function dropLastLine(tokens: Token[], index: number): void {
+	const { type, map } = tokens[index] ?? {};
+	const token = textToken(tokens, index);
+	if (!map || !token) return;
+	const length = --map[1] - map[0] - (type === "fence" ? 1 : 0);
+	if (type === "table") tableOf(token).lines.pop();
+	else token.content = `${token.content.split("\n", length).join("\n")}\n`;
+}
+
+/** Puts what `before` held of an element in place of its stand-in. */
+export function continueElement(tokens: Token[], index: number, before: Token): void {
+	const token = textToken(tokens, index);
+	if (!token) return;
+	if (token.type === "table") {
+		for (const line of tableOf(token).lines.slice(1)) tableOf(before).lines.push(line);
+		token.meta = before.meta;
+	} else {
+		const own = token.type === "fence" ? 0 : token.content.indexOf("\n") + 1;
+		const hasMore = own > 0 || token.type === "fence";
+		token.content = hasMore ? before.content + token.content.slice(own) : before.content.trimEnd();
+	}
 }

@@ -1,3 +1,5 @@
+import type { Token } from "markdown-it";
+
 export type Alignment = "left" | "center" | "right" | null;
 
 export interface Table {
@@ -20,11 +22,12 @@ function alignmentOf(dashes: string): Alignment {
 	return dashes.startsWith(":") ? "left" : null;
 }
 
-export function readTable(source: string): Table {
-	const lines = source.split("\n");
-	const [separator = ""] = lines.splice(1, 1);
-	return { alignments: splitRow(separator).map(alignmentOf), lines };
+export function readTable([header = "", separator = "", ...rows]: string[]): Table {
+	return { alignments: splitRow(separator).map(alignmentOf), lines: [header, ...rows] };
 }
+
+/** What the parser's `table` token holds. */
+export const tableOf = ({ meta }: Token): Table => meta?.table as Table;
 
 /** The inline Markdown of a row's cells, one for each column, with `\|` read as a pipe. */
 export function cellsOf(table: Table, line: string): string[] {

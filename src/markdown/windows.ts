@@ -4,16 +4,29 @@ import type { Steps } from "@/src/utils/steps";
 import { collectDefinitions, type Definitions } from "./definitions";
 import { type BlockElement, ElementReader } from "./elements";
 import { parser } from "./parser";
-import { findStop, isElementToken, type Stop } from "./resuming";
+import {
+	continueElement,
+	dropLastLine,
+	findStop,
+	isElementToken,
+	LONGEST_LEAD_IN,
+	type Stop,
+	textToken,
+} from "./resuming";
 
 export const WINDOW_SIZE = 8192;
-const WINDOW_GROWTH = 8;
+const WINDOW_GROWTH = 3;
 
 /** Where each line starts, and then where the text ends. */
 function lineStarts(text: string, offset: number): number[] {
 	const starts = [offset];
-	const lineEnd = /\r\n?|\n/g;
-	while (lineEnd.test(text)) starts.push(offset + lineEnd.lastIndex);
+	if (text.includes("\r")) {
+		for (const end of text.matchAll(/\r\n?|\n/g)) starts.push(offset + end.index + end[0].length);
+	} else {
+		// On a giant line this is many times quicker than a pattern.
+		for (let at = text.indexOf("\n"); at >= 0; at = text.indexOf("\n", at + 1))
+			starts.push(offset + at + 1);
+	}
 	starts.push(offset + text.length);
 	return starts;
 }
@@ -28,15 +41,19 @@ export function* readElements(
 	const reader = new ElementReader();
 	let start = first;
 	let size = windowSize;
+	let growth = windowSize;
 	let leadIn: string[] = [];
-	/** What earlier windows held of a paragraph that runs on into this one. */
-	let unfinished: { start: number; text: string } | null = null;
+	/** What earlier windows held of an element that runs on into this one. */
+	let unfinished: { start: number; token: Token } | null = null;
 	while (true) {
 		const end = start + size < limit ? markdown.indexOf("\n", start + size) + 1 || limit : limit;
 		const text = markdown.slice(start, end);
 		const env: Env = { isCutShort: end < limit };
 		const tokens: Token[] = [];
-		parser.block.parse([...leadIn, text.replace(/\r\n?/g, "\n")].join("\n"), parser, env, tokens);
+		const lines = text.includes("\r") ? text.replace(/\r\n?/g, "\n") : text;
+		yield;
+		parser.block.parse([...leadIn, lines].join("\n"), parser, env, tokens);
+		yield;
 
 		const leadInStart: number = unfinished?.start ?? start;
 		const starts: number[] = [...leadIn.map(() => leadInStart), ...lineStarts(text, start)];
@@ -45,25 +62,26 @@ export function* readElements(
 			end: starts[map?.[1] ?? 0] ?? end,
 		});
 		const lineAt = (line: number): string =>
-			leadIn[line] ?? markdown.slice(starts[line], starts[line + 1]).replace(/\r?\n?$/, "");
+			leadIn[line] ??
+			markdown
+				.slice(starts[line], starts[line + 1])
+				.slice(0, LONGEST_LEAD_IN + 1)
+				.replace(/\r?\n?$/, "");
 		const standIn = tokens.findLastIndex(
 			(token) => (token.map?.[0] ?? 0) < leadIn.length && isElementToken(token),
 		);
 		const from: number = unfinished ? standIn : standIn + 1;
 		const stop: Stop | null = env.isCutShort ? findStop(tokens, from, lineAt) : null;
 		if (env.isCutShort && !stop) {
-			size = text.length * WINDOW_GROWTH;
+			growth *= WINDOW_GROWTH;
+			size = text.length + growth;
 			yield;
 			continue;
 		}
 
-		const [last, lastText] = stop ? tokens.slice(stop.index) : [];
-		if (stop?.isUnfinished && last?.map && lastText) {
-			last.map[1]--;
-			lastText.content = lastText.content.slice(0, lastText.content.lastIndexOf("\n"));
-		}
-		const runOn = tokens[standIn + 1];
-		if (unfinished && runOn) runOn.content = unfinished.text + runOn.content.slice(1);
+		const last = stop && tokens[stop.index];
+		if (stop?.isUnfinished) dropLastLine(tokens, stop.index);
+		if (unfinished) continueElement(tokens, standIn, unfinished.token);
 		// A paragraph's or heading's text is in the token after it.
 		const elementLength = stop?.isUnfinished ? 0 : 1 + (last?.nesting ?? 0);
 		const kept = tokens.slice(from, stop ? stop.index + elementLength : undefined);
@@ -72,10 +90,12 @@ export function* readElements(
 		if (!stop || !last) return reader.elements;
 
 		const range = rangeOf(last);
-		unfinished = stop.isUnfinished ? { start: range.start, text: lastText?.content ?? "" } : null;
+		const token: Token | undefined = textToken(tokens, stop.index);
+		unfinished = stop.isUnfinished && token ? { start: range.start, token } : null;
 		({ leadIn } = stop);
 		start = range.end;
 		size = windowSize;
+		growth = windowSize;
 		yield;
 	}
 }

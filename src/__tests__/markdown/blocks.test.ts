@@ -248,6 +248,10 @@ test.each([
 });
 
 test.each([
+	["fence", "```js\n", "let n;\n\n"],
+	["quoted fence", "> 1. ~~~\n", ">    let n;\n"],
+	["indented listing", "", "    let n;\n\n"],
+	["table", "| a | b |\n|---|--:|\n", "| 1 | 2 |\n"],
 	["quoted paragraph", "", "> one line\n"],
 	["quote of paragraphs", "", "> one line\n>\n"],
 	["quoted list", "", "> 1. one line\n"],
@@ -274,4 +278,25 @@ test("a giant cell, or a giant line with an embedded image, is drawn in short ro
 		expect(contents.join("").match(/some/g)).toHaveLength(5000);
 		expect(contents.some((content) => content.includes(`**${image}**`))).toBe(text.includes(image));
 	}
+});
+
+test("a giant line or embedded image is read exactly, and so is what follows it", () => {
+	const [words, address] = [
+		"word ".repeat(20_000).trim(),
+		`data:image/png;base64,${"A".repeat(90_000)}`,
+	];
+	const { blocks } = splitBlocks(`> ${words}\n\n\`\`\`\n\t${words}\n\`\`\`\n![a](${address}) End`);
+	expect(blocks).toMatchObject([
+		{ elements: [{ text: words }] },
+		{ code: `\t${words}` },
+		{ address },
+		{ source: "End" },
+	]);
+});
+
+test("a list runs one way, whatever one of its items starts with", () => {
+	const directions = (text) => finish(readWhole(text)).rows.map((row) => row.isFromRight);
+	expect(directions("- Python\n- لغة سهلة\n- لغة سريعة\n\nEnd")).toEqual([true, true, true, false]);
+	expect(directions("1. שלום is peace\n2. Two\n3. Three")).toEqual([false, false, false]);
+	expect(directions("`print()` تطبع\n\nPython لغة سهلة")).toEqual([true, true]);
 });

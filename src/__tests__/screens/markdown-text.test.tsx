@@ -53,7 +53,15 @@ test.each([
 
 test("no scroller jumps to the text that a tap has focused", () => {
 	const markdown = "```\nx\n```\n\n| a |\n|-|";
-	render(<><MarkdownList markdown="Words" /><MarkdownText markdown={markdown} /></>);
-	const settings = screen.UNSAFE_getAllByType(ScrollView).map(({ props }) => props.scrollsChildToFocus);
+	render(
+		<>
+			<MarkdownList markdown="Words" />
+			<MarkdownText markdown={markdown} />
+		</>,
+	);
+	const settings = screen
+		.UNSAFE_getAllByType(ScrollView)
+		.map(({ props }) => props.scrollsChildToFocus);
+	screen.unmount();
 	expect(settings).toEqual([false, false, false]);
 });

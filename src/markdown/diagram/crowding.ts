@@ -58,9 +58,11 @@ export function spreadPercentages(svg: Element): void {
 	const kept: Box[] = [];
 	for (const label of labelsOf(svg, "slice")) {
 		const box = boxOf(label);
-		const free = SLICE_DISTANCES.map((share) => ({ ...box, x: box.x * share, y: box.y * share })).find(
-			(place) => !touches(place, kept),
-		);
+		const free = SLICE_DISTANCES.map((share) => ({
+			...box,
+			x: box.x * share,
+			y: box.y * share,
+		})).find((place) => !touches(place, kept));
 		if (free) {
 			kept.push(free);
 			Object.assign(label.attribs, { x: free.x.toFixed(2), y: free.y.toFixed(2) });

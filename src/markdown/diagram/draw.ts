@@ -1,10 +1,10 @@
 import { type Mermaid, MermaidError } from "@mermaid-js/mermaid-base";
+import type { Element } from "domhandler";
 import { OwnerError } from "@/src/utils/errors";
 import { yieldToScreen } from "@/src/utils/pause";
 import type { Drawing } from "../drawing/drawing";
 import { parseSvg, readShapes } from "../drawing/read-svg";
 import { keepReadable } from "./contrast";
-import type { Element } from "domhandler";
 import { crowdedAxisLength, spreadPercentages, thinDates } from "./crowding";
 import { startEngine } from "./engine";
 import { forPhones, lowerToBaseline, sinkBlendedLinks } from "./for-phones";
@@ -25,7 +25,12 @@ function reasonFor({ code, line, shortMessage }: MermaidError): string {
 	return `Line ${line}: ${shortMessage}`;
 }
 
-async function layOut(mermaid: Mermaid, text: string, look: DiagramLook, crowdedLabels = 0): Promise<Element> {
+async function layOut(
+	mermaid: Mermaid,
+	text: string,
+	look: DiagramLook,
+	crowdedLabels = 0,
+): Promise<Element> {
 	const options = { availableWidth: look.width, config: configFor(look, crowdedLabels) };
 	// Unlike `render`, this pair needs no id and gives each diagram's gradients their own.
 	await mermaid.prepare(text, options);
@@ -59,7 +64,7 @@ export async function drawDiagram(source: string, look: DiagramLook): Promise<Dr
 			"stroke-width": line = "1",
 		} = svg.attribs;
 		const [, , width = 0, height = 0] = viewBox.split(" ").map(Number);
-const root = readShapes(svg, FONT, { fill, "font-size": size, "stroke-width": line });
+		const root = readShapes(svg, FONT, { fill, "font-size": size, "stroke-width": line });
 		return { width, height, viewBox, root: forPhones(root) };
 	} catch (error) {
 		throw error instanceof MermaidError ? new OwnerError(reasonFor(error)) : error;

@@ -10,10 +10,14 @@ export interface DiagramLook {
 const NARROW = 600;
 const LABEL_PITCH = 24;
 /** Black text can be read on each, and neighbours differ in hue and in lightness. */
-const SLICES = "#5AA9FF #FFB454 #4FC48A #FF8FA3 #F5E663 #B28DFF #8CE8EE #C9976B #D9D9DE #E86FD0 #B5E27A #8C96A8";
+const SLICES =
+	"#5AA9FF #FFB454 #4FC48A #FF8FA3 #F5E663 #B28DFF #8CE8EE #C9976B #D9D9DE #E86FD0 #B5E27A #8C96A8";
 
 /** `crowdedLabels` is how many labels a chart's axis has to make room for. */
-export function configFor({ dark, page, width }: DiagramLook, crowdedLabels: number): InitializeConfig {
+export function configFor(
+	{ dark, page, width }: DiagramLook,
+	crowdedLabels: number,
+): InitializeConfig {
 	const chartWidth = Math.max(width, 420, (crowdedLabels + 5) * LABEL_PITCH);
 	const chart = { width: chartWidth, height: chartWidth * (crowdedLabels > 0 ? 0.9 : 0.75) };
 	return {

@@ -13,10 +13,16 @@ const GRAMMARS: [names: string, value: string][] = [
 	["x y x1 y1 x2 y2 cx cy dx dy offset", LENGTH],
 	["r rx ry width height stroke-width font-size", SIZE],
 	["opacity fill-opacity stroke-opacity stop-opacity", NUMBER],
-	["fill stroke stop-color", String.raw`#[\da-fA-F]{3,8}|[a-zA-Z]+|(?:rgb|hsl)a?\([-\d\s.,%/]+\)|url\(#[\w-]+\)`],
+	[
+		"fill stroke stop-color",
+		String.raw`#[\da-fA-F]{3,8}|[a-zA-Z]+|(?:rgb|hsl)a?\([-\d\s.,%/]+\)|url\(#[\w-]+\)`,
+	],
 	["d", String.raw`[Mm][-+\d\s.,eMmLlHhVvCcSsQqTtAaZz]+`],
 	["points", String.raw`[-+\d\s.,e]+`],
-	["transform", String.raw`(?:(?:translate|scale|rotate|matrix|skew[XY])\(${listOf(NUMBER)}\)[ ,]*)+`],
+	[
+		"transform",
+		String.raw`(?:(?:translate|scale|rotate|matrix|skew[XY])\(${listOf(NUMBER)}\)[ ,]*)+`,
+	],
 	["stroke-dasharray", `none|${listOf(SIZE)}`],
 	["stroke-linecap", "butt|round|square"],
 	["stroke-linejoin", "miter|round|bevel"],

@@ -18,7 +18,11 @@ export function classesOf(element: Element): string[] {
 function windowOf({ attribs }: Element, children: Shape["children"]): Shape {
 	const [x = "0", y = "0", width = "0", height = "0"] = attribs.viewBox?.split(" ") ?? [];
 	const id = ["window", x, y, width, height].join("_");
-	const frame: Shape = { tag: "rect", attributes: drawableAttributes({ x, y, width, height }), children: [] };
+	const frame: Shape = {
+		tag: "rect",
+		attributes: drawableAttributes({ x, y, width, height }),
+		children: [],
+	};
 	const shift = [Number(attribs.x ?? 0) - Number(x), Number(attribs.y ?? 0) - Number(y)];
 	return {
 		tag: "g",

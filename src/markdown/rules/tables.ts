@@ -1,5 +1,18 @@
 import type { MarkdownIt, StateBlock } from "markdown-it";
+import { readTable } from "../tables";
 import { lineText } from "./lines";
+
+/** A row is drawn whole, so a wider table stays text. */
+const MAX_COLUMNS = 1000;
+
+function hasTooManyColumns(state: StateBlock, line: number): boolean {
+	if ((state.eMarks[line] ?? 0) - (state.bMarks[line] ?? 0) < MAX_COLUMNS) return false;
+	return (
+		lineText(state, line)
+			.slice(1, -1)
+			.split("|", MAX_COLUMNS + 1).length > MAX_COLUMNS
+	);
+}
 
 function isRow(state: StateBlock, line: number, limit: number): boolean {
 	const indent = (state.sCount[line] ?? 0) - state.blkIndent;
@@ -19,13 +32,14 @@ export function lazyTables(md: MarkdownIt): void {
 	md.block.ruler.at(
 		"table",
 		(state, first, limit, silent) => {
-			if (!startsTable?.(state, first, limit, true)) return false;
+			if (hasTooManyColumns(state, first + 1) || !startsTable?.(state, first, limit, true))
+				return false;
 			if (silent) return true;
 			const lines = [lineText(state, first), lineText(state, first + 1)];
 			let end = first + 2;
 			while (isRow(state, end, limit)) lines.push(lineText(state, end++));
 			const token = state.push("table", "", 0);
-			token.content = lines.join("\n");
+			token.meta = { table: readTable(lines) };
 			token.map = [first, end];
 			state.line = end;
 			return true;

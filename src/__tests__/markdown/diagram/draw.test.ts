@@ -206,12 +206,20 @@ test("a label shows its words without their tags, and a type keeps its brackets"
 	const source = `graph TD
 		A["Run <code>make</code> twice"] --> B["<span style='color:red'>List<T></span> 10<sup>6</sup>"]
 		B --> C["Do:<ul><li>one</li><li>two</li></ul>"]`;
-	expect(textsOf((await drawDiagram(source, LIGHT)).root)).toEqual(["Run make twice", "List<T> 10⁶", "Do:", "• one", "• two"]);
+	expect(textsOf((await drawDiagram(source, LIGHT)).root)).toEqual([
+		"Run make twice",
+		"List<T> 10⁶",
+		"Do:",
+		"• one",
+		"• two",
+	]);
 });
 
 test("a Gantt chart's dates stand apart", async () => {
 	const texts = await drawnShapes("gantt\ndateFormat YYYY-MM-DD\nWork :2025-01-01, 90d", "text");
-	const places = texts.filter((text) => /^2025/.test(textsOf(text)[0])).map((text) => Number(text.attributes.x));
+	const places = texts
+		.filter((text) => /^2025/.test(textsOf(text)[0]))
+		.map((text) => Number(text.attributes.x));
 	expect(places.length).toBeGreaterThan(3);
 	expect(Math.min(...places.slice(1).map((x, at) => x - places[at]))).toBeGreaterThan(55);
 });
@@ -220,7 +228,9 @@ test("a bar chart slants its labels only when they would overprint, and keeps th
 	const slanted = async (name) => {
 		const numbers = Array.from({ length: 12 }, (_, at) => at);
 		const source = `xychart-beta\nx-axis [${numbers.map((at) => name + at)}]\nbar [${numbers}]`;
-		return (await drawnShapes(source, "text")).filter((text) => /rotate\(-45/.test(text.attributes.transform));
+		return (await drawnShapes(source, "text")).filter((text) =>
+			/rotate\(-45/.test(text.attributes.transform),
+		);
 	};
 	expect(await slanted("September")).toHaveLength(12);
 	expect(await slanted("q")).toHaveLength(0);
@@ -229,12 +239,16 @@ test("a bar chart slants its labels only when they would overprint, and keeps th
 test.each([LIGHT, DARK])("a pie's slices differ, and hold their labels (%#)", async (look) => {
 	const source = `pie\n${[..."abcdef"].map((name) => `"${name}": 1`).join("\n")}`;
 	const fills = (await drawnShapes(source, "path", look)).map((slice) => slice.attributes.fill);
-	const label = (await drawnShapes(source, "text", look)).find((text) => /%/.test(textsOf(text)[0]));
+	const label = (await drawnShapes(source, "text", look)).find((text) =>
+		/%/.test(textsOf(text)[0]),
+	);
 	expect(fills).toHaveLength(6);
 	for (const [at, fill] of fills.entries()) {
 		expect(contrast(fill, label.attributes.fill)).toBeGreaterThan(4.5);
 		for (const other of fills.slice(at + 1).map((colour) => parseColor(colour))) {
-			expect(Math.hypot(...parseColor(fill).map((part, channel) => part - other[channel]))).toBeGreaterThan(50);
+			expect(
+				Math.hypot(...parseColor(fill).map((part, channel) => part - other[channel])),
+			).toBeGreaterThan(50);
 		}
 	}
 });

@@ -9,7 +9,8 @@ const UNDRAWN_TAG =
 
 function withoutTags(text: string): string {
 	return text.replace(UNDRAWN_TAG, (whole: string, tag: string, content: string, at: number) => {
-		const endsLine = /^(?:div|p|h\d|li)$/i.test(tag) && /[^"\])}|\n]/.test(text.charAt(at + whole.length));
+		const endsLine =
+			/^(?:div|p|h\d|li)$/i.test(tag) && /[^"\])}|\n]/.test(text.charAt(at + whole.length));
 		const startsLine = /^(?:div|p|[uo]l)$/i.test(tag) && /[^">[({|]/.test(text.charAt(at - 1));
 		const words = (tag === "li" ? "• " : "") + withoutTags(content);
 		return (startsLine ? "<br>" : "") + words + (endsLine ? "<br>" : "");
