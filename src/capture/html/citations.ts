@@ -1,8 +1,10 @@
-import { scriptOf } from "./inline";
+import { isPill, scriptOf } from "./inline";
 import { createTag, firstTags, type HtmlNode, rewrite, type Tag, textOf, wordsOf } from "./tree";
 import { isControl } from "./visibility";
 
-const CITATION_NAME = /citation|[\s_-]cite|sources?[_-]?(?:inline|chip|pill|badge|tag)|footnote/i;
+/** With a number after it, one app's `citation` names the words that are cited. */
+const CITATION_NAME =
+	/citation(?!-(?:end-)?\d)|[\s_-]cite|sources?[_-]?(?:inline|chip|pill|badge|tag)|footnote/i;
 /** Names that other things have too, so they count only on a tag that touches a word. */
 const CHIP_NAME = /[\s_-](?:ref|reference|source|chip|pill|badge|rounded|inline-flex)s?[\s_-]/i;
 /** One app puts an unseen dash before the number. */
@@ -15,19 +17,22 @@ const IN_BRACKETS = /[[(][\d,;– -]*$/;
 const isLink = (tag: Tag): boolean => tag.name === "a" && tag.attributes.href !== undefined;
 
 function namesOf({ name, attributes }: Tag): string {
-	const { class: classes, "data-testid": id, "aria-label": label } = attributes;
-	return ` ${name === "cite" ? "" : name} ${classes} ${id} ${label?.slice(0, 8)} ${Object.keys(attributes).join(" ")} `;
+	const { class: classes, "data-testid": id, "aria-label": label, style } = attributes;
+	const shape = style && isPill(style) ? "pill" : "";
+	return ` ${name === "cite" ? "" : name} ${classes} ${shape} ${id} ${label?.slice(0, 8)} ${Object.keys(attributes).join(" ")} `;
 }
 
 /** Whether a tag that follows the text `before` on its line names a source of what that says. */
 export function isCitation(tag: Tag, before: string): boolean {
 	if (tag.textLength === 0 || tag.textLength > 80 || tag.tagCount > 20) return false;
-	const tags = [tag, ...firstTags(tag)];
-	const label = wordsOf(tag);
 	const touches = TOUCHES.test(before);
+	const endsClaim = touches || /[.!?] $/.test(before);
+	// Most tags are words in the middle of a sentence.
+	if (!endsClaim && tag.tagCount === 0 && tag.textLength > 3) return false;
+	const label = wordsOf(tag);
 	const isNumber = NUMBERS.test(label);
-	const endsClaim = touches || /[.!?] $/.test(before) || COUNT.test(label);
-	if (!(isNumber || endsClaim) || IN_BRACKETS.test(before)) return false;
+	if (!(isNumber || endsClaim || COUNT.test(label)) || IN_BRACKETS.test(before)) return false;
+	const tags = [tag, ...firstTags(tag)];
 	const names = tags.map(namesOf).join("");
 	const opens = tags.some((one) => isLink(one) || isControl(one));
 	if (isNumber) {
@@ -35,11 +40,14 @@ export function isCitation(tag: Tag, before: string): boolean {
 		return CITATION_NAME.test(names) || ((touches || isRaised) && (opens || CHIP_NAME.test(names)));
 	}
 	// A phrase that ends in a chip is no chip itself.
-	const whole = tags.filter(({ textLength }) => textLength >= label.replace(COUNT, "").length);
+	const whole = tags.filter(
+		({ textLength }) => textLength >= label.replace(COUNT, "").replaceAll(" ", "").length,
+	);
 	const ownNames = whole.map(namesOf).join("");
 	const staysOnPage = tags.some(({ attributes }) => attributes.href?.startsWith("#"));
 	if (staysOnPage || /^[[(]/.test(label) || label.split(" ").length > 8) return false;
-	if (CITATION_NAME.test(ownNames)) return opens || COUNT.test(label) || !label.includes(" ");
+	if (CITATION_NAME.test(ownNames))
+		return opens || COUNT.test(label) || (touches && /^\w\S*$/.test(label));
 	return (
 		CHIP_NAME.test(ownNames) && (COUNT.test(label) || (touches && opens && /[!-~]$/.test(before)))
 	);
@@ -68,7 +76,7 @@ export function setCitationApart(tag: Tag): void {
 	const links = tags.filter((one) => isLink(one) && one.textLength > 0);
 	const parts = links.length > 1 ? links : [tag];
 	const named = (part: Tag): HtmlNode[] => {
-		const name = wordsOf(part).replace(/ ?\+ ?\d{1,2}(?= |$)/g, "");
+		const name = wordsOf(part).replace(/ ?\+ ?\d{1,2}(?: .*)?$/, "");
 		return name ? [" (", linked(name, [part, ...firstTags(part)]), ")"] : [];
 	};
 	const gap = /^\s/.test(textOf(tag)) ? " " : "";

@@ -1,11 +1,20 @@
 import { looksLikeCode } from "../paste/code-or-prose";
 import { isLanguage } from "../paste/widget-words";
 import { takeInnerBanner, takeOuterBanners } from "./code-banners";
-import { isEditor, isEditorText, isGutter, isMonospace, keepsSpaces, startOf } from "./code-parts";
+import {
+	countsLines,
+	isEditor,
+	isEditorText,
+	isGutter,
+	isMonospace,
+	keepsSpaces,
+	startOf,
+} from "./code-parts";
 import { rowsAmong } from "./tables";
 import {
 	ancestorsOf,
 	BLOCKS,
+	erase,
 	firstTags,
 	type HtmlNode,
 	hasClass,
@@ -43,7 +52,9 @@ export function isCodeBlock(tag: Tag): boolean {
 		case "table":
 			return isNumberedListing(tag);
 		case "div":
-			return isStyledAsCode(tag);
+			return isStyledAsCode(tag) || isCodeLine(tag);
+		case "p":
+			return isCodeLine(tag);
 		case "span":
 			return isPreformatted(tag) && startOf(tag, "").includes("\n");
 		default:
@@ -53,6 +64,15 @@ export function isCodeBlock(tag: Tag): boolean {
 
 const isPreformatted = (tag: Tag): boolean =>
 	tag.attributes.style !== undefined && keepsSpaces(tag) && isMonospace(tag);
+
+/** A word processor has only paragraphs, so each line of code is one. */
+export function isCodeLine({ name, children, textLength }: Tag): boolean {
+	if (textLength === 0 || children.length > 100 || (name !== "p" && name !== "div")) return false;
+	return children.every((child) => isTag(child) && child.name === "span" && isPreformatted(child));
+}
+
+const areCode = (lines: string[]): boolean =>
+	lines.length > 1 && lines.filter((line) => looksLikeCode(line)).length >= lines.length / 2;
 
 function isStyledAsCode(div: Tag): boolean {
 	const {
@@ -66,38 +86,47 @@ function isStyledAsCode(div: Tag): boolean {
 	if (isEditor(div) || isEditorText(div)) return true;
 	const isWrapper = (tag: Tag): boolean =>
 		/^(?:pre|p|h\d|ul|ol|table|img)$/.test(tag.name) || isEditor(tag);
-	if (firstTags(div, 300).some(isWrapper)) return false;
+	const tags = firstTags(div);
+	if (tags.some(isWrapper)) return false;
 	if (hasClass(div, CODE_CLASS) || isLanguage(languageOn(div))) return true;
-	if (isMonospace(div) && keepsSpaces(div)) return true;
+	if (isMonospace(div) && [div, ...tags].some(keepsSpaces)) return true;
 	const mayBeCode =
 		isMonospace(div) ||
 		/highlight|syntax/.test(classes) ||
 		/white-space:\s*pre\s*(?:;|$)/.test(style);
-	const lines = mayBeCode ? startOf(div, "").split(/\n+/) : [];
-	return lines.length > 1 && lines.filter((line) => looksLikeCode(line)).length >= lines.length / 2;
+	return mayBeCode && areCode(startOf(div, "").split(/\n+/));
 }
 
 /** A table of line numbers beside code. A selection may start after the first line's number. */
 function isNumberedListing(table: Tag): boolean {
 	const tags = firstTags(table);
 	if (tags.some(({ name }) => name === "table")) return false;
-	return rowsAmong(tags)
-		.slice(0, 2)
-		.some(([first], at, rows) => {
-			const cells = first?.parent?.children.slice(0, 9).filter(isTag) ?? [];
-			const code = cells.pop();
-			if (!code || cells.length === 0 || !cells.every(isGutter)) return false;
-			if (at > 0 && rows[0]?.length !== 1) return false;
-			const isCode = (tag: Tag): boolean =>
-				/^(?:pre|code)$/.test(tag.name) || isMonospace(tag) || keepsSpaces(tag);
-			const whole = firstTags(code, 5).filter(({ textLength }) => textLength === code.textLength);
-			const isNamed = hasClass(code, /code|(?:^|[\s_-])line/) || hasClass(table, /code|highlight/);
-			return isNamed || [table, code, ...whole].some(isCode);
-		});
+	const rows = rowsAmong(tags);
+	const [first] = (rows[0]?.length === 1 && rows[1]) || rows[0] || [];
+	const cells = first?.parent?.children.slice(0, 9).filter(isTag) ?? [];
+	const code = cells.pop();
+	if (!code || code.name === "th" || cells.length === 0 || !cells.every(isGutter)) return false;
+	if (hasClass(code, /code|(?:^|[\s_-])line/) || hasClass(table, /code|highlight/)) return true;
+	const isSetAsCode = (tag: Tag): boolean =>
+		tag.textLength >= code.textLength && (/^(?:pre|code)$/.test(tag.name) || isMonospace(tag));
+	const counts = rows.every(
+		([cell], at) => cell && startOf(cell, " ").split(/\s/, 1)[0] === `${at + 1}`,
+	);
+	if (!counts && !cells.some(countsLines) && !cells.some((cell) => hasClass(cell, /num|line/)))
+		return false;
+	const lines = rows.map(([, cell]) => (cell ? startOf(cell, "") : ""));
+	return [table, code, ...firstTags(code, 5)].some(isSetAsCode) || areCode(lines);
 }
 
-/** Reduces a block of code and the widget around it to a `pre` with its text and language. */
-export function simplifyCodeBlock(block: Tag, previous: Tag | undefined): Descent {
+/**
+ * Reduces a block of code and the widget around it to a `pre` with its text and language. With
+ * `above`, it is one more line of that.
+ */
+export function simplifyCodeBlock(
+	block: Tag,
+	previous: Tag | undefined,
+	above: Tag | null,
+): Descent {
 	const inner = takeInnerBanner(block);
 	const outer = takeOuterBanners(block, previous);
 	const language = declaredLanguage(block) ?? inner.language ?? outer;
@@ -107,6 +136,12 @@ export function simplifyCodeBlock(block: Tag, previous: Tag | undefined): Descen
 		visit: isEditor(block) ? listing.searchEditor : listing.gather,
 		done() {
 			const code = listing.code.replace(/^\s{0,1000}\n/, "").trimEnd();
+			if (above) {
+				above.children.push(`\n${code}`);
+				above.shown?.push(code);
+				above.textLength += code.length;
+				return erase(block);
+			}
 			rewrite(block, "pre", { language, caption: inner.caption }, code);
 			block.shown = listing.shown;
 		},

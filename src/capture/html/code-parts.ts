@@ -1,4 +1,5 @@
 import type { Steps } from "@/src/utils/steps";
+import { laysOutBoxes } from "./inline";
 import { isCell } from "./tables";
 import { firstNodes, firstTags, hasClass, isTag, type Tag } from "./tree";
 import { isUnspoken } from "./visibility";
@@ -55,11 +56,13 @@ export function countsLines(tag: Tag): boolean {
 
 /** Highlighters also call the numbers in code "number", so a gutter must show more than that. */
 export function isGutter(tag: Tag): boolean {
+	const row = tag.parent ?? tag;
 	const isSetAside =
 		hasClass(tag, GUTTER_CLASS) ||
 		isUnspoken(tag) ||
 		/user-select:\s*none/.test(tag.attributes.style ?? "") ||
-		(isCell(tag) && tag.parent?.children.findLast(isTag) !== tag);
+		(isCell(tag) && row.children.findLast(isTag) !== tag) ||
+		(row.children.length === 2 && row.children[0] === tag && laysOutBoxes(row));
 	if (!isSetAside || /^(?:code|pre)$/.test(tag.name) || isEditorText(tag)) return false;
 	return /^[\d\s]*$/.test(startOf(tag, " "));
 }

@@ -100,14 +100,17 @@ export function startsOwnWord(link: Tag, touching: string): boolean {
 const BOX_STYLE = /display:\s*(?:block|(?:inline-)?(?:flex|grid))/;
 const BOX_CLASS = /(?:^|[\s_-])(?:badge|chip|pill|flex)(?:\s|$)|(?:^|\s)block(?:\s|$)/;
 
+export const isPill = (style: string): boolean =>
+	style.includes("border-radius") && /display:\s*inline-/.test(style);
+
+/** Whether each of a tag's children is a box of its own. */
+export const laysOutBoxes = (tag: Tag): boolean =>
+	/display:\s*(?:(?:inline-)?(?:flex|grid)|table-row)/.test(tag.attributes.style ?? "") ||
+	hasClass(tag, /(?:^|\s)(?:(?:d-|inline-)?(?:flex|grid)|table-row)(?:\s|$)/);
+
 /** Whether a browser draws a tag as a box of its own, although no space stands beside it. */
 export function standsApart(tag: Tag): boolean {
-	const { parent } = tag;
+	const { style } = tag.attributes;
 	if (isControl(tag) || hasClass(tag, BOX_CLASS)) return true;
-	if (BOX_STYLE.test(tag.attributes.style ?? "")) return true;
-	if (!parent) return false;
-	return (
-		/display:\s*(?:inline-)?(?:flex|grid)/.test(parent.attributes.style ?? "") ||
-		hasClass(parent, /(?:^|\s)(?:d-|inline-)?(?:flex|grid)(?:\s|$)/)
-	);
+	return style !== undefined && (BOX_STYLE.test(style) || isPill(style));
 }

@@ -62,7 +62,7 @@ export class Paragraph {
 	}
 
 	get endsWithBreak(): boolean {
-		return this.gap === "\n";
+		return this.gap[0] === "\n";
 	}
 
 	addText(text: string, styles: readonly Style[]): void {
@@ -91,8 +91,8 @@ export class Paragraph {
 		this.bullet = "• ";
 	}
 
-	addBreak(): void {
-		this.gap = "\n";
+	addBreak(indent = ""): void {
+		this.gap = `\n${indent}`;
 	}
 
 	/** Keeps the next word from running into the last. */

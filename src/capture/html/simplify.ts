@@ -1,6 +1,6 @@
 import { mapInSteps, type Steps } from "@/src/utils/steps";
 import { isCitation, setCitationApart } from "./citations";
-import { isCodeBlock, simplifyCodeBlock } from "./code-blocks";
+import { isCodeBlock, isCodeLine, simplifyCodeBlock } from "./code-blocks";
 import { Footnotes } from "./footnotes";
 import { isMathJaxDrawing, simplifyFormula, typesetsText, withTypedFormulas } from "./formulas";
 import {
@@ -47,6 +47,8 @@ export function* simplify(root: Tag, { isPage = false } = {}): Steps<Map<Tag, Ta
 	let hasTypesetter = false;
 	/** The latest image, until text follows it. */
 	let openImage: Tag | null = null;
+	/** The latest code that was written line by line, until text follows it. */
+	let openCode: Tag | null = null;
 	/** The end of the text so far on this line. */
 	let before = "";
 	let inCitation = false;
@@ -54,12 +56,14 @@ export function* simplify(root: Tag, { isPage = false } = {}): Steps<Map<Tag, Ta
 	function visit(node: HtmlNode): Descent | boolean {
 		if (typeof node === "string") {
 			const isBlank = node.trim() === "";
-			if (!isBlank) openImage = null;
+			if (!isBlank) openImage = openCode = null;
 			if (!isBlank || before !== "") before = (before + node).slice(-CONTEXT_LENGTH);
 			return false;
 		}
 		const { children, attributes } = node;
 		if (BLOCKS.has(node.name) || node.name === "br") before = "";
+		if (node.name === "br") openCode?.children.push("\n");
+		if (attributes.placeholder) node.shown = [attributes.placeholder];
 		if (simplifyFormula(node)) {
 			if (!isPage) node.shown = glyphsOf([...children, attributes.alt ?? ""], node);
 			before = "x";
@@ -73,7 +77,9 @@ export function* simplify(root: Tag, { isPage = false } = {}): Steps<Map<Tag, Ta
 	function visitShown(tag: Tag): Descent | boolean {
 		if (isCodeBlock(tag)) {
 			openImage = null;
-			return simplifyCodeBlock(tag, tagBefore(tag));
+			const above = isCodeLine(tag) && openCode?.parent === tag.parent ? openCode : null;
+			openCode = above ?? (isCodeLine(tag) ? tag : null);
+			return simplifyCodeBlock(tag, tagBefore(tag), above);
 		}
 		if (tag.name === "picture") notePictureSource(tag);
 		if (tag.name !== "code" && (hasTypesetter || hasClass(tag, /\bmath\b|arithmatex/))) {
@@ -88,7 +94,7 @@ export function* simplify(root: Tag, { isPage = false } = {}): Steps<Map<Tag, Ta
 			return { nodes: tag.children, done: leaveCitation };
 		}
 		const asksForScripts = tag.name === "noscript" && tag.textLength < MIN_NOSCRIPT_LENGTH;
-		if (asksForScripts || (isControl(tag) && !isWorded(tag, isPage))) {
+		if (asksForScripts || (isControl(tag) && !isWorded(tag, before !== "", isPage))) {
 			tag.shown = tag.children;
 			tag.children = findTags(tag, ({ name }) => name === "img" || name === "picture");
 		}

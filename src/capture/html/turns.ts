@@ -64,7 +64,7 @@ export function* labelTurns(root: Tag): Steps<void> {
 	if (turns.length < 2 || showsLabels) return;
 	yield* eachInSteps(turns, ({ tag, role }) => {
 		const speaker = role === "question" ? "You" : (assistant ?? "Assistant");
-		const message = { ...tag, parent: tag };
+		const message = { ...tag, name: "div", parent: tag };
 		for (const child of message.children) if (typeof child !== "string") child.parent = message;
 		const children = [createTag("h2", [`${speaker} said:`]), message];
 		Object.assign(tag, { name: "div", attributes: {}, children });

@@ -1,5 +1,5 @@
 import { isButtonLabel } from "../paste/widget-words";
-import { ancestorsOf, BLOCKS, HEADINGS, hasClass, lineOf, names, type Tag, wordsOf } from "./tree";
+import { ancestorsOf, BLOCKS, hasClass, lineOf, names, type Tag, wordsOf } from "./tree";
 
 const NEVER_TEXT = names(`
 	head title meta link style script template svg canvas iframe object embed video audio map dialog
@@ -59,20 +59,17 @@ export function isControl(tag: Tag): boolean {
  * they do unless they are an app's command. A page is full of other buttons, so there they must
  * stand in a sentence, a heading or a cell.
  */
-export function isWorded(button: Tag, isPage: boolean): boolean {
+export function isWorded(button: Tag, followsText: boolean, isPage: boolean): boolean {
 	if (button.textLength === 0) return false;
-	const around = ancestorsOf(button, 4);
-	const block = around.find(({ name }) => BLOCKS.has(name));
-	const hasWords = ({ children }: Tag): boolean =>
-		children.slice(0, 50).some((child) => typeof child === "string" && /[^\s|·•]/.test(child));
-	const isInSentence = around.slice(0, block && around.indexOf(block) + 1).some(hasWords);
-	if (isButtonLabel(wordsOf(button))) return isInSentence && isFollowedByText(button);
-	if (!isPage || isInSentence) return true;
-	return block !== undefined && (HEADINGS.has(block.name) || /^(?:t[dh]|dt)$/.test(block.name));
+	if (isButtonLabel(wordsOf(button))) return followsText && isFollowedByText(button);
+	if (!isPage || isFollowedByText(button)) return true;
+	const block = ancestorsOf(button, 4).find(({ name }) => BLOCKS.has(name))?.name ?? "";
+	return /^(?:h\d|t[dh]|dt)$/.test(block) || (followsText && /^(?:p|li)$/.test(block));
 }
 
 function isFollowedByText(tag: Tag): boolean {
 	const siblings = tag.parent?.children.slice(0, 50) ?? [];
 	const next = siblings[siblings.indexOf(tag) + 1];
-	return typeof next === "string" && next.trim() !== "";
+	if (typeof next !== "object") return Boolean(next?.trim());
+	return next.textLength > 0 && !isControl(next) && !BLOCKS.has(next.name);
 }

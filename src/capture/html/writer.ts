@@ -4,6 +4,7 @@ import { type Block, Blocks, displayFormula, heading, List } from "./blocks";
 import {
 	addCode,
 	addImage,
+	laysOutBoxes,
 	readsUnraised,
 	scriptOf,
 	scriptText,
@@ -17,7 +18,6 @@ import { isCell, isDataTable, Table } from "./tables";
 import {
 	attributeOf,
 	BLOCKS,
-	createTag,
 	HEADINGS,
 	type HtmlNode,
 	hasClass,
@@ -103,11 +103,20 @@ class Writer {
 
 	private write: Visitor = (node) => {
 		if (typeof node === "string") return this.writeText(node);
-		if (node.name === "#shown") return { nodes: node.children, visit: this.noteShown };
 		if (!node.shown || !this.notesWords) return this.writeTag(node);
 		if (BLOCKS.has(node.name) || node.attributes.display) this.endParagraph();
-		return { nodes: [createTag("#shown", node.shown), { ...node, shown: undefined }] };
+		// First what the selection showed, and then what the tag has become.
+		const shown = { nodes: node.shown, visit: this.noteShown };
+		return {
+			nodes: ["", node],
+			visit: (part) => (part === node ? this.writeRewritten(node) : shown),
+		};
 	};
+
+	private writeRewritten(tag: Tag): Descent | false {
+		const inner = this.writeTag(tag);
+		return inner && { visit: this.write, ...(inner === true ? { nodes: tag.children } : inner) };
+	}
 
 	private noteShown: Visitor = (node) => {
 		this.note(` ${typeof node === "string" ? node : attributeOf(node, "alt")} `);
@@ -128,7 +137,7 @@ class Writer {
 		const { keepsLines, styles } = this.setting;
 		if (keepsLines && text.includes("\n")) {
 			text.split("\n").forEach((line, index) => {
-				if (index > 0) this.breakLine();
+				if (index > 0) this.breakLine(/^ +(?=[\w@$}\])<])/.exec(line)?.[0]);
 				this.writeText(line);
 			});
 		} else {
@@ -180,7 +189,7 @@ class Writer {
 		else if (name === "input" && paragraph.isEmpty && this.setting.list) {
 			this.writeMarkup(attributes.checked === undefined ? "[ ]" : "[x]", []);
 			this.writeText(" ");
-		} else if (standsApart(tag)) {
+		} else if (standsApart(tag) || (paragraph.touching && tag.parent && laysOutBoxes(tag.parent))) {
 			this.separate();
 			return this.writeChildren(tag, this.separate);
 		} else return this.writeChildren(tag);
@@ -244,7 +253,7 @@ class Writer {
 		if (name !== "pre") return this.writeChildren(tag, this.endParagraph);
 		this.paragraph.addText(attributes.caption ?? "", []);
 		this.endParagraph();
-		this.addBlock(fence(textOf(tag), attributes.language));
+		this.addBlock(fence(textOf(tag).trimEnd(), attributes.language));
 		return false;
 	}
 
@@ -301,10 +310,10 @@ class Writer {
 		this.paragraph.separate();
 	};
 
-	private breakLine(): void {
+	private breakLine(indent = ""): void {
 		this.note("\n");
 		if (this.paragraph.endsWithBreak) this.endParagraph();
-		else this.paragraph.addBreak();
+		else this.paragraph.addBreak(indent);
 	}
 
 	private endParagraph = (): void => {

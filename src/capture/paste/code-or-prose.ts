@@ -12,7 +12,7 @@ const CODE_SIGNS = [
 	/^(?:def|class|import|from|const|let|var|val|func|function|fn|fun|package|using|public|private|export|interface|struct|enum|async|local|library|require|resource|graph|flowchart)\b.*[^.!?]$/,
 	/^(?:for|if|while|with) .*(?::|; ?(?:do|then))$/,
 	/^(?:SELECT|INSERT|UPDATE|DELETE|CREATE|ALTER|DROP|WITH|FROM|RUN|COPY)\b(?!.*[a-z]\.$)/,
-	/^(?:\$|sudo|apt|apt-get|brew|npm|npx|yarn|pnpm|pip3?|python3?|node|cargo|git|docker|kubectl|curl|wget|ssh|cd|ls|cp|mv|rm|mkdir|chmod|tar|cat|grep|find|echo) .*[^.!?]$/,
+	/^(?:\$|sudo|apt|apt-get|brew|npm|npx|yarn|pnpm|pip3?|python3?|node|cargo|git|docker|kubectl|curl|wget|ssh|cd|ls|cp|mv|rm|mkdir|chmod|tar|cat|grep|find|echo|Rscript|Xvfb|VBoxManage|MSBuild) .*[^.!?]$/,
 	/^[a-z][\w.-]* (?:\S+ )*--?[a-z].*[^.!?]$/,
 	/^(?:#!|#include|<[!?a-z]|@\w+|\\[a-z]+[{[]|[A-Z][a-z]+-[A-Z][a-z]+[A-Za-z]*(?: [-|$]|$)|\$\w+ ?=|[{[]\s*")/,
 ];
@@ -20,14 +20,13 @@ const CODE_SIGNS = [
 export const TEX_COMMAND =
 	/(?<!\b[A-Z]:)\\(?:[dt]?frac|binom|angle|triangle|circ|perp|overline|subset(?:eq)?|forall|equiv|sqrt|sum|prod|int|lim|cdot|times|div|pm|approx|[lgn]eq?|infty|text|math[a-z]{2,4}|begin|left|boxed|hat|vec|bar|partial|nabla|sin|cos|tan|log|ln|alpha|beta|gamma|[dD]elta|epsilon|theta|lambda|mu|pi|rho|[sS]igma|tau|phi|[oO]mega|(?:right|Right)arrow|to|in)(?![a-zA-Z\\])/;
 
-const COMMAND = /^(?:[a-z.~/]\S*|Rscript|Xvfb|VBox\w+|MSBuild\S*|\S+(?= --?[a-z])) .*[^.!?:]$/;
 const SHELL = /^(?:bash|sh|shell|zsh|console|cmd|powershell)$/;
 
 /** Whether a line shows positive signs of being code. */
 export function looksLikeCode(line: string, language: string | null = null): boolean {
 	const sample = line.trim().slice(0, SAMPLE);
 	// No list holds every command.
-	if (SHELL.test(language ?? "") && COMMAND.test(sample)) return true;
+	if (SHELL.test(language ?? "") && /^[a-z.~/]\S* .*[^.!?:]$/.test(sample)) return true;
 	if (KEYED.test(language ?? "") && /^(?:- )?[a-z][\w.-]*:(?: .*[^.!?])?$/.test(sample))
 		return true;
 	return CODE_SIGNS.some((sign) => sign.test(sample));
@@ -41,7 +40,7 @@ const BULLET = /^\s*(?:[•◦]\s+[^=\s]|⸻)|^\t\d+\.\t|^\d\ufe0f?\u20e3|^--?[a
 const BOLD_START = /^(?:#{1,6}|[-*+]|\d{1,2}\.) \*\*[^\s*]/;
 const CALLOUT = /^(?:Notes?|Tips?|Example|Explanation|Important|Warning):$/;
 /** A table, a rule or a list. */
-const OPENS_BLOCK = /^(?:\|.*\|$|-{3}$|- |\* [^{*]|\p{L}[\p{L} ]*\t\S)/u;
+const OPENS_BLOCK = /^(?:\|.*\|$|-{3}$|- |> [A-Z*][a-z* ]|\* [^{*]|\p{L}[\p{L} ]*\t\S)/u;
 const LINKING_WORDS = /^(?:(?:or|and|then)(?::| [a-z' ,]+[.:])|or)$/;
 const SENTENCE_END = /(?:[^\s.][.!?:…]|[。！？：।؟])["'”’)*_]{0,3}(?: ?[^ -~]{1,4})?$/;
 /** A capital, a list marker, emphasis, an emoji or a letter of another script. */
@@ -148,8 +147,9 @@ function endsCode(lines: string[], at: number, language: string, afterBlank: boo
 	if (afterBlank && /^#{1,6} /.test(line)) {
 		if (NO_HASH_COMMENTS.test(language) || BOLD_START.test(line)) return true;
 		// `## Words` is a comment only above more code. One `#` always starts one.
-		const below = lines[nearestFilled(lines, at + 1, 1)] ?? "## ";
-		return line.startsWith("##") && (/^##+ /.test(below) || readsAsProse(below, language, true));
+		const below = lines[nearestFilled(lines, at + 1, 1)] ?? "";
+		const standsAlone = isBlank(next) && !looksLikeCode(below);
+		return line.startsWith("##") && (standsAlone || readsAsProse(below, language, true));
 	}
 	const isClosed =
 		language === "json" && /^[}\]]$/.test(lines[nearestFilled(lines, at - 1, -1)] ?? "");

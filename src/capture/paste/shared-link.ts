@@ -13,7 +13,7 @@ const WRAPPERS = ["()", "[]", "<>", '""', "''", "“”", "«»", "「」", "（
 
 /** What stands before an address that belongs to code or to an answer, and was not shared. */
 const WRITTEN_INTO_TEXT = [
-	/^(?:\$ )?(?:sudo )?(?:curl|wget|git (?:clone|remote)|(?:pip3?|npm) install) /,
+	/^(?:\$ )?(?:sudo )?(?:curl|wget|git|pip3?|npm|npx|yarn|docker|helm|GET|POST|PUT|PATCH|DELETE) /,
 	/\w(?:=|=["']| = ["']|\(["'])$/,
 	/!\[[^[\]]*\]\($|\n\[\^?\d+\]:? $/,
 ];
@@ -21,7 +21,7 @@ const CITATION = /\S \(\[[^[\]\n]{1,120}\]\(https?:/;
 
 /** How someone who passes a page on points to it. */
 const INVITATION =
-	/(?:^|[\s,])(?:check|look|read|watch|seen?|listen|found|schau|regarde|mira|guarda|veja|смотри)(?![a-z])|看|見て/i;
+	/(?:^|[\s,])(?:look(?= at|$)|read|watch|seen?|listen to|found this|schau|regarde|mira|guarda|veja|смотри)(?![a-z])|看|見て/i;
 /** Words after which a sentence still needs its object. */
 const LEADS_INTO =
 	/(?:(?:^|\s)(?:to|at|is|are|was|be|as|from|into|with|against|[uU]se|uses|using|[oO]pen|auf|unter|ist|lautet|est|sur|vers|à|es|en|é|è|на|это)|[为為是到至はを]|\w_\w+):?$/;
@@ -35,10 +35,11 @@ function isUsedInSentence(before: string, after: string): boolean {
 	const [, mark = "", right = ""] = /^["'”»」>)]?([.!?。！？]?)[ ,，]*(.*)/.exec(after) ?? [];
 	const goesOn = !mark && LETTER.test(right) && !SIGN_OFF.test(right);
 	const startsLine = /(?:^|\n)\W*$/.test(before) && !LETTER.test(before.split("\n").at(-1) ?? "");
+	if (/\bcheck (?:this |it )?out\b/i.test(left)) return false;
 	if (goesOn)
 		return !startsLine || /^(?:is|was|returns|gives|redirects) |^[^A-Z].*[.。]$/.test(right);
 	if (INVITATION.test(left) || (startsLine && !left.endsWith(":"))) return false;
-	return LEADS_INTO.test(left) || (/[.。]/.test(mark) && LETTER.test(left.slice(-1)));
+	return LEADS_INTO.test(left) || (/[.?。？]/.test(mark) && LETTER.test(left.slice(-1)));
 }
 
 /** The words around a link, closed up, without the brackets that held it. */

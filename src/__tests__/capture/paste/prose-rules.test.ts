@@ -62,7 +62,7 @@ test.each([
 	["**https://a.org/?utm_source=openai**", "**https://a.org/**"],
 	["See https://a.org/?utm_source=openai&p=2 now", "See https://a.org/?p=2 now"],
 	["On UTM: [a guide](https://a.org/?utm_source=openai)", "On UTM: [a guide](https://a.org/)"],
-	["On UTM: https://a.org/?utm_source=perplexity", "On UTM: https://a.org/"],
+	["https://a.org/?utm_campaign=may&utm_source=chatgpt.com", "https://a.org/?utm_campaign=may"],
 	["[1]: https://a.org/?utm_source=copilot.com", "[1]: https://a.org/"],
 	["请看https://a.org/?utm_source=openai。谢谢", "请看https://a.org/。谢谢"],
 	["|a|b|\n|-|-|\n|https://a.org/?utm_source=openai|2|", "|a|b|\n|-|-|\n|https://a.org/|2|"],

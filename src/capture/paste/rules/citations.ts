@@ -96,9 +96,9 @@ export const spanMarkers: Rule = {
 	},
 };
 
-/** The logo above an exported answer, and the mark between it and its sources. */
+/** The logo above an exported answer, and the marks around it. */
 const ORNAMENT =
-	/^(?:<img src="[^"\n]{0,200}pplx-full-logo[^<>\n]{0,200}>|<div [^<>\n]{0,40}>⁂<\/div>)(?:\n+|$)/gm;
+	/^(?:<img src="[^"\n]{0,200}pplx-full-logo[^<>\n]{0,200}>|<div [^<>\n]{0,40}>⁂<\/div>|<\|(?:begin|end)_of_solution\|>)(?:\n+|$)/gm;
 
 export const ornaments: Rule = {
 	summary: ["removed", "ornament"],

@@ -66,6 +66,7 @@ function* opensBareCode(page: Page, header: Header, limit: number): Steps<boolea
 		!readsAsProse(code[0] ?? "", "", false);
 	if (!hasFooter && !isIntroduced && !looksLikeCode(first, language)) return false;
 	if (language === null) return saysCopyCode(labels) || (saysCopy(labels) && labels.length > 1);
+	if (/^[a-z]+(?: [a-z]+){5,}$/.test(first)) return false;
 	// Amid other code, a word such as `env` or `Properties` is a line of that code.
 	if (first.trim() === "{" && !/^(?:js|java|type|$)/.test(language)) return false;
 	const followsProse = !looksLikeCode(above) && /^\s*[^\sa-z]|[.:]$|^$/.test(above.slice(0, 400));
@@ -91,7 +92,10 @@ function wasExported(code: string[], { language, labels }: Header): boolean {
 		.slice(0, 100)
 		.map((line) => line.slice(0, 200))
 		.join("\n");
-	return /\w\\_\w| \\= |\S {2}\n/.test(sample) && !/\\\S|[_*]/.test(sample.replace(ESCAPE, ""));
+	// A shell has escapes of its own, as in `find -name \*.txt`.
+	const sign = /sh|cmd|console/.test(language ?? "") ? /(?:^| )\\[-#=]/m : /(?:^| )\\[-#=*<>+![]/m;
+	const showsExport = sign.test(sample) || /\w\\_\w|\S {2}\n/.test(sample);
+	return showsExport && !/\\\S|[_*]/.test(sample.replace(ESCAPE, ""));
 }
 
 function* fenced(page: Page, header: Header, limit: number): Steps<Change | null> {

@@ -117,7 +117,8 @@ function isDrawing(lines: string[]): boolean {
 	const isSound = (line: string): boolean =>
 		isSeparator(line) && cellsOf(line).every((mark) => SOUND_MARK.test(mark));
 	const strokes = lines.filter((line) => ONLY_STROKES.test(line) && !/^(?:-{3}|[ >]*)$/.test(line));
-	if (strokes.some((line) => DRAWN.test(line)) || strokes[0] === lines[0]) return true;
+	const hasTop = strokes[0] === lines[0] && /[-=_]{2}/.test(lines[0] ?? "");
+	if (hasTop || strokes.some((line) => DRAWN.test(line))) return true;
 	if (lines.some(isSound)) return false;
 	return (
 		strokes.length > 1 || !strokes.every(isSeparator) || lines.some((line) => DRAWN.test(line))
@@ -131,7 +132,10 @@ function* repairTables(lines: string[]): Steps<string[]> {
 	for (let at = 0; at < lines.length; at++) {
 		const line = lines[at] ?? "";
 		if (isPause(at)) yield;
-		const end = yield* tableEnd(lines, at);
+		// Rows set far in under other lines are a part of some code, as in a test's scenario.
+		const isDeep =
+			leadOf(line).length >= Math.max(containerWidth, leadOf(lines[0] ?? "").length) + 4;
+		const end = isDeep && !CONTAINER.test(line) ? at : yield* tableEnd(lines, at);
 		if (end === at) {
 			containerWidth = CONTAINER.exec(line)?.[0].length ?? containerWidth;
 			result.push(line);

@@ -5,7 +5,10 @@ const THINK = String.raw`(?:\w{1,20}:)?(?:think|thinking|thought)`;
 
 /** How models and apps open their own workings, and what closes each. */
 const FORMS: [opening: string, closing: (opening: string) => string][] = [
-	[String.raw`<${THINK}>|◁think▷|\[think\](?![([:])`, (tag) => `${tag[0]}/${tag.slice(1)}`],
+	[
+		String.raw`<${THINK}>(?<!thought>(?=.))|◁think▷|\[think\](?![([:])`,
+		(tag) => `${tag[0]}/${tag.slice(1)}`,
+	],
 	[String.raw`<\|begin_of_thought\|>`, () => "<|end_of_thought|>"],
 	[String.raw`<\|channel\|>analysis<\|message\|>`, () => "<|channel|>final<|message|>"],
 	[
@@ -57,7 +60,9 @@ export const reasoning: Rule = {
 			reached = inside;
 			const closing = FORMS.find((_, at) => match[at + 1])?.[1](tag);
 			if (!closing) {
-				if (isFirst) changes.push([{ start, end: Math.min(inside + 1, text.length), text: "" }]);
+				const isShown = /[:：]\s*$/.test(text.slice(Math.max(0, start - 5), start));
+				if (isFirst && !isShown)
+					changes.push([{ start, end: Math.min(inside + 1, text.length), text: "" }]);
 				return;
 			}
 			const followsOther = changes.at(-1)?.at(-1)?.end === start;

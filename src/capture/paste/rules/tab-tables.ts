@@ -28,8 +28,7 @@ function* tableEnd(rows: string[][], start: number): Steps<number> {
 	const followsRow = rows[start - 1]?.slice(1).some((cell) => cell !== "");
 	if (followsRow || !isHeader(header)) return start;
 	// Beside pipes, tabs only line up the columns.
-	const nearby = rows.slice(Math.max(0, start - 1), start + 2).map((cells) => cells.join("\t"));
-	if (nearby.some(isSeparator) || /^ *\||\t *\||\| *\t/.test(header.join("\t"))) return start;
+	if (/^ *\||\t *\||\| *\t/.test(header.join("\t"))) return start;
 	// A row may have lost its empty last cells, but one that starts with a tab must be whole.
 	const isRow = (cells: string[] = []): boolean =>
 		cells.length === header.length
@@ -60,6 +59,7 @@ function* joinQuotedCells(lines: string[]): Steps<string[]> {
 }
 
 function* convertTables(written: string[]): Steps<string[]> {
+	if (written.slice(0, 50).some((line) => isSeparator(line))) return written;
 	const lines = yield* joinQuotedCells(written);
 	// Some apps end every row with a tab.
 	const endings = yield* mapInSteps(lines, (line) => !line.includes("\t") || line.endsWith("\t"));
