@@ -12,7 +12,7 @@ import { biometrics } from "@/src/device/biometrics";
 import { mediaDevices } from "@/src/device/media";
 import type { Library } from "@/src/stores/library";
 import { announced, enterPin, eventually, launch, seen, tap } from "../support/app";
-import { cachedFiles, openPhoneNotebook, until } from "../support/notebook";
+import { cachedFiles, openPhoneNotebook } from "../support/notebook";
 import { controlAppState, holdTimers } from "../support/presence";
 import { leaveInCache, sampleFile } from "../support/sample-media";
 
@@ -84,8 +84,8 @@ test("a lock stops playback and removes the decrypted files of the page", async 
 	await addFile("Idea.m4a", "audio/mp4", { seconds: 30 });
 	await addFile("Map.png", "image/png", { width: 9, height: 9 });
 	await addFile("Plan.pdf", "application/pdf", { pages: ["One", "Two"] });
-	await until(async () => (await stored())[1].ocrText !== null);
 	await openLockedPage();
+	await eventually(async () => expect((await stored())[2].ocrText).not.toBeNull());
 	expect(screen.getByLabelText("Position").props.accessibilityLabel).toBe("Position");
 	await tap("Play");
 	await eventually(() => expect([...audio.players]).toMatchObject([{ playing: true }]));
