@@ -46,10 +46,13 @@ test.each([
 	},
 );
 
-test("a command is shown rather than the sentence that mentions it", async () => {
-	await save("Use docker prune like so:\n\n```sh\ndocker prune --all\n```");
-	expect((await firstHit("docker prune")).passage.kind).toBe("code");
-});
+test.each(["docker", "docker prune", "prune docker"])(
+	"%s shows the command rather than the sentence that mentions it",
+	async (query) => {
+		await save("Use docker prune like so:\n\n```sh\ndocker prune --all\n```");
+		expect((await firstHit(query)).passage.kind).toBe("code");
+	},
+);
 
 test("a hit leads to the phrase, far behind the first uses of its words", async () => {
 	const before = `Speed is one thing, and light another.\n\n${filler(100_000)}`;

@@ -68,6 +68,21 @@ test.each([130, 600])(
 	},
 );
 
+test("a heading counts as a title, and the first words of a sentence do not", async () => {
+	for (const bodyMd of [
+		`# Kilns\n\n${PADDING}`,
+		`Firing. ${"Load the kiln. ".repeat(6)}${PADDING}`,
+		`A kiln is beside the point here, as nothing of note happens in it. ${PADDING}`,
+	]) {
+		await createEntry(library, { kind: "answer", bodyMd });
+	}
+	expect((await titles("kiln")).map((title) => title.slice(0, 5))).toEqual([
+		"Kilns",
+		"Firin",
+		"A kil",
+	]);
+});
+
 test("a snippet shows the words where they stand together", async () => {
 	await save("Guide", `The start. ${PADDING} Install it. ${PADDING} Now install the driver.`);
 	const [{ snippet }] = await hits("install the");

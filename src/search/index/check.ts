@@ -1,11 +1,11 @@
 import type { Sql } from "@/src/device/db/contract";
 import type { Section } from "../text/passages";
-import { entryOf } from "./tables";
+import { sectionId } from "./tables";
 import { openVocabulary } from "./vocabulary";
 import { columnsOf, countUnindexed, readDocument } from "./write";
 
 const INDEXED = `
-	SELECT id, tokens, ifnull(text, '') AS text FROM (
+	SELECT id, tokens, text, anchors FROM (
 		SELECT doc AS id, group_concat(term, ' ' ORDER BY col DESC, offset) AS tokens
 		FROM temp.term_uses GROUP BY doc
 	) FULL JOIN search_sections USING (id)`;
@@ -13,7 +13,6 @@ const INDEXED = `
 /** Each pair must give the same rows. */
 const KEPT_AND_COUNTED = [
 	["SELECT key FROM search_entries", "SELECT key FROM entries"],
-	["SELECT id FROM search_sections WHERE id >= 0", "SELECT key FROM entries"],
 	[
 		"SELECT name, entryId FROM tags",
 		"SELECT value, entries.id FROM entries, json_each(entries.tags)",
@@ -24,14 +23,6 @@ const KEPT_AND_COUNTED = [
 	],
 ];
 
-/** In no order, since moving a block leaves the sections as they are. */
-function linesOf(sections: Pick<Section, "text">[]): string {
-	return sections
-		.flatMap(({ text }) => text.split("\n").filter(Boolean))
-		.sort()
-		.join("\n");
-}
-
 /** Whether the index, tags and counts are exactly what the entries give. It reads the whole library. */
 export async function indexAgreesWithEntries(sql: Sql): Promise<boolean> {
 	for (const [kept, counted] of KEPT_AND_COUNTED) {
@@ -40,18 +31,18 @@ export async function indexAgreesWithEntries(sql: Sql): Promise<boolean> {
 		if (extra.length + absent.length > 0) return false;
 	}
 	await openVocabulary(sql);
-	const indexed = new Map<number, { text: string }[]>();
-	for (const section of await sql.all<{ id: number; tokens: string; text: string }>(INDEXED)) {
-		const columns = await columnsOf(sql, section.id, section.text);
-		if (columns.join(" ").trim().replace(/ +/g, " ") !== section.tokens) return false;
-		const key = entryOf(section.id);
-		indexed.set(key, [...(indexed.get(key) ?? []), section]);
-	}
+	const rows = await sql.all<Section & { id: number; tokens: string }>(INDEXED);
+	const indexed = new Map(rows.map((row) => [row.id, row]));
 	for (const { key, id } of await sql.all<{ key: number; id: string }>(
 		"SELECT key, id FROM entries",
 	)) {
-		if (linesOf(indexed.get(key) ?? []) !== linesOf(await readDocument(sql, key, id))) return false;
-		indexed.delete(key);
+		for (const [position, { text, anchors }] of (await readDocument(sql, key, id)).entries()) {
+			const held = indexed.get(sectionId(key, position));
+			if (held?.text !== text || held.anchors !== anchors) return false;
+			const columns = await columnsOf(sql, held.id, text);
+			if (columns.join(" ").trim().replace(/ +/g, " ") !== held.tokens) return false;
+			indexed.delete(held.id);
+		}
 	}
 	return indexed.size === 0 && (await countUnindexed(sql)) === 0;
 }

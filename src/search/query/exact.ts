@@ -82,7 +82,8 @@ export async function readMatching(sql: Sql, query: Query, filters: Filters): Pr
  * section, and last those whose words lie in different sections.
  */
 export async function rankExact(sql: Sql, query: Query, filters: Filters): Promise<Tier[]> {
-	if (query.length > FEW_WORDS && (await readMatching(sql, query, filters)).length === 0) return [];
+	const matching = query.length > FEW_WORDS ? await readMatching(sql, query, filters) : null;
+	if (matching?.length === 0) return [];
 	const score = (sql: Sql, expression: string, limit?: number): Promise<Scored[]> =>
 		selectMatches(sql, SCORED, expression, filters, limit);
 	let hasOlder = false;
@@ -96,6 +97,6 @@ export async function rankExact(sql: Sql, query: Query, filters: Filters): Promi
 		async (sql) => bestFirst(await score(sql, asLabelled(query), NEWEST_MATCHES)),
 		newest,
 		async (sql) => (hasOlder ? bestFirst(await score(sql, asRanking(query))) : []),
-		async (sql) => (query.length > 1 ? readMatching(sql, query, filters) : []),
+		async (sql) => matching ?? (query.length > 1 ? readMatching(sql, query, filters) : []),
 	];
 }

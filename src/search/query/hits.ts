@@ -7,6 +7,7 @@ import { fold } from "../text/fold";
 import {
 	PASSAGE_BREAK,
 	type Passage,
+	type ReadSection,
 	type Section,
 	type Source,
 	sourceTexts,
@@ -61,7 +62,7 @@ function spellingsIn(texts: string[], matcher: Matcher): string[] {
 
 function hitOf(
 	row: HitRow,
-	sections: Section[],
+	sections: ReadSection[],
 	matcher: Matcher,
 	cursor: SearchCursor,
 ): SearchHit {
@@ -70,7 +71,7 @@ function hitOf(
 	const about = [...sourceTexts(row), ...entry.tags.map((tag) => `#${tag}`)].join(PASSAGE_BREAK);
 	const inText = snippetOf(sections, entry.title, matcher);
 	const snippet =
-		(inText ?? snippetOf([{ text: about, anchors: "[]" }], "", matcher))?.snippet ??
+		(inText ?? snippetOf([{ text: about, anchors: [] }], "", matcher))?.snippet ??
 		marked(entry.preview, matcher);
 	const texts = [snippet.text, entry.title, ...sections.map(({ text }) => text), about];
 	return {
@@ -98,7 +99,9 @@ async function readHits(sql: Sql, ranked: Ranked[], cursor: SearchCursor): Promi
 	const matcher = new Matcher(cursor.query);
 	return ranked.flatMap((ids) => {
 		const row = rows.find(({ key }) => key === entryOf(ids[0]));
-		const own = sections.filter(({ id }) => ids.includes(id));
+		const own = sections
+			.filter(({ id }) => ids.includes(id))
+			.map(({ text, anchors }) => ({ text, anchors: JSON.parse(anchors) }));
 		return row ? hitOf(row, own, matcher, cursor) : [];
 	});
 }
@@ -125,19 +128,14 @@ async function readPage(
 }
 
 async function search(
-	db: Db,
+	sql: Sql,
 	{ query: typed, after, limit = 30 }: SearchRequest,
-	rank: (sql: Sql, query: Query) => Promise<Partial<SearchCursor>>,
+	rank: (query: Query) => Promise<Partial<SearchCursor>>,
 ): Promise<Page<SearchHit, SearchCursor>> {
+	if (after) return readPage(sql, after, limit);
 	const query = parseQuery(typed);
 	if (query.length === 0) return { items: [], next: null };
-	return db.hold(async (sql) =>
-		readPage(
-			sql,
-			after ?? { query, given: [], entries: [], tiers: [], ...(await rank(sql, query)) },
-			limit,
-		),
-	);
+	return readPage(sql, { query, given: [], entries: [], tiers: [], ...(await rank(query)) }, limit);
 }
 
 /** Entries in which every word of the query starts a word, best first. */
@@ -145,17 +143,20 @@ export function searchExact(
 	db: Db,
 	request: SearchRequest,
 ): Promise<Page<SearchHit, SearchCursor>> {
-	return search(db, request, async (sql, query) => ({
-		tiers: await rankExact(sql, query, request),
-	}));
+	return db.hold((sql) =>
+		search(sql, request, async (query) => ({ tiers: await rankExact(sql, query, request) })),
+	);
 }
 
-/** The other entries that have much of it, also misspelt or in forms of English or of `language`. */
+/**
+ * The other entries that have much of it, also misspelt or in forms of English or of `language`.
+ * It takes the database one statement at a time, so that the next search need not wait for it.
+ */
 export async function searchClose(
 	db: Db,
 	request: SearchRequest,
 	language: string,
 ): Promise<Page<SearchHit, SearchCursor>> {
 	const languages = await loadLanguages(language);
-	return search(db, request, (sql, query) => rankClose(sql, query, request, languages));
+	return search(db, request, (query) => rankClose(db, query, request, languages));
 }

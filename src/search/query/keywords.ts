@@ -1,3 +1,4 @@
+import { stopwords as chineseStopWords } from "@orama/stopwords/mandarin";
 import type { Sql } from "@/src/device/db/contract";
 import { tokensOf } from "../text/tokens";
 import { isInSequence, type Word, wordsOf } from "../text/words";
@@ -24,10 +25,10 @@ function keywordsIn(text: string, word: Word): Keyword[] {
 	const typed = text.slice(word.starts[0], word.ends.at(-1));
 	const tokens = tokensOf(word);
 	if (word.kind === "run") {
-		// Pairs of hiragana are the endings and particles of Japanese.
-		const isGrammar = (pair: string): boolean => /^[ぁ-ゖ]+$/.test(pair) && typed.includes(pair);
-		const pairs = tokens.every(isGrammar) ? tokens : tokens.filter((pair) => !isGrammar(pair));
-		return (pairs.length > 0 ? pairs : [word.text]).map((pair) => keywordOf(pair, [pair], "run"));
+		return (tokens.length > 0 ? tokens : [word.text]).map((pair) => {
+			const at = word.text.indexOf(pair);
+			return keywordOf(text.slice(word.starts[at], word.ends[at + pair.length - 1]), [pair], "run");
+		});
 	}
 	if (/\d/.test(word.text)) return [keywordOf(typed, tokens.slice(0, 1), "whole")];
 	if (word.joints.length === 0) return [keywordOf(typed, tokens, "whole")];
@@ -37,19 +38,28 @@ function keywordsIn(text: string, word: Word): Keyword[] {
 		.map((part) => keywordOf(part, [part, word.text], "whole"));
 }
 
+/** Hiragana among other words are the endings and particles of Japanese. */
+function withoutGrammar(keywords: Keyword[], languages: Language[]): Keyword[] {
+	const others = keywords.filter(({ typed }) => !/^[ぁ-ゖ]+$/.test(typed));
+	return (others.length > 0 ? others : keywords).filter(
+		({ typed }) =>
+			!chineseStopWords.includes(typed) &&
+			!languages.some((language) => isStopWord(typed, language)),
+	);
+}
+
 /** The query's words that tell entries apart, each with the spellings that the library has for it. */
 export async function readKeywords(
 	sql: Sql,
 	query: Query,
 	languages: Language[],
 ): Promise<Keyword[]> {
-	const telling = query
-		.flatMap(({ typed }) =>
-			wordsOf(typed)
-				.filter(isInSequence)
-				.flatMap((word) => keywordsIn(typed, word)),
-		)
-		.filter(({ typed }) => !languages.some((language) => isStopWord(typed, language)));
+	const all = query.flatMap(({ typed }) =>
+		wordsOf(typed)
+			.filter(isInSequence)
+			.flatMap((word) => keywordsIn(typed, word)),
+	);
+	const telling = withoutGrammar(all, languages);
 	const distinct = new Map(telling.map((keyword) => [keyword.token, keyword]));
 	const keywords: Keyword[] = [];
 	for (const keyword of [...distinct.values()].slice(0, MOST_KEYWORDS)) {

@@ -99,6 +99,7 @@ export function isStopWord(typed: string, { stopWords }: Language): boolean {
  * or `-ыи`, so the ending is tried with each accent that it may have lost.
  */
 export function stemsOf(word: string, { stem, accented }: Language): string[] {
+	if (accented.length === 0) return [stem(word)];
 	let spellings = [word.slice(0, -ENDING_LENGTH)];
 	for (const letter of word.slice(-ENDING_LENGTH)) {
 		const forms = [letter, ...accented.flatMap(([plain, form]) => (plain === letter ? form : []))];

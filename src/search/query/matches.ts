@@ -22,7 +22,8 @@ const CLUE_LENGTH = 4;
 const JOINER = "[-_.,'’()–]?";
 /** Characters that fold only to their other case: plain Greek and Cyrillic, Thai, kana, Han and Hangul. */
 const STEADY = "Α-Ωα-ρσ-ωА-ИК-ик-я\\u0e01-\\u0e32\\u0e34-\\u0e4eぁ-ゖァ-ー一-\\u9fff가-힣“”–—「」";
-const KATAKANA_OF = new Map(KANA.map(([katakana, hiragana]) => [hiragana, katakana]));
+/** How else a text may write a folded character, if not as its capital. */
+const OTHER_FORM = new Map(KANA.map(([katakana, hiragana]) => [hiragana, katakana])).set(".", ",");
 
 /** Finds wherever a match is possible, so that most of a text is never folded. */
 function clueOf(terms: Term[]): RegExp {
@@ -30,7 +31,7 @@ function clueOf(terms: Term[]): RegExp {
 		const [first, ...rest] = text
 			.slice(0, CLUE_LENGTH)
 			.split("")
-			.map((unit) => unit + (KATAKANA_OF.get(unit) ?? unit.toUpperCase()))
+			.map((unit) => unit + (OTHER_FORM.get(unit) ?? unit.toUpperCase()))
 			.map((units) => `[${units.replace(/[-\\\]^]/g, "\\$&")}]`);
 		// A small letter starts nothing in the middle of a word.
 		const boundary = /^[a-z]/.test(text) ? `(?<![a-zA-Z]${text.charAt(0)})` : "";

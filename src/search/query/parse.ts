@@ -69,8 +69,11 @@ function spacings(text: string): string[] {
 	);
 }
 
-/** The alias of `1,000` has no neighbours, so `1000ml` needs the groups written out. */
-function groupings(text: string): string[] {
+/** `3x4` may be written with × or `\times`, and `1000ml` with groups, whose alias has no neighbours. */
+function numberForms(text: string): string[] {
+	if (/^(?!0x)[\d.,]+x\d/i.test(text)) {
+		return ["x", " ", " \\times "].map((sign) => text.replace(/x(?=\d)/gi, sign));
+	}
 	const bare = text.replace(/(?<=\d)[.,'](?=\d{3}(?!\d))/g, "");
 	if (!/\d{4}/.test(bare) || !/[a-z]/i.test(bare)) return [text];
 	return [
@@ -101,11 +104,16 @@ function queryWordOf(
 	const end = Math.max(...group.map(endOf));
 	const typed = stretch.slice(start, end);
 	const own = group.every(({ kind }) => kind === "word")
-		? [...new Set(groupings(typed).flatMap(spacings))].map(phraseOf)
+		? [...new Set(numberForms(typed).flatMap(spacings))].map(phraseOf)
 		: [group.map(prefixOf)];
 	// An alias stands in only for what it covers: `1,000` does not for `000ml`.
 	const covering = aliases.filter((alias) => startOf(alias) <= start && endOf(alias) >= end);
-	return { start, typed, spellings: [...own, ...covering.map((alias) => [prefixOf(alias)])] };
+	// A Greek letter is also found by its name.
+	const letters = wordsOf(`\\${typed}`).filter(
+		({ kind, text }) => kind === "alias" && /^[α-ω]$/.test(text) && /^[a-z]+$/i.test(typed),
+	);
+	const others = [...covering.map(prefixOf), ...letters.map(wholeOf)];
+	return { start, typed, spellings: [...own, ...others.map((term) => [term])] };
 }
 
 function queryWordsOf(stretch: string, words: Word[]): Query {
@@ -127,12 +135,12 @@ function queryWordsOf(stretch: string, words: Word[]): Query {
 		.map(({ typed, spellings }) => ({ typed, spellings }));
 }
 
-/** Takes off a shell's prompt and a formula's dollars, and reads the x of `1920x1080` as a sign. */
+/** Takes off a shell's prompt and a formula's dollars, and makes one word of `1920 × 1080`. */
 function normalized(typed: string): string {
 	return typed
 		.replace(/^\s*\$ (?=[a-z])/, "")
 		.replace(/\$\$?([\\a-zA-Z](?:[^$]*[^$\s])?)\$\$?(?!\w)/g, "$1")
-		.replace(/(?<=(?:^|[^\w.])(?!0x)[\d.x ]*\d ?)[xX](?= ?\d)/g, "×");
+		.replace(/(\d)(?:×| [x×] )(?=\d)/g, "$1x");
 }
 
 /** A query has no syntax, so none is an error. Every word of it must match. */

@@ -2,13 +2,15 @@ import { runTogether } from "@/src/markdown/preview";
 import type { TextRange } from "@/src/types/text-range";
 import { cutBetweenCharacters } from "@/src/utils/text";
 import { bridgeSpaces, withPlainSpaces } from "../text/fold";
-import { locate, PASSAGE_BREAK, type Passage, type Section } from "../text/passages";
+import { locate, PASSAGE_BREAK, type Passage, type ReadSection } from "../text/passages";
 import { type Match, type Matcher, merged, sideBySide } from "./matches";
 
 /** Text with the matched characters marked. */
 export interface Snippet {
 	text: string;
 	marks: TextRange[];
+	/** The whole formula, when the match lies in one. */
+	tex?: string;
 }
 
 /** Kept on each side of a match. Little, so that the match is on a row's first line. */
@@ -23,7 +25,7 @@ const CANDIDATES = 8;
 
 /** Matches that lie close together, and which words of the query they are of. */
 interface Place {
-	section: Section;
+	section: ReadSection;
 	start: number;
 	matches: Match[];
 	words: number[];
@@ -36,7 +38,7 @@ export function marked(text: string, matcher: Matcher): Snippet {
 }
 
 /** Where the whole query stands side by side, or failing that, the places that start at one of its words. */
-function placesIn(section: Section, from: number, matcher: Matcher): Place[] {
+function placesIn(section: ReadSection, from: number, matcher: Matcher): Place[] {
 	const { query, isTelling } = matcher;
 	const isOneTerm = query.flatMap(({ spellings }) => spellings.flat()).length === 1;
 	const found = isOneTerm
@@ -70,17 +72,21 @@ function placesIn(section: Section, from: number, matcher: Matcher): Place[] {
 		});
 }
 
-/** Each in turn shows most of what is not shown yet. Longer words count for more. */
-function bestPlaces(places: Place[], { query }: Matcher): Place[] {
-	const worth = query.map(({ typed }) => typed.length);
-	// Between equals, whole words win, and then a command over the sentence that mentions it.
-	const tieBreaks = places.map(({ section, start, matches, isPhrase }) => {
-		const isCommand =
-			isPhrase && query.length > 1 && locate(section, start).passage.kind === "code";
-		return (
-			(matches.every(({ end, wordEnd }) => end === wordEnd) ? 0.5 : 0) + (isCommand ? 0.25 : 0)
-		);
-	});
+/** Between equals whole words win, and then a command or table row over the sentence that mentions it. */
+function tieBreak({ section, start, matches, words }: Place): number {
+	const { kind } = locate(section, start).passage;
+	const startsCommand =
+		kind === "code" &&
+		/(?:^|\n)(?:\$ |sudo )?$/.test(section.text.slice(Math.max(0, start - CONTEXT), start));
+	const isFigure = startsCommand || (kind !== "prose" && words.length > 1);
+	return (matches.every(({ end, wordEnd }) => end === wordEnd) ? 0.5 : 0) + (isFigure ? 0.25 : 0);
+}
+
+/** Each in turn shows most of what neither the title nor an earlier one does. Longer words count for more. */
+function bestPlaces(places: Place[], title: string, matcher: Matcher): Place[] {
+	const inTitle = matcher.match(title);
+	const worth = matcher.query.map(({ typed }, word) => (inTitle[word]?.length ? 1 : typed.length));
+	const tieBreaks = places.map(tieBreak);
 	const chosen: Place[] = [];
 	while (chosen.length < SHOWN_PLACES) {
 		const scores = places.map(({ words }, at) =>
@@ -104,7 +110,7 @@ function cutNear(text: string, offset: number): number {
 }
 
 /** One line with the text around each match. */
-function proseAround(sections: Section[], places: Place[], from: number): string {
+function proseAround(sections: ReadSection[], places: Place[], from: number): string {
 	const fragments = sections.flatMap((section, index) => {
 		const matches = places.flatMap((place) => (place.section === section ? place.matches : []));
 		const around = matches.map(({ start, end }) => ({
@@ -148,7 +154,7 @@ function linesAround(row: string, at: number): string {
 
 /** The best of the matches in some sections of one entry, and where it lies. Null if they have none. */
 export function snippetOf(
-	sections: Section[],
+	sections: ReadSection[],
 	title: string,
 	matcher: Matcher,
 ): { snippet: Snippet; passage: Passage } | null {
@@ -157,13 +163,14 @@ export function snippetOf(
 	const from = sections[0]?.text.startsWith(heading) ? heading.length : 0;
 	const places = sections.flatMap((section, index) => placesIn(section, index ? 0 : from, matcher));
 	const phrases = places.filter(({ isPhrase }) => isPhrase);
-	const chosen = bestPlaces(phrases.length > 0 ? phrases : places, matcher);
+	const chosen = bestPlaces(phrases.length > 0 ? phrases : places, title, matcher);
 	const [best] = chosen;
 	if (!best) return null;
 	const { passage, start, end } = locate(best.section, best.start);
 	if (passage.kind !== "prose") {
-		const lines = linesAround(best.section.text.slice(start, end), best.start - start);
-		return { snippet: marked(lines, matcher), passage };
+		const row = best.section.text.slice(start, end);
+		const snippet = marked(linesAround(row, best.start - start), matcher);
+		return { snippet: passage.kind === "formula" ? { ...snippet, tex: row } : snippet, passage };
 	}
 	const [first = best] = chosen.sort(
 		(a, b) => sections.indexOf(a.section) - sections.indexOf(b.section) || a.start - b.start,

@@ -4,6 +4,7 @@ import { readWhole } from "@/src/markdown/reading";
 import { rowText } from "@/src/markdown/rows";
 import type { Block } from "@/src/types/block";
 import type { Entry } from "@/src/types/entry";
+import type { TextRange } from "@/src/types/text-range";
 import type { Steps } from "@/src/utils/steps";
 
 /** Most answers fit in one section, and a snippet is still cut from little text. */
@@ -40,12 +41,32 @@ export interface Section {
 	anchors: string;
 }
 
+export interface ReadSection {
+	text: string;
+	anchors: Anchor[];
+}
+
 type PlainRow = [text: string, offset: number, rest: Partial<Passage>];
 
-function* markdownRows(markdown: string, origin: Partial<Passage>): Steps<PlainRow[]> {
-	if (!markdown) return [];
+/** One row, or several where the text is too long for a section. */
+function* addRows(rows: PlainRow[], [whole, offset, rest]: PlainRow): Steps<void> {
+	let end = 0;
+	for (const text of whole.length > SECTION_LENGTH ? cutProse(whole) : [whole]) {
+		const start = whole.indexOf(text, end);
+		const textOffset = (rest.textOffset ?? 0) + start;
+		if (text) rows.push([text, offset, textOffset > 0 ? { ...rest, textOffset } : rest]);
+		end = start + text.length;
+		yield;
+	}
+}
+
+function* addMarkdown(
+	plain: PlainRow[],
+	markdown: string | null,
+	origin: Partial<Passage>,
+): Steps<void> {
+	if (!markdown) return;
 	const { document, rows } = yield* readWhole(markdown);
-	const plain: PlainRow[] = [];
 	let textOffset = 0;
 	for (const row of rows) {
 		const { kind, start } = row.element;
@@ -56,21 +77,17 @@ function* markdownRows(markdown: string, origin: Partial<Passage>): Steps<PlainR
 		}
 		if (row.startsElement) textOffset = 0;
 		else rest.textOffset = textOffset;
-		if (text) plain.push([text, start, rest]);
+		yield* addRows(plain, [text, start, rest]);
 		textOffset += text.length + 1;
-		yield;
 	}
-	return plain;
 }
 
-function fieldRows(block: Block, field: "ocrText" | "placeLabel" | "fileName"): PlainRow[] {
-	const whole = block[field] ?? "";
-	let end = 0;
-	return [...cutProse(whole)].filter(Boolean).map((text) => {
-		const textOffset = whole.indexOf(text, end);
-		end = textOffset + text.length;
-		return [text, 0, { blockId: block.id, field, textOffset }];
-	});
+function addField(
+	rows: PlainRow[],
+	block: Block,
+	field: "ocrText" | "placeLabel" | "fileName",
+): Steps<void> {
+	return addRows(rows, [block[field] ?? "", 0, { blockId: block.id, field }]);
 }
 
 /** Sections of like length, since BM25 would favour a short last one. */
@@ -99,33 +116,34 @@ function* sectionsOf(rows: PlainRow[]): Steps<Section[]> {
 
 /** At least one. A long recognised text has sections of its own, which typing beside it leaves alone. */
 export function* readSections(bodyMd: string, blocks: Block[]): Steps<Section[]> {
-	const written = [yield* markdownRows(bodyMd, {})];
+	// In an order that moving a block does not change.
+	const sorted = [...blocks].sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1));
+	const rows: PlainRow[] = [];
 	const documents: Section[][] = [];
-	for (const block of blocks) {
-		written.push(yield* markdownRows(block.text ?? "", { blockId: block.id, field: "text" }));
-		written.push(fieldRows(block, "placeLabel"));
-		const recognised = fieldRows(block, "ocrText");
-		if ((block.ocrText?.length ?? 0) > SECTION_LENGTH)
-			documents.push(yield* sectionsOf(recognised));
-		else written.push(recognised);
+	yield* addMarkdown(rows, bodyMd, {});
+	for (const block of sorted) {
+		yield* addMarkdown(rows, block.text, { blockId: block.id, field: "text" });
+		yield* addField(rows, block, "placeLabel");
+		const own: PlainRow[] = [];
+		yield* addField((block.ocrText?.length ?? 0) > SECTION_LENGTH ? own : rows, block, "ocrText");
+		documents.push(yield* sectionsOf(own));
 	}
-	written.push(blocks.flatMap((block) => fieldRows(block, "fileName")));
-	const [first = { text: "", anchors: "[]" }, ...others] = yield* sectionsOf(written.flat());
+	for (const block of sorted) yield* addField(rows, block, "fileName");
+	const [first = { text: "", anchors: "[]" }, ...others] = yield* sectionsOf(rows);
 	return [first, ...others, ...documents.flat()];
 }
 
 /** The place in the entry of an offset in a section, and the range of the row that holds it. */
 export function locate(
-	section: Section,
+	{ text, anchors }: ReadSection,
 	at: number,
-): { passage: Passage; start: number; end: number } {
-	const anchors: Anchor[] = JSON.parse(section.anchors);
+): TextRange & { passage: Passage } {
 	const index = anchors.findLastIndex(([start]) => start <= at);
 	const [start, offset, rest] = anchors[index] ?? [0, 0];
 	const passage = { ...IN_BODY, offset, ...rest };
 	passage.textOffset += at - start;
 	const next = anchors[index + 1];
-	return { passage, start, end: next ? next[0] - PASSAGE_BREAK.length : section.text.length };
+	return { passage, start, end: next ? next[0] - PASSAGE_BREAK.length : text.length };
 }
 
 export type Source = Pick<Entry, "remark" | "byline" | "sourceUrl" | "sourceLabel">;

@@ -37,7 +37,8 @@ const CLITICS = [
 	"[\u0648\u0641]?(?:[\u0628\u0643]?(?:\u0627\u0644)?|\u0644\u0644?)",
 ];
 const ONLY_CLITICS = new RegExp(`^(?:${CLITICS.join("|")})$`);
-const ARTICLE_LAST = /\u05d4$|[\u0627\u0644]\u0644$/;
+/** Behind "the" or Hebrew's "and" a word may have two letters. Elsewhere that would be chance. */
+const SURE_CLITIC = /^\u05d5$|\u05d4$|[\u0627\u0644]\u0644$/;
 const CLITIC_LENGTHS = [1, 2, 3, 4];
 /** As in `\nhello`, `\bword` and `%shello`. */
 const ESCAPE = /^(?:\\[nrtfvbs]|%[sd])../;
@@ -47,6 +48,7 @@ const OTHER_SIGN = /s~*/g;
 /** `12.500`, `555-1234` or `06 12 34 56`, but not `3.11`, `3-5` or `10-20`. */
 const DIGIT_GROUPS =
 	/(?<!\d)\d+(?:(?:(?:[ .,'_–-]|\) ?| ?\()\d{2,}){2,8}|(?:[ ,'_–-]|\) ?)\d{3,}|\.\d{3,4}(?!\d))/g;
+const DECIMAL_COMMA = /(?<![\d,.])\d+,\d\d?(?!,?\d)/g;
 
 const TEX_COMMAND = /\\(?:var)?([a-zA-Z]{2,})/g;
 /** HTML has TeX's names for most other letters and signs. */
@@ -99,7 +101,7 @@ function startsBehindPrefix(text: string, before: string): number[] {
 	if (text < "\u05d0" || text > "\u0650") return [];
 	return CLITIC_LENGTHS.filter((length) => {
 		const front = text.slice(0, length);
-		return text.length - length >= (ARTICLE_LAST.test(front) ? 2 : 3) && ONLY_CLITICS.test(front);
+		return text.length - length >= (SURE_CLITIC.test(front) ? 2 : 3) && ONLY_CLITICS.test(front);
 	});
 }
 
@@ -155,6 +157,10 @@ export function wordsOf(stretch: string): Word[] {
 	}));
 	add(shape, DOTTED_NAME, (at, { length }) => slice(folded, at, length, "alias"));
 	add(folded.text, DIGIT_GROUPS, (at, found) => joinedDigits(folded, at, found));
+	add(folded.text, DECIMAL_COMMA, (at, found) => ({
+		...slice(folded, at, found.length, "alias"),
+		text: found.replace(",", "."),
+	}));
 	return stretch.includes("\\") ? [...words, ...texAliases(stretch)] : words;
 }
 
