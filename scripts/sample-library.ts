@@ -1,5 +1,5 @@
 import { toHex } from "@exodus/bytes/hex.js";
-import { createEntry, getEntry } from "@/src/actions/entries/entries";
+import { createEntry, getEntry, getOriginal } from "@/src/actions/entries/entries";
 import { addBlock, getBlocks } from "@/src/actions/notebook/blocks";
 import { bytesSource, collectBytes } from "@/src/device/files/bytes";
 import { readEntryIds } from "@/src/stores/entries/read";
@@ -83,6 +83,7 @@ export async function fillWithSamples(library: Library, pdfBytes = 3000): Promis
 }
 
 export interface EntryContents extends Entry {
+	original: string | null;
 	blocks: (Block & { fileDigest: string | null })[];
 }
 
@@ -95,7 +96,13 @@ export async function contentsOfEntry(library: Library, id: string): Promise<Ent
 			filePath && (await collectBytes((sink) => library.media.readInto(filePath, sink)));
 		blocks.push({ ...block, fileDigest: bytes ? toHex(await library.cipher.sha256(bytes)) : null });
 	}
-	return entry && { ...entry, blocks };
+	return (
+		entry && {
+			...entry,
+			original: entry.hasOriginal ? await getOriginal(library, id) : null,
+			blocks,
+		}
+	);
 }
 
 /** All that a library holds for its owner, by id, in a form that can be compared. */

@@ -14,7 +14,8 @@ import { formatCount } from "@/src/utils/format";
 
 const NOUNS: Record<string, string> = { image: "Picture", pdf: "PDF", voice: "Recording" };
 
-function partOf({ file }: Omission): string {
+function partOf({ file, isOriginal }: Omission): string {
+	if (isOriginal) return "The original text";
 	return file ? `Block ${file.position}: ${file.fileName ?? NOUNS[file.type]}` : "The whole entry";
 }
 

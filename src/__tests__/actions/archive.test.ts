@@ -275,3 +275,17 @@ test("after a lost key, the old files are set aside only for a sound archive", a
 	expect(await contentsOf(await openTestLibrary(storage))).toEqual(exported);
 	expect(await storage.files.list("set-aside")).toHaveLength(before.length);
 });
+
+test("an export names a damaged original, and keeps its entry", async () => {
+	const folder = temporaryFolder();
+	const first = await device(nodeStorage(folder));
+	await createEntry(first.library, { kind: "answer", bodyMd: "Kept", original: "Kept quokkabane" });
+	await first.library.close();
+	await damagePages(folder, (page) => page.includes("quokkabane"));
+	const { library, storage } = await device(nodeStorage(folder));
+	const partial = await exportArchive(library, storage, PASSPHRASE).finally(library.close);
+	expect(partial.leftOut).toEqual([{ title: "Kept", isOriginal: true }]);
+	const next = await device();
+	await next.take(await readAll(storage.scratch.read(partial)));
+	expect(await contentsOf(next.library)).toMatchObject([{ bodyMd: "Kept", hasOriginal: false }]);
+});

@@ -26,11 +26,12 @@ const WRITTEN = 0.7;
 /** An entry's text takes about as long to export as this many bytes of media. */
 const ENTRY_WEIGHT = 100_000;
 
-/** Something too damaged to export: one file of an entry, or with no `file`, the whole entry. */
+/** Something too damaged to export: one file of an entry, its original, or else the whole entry. */
 export interface Omission {
 	/** Null when that cannot be read either. */
 	title: string | null;
 	file?: Pick<Block, "type" | "fileName"> & { position: number };
+	isOriginal?: boolean;
 }
 
 export interface Archive extends PlainFile {
@@ -66,10 +67,12 @@ async function writeEntry(
 	for (const block of blocks) {
 		if (block.filePath && !lost.includes(block)) await library.media.readInto(block.filePath, sink);
 	}
-	return lost.map((block) => ({
+	const leftOut: Omission[] = lost.map((block) => ({
 		title: entry.title,
 		file: { type: block.type, fileName: block.fileName, position: blocks.indexOf(block) + 1 },
 	}));
+	if (hasOriginal && original === null) leftOut.push({ title: entry.title, isOriginal: true });
+	return leftOut;
 }
 
 async function writeContents(library: Library, sink: ByteSink, job: Job): Promise<Omission[]> {
