@@ -151,6 +151,16 @@ test("a search lands on matches in a long text, a picture and a PDF", async ({ p
 	}
 });
 
+test("a PDF is found without a Copy, though the app was closed while reading it", async ({
+	page,
+	browsers,
+}) => {
+	await addPdf(page, pdfOf(["Cover", "Contents", "Unit quaternions rotate"]));
+	const again = await browsers.restart(page);
+	await search(again, "quaternions");
+	await expect(row(again, "Trip").getByTestId("match")).toBeVisible({ timeout: 90_000 });
+});
+
 test("a photo is turned upright and loses its tags", async ({ page }) => {
 	const photo = await pictureOf(page, "Harbour", {
 		width: 600,

@@ -18,7 +18,8 @@ const [bundle] = buildSync({
 			export { openLibrary } from "@/src/actions/library/open";
 			export { exportArchive } from "@/src/actions/archive/export";
 			export { importArchive } from "@/src/actions/archive/import";
-			export { contentsOf } from "@/scripts/sample-library";
+			export { searchLibrary } from "@/src/actions/entries/search";
+			export { contentsOf, fillWithSamples } from "@/scripts/sample-library";
 			export { readAll } from "@/src/device/files/bytes";
 			export { storage } from "@/src/device/storage";`,
 		resolveDir: ".",
@@ -158,6 +159,28 @@ test("a damaged page at the end of a long text is refused, not read as zeros", a
 	});
 	await harmPoolFile(page, "/library.db", [size - 900, size - 800, 1]);
 	await expect(wordsAfterReload(page)).rejects.toThrow("damaged and cannot be read");
+});
+
+test("a search rebuilds a damaged index, and the entries stay as they were", async ({ page }) => {
+	await loadDevices(page);
+	const { contents, rootpage } = await page.evaluate(async () => {
+		const { library } = await devices.openLibrary(devices.storage);
+		await devices.fillWithSamples(library);
+		const [table] = await library.db.all(
+			"SELECT rootpage FROM sqlite_schema WHERE name = 'search_index_data'",
+		);
+		return { ...table, contents: await devices.contentsOf(library).finally(library.close) };
+	});
+	// The pool's own header takes the place of one page.
+	await harmPoolFile(page, "/library.db", [rootpage * 4096 + 900, rootpage * 4096 + 1000, 1]);
+	await loadDevices(page);
+	const seen = await page.evaluate(async () => {
+		const { library } = await devices.openLibrary(devices.storage);
+		const damage = await library.db.all("SELECT count(*) FROM search_index_data").catch(String);
+		const { items } = await devices.searchLibrary(library, { query: "lighthouse" });
+		return { damage, found: items.length, contents: await devices.contentsOf(library) };
+	});
+	expect(seen).toEqual({ damage: expect.stringContaining("damaged"), found: 1, contents });
 });
 
 test("a second tab's sweep takes the first tab's files only once that has closed", async ({

@@ -20,8 +20,14 @@ export function noteDeletion(sql: Sql): Promise<void> {
 	return sql.run("UPDATE maintenance SET purge = 'index', hasEdits = 0");
 }
 
-export function noteEdit(sql: Sql): Promise<void> {
-	return sql.run("UPDATE maintenance SET hasEdits = 1 WHERE NOT hasEdits");
+/** Takes the same fields before and after an edit. One that only adds to them needs no purge. */
+export async function noteEdit(
+	sql: Sql,
+	before: (string | null)[],
+	after: (string | null)[],
+): Promise<void> {
+	if (before.every((text, index) => (after[index] ?? "").startsWith(text ?? ""))) return;
+	await sql.run("UPDATE maintenance SET hasEdits = 1");
 }
 
 /** Asks for a purge of edited-away words, unless one was asked for within a day of `now`. */

@@ -1,4 +1,5 @@
 import { seededRandom } from "@/bench/seeded";
+import { fetchArticle, saveLink } from "@/src/actions/capture/article";
 import {
 	createEntry,
 	deleteEntry,
@@ -11,10 +12,11 @@ import { maintainLibrary, maintainOnLeaving } from "@/src/actions/library/mainte
 import { updateBlock } from "@/src/actions/notebook/blocks";
 import { addTextBlock } from "@/src/actions/notebook/notebook";
 import { nodeStorage } from "@/src/device/storage/node";
-import { readPurge } from "@/src/stores/maintenance";
+import { readPurge, scheduleEditPurge } from "@/src/stores/maintenance";
 import { temporaryFolder } from "../support/folders";
 import { openTestLibrary } from "../support/library";
 import { decryptAll } from "../support/pages";
+import { responseOf, standInWeb, TIDE_PAGE } from "../support/web-page";
 
 test.each([0, 1, 150])(
 	"deleted and edited-away words are in no page after the idle clean-up, among %i entries",
@@ -99,6 +101,7 @@ test("edited-away words go on leaving the app, at most once a day", async () => 
 	});
 	const notebook = await createEntry(library, { kind: "notebook", title: "Walk" });
 	const block = await addTextBlock(library, notebook, "yttriumfog");
+	await renameEntry(library, notebook, "Hike");
 	await maintainOnLeaving(library);
 
 	for (const [end, remove] of Object.entries({
@@ -117,5 +120,46 @@ test("edited-away words go on leaving the app, at most once a day", async () => 
 		await maintainOnLeaving(library);
 		expect([end, await holds(end)]).toEqual([end, false]);
 	}
+	await library.close();
+});
+
+test("changes that only add words ask for no purge", async () => {
+	const library = await openTestLibrary();
+	await maintainLibrary(library);
+	const id = await saveLink(library, "https://www.coast.example/tides/", "For the walk");
+	await fetchArticle(
+		library,
+		standInWeb(() => responseOf(TIDE_PAGE)),
+		id,
+	);
+	await setTags(library, id, ["sea"]);
+	await setTags(library, id, ["sea", "moon"]);
+	const notebook = await createEntry(library, { kind: "notebook", title: "Walk" });
+	const block = await addTextBlock(library, notebook, "Boots");
+	await updateBlock(library, block.id, { text: "Boots and a map" });
+	await scheduleEditPurge(library.db, library.now());
+	expect(await readPurge(library.db)).toBeNull();
+	await library.close();
+});
+
+test("an entry that is deleted in the middle of a purge goes too", async () => {
+	const folder = temporaryFolder();
+	const library = await openTestLibrary(nodeStorage(folder));
+	const random = seededRandom(2);
+	const words = () =>
+		Array.from({ length: 500 }, () => `w${random().toString(36).replace(/[\d.]/g, "")}`).join(" ");
+	// First in the index, so the purge has copied it by the time it stops.
+	const id = await createEntry(library, { kind: "answer", bodyMd: "aardvarkish" });
+	for (let n = 0; n < 60; n++) await createEntry(library, { kind: "answer", bodyMd: words() });
+	let steps = 0;
+	await maintainLibrary(library, {
+		get aborted() {
+			return steps++ > 1;
+		},
+	});
+	expect(await readPurge(library.db)).toBe("index");
+	await deleteEntry(library, id);
+	await maintainLibrary(library);
+	expect((await decryptAll(folder)).includes("rdvarkish")).toBe(false);
 	await library.close();
 });

@@ -124,6 +124,21 @@ function revised(before: Entry, change: EntryChange): Entry & EntryChange {
 	return after;
 }
 
+/** All that an edit can take words from. A title made of the address has none of its own. */
+function textsOf(entry: Entry): (string | null)[] {
+	const { title, tags, bodyMd, byline, remark, sourceUrl, hasOriginal } = entry;
+	const ownTitle = entry.state !== "ready" && sourceUrl?.includes(title) ? "" : title;
+	return [
+		ownTitle,
+		tags.join("\n"),
+		bodyMd,
+		byline,
+		remark,
+		sourceUrl,
+		hasOriginal ? "original" : "",
+	];
+}
+
 /**
  * Saves what `change` makes of the entry as it is after every earlier save, so that none of those is
  * overwritten. Nothing happens if the entry is gone, or if `change` gives null or nothing new.
@@ -149,13 +164,12 @@ export function reviseEntry(
 		}
 		const blocks = await readBlocks(library.db, id);
 		const document = changed.includes("bodyMd") && (await prepareDocument(after.bodyMd, blocks));
+		const replacesOriginal = changed.includes("bodyMd") || original !== undefined;
 		await commitChange(library, id, async (sql, key) => {
 			await updateEntry(sql, key, before, after, blocks);
-			if (document || original !== undefined) {
-				await writeOriginal(sql, key, keptOriginal(original, after.bodyMd));
-			}
+			if (replacesOriginal) await writeOriginal(sql, key, keptOriginal(original, after.bodyMd));
 			await (document ? indexEntry(sql, key, document) : relabelEntry(sql, key));
-			await noteEdit(sql);
+			await noteEdit(sql, textsOf(before), textsOf({ ...after, hasOriginal: !replacesOriginal }));
 		});
 	});
 }

@@ -1,6 +1,7 @@
 import { DatabaseDamaged } from "@/src/device/db/errors";
 import { logError } from "@/src/logger";
 import { countUnindexed, indexMissing, openIndex } from "@/src/search";
+import { readCounts } from "@/src/stores/entries/read";
 import type { Library } from "@/src/stores/library";
 import { areTablesSound, dropTables } from "@/src/stores/schema/tables";
 import type { Job } from "@/src/types/job";
@@ -14,7 +15,9 @@ export async function completeIndex({ db }: Library, job: Job = {}): Promise<voi
 	await openIndex(db);
 	const missing = await countUnindexed(db);
 	if (missing === 0) return;
-	const advance = countedStage(job, 0, 1, missing);
+	const { all } = await readCounts(db);
+	const advance = countedStage(job, 0, 1, all);
+	advance(all - missing);
 	for (let added = await indexMissing(db); added > 0; added = await indexMissing(db)) {
 		advance(added);
 		await yieldToScreen();

@@ -1,4 +1,5 @@
 import type { Sql } from "@/src/device/db/contract";
+import { unlessDamaged } from "@/src/device/db/errors";
 import { indexMissing, purgeStep } from "@/src/search";
 import { purgeRemovedBlocks } from "@/src/stores/entries/blocks";
 import { hasSpace, type Library } from "@/src/stores/library";
@@ -42,7 +43,7 @@ async function purgePages(sql: Sql, library: Library, mostBytes: number): Promis
 }
 
 /**
- * For idle time: keeps the index complete and compact, and clears deleted words out of the files.
+ * For idle time: keeps the index complete, and clears deleted words out of the files.
  * It works in short steps, stops quietly on `signal`, and carries on from there the next time.
  * The last step is long for a large file, so one over `mostBytes` is left.
  */
@@ -54,7 +55,10 @@ export async function maintainLibrary(
 	const { db } = library;
 	const step = async (): Promise<boolean> => (await indexMissing(db)) > 0 || db.hold(mergeStep);
 	while (!signal?.aborted && (await repairingIndex(library, step))) await yieldToScreen();
-	if (!signal?.aborted) await db.hold((sql) => purgePages(sql, library, mostBytes));
+	if (signal?.aborted) return;
+	const purged = await db.hold((sql) => purgePages(sql, library, mostBytes)).catch(unlessDamaged);
+	// A file with a damaged page cannot be rewritten, however often that is tried.
+	if (purged === null) await writePurge(db, null);
 }
 
 /** The same for a file of any size. Once a day, it also clears out words that were edited away. */

@@ -68,7 +68,10 @@ async function refreshNotebook(
 	const title = before.hasAutoTitle ? titleOf(opening) : before.title;
 	const updatedAt = updated?.toISOString() ?? before.updatedAt;
 	await updateEntry(sql, key, before, { ...before, title, updatedAt }, blocks);
-	await noteEdit(sql);
+}
+
+function textsOf({ text, placeLabel, ocrText }: Block): (string | null)[] {
+	return [text, placeLabel, ocrText];
 }
 
 interface BlockSave {
@@ -86,8 +89,9 @@ async function saveBlock(
 	{ isShown, keepsDate, write }: BlockSave,
 ): Promise<boolean> {
 	const before = await getBlocks(library, block.entryId);
-	const blocks = before.filter(({ id }) => id !== block.id);
-	if (isShown ?? blocks.length < before.length) blocks.push(storable(block));
+	const shown = before.find(({ id }) => id === block.id);
+	const blocks = before.filter((other) => other !== shown);
+	if (isShown ?? shown) blocks.push(storable(block));
 	blocks.sort((a, b) => a.order - b.order);
 	const entry = await getEntry(library, block.entryId);
 	const document = await prepareDocument(entry?.bodyMd ?? "", blocks);
@@ -95,6 +99,7 @@ async function saveBlock(
 		await write(sql, block);
 		await refreshNotebook(sql, key, block.entryId, blocks, keepsDate ? null : library.now());
 		await indexEntry(sql, key, document);
+		if (shown) await noteEdit(sql, textsOf(shown), textsOf(block));
 	});
 }
 
@@ -172,17 +177,12 @@ export async function saveRecognisedText(
 export async function moveBlock(library: Library, id: string, index: number): Promise<void> {
 	await withBlock(library, id, (block) =>
 		commitChange(library, block.entryId, async (sql, key) => {
-			const blocks = await readBlocks(sql, block.entryId);
-			const target = blocks[index];
+			const target = (await readBlocks(sql, block.entryId))[index];
 			if (!target) return;
 			await shiftBlock(sql, block, target.order);
-			await refreshNotebook(
-				sql,
-				key,
-				block.entryId,
-				await readBlocks(sql, block.entryId),
-				library.now(),
-			);
+			const blocks = await readBlocks(sql, block.entryId);
+			await refreshNotebook(sql, key, block.entryId, blocks, library.now());
+			// An automatic title may have changed.
 			await relabelEntry(sql, key);
 		}),
 	);
@@ -215,11 +215,13 @@ export async function removeBlock(library: Library, id: string): Promise<Removal
 
 	function purge(): void {
 		open.abort();
-		withBlock(library, id, async () => {
+		withBlock(library, id, async ({ entryId }) => {
 			const paths = await library.db.transaction((sql) =>
 				purgeRemovedBlocks(sql, { id, removedAt }),
 			);
 			await deleteLooseFiles(library, paths);
+			// The idle work that clears out its words starts from this.
+			library.changes.announce(entryId);
 			return true;
 		}).catch(logAs("Purge a deleted block"));
 	}

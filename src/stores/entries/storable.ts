@@ -1,6 +1,6 @@
-const UNSTORABLE =
-	/^\ufeff+|\0|[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
-const SUSPECT = /[\0\ud800-\udfff\ufeff]/;
+/** One class of characters is scanned for several times faster than the pattern below. */
+const SUSPECT = /[\0\ud800-\udfff]+/g;
+const UNSTORABLE = /\0|[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
 
 /**
  * The same fields, with text that every SQLite binding returns as it was given. Bindings differ on
@@ -14,6 +14,5 @@ export function storable<Fields extends object>(fields: Fields): Fields {
 }
 
 export function storableText(text: string): string {
-	if (!SUSPECT.test(text)) return text;
-	return text.replace(UNSTORABLE, (found) => (found.startsWith("\ufeff") ? "" : "\ufffd"));
+	return text.replace(/^\ufeff+/, "").replace(SUSPECT, (run) => run.replace(UNSTORABLE, "\ufffd"));
 }

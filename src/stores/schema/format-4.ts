@@ -1,5 +1,6 @@
 import type { Db, Sql } from "@/src/device/db/contract";
 import { unlessDamaged } from "@/src/device/db/errors";
+import { logError } from "@/src/logger";
 import type { Block } from "@/src/types/block";
 import type { Job } from "@/src/types/job";
 import { yieldToScreen } from "@/src/utils/pause";
@@ -9,7 +10,7 @@ import { ORDER_BASE, readBlocks } from "../entries/blocks";
 import { readEntry } from "../entries/read";
 import { previewFor } from "../entries/write";
 import { noteIfUnread } from "../media/recognition";
-import { updateRow } from "../sql";
+import { type Row, updateRow } from "../sql";
 import { dropTables, readTables } from "./tables";
 
 export const FORMAT_4 = `
@@ -67,7 +68,14 @@ async function upgradeEntry(sql: Sql, id: string): Promise<void> {
 	const entry = joined.length > 0 && (await readEntry(sql, id));
 	if (!entry) return;
 	const blocks = entry.kind === "notebook" ? await upgradeBlocks(sql, id) : [];
-	await updateRow(sql, "entries", { id, preview: previewFor(entry, blocks), readingPlace: 0 });
+	const row: Row = { id, readingPlace: 0 };
+	try {
+		row.preview = previewFor(entry, blocks);
+	} catch (error) {
+		// The earlier preview will do. No one text may keep the library from opening.
+		logError("Renew a preview", error);
+	}
+	await updateRow(sql, "entries", row);
 }
 
 /**
@@ -80,6 +88,7 @@ export async function upgradeEntries(db: Db, job: Job): Promise<void> {
 	const advance = countedStage(job, 0, 1, waiting.length);
 	// First, so that the bodies can take its room.
 	await dropTables(db, "search_*");
+	await dropTables(db, "piece_words");
 	const upgrade = (ids: string[]): Promise<unknown> =>
 		db
 			.transaction(async (sql) => {
@@ -92,5 +101,5 @@ export async function upgradeEntries(db: Db, job: Job): Promise<void> {
 		advance(ids.length);
 		await yieldToScreen();
 	}
-	await dropTables(db, "piece*");
+	await dropTables(db, "pieces");
 }

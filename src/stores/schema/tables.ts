@@ -1,6 +1,5 @@
 import type { Db, Sql } from "@/src/device/db/contract";
 import { unlessDamaged } from "@/src/device/db/errors";
-import { noteDeletion } from "../maintenance";
 
 /** The tables whose names match a GLOB pattern, virtual ones first. */
 export async function readTables(sql: Sql, pattern: string): Promise<string[]> {
@@ -23,20 +22,15 @@ export async function areTablesSound(db: Db, pattern: string): Promise<boolean> 
 }
 
 /**
- * `DROP TABLE` reads each page that it frees, and so fails on a damaged one. The tables are then
- * struck from the schema, and the next rewrite of the file leaves their pages behind.
+ * `DROP TABLE` reads each page that it frees, and so fails on a damaged one. Such a table is struck
+ * from the schema instead, and its pages stay in the file unused.
  */
 export async function dropTables(db: Db, pattern: string): Promise<void> {
-	const dropped = await db
-		.transaction(async (sql) => {
-			for (const name of await readTables(sql, pattern)) {
-				await sql.exec(`DROP TABLE IF EXISTS "${name}"`);
-			}
-		})
-		.catch(unlessDamaged);
-	if (dropped !== null) return;
+	for (const name of await readTables(db, pattern)) {
+		await db.exec(`DROP TABLE IF EXISTS "${name}"`).catch(unlessDamaged);
+	}
+	if ((await readTables(db, pattern)).length === 0) return;
 	await db.transaction(async (sql) => {
-		await noteDeletion(sql);
 		await sql.exec("PRAGMA writable_schema = ON");
 		await sql
 			.run("DELETE FROM sqlite_schema WHERE tbl_name GLOB ?", [pattern])
