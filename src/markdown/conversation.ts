@@ -97,7 +97,7 @@ function ownLabels(labels: Label[]): Label[] {
 
 function isChat(labels: Label[], markdown: string): boolean {
 	const [first] = labels;
-	if (!first) return false;
+	if (!first || first.start > OPENING_LENGTH) return false;
 	const before = markdown.slice(0, first.start);
 	const hasBoth = labels.some(({ role }) => role !== first.role);
 	const isNamed = labels.some(({ assistant }) => assistant);

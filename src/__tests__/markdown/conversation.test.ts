@@ -142,6 +142,12 @@ test("a selection that starts inside the first question still has that question"
 	]);
 });
 
+test("each answer is copied with its own definition of a label", () => {
+	const answers = ["/one", "/two"].map((address) => `See [1].\n\n[1]: ${address}`);
+	const markdown = answers.map((text) => `You said:\nWhy?\nChatGPT said:\n${text}`).join("\n");
+	expect(copiedTurns(markdown).at(-1)).toEqual(["answer", answers[1]]);
+});
+
 test("a section ends with its answer", () => {
 	const document = splitBlocks(chat("You said:\n", "ChatGPT said:\n"));
 	const formats = blockFormats(

@@ -1,9 +1,10 @@
 import fc from "fast-check";
 import { Parser } from "htmlparser2";
+import { draftOf } from "@/src/capture/paste/read-paste";
 import { toHtml } from "@/src/markdown/export/html";
 import { finish } from "@/src/utils/steps";
 
-const html = (markdown: string) => finish(toHtml(markdown));
+const html = (markdown: string) => finish(toHtml(markdown)).replace(/^<div[^>]*>|<\/div>$/g, "");
 
 test.each([
 	[
@@ -39,6 +40,12 @@ test.each([
 	["You said:\na\nClaude said:\nb", "<h4>You said:</h4><p>a</p><h4>Claude said:</h4><p>b</p>"],
 ])("%j", (markdown, expected) => {
 	expect(html(markdown)).toBe(expected);
+});
+
+test("pasted back into the app, a copy is its Markdown", () => {
+	const text = "You said:\nIs $x^2$ even?[^1]\nChatGPT said:\nYes.\n\n[^1]: A note.";
+	const { cleaned } = finish(draftOf({ text, html: finish(toHtml(text)) }));
+	expect(cleaned.markdown).toBe(text);
 });
 
 const cellOf = (text: string) => /<td([^>]*)>(.*)<\/td>/.exec(html(`| a |\n|---|\n| ${text} |`));

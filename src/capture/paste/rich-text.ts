@@ -1,3 +1,4 @@
+import { FROM_MARKDOWN } from "@/src/markdown/export/html";
 import { fence } from "@/src/markdown/write/code";
 import { OwnerError } from "@/src/utils/errors";
 import type { Steps } from "@/src/utils/steps";
@@ -67,7 +68,7 @@ function* treeOf(html: string): Steps<Tag | null> {
 
 /** The clipboard's HTML as Markdown, or null unless it holds structure that the text lacks. */
 export function* richerMarkdown(pasted: string, html: string | null): Steps<string | null> {
-	if (!html || html.length > LONGEST_HTML) return null;
+	if (!html || html.length > LONGEST_HTML || html.includes(FROM_MARKDOWN)) return null;
 	const text = pasted.replaceAll("\r\n", "\n").replaceAll("\r", "\n");
 	// Asked for HTML when there is none, a phone hands back the text.
 	if (text.includes("<") && html.replaceAll("\r\n", "\n").includes(text.trim())) return null;

@@ -9,6 +9,9 @@ import { cellsOf, type Table } from "../tables";
 import { canRun, looksLikeFormula } from "./spreadsheet";
 import { footnoteMark, markerOf } from "./text";
 
+/** Tells this app's own Paste that the text beside the HTML is its source. */
+export const FROM_MARKDOWN = 'data-from="markdown"';
+
 const { escapeHtml } = parser.utils;
 
 /** The only tags that a token may open. A highlight would bring a colour, so it is bold. */
@@ -163,7 +166,8 @@ export function* toHtml(markdown: string): Steps<string> {
 			yield;
 		}
 	}
-	const html = parts.join("") + between(containers, [], definitions);
+	parts.push(between(containers, [], definitions));
+	const html = `<div ${FROM_MARKDOWN} style="white-space:pre-wrap">${parts.join("")}</div>`;
 	return RIGHT_TO_LEFT.test(markdown)
 		? html.replace(/<(?:p|h\d|ul|ol|table)\b/g, '$& dir="auto"')
 		: html;
