@@ -140,6 +140,7 @@ test("a match in code, a table, a formula or a diagram is copied from its row", 
 		await button(page, `Copy ${noun}`).click();
 		await expect.poll(() => readClipboard(page)).toBe(copied);
 	}
+	await expect(row(page, "Journal").locator("svg").first()).toBeVisible();
 });
 
 test("close matches follow the exact ones under a heading, and name their spelling", async ({

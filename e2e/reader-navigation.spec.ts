@@ -79,6 +79,8 @@ test("Find follows the typing, and says when nothing matches", async ({ page }) 
 	await expect(text.getByText("Neap again.")).toBeInViewport();
 	await page.keyboard.type("x");
 	await expect(bar).toContainText("No matches");
+	await bar.getByRole("textbox").fill("gain.");
+	await expect(bar).toContainText("1 of 1");
 	await button(page, "Close matches").click();
 	await expect(text.getByText("Neap again.")).toBeInViewport();
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { Formula } from "@/components/drawings/formula";
 import { figureName } from "@/components/markdown/figure-part";
 import { MarkedText } from "@/components/ui/marked-text";
 import { Text } from "@/components/ui/text";
@@ -68,6 +69,7 @@ export function FigureSnippet({
 			<Text variant="chip" tone="quiet" numberOfLines={1} style={styles.name}>
 				{figureName({ kind })}
 			</Text>
+			{snippet.tex !== undefined && <Formula tex={snippet.tex} />}
 			{kind === "table" ? <TableLines lines={lines} /> : lines.map(source)}
 		</View>
 	);

@@ -113,7 +113,9 @@ export function MarkdownRow({
 			</View>
 			{floatsControls && (
 				<View style={[styles.controls, isBeside ? { top: gap - CONTROLS_RISE } : styles.banner]}>
-					{!isBeside && element.containers.length === 0 && <View style={styles.leader} />}
+					{!isBeside && (
+						<View style={[styles.leader, element.containers.length > 0 && styles.indented]} />
+					)}
 					{controls}
 				</View>
 			)}
@@ -144,5 +146,6 @@ const useStyles = themedStyles((colors) => ({
 		marginRight: SPACE.sm,
 		backgroundColor: colors.rule,
 	},
+	indented: { marginLeft: SPACE.xl },
 	rule: { height: 1, marginBottom: SPACE.sm, backgroundColor: colors.rule },
 }));

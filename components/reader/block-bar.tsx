@@ -4,8 +4,9 @@ import { BlockControls } from "@/components/block-controls/block-controls";
 import { figureName } from "@/components/markdown/figure-part";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import type { Formats } from "@/src/actions/copy-and-share/format";
 import { blockFormats } from "@/src/actions/copy-and-share/reader-formats";
-import type { ReaderBlock } from "@/src/markdown/blocks";
+import { isSpeakerLabel, type ReaderBlock } from "@/src/markdown/blocks";
 import { firstLineOf } from "@/src/markdown/outline";
 import type { Reading } from "@/src/markdown/reading";
 import { SIZE, SPACE } from "@/theme/sizes";
@@ -36,6 +37,17 @@ function nameOf(block: ReaderBlock, { rows, document }: Reading): string {
 	return (first && firstLineOf(first, document)) || "Text";
 }
 
+/** Deep in a long turn, the pair for all of it has scrolled away too, so it joins the menu. */
+function formatsOf(block: ReaderBlock, { document }: Reading, whole?: string): Formats {
+	const own = blockFormats(block, document, whole);
+	const label =
+		block.turn &&
+		document.blocks.find((other) => other.turn === block.turn && isSpeakerLabel(other));
+	return label && label !== block
+		? [...own, ...blockFormats(label, document, whole).slice(0, 2)]
+		: own;
+}
+
 /**
  * Holds the name and the pair of the block whose start has scrolled away. It stands above the list
  * and keeps its height, so it covers no text and moves none.
@@ -48,9 +60,7 @@ export function BlockBar({ block, caption, reading, whole }: BlockBarProps): Rea
 			<Text variant={block ? "chip" : "small"} tone="quiet" numberOfLines={1} style={styles.name}>
 				{block ? nameOf(block, reading) : caption}
 			</Text>
-			{block && (
-				<BlockControls key={block.start} formats={blockFormats(block, reading.document, whole)} />
-			)}
+			{block && <BlockControls key={block.start} formats={formatsOf(block, reading, whole)} />}
 		</View>
 	);
 }

@@ -71,6 +71,8 @@ export function ReaderText({
 					followTop();
 				}}
 				onScroll={({ nativeEvent }) => {
+					// A browser reports once more after the list has left the page, at offset 0.
+					if (!scroller.isShown()) return;
 					scroller.onScroll();
 					followTop();
 					onScroll(nativeEvent.contentOffset.y);

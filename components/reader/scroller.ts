@@ -42,6 +42,7 @@ export interface Scroller {
 	/** What is at the list's top edge, or null while that is its header. */
 	top(): Place | null;
 	hasMoved(): boolean;
+	isShown(): boolean;
 	// The list reports to these.
 	attach(list: FlashListRef<Row> | null): void;
 	onLayout(): void;
@@ -115,6 +116,7 @@ export function createScroller(): Scroller {
 			return layout ? { row, depth: Math.max(0, edge - layout.y) / (layout.height || 1) } : null;
 		},
 		hasMoved: () => offset() > 0,
+		isShown: () => height() > 0,
 		attach(next) {
 			list = next;
 		},

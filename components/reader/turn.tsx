@@ -74,8 +74,8 @@ const useStyles = themedStyles((colors) => ({
 		justifyContent: "flex-end",
 		marginTop: SPACE.md,
 	},
-	answerer: { paddingTop: SPACE.xs },
-	name: { flex: 1 },
+	answerer: { flexWrap: "wrap", paddingTop: SPACE.md },
+	name: { flexGrow: 1 },
 	// It reaches into the gutters, so that code and tables keep most of their room.
 	answer: {
 		marginHorizontal: -SPACE.sm,
@@ -84,6 +84,7 @@ const useStyles = themedStyles((colors) => ({
 	},
 	question: {
 		marginLeft: SIZE.target,
+		marginRight: -SPACE.sm,
 		paddingHorizontal: SPACE.lg,
 		backgroundColor: colors.primary,
 	},

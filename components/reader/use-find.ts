@@ -7,6 +7,8 @@ import type { Reading } from "@/src/markdown/reading";
 import { rowText } from "@/src/markdown/rows";
 import { findAcross, type Passage, type Query } from "@/src/search";
 import type { TextRange } from "@/src/types/text-range";
+import type { Steps } from "@/src/utils/steps";
+import { escapeRegExp } from "@/src/utils/text";
 
 interface Match extends TextRange {
 	row: number;
@@ -50,6 +52,24 @@ function* textsOf({ rows, document }: Reading): Generator<string> {
 	for (const row of rows) yield rowText(row, document.definitions);
 }
 
+/** Typed text that starts no word is looked for inside words, as a browser's Find would. */
+function* findAll(reading: Reading, query: string | Query): Steps<TextRange[][]> {
+	const byRow = yield* findAcross(textsOf(reading), query);
+	if (typeof query !== "string" || byRow.some(({ length }) => length > 0)) return byRow;
+	const literal = new RegExp(escapeRegExp(query), "gi");
+	const inside: TextRange[][] = [];
+	for (const text of textsOf(reading)) {
+		inside.push(
+			Array.from(text.matchAll(literal), ({ index }) => ({
+				start: index,
+				end: index + query.length,
+			})),
+		);
+		yield;
+	}
+	return inside;
+}
+
 /** The matches in an entry of the result that opened it, or of what the owner types in Find. */
 export function useFind(reading: Reading, isWhole: boolean, result?: OpenedResult): Find {
 	const [sought, setSought] = useState<Sought>(result ?? NOTHING);
@@ -59,7 +79,7 @@ export function useFind(reading: Reading, isWhole: boolean, result?: OpenedResul
 	useEffect(() => {
 		const { query, passage, fromRow = 0 } = sought;
 		if (!query || !isWhole) return;
-		return runInBackground(findAcross(textsOf(reading), query), (byRow) => {
+		return runInBackground(findAll(reading, query), (byRow) => {
 			const matches = byRow.flatMap((ranges, row) => ranges.map((range) => ({ ...range, row })));
 			const from = passage ? characterOf(reading, passage) : { row: fromRow, start: 0 };
 			const next = matches.findIndex(

@@ -1,4 +1,4 @@
-import { oneLine } from "@/src/utils/text";
+import { escapeRegExp, oneLine } from "@/src/utils/text";
 import type { BlockElement } from "./elements";
 import {
 	cutAtWord,
@@ -24,7 +24,7 @@ export function runTogether(text: string): string {
 /** The lines that the title does not show already. Where it was cut from a line, the rest goes on. */
 function afterTitle(lines: string[], title: string): string[] {
 	if (lines.includes(title)) return lines.filter((line) => line !== title);
-	const words = title.split(" ").map((word) => word.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&"));
+	const words = title.split(" ").map(escapeRegExp);
 	const text = lines.join("\n");
 	const found = new RegExp(words.join("\\s+"), "i").exec(text);
 	if (!found) return lines;

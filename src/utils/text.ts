@@ -23,3 +23,7 @@ export function cutBetweenCharacters(text: string, length: number): string {
 export function oneLine(text: string): string {
 	return text.replace(/\s+/g, " ").trim();
 }
+
+export function escapeRegExp(text: string): string {
+	return text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
+}

@@ -4,7 +4,7 @@ import { MarkdownList } from "@/components/markdown/markdown-list";
 import { MarkdownText } from "@/components/markdown/markdown-text";
 import { links } from "@/src/device/links";
 import { plainText } from "@/src/markdown/plain-text";
-import { findMatches } from "@/src/search/matches";
+import { findMatches } from "@/src/search";
 
 jest.mock("@/components/drawings/diagram", () => ({
 	Diagram: () => {

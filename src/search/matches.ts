@@ -1,1 +1,0 @@
-export { findMatches } from "./query/matches";
