@@ -1,13 +1,17 @@
 import { type Steps, walkInSteps } from "@/src/utils/steps";
-import { type HtmlNode, lineOf, type Tag } from "../html/tree";
+import { findTags, type HtmlNode, lineOf, type Tag } from "../html/tree";
+
+/** Plain recursion is quicker, and a hundred such tags are still a short step. */
+const SMALL_TAG_COUNT = 100;
 
 /** The matching tags in page order, without looking inside them, in a tree of any size. */
 export function* scanTags(within: Tag, matches: (tag: Tag) => boolean): Steps<Tag[]> {
 	const found: Tag[] = [];
 	yield* walkInSteps(within.children, (node) => {
 		if (typeof node === "string") return undefined;
-		if (!matches(node)) return node.children;
-		found.push(node);
+		if (matches(node)) found.push(node);
+		else if (node.tagCount > SMALL_TAG_COUNT) return node.children;
+		else findTags(node, matches, found);
 		return undefined;
 	});
 	return found;
