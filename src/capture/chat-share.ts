@@ -211,7 +211,7 @@ function shownOf({ author: { role }, recipient, channel, content, metadata }: Me
 		return part.includes("`") ? part : verbatimMarkdown(part);
 	}
 	const files = metadata?.attachments?.map(({ name }) => missing(name ?? "A file")) ?? [];
-	return [...files, ...parts.map(pieceOf)];
+	return [...parts.map(pieceOf), ...files];
 }
 
 function isPicture(part: unknown): boolean {

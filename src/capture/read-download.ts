@@ -63,11 +63,9 @@ function* cleanChat({ assistant, title, turns }: SharedChat): Steps<Capture> {
 		});
 	}
 	// An answer that was shared alone needs no speaker's label.
-	const write = (all: SharedChat["turns"]): string =>
-		all.some(({ role }) => role === "question")
-			? writeTurns(all, assistant)
-			: all.map((turn) => turn.markdown).join("\n\n");
-	const [markdown, original] = [write(cleaned), write(turns)];
+	const isAlone = turns.length === 1;
+	const markdown = (isAlone && cleaned[0]?.markdown) || (yield* writeTurns(cleaned, assistant));
+	const original = (isAlone && turns[0]?.markdown) || (yield* writeTurns(turns, assistant));
 	return {
 		title: title || titleOf(markdown),
 		byline: null,

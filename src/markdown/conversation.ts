@@ -178,12 +178,16 @@ export function withFenceClosed(markdown: string): string {
 }
 
 /** A chat as Markdown in which `findTurns` finds the same turns. */
-export function writeTurns(turns: { role: Role; markdown: string }[], assistant = UNNAMED): string {
-	return turns
-		.flatMap(({ role, markdown }, at) => [
-			role !== turns[at - 1]?.role && `## ${role === "question" ? "You" : assistant} said:`,
-			withFenceClosed(markdown.trimEnd()),
-		])
-		.filter(Boolean)
-		.join("\n\n");
+export function* writeTurns(
+	turns: { role: Role; markdown: string }[],
+	assistant = UNNAMED,
+): Steps<string> {
+	const blocks: string[] = [];
+	for (const [at, { role, markdown }] of turns.entries()) {
+		if (role !== turns[at - 1]?.role)
+			blocks.push(`## ${role === "question" ? "You" : assistant} said:`);
+		blocks.push(withFenceClosed(markdown.trimEnd()));
+		yield;
+	}
+	return blocks.filter(Boolean).join("\n\n");
 }

@@ -196,7 +196,7 @@ test("written turns are read back as they were, at any window size, and no block
 					role: at % 2 ? "answer" : "question",
 					markdown,
 				}));
-				const markdown = writeTurns(turns, "Claude");
+				const markdown = finish(writeTurns(turns, "Claude"));
 				expect(copiedTurns(markdown)).toEqual(turns.map((turn) => [turn.role, turn.markdown]));
 				const { blocks } = finish(readDocument(markdown, size));
 				expect(blocks).toEqual(splitBlocks(markdown).blocks);
@@ -216,7 +216,7 @@ test("written neighbours of one role are one turn, and an open fence swallows no
 		{ role: "answer", markdown: "One." },
 		{ role: "answer", markdown: "Two." },
 	];
-	expect(copiedTurns(writeTurns(turns))).toEqual([
+	expect(copiedTurns(finish(writeTurns(turns)))).toEqual([
 		["question", "```js\nopen(\n```"],
 		["answer", "One.\n\nTwo."],
 	]);

@@ -9,9 +9,9 @@ import {
 	lineOf,
 	type Tag,
 } from "../html/tree";
+import { scanTags } from "../html/walk";
 import { DATE } from "./boilerplate";
 import type { Metadata } from "./metadata";
-import { scanTags } from "./scan";
 
 const MAX_BYLINE_LENGTH = 200;
 const MAX_LABEL_LENGTH = 60;

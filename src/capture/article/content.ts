@@ -1,15 +1,15 @@
-import type { Steps } from "@/src/utils/steps";
-import { ancestorsOf, erase, type HtmlNode, hasClass, type Tag } from "../html/tree";
+import { mapInSteps, type Steps } from "@/src/utils/steps";
+import { erase, type HtmlNode, hasClass, type Tag } from "../html/tree";
+import { firstWords } from "../html/walk";
 import { MIN_BODY_LENGTH, overruleNames } from "./flow";
 import { findLead, findNotes } from "./lead-and-notes";
 import { findMainPart } from "./main-part";
-import { measureParts } from "./measure";
+import { type Measured, measureParts } from "./measure";
 import { isParagraph, type Part, proseBetween, weigh } from "./part";
 import { cleanPosts } from "./post";
 import { prune } from "./prune";
-import { firstWords } from "./scan";
 import { findReplies, markTeasers } from "./shapes";
-import { findPosts, postNodes, signed } from "./thread";
+import { findPosts, postNode, signed } from "./thread";
 import { trimEdges } from "./trim";
 import { findPaywall, opensAsPaywall } from "./walls";
 
@@ -24,12 +24,6 @@ interface Page {
 	isThread: boolean;
 	/** Whether it says that it is a live blog, whose dated entries are no comments. */
 	isLive: boolean;
-}
-
-/** `top` is the part that shows the title. */
-interface Measured {
-	parts: [Part, ...Part[]];
-	top: Part | undefined;
 }
 
 interface Content {
@@ -68,9 +62,7 @@ export function* findContent(page: Page): Steps<Content> {
 }
 
 function* measurePage({ root, url, heading }: Page, keepsComments: boolean): Steps<Measured> {
-	const aroundTitle = new Set(heading ? [heading, ...ancestorsOf(heading)] : []);
-	const parts = yield* measureParts(root, { url, aroundTitle, keepsComments });
-	const top = parts.find(({ tag }) => tag === heading);
+	const { parts, top } = yield* measureParts(root, { url, heading, keepsComments });
 	yield* markTeasers(parts, top);
 	return { parts, top };
 }
@@ -94,14 +86,14 @@ function* threadContent(page: Page): Steps<Content | undefined> {
 	if (!first) return undefined;
 	yield* cleanPosts(posts.map(({ body }) => body));
 	if (page.heading) erase(page.heading);
-	const nodes = posts.flatMap(postNodes);
+	const nodes = yield* mapInSteps(posts, postNode);
 
 	// The opening post may be built unlike the replies.
 	const start = first.frame.order;
 	// It follows the title, or its paragraphs stand right beside that.
 	const isCandidate = ({ order, end, children }: Part): boolean =>
 		order >= (top?.end ?? start) || (end > (top?.end ?? start) && children.some(isParagraph));
-	const above = parts.filter((part) => part.end <= start && isCandidate(part));
+	const above = parts.slice(0, start).filter((part) => part.end <= start && isCandidate(part));
 	const opening = yield* findMainPart(above, undefined);
 	if (!opening || !readsAsPost(opening)) {
 		return { nodes, main: first.body, author: first.author };

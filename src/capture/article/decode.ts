@@ -11,7 +11,7 @@ const META_CHARSET = new RegExp(`<meta\\s[^<>]{0,200}?${CHARSET.source}`, "i");
 const HEAD_BYTES = 65_536;
 /** Markup would read as English, so the detector is shown only text, from its first odd byte on. */
 const TELLING_TEXT = /[\x80-\xFF][^<>]*/g;
-const SAMPLE_BYTES = 8192;
+const SAMPLE_BYTES = 2048;
 const SLICE_BYTES = 65_536;
 
 /** A response's text. The encoding that it names counts unless its bytes say otherwise. */

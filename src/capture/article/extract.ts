@@ -1,12 +1,12 @@
 import { finish, type Steps } from "@/src/utils/steps";
 import { simplify } from "../html/simplify";
 import { createTag, parseInSteps, type Tag } from "../html/tree";
+import { firstWords } from "../html/walk";
 import { writeMarkdown } from "../html/writer";
 import { findByline } from "./byline";
 import { findContent } from "./content";
 import { findHeadline, isOtherStory } from "./headline";
 import { type Metadata, readMetadata } from "./metadata";
-import { firstWords } from "./scan";
 import { placeStreamedParts } from "./streamed";
 import { callsItselfThread } from "./thread";
 import type { Wall } from "./wall-phrases";

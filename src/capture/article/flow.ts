@@ -1,5 +1,6 @@
 import type { Steps } from "@/src/utils/steps";
 import { HEADINGS, names } from "../html/tree";
+import { firstWords } from "../html/walk";
 import { Boilerplate, isLandmark, labelOf } from "./boilerplate";
 import { APPEAL } from "./labels";
 import { isNamedBody } from "./main-part";
@@ -12,7 +13,6 @@ import {
 	walkParts,
 	weigh,
 } from "./part";
-import { firstWords } from "./scan";
 import { isNotice, wallSpeaking } from "./walls";
 
 /** What sites set at the head and the foot of an article, in sentences like its own. */

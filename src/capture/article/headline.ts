@@ -1,7 +1,7 @@
 import type { Steps } from "@/src/utils/steps";
 import { findTag, HEADINGS, hasClass, lineOf, type Tag } from "../html/tree";
+import { scanTags } from "../html/walk";
 import type { Metadata } from "./metadata";
-import { scanTags } from "./scan";
 
 interface Headline {
 	title: string;

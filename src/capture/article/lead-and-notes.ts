@@ -1,9 +1,9 @@
 import type { Steps } from "@/src/utils/steps";
 import { createTag, findTag, hasClass, lineOf, type Tag } from "../html/tree";
+import { firstWords, scanTags } from "../html/walk";
 import { Boilerplate, isNotes } from "./boilerplate";
 import { keyOf } from "./headline";
 import { contains, isSetAside, type Part } from "./part";
-import { firstWords, scanTags } from "./scan";
 
 const MIN_LEAD_LENGTH = 70;
 /** Further from the title than this many parts, text belongs to something else. */

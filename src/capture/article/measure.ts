@@ -1,13 +1,20 @@
 import { type Steps, walkInSteps } from "@/src/utils/steps";
-import { BLOCKS, HEADINGS, type HtmlNode, names, type Tag } from "../html/tree";
+import { ancestorsOf, BLOCKS, HEADINGS, type HtmlNode, names, type Tag } from "../html/tree";
 import { Boilerplate, boilerplateJudge } from "./boilerplate";
 import { emptyPart, isParagraph, LONG_LINE, type Part } from "./part";
 
 interface Page {
 	url: string;
-	/** The title's heading and the tags around it, which are never boilerplate. */
-	aroundTitle: Set<Tag>;
+	/** It and the tags around it are never boilerplate. */
+	heading: Tag | undefined;
 	keepsComments: boolean;
+}
+
+export interface Measured {
+	/** In the page's order, the root first. */
+	parts: [Part, ...Part[]];
+	/** The part that shows the title. */
+	top: Part | undefined;
 }
 
 /** Where a link leads. */
@@ -28,11 +35,10 @@ const TERSE = names("p li dt dd td");
 /** The dates in these belong to what an article quotes or shows. */
 const QUOTING = names("blockquote figure pre");
 
-/** Measures every block of a simplified page. The parts come in the page's order, the root first. */
-export function* measureParts(
-	root: Tag,
-	{ url, aroundTitle, keepsComments }: Page,
-): Steps<[Part, ...Part[]]> {
+/** Measures every block of a simplified page. */
+export function* measureParts(root: Tag, { url, heading, keepsComments }: Page): Steps<Measured> {
+	const aroundTitle = new Set(heading ? [heading, ...ancestorsOf(heading)] : []);
+	let top: Part | undefined;
 	const judge = boilerplateJudge(keepsComments);
 	const host = hostOf(url);
 	const parts: [Part, ...Part[]] = [emptyPart(root, null, Boilerplate.none, 0)];
@@ -58,6 +64,7 @@ export function* measureParts(
 			if (line.opensWithLink && line.text === line.siteLinks) part.opening ??= "link";
 			place = { part: emptyPart(node, part, boilerplate, parts.length), line: emptyLine(), reach };
 			parts.push(place.part);
+			if (node === heading) top = place.part;
 		}
 		if (node.name === "a") place = { ...place, reach: reachOf(node, place.part) };
 		else if (node.name === "form" || node.name === "button") place.part.hasControl = true;
@@ -79,7 +86,7 @@ export function* measureParts(
 
 	yield* walkInSteps(root.children, enter, leave);
 	leave(root);
-	return parts;
+	return { parts, top };
 }
 
 function hostOf(address: string): string {

@@ -1,8 +1,8 @@
 import { decodeHTMLStrict } from "entities/decode";
 import type { Steps } from "@/src/utils/steps";
 import { attributeOf, lineOf, names, type Tag, textOf } from "../html/tree";
+import { scanTags } from "../html/walk";
 import { resolveAddress } from "../links";
-import { scanTags } from "./scan";
 
 /** What a page says about itself, outside its visible text. */
 export interface Metadata {

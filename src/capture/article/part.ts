@@ -128,7 +128,7 @@ export function isParagraph({ tag, ownProse }: Part): boolean {
 export function heaviestIn(part: Part): Part | undefined {
 	let heaviest: Part | undefined;
 	for (const child of part.children) {
-		if (!isSetAside(child) && child.prose > (heaviest?.prose ?? 0)) heaviest = child;
+		if (child.prose > (heaviest?.prose ?? 0) && !isSetAside(child)) heaviest = child;
 	}
 	return heaviest;
 }

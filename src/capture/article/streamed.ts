@@ -1,6 +1,6 @@
 import type { Steps } from "@/src/utils/steps";
 import { ancestorsOf, isTag, type Tag } from "../html/tree";
-import { scanTags } from "./scan";
+import { scanTags } from "../html/walk";
 
 /** A slot is `B:1` or `P:1`, and what fills it is `S:1`. */
 const STREAM_ID = /^[BPS]:\w+$/;

@@ -122,7 +122,7 @@ function isProfileLink({ attributes, textLength }: Tag): boolean {
 }
 
 /** A post as it is saved: a rule, who wrote it and when, then its text. */
-export function postNodes({ body, author, date }: Post): HtmlNode[] {
+export function postNode({ body, author, date }: Post): Tag {
 	const signature = [createTag("b", [author]), author && date ? " · " : "", date];
-	return [createTag("hr", []), createTag("p", signature), body.tag];
+	return createTag("div", [createTag("hr", []), createTag("p", signature), body.tag]);
 }

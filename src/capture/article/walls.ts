@@ -1,7 +1,7 @@
 import { ancestorsOf, lineOf, type Tag } from "../html/tree";
+import { firstWords } from "../html/walk";
 import { labelOf } from "./boilerplate";
 import { type Part, partsAround, proseBetween } from "./part";
-import { firstWords } from "./scan";
 import { OUTAGE_NAME, PAYWALL_PHRASE, SIGN_IN_NAME, WALL_PHRASES, type Wall } from "./wall-phrases";
 
 /** What was taken for a page's article. */

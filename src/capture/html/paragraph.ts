@@ -25,6 +25,7 @@ export const LINK: Style = { open: "\uFDD7", close: "\uFDD8" };
 const PLACEHOLDERS = /[\uFDD0-\uFDD8]/g;
 /** Most text has no invisible character and no odd space, and is quick to tell. */
 const CLEAN_TEXT = /^[ -~\xAE-\u167F\u2010-\u2027]*$/;
+const MAY_BE_SYNTAX = /[\\`*_~^[\]<&!$]/;
 const EMPHASIS = /[\uFDD1-\uFDD6]/g;
 const LINK_LABEL = /\uFDD7([^\uFDD8]*)/g;
 const LETTER = /[\p{L}\p{N}\p{M}]/u;
@@ -120,14 +121,11 @@ export class Paragraph {
 		// Beside bold, stars would run together into one ambiguous delimiter.
 		const italic = this.text.includes(BOLD.open) ? "_" : "*";
 		const text = keepReadableEmphasis(this.text, italic);
-		const placeholders = text.match(PLACEHOLDERS) ?? [];
 		const hasDollars = hasOthers || this.markup.some((markup) => markup.includes("$"));
-		let at = 0;
 		let markupAt = 0;
-		return escapeInline(text.replace(PLACEHOLDERS, MARKUP), hasDollars)
-			.replace(PLACEHOLDERS, () => placeholders[at++] ?? "")
-			.replace(LINK_LABEL, (_, label: string) => LINK.open + escapeBrackets(label))
-			.replace(PLACEHOLDERS, (placeholder, place: number, whole: string) => {
+		return escapedAround(text, hasDollars).replace(
+			PLACEHOLDERS,
+			(placeholder, place: number, whole: string) => {
 				if (placeholder === MARKUP || placeholder === LINK.close) {
 					return delimited(
 						this.markup[markupAt++] ?? "",
@@ -137,7 +135,8 @@ export class Paragraph {
 				if (placeholder === LINK.open) return "[";
 				if (placeholder <= BOLD.close) return "**";
 				return placeholder <= ITALIC.close ? italic : "~~";
-			});
+			},
+		);
 	}
 
 	private append(content: string, styles: readonly Style[]): void {
@@ -164,6 +163,16 @@ export class Paragraph {
 			if (style?.target) this.markup.push(`](${style.target})`);
 		}
 	}
+}
+
+/** Escapes the text between the placeholders. */
+function escapedAround(text: string, hasDollars: boolean): string {
+	if (!MAY_BE_SYNTAX.test(text)) return text;
+	const placeholders = text.match(PLACEHOLDERS) ?? [];
+	let at = 0;
+	return escapeInline(text.replace(PLACEHOLDERS, MARKUP), hasDollars)
+		.replace(PLACEHOLDERS, () => placeholders[at++] ?? "")
+		.replace(LINK_LABEL, (_, label: string) => LINK.open + escapeBrackets(label));
 }
 
 /** Dollars that touch a word are not read as a formula. */

@@ -27,7 +27,7 @@ import {
 	textOf,
 } from "./tree";
 import { isControl, isHidden, isIcon, isSpokenOnly, isUnspoken, isWorded } from "./visibility";
-import { type Descent, walk } from "./walk";
+import { type Descent, scanTags, walk } from "./walk";
 
 /** Less than this in a `noscript` asks for JavaScript. More is the page's content. */
 const MIN_NOSCRIPT_LENGTH = 400;
@@ -44,7 +44,7 @@ export function* simplify(root: Tag, { isPage = false } = {}): Steps<Map<Tag, Ta
 	const citations: Tag[] = [];
 	/** The tags whose text may hold TeX for a script to typeset. */
 	const texts: Tag[] = [root];
-	let hasTypesetter = false;
+	const hasTypesetter = (yield* scanTags(root, typesetsText)).length > 0;
 	/** The latest image, until text follows it. */
 	let openImage: Tag | null = null;
 	/** The latest code that was written line by line, until text follows it. */
@@ -152,11 +152,6 @@ export function* simplify(root: Tag, { isPage = false } = {}): Steps<Map<Tag, Ta
 		return siblings.slice(Math.max(0, at - 2), at).findLast((node) => typeof node !== "string");
 	}
 
-	yield* walk(root.children, (node) => {
-		if (typeof node === "string" || hasTypesetter) return false;
-		hasTypesetter = typesetsText(node);
-		return node.tagCount > 0;
-	});
 	yield* walk(root.children, visit);
 	yield* mapInSteps(hasTypesetter ? texts : texts.slice(1), (tag) => {
 		tag.children = tag.children.flatMap((child) =>
