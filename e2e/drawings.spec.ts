@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { button, openApp, row, saveAnswer } from "./support/library";
+import { openAnswer } from "./support/reader";
 import { expect, test } from "./support/test";
 
 const fenced = (language: string, code: string) => `\`\`\`${language}\n${code}\n\`\`\``;
@@ -89,4 +90,38 @@ test("plain reading loads no code for drawings, colours, recognition, PDFs or ar
 		"ZodError",
 	];
 	expect(marks.filter((mark) => loaded.includes(mark))).toEqual(["Enlarge diagram"]);
+});
+
+test.describe("on a narrow phone", () => {
+	test.use({ phone: { width: 320 } });
+
+	test("a long formula wraps within its line, and widens its column", async ({ page }) => {
+		const text = await openAnswer(
+			page,
+			"# Sums\n\n- a\n  - b\n    - $x = 1200 + 3400 + 5600 + 7800 = 18000$ in all\n\n| a | b | c |\n|-|-|-|\n| 1 | $Y=C+I+G+NX$ | next |",
+		);
+		const formula = await text.getByRole("img", { name: "Y=C+I+G+NX" }).boundingBox();
+		expect(formula.width).toBeGreaterThan(170);
+		expect((await text.getByText("next").boundingBox()).x).toBeGreaterThan(
+			formula.x + formula.width,
+		);
+		const ends = await text
+			.getByText("in all")
+			.locator("svg")
+			.evaluateAll((terms) => terms.map((term) => term.getBoundingClientRect().right));
+		expect(ends).toHaveLength(6);
+		expect(Math.max(...ends)).toBeLessThanOrEqual(305);
+	});
+
+	test("a footnote's sheet draws its link, formula and code", async ({ page }) => {
+		await openAnswer(
+			page,
+			"# Noted\n\nClaim[^a]\n\n[^a]: [Proof](https://a.test) $x^2$\n\n    ```\n    run()\n    ```",
+		);
+		await page.getByRole("link", { name: "Footnote 1" }).click();
+		const sheet = page.getByRole("dialog", { name: "Footnote 1" });
+		await expect(sheet.getByRole("link", { name: "Proof" })).toBeVisible();
+		await expect(sheet.getByRole("img", { name: "x^2" })).toBeVisible();
+		await expect(sheet.getByText("run()")).toBeVisible();
+	});
 });

@@ -5,6 +5,7 @@ import { useColumnWidth } from "@/components/markdown/use-character-width";
 import { Text } from "@/components/ui/text";
 import { slowValueHook } from "@/hooks/use-slow-value";
 import { formulaOf } from "@/src/markdown/drawing/on-demand";
+import { punctuated } from "@/src/markdown/formula/repair";
 import { FORMULA_INKS } from "@/theme/code-colors";
 import type { Scheme } from "@/theme/palette";
 import { SPACE } from "@/theme/sizes";
@@ -17,7 +18,7 @@ import { Undrawn } from "./undrawn";
 const LETTER_MATCH = 1.12;
 
 /** A formula shrinks this far to be seen whole. A wider one scrolls at full size. */
-export const SMALLEST_FIT = 0.7;
+const SMALLEST_FIT = 0.7;
 const MAX_WAITING_LENGTH = 200;
 
 const useFormula = slowValueHook((tex: string, scheme: Scheme) =>
@@ -34,7 +35,7 @@ export function Formula({ tex, punctuation }: { tex: string; punctuation?: strin
 	const { scheme, colors } = useTheme();
 	const [width, onLayout] = useColumnWidth();
 	const em = useFormulaScale() * TYPE.body.fontSize;
-	const outcome = useFormula(tex, scheme);
+	const outcome = useFormula(punctuation ? punctuated(tex, punctuation) : tex, scheme);
 
 	if (!outcome) {
 		return (
@@ -46,7 +47,7 @@ export function Formula({ tex, punctuation }: { tex: string; punctuation?: strin
 	if ("error" in outcome) return <Undrawn noun="formula" source={tex} error={outcome.error} />;
 
 	const drawing = outcome.value;
-	const line = width - 2 * SPACE.md - (punctuation ? em : 1);
+	const line = width - 2 * SPACE.md - 1;
 	const [natural, fitting] = [em / drawing.fontSize, line / drawing.width];
 	const scrolls = fitting < natural * SMALLEST_FIT;
 	const scale = paintableScale(drawing, scrolls ? natural : Math.min(natural, fitting));
@@ -55,7 +56,6 @@ export function Formula({ tex, punctuation }: { tex: string; punctuation?: strin
 			<Sideways>
 				<View accessible role="img" aria-label={tex} style={[styles.block, styles.centred]}>
 					<DrawingView drawing={drawing} scale={scale} color={colors.text} />
-					{punctuation && <Text>{punctuation}</Text>}
 				</View>
 			</Sideways>
 		</View>
@@ -64,5 +64,5 @@ export function Formula({ tex, punctuation }: { tex: string; punctuation?: strin
 
 const styles = StyleSheet.create({
 	block: { padding: SPACE.md },
-	centred: { flexGrow: 1, flexDirection: "row", alignItems: "center", justifyContent: "center" },
+	centred: { flexGrow: 1, alignItems: "center" },
 });

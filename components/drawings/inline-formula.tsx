@@ -11,11 +11,15 @@ import { SPACE } from "@/theme/sizes";
 import { MONOSPACE } from "@/theme/typography";
 import { useTheme } from "@/theme/use-theme";
 import { DrawingView, paintableScale } from "./drawing-view";
-import { SMALLEST_FIT, useFormulaScale } from "./formula";
+import { useFormulaScale } from "./formula";
 import { whyUndrawn } from "./undrawn";
 
 /** How far a line of text reaches above and below its baseline, in the formula's ems. */
 const LINE = { above: 0.94, below: 0.3 };
+/** Keeps a tall formula clear of the letters that hang from the line above. */
+const HEADROOM = 0.2;
+/** An inline fraction is small already, so it shrinks less than a display formula. */
+const SMALLEST_FIT = 0.85;
 
 const useTerms = slowValueHook((tex: string, scheme: Scheme) =>
 	formulaTermsOf(tex, FORMULA_INKS[scheme]),
@@ -92,9 +96,10 @@ function Run({ terms, em: fullEm, lineWidth, label }: RunProps): ReactNode {
 	const { width, above, below } = extentOf(terms);
 	const scrolls = width * fullEm * SMALLEST_FIT > lineWidth;
 	const em = scrolls ? fullEm : Math.min(fullEm, lineWidth / width);
+	const top = above > LINE.above ? above + HEADROOM : above;
 	const picture = (term: FormulaTerm, at: number): ReactNode => {
 		const scale = paintableScale(term, em / term.fontSize);
-		const marginTop = above * em - (term.height - term.depth) * scale;
+		const marginTop = top * em - (term.height - term.depth) * scale;
 		return (
 			<View key={at} style={{ marginTop, width: (term.width + term.gap) * scale }}>
 				<DrawingView drawing={term} scale={scale} color={colors.text} />
@@ -102,7 +107,7 @@ function Run({ terms, em: fullEm, lineWidth, label }: RunProps): ReactNode {
 		);
 	};
 	// A view in a line of text stands on the baseline, so the formula hangs out of its bottom.
-	const height = (above + Math.max(0, below - LINE.below)) * em;
+	const height = (top + Math.max(0, below - LINE.below)) * em;
 	return (
 		<View
 			{...(label

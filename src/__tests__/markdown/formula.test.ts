@@ -85,6 +85,7 @@ test("the terms of an inline formula add up to the whole", () => {
 	const tex = r`x = 1200 + \frac{1}{2}`;
 	const terms = drawTerms(tex);
 	expect(terms).toHaveLength(3);
+	expect(drawTerms(r`a = b \\ c = d`)).toHaveLength(1);
 	const width = terms.reduce((sum, term) => sum + term.width + term.gap, 0);
 	expect(width).toBeCloseTo(drawFormula(tex, false).width, 0);
 });

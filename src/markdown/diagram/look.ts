@@ -41,7 +41,7 @@ export function configFor(
 		// Mermaid's own sizes are for a desktop page, and shrink to specks on a phone.
 		flowchart: { minNodeWidth: 60, nodeSpacing: 30, rankSpacing: 40, wrappingWidth: 160 },
 		sequence: { width: 100, actorMargin: 50, diagramMarginX: 8, mirrorActors: false },
-		gantt: { useWidth: Math.max(width, 560) },
+		gantt: { useWidth: Math.max(width, 460), rightPadding: 40, fontSize: 13, barHeight: 24 },
 		journey: { width: 120, taskMargin: 12, leftMargin: 90, diagramMarginX: 12 },
 		timeline: { padding: 8, leftMargin: 0 },
 		pie: { legendPosition: "bottom" },

@@ -98,13 +98,19 @@ export function drawFormula(tex: string, display: boolean, inks?: Inks): Formula
 	return drawingOf(typeset(tex, display, false), inks);
 }
 
+/** In ems. MathJax names TeX's usual gaps by size, and gives any other as an em more or less. */
+function gapAfter(term: Element): number {
+	const { size = "0", style } = DomUtils.nextElementSibling(term)?.attribs ?? {};
+	if (style) return 1 + Number.parseFloat(style.slice(style.indexOf(":") + 1));
+	return size === "0" ? 0 : (Number(size) + 1) / 18;
+}
+
 /** The same for a formula within a line of text. */
 export function drawTerms(tex: string, inks?: Inks): FormulaTerm[] {
-	const parts = DomUtils.getSiblings(typeset(tex, false, true));
-	return DomUtils.getElementsByTagName("svg", parts, false).map((svg) => {
-		// A break's size counts TeX's eighteenths of an em, less one. A forced break has none.
-		const after = DomUtils.nextElementSibling(svg);
-		const size = after ? Number(after.attribs.size ?? 17) : 0;
-		return { ...drawingOf(svg, inks), gap: size && ((size + 1) / 18) * FONT_SIZE };
-	});
+	const hasOwnLines = /\\\\|\\newline/.test(tex.replace(/\\begin[\s\S]*\\end|\\substack.*/, ""));
+	const parts = DomUtils.getSiblings(typeset(tex, false, !hasOwnLines));
+	return DomUtils.getElementsByTagName("svg", parts, false).map((svg) => ({
+		...drawingOf(svg, inks),
+		gap: gapAfter(svg) * FONT_SIZE,
+	}));
 }

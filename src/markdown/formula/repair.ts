@@ -45,3 +45,10 @@ function withRowsAligned(tex: string): string {
 export function repairTex(tex: string): string {
 	return withRowsAligned(withoutPageWidth(withSignsEscaped(tex)));
 }
+
+/** The formula with a mark at the end of its last row. */
+export function punctuated(tex: string, mark: string): string {
+	const end =
+		/(?:\\\\\s*)?(?:\\end\{(?:equation|[a-z]*align|gather|multline|eqnarray|split)[a-z*]*\}\s*)*$/;
+	return tex.replace(end, `\\text{${mark}}$&`);
+}

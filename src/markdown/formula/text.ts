@@ -19,7 +19,7 @@ const ACCENTS = table(`hat\u0302 widehat\u0302 tilde\u0303 widetilde\u0303 bar\u
 
 const SPACES = /^(?:[,:; \n]|q?quad|enspace|thinspace)$/;
 const STYLES =
-	/^(?:!|math[a-z]+|text[a-z]*|mbox|operatorname|boldsymbol|bm|pmb|boxed|fbox|under(?:line|brace)|overbrace|substack|[a-z]+style|(?:no)?limits|hline|nonumber|notag|rm|bf|it|cal|ce|pu)$/;
+	/^(?:!|math[a-z]+|text[a-z]*|mbox|operatorname|boldsymbol|bm|pmb|boxed|fbox|underline|substack|[a-z]+style|(?:no)?limits|hline|nonumber|notag|rm|bf|it|cal|ce|pu)$/;
 const SIZES = /^(?:left|right|middle|[bB]igg?[lrm]?)$/;
 const UNSEEN_ARGUMENT = /^(?:label|color|textcolor|colorbox|[hv]?phantom|[hv]space)$/;
 const FUNCTIONS =
@@ -27,7 +27,7 @@ const FUNCTIONS =
 
 /** In brackets, unless it is one number, word or sign already. */
 function bracketed(text: string): string {
-	return /^(?:[\d.,]+|[A-Za-z]+|[∂√]?.|\([^()]*\))[!²³¹\u2070-\u209c]*$/.test(text)
+	return /^(?:[\d.,]+|[A-Za-z]{3,}|[d∂√]?.|\([^()]*\))[!²³¹\u2070-\u209c]*$/.test(text)
 		? text
 		: `(${text})`;
 }
@@ -109,6 +109,13 @@ export function texToText(tex: string): string {
 		if (name === "ket") return `|${argument()}⟩`;
 		if (name === "bra") return `⟨${argument()}|`;
 		if (name === "tag") return ` (${argument()})`;
+		if (/^(?:under|over)brace$/.test(name)) {
+			const text = argument();
+			if (!/^[_^]/.test(tokens[at] ?? "")) return text;
+			at++;
+			return `${text} [${argument()}]`;
+		}
+		if (name === "bmod") return " mod ";
 		if (name === "pmod") return ` (mod ${argument()})`;
 		if (name === "mathbb") return argument().replace(/[CNQRZ]/, (set) => entity(`${set}opf`));
 		const accent = ACCENTS.get(name);

@@ -1,7 +1,7 @@
 import type { MarkdownIt, StateInline } from "markdown-it";
 
 const LETTER = "A-Za-z\u00c0-\u052f";
-const OPERAND_END = new RegExp(`[${LETTER}\\d)\\]%²³]$`);
+const OPERAND_END = new RegExp(`(?:[${LETTER}\\d)\\]%²³]|\\d[\u3040-\ud7af]{1,2})$`);
 const OPERAND_START = new RegExp(`^(?:[${LETTER}\\d(√]|[-−.$€£]\\d)`);
 const STARRED_WORD_START = new RegExp(`\\*[${LETTER}]+$`);
 const STARRED_WORD_END = new RegExp(`^[${LETTER}]+\\*\\*`);
@@ -20,7 +20,7 @@ const LITERAL_UNDERSCORES = new RegExp(
 
 /** Whether stars between these two texts could be arithmetic, as in `2*3` or `x**2`. */
 export function areOperands(before: string, after: string): boolean {
-	return OPERAND_END.test(before.slice(-1)) && OPERAND_START.test(after);
+	return OPERAND_END.test(before.slice(-3)) && OPERAND_START.test(after);
 }
 
 function underscores(state: StateInline, silent: boolean): boolean {
@@ -45,7 +45,7 @@ export function literalMarks(md: MarkdownIt): void {
 			const { src } = this;
 			const { length } = run;
 			const isOperator = (at: number): boolean =>
-				areOperands(src.charAt(at - 1), src.slice(at + length, at + length + 2));
+				areOperands(src.substring(at - 3, at), src.slice(at + length, at + length + 2));
 			if (src[start] !== "*" || length > 2 || !isOperator(start)) return run;
 			if (length === 1) {
 				// As in "the *n*th".

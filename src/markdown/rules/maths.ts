@@ -10,10 +10,11 @@ interface Delimiters {
 	isMaths: (tex: string, before: string, after: string) => boolean;
 }
 
+const TEX_SYNTAX = /\\[a-zA-Z]|[\^_]/;
 const TEX_SIGN = /\\[a-zA-Z]|[=^+<>]|[^\\]_/;
 
 /** What may touch a word or a number, as in `CO$_2$`, `25$^\circ$C` and `3$\times$4`. */
-const ATTACHED = /^(?:\{\})?[_^](?:[{\\]|[\w+*-]{1,2}$|\w[_^])|^\\(?:[a-zA-Z]{2}|[,%])|^[<>]$/;
+const ATTACHED = /^(?:\{\})?[_^](?:[{\\]|[\w+*-]{1,2}$|\w[_^])|^\\(?:[a-zA-Z]{2}|[,%])|^[<>=]$/;
 /** One end of a range or a sum of prices, as in `$.50-$.99`. */
 const OPEN_AMOUNT = /^\s*[-+−]?[.,]?\d[^\\^_]*[-–—−+×*/=~<>]\s*$/;
 const NO_OPERAND = /^[-–—\s/,|~+]*$/;
@@ -23,19 +24,26 @@ function isDollarMaths(tex: string, before: string, after: string): boolean {
 	if (/\s$/.test(tex) !== /^\s/.test(tex) || OPEN_AMOUNT.test(tex)) return false;
 	if (ATTACHED.test(tex)) return true;
 	if (/[A-Za-z0-9$]$/.test(before) || /\d/.test(after)) return false;
-	if (after === "$" && NO_OPERAND.test(tex)) return false;
+	if (/^(?:[/)]|[.,;:!?]\s)/.test(tex) || (after === "$" && !TEX_SYNTAX.test(tex))) return false;
 	// The sign follows its amount in `10 $ + 5 $`.
-	if (/\d\s$/.test(before) && /\d\s?$/.test(tex) && /^[\s/+-][^\\^_]*$/.test(tex)) return false;
+	if (
+		/\d\s$/.test(before) &&
+		/\d\s?$/.test(tex) &&
+		/^\s?(?:[^\w\s\\(]|[a-z]{2})[^\\^_]*$/.test(tex)
+	)
+		return false;
 	if (/^\s/.test(tex)) return TEX_SIGN.test(tex);
 	if (/[([]$/.test(tex)) return false;
-	if (/^[A-Za-z{(]/.test(after) && /[/:;_.,=-]$|^\{|^[A-Z_]{3}/.test(tex)) return false;
-	return !/^\d[\d,.]*[kKMB]?[\s*]+[a-z]{2}/.test(tex) || TEX_SIGN.test(tex);
+	if (/[A-Za-z{(_]/.test(after) && /[/:;_.,=-]$|^[{_]|^[A-Z_]{3}/.test(tex)) return false;
+	return !/^\d[\d,.]*[kKMB]?\+?[\s*]+[a-z]{2}/.test(tex) || TEX_SIGN.test(tex.replace(/\d\+ /, ""));
 }
 
 /** Tells `$$x$$` from price levels, as in `$$-$$$` and `$$ (moderate) or $$$`. */
 function isDoubleDollarMaths(tex: string, before: string, after: string): boolean {
 	if (NO_OPERAND.test(tex) || /^[,.;)]|^\s+(?:[a-z]{2,}\s+)*$/.test(tex)) return false;
-	return !(before.endsWith("$") || after === "$") || /\\[a-zA-Z]|[\^_]/.test(tex);
+	const isAmongWords = /\S $/.test(before) && /^ .*[A-Za-z]{3}[ ,;.)]/.test(tex);
+	if (isAmongWords && !TEX_SIGN.test(tex)) return false;
+	return !(before.endsWith("$") || after === "$") || TEX_SYNTAX.test(tex);
 }
 
 const ENVIRONMENT = String.raw`\\begin\{((?:equation|align(?:ed)?(?:at)?|flalign|gather(?:ed)?|multline|eqnarray|split|d?cases|array|[pbBvV]?matrix)\*?)\}`;

@@ -38,7 +38,9 @@ function matchAt(pattern: RegExp, { src, posMax }: StateInline, at: number): str
 function closerOf(name: string, { src, posMax }: StateInline, from: number): number | null {
 	const rest = src.slice(from, Math.min(posMax, from + MAX_LENGTH));
 	let depth = 1;
-	for (const { 1: slash, 2: tag, index } of rest.matchAll(/`[^`]*`|\\.|<(\/(?=\w+>))?(\w+)/g)) {
+	for (const { 1: slash, 2: tag, index } of rest.matchAll(
+		/`[^`]*`|\\(?!<\/kbd).|<(\/(?=\w+>))?(\w+)/g,
+	)) {
 		if (tag?.toLowerCase() !== name) continue;
 		depth += slash ? -1 : 1;
 		if (depth === 0) return from + index;
