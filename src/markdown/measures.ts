@@ -22,8 +22,9 @@ export function widthOf(line: string): number {
 
 /** In proportional type, where digits and capitals are the widest. */
 function longest(texts: string[]): number {
+	const count = (text: string, signs: RegExp): number => text.match(signs)?.length ?? 0;
 	const width = (text: string): number =>
-		0.9 * widthOf(text) + 0.25 * (text.match(/[\dA-Zmw%@]/g)?.length ?? 0);
+		0.9 * widthOf(text) + 0.2 * count(text, /[\dA-Zmw%@]/g) - 0.35 * count(text, /[.,]/g);
 	return texts.reduce((most, text) => Math.max(most, width(text)), 0);
 }
 

@@ -6,6 +6,7 @@ const ELEMENT =
 	/^(paragraph_open|heading_open|fence|code_block|ruled_code|formula_block|table|hr|reference_def)/;
 const CONTAINER = /^(list_item|blockquote|footnote_reference)_(open|close)$/;
 export const MARKERS = /^(?:[ \t]*(?:>|(?:[-+*]|\d+[.)])(?![^ \t])|\[\^[^\s\]]+\]:))*[ \t]*/;
+const ENDED_BY_GAP = /^(paragraph_open|heading_open|table|hr)$/;
 const MAY_RUN_ON = /^(paragraph_open|fence|code_block|table)$/;
 /** Every window parses its lead-in again. */
 export const LONGEST_LEAD_IN = 20_000;
@@ -25,7 +26,11 @@ export interface Stop {
 }
 
 /** The last element may be cut short, and what it turns out to be can change the one before. */
-function lastSettledElement(tokens: Token[], from: number): Omit<Stop, "leadIn"> | null {
+function lastSettledElement(
+	tokens: Token[],
+	from: number,
+	endsInGap: boolean,
+): Omit<Stop, "leadIn"> | null {
 	const elements = tokens.flatMap((token, index) => (isElementToken(token) ? index : []));
 	const mayBeTitle = (at: number): boolean => {
 		const [before, element] = [tokens[elements[at - 1] ?? -1], tokens[elements[at] ?? -1]];
@@ -38,6 +43,7 @@ function lastSettledElement(tokens: Token[], from: number): Omit<Stop, "leadIn">
 
 	const index = elements.at(-1) ?? 0;
 	const { type = "", map } = tokens[index] ?? {};
+	if (endsInGap && index >= from && ENDED_BY_GAP.test(type)) return { index, isUnfinished: false };
 	const isLong = MAY_RUN_ON.test(type) && map && map[1] - map[0] > 3;
 	const isPlain =
 		!mayBeTitle(elements.length - 1) &&
@@ -50,8 +56,9 @@ export function findStop(
 	tokens: Token[],
 	from: number,
 	lineAt: (line: number) => string,
+	endsInGap: boolean,
 ): Stop | null {
-	const stop = lastSettledElement(tokens, from);
+	const stop = lastSettledElement(tokens, from, endsInGap);
 	const element = stop && tokens[stop.index];
 	if (!element) return null;
 	const openers: number[] = [];

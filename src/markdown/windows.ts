@@ -51,6 +51,12 @@ export function* readElements(
 		const env: Env = { isCutShort: end < limit };
 		const tokens: Token[] = [];
 		const lines = text.includes("\r") ? text.replace(/\r\n?/g, "\n") : text;
+		if (env.isCutShort && !unfinished && lines.endsWith("\n\n") && !lines.trim()) {
+			// One blank line says as much as many.
+			start = end - (text.endsWith("\r\n") ? 2 : 1);
+			yield;
+			continue;
+		}
 		yield;
 		parser.block.parse([...leadIn, lines].join("\n"), parser, env, tokens);
 		yield;
@@ -71,7 +77,9 @@ export function* readElements(
 			(token) => (token.map?.[0] ?? 0) < leadIn.length && isElementToken(token),
 		);
 		const from: number = unfinished ? standIn : standIn + 1;
-		const stop: Stop | null = env.isCutShort ? findStop(tokens, from, lineAt) : null;
+		const stop: Stop | null = env.isCutShort
+			? findStop(tokens, from, lineAt, lines.endsWith("\n\n\n"))
+			: null;
 		if (env.isCutShort && !stop) {
 			growth *= WINDOW_GROWTH;
 			size = text.length + growth;

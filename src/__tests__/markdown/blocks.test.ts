@@ -252,6 +252,7 @@ test.each([
 	["quoted fence", "> 1. ~~~\n", ">    let n;\n"],
 	["indented listing", "", "    let n;\n\n"],
 	["table", "| a | b |\n|---|--:|\n", "| 1 | 2 |\n"],
+	["gap", "words", "\n\n\n"],
 	["quoted paragraph", "", "> one line\n"],
 	["quote of paragraphs", "", "> one line\n>\n"],
 	["quoted list", "", "> 1. one line\n"],

@@ -9,7 +9,7 @@ import { inherited } from "./for-phones";
 /** Of the font size. */
 const CHARACTER_WIDTH = 0.58;
 /** Where a slice's label may stand, as shares of its usual distance from the centre. */
-const SLICE_DISTANCES = [1, 1.2, 0.8, 0.6];
+const SLICE_DISTANCES = [1, 1.17, 0.8, 0.6];
 
 type Box = Record<"x" | "y" | "width" | "height", number>;
 

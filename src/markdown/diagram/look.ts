@@ -28,7 +28,7 @@ export function configFor(
 			critBkgColor: dark ? "#BC1F16" : "#FFB3AD",
 			...Object.fromEntries(SLICES.split(" ").map((colour, at) => [`pie${at + 1}`, colour])),
 			pieSectionTextColor: "#000000",
-			pieStrokeColor: page,
+			pieStrokeColor: "#FFFFFF",
 			pieSectionTextSize: "21px",
 			pieLegendTextSize: "21px",
 			pieTitleTextSize: "26px",

@@ -108,7 +108,7 @@ function gapAfter(term: Element): number {
 /** The same for a formula within a line of text. */
 export function drawTerms(tex: string, inks?: Inks): FormulaTerm[] {
 	const hasOwnLines = /\\\\|\\newline/.test(tex.replace(/\\begin[\s\S]*\\end|\\substack.*/, ""));
-	const parts = DomUtils.getSiblings(typeset(tex, false, !hasOwnLines));
+	const parts = DomUtils.getSiblings(typeset(tex, hasOwnLines, !hasOwnLines));
 	return DomUtils.getElementsByTagName("svg", parts, false).map((svg) => ({
 		...drawingOf(svg, inks),
 		gap: gapAfter(svg) * FONT_SIZE,
