@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { button, openApp, pasteLink, row, saveAnswer, setClipboard } from "./support/library";
+import { chooseFromMenu } from "./support/reader";
 import { test } from "./support/site";
 import { expect } from "./support/test";
 
@@ -57,6 +58,7 @@ test("the chosen title and source are saved once, and the entry is on top", asyn
 test("clutter is cleaned, unless the text is kept as pasted", async ({ page }) => {
 	await paste(page, CLUTTERED);
 	await expect(page.getByText("Count the jars:", { exact: true })).toBeVisible();
+	await expect(page.getByText("Removed 1 citation mark, fenced 1 code block")).toBeVisible();
 	await button(page, "Keep as pasted").click();
 	await expect(title(page)).toHaveValue(/cite: 3/);
 	await button(page, "Save").click();
@@ -73,6 +75,47 @@ test("the clipboard's HTML supplies what its text lacks", async ({ page }) => {
 	await paste(page, "Teas\nTea Heat\nGreen 75", html);
 	await expect(title(page)).toHaveValue("Teas");
 	await expect(page.getByRole("columnheader")).toHaveText(["Tea", "Heat"]);
+});
+
+test("a selected chat is labelled with its assistant, and keeps the clipboard's text", async ({
+	page,
+}) => {
+	const html =
+		'<div data-testid="user-message">What does it cost?</div><div class="font-claude-response">It costs $20<span class="citation">3</span>.</div>';
+	await paste(page, "What does it cost?\nIt costs $203.", html);
+	await expect(page.getByRole("radio", { name: "Claude" })).toBeChecked();
+	await button(page, "Save").click();
+	await expect(row(page, "What does it cost?")).toContainText("Claude");
+	await row(page, "What does it cost?").click();
+	await expect(button(page, "Copy answer")).toBeVisible();
+	await chooseFromMenu(page, "Show original");
+	await expect(page.getByText("It costs $203.")).toBeVisible();
+});
+
+test("a picture on the clipboard is named as the cause", async ({ page }) => {
+	await page.evaluate(async () => {
+		const canvas = new OffscreenCanvas(8, 8);
+		canvas.getContext("2d");
+		await navigator.clipboard.write([new ClipboardItem({ "image/png": canvas.convertToBlob() })]);
+	});
+	await button(page, "Paste").click();
+	await expect(page.getByText("The clipboard holds a picture")).toBeVisible();
+});
+
+test("a short post with a link fills a titled card, which stays an article of that title", async ({
+	page,
+	site,
+}) => {
+	await pasteLink(page, site.publish("/tides", "<title>How tides work</title><div id=root></div>"));
+	await expect(page.getByRole("heading", { name: "How tides work" }).last()).toBeVisible();
+	await setClipboard(page, "The moon pulls the sea: https://example.org/moon");
+	await button(page, "Paste the text").click();
+	await expect(title(page)).toHaveValue("How tides work");
+	await button(page, "Save").click();
+	await expect(button(page, "Save")).toBeHidden();
+	await page.goto("/");
+	await page.getByRole("radio", { name: /^Articles/ }).click();
+	await expect(row(page, "How tides work")).toContainText("The moon pulls the sea");
 });
 
 test("the same text asks before it is saved again", async ({ page }) => {

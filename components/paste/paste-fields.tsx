@@ -48,7 +48,7 @@ export function PasteFields({ form, draft }: PasteFieldsProps): ReactNode {
 			</View>
 			{draft.asPasted && (
 				<View style={styles.row}>
-					<View role="status" style={styles.group}>
+					<View role="status" style={[styles.group, styles.summary]}>
 						<Icon name={keepsAsPasted ? "clipboard" : "check-circle"} size="small" tone="quiet" />
 						<Text variant="small" tone="quiet" style={styles.status}>
 							{keepsAsPasted ? "Exactly as pasted" : draft.summary}
@@ -82,5 +82,6 @@ const useStyles = themedStyles((colors) => ({
 		gap: SPACE.sm,
 	},
 	group: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, maxWidth: "100%" },
+	summary: { flexGrow: 1, flexBasis: "45%" },
 	status: { flexShrink: 1 },
 }));

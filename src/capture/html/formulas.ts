@@ -18,10 +18,12 @@ const WRAPPER_CLASS = /(?:^|[\s-])(?:katex|math(?:jax)?)(?:[\s_-]|$)/i;
 /** TeX as an author types it for a script to typeset: display forms first, then inline ones. */
 const TYPED_TEX =
 	/\$\$([^$]{1,2000})\$\$|\\\[((?:(?!\\\[)[\s\S]){1,2000}?)\\\]|\\\(((?:(?!\\\()[\s\S]){1,500}?)\\\)|(?<!\w)\$(?!\s)([^$\n]{1,300})(?<!\s)\$(?!\w)/g;
+/** A formula is converted in one step. A larger one is no formula that anyone reads, and stays text. */
+const MAX_FORMULA_TAGS = 20_000;
 
 /** Reduces a formula in any of its forms to one copy of its TeX. False for any other tag. */
 export function simplifyFormula(tag: Tag): boolean {
-	const tex = texOf(tag)?.trim();
+	const tex = tag.tagCount > MAX_FORMULA_TAGS ? undefined : texOf(tag)?.trim();
 	if (!tex) return false;
 	const math = tag.name === "math" ? tag : findTag(tag, ({ name }) => name === "math", 6);
 	const display =

@@ -21,7 +21,7 @@ export interface Tag {
 export type HtmlNode = Tag | string;
 
 const MAX_DEPTH = 512;
-const SLICE_LENGTH = 16_000;
+const SLICE_LENGTH = 8000;
 const LONGEST_ENTITY = 40;
 
 export function names(list: string): Set<string> {

@@ -68,6 +68,7 @@ export function* draftOf({ text, html }: Pasted): Steps<Draft> {
 		? cleaned
 		: { markdown: source, summary: [] };
 	const line = [...(isRich ? ["restored the formatting"] : []), ...summary].join(", ");
+	yield;
 	const asPasted = markdown !== pasted && VISIBLE.test(pasted) ? versionOf(pasted) : null;
 	yield;
 	const assistant = assistantOf(markdown);

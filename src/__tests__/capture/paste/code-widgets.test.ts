@@ -162,6 +162,23 @@ describe("the end of bare code is found", () => {
 	});
 });
 
+test.each([
+	["Bash", "\\# install  \npip install \\-r all.txt", "# install\npip install -r all.txt"],
+	["SQL", "SELECT \\* FROM beds;", "SELECT * FROM beds;"],
+	[
+		"Python",
+		'import re  \nre.sub(r"\\\\d", "", my\\_text)',
+		'import re\nre.sub(r"\\d", "", my_text)',
+	],
+	["YAML", "name: app  \nport: 80", "name: app\nport: 80"],
+	["Bash", "find . -name \\*.txt -exec rm {} \\;", "find . -name \\*.txt -exec rm {} \\;"],
+])("exported %s loses the exporter's escapes, and no others: %j", (language, exported, code) => {
+	const after = "### Fields\n\n- name: the name";
+	expect(clean(`${language}\n\n${exported}\n\n${after}`)).toBe(
+		`${fence(language.toLowerCase(), code)}\n\n${after}`,
+	);
+});
+
 test("bare code keeps every byte", () => {
 	const code =
 		'url = "https://example.org/?utm_source=chat"  \nmark = "[cite: 1]\u200b\u00a0"\n\t• = 1';

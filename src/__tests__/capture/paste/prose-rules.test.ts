@@ -80,6 +80,12 @@ test.each([
 		"Why?\n\n<think>\nA\n</think>\nOne\n\n## Assistant\n<think>\nB\n</think>\nTwo",
 		"Why?\n\nOne\n\n## Assistant\nTwo",
 	],
+	["[THINK]Short.[/THINK]Use two cups.", "Use two cups."],
+	["ChatGPT said:\nThought for 5s\nUse two cups.", "ChatGPT said:\nUse two cups."],
+	[
+		'Wait.\n\n<details type="tool_calls">\n<summary>Tool</summary>\n</details>\n\nFrost.',
+		"Wait.\n\nFrost.",
+	],
 	["<think>\nIt was cut short.", "It was cut short."],
 	["<think>\nOnly this.\n</think>", "Only this.\n"],
 	["Short.\n</think>\n\nUse two cups.", "Short.\n\nUse two cups."],

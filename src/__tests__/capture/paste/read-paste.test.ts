@@ -35,6 +35,8 @@ test.each([
 		null,
 	],
 	["#moss from the blog https://example.org/a", "https://example.org/a", "#moss from the blog"],
+	["Have a look at https://example.org/a", "https://example.org/a", "Have a look at"],
+	["https://example.org/a worth a read", "https://example.org/a", "worth a read"],
 	["Read this: https://example.org/a.", "https://example.org/a", "Read this:"],
 	["Cranes (https://example.org/Crane_(bird)).", "https://example.org/Crane_(bird)", "Cranes"],
 	["Seen “https://example.org/a”? Good.", "https://example.org/a", "Seen? Good."],
@@ -64,6 +66,14 @@ test.each([
 	"![A chart](https://example.org/a.png)",
 	"Yes, cork floats ([Wood Notes](https://example.org/a)).",
 	"Cork floats[1].\n\n[1] https://example.org/a",
+	"The API lives at https://example.org/a.",
+	"Point the webhook at https://example.org/a",
+	"https://example.org/a returns 404 without a token.",
+	"Die API ist unter https://example.org/a erreichbar.",
+	"将地址设置为 https://example.org/a 然后重启。",
+	"Your endpoint is:\nhttps://example.org/a",
+	"Why does https://example.org/a time out?",
+	"POST https://example.org/a",
 	"ftp://example.org/a",
 	"javascript:alert(1)",
 	"https://",
@@ -196,6 +206,12 @@ test("the text as pasted stays on offer, with its own title", () => {
 		assistant: null,
 		isTruncated: false,
 	});
+});
+
+test("the summary counts what the clean-up did", () => {
+	const text =
+		"Run[cite: 1][cite: 2] it[cite: 3]:\n\nsh\nCopy\nls\nThen[cite: 4] this:\n\nsh\nCopy\npwd";
+	expect(draft(text).summary).toBe("Removed 4 citation marks, fenced 2 code blocks");
 });
 
 test("text that is only clutter is kept rather than emptied", () => {

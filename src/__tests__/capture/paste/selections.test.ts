@@ -1,0 +1,136 @@
+import { draftOf } from "@/src/capture/paste/read-paste";
+import { findTurns } from "@/src/markdown/conversation";
+import { finish } from "@/src/utils/steps";
+import { fence } from "./support";
+
+/** Pastes HTML with the text that a browser would put beside it. */
+function paste(html: string) {
+	const text = html.replace(/<br>|<\/(?:p|div|h\d|li|t[dh]|pre)>/g, "\n").replace(/<[^>]*>/g, "");
+	return finish(draftOf({ text, html }));
+}
+
+const URL = "https://a.example/";
+const MONO = 'style="font-family: &quot;SF Mono&quot;; white-space: pre-wrap"';
+const CODE = fence("", "if a:\n    b = 2");
+
+test.each([
+	[`freezes at 0<sup><a href="${URL}">2</a></sup>.`, `freezes at 0[[2]](${URL}).`],
+	[`freezes at 0<a href="#gone"><sup>2</sup></a>.`, "freezes at 0[2]."],
+	["at 0<source-footnote><sup>2</sup></source-footnote> or so", "at 0[2] or so"],
+	["$20<button>1</button><button>2</button>.", "$20[1][2]."],
+	[
+		`in 1889<sup><a href="${URL}">1</a>,<a href="${URL}">4</a></sup>`,
+		`in 1889[[1]](${URL})[[4]](${URL})`,
+	],
+	['$20<span style="display: inline-block; border-radius: 9px">3</span>', "$20[3]"],
+	['水在0<span class="ds-markdown-cite"><span>-</span><span>3</span></span>度', "水在0[3]度"],
+	[
+		`It boils. <span data-testid="webpage-citation-pill"><a href="${URL}"><span>Wiki</span><span>+2</span><span>Lab</span><span>+2</span></a></span>`,
+		`It boils. ([Wiki](${URL}))`,
+	],
+	[`330 m<a href="${URL}">Almanac</a> tall`, `330 m [Almanac](${URL}) tall`],
+	['It is <b><span class="citation-2">20</span></b><span class="citation-2">p</span>', "It is 20p"],
+	[
+		`in <a href="${URL}">476</a>, <a href="${URL}">m<sup>3</sup></a>`,
+		`in [476](${URL}), [m³](${URL})`,
+	],
+	["2<sup>n</sup>, 10<sup>1.5</sup>, x<sub>max</sub>", "2ⁿ, 10<sup>1.5</sup>, x<sub>max</sub>"],
+	['10<span style="vertical-align: super">6</span>', "10⁶"],
+	["<ruby>野菜<rt>やさい</rt></ruby>を", "野菜(やさい)を"],
+	["<b>Now</b> press <button>Copy</button> twice", "**Now** press Copy twice"],
+	[
+		"<ul><li><button>Oslo</button><button>Bern</button></li></ul><button>Retry</button>",
+		"- Oslo Bern",
+	],
+	['Clay.<sup><a href="#n">1</a></sup><ol><li id="n">Wet.</li></ol>', "Clay.[^1]\n\n[^1]: Wet."],
+	[
+		"<p>5 m<sup>2</sup> of clay.<sup>2</sup></p><aside><ol start=2><li>Wet.</li></ol></aside>",
+		"5 m² of clay.[^1]\n\n[^1]: Wet.",
+	],
+	['Clay<span class="sidenote">Wet.</span> holds.', "Clay[^1] holds.\n\n[^1]: Wet."],
+])("%s", (html, markdown) => {
+	expect(paste(html).cleaned.markdown).toBe(markdown);
+});
+
+test.each([
+	["highlighted words alone", `<span ${MONO}>if</span><span ${MONO}> a:\n    b = 2</span>`],
+	["a division named as code", '<div class="code-block">if a:\n    b = 2</div>'],
+	[
+		"rows with numbers",
+		'<div class="font-mono whitespace-pre"><div class="flex"><span>1</span><span>if a:</span></div><div class="flex"><span>2</span><span>    b = 2</span></div></div>',
+	],
+	["a column of numbers", "<div><div>1<br>2</div><pre><code>if a:\n    b = 2</code></pre></div>"],
+	[
+		"a table in code",
+		"<pre><code><table><tr><td>1</td><td>if a:</td></tr><tr><td>2</td><td>    b = 2</td></tr></table></code></pre>",
+	],
+	[
+		"an editor",
+		'<div class="ace_editor"><div class="ace_gutter" aria-hidden="true">1<br>2<br></div><div class="ace_text-layer" aria-hidden="true"><div class="ace_line">if a:</div><div class="ace_line">    b = 2</div></div></div>',
+	],
+])("code in %s is one exact fence", (_, html) => {
+	expect(paste(html).cleaned.markdown).toBe(CODE);
+});
+
+test("a word processor's lines of code are one fence", () => {
+	const html = `<p>Run:</p><p><span ${MONO}>if a:</span></p><p><span ${MONO}>    b = 2</span></p><br><p>Done.</p>`;
+	expect(paste(html).cleaned.markdown).toBe(`Run:\n\n${CODE}\n\nDone.`);
+});
+
+test("only the passage whose HTML loses words gives way to the text", () => {
+	const html =
+		'<h2>Keeping moss on a roof</h2><ul><li>It is <span class="hide">not</span> <b>safe</b> to walk on when wet.</li><li>Sweep it <b>gently</b> in the spring.</li></ul>';
+	expect(paste(html).cleaned.markdown).toBe(
+		"## Keeping moss on a roof\n\n- It is not safe to walk on when wet.\n- Sweep it **gently** in the spring.",
+	);
+});
+
+test("a paragraph too long for one step keeps its text and styles", () => {
+	const { markdown } = paste(`<p>${"2*3 é <b>語</b> ".repeat(3000)}end</p>`).cleaned;
+	expect(markdown).toBe(
+		`${`${paste("<p>2*3 é <b>語</b></p>").cleaned.markdown} `.repeat(3000)}end`,
+	);
+});
+
+describe("a selected chat", () => {
+	const attributes = (question: string, answer: string) => [
+		`<div ${question}>`,
+		"</div>",
+		`<div ${answer}>`,
+		"</div>",
+	];
+	test.each([
+		[
+			"ChatGPT",
+			attributes('data-message-author-role="user"', 'data-message-author-role="assistant"'),
+		],
+		["Claude", attributes('data-testid="user-message"', 'class="font-claude-response"')],
+		["Gemini", ["<user-query>", "</user-query>", "<model-response>", "</model-response>"]],
+		[
+			"Copilot",
+			['<h2 class="sr-only">You said</h2>', "", '<h2 class="sr-only">Copilot said</h2>', ""],
+		],
+		[
+			"ChatGPT",
+			['<h5 class="sr-only">Du hast gesagt:</h5>', "", '<h6 class="sr-only">ChatGPT:</h6>', ""],
+		],
+		["DeepSeek", attributes('class="ds-message"', 'class="ds-message"><div class="ds-markdown"')],
+		[null, attributes('data-role="user"', 'data-role="assistant"')],
+	])("from %s has its turns", (name, [ask, asked, answer, answered]) => {
+		const exchange = (at: number) =>
+			`${ask}<p>Why ${at}?</p>${asked}${answer}<p>So ${at}.</p>${answered}`;
+		const { cleaned, assistant } = paste(exchange(1) + exchange(2));
+		const turns = finish(findTurns(cleaned.markdown)).map(
+			({ role, contentStart, end }) =>
+				`${role} ${cleaned.markdown.slice(contentStart, end).trim()}`,
+		);
+		expect(turns).toEqual(["question Why 1?", "answer So 1.", "question Why 2?", "answer So 2."]);
+		expect(assistant).toBe(name);
+	});
+
+	test("one answer alone gets no label", () => {
+		const html =
+			'<h6 class="sr-only">ChatGPT said:</h6><div data-role="assistant"><b>So.</b></div>';
+		expect(paste(html).cleaned.markdown).toBe("**So.**");
+	});
+});
