@@ -173,4 +173,7 @@ test("a conversation sets its questions apart, lists them, and copies one answer
 	);
 	await button(page, "And folders?").click();
 	await expect(questions.filter({ hasText: "And folders?" })).toBeInViewport();
+	await page.getByTestId("block-bar").getByRole("button", { name: "Choose a format" }).click();
+	await page.getByRole("menuitem", { name: "Copy answer" }).click();
+	await expect.poll(() => readClipboard(page)).toBe(PROSE);
 });

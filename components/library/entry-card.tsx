@@ -41,7 +41,7 @@ function Facts({ entry, when }: { entry: EntrySummary; when: string }): ReactNod
 	const styles = useStyles();
 	const kind = KINDS[entry.kind];
 	const state = STATES[entry.state];
-	const facts = [entry.sourceLabel ?? kind.name, when, ...entry.tags.map((tag) => `#${tag}`)];
+	const facts = [entry.sourceLabel ?? kind.name, ...entry.tags.map((tag) => `#${tag}`)];
 	return (
 		<View style={styles.facts}>
 			<Icon name={kind.icon} size="small" tone="quiet" />
@@ -54,6 +54,9 @@ function Facts({ entry, when }: { entry: EntrySummary; when: string }): ReactNod
 				</Text>
 			)}
 			{entry.pinned && <Text variant="caption">Pinned</Text>}
+			<Text variant="caption" tone="quiet">
+				{when}
+			</Text>
 		</View>
 	);
 }
@@ -84,6 +87,8 @@ export function EntryCard({ row, query, when, onMenu }: EntryCardProps): ReactNo
 				>
 					<Text variant="strong" numberOfLines={2} style={styles.title}>
 						<MarkedText {...title} />
+						{/* A title that was cut from a sentence, which the preview goes on with. */}
+						{entry.preview.startsWith("…") && "…"}
 					</Text>
 					{figure && <FigureSnippet kind={figure} snippet={snippet} />}
 					{!figure && snippet.text !== "" && (
@@ -133,7 +138,7 @@ const useStyles = themedStyles((colors) => ({
 		paddingRight: SPACE.sm,
 		paddingBottom: SPACE.md,
 	},
-	besideControls: { flexGrow: 1, flexBasis: 2 * SIZE.target },
+	besideControls: { flexGrow: 1, flexBasis: 3 * SIZE.target, paddingRight: SPACE.xs },
 	lastLine: { marginTop: SPACE.xs },
 	card: {
 		borderRadius: RADIUS.card,

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useState } from "react";
 import type { OpenedResult } from "@/hooks/navigation";
 import { runInBackground } from "@/hooks/run-in-background";
 import { type Mark, NO_MARKS } from "@/src/markdown/marks";
@@ -19,6 +19,7 @@ interface Found {
 	byRow: TextRange[][];
 	matches: Match[];
 	index: number;
+	current: Match | null;
 }
 
 interface Sought {
@@ -46,6 +47,11 @@ interface Find extends Pick<Sought, "typed" | "query"> {
 	open(row: number): void;
 	type(text: string): void;
 	close(): void;
+}
+
+function onMatch(found: Omit<Found, "index" | "current">, index: number): Found {
+	const match = found.matches[index];
+	return { ...found, index, current: match ? { ...match } : null };
 }
 
 function* textsOf({ rows, document }: Reading): Generator<string> {
@@ -85,16 +91,13 @@ export function useFind(reading: Reading, isWhole: boolean, result?: OpenedResul
 			const next = matches.findIndex(
 				({ row, end }) => row > from.row || (row === from.row && end > from.start),
 			);
-			setFound({ reading, byRow, matches, index: Math.max(0, next) });
+			setFound(onMatch({ reading, byRow, matches }, Math.max(0, next)));
 		});
 	}, [reading, isWhole, sought]);
 
 	const found = query && latest?.reading === reading ? latest : null;
 	const count = query ? (found?.matches.length ?? null) : 0;
-	const current = useMemo(() => {
-		const match = found?.matches[found.index];
-		return match ? { ...match } : null;
-	}, [found]);
+	const current = found?.current ?? null;
 	return {
 		typed,
 		query,
@@ -108,7 +111,7 @@ export function useFind(reading: Reading, isWhole: boolean, result?: OpenedResul
 			return ranges.map((range) => ({ ...range, isCurrent: range.start === current.start }));
 		},
 		step(by) {
-			if (found && count) setFound({ ...found, index: (found.index + by + count) % count });
+			if (found && count) setFound(onMatch(found, (found.index + by + count) % count));
 		},
 		open: setAskedAt,
 		type(text) {

@@ -1,6 +1,6 @@
 import "@shopify/flash-list/jestSetup";
 import { cpSync, rmSync } from "node:fs";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { audio } from "expo-audio";
 import { pasteboard } from "expo-clipboard";
 import { documentPicker } from "expo-document-picker";
@@ -189,6 +189,22 @@ describe.each(["ios", "android"])("on %s", (platform) => {
 		expect(screen.getByText("Library locked")).toBeVisible();
 		closeSheet();
 		sheet.mockRestore();
+	});
+
+	test("a long press on a paragraph opens only the app's menu, where its words can be selected", async () => {
+		launch(`/entry/${answerId}`);
+		const paragraph = await seen(BODY);
+		const selectable = () =>
+			screen
+				.getAllByText(BODY, { includeHiddenElements: true })
+				.map(({ props }) => props.selectable);
+		expect(selectable()).toEqual([false]);
+		fireEvent(paragraph, "longPress");
+		await seen("Share paragraph");
+		expect(selectable()).toEqual([false, true]);
+		await tap("Copy paragraph", "menuitem");
+		await announced("Copied paragraph");
+		expect(Object.values(pasteboard.held)).toContain(BODY);
 	});
 
 	test("the wait after wrong PINs passes while the app is closed", async () => {
