@@ -74,6 +74,7 @@ const KINDS = {
 		["What is the time of day?", "what is the airspeed of swallows", null],
 		["Das ist der Hund.", "wo ist der Bahnhof", null, "de"],
 		["Feed the sourdough.", "xqzvkj", null],
+		["They fail.", "e-mail", null],
 		["Mice nibble.", "blorf gnarp wibble", null],
 		["Needs 3.11.", "3.12", null],
 		["Built in 2024.", "2025", null],

@@ -1,6 +1,6 @@
 import { hasWord } from "../text/fold";
 import { MARKERS, SHORT_PREFIX } from "../text/tokens";
-import { phraseOf, type Query, type QueryWord, type Term } from "./parse";
+import { MAX_PHRASE_WORDS, phraseOf, type Query, type QueryWord, type Term } from "./parse";
 
 // FTS5 expressions. Every token is quoted, so nothing that is typed can become syntax.
 
@@ -28,13 +28,15 @@ export function asWord({ spellings }: QueryWord, marker = ""): string {
 	return anyOf(spellings.map((terms) => asSpelling(terms, marker)));
 }
 
-/** The words side by side. Null for one word, and where a sign or a lone character has no place in the index. */
+/** The words side by side. Null for one word or very many, and where a sign or a lone character has no place in the index. */
 export function asPhrase(query: Query): string | null {
 	const terms = phraseOf(query.map(({ typed }) => typed).join(" "));
 	const isPlaced =
 		terms.every(({ tokens }) => tokens.length > 0) &&
 		query.every(({ typed }) => hasWord([...typed][0] ?? ""));
-	return query.length > 1 && isPlaced ? asSpelling(terms, "") : null;
+	return query.length > 1 && terms.length < MAX_PHRASE_WORDS && isPlaced
+		? asSpelling(terms, "")
+		: null;
 }
 
 function asWholeWord({ spellings }: QueryWord, marker: string): string[] {

@@ -31,11 +31,11 @@ function keywordsIn(text: string, word: Word): Keyword[] {
 		});
 	}
 	if (/\d/.test(word.text)) return [keywordOf(typed, tokens.slice(0, 1), "whole")];
-	if (word.joints.length === 0) return [keywordOf(typed, tokens, "whole")];
-	return [0, ...word.joints]
+	const parts = [0, ...word.joints]
 		.map((start, at) => word.text.slice(start, word.joints[at]))
-		.filter(({ length }) => length > 1)
-		.map((part) => keywordOf(part, [part, word.text], "whole"));
+		.filter(({ length }) => length > 1);
+	if (parts.length < 2) return [keywordOf(typed, tokens, "whole")];
+	return parts.map((part) => keywordOf(part, [part, word.text], "whole"));
 }
 
 /** Hiragana among other words are the endings and particles of Japanese. */

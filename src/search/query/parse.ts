@@ -1,8 +1,12 @@
 import { bridgeSpaces } from "../text/fold";
-import { tokensOf } from "../text/tokens";
+import { MAX_WORD_LENGTH, pairsOf, tokensOf } from "../text/tokens";
 import { isInSequence, STRETCH, type Word, wordsOf } from "../text/words";
 
 const MAX_QUERY_LENGTH = 1000;
+/** Each further word of a phrase makes FTS5 read all its uses again. */
+export const MAX_PHRASE_WORDS = 16;
+/** A longer query is no phrase to step through, so a word that it repeats counts once. */
+const MAX_ORDERED_WORDS = 32;
 /** A word with more joints is tried with all of them open and with none, and not in every mixture. */
 const MAX_MIXED_JOINTS = 3;
 
@@ -33,9 +37,9 @@ export function termOf(text: string, match: Term["match"]): Term {
 }
 
 function prefixOf(word: Word): Term {
-	const tokens = tokensOf(word);
-	if (word.kind === "run") return { text: word.text, match: "run", tokens };
-	return termOf(tokens[0] ?? "", "prefix");
+	if (word.kind !== "run") return termOf(tokensOf(word)[0] ?? "", "prefix");
+	const text = [...word.text].slice(0, MAX_WORD_LENGTH).join("");
+	return { text, match: "run", tokens: pairsOf(text) };
 }
 
 function wholeOf(word: Word): Term {
@@ -54,6 +58,7 @@ export function phraseOf(text: string): Term[] {
 		if (last?.kind === "run" && word.kind === "run") last.text += word.text;
 		else words.push(word);
 	}
+	words.splice(MAX_PHRASE_WORDS);
 	return words.map((word, index) => (index < words.length - 1 ? wholeOf(word) : prefixOf(word)));
 }
 
@@ -151,9 +156,11 @@ export function parseQuery(typed: string): Query {
 		words: wordsOf(stretch),
 	}));
 	const hasWords = stretches.some(({ words }) => words.some(isInSequence));
-	return stretches.flatMap(({ stretch, words }) =>
+	const query = stretches.flatMap(({ stretch, words }) =>
 		hasWords
 			? queryWordsOf(stretch, words)
 			: words.map((signs) => ({ typed: signs.text, spellings: [[prefixOf(signs)]] })),
 	);
+	if (query.length <= MAX_ORDERED_WORDS) return query;
+	return [...new Map(query.map((word) => [word.typed, word])).values()];
 }

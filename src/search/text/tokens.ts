@@ -2,7 +2,7 @@ import { bridgeSpaces } from "./fold";
 import { isInSequence, ordinaryWord, STRETCH, type Word, wordsOf } from "./words";
 
 /** Longer words and rows of signs are told apart by this many characters only. */
-const MAX_WORD_LENGTH = 64;
+export const MAX_WORD_LENGTH = 64;
 const MAX_SIGNS_LENGTH = 6;
 
 /** Prefixes up to this length have tokens of their own, as thousands of words share each. */
