@@ -1,3 +1,5 @@
+import { isTag, type Tag } from "./tree";
+
 /** A paragraph, heading, table, formula or piece of code. */
 export interface Block {
 	/** The line breaks above it, and the marks of the items and quotes around it. */
@@ -92,6 +94,13 @@ export class List {
 		this.hasItems = true;
 		if (this.number !== null) this.number++;
 	}
+}
+
+/** Null for bullets, and for a countdown, which Markdown would number upwards. */
+export function firstNumberOf({ name, attributes, children }: Tag): number | null {
+	if (name !== "ol" || attributes.reversed !== undefined) return null;
+	const start = children.slice(0, 2).find(isTag)?.attributes.value ?? attributes.start ?? "";
+	return /^\d{1,8}$/.test(start) ? Number(start) : 1;
 }
 
 export function heading(level: number, text: string): string {

@@ -6,7 +6,8 @@ import { isControl } from "./visibility";
 const CITATION_NAME =
 	/citation(?!-(?:end-)?\d)|[\s_-]cite|sources?[_-]?(?:inline|chip|pill|badge|tag)|footnote/i;
 /** Names that other things have too, so they count only on a tag that touches a word. */
-const CHIP_NAME = /[\s_-](?:ref|reference|source|chip|pill|badge|rounded|inline-flex)s?[\s_-]/i;
+const CHIP_NAME = /[\s_-](?:source|chip|pill|badge|rounded|inline-flex)s?[\s_-]|<cite>/i;
+const MARK_NAME = /[\s_-](?:ref|reference|note|tag|cursor-pointer)s?[\s_-]/i;
 /** One app puts an unseen dash before the number. */
 const NUMBERS = /^[-[ ]*(\d{1,3}(?:[,– -]+\d{1,3})*)[\] ]*$/;
 /** How many more sources a chip would show when opened. The clipboard does not hold them. */
@@ -19,7 +20,8 @@ const isLink = (tag: Tag): boolean => tag.name === "a" && tag.attributes.href !=
 function namesOf({ name, attributes }: Tag): string {
 	const { class: classes, "data-testid": id, "aria-label": label, style } = attributes;
 	const shape = style && isPill(style) ? "pill" : "";
-	return ` ${name === "cite" ? "" : name} ${classes} ${shape} ${id} ${label?.slice(0, 8)} ${Object.keys(attributes).join(" ")} `;
+	const data = Object.keys(attributes).filter((key) => key.startsWith("data-"));
+	return ` <${name}> ${classes} ${shape} ${id} ${label?.slice(0, 8)} ${data.join(" ")} `;
 }
 
 /** Whether a tag that follows the text `before` on its line names a source of what that says. */
@@ -33,24 +35,32 @@ export function isCitation(tag: Tag, before: string): boolean {
 	const isNumber = NUMBERS.test(label);
 	if (!(isNumber || endsClaim || COUNT.test(label)) || IN_BRACKETS.test(before)) return false;
 	const tags = [tag, ...firstTags(tag)];
+	if (tags.some(({ name }) => /^(?:code|kbd|mark)$/.test(name))) return false;
+	return isNumber ? isNumberedMark(tags, touches) : isNamedChip(tags, label, before);
+}
+
+const opens = (tag: Tag): boolean => isLink(tag) || isControl(tag);
+
+function isNumberedMark(tags: Tag[], touches: boolean): boolean {
 	const names = tags.map(namesOf).join("");
-	const opens = tags.some((one) => isLink(one) || isControl(one));
-	if (isNumber) {
-		const isRaised = tags.some((one) => scriptOf(one) === "sup");
-		return CITATION_NAME.test(names) || ((touches || isRaised) && (opens || CHIP_NAME.test(names)));
-	}
-	// A phrase that ends in a chip is no chip itself.
-	const whole = tags.filter(
-		({ textLength }) => textLength >= label.replace(COUNT, "").replaceAll(" ", "").length,
-	);
-	const ownNames = whole.map(namesOf).join("");
-	const staysOnPage = tags.some(({ attributes }) => attributes.href?.startsWith("#"));
-	if (staysOnPage || /^[[(]/.test(label) || label.split(" ").length > 8) return false;
-	if (CITATION_NAME.test(ownNames))
-		return opens || COUNT.test(label) || (touches && /^\w\S*$/.test(label));
+	if (CITATION_NAME.test(names)) return true;
+	const isRaised = tags.some((tag) => scriptOf(tag) === "sup");
 	return (
-		CHIP_NAME.test(ownNames) && (COUNT.test(label) || (touches && opens && /[!-~]$/.test(before)))
+		(touches || isRaised) && (tags.some(opens) || CHIP_NAME.test(names) || MARK_NAME.test(names))
 	);
+}
+
+function isNamedChip(tags: Tag[], label: string, before: string): boolean {
+	const staysOnPage = tags.some(({ attributes }) => attributes.href?.startsWith("#"));
+	if (staysOnPage || /^[[(.,;:]/.test(label) || label.split(" ").length > 8) return false;
+	// A phrase that ends in a chip is no chip itself.
+	const { length } = label.replace(COUNT, "").replaceAll(" ", "");
+	const whole = tags.filter(({ textLength }) => textLength >= length);
+	const names = whole.map(namesOf).join("");
+	const hasCount = tags.some((tag) => /^\+\d{1,2}$/.test(wordsOf(tag)));
+	if (whole.some(opens) && (hasCount || CITATION_NAME.test(names))) return true;
+	const runsIn = /[\w.%]$/.test(before) && /^\S/.test(textOf(tags[0] ?? ""));
+	return (runsIn || COUNT.test(label)) && (CITATION_NAME.test(names) || CHIP_NAME.test(names));
 }
 
 function linked(label: string, tags: Tag[]): HtmlNode {

@@ -68,7 +68,8 @@ export function takeOuterBanners(block: Tag, previous: Tag | undefined): string 
 		const parts = wrapper.children.filter(isTag);
 		const [first, second] = parts;
 		const isBeside = first && second === inside && parts.length === 2 && first.name !== "p";
-		if (isBeside && (isGutter(first) || countsLines(first))) dropClutter(first);
+		if (isBeside && ((first.textLength > 0 && isGutter(first, 1)) || countsLines(first)))
+			dropClutter(first);
 		const others = wrapper.children.filter((child) => child !== inside);
 		if (!others.every(mayBeBanner)) break;
 		banners.push(...others.filter(isTag));

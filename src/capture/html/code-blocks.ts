@@ -1,15 +1,8 @@
 import { looksLikeCode } from "../paste/code-or-prose";
 import { isLanguage } from "../paste/widget-words";
 import { takeInnerBanner, takeOuterBanners } from "./code-banners";
-import {
-	countsLines,
-	isEditor,
-	isEditorText,
-	isGutter,
-	isMonospace,
-	keepsSpaces,
-	startOf,
-} from "./code-parts";
+import { isEditor, isEditorText, isGutter, isMonospace, keepsSpaces, startOf } from "./code-parts";
+import { codeOf, scriptOf } from "./inline";
 import { rowsAmong } from "./tables";
 import {
 	ancestorsOf,
@@ -30,7 +23,7 @@ const LANGUAGE_CLASS =
 const NO_LANGUAGE =
 	/^(?:none|default|undefined|null|auto|code|wrap\w*|container|block|lines?|override)$/;
 const CODE_CLASS =
-	/(?:code[_-]?(?:block|lines|snippet|sample|example|listing|content)|source-?code|hljs|prettyprint|(?:^|\s)(?:code|terminal))(?:\s|$)/i;
+	/(?:(?<!bb)code[_-]?(?:block|lines|snippet|sample|example|listing|content)|source-?code|hljs|prettyprint|(?:^|\s)(?:code|terminal))(?:\s|$)/i;
 /** Spares most of a page's divisions the closer look. */
 const ANY_CODE_SIGN =
 	/code|hljs|pretty|terminal|lang|highlight|syntax|editor|cm-|lines|ace_|mono|courier|consol|menlo|monaco|\bpre/i;
@@ -85,7 +78,7 @@ function isStyledAsCode(div: Tag): boolean {
 		return false;
 	if (isEditor(div) || isEditorText(div)) return true;
 	const isWrapper = (tag: Tag): boolean =>
-		/^(?:pre|p|h\d|ul|ol|table|img)$/.test(tag.name) || isEditor(tag);
+		/^(?:pre|p|h\d|ul|ol|table|img|blockquote)$/.test(tag.name) || isEditor(tag);
 	const tags = firstTags(div);
 	if (tags.some(isWrapper)) return false;
 	if (hasClass(div, CODE_CLASS) || isLanguage(languageOn(div))) return true;
@@ -105,15 +98,12 @@ function isNumberedListing(table: Tag): boolean {
 	const [first] = (rows[0]?.length === 1 && rows[1]) || rows[0] || [];
 	const cells = first?.parent?.children.slice(0, 9).filter(isTag) ?? [];
 	const code = cells.pop();
-	if (!code || code.name === "th" || cells.length === 0 || !cells.every(isGutter)) return false;
+	if (!code || code.name === "th" || cells.length === 0) return false;
+	const counts = rows.every(([cell, next], at) => !cell || !next || isGutter(cell, at + 1));
+	if (!counts || !cells.every((cell) => isGutter(cell, 1))) return false;
 	if (hasClass(code, /code|(?:^|[\s_-])line/) || hasClass(table, /code|highlight/)) return true;
 	const isSetAsCode = (tag: Tag): boolean =>
 		tag.textLength >= code.textLength && (/^(?:pre|code)$/.test(tag.name) || isMonospace(tag));
-	const counts = rows.every(
-		([cell], at) => cell && startOf(cell, " ").split(/\s/, 1)[0] === `${at + 1}`,
-	);
-	if (!counts && !cells.some(countsLines) && !cells.some((cell) => hasClass(cell, /num|line/)))
-		return false;
 	const lines = rows.map(([, cell]) => (cell ? startOf(cell, "") : ""));
 	return [table, code, ...firstTags(code, 5)].some(isSetAsCode) || areCode(lines);
 }
@@ -173,16 +163,20 @@ class Listing {
 	code = "";
 	/** The code, with the line numbers and buttons that stood in it. */
 	shown: HtmlNode[] = [];
+	private line = 1;
 	private isLineOpen = false;
 	private followsBlock = false;
 
 	gather: Visitor = (node) => {
 		if (!isTag(node)) return this.addText(node);
 		if (node.name === "br") return this.add("\n");
-		if (node.shown || isControl(node) || isIcon(node) || isSpokenOnly(node) || isGutter(node)) {
+		const isNumber = isGutter(node, this.line);
+		if (isNumber || node.shown || isControl(node) || isIcon(node) || isSpokenOnly(node)) {
+			if (isNumber && node.textLength > 0) this.line++;
 			this.shown.push(node);
 			return false;
 		}
+		if (scriptOf(node) && node.textLength < 100) return this.addText(codeOf(node));
 		if (isHidden(node)) return false;
 		if (isEditor(node)) return { nodes: node.children, visit: this.searchEditor };
 		const isBlock = BLOCKS.has(node.name);

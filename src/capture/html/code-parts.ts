@@ -5,7 +5,8 @@ import { firstNodes, firstTags, hasClass, isTag, type Tag } from "./tree";
 import { isUnspoken } from "./visibility";
 import { walk } from "./walk";
 
-const GUTTER_CLASS = /line-?_?n(?:o|um)|gutter|(?:^|\s)(?:lnt?|select-none)(?:\s|$)/i;
+const GUTTER_CLASS =
+	/line-?_?n(?:o|um)|gutter|(?:blob|ln)-num|(?:^|\s)(?:lnt?|select-none)(?:\s|$)/i;
 const MONOSPACE = /font(?:-family)?:(?:&\w+;|[^;])*?(?:mono|courier|consolas|menlo|monaco)/i;
 
 /** Chat apps and notebooks show code in CodeMirror, Monaco or Ace. */
@@ -27,6 +28,10 @@ export const keepsSpaces = (tag: Tag): boolean =>
 
 /** Whether all of a selection is set as code is, with nothing to say that it is code. */
 export function* isAllPreformatted(root: Tag): Steps<boolean> {
+	const tags = firstTags(root);
+	const isHighlighted = tags.some((tag) => hasClass(tag, /^(?:hljs-|token )/));
+	if (isHighlighted && tags.every(({ name }) => /^(?:span|br|meta|html|body)$/.test(name)))
+		return true;
 	let isAll = root.textLength > 0;
 	yield* walk(root.children, (node) => {
 		if (!isTag(node)) isAll &&= node.trim() === "";
@@ -54,15 +59,23 @@ export function countsLines(tag: Tag): boolean {
 	return numbers.length > 1 && numbers.every((number, at) => number === first + at);
 }
 
-/** Highlighters also call the numbers in code "number", so a gutter must show more than that. */
-export function isGutter(tag: Tag): boolean {
+/**
+ * Whether a tag holds line numbers. Highlighters also call the numbers in code "number", so it must
+ * be set aside as more than that, or stand in a column of its own and count on from `line`.
+ */
+export function isGutter(tag: Tag, line: number): boolean {
 	const row = tag.parent ?? tag;
 	const isSetAside =
 		hasClass(tag, GUTTER_CLASS) ||
 		isUnspoken(tag) ||
-		/user-select:\s*none/.test(tag.attributes.style ?? "") ||
-		(isCell(tag) && row.children.findLast(isTag) !== tag) ||
-		(row.children.length === 2 && row.children[0] === tag && laysOutBoxes(row));
-	if (!isSetAside || /^(?:code|pre)$/.test(tag.name) || isEditorText(tag)) return false;
-	return /^[\d\s]*$/.test(startOf(tag, " "));
+		/user-select:\s*none/.test(tag.attributes.style ?? "");
+	const isColumn = isCell(tag)
+		? row.children.findLast(isTag) !== tag
+		: row.children.length === 2 && row.children[0] === tag && laysOutBoxes(row);
+	if (!(isSetAside || isColumn) || /^(?:code|pre)$/.test(tag.name) || isEditorText(tag))
+		return false;
+	const text = startOf(tag, " ");
+	return isSetAside
+		? /^[\d\s]*$/.test(text)
+		: text === "" || text === `${line}` || countsLines(tag);
 }

@@ -1,4 +1,4 @@
-import { inScript, type Script } from "@/src/markdown/scripts";
+import { inScript, type Script, scriptSigns } from "@/src/markdown/scripts";
 import { codeSpan } from "@/src/markdown/write/code";
 import {
 	escapeAddress,
@@ -8,7 +8,16 @@ import {
 } from "@/src/markdown/write/escape";
 import { resolveAddress, stripTracking } from "../links";
 import { BOLD, ITALIC, LINK, type Paragraph, STRUCK, type Style } from "./paragraph";
-import { attributeOf, BLOCKS, findTag, hasClass, lineOf, type Tag, textOf } from "./tree";
+import {
+	attributeOf,
+	BLOCKS,
+	findTag,
+	type HtmlNode,
+	hasClass,
+	lineOf,
+	type Tag,
+	textOf,
+} from "./tree";
 import { isControl } from "./visibility";
 
 const TAG_STYLES = new Map([
@@ -78,10 +87,20 @@ export function scriptOf({ name, attributes: { style } }: Tag): Script | undefin
 /** Raised or lowered text in characters that need no markup, or null when there are none for it. */
 export function scriptText(tag: Tag, script: Script): string | null {
 	if (tag.textLength > 40 || tag.tagCount > 5) return null;
-	if (findTag(tag, ({ name }) => name === "a" || name.startsWith("#"))) return null;
+	if (findTag(tag, ({ name }) => /^(?:a$|su[pb]$|#)/.test(name))) return null;
 	// Other small letters are missing from many fonts, and are hard to search for.
-	const [, lead, text, trail] = /^(\s*)([\d+\-−=()n]+)(\s*)$/.exec(textOf(tag)) ?? [];
+	const [, lead, text, trail] =
+		/^(\s*)([\d+\-−=()n]+)(\s*)$/.exec(textOf(tag).replace("–", "−")) ?? [];
 	return text ? `${lead}${inScript(text, script)}${trail}` : null;
+}
+
+/** The text of code, which has no markup with which to raise or lower a part. */
+export function codeOf(node: HtmlNode): string {
+	if (typeof node === "string" || node.name === "br") return textOf(node);
+	const text = node.children.map(codeOf).join("");
+	const script = scriptOf(node);
+	if (!script || readsUnraised(node)) return text;
+	return scriptText(node, script) ?? scriptSigns(text, script).join(text);
 }
 
 /** An ordinal's ending, a sign such as ™ or a mark in brackets reads the same on the line. */
@@ -94,7 +113,9 @@ export function readsUnraised(tag: Tag): boolean {
 /** Whether a link that touches the character before it is a source's name, and no part of that word. */
 export function startsOwnWord(link: Tag, touching: string): boolean {
 	if (!/[a-z\d.]/.test(touching) || link.textLength > 80 || link.tagCount > 20) return false;
-	return /^(?:[A-Z]|\w+\.[a-z]{2,})/.test(textOf(link));
+	const label = textOf(link);
+	const host = link.attributes.href?.split("/")[2]?.split(".") ?? [];
+	return /\d/.test(touching) || /^(?:[A-Z]|\w+\.[a-z]{2,})/.test(label) || host.includes(label);
 }
 
 const BOX_STYLE = /display:\s*(?:block|(?:inline-)?(?:flex|grid))/;

@@ -94,7 +94,7 @@ export function* simplify(root: Tag, { isPage = false } = {}): Steps<Map<Tag, Ta
 			return { nodes: tag.children, done: leaveCitation };
 		}
 		const asksForScripts = tag.name === "noscript" && tag.textLength < MIN_NOSCRIPT_LENGTH;
-		if (asksForScripts || (isControl(tag) && !isWorded(tag, before !== "", isPage))) {
+		if (asksForScripts || (isControl(tag) && !isWorded(tag, before, isPage))) {
 			tag.shown = tag.children;
 			tag.children = findTags(tag, ({ name }) => name === "img" || name === "picture");
 		}

@@ -59,12 +59,15 @@ export function isControl(tag: Tag): boolean {
  * they do unless they are an app's command. A page is full of other buttons, so there they must
  * stand in a sentence, a heading or a cell.
  */
-export function isWorded(button: Tag, followsText: boolean, isPage: boolean): boolean {
+export function isWorded(button: Tag, before: string, isPage: boolean): boolean {
 	if (button.textLength === 0) return false;
-	if (isButtonLabel(wordsOf(button))) return followsText && isFollowedByText(button);
-	if (!isPage || isFollowedByText(button)) return true;
-	const block = ancestorsOf(button, 4).find(({ name }) => BLOCKS.has(name))?.name ?? "";
-	return /^(?:h\d|t[dh]|dt)$/.test(block) || (followsText && /^(?:p|li)$/.test(block));
+	const { name = "", textLength } =
+		ancestorsOf(button, 4).find((tag) => BLOCKS.has(tag.name)) ?? {};
+	const isTextBlock = /^(?:h\d|t[dh]|dt)$/.test(name);
+	const endsSentence = /[^\s.!?] $/.test(before) && /^(?:p|li)$/.test(name);
+	if (endsSentence || (before !== "" && isFollowedByText(button))) return true;
+	if (isButtonLabel(wordsOf(button))) return isTextBlock && textLength === button.textLength;
+	return !isPage || isTextBlock || isFollowedByText(button);
 }
 
 function isFollowedByText(tag: Tag): boolean {

@@ -1,9 +1,10 @@
 import { fence } from "@/src/markdown/write/code";
 import { isPause, type Steps } from "@/src/utils/steps";
-import { type Block, Blocks, displayFormula, heading, List } from "./blocks";
+import { type Block, Blocks, displayFormula, firstNumberOf, heading, List } from "./blocks";
 import {
 	addCode,
 	addImage,
+	codeOf,
 	laysOutBoxes,
 	readsUnraised,
 	scriptOf,
@@ -182,7 +183,7 @@ class Writer {
 		if (name === "q") return { nodes: ["“", ...tag.children, "”"] };
 		if (name === "rt" && tag.textLength > 0) return { nodes: ["(", ...tag.children, ")"] };
 		if (name === "br") this.breakLine();
-		else if (CODE_TAGS.has(name)) this.writeCode(textOf(tag));
+		else if (CODE_TAGS.has(name)) this.writeCode(codeOf(tag));
 		else if (name === "img") addImage(paragraph, tag, this.baseUrl);
 		else if (name === "#formula") this.writeFormula(tag);
 		else if (name === "#footnote") this.writeFootnoteMark(tag);
@@ -266,9 +267,7 @@ class Writer {
 	}
 
 	private writeList(tag: Tag): Descent | true {
-		const start = Number(/^\d{1,8}$/.exec(tag.attributes.start ?? "") ?? 1);
-		const followsText = this.setting.list !== null;
-		const list = new List(this.blocks, tag.name === "ol" ? start : null, followsText);
+		const list = new List(this.blocks, firstNumberOf(tag), this.setting.list !== null);
 		list.startItem();
 		return this.enter(tag, { list }, () => {
 			this.endParagraph();

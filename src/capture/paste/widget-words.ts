@@ -95,7 +95,7 @@ export const isLanguage = (word: string): boolean => LANGUAGES.includes(word);
 
 /** What the buttons around an answer say. */
 const COMMAND =
-	/^(?:(?:copy|edit|share|retry|regenerate|rewrite|export|download|show|hide|expand|collapse|read aloud|try again|(?:good|bad) response|thumbs?|(?:thought|reasoned) for)(?![a-z]).{0,24}|save|like|dislike|more|reply|follow|report|listen|close|(?:\d+ )?(?:sources?|web pages))$/i;
+	/^(?:(?:Copy|Edit|Share|Retry|Regenerate|Rewrite|Export|Download|Show|Hide|Expand|Collapse|Read aloud|Try again|(?:Good|Bad) response|(?:Thought|Reasoned) for)(?: [a-z\d].{0,24}| CSV)?|Save|Like|Dislike|More|Reply|Follow|Report|Listen|Close|Sources|\d+ (?:sources?|web pages))$/;
 
 export const isButtonLabel = (words: string): boolean =>
 	COMMAND.test(words) || withLabels(words, null).rest === "";

@@ -36,6 +36,17 @@ test.each([
 	],
 	["2<sup>n</sup>, 10<sup>1.5</sup>, x<sub>max</sub>", "2ⁿ, 10<sup>1.5</sup>, x<sub>max</sub>"],
 	['10<span style="vertical-align: super">6</span>', "10⁶"],
+	['330 m<span class="chip">Daily Tide</span> tall', "330 m (Daily Tide) tall"],
+	["<code>10<sup>6</sup> x<sup>ab</sup></code>", "`10⁶ x^(ab)`"],
+	[
+		"<h2><button>Export</button></h2><p>See <button>Show Boat</button></p>",
+		"## Export\n\nSee Show Boat",
+	],
+	[
+		'<table class="highlight"><tr><td>2019</td><td>Opened</td></tr><tr><td>2020</td><td>Shut</td></tr></table>',
+		"| 2019 | Opened |\n| --- | --- |\n| 2020 | Shut |",
+	],
+	['<ol><li value="5">five</li><li>six</li></ol>', "5. five\n6. six"],
 	["<ruby>野菜<rt>やさい</rt></ruby>を", "野菜(やさい)を"],
 	["<b>Now</b> press <button>Copy</button> twice", "**Now** press Copy twice"],
 	[
