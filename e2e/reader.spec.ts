@@ -8,14 +8,14 @@ const DOT =
 test("lists, tasks, breaks, footnotes and stray HTML read as written", async ({ page }) => {
 	const text = await openAnswer(
 		page,
-		"# Kinds\n\n7. seven\n7. eight\n   - inner\n\n- [x] done\n- [ ] open\n\nOne\ntwo <b>tag</b> ~~old~~ **注意：**重点, $5 and $10.[^n]\n\nשלום עולם\n\n[^n]: The proof.",
+		"# Kinds\n\n7. seven\n7. eight\n   - inner\n\n- [x] done\n- [ ] open\n\nOne\ntwo <div>tag</div> ~~old~~ **注意：**重点, $5 and $10.[^n]\n\nשלום עולם\n\n[^n]: The proof.",
 	);
 	await expect(page.getByRole("heading", { name: "Kinds" })).toHaveCount(1);
 	await expect(text).toContainText(/7\.seven8\.eight•inner/);
 	await expect(text.getByRole("img", { name: "Done" })).toHaveCount(1);
 	await expect(text.getByRole("img", { name: "To do" })).toHaveCount(1);
-	expect(await text.getByText("<b>tag</b>").innerText()).toContain(
-		"One\ntwo <b>tag</b> old 注意：重点, $5 and $10.",
+	expect(await text.getByText("<div>tag</div>").innerText()).toContain(
+		"One\ntwo <div>tag</div> old 注意：重点, $5 and $10.",
 	);
 	await expect(text.getByText("old", { exact: true })).toHaveCSS(
 		"text-decoration-line",

@@ -20,7 +20,7 @@ const STATEMENT = new RegExp(
 );
 const COMMENT = /^(?:#|\/\/|\/\*|\*\/|--|%|["';]|<!--)/;
 const MARKDOWN = /^(?:[-*+•>]|\d+[.)]) |^(?:\||\*\*|\\\[|<\/?(?:details|summary))/;
-const PROSE = new RegExp(`${MARKDOWN.source}|^[^=(){}<>]*$|[.!?。：]$`);
+const PROSE = new RegExp(`${MARKDOWN.source}|^[^a-z@][^=(){}<>]*$|[.!?。：]$`);
 
 function drawnRule(state: StateBlock, line: number, _: number, silent: boolean): boolean {
 	const indent = state.sCount[line] ?? 0;
