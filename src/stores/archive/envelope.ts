@@ -5,8 +5,8 @@ import type { ByteSink, ByteSource, Fill } from "@/src/device/files/contract";
 import type { Storage } from "@/src/device/storage/contract";
 import { OwnerError } from "@/src/utils/errors";
 import { openSealed, type StreamKey, writeSealed } from "../media/sealed-stream";
-import { archiveDamaged } from "./errors";
 import { KEY_SLOT_BYTES, makeKeySlot, openKeySlot } from "./key-slot";
+import { archiveDamaged } from "./records";
 
 /* An archive is: the signature, a format byte, the key slot, its SHA-256, then a sealed stream. */
 const SIGNATURE = utf8fromString("PrivateLibraryArchive\n");

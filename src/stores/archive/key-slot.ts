@@ -6,7 +6,7 @@ import { WrongKey } from "@/src/device/db/errors";
 import { proveKey } from "@/src/device/db/open";
 import type { Storage } from "@/src/device/storage/contract";
 import { OwnerError } from "@/src/utils/errors";
-import { archiveDamaged, WrongPassphrase } from "./errors";
+import { archiveDamaged } from "./records";
 
 /*
  * An archive's random key travels in a two-page SQLCipher database that the passphrase opens.
@@ -30,7 +30,9 @@ async function withSlot<Result>(
 		await proveKey(slot, { form: "passphrase", hex });
 		return await work(slot);
 	} catch (error) {
-		throw error instanceof WrongKey ? new WrongPassphrase() : error;
+		throw error instanceof WrongKey
+			? new OwnerError("That passphrase does not open this archive.")
+			: error;
 	} finally {
 		await slot.close();
 	}

@@ -1,14 +1,18 @@
 import { utf8fromString, utf8toString } from "@exodus/bytes/utf8.js";
 import { NOWHERE, sliceOf } from "@/src/device/files/bytes";
 import type { ByteSink, ByteSource } from "@/src/device/files/contract";
+import { OwnerError } from "@/src/utils/errors";
 import { copyBytes } from "../media/sealed-stream";
-import { archiveDamaged } from "./errors";
 import type { ArchiveRecord } from "./record-schema";
 
 /* An archive's contents, for each entry: a 4-byte length, that much JSON, then its blocks' files. */
 const LENGTH_BYTES = 4;
 /** Text is stored with its index, and for a while stands in the write-ahead log as well. */
 const STORED_PER_TEXT_BYTE = 4;
+
+export function archiveDamaged(): never {
+	throw new OwnerError("This archive is incomplete or damaged. Try another copy of it.");
+}
 
 export async function writeRecord(sink: ByteSink, record: ArchiveRecord): Promise<void> {
 	const json = utf8fromString(JSON.stringify(record));
