@@ -1,4 +1,5 @@
 import { statSync } from "node:fs";
+import { saveScan } from "@/src/actions/capture/scan";
 import {
 	createEntry,
 	deleteEntry,
@@ -161,6 +162,12 @@ describe("a title that the owner never set", () => {
 		await renameEntry(library, id, "Door code is marlin");
 		await edit(id, "Door code is tuna");
 		expect(await title(id)).toBe("Door code is marlin");
+	});
+
+	test("follows a scan's first line", async () => {
+		const id = await saveScan(library, "Reciept\nTotal 12.50");
+		await edit(id, "Receipt\nTotal 12.50");
+		expect(await title(id)).toBe("Receipt");
 	});
 
 	test("follows a notebook's first text", async () => {

@@ -1,20 +1,18 @@
-import { titleOf } from "@/src/markdown/title";
 import { verbatimMarkdown } from "@/src/markdown/write/verbatim";
+import { firstLineTitle } from "@/src/stores/entries/labels";
 import type { Library } from "@/src/stores/library";
 import { createEntry, deleteEntry } from "../entries/entries";
 import { addTextBlock } from "../notebook/notebook";
 
 // Scanned text is plain, so its stars, hashes and dollars are escaped and read as they were seen.
 
-const firstLineOf = (text: string): string =>
-	titleOf(verbatimMarkdown(/\S.*/.exec(text)?.[0] ?? ""));
-
 export function saveScan(library: Library, text: string): Promise<string> {
+	const bodyMd = verbatimMarkdown(text);
 	return createEntry(library, {
 		kind: "answer",
-		title: firstLineOf(text),
+		title: firstLineTitle(bodyMd),
 		hasAutoTitle: true,
-		bodyMd: verbatimMarkdown(text),
+		bodyMd,
 		sourceLabel: "Scanned text",
 	});
 }
@@ -25,8 +23,7 @@ export async function addScanToNotebook(
 	text: string,
 	notebookId: string | null,
 ): Promise<string> {
-	const id =
-		notebookId ?? (await createEntry(library, { kind: "notebook", title: firstLineOf(text) }));
+	const id = notebookId ?? (await createEntry(library, { kind: "notebook" }));
 	try {
 		await addTextBlock(library, id, verbatimMarkdown(text));
 	} catch (error) {

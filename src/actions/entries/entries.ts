@@ -3,6 +3,7 @@ import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
 import { titleOf } from "@/src/markdown/title";
 import { indexEntry, prepareDocument, relabelEntry, unindexEntry } from "@/src/search";
 import { readBlocks } from "@/src/stores/entries/blocks";
+import { followingTitle } from "@/src/stores/entries/labels";
 import {
 	hasHashSince,
 	type ListCursor,
@@ -119,7 +120,9 @@ function revised(before: Entry, change: EntryChange): Entry & EntryChange {
 	const after = cleanEntry({ ...before, ...change });
 	after.hasAutoTitle = change.hasAutoTitle ?? (before.hasAutoTitle && after.title === before.title);
 	if (after.bodyMd === before.bodyMd) return after;
-	if (after.hasAutoTitle && after.title === before.title) after.title = titleOf(after.bodyMd);
+	if (after.hasAutoTitle && after.title === before.title) {
+		after.title = followingTitle(before.title, before.bodyMd, after.bodyMd);
+	}
 	if (after.readingPlace >= after.bodyMd.length) after.readingPlace = 0;
 	return after;
 }

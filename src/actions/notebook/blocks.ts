@@ -1,7 +1,6 @@
 import type { Sql } from "@/src/device/db/contract";
 import type { ByteSource } from "@/src/device/files/contract";
 import { logAs } from "@/src/logger";
-import { titleOf } from "@/src/markdown/title";
 import { indexEntry, prepareDocument, relabelEntry } from "@/src/search";
 import {
 	insertBlock,
@@ -13,6 +12,7 @@ import {
 	writeBlock,
 	writeRemovedAt,
 } from "@/src/stores/entries/blocks";
+import { firstLineTitle } from "@/src/stores/entries/labels";
 import { readEntry } from "@/src/stores/entries/read";
 import { storable } from "@/src/stores/entries/storable";
 import { updateEntry } from "@/src/stores/entries/write";
@@ -65,7 +65,7 @@ async function refreshNotebook(
 	const before = await readEntry(sql, entryId);
 	if (!before) return;
 	const opening = blocks.find(({ text }) => text?.trim())?.text ?? "";
-	const title = before.hasAutoTitle ? titleOf(opening) : before.title;
+	const title = before.hasAutoTitle ? firstLineTitle(opening) : before.title;
 	const updatedAt = updated?.toISOString() ?? before.updatedAt;
 	await updateEntry(sql, key, before, { ...before, title, updatedAt }, blocks);
 }

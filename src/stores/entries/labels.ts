@@ -1,3 +1,4 @@
+import { titleOf } from "@/src/markdown/title";
 import { MAX_TAG_LENGTH, MAX_TITLE_LENGTH } from "@/src/types/entry";
 import { OwnerError } from "@/src/utils/errors";
 import { cutBetweenCharacters, oneLine } from "@/src/utils/text";
@@ -21,4 +22,15 @@ export function cleanTags(typed: string[]): string[] {
 		throw new OwnerError(`A tag can be at most ${MAX_TAG_LENGTH} characters long.`);
 	}
 	return [...new Set(tags.filter(Boolean))];
+}
+
+/** For a text whose lines do not run on into each other, such as a scan. */
+export function firstLineTitle(markdown: string): string {
+	return titleOf(/\S.*/.exec(markdown)?.[0] ?? "");
+}
+
+/** An automatic title for the edited text, taken from it as `title` was from the text before. */
+export function followingTitle(title: string, before: string, edited: string): string {
+	const isFirstLine = title === firstLineTitle(before) && title !== titleOf(before);
+	return isFirstLine ? firstLineTitle(edited) : titleOf(edited);
 }
