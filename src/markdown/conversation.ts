@@ -1,5 +1,5 @@
 import type { TextRange } from "@/src/types/text-range";
-import { finish, isPause, type Steps } from "@/src/utils/steps";
+import { finish, isPause, mapInSteps, type Steps } from "@/src/utils/steps";
 import { pageOf } from "./code-lines";
 import { parser } from "./parser";
 import { assistantAt, type Role, type SpeakerLabel, speakerLabelOn } from "./speakers";
@@ -38,14 +38,16 @@ const DIRECTION =
 	/^[*_]*[([][^)\]\n]{3,200}\.[)\]][*_]*\s*$|^[*_]*(?:(?:you|me|human|ai|assistant):[*_ ]*\(|(?:narrator|interviewer|host)[*_]*:)/im;
 
 function* labelsIn(markdown: string): Steps<Label[]> {
+	const lines = markdown.split("\n");
 	// A fence may open on its label's line.
-	const bare = markdown.replace(/^[^`\n]{2,60}(?=```)/gm, (lead) =>
-		speakerLabelOn(lead)?.length === lead.length ? "" : lead,
-	);
-	const { kinds } = yield* pageOf(bare);
+	const bare = yield* mapInSteps(lines, (line) => {
+		const fenceAt = line.indexOf("```");
+		return fenceAt > 0 && speakerLabelOn(line)?.length === fenceAt ? line.slice(fenceAt) : line;
+	});
+	const { kinds } = yield* pageOf(bare.join("\n"));
 	const labels: Label[] = [];
 	let start = 0;
-	for (const [at, line] of markdown.split("\n").entries()) {
+	for (const [at, line] of lines.entries()) {
 		const next = Math.min(start + line.length + 1, markdown.length);
 		const label = kinds[at] !== "code" && speakerLabelOn(line);
 		if (label) {

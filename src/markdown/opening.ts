@@ -21,10 +21,12 @@ const THANKS =
 const APOLOGY = String.raw`(?:i apologi[sz]e|i'm sorry|(?:my )?apologies)(?: for (?:the|any) \w+| to hear that)?`;
 const WILLING = `(?:(?:i(?:'d| would|'ll| will) be |i(?:'m| am) )?(?:more than )?(?:happy|glad|delighted) to|i'm here to)`;
 const HELP = `(?:${WILLING}|i can(?: certainly| definitely)?) (?:help|assist|guide|explain(?=[.!]))(?: you)?(?: out)?`;
+const SYMPATHY =
+	"(?:i'm sorry to hear (?:about|that)|(?:it's |i'm )?(?:great|excellent|glad) (?:that|to (?:see|hear)(?: that)?)(?= you(?:'| want| are| have)))";
 const BARE = `${EXCLAMATION}|${PRAISE}|${THANKS}|${APOLOGY}|${HELP}(?: (?:with|through) (?:that|this|it|the process|your \\w+))?`;
 /** A courtesy that says nothing, or the words with which an offer leads up to its subject. */
 const PLEASANTRIES = new RegExp(
-	String.raw`^(?:¡?(?:yes, )?(?:${BARE})(?:\s?[!,.:]+(?:\s|$)|\s?[！，。、،—–]|\s-\s)[\s\ud800-\udfff\ufe0f]*(?:but )?){0,5}(?:(?:${HELP}(?: with| through| to| in)?|(?=i)${WILLING}) )?`.replaceAll(
+	String.raw`^(?:¡?(?:yes, )?(?:${BARE})(?:\s?[!,.:]+(?:\s|$)|\s?[！，。、،—–]|\s-\s)[\s\ud800-\udfff\ufe0f]*(?:but )?){0,5}(?:(?:${HELP}(?: with| through| to| in)?|(?=i)${WILLING}|${SYMPATHY}) )?`.replaceAll(
 		"'",
 		"['’]",
 	),

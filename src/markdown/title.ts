@@ -3,10 +3,10 @@ import { finish } from "@/src/utils/steps";
 import { cutBetweenCharacters, oneLine } from "@/src/utils/text";
 import type { MarkdownDocument } from "./blocks";
 import { pageOf } from "./code-lines";
-import { FRONT_MATTER } from "./conversation";
+import { FRONT_MATTER, type Turn } from "./conversation";
 import type { Definitions } from "./definitions";
 import type { BlockElement } from "./elements";
-import { turnContent } from "./excerpts";
+import { questionText, turnContent } from "./excerpts";
 import {
 	cutAtWord,
 	firstLines,
@@ -32,7 +32,7 @@ const NAMED_TITLE =
 	/^(?:title|subject|título|titre|titel|titolo|тема|标题|题目|タイトル|제목) ?[:：] ?(.{2,})/i;
 const COLON = /\s?[:：]$/;
 /** "[Intro music]", or "Strofa 1:" in any language. */
-const CUE = /^\[[^\]:]{1,40}\]$|^\S+ 1:$/;
+const CUE = /^\[[^\]:,]{1,200}\]$|^\S+ 1(?: \([^)]*\))?:$|^1st \w+:?$/;
 
 /** "2." or "Step 2:", before a section's own words. */
 const SECTION_NUMBER =
@@ -115,8 +115,14 @@ function openingTitle(elements: BlockElement[], definitions: Definitions): strin
 /** The title that an exporter wrote, or that the chat's only answer opens with, or its first question. */
 function chatTitle(document: MarkdownDocument, markdown: string): string {
 	const { blocks, turns, definitions } = document;
+	const isGreeting = (turn: Turn): boolean =>
+		!withoutPleasantry(`${questionText(turn, document)}!`);
+	const at = Math.max(
+		0,
+		turns.findIndex((turn) => turn.role === "question" && !isGreeting(turn)),
+	);
 	const [question = [], answer = []] = turns
-		.slice(0, 2)
+		.slice(at, at + 2)
 		.map((turn) => turnContent(turn, document).elements);
 	const header = blocks.flatMap(({ turn, elements }) => (turn ? [] : elements));
 	const field = /^title: *["']?(.*?)["']?\s*$/m.exec(FRONT_MATTER.exec(markdown)?.[0] ?? "")?.[1];
