@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Sideways } from "@/components/markdown/sideways";
-import { useColumnWidth } from "@/components/markdown/use-character-width";
+import { useColumnWidth } from "@/components/markdown/use-widths";
 import { Text } from "@/components/ui/text";
 import { slowValueHook } from "@/hooks/use-slow-value";
 import { formulaOf } from "@/src/markdown/drawing/on-demand";

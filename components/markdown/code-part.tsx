@@ -8,8 +8,8 @@ import { SPACE } from "@/theme/sizes";
 import { Marked } from "./marked";
 import type { RowProps } from "./row-props";
 import { Sideways } from "./sideways";
-import { useCharacterWidth } from "./use-character-width";
 import { type CodeToken, useCodeTokens } from "./use-code-tokens";
+import { useCharacterWidth } from "./use-widths";
 
 interface Listing {
 	code: string;

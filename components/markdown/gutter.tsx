@@ -9,7 +9,7 @@ import { TYPE } from "@/theme/typography";
 import { useTheme } from "@/theme/use-theme";
 import { variantOf } from "./prose-part";
 import type { RowProps } from "./row-props";
-import { useCharacterWidth } from "./use-character-width";
+import { useCharacterWidth } from "./use-widths";
 
 /** Deeper nesting would leave no room for the text, so only the innermost levels are drawn. */
 const DEEPEST = 6;

@@ -22,7 +22,7 @@ import { EmbeddedImage } from "./embedded-image";
 import { FootnoteMark } from "./footnote-mark";
 import { InlineLink } from "./inline-link";
 import { Marked } from "./marked";
-import { useColumnWidth } from "./use-character-width";
+import { useColumnWidth } from "./use-widths";
 
 /** Monospace letters look larger than others of their size. */
 const CODE_SCALE = 0.88;

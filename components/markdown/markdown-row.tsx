@@ -13,7 +13,7 @@ import { Gutter } from "./gutter";
 import { ProsePart, variantOf } from "./prose-part";
 import { RowBoundary } from "./row-boundary";
 import type { RowProps } from "./row-props";
-import { useCharacterWidth } from "./use-character-width";
+import { useCharacterWidth } from "./use-widths";
 
 const PAIR_WIDTH = 2 * SIZE.target - SPACE.xs;
 /** Centres the controls on the first line. */

@@ -13,7 +13,7 @@ import { themedStyles } from "@/theme/use-theme";
 import { InlineMarkdown } from "./inline-markdown";
 import type { RowProps } from "./row-props";
 import { Sideways } from "./sideways";
-import { useCharacterWidth } from "./use-character-width";
+import { useCharacterWidth } from "./use-widths";
 
 /** In characters. A wider formula wraps. */
 const WIDEST_FORMULA = 44;

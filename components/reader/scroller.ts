@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { useWindowDimensions } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { END_SPACE } from "@/components/markdown/markdown-list";
-import { useCharacterWidth } from "@/components/markdown/use-character-width";
+import { useCharacterWidth } from "@/components/markdown/use-widths";
 import { depthOf, widthOf } from "@/src/markdown/measures";
 import type { Place } from "@/src/markdown/places";
 import type { Reading } from "@/src/markdown/reading";
