@@ -2,7 +2,7 @@ import createMarkdownIt, { type MarkdownIt } from "markdown-it";
 import cjkFriendly from "markdown-it-cjk-friendly";
 import footnotes from "markdown-it-footnote";
 import { literalMarks } from "./rules/emphasis";
-import { longLines } from "./rules/long-lines";
+import { longLines } from "./rules/lines";
 import { maths } from "./rules/maths";
 import { ruledLines } from "./rules/ruled-lines";
 import { lazyTables } from "./rules/tables";
