@@ -183,3 +183,21 @@ test("a PDF's result opens at its page, over its notebook", async ({ page }) => 
 	await button(page, "Show the match on page 5").click();
 	await expect(page.getByText("Page 5 of 5")).toBeVisible();
 });
+
+test.describe("on a small phone with large text", () => {
+	test.use({ phone: { width: 320, height: 568, textScale: 1.6 } });
+
+	test("a match in a tall diagram is shown beneath it", async ({ page }) => {
+		const steps = Array.from(
+			{ length: 30 },
+			(_, n) => `n${n}[${n === 9 ? "Kettle" : "Step"}] --> n${n + 1}`,
+		);
+		await openResult(
+			page,
+			`\`\`\`mermaid\ngraph TD\n${steps.join("\n")}\n\`\`\`\n\n${FILLER}`,
+			"kettle",
+		);
+		await expect(page.getByTestId("markdown").locator("svg").getByText("Kettle")).toBeVisible();
+		await expectLanding(page, "1 of 1", "Kettle");
+	});
+});

@@ -138,7 +138,7 @@ const useStyles = themedStyles((colors) => ({
 		paddingRight: SPACE.sm,
 		paddingBottom: SPACE.md,
 	},
-	besideControls: { flexGrow: 1, flexBasis: 3 * SIZE.target, paddingRight: SPACE.xs },
+	besideControls: { flexGrow: 1, flexBasis: 3 * SIZE.target, paddingRight: PADDING - SPACE.sm },
 	lastLine: { marginTop: SPACE.xs },
 	card: {
 		borderRadius: RADIUS.card,

@@ -10,20 +10,22 @@ import type { Snippet } from "@/src/search";
 import { RADIUS, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 
-const SHOWN_COLUMNS = 3;
+const FURTHER_COLUMNS = 2;
 
 function split({ text, marks }: Snippet, separator: string): Snippet[] {
 	const parts = text.split(separator);
 	return marksByPart(marks, parts, 1).map((own, at) => ({ text: parts[at] ?? "", marks: own }));
 }
 
-/** The columns around the first match. */
+/** The column that names each line, and those from the first match on. */
 function TableLines({ lines }: { lines: Snippet[] }): ReactNode {
 	const styles = useStyles();
 	const rows = lines.map((line) => split(line, "\t"));
 	const [first = []] = rows;
 	const matched = first.findIndex(({ marks }) => marks.length > 0);
-	const from = Math.max(0, Math.min(matched - 1, first.length - SHOWN_COLUMNS));
+	const from = Math.max(1, Math.min(matched, first.length - FURTHER_COLUMNS));
+	const isShown = (column: number): boolean =>
+		column === 0 || (column >= from && column < from + FURTHER_COLUMNS);
 	// A line that was cut short would stand under the wrong columns.
 	const aligned = rows.filter(({ length }) => length === first.length);
 	const cell = (snippet: Snippet, column: number): ReactNode => (
@@ -31,14 +33,14 @@ function TableLines({ lines }: { lines: Snippet[] }): ReactNode {
 			key={column}
 			variant="small"
 			numberOfLines={snippet.marks.length > 0 ? undefined : 2}
-			style={{ flex: from + column === matched ? 3 : 2 }}
+			style={{ flex: column === matched ? 3 : 2 }}
 		>
 			<MarkedText {...snippet} />
 		</Text>
 	);
 	const row = (cells: Snippet[], line: number): ReactNode => (
 		<View key={line} style={styles.tableRow}>
-			{cells.slice(from, from + SHOWN_COLUMNS).map(cell)}
+			{cells.map((snippet, column) => isShown(column) && cell(snippet, column))}
 		</View>
 	);
 	return aligned.map(row);

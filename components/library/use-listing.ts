@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState, useSyncExternalStore } from "react";
+import { useLibrary } from "@/contexts/library";
 import { tagFilter } from "@/hooks/navigation";
 import type { Listing } from "@/src/actions/entries/listing";
 import type { Chip } from "@/src/types/entry";
@@ -21,6 +22,7 @@ function clearTag(): void {
 
 /** The home screen's search text and filters. The query follows the typing after a pause. */
 export function useListing(entryCount: number | undefined): ListingControls {
+	const { changes } = useLibrary();
 	const [typed, setTyped] = useState("");
 	const [query, setQuery] = useState("");
 	const [chip, setChip] = useState<Chip>("all");
@@ -45,15 +47,29 @@ export function useListing(entryCount: number | undefined): ListingControls {
 	// What was just added must be in sight when the owner comes back.
 	const [additions, setAdditions] = useState(0);
 	const lastCount = useRef(entryCount);
+	// The count comes some time after the change, and a search begun since then is newer still.
+	const hasTypedSince = useRef(false);
+	useEffect(
+		() =>
+			changes.subscribe(() => {
+				hasTypedSince.current = false;
+			}),
+		[changes],
+	);
 	useEffect(() => {
 		const grew = (entryCount ?? 0) > (lastCount.current ?? Number.POSITIVE_INFINITY);
 		lastCount.current = entryCount;
-		if (!grew) return;
+		if (!grew || hasTypedSince.current) return;
 		setTyped("");
 		setChip("all");
 		clearTag();
 		setAdditions((count) => count + 1);
 	}, [entryCount]);
 
-	return { listing: { query, chip, tag }, typed, setTyped, setChip, clearTag, additions };
+	function type(text: string): void {
+		hasTypedSince.current = true;
+		setTyped(text);
+	}
+
+	return { listing: { query, chip, tag }, typed, setTyped: type, setChip, clearTag, additions };
 }

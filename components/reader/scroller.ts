@@ -1,19 +1,16 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect } from "react";
-import { useWindowDimensions } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { END_SPACE } from "@/components/markdown/markdown-list";
-import { useCharacterWidth } from "@/components/markdown/use-widths";
-import { depthOf, widthOf } from "@/src/markdown/measures";
+import { depthOf } from "@/src/markdown/measures";
 import type { Place } from "@/src/markdown/places";
 import type { Reading } from "@/src/markdown/reading";
 import { type Row, rowText } from "@/src/markdown/rows";
-import { SIZE, SPACE } from "@/theme/sizes";
-import { TYPE } from "@/theme/typography";
 
 // Shares of the list's height.
 const COMFORTABLE = { from: 0.08, to: 0.72 };
 const RESTING = 0.35;
+const UNDER_DRAWING = 0.9;
 
 const TOLERANCE = 2;
 const MAX_TRIES = 12;
@@ -21,13 +18,8 @@ const MAX_TRIES = 12;
 const JUMP_MS = 60;
 const GLIDE_MS = 500;
 
-interface Target extends Place {
-	/** Points above that place. */
-	rise?: number;
-}
-
 interface Aim {
-	target: Target;
+	target: Place;
 	/** Where it is to stand, as a share of the list's height. */
 	share: number;
 	/** Where in the content it lay when the list came to rest on it. */
@@ -35,10 +27,10 @@ interface Aim {
 }
 
 export interface Scroller {
-	/** Puts a place at the list's top edge. */
-	jumpTo(place: Place): void;
+	/** Puts a place at the list's top edge, or that share of its height further down. */
+	jumpTo(place: Place, share?: number): void;
 	/** Brings a place into easy view, unless it is there already. */
-	reveal(target: Target, animated: boolean): void;
+	reveal(target: Place, animated: boolean): void;
 	/** What is at the list's top edge, or null while that is its header. */
 	top(): Place | null;
 	hasMoved(): boolean;
@@ -63,10 +55,10 @@ export function createScroller(): Scroller {
 	/** 0 also in a browser while another screen covers this one. */
 	const height = (): number => (hasLayout && list?.getWindowSize().height) || 0;
 
-	function yOf({ row, depth, rise = 0 }: Target): number {
+	function yOf({ row, depth }: Place): number {
 		const layout = list?.getLayout(row);
 		if (!list || !layout) return 0;
-		return list.getFirstItemOffset() + layout.y + layout.height * depth - rise;
+		return list.getFirstItemOffset() + layout.y + layout.height * depth;
 	}
 
 	function isNear({ row }: Place): boolean {
@@ -100,7 +92,7 @@ export function createScroller(): Scroller {
 	}
 
 	return {
-		jumpTo: (target) => void pursue({ target, share: 0 }),
+		jumpTo: (target, share = 0) => void pursue({ target, share }),
 		reveal(target, animated) {
 			const share = isNear(target) ? (yOf(target) - offset()) / height() : 1;
 			const stays = share > COMFORTABLE.from && share < COMFORTABLE.to;
@@ -141,21 +133,18 @@ export function useReveal(
 	place: { row: number; start: number } | null,
 ): void {
 	const animated = !useReducedMotion();
-	const { width, fontScale } = useWindowDimensions();
-	const columns = (Math.min(width, SIZE.contentWidth) - 2 * SPACE.xxl) / useCharacterWidth("code");
 	useEffect(() => {
 		const row = place && rows[place.row];
 		if (!row) return;
-		const text = rowText(row, document.definitions);
-		if (row.element.kind === "diagram" || row.element.kind === "formula") {
-			// Its source stands beneath a drawing of any height, so lines are counted from the end.
-			const below = text.slice(place.start).split("\n");
-			const lines = below.reduce((sum, line) => sum + 1 + Math.floor(widthOf(line) / columns), 0);
+		const { kind } = row.element;
+		// The line that matched is the last of a drawing's row.
+		if (kind === "diagram" || kind === "formula")
+			scroller.jumpTo({ row: place.row, depth: 1 }, UNDER_DRAWING);
+		else
 			scroller.reveal(
-				{ row: place.row, depth: 1, rise: lines * TYPE.code.lineHeight * fontScale },
+				{ row: place.row, depth: depthOf(row, rowText(row, document.definitions), place.start) },
 				animated,
 			);
-		} else scroller.reveal({ row: place.row, depth: depthOf(row, text, place.start) }, animated);
 		return scroller.release;
-	}, [scroller, rows, document, place, animated, columns, fontScale]);
+	}, [scroller, rows, document, place, animated]);
 }

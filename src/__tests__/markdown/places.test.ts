@@ -41,7 +41,7 @@ test.each([
 	["**Step 1**\n\nMix.\n\n**Step 2**\n\n**Bold** and more **bold**", ["Step 1", "Step 2"]],
 	["# Alone\n\nText.", []],
 	[
-		"## User\n\nWhy?\n\n## Assistant\n\n# So\n\n## User\n\nHow?\n\n## Assistant\n\nThus.",
+		"## User\n\nWhy?\n\n## Assistant\n\n# So\n\nText.\n\n## User\n\nHow?\n\n## Assistant\n\nThus.",
 		["Why?", "How?"],
 	],
 	["## User\n\nWhy?\n\n## Assistant\n\n### One\n\n### Two", ["One", "Two"]],
