@@ -197,7 +197,7 @@ describe.each(["ios", "android"])("on %s", (platform) => {
 		const selectable = () =>
 			screen
 				.getAllByText(BODY, { includeHiddenElements: true })
-				.map(({ props }) => props.selectable);
+				.flatMap(({ props }) => props.selectable ?? []);
 		expect(selectable()).toEqual([false]);
 		fireEvent(paragraph, "longPress");
 		await seen("Share paragraph");
