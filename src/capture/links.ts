@@ -21,6 +21,9 @@ export function resolveAddress(address: string, base: string | undefined): strin
 	if (address.length > MAX_ADDRESS_LENGTH) return null;
 	// The phone's URL is written in JavaScript, and most addresses have no need of it.
 	if (/^https?:\/\/[^\s/]\S*$/.test(address)) return address;
+	const origin =
+		/^(?:\/[\w-][\w.-]*)+\/?$/.test(address) && /^https?:\/\/[a-z\d.-]+(?=\/)/.exec(base ?? "");
+	if (origin) return origin[0] + address;
 	try {
 		return new URL(address, base).href;
 	} catch {

@@ -81,8 +81,9 @@ function* declaredBody(
 	title: string,
 	shown: Tag,
 ): Steps<Tag | undefined> {
+	if (body === "" || isOtherStory(headline, title)) return undefined;
 	const longerThan = 2 * firstWords(shown, body.length).length;
-	if (body.length <= longerThan || isOtherStory(headline, title)) return undefined;
+	if (body.length <= longerThan) return undefined;
 	const markup = /<\/\w+>|<br/.test(body) ? body : body.replaceAll("<", "&lt;");
 	const root = yield* parseInSteps(
 		markup.includes("</p>") ? markup : markup.replaceAll("\n", "<br><br>"),

@@ -54,8 +54,12 @@ export function* measureParts(root: Tag, { url, heading, keepsComments }: Page):
 	const outerPlaces: Place[] = [];
 
 	function enter(node: HtmlNode): HtmlNode[] | undefined {
+		if (typeof node === "string") {
+			const words = node.trim();
+			if (words !== "") addText(place, words);
+			return undefined;
+		}
 		const { part, line, reach } = place;
-		if (typeof node === "string") return void addText(line, node.trim(), reach);
 		if (node.textLength === 0 && node.tagCount === 0) return undefined;
 		outerPlaces.push(place);
 		const holdsTitle = aroundTitle.has(node);
@@ -114,8 +118,7 @@ function emptyLine(): Line {
 	return { text: 0, links: 0, siteLinks: 0, start: "", end: "", opensWithLink: false };
 }
 
-function addText(line: Line, words: string, reach: Reach): void {
-	if (words === "") return;
+function addText({ line, reach }: Place, words: string): void {
 	const length = words.length * (DENSE_SCRIPT.test(words) ? 2 : 1);
 	if (line.text === 0) line.opensWithLink = reach === "site" && length >= SHORT_SENTENCE;
 	line.text += length;

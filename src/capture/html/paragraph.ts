@@ -67,6 +67,8 @@ export class Paragraph {
 	}
 
 	addText(text: string, styles: readonly Style[]): void {
+		// Most of a page's texts only indent its markup.
+		if ((this.last === "" || this.gap !== "") && text.trim() === "") return;
 		const spaced =
 			CLEAN_TEXT.test(text) && !text.includes("  ") ? text : singleSpaced(withoutInvisibles(text));
 		const words = spaced.trim();

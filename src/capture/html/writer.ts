@@ -21,7 +21,6 @@ import {
 	BLOCKS,
 	HEADINGS,
 	type HtmlNode,
-	hasClass,
 	lineOf,
 	names,
 	type Tag,
@@ -169,7 +168,7 @@ class Writer {
 			if (style.target && startsOwnWord(tag, this.paragraph.touching)) this.writeText(" ");
 		}
 		const space = tag.attributes.style?.match(/white-space(?:-collapse)?:\s*(\w+)/)?.[1];
-		if (space || hasClass(tag, /whitespace-pre/)) {
+		if (space || tag.attributes.class?.includes("whitespace-pre")) {
 			change = { ...change, keepsLines: /^(?:pre|break)/.test(space ?? "pre") };
 		}
 		return this.enter(tag, change, done);

@@ -1,7 +1,3 @@
-/** One class of characters is scanned for several times faster than the pattern below. */
-const SUSPECT = /[\0\ud800-\udfff]+/g;
-const UNSTORABLE = /\0|[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
-
 /**
  * The same fields, with text that every SQLite binding returns as it was given. Bindings differ on
  * NUL and on half a surrogate pair, which become U+FFFD, and on a leading byte-order mark, which goes.
@@ -14,5 +10,8 @@ export function storable<Fields extends object>(fields: Fields): Fields {
 }
 
 export function storableText(text: string): string {
-	return text.replace(/^\ufeff+/, "").replace(SUSPECT, (run) => run.replace(UNSTORABLE, "\ufffd"));
+	return text
+		.replace(/^\ufeff+/, "")
+		.replaceAll("\0", "\ufffd")
+		.toWellFormed();
 }
