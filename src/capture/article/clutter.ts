@@ -11,6 +11,8 @@ const WITHIN_SENTENCES = names("a span time em strong b i");
 /** With this much prose a part is more than a label or a list of links. */
 const MIN_PROSE = 100;
 const MAX_LABEL_LENGTH = 40;
+const LIST = /^[uod]l$/;
+const MIN_LEAD_IN_LENGTH = 16;
 const MAX_LEAD_IN_LENGTH = 5000;
 
 /** Whether a part within the article is the site's and not the author's. */
@@ -96,11 +98,11 @@ export function isAnnounced(part: Part): boolean {
 			.split(/[.!?] |。(?!$)/)
 			.at(-1) ?? "";
 	const isLabel = sentence.length < MAX_LABEL_LENGTH * 1.5 && SITE_LABEL.test(sentence);
-	return previous.sentences > 0 && LEAD_IN.test(sentence) && !isLabel;
+	return !isLabel && previous.text >= MIN_LEAD_IN_LENGTH && LEAD_IN.test(sentence);
 }
 
 function isList({ tag, text, children: [first] }: Part): boolean {
-	return /^[uod]l$/.test(tag.name) || (first?.text === text && isList(first));
+	return LIST.test(tag.name) || (first?.text === text && isList(first));
 }
 
 /** Whether a short line, such as "More on this", only stands over the links that follow it. */

@@ -63,17 +63,28 @@ function isFlow({ tag, children }: Part, top: Part | undefined): boolean {
 }
 
 /** A site's own parts lead somewhere or ask for something. */
-function isPlain({ tag, text, links, hasControl, hasExhibit }: Part): boolean {
-	return links < text * (hasExhibit ? 0.6 : 0.35) && !hasControl && !isLandmark(tag);
+function isPlain({ tag, text, links, paragraphs, hasControl, hasExhibit }: Part): boolean {
+	const asks = hasControl && paragraphs < 3;
+	return links < text * (hasExhibit ? 0.6 : 0.35) && !asks && !isLandmark(tag);
 }
 
+/** Between the article's paragraphs any text will do. At its edges it must be built like them. */
 function readsAsContent(part: Part, isAtEdge: boolean, flow: Part): boolean {
-	const { tag, text, links, sentences, isDated } = part;
-	if (isAtEdge && (CREDITS.test(labelOf(tag)) || (isDated && sentences > 0))) return false;
+	const { tag, text, links, prose, sentences, isDated } = part;
+	const isCredit = CREDITS.test(labelOf(tag));
+	if (isAtEdge && (isCredit || (isDated && sentences > 0))) return false;
 	if (part.hasExhibit) return true;
 	const isSection = part.opening === "heading" && isRunningText(part);
-	if (!isSection && (sentences < text / 3 || isDated)) return false;
-	if (!isSection && isAtEdge && !(isRunningText(part) && isNamedBody(flow.tag))) return false;
+	if (isSection && !isAtEdge && links === 0 && !part.hasControl) return true;
+	const isWritten = sentences >= text / 3;
+	const isText = isAtEdge
+		? isWritten && isRunningText(part) && isNamedBody(flow.tag)
+		: isWritten ||
+			(!isCredit &&
+				!isDated &&
+				links === 0 &&
+				(tag.name === "aside" || (prose > 0 && isRunningText(part))));
+	if (!isSection && !isText) return false;
 	const words = firstWords(tag, MAX_NOTICE_LENGTH);
 	const mayAppeal = text < MAX_APPEAL_LENGTH && (links > 0 || !isSection);
 	return !wallSpeaking(words) && !(mayAppeal && APPEAL.test(words));

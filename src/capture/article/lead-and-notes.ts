@@ -49,14 +49,15 @@ export function* findNotes(parts: Part[], main: Part): Steps<Tag[]> {
 	for (const part of parts.slice(main.end, main.end + MAX_DISTANCE)) {
 		if (part.text === 0 || part.order < (notes.at(-1)?.end ?? 0)) continue;
 		const isHeaded = part.opening === "heading" && NOTES_HEADING.test(firstWords(part.tag, 20));
-		if (isNotes(part.tag) || (isHeaded && part.children[1]?.tag.name === "ol")) notes.push(part);
+		if (isNotes(part.tag) || (isHeaded && /^(?:ol|p)$/.test(part.children[1]?.tag.name ?? "")))
+			notes.push(part);
 	}
 	if (notes.length === 0) return [];
 	const marks = yield* scanTags(
 		main.tag,
 		({ name, children }) =>
 			name === "sup" ||
-			children.some((child) => typeof child === "string" && /\[1\]|[¹†]/.test(child)),
+			children.some((child) => typeof child === "string" && /\[1\]|[¹†]|\S\*(?!\w)/.test(child)),
 	);
 	return marks.length > 0 ? notes.map(({ tag }) => tag) : [];
 }

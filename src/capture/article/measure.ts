@@ -21,7 +21,7 @@ export interface Measured {
 type Reach = "nowhere" | "site" | "outside";
 
 const SHORT_SENTENCE = 25;
-const SENTENCE_END = /[.!?:;…。！？؟।]["'”’»)\]]?$/;
+const SENTENCE_END = /[.!?:;…。！？：؟।]["'”’»)\]]?$/;
 const CUT_SHORT = /(?:…|\.{3})\]?$/;
 /** Chinese, Japanese and Korean say in one character what takes others two or three. */
 const DENSE_SCRIPT = /^.{0,12}[\u3040-\u9FFF\uAC00-\uD7AF]/;
@@ -71,7 +71,8 @@ export function* measureParts(root: Tag, { url, heading, keepsComments }: Page):
 			if (node === heading) top = place.part;
 		}
 		if (node.name === "a") place = { ...place, reach: reachOf(node, place.part) };
-		else if (node.name === "form" || node.name === "button") place.part.hasControl = true;
+		else if (node.name === "form" || (node.name === "button" && node.textLength > 0))
+			place.part.hasControl = true;
 		else if (node.name === "table" || node.name === "pre") place.part.hasExhibit = true;
 		return node.children;
 	}

@@ -1,4 +1,5 @@
 import type { Steps } from "@/src/utils/steps";
+import { isDataTable } from "../html/tables";
 import { erase, lineOf } from "../html/tree";
 import { Boilerplate, isNotes } from "./boilerplate";
 import { introduces, isAnnounced, isClutter, WHOLES } from "./clutter";
@@ -8,6 +9,7 @@ const MIN_COPY_LENGTH = 2000;
 
 /** Erases what is not the article's own from the part that holds it. Gives the parts that stay. */
 export function* prune(main: Part): Steps<Part[]> {
+	if (isTable(main) || isTable(main.parent)) return [];
 	// Where cards outweigh the rest, they are the content: a guide's chapters, or a list of picks.
 	const keepsCards = (yield* teaserText(main)) > main.prose * 1.5;
 	const kept: Part[] = [];
@@ -27,9 +29,15 @@ export function* prune(main: Part): Steps<Part[]> {
 			return false;
 		}
 		kept.push(part);
-		return !shape && !(WHOLES.has(tag.name) && part.prose <= main.prose / 2);
+		if (shape || isTable(part)) return false;
+		return !(WHOLES.has(tag.name) && part.prose <= main.prose / 2);
 	});
 	return kept;
+}
+
+/** It keeps every cell, or its columns would shift. */
+function isTable(part: Part | null): boolean {
+	return part?.tag.name === "table" && isDataTable(part.tag);
 }
 
 /** A page builder calls every block a widget, the article's own text included. */

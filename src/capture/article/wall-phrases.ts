@@ -19,7 +19,7 @@ const PHRASES = {
 	],
 	robot: [
 		"(?:you(?: a|'|’)re|are you|i(?: a|'|’)m) (?:not )?(?:a )?(?:human|robot|bot|real person)|ein mensch sind|kein roboter|êtes (?:un )?humain|pas un robot|(?:eres|es) (?:un )?(?:ser )?humano|no (?:eres|es|soy) un robot|(?:sei|essere) un (?:essere umano|robot)|você (?:é humano|não é um rob)|jesteś człowiekiem|вы (?:не робот|человек)|人間であること|ロボットではない|您是真人|人机验证|安全验证|사람인지",
-		"checking (?:your browser|if the site)|just a moment|attention required|security of your connection|unusual (?:traffic|activity) from your|(?:complete|solve) the (?:security check|captcha|challenge)|press (?:&|and) hold|ray id|incident id|security (?:service|verification)|sicherheit ihrer verbindung|sécurité de votre connexion|seguridad de [ts]u conexión",
+		"checking (?:your browser|if the site)|just a moment(?! \\w)|attention required|security of your connection|unusual (?:traffic|activity) from your|(?:complete|solve) the (?:security check|captcha|challenge)|press (?:&|and) hold|ray id|incident id|security (?:service|verification)|sicherheit ihrer verbindung|sécurité de votre connexion|seguridad de [ts]u conexión",
 		"you(?: have|'ve|’ve) been blocked|why have i been blocked|your (?:request|access|ip)[^.]{0,30}(?:blocked|denied)|access (?:to this page has been )?denied|you don.t have permission to access|zugriff verweigert|accès refusé|acceso denegado|доступ запрещ|pardon our interruption|made us think you were a bot",
 	],
 	signIn: [
@@ -27,7 +27,7 @@ const PHRASES = {
 		"forgot(?:ten)? (?:your )?password|(?:don.t have|need) an account|passwort vergessen|mot de passe oublié|olvid\\S+ [ts]u contraseña|password dimenticata|esqueceu \\S+ senha|забыли пароль|パスワードをお忘れ|忘记密码",
 	],
 	outage: [
-		"(?:down|closed|offline) for \\w* ?maintenance|(?:site|page|service|we)\\b[^.]{0,40}(?:under|undergoing|performing|doing|carrying out)[^.]{0,20} maintenance|maintenance mode|(?:we.ll|we will|should) be (?:right )?back|(?:site|page|service)[^.]{0,30} unavailable|try again (?:later|in a)|check back (?:soon|later|shortly|in a)",
+		"(?:down|closed|offline) for \\w* ?maintenance|(?:site|page|service|we)\\b[^.]{0,40}(?:under|undergoing|performing|doing|carrying out)[^.]{0,20} maintenance|maintenance mode|be right back|(?:^|be )back (?:soon|shortly|online|up|in a)|^something went wrong|(?:sorry|apologi[sz]e) for (?:the|any) inconvenience|(?:site|page|service)[^.]{0,30} unavailable|try again (?:later|in a)|check back (?:soon|later|shortly|in a)",
 		"rate limit (?:exceeded|reached)|being rate.limited|too many requests|internal server error|bad gateway|error establishing a database",
 		"wartungsmodus|seite[^.]{0,40}(?:wartungsarbeiten|gewartet)|später (?:erneut|noch einmal)|site[^.]{0,30} en maintenance|réessay\\S+ plus tard|(?:sitio|estamos)[^.]{0,30} mantenimiento|sito[^.]{0,30} manutenzione|(?:site|estamos)[^.]{0,30} manutenção|przerwa techniczna|технические работы|メンテナンス中|系统维护|维护中",
 	],

@@ -99,3 +99,10 @@ test.each([
 		markdown: expect.stringContaining(words),
 	});
 });
+
+test.each(["Closed today, we'll be back on Monday!", "Just a moment ago I saw a seal."])(
+	"a short post is no wall: %s",
+	(words) => {
+		expect(extract(`<p>${words}</p>`)).toMatchObject({ outcome: "short", markdown: words });
+	},
+);

@@ -70,6 +70,19 @@ export const LOOKALIKES: Record<string, Layout> = {
 	"comments and an author's box that close the text": closing(
 		`<div class="author-bio"><h2>junk</h2><p>NOISE</p></div><div id="comments"><h2>junk</h2>${times(2, '<div class="comment"><p>NOISE</p></div>')}</div>`,
 	),
+	"named lists and short lines between paragraphs": among(
+		`<ul class="cookie-ingredients"><li>kept oats</ul>${P}<dl class="pagination"><dt>kept<dd>kept rows</dl>${P}<p class="related">Shut kept.</p>${P}<div class="share-price"><p>The kept price rose by 4% in 2024.</p></div>`,
+	),
+	"a recipe that speaks like a consent notice": among(
+		'<section class="cookies"><h2>kept</h2><p>We use kept butter in these cookies.</p></section>',
+	),
+	"a named column of a table that is all the article": {
+		body: `<article>${H1}<table>${times(9, '<tr><td>The kept tide was measured at dawn.<td class="comment">kept')}</table></article>`,
+	},
+	"links that no sentence leads up to": among(STORIES),
+	"links after a Japanese sentence": among(
+		`<p>次の三種類があります：</p><ul class="list">${GAUGES}</ul>`,
+	),
 	"side notes": among(
 		`<aside>${SHORT}</aside>${P}<aside role="complementary">${SHORT}</aside>${P}<aside class="margin-note"><a href="/a">kept, p. 4</a></aside>`,
 	),
