@@ -31,16 +31,17 @@ function findChromium(): string {
 const HUMAN_PACE = `{
 	let last;
 	addEventListener("click", (event) => { last = event; }, true);
-	addEventListener("pointermove", () => {
-		const leftMs = last?.detail ? last.timeStamp + ${DOUBLE_TAP.ms} - performance.now() : 0;
-		if (leftMs <= 0) return;
+	addEventListener("pointermove", ({ timeStamp }) => {
+		const leftMs = last?.detail ? last.timeStamp + ${DOUBLE_TAP.ms} - timeStamp : 0;
+		if (leftMs <= 0 || leftMs > ${DOUBLE_TAP.ms}) return;
 		const cover = document.body.appendChild(document.createElement("div"));
 		const reach = ${DOUBLE_TAP.distance} + 1;
 		Object.assign(cover.style, {
 			position: "fixed", zIndex: 1e6, padding: reach + "px",
 			left: last.clientX - reach + "px", top: last.clientY - reach + "px",
 		});
-		setTimeout(() => cover.remove(), leftMs + 50);
+		// Not a timer, which a test may have stopped.
+		cover.animate([], leftMs + 50).onfinish = () => cover.remove();
 		last = null;
 	}, true);
 }`;
