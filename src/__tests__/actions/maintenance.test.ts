@@ -125,7 +125,6 @@ test("edited-away words go on leaving the app, at most once a day", async () => 
 
 test("changes that only add words ask for no purge", async () => {
 	const library = await openTestLibrary();
-	await maintainLibrary(library);
 	const id = await saveLink(library, "https://www.coast.example/tides/", "For the walk");
 	await fetchArticle(
 		library,
@@ -151,6 +150,7 @@ test("an entry that is deleted in the middle of a purge goes too", async () => {
 	// First in the index, so the purge has copied it by the time it stops.
 	const id = await createEntry(library, { kind: "answer", bodyMd: "aardvarkish" });
 	for (let n = 0; n < 60; n++) await createEntry(library, { kind: "answer", bodyMd: words() });
+	await deleteEntry(library, await createEntry(library, { kind: "answer" }));
 	let steps = 0;
 	await maintainLibrary(library, {
 		get aborted() {

@@ -9,6 +9,7 @@ import { salvageIds } from "../archive/salvage";
 import { ORDER_BASE, readBlocks } from "../entries/blocks";
 import { readEntry } from "../entries/read";
 import { previewFor } from "../entries/write";
+import { noteDeletion } from "../maintenance";
 import { noteIfUnread } from "../media/recognition";
 import { type Row, updateRow } from "../sql";
 import { dropTables, readTables } from "./tables";
@@ -45,8 +46,7 @@ CREATE TABLE recognised_pages (
 );
 
 CREATE TABLE maintenance (purge TEXT, hasEdits INTEGER NOT NULL, editsPurgedAt INTEGER NOT NULL);
--- One rewrite of the file gives back the room of the tables that go.
-INSERT INTO maintenance VALUES ('index', 0, 0)`;
+INSERT INTO maintenance VALUES (NULL, 0, 0)`;
 
 const ENTRIES_PER_STEP = 50;
 
@@ -86,6 +86,8 @@ export async function upgradeEntries(db: Db, job: Job): Promise<void> {
 	if ((await readTables(db, "pieces")).length === 0) return;
 	const waiting = await salvageIds({ db });
 	const advance = countedStage(job, 0, 1, waiting.length);
+	// The rewrite of the file that follows gives back the room of the tables that go.
+	if (waiting.length > 0) await noteDeletion(db);
 	// First, so that the bodies can take its room.
 	await dropTables(db, "search_*");
 	await dropTables(db, "piece_words");
