@@ -253,7 +253,7 @@ describe("in a notebook", () => {
 	test("an image without text gives the picture", async () => {
 		await showFile("Sky.png", "image/png", { width: 9, height: 9 });
 		await tap("Copy image");
-		expect(atob(pasteboard.held.image)).toBe('{"width":9,"height":9}');
+		await waitFor(() => expect(atob(pasteboard.held.image)).toBe('{"width":9,"height":9}'));
 		expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Copied the picture");
 	});
 

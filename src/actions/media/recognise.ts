@@ -112,7 +112,6 @@ async function readFile(
 
 	async function readPage(page: number): Promise<string> {
 		job.onProgress?.(page / file.pageCount);
-		stopIfCancelled(job.signal);
 		try {
 			const text = storableText(await file.read(page));
 			await db.transaction((sql) => writeRecognisedPage(sql, id, page, text));
@@ -126,6 +125,7 @@ async function readFile(
 	try {
 		while (pages.length < file.pageCount) {
 			pages.push(kept.get(pages.length) ?? (await readPage(pages.length)));
+			stopIfCancelled(job.signal);
 		}
 	} finally {
 		await file.close?.();
