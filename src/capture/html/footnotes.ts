@@ -24,8 +24,8 @@ export class Footnotes {
 	private marks = new Map<string | number, Tag[]>();
 	private targets = new Map<Tag[], Tag>();
 	private sideNotes: Tag[] = [];
-	/** The number of the latest item in each list of notes. */
-	private itemNumbers = new Map<Tag | null, number>();
+	/** The lists of notes in which each item so far has its marks. */
+	private lists = new Map<Tag | null, [marks: Tag[], item: Tag][]>();
 
 	/** Call for every tag, before its children, with the text that it follows on its line. */
 	notice(tag: Tag, before: string): void {
@@ -56,7 +56,7 @@ export class Footnotes {
 				lifted.set(mark, note);
 			}
 		};
-		for (const [marks, target] of this.targets) {
+		for (const [marks, target] of [...this.targets].concat([...this.lists.values()].flat())) {
 			if (isPause(count++)) yield;
 			const block = noteAt(target);
 			if (block && !marks.some((mark) => ancestorsOf(mark).includes(block))) pair(marks, block);
@@ -76,21 +76,21 @@ export class Footnotes {
 
 	/** Marks that are no links find their notes by number, in a list that is set aside for notes. */
 	private noticeListed(tag: Tag): void {
-		if (this.marks.size === 0) return;
+		if (this.marks.size + this.lists.size === 0) return;
 		if (tag.name === "ol") {
-			const start = Number(tag.attributes.start ?? 1);
-			if ([tag, ...ancestorsOf(tag, 2)].some(holdsNotes)) this.itemNumbers.set(tag, start - 1);
+			if ([tag, ...ancestorsOf(tag, 2)].some(holdsNotes)) this.lists.set(tag, []);
 			return;
 		}
-		const previous = this.itemNumbers.get(tag.parent);
-		if (previous === undefined) return;
-		this.itemNumbers.set(tag.parent, previous + 1);
-		const marks = this.marks.get(previous + 1);
+		const pairs = this.lists.get(tag.parent);
+		if (!pairs) return;
+		const number = Number(tag.parent?.attributes.start ?? 1) + pairs.length;
+		const marks = this.marks.get(number);
 		const isLink = ({ name, textLength }: Tag): boolean =>
 			name === "a" && textLength === tag.textLength;
-		if (!marks || firstTags(tag).some(isLink)) return;
-		this.targets.set(marks, tag);
-		this.marks.delete(previous + 1);
+		if (marks && !firstTags(tag).some(isLink)) {
+			pairs.push([marks, tag]);
+			this.marks.delete(number);
+		} else this.lists.delete(tag.parent);
 	}
 }
 

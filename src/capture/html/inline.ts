@@ -115,7 +115,11 @@ export function startsOwnWord(link: Tag, touching: string): boolean {
 	if (!/[a-z\d.]/.test(touching) || link.textLength > 80 || link.tagCount > 20) return false;
 	const label = textOf(link);
 	const host = link.attributes.href?.split("/")[2]?.split(".") ?? [];
-	return /\d/.test(touching) || /^(?:[A-Z]|\w+\.[a-z]{2,})/.test(label) || host.includes(label);
+	return (
+		/^\d[a-z]/.test(touching + label) ||
+		/^(?:[A-Z]|\w+\.[a-z]{2,})/.test(label) ||
+		host.includes(label)
+	);
 }
 
 const BOX_STYLE = /display:\s*(?:block|(?:inline-)?(?:flex|grid))/;

@@ -7,7 +7,13 @@ import { citedWords, deadCitations, ornaments, spanMarkers, wrappedNames } from 
 import { bareCode, cautions, codeLabels } from "./rules/code-widgets";
 import { fenceLabels, gluedLabels, nestedFences } from "./rules/fences";
 import { formulaBrackets, formulaHeadings } from "./rules/formulas";
-import { hiddenFences, invisibles, lineEndings, markerSpaces } from "./rules/invisibles";
+import {
+	hiddenFences,
+	invisibles,
+	lineEndings,
+	markerSpaces,
+	noBreakLines,
+} from "./rules/invisibles";
 import { pipeTables } from "./rules/pipe-tables";
 import { reasoning } from "./rules/reasoning";
 import { emptyTabRows, tabTables } from "./rules/tab-tables";
@@ -20,6 +26,7 @@ const RULES: Rule[] = [
 	lineEndings,
 	spanMarkers,
 	hiddenFences,
+	noBreakLines,
 	fenceLabels,
 	nestedFences,
 	gluedLabels,

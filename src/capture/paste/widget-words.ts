@@ -1,3 +1,4 @@
+import { oneLine } from "@/src/utils/text";
 import { looksLikeCode } from "./code-or-prose";
 
 /** What chat apps print above a piece of code, in lower case. */
@@ -42,7 +43,8 @@ const longestFirst = (words: string[]): string =>
 	[...words]
 		.sort((a, b) => b.length - a.length)
 		.join("|")
-		.replaceAll("+", "\\+");
+		.replaceAll("+", "\\+")
+		.replaceAll(" ", "[ \u00a0]");
 const labelsIn = (list: string): string[] => list.trim().split(/,\s*/);
 
 const LANGUAGE = new RegExp(`^(?:${longestFirst([...LANGUAGES, ...PLAIN_CAPTIONS])})`, "i");
@@ -70,11 +72,11 @@ function withLabels(line: string, caption: string | null): Banner {
 	const labels: string[] = [];
 	let rest = line.slice(caption?.length ?? 0);
 	for (let found = LABEL.exec(rest); found && labels.length < MOST_LABELS; ) {
-		labels.push(found[0].trim());
+		labels.push(oneLine(found[0]));
 		rest = rest.slice(found[0].length);
 		found = LABEL.exec(rest);
 	}
-	const name = caption?.toLowerCase() ?? null;
+	const name = caption && oneLine(caption).toLowerCase();
 	return { language: name && PLAIN_CAPTIONS.includes(name) ? "" : name, labels, rest };
 }
 

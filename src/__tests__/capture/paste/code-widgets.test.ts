@@ -179,6 +179,11 @@ test.each([
 	);
 });
 
+test("no-break spaces give the same result as plain ones", () => {
+	const text = "It costs $20[cite: 3] here.\n\npython\nCopy code\nelse:\n    b = 1";
+	expect(clean(text.replaceAll(" ", "\u00a0"))).toBe(clean(text));
+});
+
 test("bare code keeps every byte", () => {
 	const code =
 		'url = "https://example.org/?utm_source=chat"  \nmark = "[cite: 1]\u200b\u00a0"\n\t• = 1';

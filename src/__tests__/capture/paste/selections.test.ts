@@ -47,6 +47,10 @@ test.each([
 		"| 2019 | Opened |\n| --- | --- |\n| 2020 | Shut |",
 	],
 	['<ol><li value="5">five</li><li>six</li></ol>', "5. five\n6. six"],
+	[
+		'<p>Clay.<sup>1</sup></p><ol class="footnotes"><li>Wet.</li><li>Dry.</li></ol>',
+		"Clay.¹\n\n1. Wet.\n2. Dry.",
+	],
 	["<ruby>野菜<rt>やさい</rt></ruby>を", "野菜(やさい)を"],
 	["<b>Now</b> press <button>Copy</button> twice", "**Now** press Copy twice"],
 	[

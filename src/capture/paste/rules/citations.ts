@@ -10,7 +10,7 @@ const DEAD_MARKERS = [
 	/【[^【】†\n]{1,60}†[^【】\n]{0,200}】(?!\()/,
 	/【(?:turn\d{1,3}[a-z]{1,12}\d{1,4}|oaicite:\d{1,4})】/,
 	/\\?\[cite\\?_(?:start|end)\\?\]/,
-	/\\?\[(?:oai)?cite: ?\d{1,4}(?:[, –-]{1,3}\d{1,4}){0,60}\\?\](?!\()/,
+	/\\?\[(?:oai)?cite:[ \u00a0]?\d{1,4}(?:[, \u00a0–-]{1,3}\d{1,4}){0,60}\\?\](?!\()/,
 	// With a space or a longer number, as in [reference: 48213], it is somebody's data.
 	/\\?\[(?:citation|reference|web|post|attached_file):1?\d{1,2}(?:[, –-]{1,3}\d{1,3}){0,60}\\?\](?!\()/,
 	/\[\^\d{1,3}\^\](?![([])/,

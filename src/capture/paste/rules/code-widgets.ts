@@ -111,7 +111,7 @@ function* fenced(page: Page, header: Header, limit: number): Steps<Change | null
 	const own = wasExported(code.slice(0, length), header) ? plain : code;
 	const kept = yield* mapInSteps(own.slice(0, length), (line) => {
 		longest = Math.max(longest, fenceOn(line)?.marker.length ?? 0);
-		return line && indent + line;
+		return line && indent + line.replace(/^[ \u00a0]+/, (lead) => " ".repeat(lead.length));
 	});
 	const marker = indent + "`".repeat(longest + 1);
 	const gap = (at: number): string => (isBlank(lines[at]) ? "" : "\n");

@@ -37,6 +37,18 @@ export const invisibles: Rule = {
 		replaceInProse(page, MEANINGLESS, ([found]) => (/[\u2028\u2029]/.test(found) ? "\n" : "")),
 };
 
+/** Some editors copy every space of a line as a no-break one. */
+export const noBreakLines: Rule = {
+	summary: ["fixed", "the spacing"],
+	*find(page) {
+		if (!page.text.includes("\u00a0")) return [];
+		return yield* replaceInProse(page, /^[^ \n]+$/gm, ([line]) => {
+			const words = line.split("\u00a0");
+			return words.length > 3 ? words.join(" ") : line;
+		});
+	},
+};
+
 /** A no-break space stays in "10 km", but after `##` or `-` it stops the marker being one. */
 export const markerSpaces: Rule = {
 	summary: ["fixed", "the spacing"],
