@@ -130,9 +130,13 @@ export function headingAbove(
 	block: ReaderBlock,
 	{ blocks, definitions }: MarkdownDocument,
 ): string {
-	const heading = blocks
-		.filter(({ start, turn }) => start <= block.start && turn === block.turn)
-		.flatMap(({ elements }) => elements)
-		.findLast((element) => element.kind === "heading");
+	const section = blocks.findLast(
+		(other) =>
+			other.start <= block.start &&
+			other.kind === "prose" &&
+			other.headingLevel &&
+			other.turn === block.turn,
+	);
+	const heading = section?.elements.find((element) => element.kind === "heading");
 	return heading ? inlineText(heading.text, definitions) : "";
 }
