@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import { MarkdownText } from "@/components/markdown/markdown-text";
 import { Text } from "@/components/ui/text";
+import { useSingleTap } from "@/components/ui/use-single-tap";
 import { cutBetweenCharacters } from "@/src/utils/text";
 import { SIZE } from "@/theme/sizes";
 import { GrowingField } from "./growing-field";
@@ -22,7 +23,7 @@ interface TextBodyProps {
 
 /** Rendered Markdown, which a tap turns into its source. Screen readers have Edit in the menu. */
 export function TextBody({ text, found, isEditing, onEdit, onType }: TextBodyProps): ReactNode {
-	const press = useStillPress(onEdit);
+	const press = useStillPress(useSingleTap(onEdit));
 	if (isEditing) return <SourceField text={text} onType={onType} />;
 	const drawn = cutBetweenCharacters(text, DRAWN_LENGTH);
 	return (
