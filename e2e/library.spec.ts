@@ -77,18 +77,22 @@ test("scrolling reaches every result, and Back returns to the same place", async
 		await saveAnswer(page, `# Note ${index}.\n\nAbout ferns.`);
 	await search(page, "f");
 	await expect(page.getByTestId("match").first()).toBeVisible();
-	const oldest = row(page, "Note 1.");
+	const rows = page.getByTestId("entry-row");
+	const last = rows.last();
+	const seen = new Set();
 	await page.mouse.move(200, 400);
 	await expect(async () => {
-		await page.mouse.wheel(0, 2000);
-		await expect(oldest).toBeInViewport({ ratio: 1, timeout: 500 });
+		for (const text of await rows.allTextContents()) seen.add(/Note \d+/.exec(text)[0]);
+		await page.mouse.wheel(0, 1000);
+		expect(seen.size).toBe(34);
+		await expect(last).toBeInViewport({ ratio: 1, timeout: 500 });
 	}).toPass();
-	await oldest.hover();
-	const place = await oldest.boundingBox();
-	await oldest.click();
+	await last.hover();
+	const place = await last.boundingBox();
+	await last.click();
 	await button(page, "Back").click();
 	await expect(page.getByRole("searchbox")).toHaveValue("f");
-	await expect.poll(() => oldest.boundingBox()).toEqual(place);
+	await expect.poll(() => last.boundingBox()).toEqual(place);
 });
 
 test("a new entry is in sight, however far the list was scrolled", async ({ page }) => {
