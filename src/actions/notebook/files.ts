@@ -1,13 +1,15 @@
-import { withSource } from "@/src/device/files/bytes";
+import { readAll, withSource } from "@/src/device/files/bytes";
 import type { MediaDevices } from "@/src/device/media/contract";
 import type { Library } from "@/src/stores/library";
 import type { Block } from "@/src/types/block";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
 import { OwnerError } from "@/src/utils/errors";
+import { finishBetweenFrames } from "@/src/utils/steps";
 import { consumeFile } from "../media/temporary-files";
 import { addBlock } from "./blocks";
 import { PREVIEW_SIDE } from "./pdf";
+import { remuxToM4a } from "./remux";
 
 const MAX_FILE_BYTES = 100 * 1024 * 1024;
 export const MAX_VOICE_MS = 60 * 60_000;
@@ -70,8 +72,8 @@ async function seekableCopy(
 	job?: Job,
 ): Promise<PlainFile | null> {
 	if (!/\.aac$/i.test(file.name) && !/aac|adts/.test(file.mimeType)) return null;
-	const { remuxToM4a } = await import("./remux");
-	const bytes = await withSource(scratch.read(file), (source) => remuxToM4a(source, job?.signal));
+	const raw = await readAll(scratch.read(file));
+	const bytes = await finishBetweenFrames(remuxToM4a(raw), job?.signal);
 	const name = `${file.name.replace(/\.(aac|m4a)$/i, "")}.m4a`;
 	return bytes && scratch.write(name, "audio/mp4", (sink) => sink.write(bytes));
 }
