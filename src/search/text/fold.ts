@@ -92,7 +92,9 @@ const RESPELT = new Map([
 /** Marks that people leave out when typing. Indic and Thai vowels, voicing and the stroke of ≠ stay. */
 const OPTIONAL_MARKS =
 	/(?=\p{M})(?!\u0338)[^\u0900-\u1aaf\u1b00-\u1dbf\u3099\u309a]|[\u093c\u0640\uf7ff]|\p{Cf}/gu;
-const EMOJI = /^[\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}]/u;
+/** The phone's older Unicode counts ★ and ☐ as pictographs, and lacks the newest block's emoji. */
+const EMOJI =
+	/^(?:(?=\p{Emoji})\p{Extended_Pictographic}|[\u{1f1e6}-\u{1f1ff}\u{1fa70}-\u{1faff}])/u;
 const EMOJI_STYLING = /\ufe0e|\ufe0f|\u200d|[\u{1f3fb}-\u{1f3ff}]/gu;
 const INVISIBLE_BREAK = /[\u200b\u200c]/;
 
