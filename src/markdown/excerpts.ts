@@ -17,7 +17,7 @@ import { cellsOf } from "./tables";
 const QUESTION_LENGTH = 200;
 
 /** Each footnote, by label. The first of a label wins. */
-function footnotesOf({ markdown, blocks }: MarkdownDocument): Map<string, Excerpt> {
+const footnotesOf = onceEach(({ markdown, blocks }: MarkdownDocument): Map<string, Excerpt> => {
 	const notes = new Map<string, Excerpt>();
 	let open: Excerpt | undefined;
 	for (const element of blocks.flatMap((block) => block.elements)) {
@@ -32,7 +32,7 @@ function footnotesOf({ markdown, blocks }: MarkdownDocument): Map<string, Excerp
 		open.elements.push(element);
 	}
 	return notes;
-}
+});
 
 /** Only the parser can tell a reference from brackets in code, in a formula or after a backslash. */
 function referencesIn(element: BlockElement, { definitions }: MarkdownDocument): Token[] {
