@@ -328,7 +328,7 @@ describe("feedback", () => {
 			return generate(uri, page);
 		});
 		fireEvent.press(screen.getByRole("button", { name: "Copy PDF" }));
-		await screen.findByRole("progressbar", { value: { now: 50 } }, { timeout: 20_000 });
+		await screen.findByRole("progressbar", { value: { now: 33 } }, { timeout: 20_000 });
 		await tap("Cancel");
 		await act(async () => finishPage());
 		pages.mockRestore();
