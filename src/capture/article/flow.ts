@@ -85,9 +85,9 @@ function readsAsContent(part: Part, isAtEdge: boolean, flow: Part): boolean {
 				links === 0 &&
 				(tag.name === "aside" || (prose > 0 && isRunningText(part))));
 	if (!isSection && !isText) return false;
-	const words = firstWords(tag, MAX_NOTICE_LENGTH);
+	if ((isNotice(tag) || part.hasControl) && speaksAsWall(part)) return false;
 	const mayAppeal = text < MAX_APPEAL_LENGTH && (links > 0 || !isSection);
-	return !wallSpeaking(words) && !(mayAppeal && APPEAL.test(words));
+	return !(mayAppeal && APPEAL.test(firstWords(tag, MAX_APPEAL_LENGTH)));
 }
 
 /** An author's paragraphs stand side by side, where comments and teasers come in a box each. */
@@ -122,5 +122,9 @@ function isTrulyAside(part: Part): boolean {
 	const isShort = part.prose < MAX_NOTICE_LENGTH;
 	const isAside = ({ shape, tag }: Part): boolean =>
 		shape !== null || NEVER_A_BODY.has(tag.name) || (isShort && isNotice(tag));
-	return partsAround(part).some(isAside) || !!wallSpeaking(firstWords(part.tag, MAX_NOTICE_LENGTH));
+	return partsAround(part).some(isAside) || speaksAsWall(part);
+}
+
+function speaksAsWall({ tag }: Part): boolean {
+	return wallSpeaking(firstWords(tag, MAX_NOTICE_LENGTH)) !== undefined;
 }
