@@ -1,10 +1,9 @@
-import * as z from "zod/mini";
 import { logError } from "@/src/logger";
 import { assistantAt } from "@/src/markdown/speakers";
 import { fence } from "@/src/markdown/write/code";
 import { textToMarkdown } from "@/src/markdown/write/escape";
 import { verbatimMarkdown } from "@/src/markdown/write/verbatim";
-import type { Steps } from "@/src/utils/steps";
+import { mapInSteps, type Steps } from "@/src/utils/steps";
 
 interface Turn {
 	role: "question" | "answer";
@@ -23,49 +22,30 @@ const ENQUEUE = '.streamController.enqueue("';
 const BETWEEN_VALUES = '},{"_';
 const SLICE_LENGTH = 100_000;
 const UNSHOWN_CONTENT = /^(?:thoughts|reasoning_recap|\w+_editable_context)$/;
+const UNSHOWN_FLAGS = [
+	"is_visually_hidden_from_conversation",
+	"is_thinking_preamble_message",
+	"is_user_system_message",
+	"is_redacted",
+];
 
-const text = z.nullish(z.string());
-const flag = z.nullish(z.boolean());
-const Fields = z.custom<Record<string, unknown>>((value) => value instanceof Object);
+/** What lies at a path in decoded data, if anything. */
+function pick(data: unknown, ...path: string[]): unknown {
+	return path.reduce(
+		(value, name) => (value instanceof Object ? Reflect.get(value, name) : undefined),
+		data,
+	);
+}
 
-const Message = z.object({
-	author: z.object({ role: z.string() }),
-	recipient: text,
-	channel: text,
-	content: z.object({ content_type: z.string(), parts: z.nullish(z.array(z.unknown())), text }),
-	metadata: z.nullish(
-		z.object({
-			is_visually_hidden_from_conversation: flag,
-			is_thinking_preamble_message: flag,
-			is_user_system_message: flag,
-			is_redacted: flag,
-			attachments: z.nullish(z.array(z.object({ name: text }))),
-			content_references: z.nullish(z.array(z.object({ matched_text: text, alt: text }))),
-		}),
-	),
-});
-type Message = z.infer<typeof Message>;
+function asList(value: unknown): unknown[] {
+	if (!Array.isArray(value)) throw new TypeError();
+	return value;
+}
 
-const Media = z.object({ content_type: z.string(), text });
-const Canvas = z.object({ type: z.string(), content: z.string() });
-const TreeNode = z.object({ parent: text, message: z.optional(z.unknown()) });
-
-const Conversation = z.object({
-	title: text,
-	current_node: text,
-	mapping: z.nullish(Fields),
-	linear_conversation: z.nullish(z.array(Fields)),
-});
-
-/** A whole chat is shared at `/share/…`, and one answer as a post at `/s/…`. */
-const Route = z.union([
-	z.object({ serverResponse: z.object({ data: Conversation }) }),
-	z.object({
-		postWithProfile: z.object({
-			post: z.object({ text, attachments: z.array(z.object({ messages: z.array(Fields) })) }),
-		}),
-	}),
-]);
+function asText(value: unknown): string {
+	if (typeof value !== "string") throw new TypeError();
+	return value;
+}
 
 /**
  * The turns that a ChatGPT share page shows, from the data in its scripts, none of which is run.
@@ -74,24 +54,29 @@ const Route = z.union([
 export function* readSharedChat(html: string): Steps<SharedChat | null> {
 	if (!html.includes(ENQUEUE)) return null;
 	try {
-		const { loaderData } = z
-			.object({ loaderData: Fields })
-			.parse(yield* decode(yield* streamIn(html)));
-		const [route] = Object.values(loaderData).flatMap((data) => Route.safeParse(data).data ?? []);
-		if (!route) return null;
-		const { title, messages } = yield* contentsOf(route);
+		const routes = Object.values(pick(yield* decode(yield* streamIn(html)), "loaderData") ?? {});
+		const find = (...path: string[]): unknown =>
+			routes.map((route) => pick(route, ...path)).find(Boolean);
+		// A whole chat is shared at `/share/…`, and one answer as a post at `/s/…`.
+		const [chat, post] = [find("serverResponse", "data"), find("postWithProfile", "post")];
+		const messages = post
+			? asList(pick(post, "attachments")).flatMap((slice) => asList(pick(slice, "messages")))
+			: yield* shownBranch(chat);
 		const turns: Turn[] = [];
-		for (const data of messages) {
-			yield;
-			const message = Message.parse(data);
-			const markdown = shownOf(message)
+		for (const message of messages.filter(Boolean)) {
+			const author = pick(message, "author", "role");
+			const markdown = shownOf(message, author)
 				.filter((piece) => piece.trim())
 				.join("\n\n");
-			if (markdown)
-				turns.push({ role: message.author.role === "user" ? "question" : "answer", markdown });
+			if (markdown) turns.push({ role: author === "user" ? "question" : "answer", markdown });
+			yield;
 		}
-		const isAnswered = turns.some(({ role }) => role === "answer");
-		return isAnswered ? { assistant: ASSISTANT, title: title ?? "", turns } : null;
+		if (!turns.some(({ role }) => role === "answer")) return null;
+		return {
+			assistant: ASSISTANT,
+			title: asText(pick(chat, "title") ?? pick(post, "text") ?? ""),
+			turns,
+		};
 	} catch (error) {
 		logError("Reading a shared chat", error);
 		return null;
@@ -168,61 +153,57 @@ function* decode(stream: string): Steps<unknown> {
 }
 
 /** A chat is a tree, of which the page shows the branch that ends at `current_node`. */
-function* contentsOf(
-	route: z.infer<typeof Route>,
-): Steps<{ title?: string | null; messages: unknown[] }> {
-	if ("postWithProfile" in route) {
-		const { post } = route.postWithProfile;
-		return { title: post.text, messages: post.attachments.flatMap(({ messages }) => messages) };
-	}
-	const { title, mapping, current_node, linear_conversation } = route.serverResponse.data;
-	const branch: z.infer<typeof TreeNode>[] = [];
-	for (let id = current_node; mapping && id; id = branch.at(-1)?.parent) {
-		branch.push(TreeNode.parse(mapping[id]));
+function* shownBranch(chat: unknown): Steps<unknown[]> {
+	const mapping = pick(chat, "mapping");
+	const branch: unknown[] = [];
+	for (let id = pick(chat, "current_node"); mapping && id; id = pick(branch.at(-1), "parent")) {
+		const node = pick(mapping, asText(id));
+		if (!node) throw new RangeError();
+		branch.push(node);
 		yield;
 	}
-	const nodes = branch.length > 0 ? branch.reverse() : (linear_conversation ?? []);
-	return { title, messages: nodes.flatMap(({ message }) => message ?? []) };
+	const nodes =
+		branch.length > 0 ? branch.reverse() : asList(pick(chat, "linear_conversation") ?? []);
+	return yield* mapInSteps(nodes, (node) => pick(node, "message"));
 }
 
 /** The pieces of Markdown that the page shows for a message. Throws on a kind that is not known. */
-function shownOf({ author: { role }, recipient, channel, content, metadata }: Message): string[] {
-	const isHidden =
-		metadata?.is_visually_hidden_from_conversation ||
-		metadata?.is_user_system_message ||
-		metadata?.is_redacted ||
-		UNSHOWN_CONTENT.test(content.content_type);
-	if (isHidden || role === "system" || role === "developer") return [];
-	const parts = content.parts ?? [content.text];
-	if (role === "tool") return parts.filter(isPicture).map(() => missing("A picture"));
-	if (recipient === "canmore.create_textdoc") return [canvasOf(parts.join(""))];
+function shownOf(message: unknown, author: unknown): string[] {
+	const [content, metadata] = [pick(message, "content"), pick(message, "metadata")];
+	const kind = asText(pick(content, "content_type"));
+	const recipient = pick(message, "recipient") ?? "all";
+	const isHidden = UNSHOWN_CONTENT.test(kind) || UNSHOWN_FLAGS.some((flag) => pick(metadata, flag));
+	if (isHidden || author === "system" || author === "developer") return [];
+	const parts = asList(pick(content, "parts") ?? [pick(content, "text")]);
+	if (author === "tool") return parts.filter(isPicture).map(() => missing("A picture"));
+	if (recipient === "canmore.create_textdoc") return [canvasOf(JSON.parse(parts.join("")))];
 	if (recipient === "canmore.update_textdoc") return [missing("A change to the canvas")];
-	const isThinking =
-		metadata?.is_thinking_preamble_message || /analysis|commentary/.test(channel ?? "");
-	if (isThinking || (recipient ?? "all") !== "all") return [];
-	if (role !== "user" && role !== "assistant") throw new TypeError();
+	if (recipient !== "all" || /analysis|commentary/.test(`${pick(message, "channel")}`)) return [];
+	if (author !== "user" && author !== "assistant") throw new TypeError();
+	const files = asList(pick(metadata, "attachments") ?? []).map((file) =>
+		missing(asText(pick(file, "name") ?? "A file")),
+	);
 
 	function pieceOf(part: unknown): string {
-		if (isPicture(part)) return metadata?.attachments?.length ? "" : missing("A picture");
-		if (typeof part !== "string") return spokenIn(Media.parse(part));
-		if (content.content_type === "code") return fence(part);
-		if (role === "assistant") return withSources(part, metadata);
+		if (isPicture(part)) return files.length > 0 ? "" : missing("A picture");
+		if (typeof part !== "string") return spokenIn(part);
+		if (kind === "code") return fence(part);
+		if (author === "assistant")
+			return withSources(part, asList(pick(metadata, "content_references") ?? []));
 		// Of a question, the page formats only the code.
 		return part.includes("`") ? part : verbatimMarkdown(part);
 	}
-	const files = metadata?.attachments?.map(({ name }) => missing(name ?? "A file")) ?? [];
 	return [...parts.map(pieceOf), ...files];
 }
 
 function isPicture(part: unknown): boolean {
-	return (
-		part instanceof Object && Media.safeParse(part).data?.content_type === "image_asset_pointer"
-	);
+	return pick(part, "content_type") === "image_asset_pointer";
 }
 
 /** A spoken turn comes as its recording and its transcript. */
-function spokenIn({ content_type, text }: z.infer<typeof Media>): string {
-	return /audio.*pointer/.test(content_type) ? "" : verbatimMarkdown(z.string().parse(text));
+function spokenIn(part: unknown): string {
+	const isRecording = /audio.*pointer/.test(asText(pick(part, "content_type")));
+	return isRecording ? "" : verbatimMarkdown(asText(pick(part, "text")));
 }
 
 /** Marks the place of what the page loads with another request, or works out itself. */
@@ -230,16 +211,16 @@ function missing(what: string): string {
 	return `*(${textToMarkdown(what)} is not kept here.)*`;
 }
 
-function canvasOf(json: string): string {
-	const { type, content } = Canvas.parse(JSON.parse(json));
+function canvasOf(canvas: unknown): string {
+	const [type, content] = [asText(pick(canvas, "type")), asText(pick(canvas, "content"))];
 	return type.startsWith("code") ? fence(content, /\/(\w+)/.exec(type)?.[1]) : content;
 }
 
 /** A citation is a private marker in the text, and its link is given beside the message. */
-function withSources(answer: string, metadata: Message["metadata"]): string {
-	const links = new Map(metadata?.content_references?.map((one) => [one.matched_text, one.alt]));
+function withSources(answer: string, references: unknown[]): string {
+	const links = new Map(references.map((one) => [pick(one, "matched_text"), pick(one, "alt")]));
 	return answer.replace(/\ue200[^\ue200\ue201]*\ue201/g, (marker, at) => {
-		const link = links.get(marker);
+		const link = asText(links.get(marker) ?? "");
 		if (!link) return marker;
 		return /^\(?\[/.test(link) && /[^\s(*]/.test(answer.charAt(at - 1)) ? ` ${link}` : link;
 	});

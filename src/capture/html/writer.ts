@@ -42,6 +42,7 @@ const TOP: Setting = { styles: [], keepsLines: false, inLine: false, list: null,
 
 /** Deeper lists and quotes are written flat, since each level narrows the page. */
 const MAX_NESTING = 10;
+const BLOCKS_PER_STEP = 500;
 const CODE_TAGS = names("code kbd samp tt");
 
 /** Writes a simplified tree as Markdown, and leaves the tree as it is. */
@@ -59,13 +60,14 @@ export function writeBlocks(nodes: HtmlNode[], footnotes: Map<Tag, Tag>): Steps<
 }
 
 export function* joinBlocks(blocks: Block[]): Steps<string> {
-	let text = "";
-	let count = 0;
-	for (const { lead, markdown } of blocks) {
-		if (isPause(count++)) yield;
-		text += lead + markdown;
+	// Joined a few at a time, since adding each to one string leaves the copying for a single step.
+	const pieces: string[] = [];
+	for (let at = 0; at < blocks.length; at += BLOCKS_PER_STEP) {
+		const some = blocks.slice(at, at + BLOCKS_PER_STEP);
+		pieces.push(some.map(({ lead, markdown }) => lead + markdown).join(""));
+		yield;
 	}
-	return text;
+	return pieces.join("");
 }
 
 class Writer {
