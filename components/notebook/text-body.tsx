@@ -3,7 +3,6 @@ import { Pressable, StyleSheet } from "react-native";
 import { MarkdownText } from "@/components/markdown/markdown-text";
 import { Text } from "@/components/ui/text";
 import { useSingleTap } from "@/components/ui/use-single-tap";
-import { useSingleTap } from "@/components/ui/use-single-tap";
 import { cutBetweenCharacters } from "@/src/utils/text";
 import { SIZE } from "@/theme/sizes";
 import { GrowingField } from "./growing-field";
