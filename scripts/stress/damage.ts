@@ -105,8 +105,10 @@ async function damageDatabase(template: Template, harm: HarmName, random: Random
 		const expected = Object.keys(template.model);
 		demand(ids === REFUSED || isDeepStrictEqual(ids.sort(), expected.sort()), "a wrong list");
 		const hits = await orRefused(searchLibrary(library, { query: "lighthouse" }));
-		demand(hits === REFUSED || hits.items.length === 1, "wrong search results");
 		const refused = await refusedEntries(library, template.model);
+		// A rebuilt index cannot hold the text of an entry that is itself damaged.
+		const allowed = refused.includes(template.notebookId) ? [0, 1] : [1];
+		demand(hits === REFUSED || allowed.includes(hits.items.length), "wrong search results");
 		if (ids !== REFUSED) await demandExport(library, refused, random);
 		// An entry that a fresh connection can read must not be refused because another one was.
 		for (const id of refused) {

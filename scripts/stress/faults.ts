@@ -30,12 +30,12 @@ type Trial = [label: string, run: () => Promise<unknown>];
 async function makeTemplate(folder: string, archive: SampleArchive): Promise<Template> {
 	const storage = nodeStorage(folder);
 	const library = await requireLibrary(storage);
-	await fillWithSamples(library, 3.2 * CHUNK_BYTES);
+	const notebookId = await fillWithSamples(library, 3.2 * CHUNK_BYTES);
 	await perform({ kind: "save", id: "held", seed: 4, size: 30_000 }, library, storage, "");
 	await perform({ kind: "media", id: "held", seed: 5, size: 5000 }, library, storage, "");
 	const model = modelOf(await contentsOf(library));
 	await library.close();
-	return { folder, model, archive };
+	return { folder, model, notebookId, archive };
 }
 
 /** A first run counts the writes. Then each is failed in each way. */

@@ -21,6 +21,8 @@ export type Failure = keyof typeof FAILURES;
 export interface Template {
 	folder: string;
 	model: Model;
+	/** The one entry that the trials search for. */
+	notebookId: string;
 	archive: SampleArchive;
 }
 
