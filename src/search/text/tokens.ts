@@ -11,7 +11,7 @@ export const SHORT_PREFIX = 2;
 /** What a token starts with, unless it is simply a word. Folded words hold none of these. */
 export const MARKERS = { start: "«", label: "¡", reversed: "»" };
 /** Keeps two runs or two paragraphs from reading as one phrase. */
-export const GAP = "¿";
+const GAP = "¿";
 
 const STRETCH_OR_BREAK = new RegExp(`${STRETCH.source}|\\n\\n`, "g");
 /** A word of this length may be a compound, and is indexed backwards too, to be found by its end. */
