@@ -12,6 +12,7 @@ const EMBEDDED_DATA = /\(data:[^)\s]*/g;
 const HTML_LINE = /^<([a-z]+\d?)(?: [^<>\n]*)?>.*<\/\1>$/gim;
 /** No title or row shows more of one element than this. */
 const MOST_LINES = 20;
+const MOST_CHARACTERS = 3000;
 
 const EXCLAMATION =
 	"certainly|sure(?: thing)?|of course|absolutely|definitely|ok(?:ay)?|al(?:l )?right|great|perfect|no problem|no worries|got it|understood|gladly|ah|oh|here you go|(?:hello|hi|hey)(?: there|(?=!))|don't worry|you're (?:absolutely )?(?:right|correct|welcome)|let's (?:(?:break (?:this|it) down|(?:solve|approach) this)(?: step.by.step)?|dive in|get started)|claro(?: que s[ií]m?)?|por supuesto|bien sûr|absolument|natürlich|(?:sehr )?gerne?|klar|cert(?:o|amente)|com certeza|natuurlijk|oczywiście|tabii(?: ki)?|tentu(?: saja)?|конечно|بالتأكيد|بالطبع|ज़रूर|[当當]然(?:可以)?|好的|没问题|もちろん(?:です)?|承知しました|물론(?:입니다|이죠)";
@@ -43,8 +44,9 @@ export function withoutPleasantry(line: string): string {
 
 /** The first `length` characters of a text, parsed without its front matter and pictures' data. */
 export function parseOpening(markdown: string, length: number): MarkdownDocument {
-	const text = markdown.replace(FRONT_MATTER, "").replace(EMBEDDED_DATA, "(");
-	return splitBlocks(cutBetweenCharacters(text.replace(/^\s*\n|^\ufeff/, ""), length));
+	const body = markdown.replace(FRONT_MATTER, "");
+	const text = body.includes("(data:") ? body.replace(EMBEDDED_DATA, "(") : body;
+	return splitBlocks(cutBetweenCharacters(text.replace(/^(?:\s*\n|\ufeff)/, ""), length));
 }
 
 /** What is said in a text: of a chat, its turns without their labels. */
@@ -58,7 +60,7 @@ export const isSource = ({ kind }: BlockElement): boolean => kind === "code" || 
 
 function wordsOf(element: BlockElement, definitions: Definitions): string {
 	const inline = (source: string): string =>
-		inlineTokens(source, definitions).map(readableText).join("");
+		inlineTokens(source.slice(0, MOST_CHARACTERS), definitions).map(readableText).join("");
 	switch (element.kind) {
 		case "paragraph":
 		case "heading":

@@ -58,7 +58,7 @@ const MOST_ROUNDS = 6;
 /** Enough of an edit's neighbours to see them run together, even as "20." and "5" do. */
 const CONTEXT_LENGTH = 2;
 
-export interface Cleaned {
+interface Cleaned {
 	markdown: string;
 	/** What was done, as in "removed 4 citation marks". */
 	summary: string[];
