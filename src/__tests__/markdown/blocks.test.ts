@@ -190,6 +190,12 @@ test("code between two long rules is code, and prose or a worked sum is not", ()
 		for (const prose of [
 			"Step 2\n\nCall run();",
 			"x = 2 + 3\nf(x) = 25",
+			"WHERE TO STAY",
+			"Prob(A and B) = P(A)P(B)",
+			"The answer is A = [1, 2].\nSo B = [3, 4].",
+			"from the hills we came\nlet it be\nuse a soft cloth",
+			"for the dough:\n  200 g flour\nfor the filling:\n  3 apples",
+			"He was born in 1950;\nshe in 1952;",
 			"- one (1);\n- two (2);",
 		]) {
 			expect(kinds(between(prose))).toEqual(["prose"]);

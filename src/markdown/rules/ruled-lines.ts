@@ -11,10 +11,11 @@ const SAMPLED_LENGTH = 300;
 /** Syntax that no sentence or worked sum has. */
 const STATEMENT = new RegExp(
 	[
-		String.raw`[{[(]$|[)\]"'\d];$|=.*;$|^[\]})]+[;,]?$|^#!/|^#include\b|^<[!?/a-z].*>$|^<\?php`,
-		String.raw`^(?:import|from|using|use|package|return|const|let|var) [\w{*.].*[^.:,]$`,
-		String.raw`^(?:def|class|if|elif|else|for|while|with|try|except|function)\b.*:$|^[a-z-]+: .*;$`,
-		String.raw`^(?:[\w.$, ]+(?:=|<-) ?)?[A-Za-z_][\w.$]{3,}\(.*[),]$|^\w+[._]\w+ ?= |= ?["'[]`,
+		String.raw`[{[(]$|\w\(.*\);$|[\]"'];$|^[^=]*=[^=]*;$|^[\]})]+[;,]?$|^[a-z].* [|\\]$|^#include\b|^<[!?/a-z].*>$|^<\?php`,
+		String.raw`^import (?:[\w.]+(?:$|;|, | as )|.*["'])|^from [\w.]+ import |^(?:using|use|package|return) .*;$`,
+		String.raw`^(?:const|let|var) (?:[{[]|\w+ ?[=:])|^return (?:\S+$|.*[(_[+*])`,
+		String.raw`^(?:(?:def|class|elif|except|function|for \S+ in)\b.*|(?:if|for|while|with) .*[=<>(._].*|else|try):$|^[a-z-]+: .*;$`,
+		String.raw`^(?:[\w.$, ]+(?:=|<-) ?)?[A-Za-z_][\w.$]{3,}\(.*[),]$|^\w+[._]\w+ ?= |^[^\s$]+ ?= ?["'[]`,
 		String.raw`^(?:SELECT|FROM|WHERE|GROUP BY|ORDER BY|DECLARE|Dim|End (?:Sub|If|Function))\b`,
 	].join("|"),
 );
@@ -44,8 +45,12 @@ function isCode(state: StateBlock, first: number, end: number): boolean {
 	let isInString = false;
 	for (let line = first; line < Math.min(end, first + SAMPLED_LINES); line++) {
 		const text = lineText(state, line).slice(0, SAMPLED_LENGTH);
+		if (text.startsWith("#!/")) return true;
 		if (text.split('"""').length === 2) isInString = !isInString;
-		if (!MARKDOWN.test(text) && STATEMENT.test(text.replace(/\s(?:#|\/\/|%) .*/, "").trimEnd()))
+		if (
+			!MARKDOWN.test(text) &&
+			STATEMENT.test(text.replace(/(?:\s#|\s\/\/|(?<=[;\s])\s%) .*/, "").trimEnd())
+		)
 			statements++;
 		else if (
 			text &&
@@ -58,7 +63,8 @@ function isCode(state: StateBlock, first: number, end: number): boolean {
 			sentences++;
 		}
 	}
-	return statements > 2 * sentences;
+	// One line can be a heading or a result.
+	return statements > Math.max(1, 2 * sentences);
 }
 
 /** The line of the rule that closes the code under the rule on `first`, if that is code. */
