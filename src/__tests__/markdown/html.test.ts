@@ -50,21 +50,39 @@ test("pasted back into the app, a copy is its Markdown", () => {
 
 const cellOf = (text: string) => /<td([^>]*)>(.*)<\/td>/.exec(html(`| a |\n|---|\n| ${text} |`));
 
-test.each(["=A1", "`=SUM(A1)`", "**=1+1**", "+A1", "-2+3", "@SUM(1)", "-cmd\\|' /C calc'!A0"])(
-	"the cell %s is text to any spreadsheet",
-	(text) => {
-		const [, attributes, content] = cellOf(text);
-		expect(attributes).toContain("mso-number-format");
-		expect(content[0]).toBe("\u2060");
-	},
-);
+test.each([
+	"=A1",
+	"`=SUM(A1)`",
+	"**=1+1**",
+	"+A1",
+	"-A1*2",
+	"+1-555-0100",
+	'+image ("a")',
+	"-1+SUM(2)",
+	"-2+3",
+	"@SUM(1)",
+	"-cmd\\|' /C calc'!A0",
+])("the cell %s is text to any spreadsheet", (text) => {
+	const [, attributes, content] = cellOf(text);
+	expect(attributes).toContain("mso-number-format");
+	expect(content[0]).toBe("\u2060");
+});
 
-test.each(["--force", "-5 kg", "+1 555 0100", "@name", "=="])(
-	"the cell %s is marked as text, and unchanged",
-	(text) => {
-		expect(cellOf(text).slice(1)).toEqual([expect.stringContaining("mso-number-format"), text]);
-	},
-);
+test.each([
+	"--force",
+	"-5 kg",
+	"+1 555 0100",
+	"@name",
+	"==",
+	"+1 (555) 010-0100",
+	"--force (optional)",
+	"- B12 rich",
+	"-0.5 (0.1)",
+	"- 24/7 support",
+	"@app.route()",
+])("the cell %s is marked as text, and unchanged", (text) => {
+	expect(cellOf(text).slice(1)).toEqual([expect.stringContaining("mso-number-format"), text]);
+});
 
 test.each(["-5", "-$1,200.50", "a=b"])("the cell %s is left as it is", (text) => {
 	expect(cellOf(text).slice(1)).toEqual(["", text]);

@@ -2,6 +2,7 @@ import { mapInSteps, type Steps } from "@/src/utils/steps";
 import { canOpen, hostOf } from "../addresses";
 import { isSpeakerLabel, readDocument } from "../blocks";
 import type { Definitions } from "../definitions";
+import { hasRightToLeft } from "../direction";
 import type { BlockElement, Container } from "../elements";
 import { inlineText, inlineTokens, tokenText } from "../inline";
 import { parser } from "../parser";
@@ -12,7 +13,7 @@ import { footnoteMark, markerOf } from "./text";
 /** Tells this app's own Paste that the text beside the HTML is its source. */
 export const FROM_MARKDOWN = 'data-from="markdown"';
 
-const { escapeHtml } = parser.utils;
+const { escapeHtml, unescapeAll } = parser.utils;
 
 /** The only tags that a token may open. A highlight would bring a colour, so it is bold. */
 const STYLE_TAGS: Record<string, string> = {
@@ -25,7 +26,6 @@ const STYLE_TAGS: Record<string, string> = {
 	sup: "sup",
 };
 const BITMAP = /^data:image\/(?:png|jpeg|gif|webp);base64,/i;
-const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
 /** How Excel and LibreOffice are told that a cell is text. */
 const TEXT_CELL = ` style='mso-number-format:"\\@"' sdnum="1033;0;@"`;
 /** Keeps any other spreadsheet from running a cell, and unlike an apostrophe shows in no mail. */
@@ -78,7 +78,7 @@ function* table(content: Table, definitions: Definitions): Steps<string> {
 			// A spreadsheet gives each line of a cell a row of its own.
 			const lines = inline(cell, definitions).split("<br>");
 			const inert = lines.map((html) =>
-				canRun(html.replace(/<[^>]*>/g, "")) ? WORD_JOINER + html : html,
+				canRun(unescapeAll(html.replace(/<[^>]*>/g, ""))) ? WORD_JOINER + html : html,
 			);
 			return `<${tag}${attributes}>${inert.join('<br style="mso-data-placement:same-cell">')}</${tag}>`;
 		});
@@ -168,7 +168,7 @@ export function* toHtml(markdown: string): Steps<string> {
 	}
 	parts.push(between(containers, [], definitions));
 	const html = `<div ${FROM_MARKDOWN} style="white-space:pre-wrap">${parts.join("")}</div>`;
-	return RIGHT_TO_LEFT.test(markdown)
+	return hasRightToLeft(markdown)
 		? html.replace(/<(?:p|h\d|ul|ol|table)\b/g, '$& dir="auto"')
 		: html;
 }

@@ -3,13 +3,24 @@ const SIGNED_NUMBER = /^[-+−][$€£¥₹]?\.?\d[\d.,]*(?:e[-+]?\d+)?(?: ?[%�
 /** A dash or plus sign alone marks an empty cell and runs nothing. */
 const FORMULA = /^\s*(?:[=@＝＠]|[-+－＋](?![-+]*$))/;
 
-/** A call, a link to another program, or a sum: more than "-5 kg", "--force" or "@name". */
-const RUNNABLE = /^\s*[=＝].*[^\s=]|[\w.]\s*\(|\|.*!|^\W+[A-Z]{1,2}\d|^[^a-z]+\d\s?[+*/^]\s?\d/i;
+/** What a spreadsheet could compute: more than "-5 kg", "--force (optional)" or "@name". */
+const RUNNABLE = [
+	/^\s*[=＝].*[\w"]/,
+	// A call. After a space, brackets are an aside unless they hold a text, a reference or a call.
+	/^\s*[^\s@＠].*[a-z]\d*(?:\(|\s+\([^()]*(?:["(:]|[a-z]\$?\d))/i,
+	/^\W+[A-Z][A-Z\d.]*\s*\(/,
+	// A link to another program.
+	/\|[^|]*!/,
+	// A reference, or a sum.
+	/^\W+[A-Z]{1,3}\$?\d+\s*(?:$|[-+*/^&:=<>])/,
+	/^\W+\d[\d.,%)]*\s*[-+*/^&](?:[^A-Za-z]|[A-Z]{1,3}\d)+$/,
+];
 
 export const looksLikeFormula = (cell: string): boolean =>
 	FORMULA.test(cell) && !SIGNED_NUMBER.test(cell);
 
-export const canRun = (cell: string): boolean => looksLikeFormula(cell) && RUNNABLE.test(cell);
+export const canRun = (cell: string): boolean =>
+	looksLikeFormula(cell) && RUNNABLE.some((pattern) => pattern.test(cell));
 
 /** An apostrophe makes a spreadsheet keep as text what it would otherwise run. */
 function inert(cell: string): string {
