@@ -56,10 +56,8 @@ function isTabbedLayout(line: string, next = ""): boolean {
 	return TABBED_LIST_ITEM.test(line) || (/^\t\S[^\t]*\t\S/.test(line) && TABBED_ROW.test(next));
 }
 
-/** Finds the code in Markdown in one pass. Where CommonMark is subtler, it errs towards code. */
-export function* pageOf(text: string): Steps<Page> {
-	const lines = text.split("\n");
-	const starts = [0];
+/** Tells the kind of each line in turn. Where CommonMark is subtler, it errs towards code. */
+export function lineClassifier(): (line: string, next?: string) => LineKind {
 	const listIndents: number[] = [];
 	let open: Fence | null = null;
 	let inParagraph = false;
@@ -77,8 +75,7 @@ export function* pageOf(text: string): Steps<Page> {
 		return open ? "open" : "prose";
 	}
 
-	const kinds = yield* mapInSteps(lines, (line, at): LineKind => {
-		starts.push((starts[at] ?? 0) + line.length + 1);
+	return (line, next) => {
 		if (open?.lead.includes(">") && !QUOTE.test(line)) open = null;
 		if (open) {
 			const fence = line.includes(open.marker) && fenceOn(line);
@@ -92,9 +89,20 @@ export function* pageOf(text: string): Steps<Page> {
 			if (line) listIndents.length = 0;
 			return "prose";
 		}
-		const kind = kindOutsideFence(line, lines[at + 1]);
+		const kind = kindOutsideFence(line, next);
 		inParagraph = kind === "prose" && !/^[\s>]*(?:#{1,6} |$)/.test(line);
 		return kind;
+	};
+}
+
+/** Finds the code in Markdown in one pass. */
+export function* pageOf(text: string): Steps<Page> {
+	const lines = text.split("\n");
+	const starts = [0];
+	const kindOf = lineClassifier();
+	const kinds = yield* mapInSteps(lines, (line, at) => {
+		starts.push((starts[at] ?? 0) + line.length + 1);
+		return kindOf(line, lines[at + 1]);
 	});
 	return { text, lines, kinds, starts };
 }

@@ -1,6 +1,6 @@
 import type { TextRange } from "@/src/types/text-range";
-import { finish, isPause, mapInSteps, type Steps } from "@/src/utils/steps";
-import { pageOf } from "./code-lines";
+import { eachInSteps, finish, isPause, mapInSteps, type Steps } from "@/src/utils/steps";
+import { lineClassifier } from "./code-lines";
 import { parser } from "./parser";
 import { assistantAt, type Role, type SpeakerLabel, speakerLabelOn } from "./speakers";
 
@@ -27,30 +27,31 @@ const UNNAMED = "Assistant";
 const OPENING_LENGTH = 8192;
 /** An exporter's header can hold a false label or two, such as "User: Anonymous". */
 const FALSE_STARTS = 2;
+/** This many labels decide whether a text is a chat. */
+const SAMPLED_LABELS = 200;
 /** The fields above an exported note or chat. */
 export const FRONT_MATTER =
 	/^\ufeff?---\r?\n[\w-]+:.*\r?\n(?:(?:[\w-]+:|[ -] ).*\r?\n){0,50}---\r?\n(?=\s*\S)/;
 const HEADING = /^#{1,6}\s/;
 const EXPORT_NOTE =
 	/^[\W_]*(?:exported|this is a copy of|this conversation)|^[-*_\s]*$|^\W*[\w ]{2,20}[*_]*:[*_]*\s.*[^.!?:]$|^\S*https?:\S+$/i;
+const SYSTEM_PROMPT = /^[#*[ ]*system[\]*:\s]+you are\b[\s\S]*/im;
+const NAMED_LINE = /^[*_]*[A-Za-z][\w .]{0,20}[*_]*:/;
 const SENTENCE = /[.:!。：][*_)]*$|^.{120}/;
 const DIRECTION =
 	/^[*_]*[([][^)\]\n]{3,200}\.[)\]][*_]*\s*$|^[*_]*(?:(?:you|me|human|ai|assistant):[*_ ]*\(|(?:narrator|interviewer|host)[*_]*:)/im;
 
 function* labelsIn(markdown: string): Steps<Label[]> {
-	const lines = markdown.split("\n");
-	// A fence may open on its label's line.
-	const bare = yield* mapInSteps(lines, (line) => {
-		const fenceAt = line.indexOf("```");
-		return fenceAt > 0 && speakerLabelOn(line)?.length === fenceAt ? line.slice(fenceAt) : line;
-	});
-	const { kinds } = yield* pageOf(bare.join("\n"));
+	const kindOf = lineClassifier();
 	const labels: Label[] = [];
-	let start = 0;
-	for (const [at, line] of lines.entries()) {
-		const next = Math.min(start + line.length + 1, markdown.length);
-		const label = kinds[at] !== "code" && speakerLabelOn(line);
-		if (label) {
+	for (let start = 0, count = 0; start < markdown.length; count++) {
+		const end = markdown.indexOf("\n", start);
+		const next = end + 1 || markdown.length;
+		const line = markdown.slice(start, end < 0 ? next : end);
+		const label = line ? speakerLabelOn(line) : null;
+		// A fence may open on its label's line.
+		const opensFence = label && line.startsWith("```", label.length);
+		if (kindOf(opensFence ? line.slice(label.length) : line) !== "code" && label) {
 			const isInline = label.length < line.length;
 			const before = markdown.slice(labels.at(-1)?.contentStart, start).trimEnd();
 			const above = before.slice(before.lastIndexOf("\n") + 1);
@@ -63,7 +64,7 @@ function* labelsIn(markdown: string): Steps<Label[]> {
 			});
 		}
 		start = next;
-		if (isPause(at)) yield;
+		if (isPause(count)) yield;
 	}
 	return labels;
 }
@@ -72,6 +73,7 @@ function* labelsIn(markdown: string): Steps<Label[]> {
 function canIntroduce(text: string, { style, isInline }: Label): boolean {
 	const lines = text
 		.replace(FRONT_MATTER, "")
+		.replace(SYSTEM_PROMPT, "")
 		.split("\n")
 		.map((line) => line.trim())
 		.filter((line) => HEADING.test(line) || !EXPORT_NOTE.test(line));
@@ -80,25 +82,25 @@ function canIntroduce(text: string, { style, isInline }: Label): boolean {
 }
 
 /** The labels of the two who speak first, less those of an exchange that an answer quotes. */
-function ownLabels(labels: Label[]): Label[] {
+function* ownLabels(labels: Label[]): Steps<Label[]> {
 	const keys = new Map<Role, string>();
 	const own: Label[] = [];
 	let isQuoting = false;
-	for (const label of labels) {
+	yield* eachInSteps(labels, (label) => {
 		const last = own.at(-1);
-		if (last && label.style !== last.style) continue;
+		if (last && label.style !== last.style) return;
 		const isOtherModel = label.assistant && last?.role === "question";
-		if ((keys.get(label.role) ?? label.key) !== label.key && !isOtherModel) continue;
+		if ((keys.get(label.role) ?? label.key) !== label.key && !isOtherModel) return;
 		keys.set(label.role, label.key);
 		if (label.role === "question")
 			isQuoting = label.style !== "said" && last?.role === "answer" && /[:：]$/.test(label.above);
 		if (!isQuoting && !(label.isInline && label.role === last?.role)) own.push(label);
-	}
+	});
 	return own;
 }
 
 function isChat(labels: Label[], markdown: string): boolean {
-	const [first] = labels;
+	const [first, second] = labels;
 	if (!first || first.start > OPENING_LENGTH) return false;
 	const before = markdown.slice(0, first.start);
 	const hasBoth = labels.some(({ role }) => role !== first.role);
@@ -108,6 +110,11 @@ function isChat(labels: Label[], markdown: string): boolean {
 		return isNamed && isAppLabel && (hasBoth || /^.*[?？]$/.test(before.trim()));
 	if (!hasBoth || !canIntroduce(before, first)) return false;
 	if (isAppLabel) return true;
+	const question = markdown.slice(first.contentStart, second?.start);
+	if (!question.trim() || hasOtherNames(markdown.slice(first.start, OPENING_LENGTH))) return false;
+	// "Model" is also a field of a record, and "Human" and "AI" head the sides of a comparison.
+	const isAmbiguous = / (?:model|bot)$|# human #+ ai$/.test(`${first.key} ${second?.key}`);
+	if (isAmbiguous && labels.length === 2 && !/[?？]/.test(question)) return false;
 	// "Response" answers only "Prompt". Beside "User" it names a part of some program.
 	if (!first.key.endsWith(" prompt") && labels.some(({ key }) => key.endsWith(" response")))
 		return false;
@@ -126,22 +133,36 @@ function isScript(opening: string, { start, isInline }: Label): boolean {
 	return DIRECTION.test(opening) || (isInline && opening.slice(0, start).trim() !== "");
 }
 
+/** A form or a play: every line has a name before it, and not all of those are a chat's. */
+function hasOtherNames(text: string): boolean {
+	const lines = text.split("\n").filter((line) => line.trim());
+	return lines.every((line) => NAMED_LINE.test(line)) && !lines.every(speakerLabelOn);
+}
+
+function* chatLabels(markdown: string): Steps<Label[]> {
+	let found = yield* labelsIn(markdown);
+	for (let tries = 0; tries <= FALSE_STARTS; tries++) {
+		const own = yield* ownLabels(found);
+		if (isChat(own.slice(0, SAMPLED_LABELS), markdown)) return own;
+		const next = found.findIndex(({ role }, at) => at > 0 && role === "question");
+		if (next < 0) break;
+		found = found.slice(next);
+	}
+	return [];
+}
+
 /** The turns of a saved chat, or none when the text is not surely one. */
 export function* findTurns(markdown: string): Steps<Turn[]> {
 	if (!markdown.slice(0, OPENING_LENGTH).split("\n").some(speakerLabelOn)) return [];
-	const found = yield* labelsIn(markdown);
-	const labels = found
-		.flatMap(({ role }, at) => (at === 0 || role === "question" ? at : []))
-		.slice(0, FALSE_STARTS + 1)
-		.map((at) => ownLabels(found.slice(at)))
-		.find((own) => isChat(own, markdown));
-	const turns = (labels ?? []).map(
-		({ role, assistant, start, contentStart }, at, all): Turn => ({
+	const labels = yield* chatLabels(markdown);
+	const turns = yield* mapInSteps(
+		labels,
+		({ role, assistant, start, contentStart }, at): Turn => ({
 			role,
 			speaker: role === "question" ? "You" : (assistant ?? UNNAMED),
 			start,
 			contentStart,
-			end: all[at + 1]?.start ?? markdown.length,
+			end: labels[at + 1]?.start ?? markdown.length,
 		}),
 	);
 	const [first] = turns;

@@ -25,11 +25,15 @@ const ASSISTANTS: [name: string, spelling: string, address?: string][] = [
 	["Meta AI", "meta ai", "meta.ai/"],
 	["Qwen", "qwen", "chat.qwen.ai/"],
 	["Kimi", "kimi", "kimi.com/"],
+	["Doubao", "doubao|豆包", "doubao.com/"],
+	["Bard", "(?:google )?bard"],
+	["Bing", "bing(?: chat| ai)?"],
+	["Llama", "llama"],
 	["Cursor", "cursor"],
 ];
 
 const OWNER =
-	"you|user|human|me|prompt|du|sie|benutzer|nutzer|vous|moi|utilisateur|t[uú]|usu[aá]rio|você|utente|jij|je|gebruiker|ty|użytkownik|siz|kullanıcı|anda|bạn|вы|ви|пользователь|أنت|المستخدم|आपने|あなた|ユーザー|[你您我]|用[户戶]|使用者|나|사용자";
+	"you|user|human|me|prompt|ich|du|sie|benutzer|nutzer|vous|moi|utilisateur|yo|eu|io|t[uú]|usu[aá]rio|você|utente|jij|je|gebruiker|ty|użytkownik|siz|kullanıcı|anda|bạn|я|вы|ви|пользователь|أنت|المستخدم|आपने|あなた|ユーザー|[你您我]|用[户戶]|使用者|나|사용자";
 /** Languages that say "you said" in one word. */
 const OWNER_SAID = "dijiste|has dicho|hai detto|disseste|powiedział[ea]ś|قلت|אמרת";
 const UNNAMED =
@@ -41,13 +45,15 @@ const NAMED = ASSISTANTS.map(([, spelling]) => spelling).join("|");
 const EMOJI = String.raw`(?:[\u200d\u2600-\u27bf\ud800-\udfff\ufe0f]{1,12}\s?)?`;
 /** A time or a model's name, in brackets or after a dash. */
 const DETAIL = String.raw`(?:\s?[([][^)\]]{1,50}[)\]]|\s[-–—·]\s\d[\d\s:./,apmtz-]{2,30}(?<![:\s]))?`;
+/** A turn's number or time, or the bracket of "[User]". */
+const LEAD = String.raw`(?:(?<=# )\d{1,4}\.\s|\[\d[\d\s:./,apm-]{3,30}\]\s|\[(?=[\w .-]{2,30}\](?!\(|: \S*[/#])))?`;
 const LABEL = new RegExp(
-	String.raw`^\ufeff?(#{1,6}\s+)?${EMOJI}(?:_?(\*\*|__))?${EMOJI}` +
+	String.raw`^\ufeff?(#{1,6}\s+)?${LEAD}${EMOJI}(?:_?(\*\*|__))?${EMOJI}` +
 		String.raw`(?:(${OWNER_SAID})|(${OWNER})|(قال )?(?:o )?(?:(${NAMED})${MODEL}|(${UNNAMED})))(\s?(?:${SAID}))?`.replaceAll(
 			" ",
 			"\\s",
 		) +
-		String.raw`\2?${DETAIL}\2?(?:\s?[:：]\2?\s*|_?\s*$)`,
+		String.raw`\]?\2?${DETAIL}\2?(?:\s?[:：]\2?\s*|_?\s*$)`,
 	"i",
 );
 
