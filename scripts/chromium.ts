@@ -30,7 +30,9 @@ function findChromium(): string {
  */
 const HUMAN_PACE = `{
 	let last;
-	addEventListener("click", (event) => { last = event; }, true);
+	addEventListener("click", ({ detail, timeStamp, clientX, clientY }) => {
+		last = { detail, timeStamp, clientX, clientY };
+	}, true);
 	addEventListener("pointermove", ({ timeStamp }) => {
 		const leftMs = last?.detail ? last.timeStamp + ${DOUBLE_TAP.ms} - timeStamp : 0;
 		if (leftMs <= 0 || leftMs > ${DOUBLE_TAP.ms}) return;
