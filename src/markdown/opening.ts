@@ -15,7 +15,7 @@ const MOST_LINES = 20;
 const MOST_CHARACTERS = 3000;
 
 const EXCLAMATION =
-	"certainly|sure(?: thing)?|of course|absolutely|definitely|ok(?:ay)?|al(?:l )?right|great|perfect|no problem|no worries|got it|understood|gladly|ah|oh|here you go|(?:hello|hi|hey)(?: there|(?=!))|don't worry|you're (?:absolutely )?(?:right|correct|welcome)|let's (?:(?:break (?:this|it) down|(?:solve|approach) this)(?: step.by.step)?|dive in|get started)|claro(?: que s[ií]m?)?|por supuesto|bien sûr|absolument|natürlich|(?:sehr )?gerne?|klar|cert(?:o|amente)|com certeza|natuurlijk|oczywiście|tabii(?: ki)?|tentu(?: saja)?|конечно|بالتأكيد|بالطبع|ज़रूर|[当當]然(?:可以)?|好的|没问题|もちろん(?:です)?|承知しました|물론(?:입니다|이죠)";
+	"certainly|sure(?: thing)?|of course|absolutely|definitely|ok(?:ay)?|al(?:l )?right|great|perfect|(?:awesome|excellent|fantastic|wonderful|nice|thanks|thank you|sounds (?:good|great))(?=!)|no problem|no worries|got it|understood|gladly|ah|oh|here you go|(?:hello|hi|hey)(?: there|(?=!))|don't worry|you're (?:absolutely )?(?:right|correct|welcome)|let's (?:(?:break (?:this|it) down|(?:solve|approach) this)(?: step.by.step)?|dive in|get started)|claro(?: que s[ií]m?)?|por supuesto|bien sûr|absolument|natürlich|(?:sehr )?gerne?|klar|cert(?:o|amente)|com certeza|natuurlijk|oczywiście|tabii(?: ki)?|tentu(?: saja)?|конечно|بالتأكيد|بالطبع|ज़रूर|[当當]然(?:可以)?|好的|没问题|もちろん(?:です)?|承知しました|물론(?:입니다|이죠)";
 const PRAISE = String.raw`(?:(?:that's|that is|this is|what) an? )?(?:really |very )?(?:great|good|excellent|interesting|fascinating|fantastic) (?:question|idea|point|choice|catch)|(?:that sounds|that's|what an?) [^.!?]{1,50}(?=!)|(?:an?|the|great|good|excellent)(?: [a-z]+){1,2}(?=! \S)`;
 const THANKS =
 	"thank(?:s| you) for (?:asking|sharing|clarifying|reaching out|pointing that out|(?:the|your) (?:question|clarification))";
@@ -35,7 +35,7 @@ const PLEASANTRIES = new RegExp(
 );
 
 export function withoutPleasantry(line: string): string {
-	const rest = line.replace(PLEASANTRIES, "");
+	const rest = /^(?:certainly|sure|of course)$/i.test(line) ? "" : line.replace(PLEASANTRIES, "");
 	// A name such as iOS or fs.open keeps its case.
 	return rest === line
 		? line

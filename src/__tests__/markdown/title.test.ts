@@ -11,6 +11,8 @@ test.each([
 	"Certainly! ",
 	"Sure thing! 😊\n\n",
 	"Of course — ",
+	"Awesome! Sounds good! ",
+	"Certainly\n\n",
 	"Yes, absolutely. ",
 	"Great question! ",
 	"That’s a really good question. ",
