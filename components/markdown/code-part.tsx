@@ -3,11 +3,11 @@ import { Text as Span, StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { marksByPart, NO_MARKS } from "@/src/markdown/marks";
 import { codeWidth, widthOf } from "@/src/markdown/measures";
+import type { RowProps } from "@/src/markdown/rows";
 import { onceEach } from "@/src/utils/once-each";
 import { SPACE } from "@/theme/sizes";
-import { Marked } from "./marked";
-import type { RowProps } from "./row-props";
 import { Sideways } from "./sideways";
+import { Marked } from "./spans";
 import { type CodeToken, useCodeTokens } from "./use-code-tokens";
 import { useCharacterWidth } from "./use-widths";
 

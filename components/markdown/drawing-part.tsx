@@ -4,10 +4,10 @@ import { Diagram } from "@/components/drawings/diagram";
 import { Formula } from "@/components/drawings/formula";
 import { Text } from "@/components/ui/text";
 import { marksWithin } from "@/src/markdown/marks";
+import type { RowProps } from "@/src/markdown/rows";
 import { cutBetweenCharacters } from "@/src/utils/text";
 import { SPACE } from "@/theme/sizes";
-import { Marked } from "./marked";
-import type { RowProps } from "./row-props";
+import { Marked } from "./spans";
 
 const CONTEXT = 40;
 

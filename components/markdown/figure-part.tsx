@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/ui/text";
 import type { Figure } from "@/src/markdown/elements";
+import type { RowProps } from "@/src/markdown/rows";
 import { RADIUS, SIZE, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 import { CodePart } from "./code-part";
 import { DrawingPart } from "./drawing-part";
 import { ImagePart } from "./image-part";
-import type { RowProps } from "./row-props";
 import { TablePart } from "./table-part";
 
 const NAMES: Record<Figure["kind"], string> = {

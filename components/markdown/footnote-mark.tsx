@@ -4,7 +4,7 @@ import { Sheet } from "@/components/ui/sheet";
 import type { MarkdownDocument } from "@/src/markdown/blocks";
 import { footnoteRows, type Row } from "@/src/markdown/rows";
 import { inScript } from "@/src/markdown/scripts";
-import { InlineLink } from "./inline-link";
+import { InlineLink } from "./spans";
 
 /** How a note's rows are drawn. Rows hold marks, so importing that here would be a cycle. */
 export const DrawNoteRow = createContext<(row: Row, index: number) => ReactNode>(() => null);

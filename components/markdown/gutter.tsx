@@ -3,12 +3,12 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { Alert, Container } from "@/src/markdown/elements";
+import type { RowProps } from "@/src/markdown/rows";
 import type { Palette } from "@/theme/palette";
 import { ICON_SIZE, SPACE } from "@/theme/sizes";
 import { TYPE } from "@/theme/typography";
 import { useTheme } from "@/theme/use-theme";
 import { variantOf } from "./prose-part";
-import type { RowProps } from "./row-props";
 import { useCharacterWidth } from "./use-widths";
 
 /** Deeper nesting would leave no room for the text, so only the innermost levels are drawn. */

@@ -5,10 +5,10 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { openLink } from "@/hooks/open-link";
 import { hostOf, isEmbeddedImage } from "@/src/markdown/addresses";
+import type { RowProps } from "@/src/markdown/rows";
 import { SPACE } from "@/theme/sizes";
 import { EmbeddedImage } from "./embedded-image";
-import { Marked } from "./marked";
-import type { RowProps } from "./row-props";
+import { Marked } from "./spans";
 
 /** Draws an embedded image. One on the web is never fetched: a tap opens it in the browser. */
 export function ImagePart({ row, marks, address }: RowProps & { address: string }): ReactNode {

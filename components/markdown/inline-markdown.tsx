@@ -20,8 +20,7 @@ import { MONOSPACE, TYPE } from "@/theme/typography";
 import { themedStyles } from "@/theme/use-theme";
 import { EmbeddedImage } from "./embedded-image";
 import { FootnoteMark } from "./footnote-mark";
-import { InlineLink } from "./inline-link";
-import { Marked } from "./marked";
+import { InlineLink, Marked } from "./spans";
 import { useColumnWidth } from "./use-widths";
 
 /** Monospace letters look larger than others of their size. */

@@ -4,7 +4,7 @@ import { BlockControls } from "@/components/block-controls/block-controls";
 import type { Formats } from "@/src/actions/copy-and-share/format";
 import { isProse } from "@/src/markdown/elements";
 import { NO_MARKS } from "@/src/markdown/marks";
-import type { Row } from "@/src/markdown/rows";
+import type { Row, RowProps } from "@/src/markdown/rows";
 import { SIZE, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 import { FigurePart } from "./figure-part";
@@ -12,7 +12,6 @@ import { DrawNoteRow } from "./footnote-mark";
 import { Gutter } from "./gutter";
 import { ProsePart, variantOf } from "./prose-part";
 import { RowBoundary } from "./row-boundary";
-import type { RowProps } from "./row-props";
 import { useCharacterWidth } from "./use-widths";
 
 const PAIR_WIDTH = 2 * SIZE.target - SPACE.xs;

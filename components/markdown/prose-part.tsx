@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { BlockElement } from "@/src/markdown/elements";
+import type { RowProps } from "@/src/markdown/rows";
 import type { TYPE } from "@/theme/typography";
 import { InlineMarkdown } from "./inline-markdown";
-import type { RowProps } from "./row-props";
 
 export function variantOf(element: BlockElement): keyof typeof TYPE {
 	if (element.kind === "heading")

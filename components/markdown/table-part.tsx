@@ -5,13 +5,13 @@ import { hasRightToLeft, isRightToLeft } from "@/src/markdown/direction";
 import { inlineText } from "@/src/markdown/inline";
 import { marksByPart, NO_MARKS } from "@/src/markdown/marks";
 import { columnWidths } from "@/src/markdown/measures";
+import type { RowProps } from "@/src/markdown/rows";
 import { cellsOf, type Table } from "@/src/markdown/tables";
 import { onceEach } from "@/src/utils/once-each";
 import { createSignal } from "@/src/utils/signal";
 import { SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 import { InlineMarkdown } from "./inline-markdown";
-import type { RowProps } from "./row-props";
 import { Sideways } from "./sideways";
 import { useCharacterWidth } from "./use-widths";
 

@@ -1,8 +1,7 @@
 import { useMemo, useState } from "react";
 import { useOpenedResult } from "@/hooks/navigation";
 import { characterOf } from "@/src/markdown/places";
-import { plainText } from "@/src/markdown/plain-text";
-import { readWhole } from "@/src/markdown/reading";
+import { plainText, readWhole } from "@/src/markdown/reading";
 import { rowText } from "@/src/markdown/rows";
 import { findAcross, type Passage, type Query } from "@/src/search";
 import { type Block, pageAt } from "@/src/types/block";

@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 import { MarkdownRow } from "@/components/markdown/markdown-row";
-import type { RowProps } from "@/components/markdown/row-props";
 import { blockFormats } from "@/src/actions/copy-and-share/reader-formats";
 import { isSpeakerLabel } from "@/src/markdown/blocks";
-import type { Row } from "@/src/markdown/rows";
+import type { Row, RowProps } from "@/src/markdown/rows";
 import { Bubble, Speaker } from "./turn";
 
 interface ReaderRowProps extends RowProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { BlockControls } from "@/components/block-controls/block-controls";
-import { Marked } from "@/components/markdown/marked";
+import { Marked } from "@/components/markdown/spans";
 import { Text } from "@/components/ui/text";
 import type { Formats } from "@/src/actions/copy-and-share/format";
 import type { Turn } from "@/src/markdown/conversation";

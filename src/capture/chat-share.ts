@@ -1,8 +1,6 @@
 import { logError } from "@/src/logger";
 import { assistantAt } from "@/src/markdown/speakers";
-import { fence } from "@/src/markdown/write/code";
-import { textToMarkdown } from "@/src/markdown/write/escape";
-import { verbatimMarkdown } from "@/src/markdown/write/verbatim";
+import { fence, textToMarkdown, verbatimMarkdown } from "@/src/markdown/write/escape";
 import { mapInSteps, type Steps } from "@/src/utils/steps";
 
 interface Turn {

@@ -5,6 +5,7 @@ import type { Definitions } from "./definitions";
 import { sharesDirection, startsFromRight } from "./direction";
 import type { BlockElement } from "./elements";
 import { inlineText } from "./inline";
+import type { Mark } from "./marks";
 import { cellsOf } from "./tables";
 
 /** The rest of a longer note is read where it is written. */
@@ -100,4 +101,12 @@ export function rowText({ element, content }: Row, definitions: Definitions): st
 			.map((cell) => inlineText(cell, definitions))
 			.join("\t");
 	return content.split("\n").map(lineText).join("\n");
+}
+
+/** What it takes to draw a row. */
+export interface RowProps {
+	row: Row;
+	document: MarkdownDocument;
+	/** Offsets into the row's text. */
+	marks: Mark[];
 }

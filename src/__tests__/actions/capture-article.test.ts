@@ -6,7 +6,7 @@ import {
 	renameEntry,
 	reviseEntry,
 } from "@/src/actions/entries/entries";
-import { plainText } from "@/src/markdown/plain-text";
+import { plainText } from "@/src/markdown/reading";
 import { openTestLibrary } from "../support/library";
 import { responseOf, standInWeb, TIDE_PAGE } from "../support/web-page";
 

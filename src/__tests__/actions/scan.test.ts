@@ -2,8 +2,8 @@ import fc from "fast-check";
 import { addScanToNotebook, saveScan } from "@/src/actions/capture/scan";
 import { countEntries, getEntry } from "@/src/actions/entries/entries";
 import { getBlocks } from "@/src/actions/notebook/blocks";
-import { plainText } from "@/src/markdown/plain-text";
-import { unescapedIfVerbatim, verbatimMarkdown } from "@/src/markdown/write/verbatim";
+import { plainText } from "@/src/markdown/reading";
+import { unescapedIfVerbatim, verbatimMarkdown } from "@/src/markdown/write/escape";
 import { openTestLibrary } from "../support/library";
 
 const RECEIPT = "# of items: 2\n1. Tea *large* $4\n- 2 x_y_ <b> $6\n---";

@@ -4,8 +4,7 @@ import { noDefinitions } from "@/src/markdown/definitions";
 import { isRightToLeft } from "@/src/markdown/direction";
 import { texToText } from "@/src/markdown/formula/text";
 import { inlineTokens } from "@/src/markdown/inline";
-import { plainText } from "@/src/markdown/plain-text";
-import { readWhole } from "@/src/markdown/reading";
+import { plainText, readWhole } from "@/src/markdown/reading";
 import { sentencesFrom } from "@/src/markdown/sentences";
 import { finish } from "@/src/utils/steps";
 

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { MarkdownList } from "@/components/markdown/markdown-list";
 import { MarkdownText } from "@/components/markdown/markdown-text";
 import { links } from "@/src/device/links";
-import { plainText } from "@/src/markdown/plain-text";
+import { plainText } from "@/src/markdown/reading";
 import { findMatches } from "@/src/search";
 
 jest.mock("@/components/drawings/diagram", () => ({

@@ -1,6 +1,6 @@
 import { createEntry } from "@/src/actions/entries/entries";
 import { searchLibrary } from "@/src/actions/entries/search";
-import { plainText } from "@/src/markdown/plain-text";
+import { plainText } from "@/src/markdown/reading";
 import { findMatches } from "@/src/search";
 import { openTestLibrary } from "../support/library";
 

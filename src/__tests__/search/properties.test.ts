@@ -9,7 +9,7 @@ import {
 import { searchCloseMatches, searchLibrary } from "@/src/actions/entries/search";
 import { maintainOnLeaving } from "@/src/actions/library/maintenance";
 import { addBlock, getBlocks, updateBlock } from "@/src/actions/notebook/blocks";
-import { plainText } from "@/src/markdown/plain-text";
+import { plainText } from "@/src/markdown/reading";
 import { findMatches, indexAgreesWithEntries, prepareDocument } from "@/src/search";
 import { Matcher } from "@/src/search/query/matches";
 import { parseQuery } from "@/src/search/query/parse";

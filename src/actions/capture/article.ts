@@ -3,7 +3,7 @@ import { stripTracking } from "@/src/capture/links";
 import { type Capture, readDownload } from "@/src/capture/read-download";
 import type { WebPage } from "@/src/device/web-page/contract";
 import { hostOf } from "@/src/markdown/addresses";
-import { plainText } from "@/src/markdown/plain-text";
+import { plainText } from "@/src/markdown/reading";
 import { textToMarkdown } from "@/src/markdown/write/escape";
 import type { Library } from "@/src/stores/library";
 import type { Entry, EntrySummary } from "@/src/types/entry";

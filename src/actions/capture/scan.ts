@@ -1,4 +1,4 @@
-import { verbatimMarkdown } from "@/src/markdown/write/verbatim";
+import { verbatimMarkdown } from "@/src/markdown/write/escape";
 import { firstLineTitle } from "@/src/stores/entries/labels";
 import type { Library } from "@/src/stores/library";
 import { createEntry, deleteEntry } from "../entries/entries";

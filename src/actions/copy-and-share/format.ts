@@ -2,7 +2,7 @@ import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
 import type { Clipboard } from "@/src/device/clipboard/contract";
 import type { MediaDevices } from "@/src/device/media/contract";
 import type { Share } from "@/src/device/share/contract";
-import { unescapedIfVerbatim } from "@/src/markdown/write/verbatim";
+import { unescapedIfVerbatim } from "@/src/markdown/write/escape";
 import type { Library } from "@/src/stores/library";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";

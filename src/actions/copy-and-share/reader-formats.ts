@@ -22,7 +22,7 @@ import { codeFileName } from "@/src/markdown/export/code-file-name";
 import { blockMarkdown, excerptMarkdown, partMarkdown } from "@/src/markdown/export/markdown";
 import { toCsv, toTsv } from "@/src/markdown/export/spreadsheet";
 import { tableTexts, toPlainText } from "@/src/markdown/export/text";
-import { fence } from "@/src/markdown/write/code";
+import { fence } from "@/src/markdown/write/escape";
 import type { PlainFile } from "@/src/types/plain-file";
 import { OwnerError } from "@/src/utils/errors";
 import { finishBetweenFrames } from "@/src/utils/steps";

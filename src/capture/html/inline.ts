@@ -1,6 +1,6 @@
 import { inScript, type Script, scriptSigns } from "@/src/markdown/scripts";
-import { codeSpan } from "@/src/markdown/write/code";
 import {
+	codeSpan,
 	escapeAddress,
 	escapeBrackets,
 	escapeInline,

@@ -1,4 +1,4 @@
-import { fence } from "@/src/markdown/write/code";
+import { fence } from "@/src/markdown/write/escape";
 import { isPause, type Steps } from "@/src/utils/steps";
 import { type Block, Blocks, displayFormula, firstNumberOf, heading, List } from "./blocks";
 import {

@@ -1,5 +1,5 @@
 import { FROM_MARKDOWN } from "@/src/markdown/export/html";
-import { fence } from "@/src/markdown/write/code";
+import { fence } from "@/src/markdown/write/escape";
 import { OwnerError } from "@/src/utils/errors";
 import type { Steps } from "@/src/utils/steps";
 import { isAllPreformatted } from "../html/code-parts";

@@ -3,6 +3,7 @@ import type { Element } from "domhandler";
 import { OwnerError } from "@/src/utils/errors";
 import { yieldToScreen } from "@/src/utils/pause";
 import type { Drawing } from "../drawing/drawing";
+import { MAX_DIAGRAM_LENGTH } from "../drawing/drawing";
 import { parseSvg, readShapes } from "../drawing/read-svg";
 import { keepReadable } from "./contrast";
 import { crowdedAxisLength, spreadPercentages, thinDates } from "./crowding";
@@ -11,7 +12,6 @@ import { forPhones, lowerToBaseline, sinkBlendedLinks } from "./for-phones";
 import { configFor, type DiagramLook, turnedToFit } from "./look";
 import { fromAscii } from "./repair/line";
 import { repairDiagram } from "./repair/repair";
-import { MAX_DIAGRAM_LENGTH } from "./size";
 
 /** Native code takes the first name only. Android maps it to its own sans-serif. */
 const FONT = "Arial, Helvetica, sans-serif";

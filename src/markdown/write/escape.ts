@@ -1,3 +1,4 @@
+import { parser } from "../parser";
 /**
  * Stands for a piece of real markup while the text around it is escaped. Like the other
  * placeholders it is a Unicode noncharacter, which `withoutInvisibles` removes from text.
@@ -77,4 +78,41 @@ export function escapeBrackets(label: string): string {
 		if (found === "\\\\") return found;
 		return found === "[" ? "&#91;" : "&#93;";
 	});
+}
+
+/** A run of backticks that the code does not contain. */
+function backticksFor(code: string, atLeast: number): string {
+	const shortest = "`".repeat(atLeast);
+	if (!code.includes(shortest)) return shortest;
+	const runs = code.match(/`+/g) ?? [];
+	return "`".repeat(runs.reduce((longest, run) => Math.max(longest, run.length + 1), atLeast));
+}
+
+export function codeSpan(code: string): string {
+	const ticks = backticksFor(code, 1);
+	const padding = code.startsWith("`") || code.endsWith("`") ? " " : "";
+	return ticks + padding + code + padding + ticks;
+}
+
+export function fence(code: string, language = ""): string {
+	const ticks = backticksFor(code, 3);
+	return code && `${ticks}${language}\n${code}\n${ticks}`;
+}
+
+// Plain text, such as a scan, is stored as Markdown with nothing added but escapes.
+
+/** Markdown that reads as this text, with its indents and spacing. */
+export function verbatimMarkdown(text: string): string {
+	return text
+		.split(/(\n\s*\n)/)
+		.map((part) => escapeLineStarts(escapeInline(part)))
+		.join("")
+		.replace(/^[ \t](?=[ \t]*\S)/gm, (space) => `&#${space.charCodeAt(0)};`);
+}
+
+/** `excerpt` without its escapes if `whole` is such plain text, and otherwise as it is. */
+export function unescapedIfVerbatim(excerpt: string, whole: string = excerpt): string {
+	const { unescapeAll } = parser.utils;
+	const text = unescapeAll(excerpt);
+	return text !== excerpt && verbatimMarkdown(unescapeAll(whole)) === whole ? text : excerpt;
 }

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { parser } from "@/src/markdown/parser";
-import { plainText } from "@/src/markdown/plain-text";
+import { plainText } from "@/src/markdown/reading";
 import { textToMarkdown } from "@/src/markdown/write/escape";
 import { htmlToMarkdown } from "./support";
 
