@@ -193,6 +193,10 @@ async function finding(page: Page, visit: Visit) {
 async function settings(page: Page, visit: Visit) {
 	await turnLockOn(page, "2580");
 	await visit("settings");
+	await page.getByRole("button", { name: "Open-source licences" }).click();
+	await expect(page.getByRole("heading", { name: "Fonts" })).toBeVisible();
+	await visit("licences");
+	await button(page, "Back").click();
 	await page.getByRole("button", { name: "Export library" }).click();
 	for (const name of ["Passphrase", "Repeat passphrase"]) {
 		await page.getByLabel(name, { exact: true }).fill(PLANTED.passphrase);
