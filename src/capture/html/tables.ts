@@ -1,3 +1,4 @@
+import { isPause } from "@/src/utils/steps";
 import { firstTags, HEADINGS, type Tag } from "./tree";
 
 /** Spans and padding apply to this many columns, so a table cannot grow far beyond its source. */
@@ -35,6 +36,8 @@ export class Table {
 	private header: string[] | null = null;
 	private rules: string[] = [];
 	private body = "";
+	/** Joined to the body a few at a time, or all the copying would be left for a single step. */
+	private lines: string[] = [];
 	private width = 0;
 	private row: string[] = [];
 	private rowCount = 0;
@@ -59,7 +62,8 @@ export class Table {
 		if (row.length === 0) return;
 		this.width = Math.max(this.width, row.length);
 		const padding = Math.min(this.width, MAX_SPANNED_COLUMNS);
-		if (this.header && row.some(Boolean)) this.body += `\n${lineFor(row, padding)}`;
+		if (this.header && row.some(Boolean)) this.lines.push(`\n${lineFor(row, padding)}`);
+		if (isPause(this.rowCount)) this.body += this.lines.splice(0).join("");
 		this.header ??= row;
 		this.row = [];
 		this.column = 0;
@@ -68,7 +72,8 @@ export class Table {
 
 	finish(): string {
 		this.endRow();
-		const { header, body, width } = this;
+		const { header, width } = this;
+		const body = this.body + this.lines.join("");
 		if (!header || (body === "" && !header.some(Boolean))) return "";
 		const rules = Array.from({ length: width }, (_, column) => this.rules[column] ?? "---");
 		return `${lineFor(header, width)}\n${lineFor(rules, width)}${body}`;
