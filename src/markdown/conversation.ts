@@ -110,11 +110,7 @@ function isChat(labels: Label[], markdown: string): boolean {
 		return isNamed && isAppLabel && (hasBoth || /^.*[?？]$/.test(before.trim()));
 	if (!hasBoth || !canIntroduce(before, first)) return false;
 	if (isAppLabel) return true;
-	const question = markdown.slice(first.contentStart, second?.start);
-	if (!question.trim() || hasOtherNames(markdown.slice(first.start, OPENING_LENGTH))) return false;
-	// "Model" is also a field of a record, and "Human" and "AI" head the sides of a comparison.
-	const isAmbiguous = / (?:model|bot)$|# human #+ ai$/.test(`${first.key} ${second?.key}`);
-	if (isAmbiguous && labels.length === 2 && !/[?？]/.test(question)) return false;
+	if (second && labels.length === 2 && isRecord(first, second, markdown)) return false;
 	// "Response" answers only "Prompt". Beside "User" it names a part of some program.
 	if (!first.key.endsWith(" prompt") && labels.some(({ key }) => key.endsWith(" response")))
 		return false;
@@ -130,7 +126,21 @@ function isChat(labels: Label[], markdown: string): boolean {
 
 /** "You" and "Assistant" can be parts in a scene, which has a title, directions or a narrator. */
 function isScript(opening: string, { start, isInline }: Label): boolean {
-	return DIRECTION.test(opening) || (isInline && opening.slice(0, start).trim() !== "");
+	return (
+		DIRECTION.test(opening) ||
+		hasOtherNames(opening.slice(start)) ||
+		(isInline && opening.slice(0, start).trim() !== "")
+	);
+}
+
+/** "User" and "Model" are also fields of a form, and "Human" and "AI" the sides of a comparison. */
+function isRecord(first: Label, second: Label, markdown: string): boolean {
+	const question = markdown.slice(first.contentStart, second.start);
+	if (!question.trim()) return true;
+	if (!/ (?:model|bot)$|# human #+ ai$/.test(`${first.key} ${second.key}`)) return false;
+	if (first.style === "heading") return !/[?？]/.test(question);
+	const text = markdown.slice(first.start, OPENING_LENGTH);
+	return hasOtherNames(text) || !/[.!?](?!\S)|[。！？]/.test(text);
 }
 
 /** A form or a play: every line has a name before it, and not all of those are a chat's. */

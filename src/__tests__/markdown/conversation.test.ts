@@ -144,6 +144,14 @@ test.each([
 	]);
 });
 
+test.each([
+	"User: hi\nBot: Hello there!",
+	"User: Give the figures\nAssistant: Here they are:\nCPU: fast\nRAM: 8",
+	"## User\n\n## Assistant\n\nThe picture shows a cat.\n\n## User\n\nThanks",
+])("%j is a chat, although it is terse", (markdown) => {
+	expect(splitBlocks(markdown).turns[1].role).toBe("answer");
+});
+
 test("a selection that starts inside the first question still has that question", () => {
 	const document = splitBlocks(chat("You said:\n", "ChatGPT said:\n").replace("You said:\n", ""));
 	const questions = document.turns.filter(({ role }) => role === "question");
