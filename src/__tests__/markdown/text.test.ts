@@ -66,6 +66,7 @@ test.each([
 	"Compute 2*3*4.",
 	"3米*4米*5米",
 	"体积=长*宽*高",
+	"a*b* matches, (p*q*), re*im*scale and in*out*k",
 	"2*½*3, x₁*x₂*x₃, {a}*{b}*{c}, dx*dy*dz and 2*x* y",
 	"192.168.*.* and *.*",
 	"char **argv, char **envp",
@@ -98,6 +99,7 @@ test("any mix of tags and marks nests properly and keeps its words", () => {
 test.each([
 	[r`\frac{1}{2} \times 10^3`, "1/2 × 10³"],
 	[r`2\frac12`, "2 1/2"],
+	[r`0.1\overline{6} + \overline{x}`, "0.1666… + x̅"],
 	[r`\frac{1}{2}mv^2 \div \frac{a+b}{2c}`, "(1/2)mv² ÷ ((a+b)/(2c))"],
 	[r`\alpha \le \sqrt[3]{x+1}`, "α ≤ ³√(x+1)"],
 	[r`1{,}200.5\,\text{mg} \cdot 25^\circ`, "1,200.5 mg · 25°"],

@@ -118,6 +118,9 @@ export function texToText(tex: string): string {
 		if (name === "bmod") return " mod ";
 		if (name === "pmod") return ` (mod ${argument()})`;
 		if (name === "mathbb") return argument().replace(/[CNQRZ]/, (set) => entity(`${set}opf`));
+		// Voices skip the bar, and would say a repeating decimal as if it ended there.
+		if (/^(?:overline|bar)$/.test(name) && /[\d.]$/.test(before) && /\d/.test(tokens[at + 1] ?? ""))
+			return `${argument().repeat(3)}…`;
 		const accent = ACCENTS.get(name);
 		if (accent) return argument().replace(/\S/g, `$&${accent}`).normalize();
 		const sign = SIGNS.get(name);

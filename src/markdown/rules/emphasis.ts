@@ -9,11 +9,11 @@ const STARRED_WORD_START = new RegExp(`\\*[${LETTER}]+$|(?:^|\\s)\\*[\u4e00-\u9f
 const STARRED_WORD_END = new RegExp(`^[${LETTER}]+\\*\\*`);
 /** An ending in italics, as in `habl*o*`. No product ends with its sign. */
 const STARRED_ENDING = new RegExp(`^\\*[${LETTER}]+\\*(?:$|[.,;:!?)\n]| (?![\\d(]))`);
+const STEM = new RegExp(`(?:^|[\\s("“])[${LETTER}]{3,}$`);
 /** Only its affixes tell `un*believ*able` from `width*height*depth`. */
-const STARRED_STEM = /^\*[a-z]{2,}\*[a-z]+(?![\w*(])/;
-const PREFIX = /(?:^|[\s("“])(?:un|re|in|im|ir|de|dis|mis|non|pre|anti|over|under|inter)$/i;
-const SUFFIX =
-	/^\*[a-z]+\*(?:[ai]bl[ey]|ing|e[dr]|ly|[st]?ion|ness|ment|ful|less|t?ic|ous|ity)s?\b/;
+const STARRED_STEM = /^\*[a-z]{3,}\*[a-z]{2,}(?![\w*(])/;
+const PREFIX = /(?:^|[\s("“])(?:un|re|ir|de|dis|mis|non|pre|anti|over|under|inter)$/i;
+const SUFFIX = /^\*[a-z]+\*(?:[ai]bl[ey]|ing|ed|ly|[st]?ion|ness|ment|ful|less|t?ic|ous|ity)s?\b/;
 /** Chinese has no spaces around emphasis either, so only an equals sign tells a product. */
 const HAN_PRODUCT = String.raw`[\u4e00-\u9fff\d*]{1,16}`;
 const AFTER_EQUALS = new RegExp(`[=＝] ?[\u4e00-\u9fff](?:${HAN_PRODUCT})?$`);
@@ -21,7 +21,7 @@ const BEFORE_EQUALS = new RegExp(`^${HAN_PRODUCT}[\u4e00-\u9fff] ?[=＝]`);
 /** A line's opening in bold, with a space or colon where CommonMark lets no bold end. */
 const BOLD_OPENING = /(?:^|\n)\*\*[^\sa-z*][^*\n]*[ :]$/;
 /** The next stars on the line, when they could end that bold instead. */
-const LATER_CLOSER = /^[^*\n]*(?:[^\s*]\*\*|\*\*(?!\S))/;
+const LATER_CLOSER = /^(?:(?!\*\*).)*(?:(?<=\S)\*\*|\*\*(?!\S))/;
 const LONGEST_WORD = 40;
 const LONGEST_EMPHASIS = 500;
 
@@ -53,7 +53,7 @@ function literal(state: StateInline, silent: boolean): boolean {
 
 function opensWithinWord(before: string, rest: string): boolean {
 	if (STARRED_STEM.test(rest)) return PREFIX.test(before) || SUFFIX.test(rest);
-	return STARRED_ENDING.test(rest) && !/[\d*)]\S*$/.test(before);
+	return STARRED_ENDING.test(rest) && STEM.test(before);
 }
 
 /** Keeps the stars and underscores that CommonMark would take out of a sum or a name. */
