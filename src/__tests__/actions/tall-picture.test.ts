@@ -28,3 +28,15 @@ test.each([
 ])("bands are joined across %s", (_, upper, lower, joined) => {
 	expect(joinBands(upper, lower)).toBe(joined);
 });
+
+test.each(
+	[
+		["Card payment", "#.50", "Completed"],
+		["Post #", "Like", "Reply", "Share"],
+		["Order #", "$#", "Delivered", "Buy again", "View"],
+	].map((item) => [item.join("\n")]),
+)("a list of items like %j loses none where bands meet", (item) => {
+	const lines = Array.from({ length: 20 }, (_, at) => item.replaceAll("#", at).split("\n")).flat();
+	const joined = joinBands(lines.slice(0, 35).join("\n"), lines.slice(30).join("\n"));
+	expect(joined).toBe(lines.join("\n"));
+});

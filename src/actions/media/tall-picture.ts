@@ -26,19 +26,28 @@ const keyOf = (line: string): string => line.replace(/[\s.,'’]/g, "").toLowerC
 /** Each line with the blank ones after it. */
 const linesOf = (text: string): string[] => `${text}\n`.match(/.*\S.*\n+/g) ?? [];
 
+const repeatedKeys = (lines: string[]): string[] =>
+	lines.map(keyOf).filter((key, at, keys) => keys.indexOf(key) < at);
+
 /**
  * The text of two bands, with the lines that both hold given once. A line that an edge cut through
  * is dropped only where the other band is seen to have it whole.
  */
 export function joinBands(upper: string, lower: string): string {
 	const [above, below] = [linesOf(upper), linesOf(lower)];
+	// In a list of like items, lines such as "Paid" would agree at any distance.
+	const repeated = new Set([
+		...repeatedKeys(above.slice(-MOST_SHARED_LINES)),
+		...repeatedKeys(below),
+	]);
 	for (let shared = MOST_SHARED_LINES; shared > 0; shared--) {
 		for (const end of [above.length, above.length - 1]) {
 			for (const start of [0, 1]) {
 				if (shared > end || start + shared > below.length) continue;
 				const tail = above.slice(end - shared, end).map(keyOf);
 				const agreed = tail.filter((key, at) => key === keyOf(below[start + at] ?? ""));
-				if (agreed.length * 2 <= shared) continue;
+				const distinct = agreed.filter((key) => !repeated.has(key));
+				if (distinct.length <= shared - agreed.length) continue;
 				// Each band is trusted for the half of the overlap that is further from its edge.
 				const half = Math.floor(shared / 2);
 				const lines = [...above.slice(0, end - shared + half), ...below.slice(start + half)];
