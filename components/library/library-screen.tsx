@@ -24,7 +24,7 @@ const FIRST_PAGE_SIZE = 10;
 
 export function LibraryScreen(): ReactNode {
 	const counts = useLibraryQuery(countEntries).value;
-	const controls = useListing(counts?.all);
+	const controls = useListing();
 	const { listing, rows, failed, loadMore } = usePagedRows(controls.listing, FIRST_PAGE_SIZE);
 	const narrowed = Boolean(listing?.query || listing?.tag) || listing?.chip !== "all";
 	const nothingListed = listing !== null && rows.length === 0 && !failed;

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, useSyncExternalStore } from "react";
+import { useEffect, useState, useSyncExternalStore } from "react";
 import { useLibrary } from "@/contexts/library";
 import { tagFilter } from "@/hooks/navigation";
 import type { Listing } from "@/src/actions/entries/listing";
@@ -21,7 +21,7 @@ function clearTag(): void {
 }
 
 /** The home screen's search text and filters. The query follows the typing after a pause. */
-export function useListing(entryCount: number | undefined): ListingControls {
+export function useListing(): ListingControls {
 	const { changes } = useLibrary();
 	const [typed, setTyped] = useState("");
 	const [query, setQuery] = useState("");
@@ -46,30 +46,17 @@ export function useListing(entryCount: number | undefined): ListingControls {
 
 	// What was just added must be in sight when the owner comes back.
 	const [additions, setAdditions] = useState(0);
-	const lastCount = useRef(entryCount);
-	// The count comes some time after the change, and a search begun since then is newer still.
-	const hasTypedSince = useRef(false);
 	useEffect(
 		() =>
-			changes.subscribe(() => {
-				hasTypedSince.current = false;
+			changes.subscribe((_, kind) => {
+				if (kind !== "added") return;
+				setTyped("");
+				setChip("all");
+				clearTag();
+				setAdditions((count) => count + 1);
 			}),
 		[changes],
 	);
-	useEffect(() => {
-		const grew = (entryCount ?? 0) > (lastCount.current ?? Number.POSITIVE_INFINITY);
-		lastCount.current = entryCount;
-		if (!grew || hasTypedSince.current) return;
-		setTyped("");
-		setChip("all");
-		clearTag();
-		setAdditions((count) => count + 1);
-	}, [entryCount]);
 
-	function type(text: string): void {
-		hasTypedSince.current = true;
-		setTyped(text);
-	}
-
-	return { listing: { query, chip, tag }, typed, setTyped: type, setChip, clearTag, additions };
+	return { listing: { query, chip, tag }, typed, setTyped, setChip, clearTag, additions };
 }

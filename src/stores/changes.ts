@@ -1,11 +1,11 @@
 /** Told which entry changed, or null when it could be any of them, or the settings. */
-type ChangeListener = (entryId: string | null) => void;
+type ChangeListener = (entryId: string | null, kind?: "added") => void;
 
 export interface ChangeFeed {
 	/** Returns the function that unsubscribes. */
 	subscribe(listener: ChangeListener): () => void;
-	/** Called by an action after its transaction has committed. */
-	announce(entryId: string | null): void;
+	/** Called by an action after its transaction has committed, with "added" for new entries. */
+	announce: ChangeListener;
 }
 
 export function createChangeFeed(): ChangeFeed {
@@ -17,8 +17,8 @@ export function createChangeFeed(): ChangeFeed {
 				listeners.delete(listener);
 			};
 		},
-		announce(entryId) {
-			for (const listener of [...listeners]) listener(entryId);
+		announce(...change) {
+			for (const listener of [...listeners]) listener(...change);
 		},
 	};
 }

@@ -116,7 +116,7 @@ async function importContents(
 		// The log has grown to the size of all that was added, and would stay so.
 		await emptyLog(db).catch(logAs("Checkpoint after an import"));
 	}
-	library.changes.announce(null);
+	library.changes.announce(null, summary.added + summary.copies > 0 ? "added" : undefined);
 	job.onProgress?.(1);
 	return summary;
 }

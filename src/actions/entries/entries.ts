@@ -111,7 +111,7 @@ export async function createEntry(
 	const entry = { ...given, id, title, textHash, createdAt: now, updatedAt: now };
 	const insert = await prepareInsert(entry, []);
 	await repairingIndex(library, () => library.db.transaction(insert));
-	library.changes.announce(id);
+	library.changes.announce(id, "added");
 	return id;
 }
 
