@@ -27,6 +27,8 @@ test.each([
 	"### 📌 Key Points:\n\n",
 	"**Ingredients:**\n\n- ",
 	"## Step 1\n",
+	"### Ingredients (serves 4)\n",
+	"## Preparation\n",
 	"[Verse 1]\n",
 	"ChatGPT said:\n",
 	"\ufeff\r\n",
