@@ -105,7 +105,8 @@ export async function rankClose(
 		state?.entryCount ?? 0,
 	);
 
-	const exact = new Set((await readMatching(sql, typed, {})).map(([section]) => entryOf(section)));
+	const matching = await readMatching(sql, typed, filters);
+	const exact = new Set(matching.entries.map(([section]) => entryOf(section)));
 	const candidates = [...new Set(keywords.flatMap(({ uses }) => [...uses.keys()]))]
 		.filter((section) => !exact.has(entryOf(section)))
 		.map((section) => ({ section, score: scoreOf(section, USUAL_LENGTH) }));

@@ -28,6 +28,15 @@ export function asWord({ spellings }: QueryWord, marker = ""): string {
 	return anyOf(spellings.map((terms) => asSpelling(terms, marker)));
 }
 
+/** FTS5 can skip through the uses of one token, but first gathers all those of a prefix. */
+export function withoutPrefixes({ typed, spellings }: QueryWord): QueryWord {
+	const asToken = (term: Term): Term =>
+		term.match === "prefix" && [...term.text].length > SHORT_PREFIX
+			? { ...term, match: "whole" }
+			: term;
+	return { typed, spellings: spellings.map((terms) => terms.map(asToken)) };
+}
+
 /** The words side by side. Null for one word or very many, and where a sign or a lone character has no place in the index. */
 export function asPhrase(query: Query): string | null {
 	const terms = phraseOf(query.map(({ typed }) => typed).join(" "));
@@ -48,11 +57,10 @@ function asWholeWord({ spellings }: QueryWord, marker: string): string[] {
  * Matches the sections that have every word. BM25 adds up all that an expression names, so it also
  * names what makes a match better: the words whole, in the title or tags, and side by side.
  */
-export function asRanking(query: Query): string {
+export function asRanking(query: Query, phrase = asPhrase(query)): string {
 	const words = query.map((word) =>
 		anyOf([asWord(word), asWord(word, MARKERS.label), ...asWholeWord(word, "")]),
 	);
-	const phrase = asPhrase(query);
 	return phrase ? anyOf([allOf(words), phrase]) : allOf(words);
 }
 
