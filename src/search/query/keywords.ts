@@ -3,7 +3,7 @@ import type { Sql } from "@/src/device/db/contract";
 import { tokensOf } from "../text/tokens";
 import { isInSequence, type Word, wordsOf } from "../text/words";
 import { isStopWord, type Language } from "./language";
-import type { Query } from "./parse";
+import type { Query, QueryWord } from "./parse";
 import { readHalves, readSpellings, type Spellings } from "./spellings";
 
 const MOST_KEYWORDS = 24;
@@ -38,9 +38,26 @@ function keywordsIn(text: string, word: Word): Keyword[] {
 	return parts.map((part) => keywordOf(part, [part, word.text], "whole"));
 }
 
-/** Hiragana among other words are the endings and particles of Japanese. */
-function withoutGrammar(keywords: Keyword[], languages: Language[]): Keyword[] {
-	const others = keywords.filter(({ typed }) => !/^[ぁ-ゖ]+$/.test(typed));
+/** Several words in one are a number such as `555-1234`, which counts whole or not at all. */
+function keywordsOf({ typed, spellings }: QueryWord): Keyword[] {
+	const words = wordsOf(typed).filter(isInSequence);
+	if (words.length < 2) return words.flatMap((word) => keywordsIn(typed, word));
+	const tokens = spellings
+		.filter(({ length }) => length === 1)
+		.flatMap(([term]) => term?.text ?? []);
+	return tokens.length > 0 ? [keywordOf(typed, tokens, "whole")] : [];
+}
+
+/** A word in hiragana that opens a question, unless it is "this", "that" or "which". */
+const TOPIC = /^(?![こそあど][のれこう]|.んな|いつ|なに|なぜ)[ぁ-ゖ]{2,6}?(?=[はのをが])/;
+
+/** But for the topic, hiragana among other words are the endings and particles of Japanese. */
+function withoutGrammar(query: Query, languages: Language[]): Keyword[] {
+	const keywords = query.flatMap(keywordsOf);
+	const topic = TOPIC.exec(query[0]?.typed ?? "")?.[0];
+	const others = keywords.filter(
+		({ typed }) => !/^[ぁ-ゖ]+$/.test(typed) || topic?.includes(typed),
+	);
 	return (others.length > 0 ? others : keywords).filter(
 		({ typed }) =>
 			!chineseStopWords.includes(typed) &&
@@ -54,12 +71,7 @@ export async function readKeywords(
 	query: Query,
 	languages: Language[],
 ): Promise<Keyword[]> {
-	const all = query.flatMap(({ typed }) =>
-		wordsOf(typed)
-			.filter(isInSequence)
-			.flatMap((word) => keywordsIn(typed, word)),
-	);
-	const telling = withoutGrammar(all, languages);
+	const telling = withoutGrammar(query, languages);
 	const distinct = new Map(telling.map((keyword) => [keyword.token, keyword]));
 	const keywords: Keyword[] = [];
 	for (const keyword of [...distinct.values()].slice(0, MOST_KEYWORDS)) {

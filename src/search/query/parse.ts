@@ -1,4 +1,4 @@
-import { bridgeSpaces } from "../text/fold";
+import { bridgeSpaces, fold } from "../text/fold";
 import { MAX_WORD_LENGTH, pairsOf, tokensOf } from "../text/tokens";
 import { isInSequence, STRETCH, type Word, wordsOf } from "../text/words";
 
@@ -74,11 +74,12 @@ function spacings(text: string): string[] {
 	);
 }
 
-/** `3x4` may be written with × or `\times`, and `1000ml` with groups, whose alias has no neighbours. */
+/** `3x4` may be written with × or `\times`. `1.5kg` and `1000ml` need forms, as an alias has no neighbours. */
 function numberForms(text: string): string[] {
 	if (/^(?!0x)[\d.,]+x\d/i.test(text)) {
 		return ["x", " ", " \\times "].map((sign) => text.replace(/x(?=\d)/gi, sign));
 	}
+	if (/^\d+[.,]\d\d?[a-z]/i.test(text)) return [".", ","].map((sign) => text.replace(/[.,]/, sign));
 	const bare = text.replace(/(?<=\d)[.,'](?=\d{3}(?!\d))/g, "");
 	if (!/\d{4}/.test(bare) || !/[a-z]/i.test(bare)) return [text];
 	return [
@@ -86,6 +87,19 @@ function numberForms(text: string): string[] {
 		bare,
 		...[",", "."].map((sign) => bare.replace(/\d(?=(?:\d{3})+(?!\d))/g, `$&${sign}`)),
 	];
+}
+
+/** In Unicode's order, which has two sigmas. */
+const GREEK_NAMES =
+	`alpha beta gamma delta epsilon zeta eta theta iota kappa lambda mu nu xi omicron
+	pi rho sigma sigma tau upsilon phi chi psi omega`.split(/\s+/);
+
+/** In a formula, `2π` and `Δx` are written with the letter's name. */
+function texForms(text: string): string[] {
+	if (!/[a-z\d]/i.test(text)) return [text];
+	const named = (letter: string): string =>
+		` ${GREEK_NAMES[fold(letter).text.charCodeAt(0) - "α".charCodeAt(0)]} `;
+	return [text, text.replace(/[Α-ΡΣ-Ωα-ω\u00b5\u2126]/g, named)];
 }
 
 /** `10:30`, `1/2` and `555-1234` are each one word to whoever types them. */
@@ -109,7 +123,7 @@ function queryWordOf(
 	const end = Math.max(...group.map(endOf));
 	const typed = stretch.slice(start, end);
 	const own = group.every(({ kind }) => kind === "word")
-		? [...new Set(numberForms(typed).flatMap(spacings))].map(phraseOf)
+		? [...new Set(numberForms(typed).flatMap(spacings).flatMap(texForms))].map(phraseOf)
 		: [group.map(prefixOf)];
 	// An alias stands in only for what it covers: `1,000` does not for `000ml`.
 	const covering = aliases.filter((alias) => startOf(alias) <= start && endOf(alias) >= end);

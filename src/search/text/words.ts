@@ -40,20 +40,43 @@ const ONLY_CLITICS = new RegExp(`^(?:${CLITICS.join("|")})$`);
 /** Behind "the" or Hebrew's "and" a word may have two letters. Elsewhere that would be chance. */
 const SURE_CLITIC = /^\u05d5$|\u05d4$|[\u0627\u0644]\u0644$/;
 const CLITIC_LENGTHS = [1, 2, 3, 4];
-/** As in `\nhello`, `\bword` and `%shello`. */
-const ESCAPE = /^(?:\\[nrtfvbs]|%[sd])../;
+/** As in `\nhello`, `\xa0price`, `%shello`, `%2Fusers` and a terminal's `[31merror`. */
+const ESCAPE = /^(?:\\(?:[nrtfvbs]|x[\da-f]{2}|u[\da-f]{4})|%(?:[sd]|\d[a-f])|[[;]\d\d?m)(?=..)/;
 
 const ASCII_SIGNS = /[!-/:-@[-`{-~]+/g;
 const OTHER_SIGN = /s~*/g;
-/** `12.500`, `555-1234` or `06 12 34 56`, but not `3.11`, `3-5` or `10-20`. */
-const DIGIT_GROUPS =
-	/(?<!\d)\d+(?:(?:(?:[ .,'_–-]|\) ?| ?\()\d{2,}){2,8}|(?:[ ,'_–-]|\) ?)\d{3,}|\.\d{3,4}(?!\d))/g;
+/** `1,299.99` or `1.299,99`, whose last sign differs from the others and so starts the decimals. */
+const AMOUNT = /\d{1,3}([ .,'])(?:\d{2,3}\1){0,6}\d{3}(?!\1)[.,]\d+/;
+const DIGIT_GROUPS = new RegExp(
+	`(?<!\\d)(?:${[
+		AMOUNT,
+		// An ISBN, whose groups may be single digits.
+		/(?=(?:-?\d){10})\d+(?:-\d+){3,8}/,
+		// `06 12 34 56`, but not `1.20.10`.
+		/(?=(?:\D{0,2}\d){6})\d+(?:(?:[ .,'_–-]|\) ?| ?\()\d{2,}){2,8}/,
+		// `555-1234`, but not `3-5` or `10-20`.
+		/\d+(?:[ ,'_–-]|\) ?)\d{3,}/,
+		// `12.500` and `555.1234`, but not `3.11`, `0.500` or `3.1415`.
+		/(?:[1-9]\d?\.\d{3}|\d{3}\.\d{3,4})(?!\d)/,
+	]
+		.map(({ source }) => source)
+		.join("|")})`,
+	"g",
+);
 const DECIMAL_COMMA = /(?<![\d,.])\d+,\d\d?(?!,?\d)/g;
 
 const TEX_COMMAND = /\\(?:var)?([a-zA-Z]{2,})/g;
 /** HTML has TeX's names for most other letters and signs. */
 const TEX_SIGNS = new Map(
-	Object.entries({ sqrt: "√", infty: "∞", neq: "≠", partial: "∂", exists: "∃", to: "→" }),
+	Object.entries({
+		sqrt: "√",
+		infty: "∞",
+		neq: "≠",
+		partial: "∂",
+		exists: "∃",
+		to: "→",
+		cdot: "⋅",
+	}),
 );
 
 function slice(folded: Folded, start: number, length: number, kind: Word["kind"]): Word {
@@ -97,7 +120,8 @@ function compoundWord(folded: Folded, start: number, shape: string): Word {
 
 /** Where the word itself may start, behind something that is joined to its front. */
 function startsBehindPrefix(text: string, before: string): number[] {
-	if (ESCAPE.test(before + text)) return [1];
+	const escaped = ESCAPE.exec(before + text);
+	if (escaped) return [escaped[0].length - before.length];
 	if (text < "\u05d0" || text > "\u0650") return [];
 	return CLITIC_LENGTHS.filter((length) => {
 		const front = text.slice(0, length);
@@ -117,11 +141,12 @@ function wordAt(folded: Folded, start: number, shape: string): Word {
 
 function joinedDigits(folded: Folded, start: number, groups: string): Word {
 	const word = slice(folded, start, 0, "alias");
-	for (const { 0: digits, index } of groups.matchAll(/\d+/g)) {
+	const group = AMOUNT.exec(groups)?.[0] === groups ? /[.,]\d+$|\d+/g : /\d+/g;
+	for (const { 0: digits, index } of groups.matchAll(group)) {
 		if (index > 0 && index + digits.length < groups.length) word.parts.push(word.text.length);
 		for (let at = 0; at < digits.length; at++) append(word, folded, start + index + at);
 	}
-	return word;
+	return { ...word, text: word.text.replace(",", ".") };
 }
 
 function texAliases(stretch: string): Word[] {
