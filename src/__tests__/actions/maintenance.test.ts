@@ -61,7 +61,8 @@ test("a deleted entry leaves no copy on a page that it was moved from", async ()
 	const folder = temporaryFolder();
 	const storage = nodeStorage(folder);
 	const library = await openTestLibrary(storage);
-	const random = seededRandom(1);
+	// About one seed in fifteen leaves a copy.
+	const random = seededRandom(47);
 	const ids = [];
 	for (let n = 0; n < 200; n++) {
 		const bodyMd = "Some words and quokkabane here.\n\n".repeat(1 + random() ** 2 * 15);
@@ -79,7 +80,7 @@ test("a deleted entry leaves no copy on a page that it was moved from", async ()
 	// The rewrite waits for a time when it may take long, and for room on the disk.
 	await maintainLibrary(library, undefined, 0);
 	await maintainLibrary({ ...library, files: { ...library.files, freeBytes: async () => 1e6 } });
-	expect(await readPurge(library.db)).toBe("pages");
+	expect([await readPurge(library.db), await isLeft()]).toEqual(["pages", true]);
 	await maintainLibrary(library);
 	expect([await readPurge(library.db), await isLeft()]).toEqual([null, false]);
 	await library.close();
