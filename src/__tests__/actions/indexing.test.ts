@@ -2,12 +2,14 @@ import { cpSync } from "node:fs";
 import { contentsOf, fillWithSamples } from "@/scripts/sample-library";
 import { createEntry, deleteEntry } from "@/src/actions/entries/entries";
 import { searchLibrary } from "@/src/actions/entries/search";
+import { repairingIndex } from "@/src/actions/library/indexing";
+import { maintainLibrary } from "@/src/actions/library/maintenance";
 import { nodeStorage } from "@/src/device/storage/node";
 import { indexAgreesWithEntries } from "@/src/search";
 import { dropTables } from "@/src/stores/schema/tables";
 import { temporaryFolder } from "../support/folders";
 import { openTestLibrary } from "../support/library";
-import { damagePages } from "../support/pages";
+import { damagePages, decryptAll } from "../support/pages";
 
 const found = async (library, query) => (await searchLibrary(library, { query })).items.length;
 
@@ -55,3 +57,44 @@ test.each(["a search", "a save"])(
 		}
 	},
 );
+
+test("a rebuild leaves of the damaged index only the rows beside the damage", async () => {
+	const folder = temporaryFolder();
+	const first = await openTestLibrary(nodeStorage(folder));
+	const ids = [];
+	for (let n = 0; n < 120; n++) {
+		const bodyMd = `${"Some words. ".repeat(80)}Quokka**bane** ${n}.`;
+		ids.push(await createEntry(first, { kind: "answer", title: "Note", bodyMd }));
+	}
+	const contents = await contentsOf(first);
+	await first.close();
+	await damagePages(folder, (page) => page.includes("Quokkabane 60."));
+
+	const library = await openTestLibrary(nodeStorage(folder));
+	expect(await found(library, "quokkabane 60")).toBe(1);
+	expect(await library.db.hold(indexAgreesWithEntries)).toBe(true);
+	expect(await contentsOf(library)).toEqual(contents);
+	for (const id of ids) await deleteEntry(library, id);
+	await maintainLibrary(library);
+	const left = String(await decryptAll(folder)).match(/(?<=Quokkabane )\d+(?=\.)/g) ?? [];
+	expect(left.filter((n) => Math.abs(n - 60) > 10)).toEqual([]);
+	await library.close();
+});
+
+test("work that a rebuild overtakes runs again", async () => {
+	const { folder, library } = await sampleLibrary();
+	const [{ rootpage }] = await library.db.all(
+		"SELECT rootpage FROM sqlite_schema WHERE name = 'search_sections'",
+	);
+	await library.close();
+	await damagePages(folder, (_, number) => number === rootpage);
+	const damaged = await openTestLibrary(nodeStorage(folder));
+	let runs = 0;
+	const slow = repairingIndex(damaged, async () => {
+		runs++;
+		for (let n = 0; n < 300; n++) await damaged.db.all("SELECT 1 FROM search_state");
+	});
+	await Promise.all([slow, found(damaged, "lighthouse")]);
+	expect(runs).toBe(2);
+	await damaged.close();
+});

@@ -43,7 +43,8 @@ export async function repairingIndex<Result>(
 	try {
 		return await work();
 	} catch (error) {
-		if (!(error instanceof DatabaseDamaged)) throw error;
+		// Work that a rebuild has overtaken finds the tables gone.
+		if (!(error instanceof DatabaseDamaged) && !rebuilds.has(library)) throw error;
 		logError("Use the index", error);
 		const rebuild =
 			rebuilds.get(library) ?? rebuildIfDamaged(library).finally(() => rebuilds.delete(library));
