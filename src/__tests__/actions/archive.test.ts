@@ -6,12 +6,18 @@ import { countEntries, createEntry, renameEntry, setPinned } from "@/src/actions
 import { searchLibrary } from "@/src/actions/entries/search";
 import { openLibrary } from "@/src/actions/library/open";
 import { getSettings, updateSettings } from "@/src/actions/library/settings";
-import { getBlocks, updateBlock } from "@/src/actions/notebook/blocks";
+import {
+	addBlock,
+	getBlocks,
+	saveRecognisedText,
+	updateBlock,
+} from "@/src/actions/notebook/blocks";
 import { collectBytes, readAll } from "@/src/device/files/bytes";
 import { nodeStorage } from "@/src/device/storage/node";
 import { indexAgreesWithEntries } from "@/src/search";
 import { writeEnvelope } from "@/src/stores/archive/envelope";
 import { writeRecord } from "@/src/stores/archive/records";
+import { isUnread } from "@/src/stores/media/recognition";
 import { CHUNK_BYTES } from "@/src/stores/media/sealed-stream";
 import { Cancelled } from "@/src/utils/errors";
 import { temporaryFolder } from "../support/folders";
@@ -288,4 +294,32 @@ test("an export names a damaged original, and keeps its entry", async () => {
 	const next = await device();
 	await next.take(await readAll(storage.scratch.read(partial)));
 	expect(await contentsOf(next.library)).toMatchObject([{ bodyMd: "Kept", hasOriginal: false }]);
+});
+
+test("an archive brings back the text of a damaged entry, once", async () => {
+	const folder = temporaryFolder();
+	const first = await device(nodeStorage(folder));
+	const filler = "Some words.\n\n".repeat(1000);
+	// An address is in the body alone, and not in the index.
+	const bodyMd = `${filler}[Ferns](quokkabane)\n\n${filler}`;
+	await createEntry(first.library, { kind: "answer", title: "Garden", bodyMd });
+	const bytes = await first.give();
+	await first.library.close();
+	await damagePages(folder, (page) => page.includes("quokkabane"));
+	const { library, take } = await device(nodeStorage(folder));
+	expect(await take(bytes)).toMatchObject({ copies: 1 });
+	expect(await take(bytes)).toMatchObject({ copies: 0, unchanged: 1 });
+	await library.close();
+});
+
+test("a PDF that was only partly read is read again after an import", async () => {
+	const { library, storage, fileOf, give } = await device();
+	const entryId = await createEntry(library, { kind: "notebook" });
+	const source = await storage.scratch.read(await fileOf(Buffer.from("%PDF-1.7")));
+	const { id } = await addBlock(library, entryId, { type: "pdf" }, { source, extension: "pdf" });
+	await saveRecognisedText(library, id, "One", [0, 3]);
+	const next = await device();
+	await next.take(await give());
+	expect(await getBlocks(next.library, entryId)).toMatchObject([{ ocrText: null }]);
+	expect(await isUnread(next.library.db, id)).toBe(true);
 });

@@ -8,6 +8,7 @@ import type { Library } from "@/src/stores/library";
 import {
 	addTries,
 	isUnread,
+	lacksPages,
 	noteRead,
 	readNextUnread,
 	readRecognisedPages,
@@ -146,11 +147,11 @@ async function readFile(
 export async function recogniseBlock(
 	library: Library,
 	devices: MediaDevices,
-	{ id, ocrText, pageStarts }: Block,
+	block: Block,
 	job: Job = {},
 ): Promise<string> {
-	const lacksPages = pageStarts !== null && (await isUnread(library.db, id));
-	if (ocrText !== null && !lacksPages) return ocrText;
+	const { id, ocrText } = block;
+	if (ocrText !== null && !(await lacksPages(library.db, block))) return ocrText;
 	stopIfCancelled(job.signal);
 	background?.stopper.abort();
 	return new Promise((resolve, reject) => {

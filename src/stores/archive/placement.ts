@@ -1,9 +1,10 @@
 import { toHex } from "@exodus/bytes/hex.js";
 import { utf8fromString } from "@exodus/bytes/utf8.js";
+import { unlessDamaged } from "@/src/device/db/errors";
 import type { Block } from "@/src/types/block";
 import { readBlock, readBlocks } from "../entries/blocks";
 import { cleanTitle } from "../entries/labels";
-import { readEntry } from "../entries/read";
+import { readEntry, readKey } from "../entries/read";
 import type { EntryFields } from "../entries/write";
 import type { Library } from "../library";
 import { mediaPath } from "../media/files";
@@ -73,12 +74,19 @@ export function createPlacer({
 	const digestOf = async (text: string): Promise<string> =>
 		toHex(await cipher.sha256(utf8fromString(text)));
 
-	async function versionAt(id: string): Promise<Version | undefined> {
+	async function readVersion(id: string): Promise<Version | null> {
 		const entry = await db.hold((sql) => readEntry(sql, id));
-		if (!entry) return placedVersions.get(id);
+		if (!entry) return null;
 		const blocks = await readBlocks(db, id);
 		const digest = await digestOf(contentOf({ entry, blocks }));
 		return { digest, blockIds: blocks.map((block) => block.id) };
+	}
+
+	/** A damaged entry equals no version, so the archive's is added beside it. */
+	async function versionAt(id: string): Promise<Version | undefined> {
+		// Outside the guard: if no id could be looked up, the search for a free one would never end.
+		if ((await readKey(db, id)) === null) return placedVersions.get(id);
+		return (await readVersion(id).catch(unlessDamaged)) ?? { digest: "", blockIds: [] };
 	}
 
 	async function freeBlockId(wanted: string): Promise<string> {

@@ -1,3 +1,4 @@
+import type { Sql } from "@/src/device/db/contract";
 import { unlessDamaged } from "@/src/device/db/errors";
 import { NOWHERE } from "@/src/device/files/bytes";
 import type { Block } from "@/src/types/block";
@@ -7,6 +8,7 @@ import { stopIfCancelled } from "@/src/utils/errors";
 import { readBlocks } from "../entries/blocks";
 import { readEntry, readEntryIds, readOriginal } from "../entries/read";
 import type { Library } from "../library";
+import { lacksPages } from "../media/recognition";
 
 /* Reads that get what they can out of a library that may be damaged in places. */
 
@@ -18,6 +20,16 @@ export async function salvageIds({ db }: Pick<Library, "db">): Promise<string[]>
 	return rows.map(({ id }) => id);
 }
 
+/** A PDF that is only partly read goes as unread, or its text would pass for the whole. */
+async function readExportedBlocks(sql: Sql, entryId: string): Promise<Block[]> {
+	const blocks: Block[] = [];
+	for (const block of await readBlocks(sql, entryId)) {
+		const isPartial = (await lacksPages(sql, block).catch(unlessDamaged)) ?? true;
+		blocks.push(isPartial ? { ...block, ocrText: null, pageStarts: null } : block);
+	}
+	return blocks;
+}
+
 /** Null when any of it is damaged. `entry` is null when it has been deleted. */
 export async function salvageEntry(
 	{ db }: Library,
@@ -27,7 +39,7 @@ export async function salvageEntry(
 		.hold(async (sql) => ({ entry: await readEntry(sql, id) }))
 		.catch(unlessDamaged);
 	if (!read) return null;
-	const blocks = await readBlocks(db, id).catch(unlessDamaged);
+	const blocks = await readExportedBlocks(db, id).catch(unlessDamaged);
 	// Damage among the blocks must not cost an entry of a kind that has none.
 	return blocks || read.entry?.kind !== "notebook" ? { ...read, blocks: blocks ?? [] } : null;
 }

@@ -29,6 +29,11 @@ export async function isUnread(sql: Sql, blockId: string): Promise<boolean> {
 	return (await sql.all("SELECT 1 FROM unread_files WHERE blockId = ?", [blockId])).length > 0;
 }
 
+/** Whether a PDF's text is that of only some of its pages. */
+export async function lacksPages(sql: Sql, { id, pageStarts }: Block): Promise<boolean> {
+	return pageStarts !== null && isUnread(sql, id);
+}
+
 export function addTries(sql: Sql, blockId: string, tries: number): Promise<void> {
 	return sql.run("UPDATE unread_files SET tries = max(0, tries + ?) WHERE blockId = ?", [
 		tries,
