@@ -70,7 +70,7 @@ test.each([
 test.each([
 	["offline", standInWeb(refuse, true), /offline/],
 	["refused", standInWeb(refuse), /could not be reached/],
-	["404", standInWeb(() => responseOf(TIDE_PAGE, { status: 404 })), /not found \(error 404\)/],
+	["404", standInWeb(() => responseOf(TIDE_PAGE, { status: 404 })), /not found \(error 404\)\.$/],
 	["403", standInWeb(() => responseOf(TIDE_PAGE, { status: 403 })), /refused.*403/],
 	["503", standInWeb(() => responseOf(TIDE_PAGE, { status: 503 })), /problem.*503/],
 ])("%s leaves a pending card that says why", async (_name, web, reason) => {

@@ -55,7 +55,7 @@ async function receive(
 ): Promise<Download> {
 	const response = await webPage.get(secured(url), signal);
 	const { status, contentType } = response;
-	if (status >= 300) throw new FetchFailed(`${meaningOf(status)} (error ${status}).`);
+	if (status >= 300) throw new FetchFailed(meaningOf(status));
 	if (contentType && !TEXT_TYPE.test(contentType)) {
 		throw new OwnerError("This link leads to a file, so only the link was kept.");
 	}
