@@ -1,4 +1,5 @@
 import { HEADINGS, names, type Tag } from "../html/tree";
+import { firstWords } from "../html/walk";
 
 /** How sure a tag's markup makes it that this is a site's boilerplate and not its article. */
 export const Boilerplate = {
@@ -47,7 +48,9 @@ const SUSPECT_WORDS = names(`
 
 /** Remarks that an author sets beside the text. */
 const NOTE_WORDS = names("note admonition callout tip warning caution");
-const NOTES = /(?:foot|end|side|margin)[-_]?note/i;
+const NOTES = /(?:foot|end|side|sidebar|margin)[-_]?note/i;
+export const NOTES_HEADING =
+	/^(?:(?:foot|end)?notes|references|anmerkungen|fußnoten|notas|przypisy|примечания|脚注|注释):? /i;
 
 /** Classes that say what a part has, as `has-sidebar` does, or how it looks on some screen. */
 const DESCRIBING_CLASS = /\b(?:has|with|no|is)[-_]\S+|(?:^|\s)[^\s:[]*[:[]\S*/g;
@@ -71,8 +74,10 @@ export function boilerplateJudge(keepsComments: boolean): (tag: Tag) => Boilerpl
 }
 
 /** An author's footnotes and side notes, which may be as short and as linked as any menu. */
-export function isNotes({ attributes: { class: classes = "", id = "", role = "" } }: Tag): boolean {
-	return NOTES.test(classes + id + role);
+export function isNotes(tag: Tag): boolean {
+	const { class: classes = "", id = "", role = "" } = tag.attributes;
+	if (NOTES.test(classes + id + role)) return true;
+	return (tag.name === "footer" || tag.name === "aside") && NOTES_HEADING.test(firstWords(tag, 20));
 }
 
 /** Its tag or role says what it is, where a class or an id only hints. */

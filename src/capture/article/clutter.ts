@@ -101,8 +101,9 @@ export function isAnnounced(part: Part): boolean {
 	return !isLabel && previous.text >= MIN_LEAD_IN_LENGTH && LEAD_IN.test(sentence);
 }
 
-function isList({ tag, text, children: [first] }: Part): boolean {
-	return LIST.test(tag.name) || (first?.text === text && isList(first));
+function isList({ tag, text, links, children: [first] }: Part): boolean {
+	const isLinkPerLine = links > text * 0.8 && findTag(tag, ({ name }) => name === "br", 1);
+	return LIST.test(tag.name) || Boolean(isLinkPerLine) || (first?.text === text && isList(first));
 }
 
 /** Whether a short line, such as "More on this", only stands over the links that follow it. */

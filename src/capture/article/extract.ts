@@ -10,7 +10,7 @@ import { type Metadata, readMetadata } from "./metadata";
 import { placeStreamedParts } from "./streamed";
 import { callsItselfThread } from "./thread";
 import type { Wall } from "./wall-phrases";
-import { findWall, isOfWall, MAX_WALL_LENGTH } from "./walls";
+import { findWall, isOfWall, MAX_TEASER_LENGTH, MAX_WALL_LENGTH } from "./walls";
 
 export interface Article {
 	/** Plain text, like the byline and the description. Empty when the page names none. */
@@ -26,8 +26,6 @@ export interface Article {
 }
 
 export const MIN_ARTICLE_LENGTH = 200;
-/** A paid article of this length or more has come whole, for a script to cover. */
-const MAX_TEASER_LENGTH = 1000;
 
 /** Reads a page fetched from `url`. Throws `OwnerError` past the nesting limit. */
 export function extractArticle(html: string, url: string): Article {

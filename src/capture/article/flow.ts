@@ -65,7 +65,8 @@ function isFlow({ tag, children }: Part, top: Part | undefined): boolean {
 /** A site's own parts lead somewhere or ask for something. */
 function isPlain({ tag, text, links, paragraphs, hasControl, hasExhibit }: Part): boolean {
 	const asks = hasControl && paragraphs < 3;
-	return links < text * (hasExhibit ? 0.6 : 0.35) && !asks && !isLandmark(tag);
+	const mostLinked = tag.name === "table" ? 0.8 : hasExhibit ? 0.6 : 0.35;
+	return links < text * mostLinked && !asks && !isLandmark(tag);
 }
 
 /** Between the article's paragraphs any text will do. At its edges it must be built like them. */

@@ -1,7 +1,7 @@
 import type { Steps } from "@/src/utils/steps";
 import { createTag, findTag, hasClass, lineOf, type Tag } from "../html/tree";
 import { firstWords, scanTags } from "../html/walk";
-import { Boilerplate, isNotes } from "./boilerplate";
+import { Boilerplate, isNotes, NOTES_HEADING } from "./boilerplate";
 import { keyOf } from "./headline";
 import { contains, isSetAside, type Part } from "./part";
 
@@ -10,8 +10,6 @@ const MIN_LEAD_LENGTH = 70;
 const MAX_DISTANCE = 150;
 const LEAD_CLASS =
 	/sub-?_?(?:title|head)|standfirst|\bde?c?k\b|\blead\b|summary|intro|teaser|bajada|chapo|vorspann/i;
-const NOTES_HEADING =
-	/^(?:(?:foot|end)?notes|references|anmerkungen|fußnoten|notas|przypisy|примечания|脚注|注释):? /i;
 const KEY_LENGTH = 60;
 
 /** The opening paragraphs and picture, which pages often set apart between the title and the body. */

@@ -28,6 +28,7 @@ const PHRASES = {
 	],
 	outage: [
 		"(?:down|closed|offline) for \\w* ?maintenance|(?:site|page|service|we)\\b[^.]{0,40}(?:under|undergoing|performing|doing|carrying out)[^.]{0,20} maintenance|maintenance mode|be right back|(?:^|be )back (?:soon|shortly|online|up|in a)|^something went wrong|(?:sorry|apologi[sz]e) for (?:the|any) inconvenience|(?:site|page|service)[^.]{0,30} unavailable|try again (?:later|in a)|check back (?:soon|later|shortly|in a)",
+		"thanks? (?:you )?for your patience|(?:danke|dank)[^.]{0,20} (?:geduld|verständnis)|merci de votre patience|disculp\\S+ las molestias|(?:site|seite)[^.]{0,40} (?:niet bereikbaar|nicht erreichbar)|later opnieuw",
 		"rate limit (?:exceeded|reached)|being rate.limited|too many requests|internal server error|bad gateway|error establishing a database",
 		"wartungsmodus|seite[^.]{0,40}(?:wartungsarbeiten|gewartet)|später (?:erneut|noch einmal)|site[^.]{0,30} en maintenance|réessay\\S+ plus tard|(?:sitio|estamos)[^.]{0,30} mantenimiento|sito[^.]{0,30} manutenzione|(?:site|estamos)[^.]{0,30} manutenção|przerwa techniczna|технические работы|メンテナンス中|系统维护|维护中",
 	],
@@ -50,6 +51,12 @@ export const PAYWALL_PHRASE = new RegExp(
 	[
 		"(?:subscri|sign (?:up|in)|log ?in|regist|member|account|upgrade|trial)[^.]{0,50} to (?:(?:continue|keep) reading|(?:read|unlock|access|see|view) (?:on\\b|the (?:rest|full|whole|entire)|this (?:article|story|post)))|(?:continue|keep) reading[^.]{0,30}(?:subscri|free trial|sign in|log in)|to read the (?:rest|full)[^.]{0,40}(?:subscri|sign in|log in)",
 		"(?:this|the full) (?:post|article|story|content) is (?:only |available |reserved |exclusive(?:ly)? )*(?:for|to) (?:our )?(?:paid |paying |premium )?(?:subscribers|members)|^subscribe to continue",
-		"weiterlesen mit|um weiterzulesen|(?:article|suite) est réservée? aux abonnés|abonnez-vous pour (?:lire|continuer)|(?:suscr|regístr)[^.]{0,30} para (?:seguir|continuar) leyendo|abbonati per (?:continuare|leggere)|assine para (?:continuar|ler)|чтобы (?:продолжить чтение|дочитать)|続きを読むには|この記事は(?:有料)?会員限定|订阅后继续阅读",
+		"weiterlesen mit|um weiterzulesen|(?:abonnieren|anmelden) und weiterlesen|il vous reste [\\d.,]+ ?% |この記事は有料記事|登录后(?:查看|阅读)全文|(?:article|suite) est réservée? aux abonnés|abonnez-vous pour (?:lire|continuer)|(?:suscr|regístr)[^.]{0,30} para (?:seguir|continuar) leyendo|abbonati per (?:continuare|leggere)|assine para (?:continuar|ler)|чтобы (?:продолжить чтение|дочитать)|続きを読むには|この記事は(?:有料)?会員限定|订阅后继续阅读",
 	].join("|"),
 );
+
+export const PAYING_WORD =
+	/subscribe(?:\b|rs only)|a subscriber\?|abonn[eéi]|suscr[ií](?:b|ptor)|assinante|abbonat|prenumer|подпис[кч]|有料|会員|订阅|付费|구독/;
+export const READING_WORD =
+	/\bread|arti[ck]|artícul|story|access|lesen|lezen|lire|leer|conte(?:nido|nuto|údo)|läs|czyta|стать|記事|全文|阅读|기사/;
+export const MAILING_WORD = /letter|mail|inbox|feed|rss|channel|podcast/;

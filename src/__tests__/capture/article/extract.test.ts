@@ -331,3 +331,13 @@ describe("nesting", () => {
 		expect(extract(page).markdown.match(/Old/g)).toHaveLength(1000);
 	});
 });
+
+test.each([
+	'<table class="related-birds"><tr><th>Bird<th>Count<tr><td><a href="/g">Herring gull</a><td>4<tr><td><a href="/t">Arctic tern</a><td>9</table>',
+	'<p>The counts are in these logs:</p><p><a href="/g">Herring gull</a><br><a href="/t">Arctic tern</a></p>',
+	"<footer><h2>Notes</h2><p>[1] Arctic tern, by its call.</p></footer>",
+	'<div class="sidebar-note">Arctic tern</div>',
+])("the author's own table, list or note is kept: %#", (part) => {
+	const page = `<article><h1>Birds</h1>${BODY}${part}${paragraphs("Last")}</article>`;
+	expect(extract(page).markdown).toContain("Arctic tern");
+});

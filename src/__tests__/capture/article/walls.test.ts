@@ -17,6 +17,7 @@ const WALLS = {
 	"robot, German": `<p>Bitte bestätigen Sie, dass Sie ein Mensch sind. Die Seite muss die Sicherheit Ihrer Verbindung überprüfen, bevor es weitergeht. Dies kann einige Sekunden dauern, danach werden Sie automatisch weitergeleitet.</p>`,
 	"robot, Chinese": "<p>正在进行安全验证，请完成下方的操作以确认您是真人，然后继续访问。</p>",
 	"robot, known only by its markup": `<p>${"Rhaid i ni wirio eich cysylltiad cyn parhau. ".repeat(6)}</p><div class="g-recaptcha"></div>`,
+	"robot, under a heading": `<h1>One more step</h1><p>${PITCH}</p><div class="g-recaptcha"></div>`,
 	"robot, a refusal": `<h1>Sorry, you have been blocked</h1><p>This website is using a security service to protect itself from online attacks. The action you just performed triggered the security solution.</p><p>You can email the site owner to let them know. Please include what you were doing when this page came up.</p>`,
 	"script, English": `<h1>JavaScript is not available.</h1><p>We have detected that JavaScript is disabled in this browser. Please enable JavaScript or switch to a supported browser to continue using this site. You can see a list of those in our Help Centre.</p>`,
 	"script, Italian": `<p>Per usare questa applicazione è necessario abilitare JavaScript nelle impostazioni del browser. Se il problema continua, prova con un altro browser oppure contatta il nostro servizio di assistenza, sempre disponibile.</p>`,
@@ -57,6 +58,7 @@ test.each([
 	`<h1>Harbour news</h1>${BODY}<aside><form><input name="u"><input type="password"></form></aside>`,
 	`<h1>Sign in to the harbour office</h1>${BODY}`,
 	`<h1>Maintenance of wooden boats</h1>${BODY}`,
+	`<h1>Harbour news</h1>${BODY}<p>Subscribe to get each article by mail.</p>`,
 	`<h1>Paywalls</h1>${BODY}<p>Most end with “Subscribe to continue reading”.</p>`,
 	`<h1>Harbour news</h1>${BODY}<p>Subscribe to our letter for more from the coast.</p>`,
 	`<h1>Harbour news</h1>${BODY}<form><div class="g-recaptcha"></div></form>`,
@@ -106,3 +108,28 @@ test.each(["Closed today, we'll be back on Monday!", "Just a moment ago I saw a 
 		expect(extract(`<p>${words}</p>`)).toMatchObject({ outcome: "short", markdown: words });
 	},
 );
+
+test("a post in an outage's words keeps them", () => {
+	const markdown = "Gone sailing, be back soon!";
+	expect(extract(`<article><p>${markdown}</p></article>`)).toMatchObject({
+		outcome: "short",
+		markdown,
+	});
+});
+
+test.each([
+	"<p>Want to read more? Subscribe today.</p>",
+	"<p>Dit artikel is alleen voor abonnees.</p>",
+	'<div class="paywall"><p>Tilaa lehti ja jatka lukemista.</p><a href="/t">Tilaa</a></div>',
+])("a hint at a paywall marks a teaser, and not a long article: %#", (hint) => {
+	expect(extract(`<article>${BODY}${hint}</article>`).outcome).toBe("part");
+	expect(extract(`<article>${BODY.repeat(10)}${hint}</article>`).outcome).toBe("article");
+});
+
+test.each([
+	['<input type="password">', '<meta property="og:type" content="article">'],
+	['<input type="email">', "<title>Coast Media</title>"],
+])("a sign-in form is known whatever the page calls itself: %#", (field, head) => {
+	const page = `<main><h1>Sign in</h1><p>${PITCH}</p><form>${field}</form></main>`;
+	expect(extract(page, head).outcome).toBe("signIn");
+});
