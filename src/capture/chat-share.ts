@@ -18,6 +18,7 @@ const ASSISTANT = "ChatGPT";
 const ENQUEUE = '.streamController.enqueue("';
 /** Between two objects of the table. Inside a string its quote would be escaped. */
 const BETWEEN_VALUES = '},{"_';
+const CODE = /(^ {0,3}```[\s\S]*?(?:```+$|(?![\s\S]))|`{1,3}[^`\n]+`{1,3} ?)/m;
 const SLICE_LENGTH = 100_000;
 const UNSHOWN_CONTENT = /^(?:thoughts|reasoning_recap|\w+_editable_context)$/;
 const UNSHOWN_FLAGS = [
@@ -189,7 +190,10 @@ function shownOf(message: unknown, author: unknown): string[] {
 		if (author === "assistant")
 			return withSources(part, asList(pick(metadata, "content_references") ?? []));
 		// Of a question, the page formats only the code.
-		return part.includes("`") ? part : verbatimMarkdown(part);
+		return part
+			.split(CODE)
+			.map((piece, at) => (at % 2 ? piece : verbatimMarkdown(piece)))
+			.join("");
 	}
 	return [...parts.map(pieceOf), ...files];
 }

@@ -3,7 +3,7 @@ import { isPause, type Steps } from "@/src/utils/steps";
 /** Scripts in which no space marks the end of a word, so each character counts as one. */
 const UNSPACED = String.raw`[\u0e00-\u109f\u1780-\u17ff\u3041-\u30fa\u3400-\u9fff\uac00-\ud7af\uf900-\ufaff\uff66-\uff9f\u{20000}-\u{3ffff}]`;
 const RAISED_DIGIT = "[⁰¹²³⁴-⁹₀-₉]";
-const INVISIBLE = String.raw`[\0\u00ad\u200b\u2060\ufeff\ufffc]`;
+const INVISIBLE = String.raw`[\0\u00ad\u200b\u2060\ufeff]`;
 // Unicode properties are slow on the phone, so ASCII never reaches them.
 const LETTER = String.raw`[A-Za-z\d]|${INVISIBLE}|(?![\0-\x7f]|${UNSPACED}|${RAISED_DIGIT})[\p{L}\p{N}\p{M}]`;
 const WORD = String.raw`(?:${LETTER}|[.,](?<=\d.)(?=\d)){1,200}|${UNSPACED}|${RAISED_DIGIT}{1,200}`;

@@ -111,6 +111,8 @@ test.each([
 		said("user", { content_type: "audio_transcription", text: "And wet?" }),
 		"And wet?",
 	],
+	["a question with code and signs", said("user", "Is `a*b` 2*3*4?"), "Is `a*b` 2\\*3\\*4?"],
+	["a question with a fence", said("user", "# Why\n```\n# a*b\n```"), "\\# Why\n```\n# a*b\n```"],
 	["a question with signs", said("user", "Is 2*3*4 right?"), "Is 2\\*3\\*4 right?"],
 	[
 		"a canvas",

@@ -121,3 +121,7 @@ test("every word of a selection survives, whatever its HTML hides, lacks or runs
 		SEED,
 	);
 });
+
+test("the place of a picture keeps two numbers apart", () => {
+	expect(clean("20\ufffc30 km\ufffc.")).toBe("20 30 km.");
+});

@@ -1,4 +1,4 @@
-import { isTag, type Tag } from "./tree";
+import type { Tag } from "./tree";
 
 /** A paragraph, heading, table, formula or piece of code. */
 export interface Block {
@@ -66,10 +66,13 @@ function indented(text: string, margin: string): string {
 	return text.replaceAll("\n", `\n${margin}`).replaceAll(padded, blank).replaceAll(padded, blank);
 }
 
+const ITEM_NUMBER = /^\d{1,8}$/;
+
 /** An item stays open until the next, so that what stands loose in a list joins the one before it. */
 export class List {
 	private isOpen = false;
 	private hasItems = false;
+	private delimiter = ".";
 
 	/** `number` is null for bullets. `followsText` is true for a list under an item's own text. */
 	constructor(
@@ -78,10 +81,15 @@ export class List {
 		private followsText: boolean,
 	) {}
 
-	/** Gives the marker of the new item. */
-	startItem(): string {
+	/** Gives the marker of the new item. `value` is a number that the item names for itself. */
+	startItem(value = ""): string {
 		this.end();
-		const marker = this.number === null ? "- " : `${this.number}. `;
+		if (this.number !== null && ITEM_NUMBER.test(value) && Number(value) !== this.number) {
+			// Markdown counts on by itself, unless another delimiter starts a new list.
+			if (this.hasItems) this.delimiter = this.delimiter === "." ? ")" : ".";
+			this.number = Number(value);
+		}
+		const marker = this.number === null ? "- " : `${this.number}${this.delimiter} `;
 		// Only a list that starts at 1 may follow text without a blank line.
 		const isTight = this.hasItems || (this.followsText && (this.number ?? 1) === 1);
 		this.blocks.open(marker, " ".repeat(marker.length), isTight);
@@ -97,10 +105,10 @@ export class List {
 }
 
 /** Null for bullets, and for a countdown, which Markdown would number upwards. */
-export function firstNumberOf({ name, attributes, children }: Tag): number | null {
+export function firstNumberOf({ name, attributes }: Tag): number | null {
 	if (name !== "ol" || attributes.reversed !== undefined) return null;
-	const start = children.slice(0, 2).find(isTag)?.attributes.value ?? attributes.start ?? "";
-	return /^\d{1,8}$/.test(start) ? Number(start) : 1;
+	const { start = "" } = attributes;
+	return ITEM_NUMBER.test(start) ? Number(start) : 1;
 }
 
 export function heading(level: number, text: string): string {

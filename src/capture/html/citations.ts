@@ -1,31 +1,46 @@
 import { isPill, scriptOf } from "./inline";
-import { createTag, firstTags, type HtmlNode, rewrite, type Tag, textOf, wordsOf } from "./tree";
+import {
+	createTag,
+	firstTags,
+	type HtmlNode,
+	isTag,
+	rewrite,
+	type Tag,
+	textOf,
+	wordsOf,
+} from "./tree";
 import { isControl } from "./visibility";
 
 /** With a number after it, one app's `citation` names the words that are cited. */
 const CITATION_NAME =
-	/citation(?!-(?:end-)?\d)|[\s_-]cite|sources?[_-]?(?:inline|chip|pill|badge|tag)|footnote/i;
+	/citation(?!-(?:end-)?\d)|[\s_-]cite|sources?[_-]?(?:inline|chip|pill|badge|tag|index|num)|footnote|noteref/i;
 /** Names that other things have too, so they count only on a tag that touches a word. */
-const CHIP_NAME = /[\s_-](?:source|chip|pill|badge|rounded|inline-flex)s?[\s_-]|<cite>/i;
+const CHIP_NAME =
+	/[\s_-](?:source|chip|pill|badge|rounded|inline-flex)s?[\s_-]|<cite>|data-state /i;
 const MARK_NAME = /[\s_-](?:ref|reference|note|tag|cursor-pointer)s?[\s_-]/i;
+/** What colours a part of a word, or takes it from a word processor. */
+const RUN_NAME = /highlight|match|run|bold|digit/i;
+/** A number, a whole word or another chip. */
+const CLAIM_END = /(?:\d%?|[a-z]{4}[.,]?|^\])$/;
 /** One app puts an unseen dash before the number. */
 const NUMBERS = /^[-[ ]*(\d{1,3}(?:[,– -]+\d{1,3})*)[\] ]*$/;
 /** How many more sources a chip would show when opened. The clipboard does not hold them. */
-const COUNT = / ?\+ ?\d{1,2}$/;
+const COUNT = / ?\+(?<!\+\+) ?\d{1,2}$/;
 const TOUCHES = /[^\s([{#$€£/§“"'‘+=–-]$/;
 const IN_BRACKETS = /[[(][\d,;– -]*$/;
 
 const isLink = (tag: Tag): boolean => tag.name === "a" && tag.attributes.href !== undefined;
 
 function namesOf({ name, attributes }: Tag): string {
-	const { class: classes, "data-testid": id, "aria-label": label, style } = attributes;
-	const shape = style && isPill(style) ? "pill" : "";
+	const { class: classes, "data-testid": id, "aria-label": label, role, style = "" } = attributes;
+	const shape = isPill(style) ? "pill" : /cursor:\s*pointer/.test(style) && "cursor-pointer";
 	const data = Object.keys(attributes).filter((key) => key.startsWith("data-"));
-	return ` <${name}> ${classes} ${shape} ${id} ${label?.slice(0, 8)} ${data.join(" ")} `;
+	const all = ` <${name}> ${classes} ${shape} ${id} ${role} ${label?.slice(0, 8)} ${data.join(" ")} `;
+	return all.replace(/([a-z])([A-Z])/g, "$1-$2");
 }
 
 /** Whether a tag that follows the text `before` on its line names a source of what that says. */
-export function isCitation(tag: Tag, before: string): boolean {
+export function isCitation(tag: Tag, before: string, previous: HtmlNode | undefined): boolean {
 	if (tag.textLength === 0 || tag.textLength > 80 || tag.tagCount > 20) return false;
 	const touches = TOUCHES.test(before);
 	const endsClaim = touches || /[.!?] $/.test(before);
@@ -36,7 +51,17 @@ export function isCitation(tag: Tag, before: string): boolean {
 	if (!(isNumber || endsClaim || COUNT.test(label)) || IN_BRACKETS.test(before)) return false;
 	const tags = [tag, ...firstTags(tag)];
 	if (tags.some(({ name }) => /^(?:code|kbd|mark)$/.test(name))) return false;
-	return isNumber ? isNumberedMark(tags, touches) : isNamedChip(tags, label, before);
+	if (!isNumber) return isNamedChip(tags, label, before);
+	return isNumberedMark(tags, touches) || (CLAIM_END.test(before) && isOwnNumber(tag, previous));
+}
+
+/** Most apps' classes are generated and say nothing, but nobody styles half of a number. */
+function isOwnNumber(tag: Tag, previous: HtmlNode | undefined): boolean {
+	const { name, attributes } = tag;
+	if (!/^[1-9]\d?$/.test(textOf(tag)) || [tag, ...firstTags(tag)].some(scriptOf)) return false;
+	if (name !== "span") return name === "small" || name.includes("-");
+	const continuesRun = isTag(previous) && previous.attributes.class === attributes.class;
+	return attributes.class !== undefined && !continuesRun && !RUN_NAME.test(attributes.class);
 }
 
 const opens = (tag: Tag): boolean => isLink(tag) || isControl(tag);
@@ -86,7 +111,7 @@ export function setCitationApart(tag: Tag): void {
 	const links = tags.filter((one) => isLink(one) && one.textLength > 0);
 	const parts = links.length > 1 ? links : [tag];
 	const named = (part: Tag): HtmlNode[] => {
-		const name = wordsOf(part).replace(/ ?\+ ?\d{1,2}(?: .*)?$/, "");
+		const name = wordsOf(part).replace(/(?:^| |(?<=[a-z]))\+ ?\d{1,2}(?: .*)?$/, "");
 		return name ? [" (", linked(name, [part, ...firstTags(part)]), ")"] : [];
 	};
 	const gap = /^\s/.test(textOf(tag)) ? " " : "";

@@ -15,7 +15,7 @@ import {
 	rewrite,
 	type Tag,
 } from "./tree";
-import { isControl, isHidden, isIcon, isSpokenOnly } from "./visibility";
+import { isControl, isHidden, isIcon, isSpokenOnly, isWorded } from "./visibility";
 import type { Descent, Visitor } from "./walk";
 
 const LANGUAGE_CLASS =
@@ -170,8 +170,10 @@ class Listing {
 	gather: Visitor = (node) => {
 		if (!isTag(node)) return this.addText(node);
 		if (node.name === "br") return this.add("\n");
-		const isNumber = isGutter(node, this.line);
-		if (isNumber || node.shown || isControl(node) || isIcon(node) || isSpokenOnly(node)) {
+		const isMidLine = this.isLineOpen && node.name === "span" && node.parent?.children[0] !== node;
+		const isNumber = !isMidLine && isGutter(node, this.line);
+		const isCommand = isControl(node) && !(this.code !== "" && isWorded(node, "", true));
+		if (isNumber || node.shown || isCommand || isIcon(node) || isSpokenOnly(node)) {
 			if (isNumber && node.textLength > 0) this.line++;
 			this.shown.push(node);
 			return false;

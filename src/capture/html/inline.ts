@@ -77,11 +77,17 @@ export function addImage(paragraph: Paragraph, image: Tag, baseUrl: string | und
 	paragraph.addMarkup(`![${escapeBrackets(escapeInline(label))}](${escapeAddress(address)})`, []);
 }
 
-/** Whether a tag raises or lowers its text. Editors do that with a style. */
-export function scriptOf({ name, attributes: { style } }: Tag): Script | undefined {
+const SCRIPT_CLASS = /(?:^|\s)(?:align-)?(su[pb])(?:er)?(?:script)?(?:\s|$)/;
+
+/** Whether a tag raises or lowers its text. Editors do that with a style, and sites with a class. */
+export function scriptOf(tag: Tag): Script | undefined {
+	const { name, attributes, textLength } = tag;
 	if (name === "sup" || name === "sub") return name;
-	const place = name === "span" ? style?.match(/vertical-align:\s*(su[pb])/)?.[1] : undefined;
-	return place as Script | undefined;
+	if (name !== "span") return undefined;
+	const place =
+		attributes.style?.match(/vertical-align:\s*(su[pb])/) ??
+		(textLength < 5 ? attributes.class?.match(SCRIPT_CLASS) : null);
+	return place?.[1] as Script | undefined;
 }
 
 /** Raised or lowered text in characters that need no markup, or null when there are none for it. */
@@ -133,9 +139,11 @@ export const laysOutBoxes = (tag: Tag): boolean =>
 	/display:\s*(?:(?:inline-)?(?:flex|grid)|table-row)/.test(tag.attributes.style ?? "") ||
 	hasClass(tag, /(?:^|\s)(?:(?:d-|inline-)?(?:flex|grid)|table-row)(?:\s|$)/);
 
-/** Whether a browser draws a tag as a box of its own, although no space stands beside it. */
+/** Whether a tag is seen as a word of its own, although no space stands beside it. */
 export function standsApart(tag: Tag): boolean {
 	const { style } = tag.attributes;
-	if (isControl(tag) || hasClass(tag, BOX_CLASS)) return true;
+	// An old price stands right beside the new one.
+	const isStruck = tag.textLength > 1 && TAG_STYLES.get(tag.name) === STRUCK;
+	if (isStruck || isControl(tag) || hasClass(tag, BOX_CLASS)) return true;
 	return style !== undefined && (BOX_STYLE.test(style) || isPill(style));
 }

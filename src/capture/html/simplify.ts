@@ -22,6 +22,7 @@ import {
 	HEADINGS,
 	type HtmlNode,
 	hasClass,
+	isTag,
 	lineOf,
 	type Tag,
 	textOf,
@@ -79,7 +80,7 @@ export function* simplify(root: Tag, { isPage = false } = {}): Steps<Map<Tag, Ta
 			openImage = null;
 			const above = isCodeLine(tag) && openCode?.parent === tag.parent ? openCode : null;
 			openCode = above ?? (isCodeLine(tag) ? tag : null);
-			return simplifyCodeBlock(tag, tagBefore(tag), above);
+			return simplifyCodeBlock(tag, nodesBefore(tag).findLast(isTag), above);
 		}
 		if (tag.name === "picture") notePictureSource(tag);
 		if (tag.name !== "code" && (hasTypesetter || hasClass(tag, /\bmath\b|arithmatex/))) {
@@ -88,7 +89,7 @@ export function* simplify(root: Tag, { isPage = false } = {}): Steps<Map<Tag, Ta
 		if (isCaption(tag) || (isPage && openImage && readsAsCaption(tag))) return visitCaption(tag);
 		footnotes.notice(tag, before);
 		if (inCitation) return true;
-		if (before !== "" && isCitation(tag, before)) {
+		if (before !== "" && isCitation(tag, before, runBefore(tag))) {
 			citations.push(tag);
 			inCitation = true;
 			return { nodes: tag.children, done: leaveCitation };
@@ -145,11 +146,17 @@ export function* simplify(root: Tag, { isPage = false } = {}): Steps<Map<Tag, Ta
 	/** Where the last search among a tag's children ended, since they are met in order. */
 	const places = new Map<Tag | null, number>();
 
-	function tagBefore(tag: Tag): Tag | undefined {
+	function nodesBefore(tag: Tag): HtmlNode[] {
 		const siblings = tag.parent?.children ?? [];
 		const at = Math.max(0, siblings.indexOf(tag, places.get(tag.parent)));
 		places.set(tag.parent, at);
-		return siblings.slice(Math.max(0, at - 2), at).findLast((node) => typeof node !== "string");
+		return siblings.slice(Math.max(0, at - 2), at);
+	}
+
+	/** The text that a tag may go on from. One chip does not go on from another. */
+	function runBefore(tag: Tag): HtmlNode | undefined {
+		const previous = nodesBefore(tag).at(-1);
+		return previous === citations.at(-1) ? undefined : previous;
 	}
 
 	yield* walk(root.children, visit);

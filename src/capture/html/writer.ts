@@ -250,7 +250,7 @@ class Writer {
 			if (name === "ul" || name === "ol") return this.writeList(tag);
 			if (name === "blockquote") return this.writeQuote(tag);
 		}
-		if (name === "li" && list) this.note(list.startItem());
+		if (name === "li" && list) this.note(list.startItem(attributes.value));
 		if (name === "hr" && (this.blocks.last ?? "---") !== "---") this.addBlock("---");
 		if (name !== "pre") return this.writeChildren(tag, this.endParagraph);
 		this.paragraph.addText(attributes.caption ?? "", []);

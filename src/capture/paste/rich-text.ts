@@ -96,6 +96,9 @@ export function* richerMarkdown(pasted: string, html: string | null): Steps<stri
 	if (isSource(had) && !isSource(has)) return null;
 	const hasOuterFence = markdown.includes("````") && !text.includes("````");
 	if (hasOuterFence || KINDS.some((kind) => has.has(kind) && !had.has(kind))) return markdown;
-	const isMarkdown = isSource(had) || had.has("bold") || had.has("link") || text.includes("<su");
+	// Signs that the HTML does not format, as in __init__, are only text.
+	const isFormatted = (kind: Structure): boolean => had.has(kind) && has.has(kind);
+	const isMarkdown =
+		isSource(had) || isFormatted("bold") || isFormatted("link") || text.includes("<su");
 	return !isMarkdown && (footnotes.size > 0 || (yield* hasMarks(root))) ? markdown : null;
 }

@@ -24,7 +24,10 @@ const INVITATION =
 	/(?:^|[\s,])(?:look(?= at|$)|read|watch|seen?|listen to|found this|schau|regarde|mira|guarda|veja|смотри)(?![a-z])|看|見て/i;
 /** Words after which a sentence still needs its object. */
 const LEADS_INTO =
-	/(?:(?:^|\s)(?:to|at|is|are|was|be|as|from|into|with|against|[uU]se|uses|using|[oO]pen|auf|unter|ist|lautet|est|sur|vers|à|es|en|é|è|на|это)|[为為是到至はを]|\w_\w+):?$/;
+	/(?:(?:^|\s)(?:to|at|on|by|under|is|are|was|be|as|from|into|with|against|[uU]se|uses|using|[oO]pen|auf|unter|ist|lautet|est|sur|vers|à|es|en|é|è|para|su|op|naar|till|na|на|по|это)|[为為是到至はを]|\w_\w+):?$/;
+/** How a sentence goes on when the address is its subject. */
+const PREDICATE =
+	/^(?:is|was|has|does|doesn.t|will|should|seems|needs|works|no longer|returns|gives|redirects|ist|est) |^[をはがにで是]|^[^A-Z].*[.。]$/;
 /** What an app or its user adds after a shared link. */
 const SIGN_OFF = /^(?:via |from |shared |sent |[#@(（]|[-–—|·] |复制|来自)/i;
 const LETTER = /[\p{L}\p{N}]/u;
@@ -36,8 +39,7 @@ function isUsedInSentence(before: string, after: string): boolean {
 	const goesOn = !mark && LETTER.test(right) && !SIGN_OFF.test(right);
 	const startsLine = /(?:^|\n)\W*$/.test(before) && !LETTER.test(before.split("\n").at(-1) ?? "");
 	if (/\bcheck (?:this |it )?out\b/i.test(left)) return false;
-	if (goesOn)
-		return !startsLine || /^(?:is|was|returns|gives|redirects) |^[^A-Z].*[.。]$/.test(right);
+	if (goesOn) return !startsLine || PREDICATE.test(right);
 	if (INVITATION.test(left) || (startsLine && !left.endsWith(":"))) return false;
 	return LEADS_INTO.test(left) || (/[.?。？]/.test(mark) && LETTER.test(left.slice(-1)));
 }

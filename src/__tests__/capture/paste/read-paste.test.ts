@@ -217,3 +217,12 @@ test("the summary counts what the clean-up did", () => {
 test("text that is only clutter is kept rather than emptied", () => {
 	expect(draft("[cite: 1]").cleaned.markdown).toBe("[cite: 1]");
 });
+
+test.each([
+	"https://a.example no longer works, use the new one",
+	"Replace localhost by https://a.example/api",
+	"Zet de server op https://a.example/api",
+	"https://a.example/v1 をベースURLに設定する",
+])("an address that begins or ends a sentence is not fetched: %s", (text) => {
+	expect(routeOf({ text, html: null })).toEqual({ route: "answer" });
+});

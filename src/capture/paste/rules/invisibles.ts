@@ -1,3 +1,4 @@
+import { wouldFuse } from "../../guard";
 import { type Rule, replaceAnywhere, replaceInProse } from "../rule";
 
 // Joiners and direction marks carry meaning, and so does the zero-width space that parts the
@@ -34,7 +35,12 @@ export const hiddenFences: Rule = {
 export const invisibles: Rule = {
 	summary: ["removed", "invisible character"],
 	find: (page) =>
-		replaceInProse(page, MEANINGLESS, ([found]) => (/[\u2028\u2029]/.test(found) ? "\n" : "")),
+		replaceInProse(page, MEANINGLESS, ({ 0: found, index }) => {
+			if (/[\u2028\u2029]/.test(found)) return "\n";
+			// U+FFFC stands for a picture or a chip, which kept its neighbours apart.
+			const [left, right] = [page.text.charAt(index - 1), page.text.charAt(index + found.length)];
+			return found.includes("\ufffc") && wouldFuse(left, right) ? " " : "";
+		}),
 };
 
 /** Some editors copy every space of a line as a no-break one. */
