@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { useLibrary } from "@/contexts/library";
+import { logError } from "@/src/logger";
 import type { Library } from "@/src/stores/library";
 
 export interface Query<Value> {
@@ -25,7 +26,10 @@ export function useEntryQuery<Value>(
 			const turn = latest;
 			read(library, entryId).then(
 				(value) => turn === latest && setQuery({ value, error: null, entryId }),
-				(error) => turn === latest && setQuery((last) => ({ ...last, error, entryId })),
+				(error) => {
+					logError("Read for a screen", error);
+					if (turn === latest) setQuery((last) => ({ ...last, error, entryId }));
+				},
 			);
 		}
 		load();

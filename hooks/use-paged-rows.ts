@@ -7,6 +7,7 @@ import {
 	readCloseRows,
 	readRows,
 } from "@/src/actions/entries/listing";
+import { logError } from "@/src/logger";
 import type { Library } from "@/src/stores/library";
 
 const PAGE_SIZE = 30;
@@ -89,7 +90,10 @@ export function usePagedRows(
 					}
 					readMissing();
 				},
-				() => turn === latest && setPaged({ listing, rows: read.rows, failed: true }),
+				(error) => {
+					logError("List or search", error);
+					if (turn === latest) setPaged({ listing, rows: read.rows, failed: true });
+				},
 			);
 		}
 		// As many rows as were asked for, so that the list keeps its position.

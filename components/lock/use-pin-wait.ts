@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useLock } from "@/contexts/lock";
+import { logAs } from "@/src/logger";
 
 const TICK_MS = 250;
 
@@ -15,7 +16,7 @@ export function usePinWait(): PinWait {
 	const [waitSec, setWaitSec] = useState(Math.ceil(settings.lockoutRemainingMs / 1000));
 
 	async function recheck(): Promise<boolean> {
-		const waitMs = await guard.waitMs().catch(() => 0);
+		const waitMs = (await guard.waitMs().catch(logAs("Read the PIN wait"))) ?? 0;
 		setWaitSec(Math.ceil(waitMs / 1000));
 		return waitMs > 0;
 	}

@@ -1,6 +1,7 @@
 import { Component, type ReactNode } from "react";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
+import { logError } from "@/src/logger";
 
 interface RowBoundaryProps {
 	source: string;
@@ -14,6 +15,10 @@ export class RowBoundary extends Component<RowBoundaryProps, { hasFailed: boolea
 
 	static getDerivedStateFromError(): { hasFailed: boolean } {
 		return { hasFailed: true };
+	}
+
+	override componentDidCatch(error: unknown): void {
+		logError("Draw a row", error);
 	}
 
 	override render(): ReactNode {

@@ -1,11 +1,13 @@
 import type { ErrorBoundaryProps } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { Button } from "@/components/ui/button";
 import { CenteredMessage } from "@/components/ui/centered-message";
 import { Screen } from "@/components/ui/screen";
+import { logError } from "@/src/logger";
 import { AppFrame } from "./app-frame";
 
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+	useEffect(() => logError("Draw a screen", error), [error]);
 	return (
 		<AppFrame>
 			<Screen>

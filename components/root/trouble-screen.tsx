@@ -15,6 +15,7 @@ import { storage } from "@/src/device/storage";
 import { NoRoomToUpgrade } from "@/src/stores/schema/migrations";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
+import { reportFailure } from "@/src/utils/errors";
 
 const CAUSES: Record<Trouble, string> = {
 	"keystore-error": "The device did not hand over the key. Unlock the device, then try again.",
@@ -29,8 +30,8 @@ const CAUSES: Record<Trouble, string> = {
 };
 
 function setAside(): void {
-	reopenLibrary(() => startFresh(storage)).catch(() =>
-		showToast("The old library could not be set aside"),
+	reopenLibrary(() => startFresh(storage)).catch((error: unknown) =>
+		showToast(reportFailure(error, "The old library could not be set aside")),
 	);
 }
 

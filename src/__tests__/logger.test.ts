@@ -15,6 +15,11 @@ test("the log says where and what kind, and nothing that a failure carried", () 
 	);
 });
 
+test("a failure that was put into the owner's words still names its cause", () => {
+	logError("Open", new OwnerError("It is damaged", { cause: new RangeError("swordfish") }));
+	expect(readLog()).toMatch(/Open \(OwnerError from RangeError\)$/);
+});
+
 test("only the newest 200 failures are kept", () => {
 	for (let count = 0; count < 500; count++) logError("Early", null);
 	logError("Late", null);

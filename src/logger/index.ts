@@ -10,7 +10,8 @@ const records: string[] = [];
 function kindOf(error: unknown): string {
 	if (!(error instanceof Error)) return typeof error;
 	const code = "code" in error && /^(?:[A-Z_]{3,60}|\d{1,5})$/.exec(String(error.code));
-	return code ? `${error.constructor.name} ${code[0]}` : error.constructor.name;
+	const kind = code ? `${error.constructor.name} ${code[0]}` : error.constructor.name;
+	return error.cause instanceof Error ? `${kind} from ${kindOf(error.cause)}` : kind;
 }
 
 export function logError<Where extends string>(where: FixedText<Where>, error: unknown): void {

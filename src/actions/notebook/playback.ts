@@ -1,5 +1,6 @@
 import type { MediaDevices } from "@/src/device/media/contract";
 import type { Playback, PlaybackState } from "@/src/device/player/contract";
+import { logAs } from "@/src/logger";
 import type { Library } from "@/src/stores/library";
 import type { Block } from "@/src/types/block";
 import { reportFailure, stopIfCancelled } from "@/src/utils/errors";
@@ -65,7 +66,7 @@ export function createVoicePlayer(
 	async function start(signal: AbortSignal): Promise<void> {
 		const file = await decryptToScratch(library, scratch, block, { signal });
 		const discard = holdFile(scratch, file);
-		const opened = await player.open(file, follow).catch(() => null);
+		const opened = await player.open(file, follow).catch(logAs("Open a recording"));
 		const close = (): Promise<void> => {
 			opened?.close();
 			return discard();

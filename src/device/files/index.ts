@@ -2,6 +2,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 import BlobUtil from "react-native-blob-util";
 import { deviceExtras } from "@/src/device/device-extras";
+import { logAs } from "@/src/logger";
 import type { Files, StoredFile } from "./contract";
 import { readPhoneFile, writePhoneFile } from "./handles";
 import { withWholeWrites } from "./whole-write";
@@ -56,7 +57,11 @@ export async function excludeFromBackups(): Promise<void> {
 	library.create({ intermediates: true, idempotent: true });
 	const folders = [library, ...Object.values(Paths.appleSharedContainers)];
 	// A refusal must not lock the owner out: the key is never backed up, and each launch asks again.
-	await Promise.allSettled(
-		folders.map(({ uri }) => BlobUtil.ios.excludeFromBackupKey(uri.replace("file://", ""))),
+	await Promise.all(
+		folders.map(({ uri }) =>
+			BlobUtil.ios
+				.excludeFromBackupKey(uri.replace("file://", ""))
+				.catch(logAs("Exclude from backups")),
+		),
 	);
 }

@@ -29,6 +29,6 @@ export function fitWithin({ width, height }: Size, longestSide: number): Size {
 	};
 }
 
-export function refuseUnreadable(): never {
-	throw new OwnerError("This picture is damaged or in a format that cannot be read");
+export function refuseUnreadable(cause?: unknown): never {
+	throw new OwnerError("This picture is damaged or in a format that cannot be read", { cause });
 }

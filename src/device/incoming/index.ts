@@ -1,6 +1,7 @@
 import { addEventListener, getLinkingURL } from "expo-linking";
 import { getShareExtensionKey, ShareIntentModule } from "expo-share-intent";
 import { AppState, Platform } from "react-native";
+import { logError } from "@/src/logger";
 import { createQueue } from "@/src/utils/async";
 import type { Incoming, Share } from "./contract";
 import { sharesIn } from "./payload";
@@ -25,12 +26,15 @@ export const incoming: Incoming = {
 		const oneAtATime = createQueue();
 
 		function report(shares: Promise<Share[]>): void {
-			const settled = shares.catch(() => [UNREADABLE]);
+			const settled = shares.catch((error: unknown) => {
+				logError("Receive a share", error);
+				return [UNREADABLE];
+			});
 			void inOrder(async () => {
 				for (const share of await settled) listener(share);
 			});
 		}
-		const reportFailure = (): void => report(Promise.resolve([UNREADABLE]));
+		const reportFailure = (error: unknown): void => report(Promise.reject(error));
 		const collect = (link: string | null): void =>
 			void oneAtATime(() => askFor(link)).catch(reportFailure);
 

@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { File, Paths } from "expo-file-system";
+import { logError } from "@/src/logger";
 import type { PlainFile } from "@/src/types/plain-file";
 import { scratch } from "../scratch";
 import type { ReceivedFile, Share } from "./contract";
@@ -45,7 +46,10 @@ async function receive(native: NativeFile): Promise<ReceivedFile> {
 	const copy = new File(Paths.cache, randomUUID());
 	const file = held({ ...named, uri: copy.uri });
 	// A part must not pass for the whole. The missing file is named when the share is saved.
-	await copyFromOtherApp(native.contentUri ?? "", copy).catch(() => scratch.discard(file));
+	await copyFromOtherApp(native.contentUri ?? "", copy).catch((error: unknown) => {
+		logError("Copy a shared file", error);
+		return scratch.discard(file);
+	});
 	return file;
 }
 

@@ -23,5 +23,6 @@ export function refusePdf(error: unknown): never {
 		/password (required|given)/i.test(String(error))
 			? "This PDF is protected by a password. Save a copy without one and add that."
 			: "This file is damaged or is not a PDF",
+		{ cause: error },
 	);
 }

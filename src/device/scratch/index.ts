@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
+import { logError } from "@/src/logger";
 import { rethrowWriteError } from "../files/contract";
 import { readPhoneFile, writePhoneFile } from "../files/handles";
 import { safeFileName, sparedFiles } from "./common";
@@ -17,8 +18,9 @@ function remove(file: File): void {
 		// Each scratch file has a folder to itself, so that equal names cannot collide.
 		const folder = file.parentDirectory;
 		(folder.parentDirectory.name === FOLDER ? folder : file).delete();
-	} catch {
-		// Gone already, or held by the system. The next sweep tries again.
+	} catch (error) {
+		// The system may hold it. The next sweep tries again.
+		if (file.exists) logError("Delete a temporary file", error);
 	}
 }
 
