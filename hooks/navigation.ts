@@ -1,7 +1,11 @@
 import { router } from "expo-router";
 import { useState } from "react";
+import { showToast } from "@/components/ui/toast";
+import { links } from "@/src/device/links";
+import { canOpen } from "@/src/markdown/addresses";
 import type { SearchHit } from "@/src/search";
 import type { EntrySummary } from "@/src/types/entry";
+import { reportFailure } from "@/src/utils/errors";
 import { createSignal } from "@/src/utils/signal";
 
 /** A screen opened by a link or a reload has nothing behind it. */
@@ -46,4 +50,13 @@ export const tagFilter = createSignal<string | null>(null);
 export function useOpenedResult(entryId: string): OpenedResult | undefined {
 	const [handed] = useState(searchHandoff.get);
 	return handed.entryId === entryId ? handed.result : undefined;
+}
+
+export async function openLink(address: string): Promise<void> {
+	if (!canOpen(address)) return;
+	try {
+		await links.open(new URL(address).href);
+	} catch (error) {
+		showToast(reportFailure(error, "This link could not be opened"));
+	}
 }

@@ -1,7 +1,10 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useLibrary } from "@/contexts/library";
+import { useLocked } from "@/contexts/lock";
 import { maintainLibrary, maintainOnLeaving } from "@/src/actions/library/maintenance";
+import { startRecognition } from "@/src/actions/media/recognise";
 import { appPresence, watchOwnerInput } from "@/src/device/app-state";
+import { mediaDevices } from "@/src/device/media";
 import { logAs } from "@/src/logger";
 import { createSignal } from "@/src/utils/signal";
 
@@ -49,4 +52,15 @@ export function useHousekeeping(): void {
 			for (const unwatch of watches) unwatch();
 		};
 	}, [library]);
+}
+
+/** Reading a file needs a decrypted copy of it, so it waits while the app is locked or out of sight. */
+export function useRecognition(): void {
+	const library = useLibrary();
+	const isLocked = useLocked();
+	const [isHere, setHere] = useState(true);
+	useEffect(() => appPresence.watch((presence) => setHere(presence === "here")), []);
+	useEffect(() => {
+		if (isHere && !isLocked) return startRecognition(library, mediaDevices);
+	}, [library, isHere, isLocked]);
 }

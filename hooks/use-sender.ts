@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 import { announce, showToast } from "@/components/ui/toast";
 import { useLibrary } from "@/contexts/library";
+import { entryFormats } from "@/src/actions/copy-and-share/entry-formats";
 import type { Format } from "@/src/actions/copy-and-share/format";
 import { send } from "@/src/actions/copy-and-share/send";
 import { clipboard } from "@/src/device/clipboard";
@@ -96,5 +97,22 @@ export function useSender(confirm: (message: string) => void = announce): Sender
 			await sendWithFeedback(library, format, onCopied);
 			isSharing = false;
 		},
+	};
+}
+
+interface EntrySending {
+	copyAll(entryId: string): Promise<void>;
+	shareEntry(entryId: string): Promise<void>;
+	/** True for two seconds after `copyAll` has worked. */
+	isCopied: boolean;
+}
+
+/** Copy and Share for a whole entry, as one Markdown document. Neither rejects. */
+export function useEntrySending(): EntrySending {
+	const { send, isCopied } = useSender();
+	return {
+		isCopied,
+		copyAll: (entryId: string): Promise<void> => send(entryFormats(entryId)[0]),
+		shareEntry: (entryId: string): Promise<void> => send(entryFormats(entryId)[1]),
 	};
 }

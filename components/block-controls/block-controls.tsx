@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from "react";
 import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
+import { useUndrawn } from "@/components/drawings/undrawn";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { useSender } from "@/hooks/use-sender";
-import { useUndrawn } from "@/hooks/use-undrawn";
 import { type Formats, labelOf } from "@/src/actions/copy-and-share/format";
 import { FormatMenu } from "./format-menu";
 

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
+import { useEffect, useSyncExternalStore } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
-import { useReportUndrawn } from "@/hooks/use-undrawn";
 import { reportFailure } from "@/src/utils/errors";
+import { createSignal } from "@/src/utils/signal";
 import { cutBetweenCharacters } from "@/src/utils/text";
 import { SPACE } from "@/theme/sizes";
 
@@ -41,3 +42,17 @@ export function Undrawn({ noun, source, error }: UndrawnProps): ReactNode {
 }
 
 const styles = StyleSheet.create({ undrawn: { gap: SPACE.md, padding: SPACE.md, paddingTop: 0 } });
+
+const undrawn = createSignal<string[]>([]);
+
+/** The sources of the diagrams and formulas on the screen that could not be drawn. */
+export function useUndrawn(): string[] {
+	return useSyncExternalStore(undrawn.subscribe, undrawn.get, undrawn.get);
+}
+
+function useReportUndrawn(source: string): void {
+	useEffect(() => {
+		undrawn.set([...undrawn.get(), source]);
+		return () => undrawn.set(undrawn.get().filter((_, at, all) => at !== all.indexOf(source)));
+	}, [source]);
+}

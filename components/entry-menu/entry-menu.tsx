@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { Menu } from "@/components/ui/menu";
 import { showToast } from "@/components/ui/toast";
 import { useLibrary } from "@/contexts/library";
-import { useEntrySending } from "@/hooks/use-entry-sending";
+import { useEntrySending } from "@/hooks/use-sender";
 import { setPinned } from "@/src/actions/entries/entries";
 import type { EntrySummary } from "@/src/types/entry";
 import { reportFailure } from "@/src/utils/errors";

@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
+import { useLibrary } from "@/contexts/library";
 import { useAttempt } from "@/hooks/use-attempt";
 import { usePaste } from "@/hooks/use-paste";
 import { RADIUS, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 import { PasteButton } from "./paste-button";
-import { useNewNotebook } from "./use-new-notebook";
 
 interface AddActionsProps {
 	/** One row over the list. Otherwise a column of named buttons, for the empty library. */
@@ -19,13 +19,14 @@ interface AddActionsProps {
 export function AddActions({ floating }: AddActionsProps): ReactNode {
 	const styles = useStyles();
 	const paste = usePaste();
-	const newNotebook = useNewNotebook();
+	const { cipher } = useLibrary();
 	const { busy, attempt } = useAttempt("");
 	const pasteButton = <PasteButton busy={busy} onPress={() => attempt(() => paste())} />;
 	const notebook = {
 		icon: "edit",
 		label: "New notebook",
-		onPress: () => void newNotebook(),
+		// A blank page. Its entry is made only when something is put in it.
+		onPress: () => router.push(`/notebook/${cipher.randomId()}?new=1`),
 	} as const;
 	const scan = {
 		icon: "maximize",

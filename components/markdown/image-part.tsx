@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { openLink } from "@/hooks/open-link";
+import { openLink } from "@/hooks/navigation";
 import { hostOf, isEmbeddedImage } from "@/src/markdown/addresses";
 import type { RowProps } from "@/src/markdown/rows";
 import { SPACE } from "@/theme/sizes";

@@ -9,7 +9,7 @@ import {
 } from "react-native-markdown-display";
 import { InlineFormula } from "@/components/drawings/inline-formula";
 import { Text as ThemedText } from "@/components/ui/text";
-import { openLink } from "@/hooks/open-link";
+import { openLink } from "@/hooks/navigation";
 import { canOpen, hostOf, isEmbeddedImage } from "@/src/markdown/addresses";
 import type { MarkdownDocument } from "@/src/markdown/blocks";
 import { hasRightToLeft } from "@/src/markdown/direction";

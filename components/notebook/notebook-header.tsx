@@ -4,7 +4,7 @@ import { TagsSheet } from "@/components/reader/tags-sheet";
 import { Header } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
 import { goBack } from "@/hooks/navigation";
-import { useEntrySending } from "@/hooks/use-entry-sending";
+import { useEntrySending } from "@/hooks/use-sender";
 import type { NotebookEditor } from "@/src/actions/notebook/editor";
 import type { Entry } from "@/src/types/entry";
 

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import Pdf from "react-native-pdf";
-import { openLink } from "@/hooks/open-link";
+import { openLink } from "@/hooks/navigation";
 import type { PdfPagesProps } from "./pdf-viewer";
 
 const FIT_WIDTH = 0;

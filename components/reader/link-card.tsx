@@ -8,7 +8,7 @@ import { Progress } from "@/components/ui/progress";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useCaptures } from "@/contexts/captures";
-import { openLink } from "@/hooks/open-link";
+import { openLink } from "@/hooks/navigation";
 import { usePaste } from "@/hooks/use-paste";
 import { MAX_TRIES } from "@/src/actions/capture/article";
 import { linkFormats } from "@/src/actions/copy-and-share/entry-formats";

@@ -4,7 +4,7 @@ import { Icon } from "@/components/ui/icon";
 import { MarkedText } from "@/components/ui/marked-text";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { openLink } from "@/hooks/open-link";
+import { openLink } from "@/hooks/navigation";
 import { hostOf } from "@/src/markdown/addresses";
 import { findMatches, type Query } from "@/src/search";
 import type { Entry } from "@/src/types/entry";

@@ -6,7 +6,7 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { goBack } from "@/hooks/navigation";
-import { useEntrySending } from "@/hooks/use-entry-sending";
+import { useEntrySending } from "@/hooks/use-sender";
 import type { Entry } from "@/src/types/entry";
 import type { Palette } from "@/theme/palette";
 import { SIZE, SPACE } from "@/theme/sizes";

@@ -1,9 +1,8 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
-import { useHousekeeping } from "@/hooks/use-housekeeping";
+import { useHousekeeping, useRecognition } from "@/hooks/use-housekeeping";
 import { useTheme } from "@/theme/use-theme";
 import { COVERING } from "./covering";
-import { useRecognition } from "./use-recognition";
 import { useDraftRecovery, useMediaRecovery } from "./use-recovery";
 
 export function ScreenStack(): ReactNode {

@@ -1,12 +1,12 @@
 import { type ReactNode, useRef, useState } from "react";
 import type { TextInput } from "react-native";
+import { PassphraseField } from "@/components/ui/text-field";
 import { useLibrary } from "@/contexts/library";
 import { useJob } from "@/hooks/use-job";
 import { type Archive, exportArchive } from "@/src/actions/archive/export";
 import { storage } from "@/src/device/storage";
 import { ArchiveReady } from "./archive-ready";
 import { JobDialog } from "./job-dialog";
-import { PassphraseField } from "./passphrase-field";
 
 interface Closable {
 	onClose: () => void;

@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useState } from "react";
+import { PassphraseField } from "@/components/ui/text-field";
 import { showToast } from "@/components/ui/toast";
 import { runningImport, useJob } from "@/hooks/use-job";
 import { holdFile } from "@/src/actions/media/temporary-files";
@@ -8,7 +9,6 @@ import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
 import { reportFailure } from "@/src/utils/errors";
 import { JobDialog } from "./job-dialog";
-import { PassphraseField } from "./passphrase-field";
 
 interface Importing {
 	/** Follows the file's name, and says what importing does to the library that is there. */

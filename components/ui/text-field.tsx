@@ -81,3 +81,7 @@ const useStyles = themedStyles((colors) => ({
 		outlineColor: colors.text,
 	},
 }));
+
+export function PassphraseField(props: TextFieldProps): ReactNode {
+	return <TextField secureTextEntry autoCapitalize="none" autoCorrect={false} {...props} />;
+}

@@ -1,8 +1,7 @@
 import { fetchArticle, saveLink } from "@/src/actions/capture/article";
 import { ownWriting } from "@/src/actions/capture/card";
 import { savePaste } from "@/src/actions/capture/paste";
-import { getDraft, keepDraft, listDrafts } from "@/src/actions/entries/drafts";
-import { editBody } from "@/src/actions/entries/edit-body";
+import { editBody, getDraft, keepDraft, listDrafts } from "@/src/actions/entries/drafts";
 import {
 	createEntry,
 	deleteEntry,

@@ -1,6 +1,6 @@
 import { fetchArticle, findCaptured, saveLink } from "@/src/actions/capture/article";
 import { cardDefaults, savePaste } from "@/src/actions/capture/paste";
-import { editBody } from "@/src/actions/entries/edit-body";
+import { editBody } from "@/src/actions/entries/drafts";
 import { getEntry, getOriginal, renameEntry } from "@/src/actions/entries/entries";
 import { webPage } from "@/src/device/web-page";
 import { openTestLibrary } from "../support/library";
