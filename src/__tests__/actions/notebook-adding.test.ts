@@ -271,6 +271,16 @@ describe("recordings", () => {
 		expect(cachedFiles()).toHaveLength(1);
 	});
 
+	test("one whose M4A copy the player refuses is kept as it was recorded", async () => {
+		leaveInCache("ExpoAudio", "aac", silentAac(5));
+		const open = async ({ name }) => (name.endsWith(".aac") ? { durationMs: 0, close() {} } : null);
+		const outcome = await recoverRecordings(library, { ...devices, player: { open } }, recorder);
+		expect(outcome).toBe("saved");
+		const [{ id }] = (await listEntries(library, { chip: "media" })).items;
+		expect(await getBlocks(library, id)).toMatchObject([{ fileName: "Voice memo.aac" }]);
+		expect(cachedFiles()).toEqual([]);
+	});
+
 	test("one memo plays at a time, none during a recording, and each leaves no copy", async () => {
 		const file = sampleFile("Idea.m4a", "audio/mp4", { seconds: 30 });
 		const block = await addFileBlock(library, devices, entryId, file);

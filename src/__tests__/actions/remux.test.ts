@@ -19,7 +19,7 @@ test("a recording that is cut at any byte keeps each whole frame", () =>
 
 test("a tag before the sound, and the zeros that a power cut leaves after it, are passed over", () => {
 	const tag = Buffer.concat([Buffer.from("ID3\x04\0\0\0\0\0\x20"), Buffer.alloc(32)]);
-	const m4a = remux(Buffer.concat([tag, AAC, Buffer.alloc(4096)]));
+	const m4a = remux(Buffer.concat([tag, AAC, Buffer.alloc(65_536)]));
 	expect(m4aSeconds(Buffer.from(m4a))).toBe(64);
 });
 

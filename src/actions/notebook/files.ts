@@ -1,5 +1,6 @@
 import { readAll, withSource } from "@/src/device/files/bytes";
 import type { MediaDevices } from "@/src/device/media/contract";
+import { logError } from "@/src/logger";
 import type { Library } from "@/src/stores/library";
 import type { Block } from "@/src/types/block";
 import type { Job } from "@/src/types/job";
@@ -106,7 +107,13 @@ export async function addFileBlock(
 		const storeVoice = async (audio: PlainFile): Promise<Block> =>
 			store(audio, await describeAudio(devices, audio));
 		const copy = await seekableCopy(devices, file, job);
-		return copy ? consumeFile(scratch, copy, storeVoice) : storeVoice(file);
+		if (!copy) return storeVoice(file);
+		return consumeFile(scratch, copy, storeVoice).catch((error: unknown) => {
+			if (!(error instanceof UnplayableAudio)) throw error;
+			// A recording that does not play is thrown away, so the copy must not decide that.
+			logError("Play a remuxed recording", error);
+			return storeVoice(file);
+		});
 	}
 
 	const { file: prepared, width, height } = await images.prepare(file);

@@ -46,7 +46,9 @@ function* readAdts(bytes: Uint8Array): Steps<Track | null> {
 	const sizes: number[] = [];
 	let filled = 0;
 	let skipped = 0;
-	for (let at = 0; at + HEADER_BYTES <= bytes.length; ) {
+	// A power cut can leave any number of zeros after the sound.
+	const soundEnd = bytes.findLastIndex(Boolean);
+	for (let at = 0; at < soundEnd && at + HEADER_BYTES <= bytes.length; ) {
 		const hasChecksum = (view.getUint8(at + 1) & 1) === 0;
 		const start = at + HEADER_BYTES + (hasChecksum ? 2 : 0);
 		const end = at + ((view.getUint32(at + 3) >> 13) & 0x1fff);
