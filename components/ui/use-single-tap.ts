@@ -24,7 +24,7 @@ function tapOf(event: GestureResponderEvent | undefined, control: string): Tap |
 
 function isSecondTap(first: Tap, second: Tap): boolean {
 	return (
-		second.time - first.time < DOUBLE_TAP.ms &&
+		Math.abs(second.time - first.time) < DOUBLE_TAP.ms &&
 		Math.hypot(second.x - first.x, second.y - first.y) < DOUBLE_TAP.distance
 	);
 }

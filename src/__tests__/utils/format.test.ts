@@ -1,4 +1,10 @@
-import { formatBytes, formatCount, formatDuration, formatWhen } from "@/src/utils/format";
+import {
+	formatBytes,
+	formatCount,
+	formatDuration,
+	formatIsoDay,
+	formatWhen,
+} from "@/src/utils/format";
 
 test("durations gain hours only when they have them", () => {
 	expect([0, 9_400, 59_600, 3_600_000].map(formatDuration)).toEqual([
@@ -31,4 +37,9 @@ test("today shows a time, and only another year shows its year", () => {
 	expect(when(new Date(2026, 5, 15, 9, 41))).toMatch(/9.41/);
 	expect(when(new Date(2026, 5, 14, 9, 41))).not.toMatch(/41|2026/);
 	expect(when(new Date(2025, 5, 15))).toContain("2025");
+});
+
+test("an archive's day is the local one", () => {
+	const local = { getFullYear: () => 2027, getMonth: () => 0, getDate: () => 1 };
+	expect(formatIsoDay(Object.assign(new Date("2026-12-31T20:00Z"), local))).toBe("2027-01-01");
 });
