@@ -1,5 +1,6 @@
 import { joinBytes } from "@/src/device/files/bytes";
 import { type PageResponse, REDIRECT_LOOP, type WebPage } from "@/src/device/web-page/contract";
+import { logError } from "@/src/logger";
 import type { Job } from "@/src/types/job";
 import { OwnerError, stopIfCancelled } from "@/src/utils/errors";
 
@@ -79,6 +80,7 @@ export async function downloadPage(webPage: WebPage, url: string, job: Job): Pro
 		stopIfCancelled(job.signal);
 		if (request.signal.aborted) throw new FetchFailed("The page took longer than 15 seconds.");
 		if (error instanceof OwnerError) throw error;
+		logError("Fetch a page", error);
 		throw new FetchFailed(
 			(await webPage.isOffline())
 				? "You were offline."

@@ -1,6 +1,7 @@
 import type { Sql } from "@/src/device/db/contract";
 import { unlessDamaged } from "@/src/device/db/errors";
 import { NOWHERE } from "@/src/device/files/bytes";
+import { logError } from "@/src/logger";
 import type { Block } from "@/src/types/block";
 import type { Entry } from "@/src/types/entry";
 import type { Job } from "@/src/types/job";
@@ -59,8 +60,9 @@ export async function isSound({ media }: Library, path: string, job?: Job): Prom
 	try {
 		await media.readInto(path, NOWHERE, job);
 		return true;
-	} catch {
+	} catch (error) {
 		stopIfCancelled(job?.signal);
+		logError("Check a media file", error);
 		return false;
 	}
 }
