@@ -70,7 +70,7 @@ test("a double tap removes one tag, and leaves one screen", async ({ page }) => 
 test("quick taps on a control that stays all count", async ({ page }) => {
 	await button(page, "Settings").click();
 	await doubleTap(page.getByRole("button", { name: /faster/i }), () => undefined);
-	await expect(page.getByText("1.5×")).toBeVisible();
+	await expect(page.getByText("1.5×", { exact: true })).toBeVisible();
 });
 
 test("a menu opened by a long press stays when the finger lifts", async ({ page }) => {
