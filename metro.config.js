@@ -21,7 +21,7 @@ config.transformer.getTransformOptions = async () => ({
 	transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// The log names an error by its class.
-config.transformer.minifierConfig.keep_classnames = true;
+// The log names an error by its class. A gesture handler that keeps its name stops drags in a browser.
+config.transformer.minifierConfig.keep_classnames = /(?<!GestureHandler)$/;
 
 module.exports = config;
