@@ -3,9 +3,9 @@ import { contentsOf, fillWithSamples } from "@/scripts/sample-library";
 import { createEntry, deleteEntry } from "@/src/actions/entries/entries";
 import { searchLibrary } from "@/src/actions/entries/search";
 import { repairingIndex } from "@/src/actions/library/indexing";
-import { maintainLibrary } from "@/src/actions/library/maintenance";
 import { nodeStorage } from "@/src/device/storage/node";
 import { indexAgreesWithEntries } from "@/src/search";
+import { emptyLog } from "@/src/stores/maintenance";
 import { dropTables } from "@/src/stores/schema/tables";
 import { temporaryFolder } from "../support/folders";
 import { openTestLibrary } from "../support/library";
@@ -75,7 +75,8 @@ test("a rebuild leaves of the damaged index only the rows beside the damage", as
 	expect(await library.db.hold(indexAgreesWithEntries)).toBe(true);
 	expect(await contentsOf(library)).toEqual(contents);
 	for (const id of ids) await deleteEntry(library, id);
-	await maintainLibrary(library);
+	// No rewrite: one succeeds only once the library has shrunk to end before the damaged page.
+	await emptyLog(library.db);
 	const left = String(await decryptAll(folder)).match(/(?<=Quokkabane )\d+(?=\.)/g) ?? [];
 	expect(left.filter((n) => Math.abs(n - 60) > 10)).toEqual([]);
 	await library.close();
