@@ -169,6 +169,8 @@ const KINDS = {
 		["Let $\\Delta x$ be small.", "Δx", "Delta|x"],
 		["Turn by $2\\pi$.", "2π", "2|\\pi"],
 		["A $10\\,\\Omega$ load.", "10Ω", "10|\\Omega"],
+		["So $\\sigma^2$ grows.", "σ²", "\\sigma|2"],
+		["Ruf 030/1234567 an.", "0301234567", "030/1234567"],
 		["Wait 10-20 minutes.", "1020", null],
 		["Needs 3.11.", "311", null],
 		["Add 1.5 cups.", "15", null],

@@ -71,6 +71,8 @@ export async function readKeywords(
 	query: Query,
 	languages: Language[],
 ): Promise<Keyword[]> {
+	// Some groups of `020 7946 0958` are no close match of it.
+	if (query.every(({ typed }) => /^[\d$%.,:/'-]+$/.test(typed))) return [];
 	const telling = withoutGrammar(query, languages);
 	const distinct = new Map(telling.map((keyword) => [keyword.token, keyword]));
 	const keywords: Keyword[] = [];

@@ -19,7 +19,7 @@ const NEXT_SEPARATOR = new RegExp(SEPARATOR, "g");
 
 /** Each further letter makes a clue slower to compile than it is quicker to run. */
 const CLUE_LENGTH = 4;
-const JOINER = "[-_.,'’()–]?";
+const JOINER = "[-_.,'’()–/]?";
 /** Characters that fold only to their other case: plain Greek and Cyrillic, Thai, kana, Han and Hangul. */
 const STEADY = "Α-Ωα-ρσ-ωА-ИК-ик-я\\u0e01-\\u0e32\\u0e34-\\u0e4eぁ-ゖァ-ー一-\\u9fff가-힣“”–—「」";
 /** How else a text may write a folded character, if not as its capital. */

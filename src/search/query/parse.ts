@@ -96,9 +96,9 @@ const GREEK_NAMES =
 
 /** In a formula, `2π` and `Δx` are written with the letter's name. */
 function texForms(text: string): string[] {
-	if (!/[a-z\d]/i.test(text)) return [text];
+	if (!/[a-z\d]/.test(fold(text).text)) return [text];
 	const named = (letter: string): string =>
-		` ${GREEK_NAMES[fold(letter).text.charCodeAt(0) - "α".charCodeAt(0)]} `;
+		` \\${GREEK_NAMES[fold(letter).text.charCodeAt(0) - "α".charCodeAt(0)]} `;
 	return [text, text.replace(/[Α-ΡΣ-Ωα-ω\u00b5\u2126]/g, named)];
 }
 
