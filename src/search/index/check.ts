@@ -1,13 +1,12 @@
 import type { Sql } from "@/src/device/db/contract";
 import type { Section } from "../text/passages";
 import { sectionId } from "./tables";
-import { openVocabulary } from "./vocabulary";
 import { columnsOf, countUnindexed, readDocument } from "./write";
 
 const INDEXED = `
 	SELECT id, tokens, text, anchors FROM (
 		SELECT doc AS id, group_concat(term, ' ' ORDER BY col DESC, offset) AS tokens
-		FROM temp.term_uses GROUP BY doc
+		FROM search_term_uses GROUP BY doc
 	) FULL JOIN search_sections USING (id)`;
 
 /** Each pair must give the same rows. */
@@ -30,7 +29,6 @@ export async function indexAgreesWithEntries(sql: Sql): Promise<boolean> {
 		const absent = await sql.all(`${counted} EXCEPT ${kept}`);
 		if (extra.length + absent.length > 0) return false;
 	}
-	await openVocabulary(sql);
 	const rows = await sql.all<Section & { id: number; tokens: string }>(INDEXED);
 	const indexed = new Map(rows.map((row) => [row.id, row]));
 	for (const { key, id } of await sql.all<{ key: number; id: string }>(

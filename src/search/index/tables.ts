@@ -2,7 +2,7 @@ import type { Db } from "@/src/device/db/contract";
 import { dropTables, readTables } from "@/src/stores/schema/tables";
 
 /** Raise this when the tables change, or any text would give other sections or tokens. */
-const INDEX_VERSION = 1;
+const INDEX_VERSION = 2;
 
 export const INDEX_PAGE_BYTES = 3940;
 const KEY_RANGE = 2 ** 32;
@@ -33,6 +33,8 @@ CREATE VIRTUAL TABLE search_index USING fts5 (
 );
 -- The default pgsz does not fit an encrypted page, and one automatic merge can write megabytes.
 INSERT INTO search_index (search_index, rank) VALUES ('pgsz', ${INDEX_PAGE_BYTES}), ('automerge', 0);
+CREATE VIRTUAL TABLE search_terms USING fts5vocab (search_index, row);
+CREATE VIRTUAL TABLE search_term_uses USING fts5vocab (search_index, instance);
 
 CREATE TABLE search_sections (id INTEGER PRIMARY KEY, anchors TEXT NOT NULL, text TEXT NOT NULL);
 CREATE TABLE search_entries (

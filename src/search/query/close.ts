@@ -1,6 +1,6 @@
 import type { Sql } from "@/src/device/db/contract";
 import { entryOf, entrySql, sectionId } from "../index/tables";
-import { openVocabulary, readUses } from "../index/vocabulary";
+import { readUses } from "../index/vocabulary";
 import { MARKERS } from "../text/tokens";
 import { type Filters, filterSql, type Ranked, readMatching } from "./exact";
 import { type Keyword, readKeywords } from "./keywords";
@@ -15,13 +15,21 @@ const LABEL_WEIGHT = 2;
 
 const MOST_CANDIDATES = 300;
 
-/** How often a section uses a keyword, and the weight of its best spelling there. */
-interface Use {
-	count: number;
-	weight: number;
+/** A number for each section that has any keyword, as arrays are far quicker than a map a keyword. */
+type Slots = Map<number, number>;
+
+/** By slot, how often a section uses a keyword, and the weight of its best spelling there. */
+interface Uses {
+	counts: Float64Array;
+	weights: Float64Array;
+	sectionCount: number;
 }
 
-async function readSectionsWith(sql: Sql, { spellings, match }: Keyword): Promise<Uses> {
+async function readSectionsWith(
+	sql: Sql,
+	{ spellings, match }: Keyword,
+	slots: Slots,
+): Promise<Uses> {
 	const tokens = [...spellings].flatMap(([text, weight]) => {
 		const token = match === "run" && [...text].length === 1 ? MARKERS.start + text : text;
 		return [
@@ -33,36 +41,35 @@ async function readSectionsWith(sql: Sql, { spellings, match }: Keyword): Promis
 		sql,
 		tokens.map(({ token }) => token),
 	);
-	const uses = new Map<number, Use>();
+	const counts = new Float64Array(lists.reduce((most, { length }) => most + length, slots.size));
+	const weights = new Float64Array(counts.length);
+	let sectionCount = 0;
 	for (const [at, { count, weight }] of tokens.entries()) {
 		for (const section of lists[at] ?? []) {
-			const use = uses.get(section);
-			if (use) {
-				use.count += count;
-				use.weight = Math.max(use.weight, weight);
-			} else uses.set(section, { count, weight });
+			const slot = slots.get(section) ?? slots.set(section, slots.size).size - 1;
+			if (!counts[slot]) sectionCount++;
+			counts[slot] = (counts[slot] ?? 0) + count;
+			weights[slot] = Math.max(weights[slot] ?? 0, weight);
 		}
 	}
-	return uses;
+	return { counts, weights, sectionCount };
 }
 
-type Uses = Map<number, Use>;
-
 /** BM25, raised with the number of keywords that the section has. */
-function scorer(keywords: Uses[], total: number): (section: number, length: number) => number {
-	const weighted = keywords.map((uses) => {
-		const rarity = Math.log(1 + (Math.max(0, total - uses.size) + 0.5) / (uses.size + 0.5));
-		return { uses, rarity };
+function scorer(keywords: Uses[], total: number): (slot: number, length: number) => number {
+	const weighted = keywords.map(({ counts, weights, sectionCount }) => {
+		const rarity = Math.log(1 + (Math.max(0, total - sectionCount) + 0.5) / (sectionCount + 0.5));
+		return { counts, weights, rarity };
 	});
-	return (section, length) => {
+	return (slot, length) => {
 		const damping = K1 * (1 - B + (B * length) / USUAL_LENGTH);
 		let score = 0;
 		let share = 0;
-		for (const { uses, rarity } of weighted) {
-			const use = uses.get(section);
-			if (!use) continue;
-			score += (rarity * use.count) / (use.count + damping);
-			share += use.weight;
+		for (const { counts, weights, rarity } of weighted) {
+			const count = counts[slot];
+			if (!count) continue;
+			score += (rarity * count) / (count + damping);
+			share += weights[slot] ?? 0;
 		}
 		// One word of four is enough, and two of sixteen. A guess at a spelling counts for less than one.
 		return share >= Math.sqrt(keywords.length) / 2 ? score * Math.sqrt(share) : 0;
@@ -94,10 +101,10 @@ export async function rankClose(
 	filters: Filters,
 	languages: Language[],
 ): Promise<CloseRanking> {
-	await openVocabulary(sql);
+	const slots: Slots = new Map();
 	const keywords: (Keyword & { uses: Uses })[] = [];
 	for (const keyword of await readKeywords(sql, typed, languages)) {
-		keywords.push({ ...keyword, uses: await readSectionsWith(sql, keyword) });
+		keywords.push({ ...keyword, uses: await readSectionsWith(sql, keyword, slots) });
 	}
 	const [state] = await sql.all<{ entryCount: number }>("SELECT entryCount FROM search_state");
 	const scoreOf = scorer(
@@ -107,11 +114,17 @@ export async function rankClose(
 
 	const matching = await readMatching(sql, typed, filters);
 	const exact = new Set(matching.entries.map(([section]) => entryOf(section)));
-	const candidates = [...new Set(keywords.flatMap(({ uses }) => [...uses.keys()]))]
-		.filter((section) => !exact.has(entryOf(section)))
-		.map((section) => ({ section, score: scoreOf(section, USUAL_LENGTH) }));
-	// Only the best have their lengths read.
 	const [filter, params] = filterSql("value", filters);
+	const sections = [...slots.keys()];
+	const scores = new Float64Array(sections).map((section, slot) =>
+		exact.has(entryOf(section)) ? 0 : scoreOf(slot, USUAL_LENGTH),
+	);
+	// Only the best have their lengths read, and with a filter any may be among those.
+	const least = filter ? 0 : (scores.slice().sort()[scores.length - MOST_CANDIDATES] ?? 0);
+	const slotOf = (section: number): number => slots.get(section) ?? -1;
+	const candidates = sections
+		.filter((_, slot) => (scores[slot] ?? 0) >= least)
+		.map((section) => ({ section, score: scores[slotOf(section)] ?? 0 }));
 	const best = await sql.all<{ section: number; textLength: number; sectionCount: number }>(
 		`SELECT value AS section, textLength, sectionCount FROM json_each(?) CROSS JOIN search_entries
 		WHERE search_entries.key = ${entrySql("value")} ${filter} LIMIT ${MOST_CANDIDATES}`,
@@ -120,9 +133,10 @@ export async function rankClose(
 
 	const missing = new Map<number, string[]>();
 	for (const { section, sectionCount } of best) {
+		if (missing.has(entryOf(section))) continue;
 		const ids = Array.from({ length: sectionCount }, (_, at) => sectionId(entryOf(section), at));
 		const lacked = keywords.filter(
-			({ match, uses }) => match === "whole" && !ids.some((id) => uses.has(id)),
+			({ match, uses }) => match === "whole" && !ids.some((id) => uses.counts[slotOf(id)]),
 		);
 		missing.set(
 			entryOf(section),
@@ -131,7 +145,7 @@ export async function rankClose(
 	}
 	const scored = best.map(({ section, textLength, sectionCount }) => ({
 		section,
-		score: scoreOf(section, textLength / sectionCount),
+		score: scoreOf(slotOf(section), textLength / sectionCount),
 	}));
 	return {
 		entries: bestFirst(scored).map((section) => [section]),

@@ -1,6 +1,6 @@
 import editDistance from "damerau-levenshtein";
 import type { Sql } from "@/src/device/db/contract";
-import { readTerms, readUses } from "../index/vocabulary";
+import { readTerms, readUses, startingWith, type TermRange } from "../index/vocabulary";
 import { fold } from "../text/fold";
 import { MARKERS, reversed } from "../text/tokens";
 import { type Language, stemsOf } from "./language";
@@ -14,7 +14,7 @@ const SHORTEST_WORD = 3;
 /** How a compound's last part may go on, in the languages that are rich in compounds. */
 const COMPOUND_ENDINGS = ["", "s", "e", "n", "en", "er"];
 const TWO_EDITS_FROM = 6;
-/** A typo is looked for among the words that share its first two letters, nearly its first four, or its last six. */
+/** A typo is looked for among the words that share its first two letters, nearly its first three or four, or its last six. */
 const SHARED_START = 2;
 const EDITED_START = 4;
 const SHARED_END = 6;
@@ -34,17 +34,16 @@ function alphabetOf(letter: string): string[] {
 	});
 }
 
-/** How the intended word may start, if there is at most one slip in the letters that typos share. */
-function likelyStarts(word: string): string[] {
+/** All that one edit within its first letters makes of a word. */
+function editsOf(word: string, letterCount: number): string[] {
 	const alphabet = alphabetOf(word.charAt(SHARED_START));
-	const edited = [0, 1].flatMap((at) => {
+	return [...word.slice(0, letterCount)].flatMap((typed, at) => {
 		const [before, after] = [word.slice(0, at), word.slice(at + 1)];
-		const swapped = before + after.charAt(0) + word.charAt(at) + after.slice(1);
+		const swapped = before + after.charAt(0) + typed + after.slice(1);
 		const replaced = alphabet.map((letter) => before + letter + after);
-		const inserted = alphabet.map((letter) => before + letter + word.slice(at));
+		const inserted = alphabet.map((letter) => before + letter + typed + after);
 		return [before + after, swapped, ...replaced, ...inserted];
 	});
-	return [word.slice(0, SHARED_START), ...edited.map((start) => start.slice(0, EDITED_START))];
 }
 
 /** The commonest of the nearest terms. A Hangul syllable counts as the letters that it is made of. */
@@ -69,28 +68,39 @@ async function readEndingIn(
 	longest: number,
 ): Promise<string[]> {
 	const starts = endings.map((ending) => MARKERS.reversed + reversed(ending));
-	const terms = await readTerms(sql, starts, shortest + 1, longest + 1);
+	const terms = await readTerms(sql, startingWith(starts), shortest + 1, longest + 1);
 	return terms.map((term) => reversed(term.slice(1)));
 }
 
 async function readCorrections(sql: Sql, word: string): Promise<Spellings> {
 	const edits = word.length < TWO_EDITS_FROM ? 1 : 2;
 	const lengths = [word.length - edits, word.length + edits] as const;
-	const terms = new Set([
-		...(await readTerms(sql, likelyStarts(word), ...lengths)),
-		...(await readEndingIn(sql, [word.slice(-SHARED_END)], ...lengths)),
-	]);
 	// Spares most of the comparing. Any three letters are one edit from some word, so they may only swap.
 	const mostLost = word.length > SHORTEST_WORD ? edits : 0;
 	const letters = [...word];
 	const isAlike = (term: string): boolean =>
 		letters.filter((letter) => !term.includes(letter)).length <= mostLost && !FIXED.test(term);
+
+	// Most typos are one edit, and those words can be looked up without reading thousands of others.
+	const ranges = editsOf(word, EDITED_START)
+		.map((edited): TermRange => [edited, edited])
+		.concat(startingWith([word.slice(0, EDITED_START)]));
+	const near = nearest(word, (await readTerms(sql, ranges, ...lengths)).filter(isAlike), 1);
+	if (near.size > 0) return near;
+
+	const starts = editsOf(word, SHARED_START).map((edited) =>
+		edited.slice(0, edited[0] === word[0] ? EDITED_START - 1 : EDITED_START),
+	);
+	const terms = new Set([
+		...(await readTerms(sql, startingWith([word.slice(0, SHARED_START), ...starts]), ...lengths)),
+		...(await readEndingIn(sql, [word.slice(-SHARED_END)], ...lengths)),
+	]);
 	return nearest(word, [...terms].filter(isAlike), edits);
 }
 
 /** For two Hangul syllables that the library lacks, those with one letter changed in the second. */
 async function readSyllables(sql: Sql, pair: string): Promise<Spellings> {
-	const terms = await readTerms(sql, [pair.charAt(0)], 2, 2);
+	const terms = await readTerms(sql, startingWith([pair.charAt(0)]), 2, 2);
 	return terms.includes(pair) ? new Map() : nearest(pair, terms, 1);
 }
 
@@ -112,7 +122,7 @@ export async function readSpellings(
 	if (word.length < SHORTEST_WORD || FIXED.test(word)) return new Map();
 	const stems = languages.map((language) => stemsOf(word, language));
 	const starts = formStarts(word, stems.flat());
-	const terms = await readTerms(sql, starts, 2, word.length + LONGEST_ENDING);
+	const terms = await readTerms(sql, startingWith(starts), 2, word.length + LONGEST_ENDING);
 	const isKnown = terms.includes(word);
 	const isForm = (term: string): boolean =>
 		languages.some((language, at) =>
@@ -122,12 +132,16 @@ export async function readSpellings(
 		word.length > SHORTEST_WORD ? COMPOUND_ENDINGS.map((ending) => word + ending) : [];
 	const weighed = (found: string[], kind: "form" | "completion" | "compound"): [string, number][] =>
 		found.slice(0, MOST_OF_A_KIND[kind]).map((term) => [term, WEIGHTS[kind]]);
-	return new Map([
+	const spellings = [
 		...weighed(await readEndingIn(sql, endings, word.length + SHORTEST_WORD, Infinity), "compound"),
 		...weighed(isKnown ? [] : terms.filter((term) => term.startsWith(word)), "completion"),
 		...(isKnown ? [] : await readCorrections(sql, word)),
 		...weighed(terms.filter(isForm), "form"),
-	]);
+	];
+	// "The" and "and" tell no entry from another, and have more uses to read than all else together.
+	const isTelling = (term: string): boolean =>
+		term.length > SHORTEST_WORD || !languages.some(({ stopWords }) => stopWords.has(term));
+	return new Map(spellings.filter(([term]) => isTelling(term)));
 }
 
 /** The two words of the library that this one runs together, if it does. */
