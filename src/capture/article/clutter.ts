@@ -24,7 +24,7 @@ export function isClutter(part: Part, main: Part): boolean {
 		return false;
 	if (isWrapper && boilerplate !== Boilerplate.certain) return false;
 	// A name or a date within a sentence is part of it.
-	if (parent && parent.ownText > 40 && WITHIN_SENTENCES.has(tag.name)) return false;
+	if (parent && WITHIN_SENTENCES.has(tag.name) && isSentence(parent)) return false;
 	if (boilerplate >= Boilerplate.likely) return true;
 	if (HEADINGS.has(tag.name)) return isPointer(part);
 	if (parent && HEADINGS.has(parent.tag.name) && text === parent.text) return false;
@@ -35,6 +35,11 @@ export function isClutter(part: Part, main: Part): boolean {
 	}
 	if (part.ownText > 0 && text < 50 && EMPTY_LABEL.test(lineOf(tag))) return true;
 	return isSignpost(part);
+}
+
+function isSentence({ tag, ownText }: Part): boolean {
+	if (ownText > 40) return true;
+	return tag.name === "p" && ownText > 8 && tag.tagCount < 20 && /[.!?。]$/.test(lineOf(tag));
 }
 
 /** Code, tables and a gallery's pictures are content, though none of them is prose. */

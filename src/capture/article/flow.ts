@@ -63,9 +63,14 @@ function isFlow({ tag, children }: Part, top: Part | undefined): boolean {
 }
 
 /** A site's own parts lead somewhere or ask for something. */
-function isPlain({ tag, text, links, paragraphs, hasControl, hasExhibit }: Part): boolean {
-	const asks = hasControl && paragraphs < 3;
-	const mostLinked = tag.name === "table" ? 0.8 : hasExhibit ? 0.6 : 0.35;
+function isPlain(part: Part): boolean {
+	const { tag, text, links, paragraphs, hasControl, hasExhibit } = part;
+	const isHeaded = part.opening === "heading";
+	// A recipe has a button to print it.
+	const isListing = isHeaded && part.children.some((child) => /^[uo]l$/.test(child.tag.name));
+	const asks = hasControl && paragraphs < 3 && !isListing;
+	const cites = isHeaded && part.sentences > 0 && part.siteLinks === 0;
+	const mostLinked = tag.name === "table" ? 0.8 : hasExhibit || cites ? 0.6 : 0.35;
 	return links < text * mostLinked && !asks && !isLandmark(tag);
 }
 
@@ -74,12 +79,15 @@ function readsAsContent(part: Part, isAtEdge: boolean, flow: Part): boolean {
 	const { tag, text, links, prose, sentences, isDated } = part;
 	const isCredit = CREDITS.test(labelOf(tag));
 	if (isAtEdge && (isCredit || (isDated && sentences > 0))) return false;
-	if (part.hasExhibit) return true;
+	if (part.hasExhibit || (tag.name === "li" && links === 0 && !isAtEdge && !isCredit && !isDated))
+		return true;
 	const isSection = part.opening === "heading" && isRunningText(part);
 	if (isSection && !isAtEdge && links === 0 && !part.hasControl) return true;
 	const isWritten = sentences >= text / 3;
 	const isText = isAtEdge
-		? isWritten && isRunningText(part) && isNamedBody(flow.tag)
+		? isWritten &&
+			isRunningText(part) &&
+			(isNamedBody(flow.tag) || (tag.name === "p" && links === 0))
 		: isWritten ||
 			(!isCredit &&
 				!isDated &&
@@ -87,7 +95,7 @@ function readsAsContent(part: Part, isAtEdge: boolean, flow: Part): boolean {
 				(tag.name === "aside" || (prose > 0 && isRunningText(part))));
 	if (!isSection && !isText) return false;
 	if ((isNotice(tag) || part.hasControl) && speaksAsWall(part)) return false;
-	const mayAppeal = text < MAX_APPEAL_LENGTH && (links > 0 || !isSection);
+	const mayAppeal = text < MAX_APPEAL_LENGTH && (links > 0 || part.hasControl || !isSection);
 	return !(mayAppeal && APPEAL.test(firstWords(tag, MAX_APPEAL_LENGTH)));
 }
 

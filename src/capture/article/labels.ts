@@ -7,7 +7,7 @@ export const POINTER = /^(?:[^.:]{2,30}:|[>»►▶→➤➡])/;
 
 /** A sentence that leads up to a list. */
 export const LEAD_IN =
-	/[:：]$|\b(?:the following|as follows|below|these|here are|folgende\w*|suivant\w*|siguientes?)\b|以下|如下/i;
+	/[:：]$|\b(?:the following|as follows|below|these|here are|folgende\w*|suivant\w*|siguientes?|seguintes?|seguenti|volgende)\b|następując|следующи|以下|如下|次の|下列|다음/i;
 
 /** How a site, and not an author, introduces its other pages. */
 export const SITE_LABEL =

@@ -1,5 +1,6 @@
 import { isPill, scriptOf } from "./inline";
 import {
+	ancestorsOf,
 	createTag,
 	firstTags,
 	type HtmlNode,
@@ -17,11 +18,11 @@ const CITATION_NAME =
 /** Names that other things have too, so they count only on a tag that touches a word. */
 const CHIP_NAME =
 	/[\s_-](?:source|chip|pill|badge|rounded|inline-flex)s?[\s_-]|<cite>|data-state /i;
-const MARK_NAME = /[\s_-](?:ref|reference|note|tag|cursor-pointer)s?[\s_-]/i;
+const MARK_NAME = /[\s_-](?:ref|reference|note|tag|cursor-pointer|tabindex)s?[\s_-]/i;
 /** What colours a part of a word, or takes it from a word processor. */
-const RUN_NAME = /highlight|match|run|bold|digit/i;
-/** A number, a whole word or another chip. */
-const CLAIM_END = /(?:\d%?|[a-z]{4}[.,]?|^\])$/;
+const RUN_NAME = /highlight|match|run|bold|digit|hljs|token/i;
+/** A number and its unit, a whole word or another chip. */
+const CLAIM_END = /(?:\d%?|\d [a-z]{1,3}|[a-zà-ӿ]{4}[.,]?|^\])$/;
 /** One app puts an unseen dash before the number. */
 const NUMBERS = /^[-[ ]*(\d{1,3}(?:[,– -]+\d{1,3})*)[\] ]*$/;
 /** How many more sources a chip would show when opened. The clipboard does not hold them. */
@@ -31,11 +32,19 @@ const IN_BRACKETS = /[[(][\d,;– -]*$/;
 
 const isLink = (tag: Tag): boolean => tag.name === "a" && tag.attributes.href !== undefined;
 
+/** The attributes by which a script finds a tag. */
+const hooksIn = (attributes: Tag["attributes"]): string =>
+	Object.keys(attributes)
+		.filter((key) => /^(?:data-|tabindex)/.test(key))
+		.join(" ");
+
+const lookOf = ({ attributes }: Tag): string | undefined =>
+	attributes.class || hooksIn(attributes) || attributes.style?.match(/font-size:[^;]*/)?.[0];
+
 function namesOf({ name, attributes }: Tag): string {
 	const { class: classes, "data-testid": id, "aria-label": label, role, style = "" } = attributes;
 	const shape = isPill(style) ? "pill" : /cursor:\s*pointer/.test(style) && "cursor-pointer";
-	const data = Object.keys(attributes).filter((key) => key.startsWith("data-"));
-	const all = ` <${name}> ${classes} ${shape} ${id} ${role} ${label?.slice(0, 8)} ${data.join(" ")} `;
+	const all = ` <${name}> ${classes} ${shape} ${id} ${role} ${label?.slice(0, 8)} ${hooksIn(attributes)} `;
 	return all.replace(/([a-z])([A-Z])/g, "$1-$2");
 }
 
@@ -50,18 +59,19 @@ export function isCitation(tag: Tag, before: string, previous: HtmlNode | undefi
 	const isNumber = NUMBERS.test(label);
 	if (!(isNumber || endsClaim || COUNT.test(label)) || IN_BRACKETS.test(before)) return false;
 	const tags = [tag, ...firstTags(tag)];
-	if (tags.some(({ name }) => /^(?:code|kbd|mark)$/.test(name))) return false;
+	const isLiteral = ({ name }: Tag): boolean => /^(?:code|kbd|samp|tt|mark)$/.test(name);
+	if (tags.some(isLiteral) || ancestorsOf(tag, 3).some(isLiteral)) return false;
 	if (!isNumber) return isNamedChip(tags, label, before);
 	return isNumberedMark(tags, touches) || (CLAIM_END.test(before) && isOwnNumber(tag, previous));
 }
 
 /** Most apps' classes are generated and say nothing, but nobody styles half of a number. */
 function isOwnNumber(tag: Tag, previous: HtmlNode | undefined): boolean {
-	const { name, attributes } = tag;
 	if (!/^[1-9]\d?$/.test(textOf(tag)) || [tag, ...firstTags(tag)].some(scriptOf)) return false;
-	if (name !== "span") return name === "small" || name.includes("-");
-	const continuesRun = isTag(previous) && previous.attributes.class === attributes.class;
-	return attributes.class !== undefined && !continuesRun && !RUN_NAME.test(attributes.class);
+	if (!/^(?:span|a|i)$/.test(tag.name)) return /^small$|-/.test(tag.name);
+	const look = lookOf(tag);
+	const continuesRun = isTag(previous) && lookOf(previous) === look;
+	return look !== undefined && !continuesRun && !RUN_NAME.test(look);
 }
 
 const opens = (tag: Tag): boolean => isLink(tag) || isControl(tag);
@@ -85,6 +95,8 @@ function isNamedChip(tags: Tag[], label: string, before: string): boolean {
 	const hasCount = tags.some((tag) => /^\+\d{1,2}$/.test(wordsOf(tag)));
 	if (whole.some(opens) && (hasCount || CITATION_NAME.test(names))) return true;
 	const runsIn = /[\w.%]$/.test(before) && /^\S/.test(textOf(tags[0] ?? ""));
+	const hasIcon = tags.some(({ name }) => name === "img");
+	if (runsIn && (hasCount || hasIcon) && /^[a-z]{3}/i.test(label)) return true;
 	return (runsIn || COUNT.test(label)) && (CITATION_NAME.test(names) || CHIP_NAME.test(names));
 }
 

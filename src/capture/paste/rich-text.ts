@@ -91,14 +91,15 @@ export function* richerMarkdown(pasted: string, html: string | null): Steps<stri
 	if (!blocks) return null;
 	const markdown = yield* joinBlocks(blocks);
 	const [had, has] = [yield* structuresIn(text), yield* structuresIn(markdown)];
+	// Signs that the HTML does not format, as in __init__, are only text.
+	const isFormatted = (["heading", "bold", "link"] as const).some(
+		(kind) => had.has(kind) && has.has(kind),
+	);
+	const isMarkdown = isFormatted || had.has("fence") || text.includes("<su");
+	if (!isMarkdown && (footnotes.size > 0 || (yield* hasMarks(root)))) return markdown;
 	const isSource = (kinds: Set<Structure>): boolean => kinds.has("heading") || kinds.has("fence");
 	// Text with these is Markdown already, unless they are inside code, where they survive.
 	if (isSource(had) && !isSource(has)) return null;
 	const hasOuterFence = markdown.includes("````") && !text.includes("````");
-	if (hasOuterFence || KINDS.some((kind) => has.has(kind) && !had.has(kind))) return markdown;
-	// Signs that the HTML does not format, as in __init__, are only text.
-	const isFormatted = (kind: Structure): boolean => had.has(kind) && has.has(kind);
-	const isMarkdown =
-		isSource(had) || isFormatted("bold") || isFormatted("link") || text.includes("<su");
-	return !isMarkdown && (footnotes.size > 0 || (yield* hasMarks(root))) ? markdown : null;
+	return hasOuterFence || KINDS.some((kind) => has.has(kind) && !had.has(kind)) ? markdown : null;
 }

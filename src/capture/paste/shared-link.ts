@@ -24,7 +24,7 @@ const INVITATION =
 	/(?:^|[\s,])(?:look(?= at|$)|read|watch|seen?|listen to|found this|schau|regarde|mira|guarda|veja|смотри)(?![a-z])|看|見て/i;
 /** Words after which a sentence still needs its object. */
 const LEADS_INTO =
-	/(?:(?:^|\s)(?:to|at|on|by|under|is|are|was|be|as|from|into|with|against|[uU]se|uses|using|[oO]pen|auf|unter|ist|lautet|est|sur|vers|à|es|en|é|è|para|su|op|naar|till|na|на|по|это)|[为為是到至はを]|\w_\w+):?$/;
+	/(?:(?:^|\s)(?:to|at|on|by|under|is|are|was|be|as|from|into|with|against|[uU]se|uses|using|[oO]pen|auf|unter|ist|lautet|est|sur|vers|à|es|en|é|è|para|par|por|durch|equals?|su|op|naar|till|na|на|по|это)|[为為是到至はを]|\w_\w+):?$/;
 /** How a sentence goes on when the address is its subject. */
 const PREDICATE =
 	/^(?:is|was|has|does|doesn.t|will|should|seems|needs|works|no longer|returns|gives|redirects|ist|est) |^[をはがにで是]|^[^A-Z].*[.。]$/;

@@ -80,7 +80,9 @@ function withLabels(line: string, caption: string | null): Banner {
 	return { language: name && PLAIN_CAPTIONS.includes(name) ? "" : name, labels, rest };
 }
 
-export function bannerOn(line: string): Banner | null {
+export function bannerOn(written: string): Banner | null {
+	// A word processor exports C# with its sign escaped.
+	const line = written.replace(/^([CF])\\#/, "$1#");
 	const plain = withLabels(line, null);
 	if (plain.labels.length > 0) return plain;
 	// The longest name may have swallowed a label's first letter, as `jsonc` does in "jsonCopy".

@@ -336,6 +336,11 @@ test.each([
 	'<table class="related-birds"><tr><th>Bird<th>Count<tr><td><a href="/g">Herring gull</a><td>4<tr><td><a href="/t">Arctic tern</a><td>9</table>',
 	'<p>The counts are in these logs:</p><p><a href="/g">Herring gull</a><br><a href="/t">Arctic tern</a></p>',
 	"<footer><h2>Notes</h2><p>[1] Arctic tern, by its call.</p></footer>",
+	'<p>We counted one <span class="share-name">Arctic tern</span>.</p>',
+	'<ul><li class="related">Arctic tern</li><li>Gull</li></ul>',
+	'<div class="cookies"><h2>Bird cookies</h2><button>Print</button><ul><li>Arctic tern cutter</li></ul></div>',
+	'<div id="related-work"><h2>Related work</h2><p><a href="https://a.example">Smith and Jones</a> and <a href="https://b.example">Okafor and others</a> ringed an Arctic tern.</p></div>',
+	'<p>Vimos as seguintes aves.</p><ul><li><a href="/g">Herring gull</a><li><a href="/t">Arctic tern</a></ul>',
 	'<div class="sidebar-note">Arctic tern</div>',
 ])("the author's own table, list or note is kept: %#", (part) => {
 	const page = `<article><h1>Birds</h1>${BODY}${part}${paragraphs("Last")}</article>`;

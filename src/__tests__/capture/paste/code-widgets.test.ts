@@ -244,3 +244,7 @@ describe("a fence that holds fences is lengthened", () => {
 		expect(clean(pasted)).toContain("\n\nAfter.\n\n");
 	});
 });
+
+test("exported code is fenced under a language whose own name is escaped", () => {
+	expect(clean("C\\#\n\nvar a\\_b \\= 1;")).toBe(fence("c#", "var a_b = 1;"));
+});

@@ -32,6 +32,11 @@ test.each([
 	['<ol><li>a</li><li value="12">b</li><li>c</li></ol>', "1. a\n12) b\n13) c"],
 	["<pre><code>a = <button>sum</button>(b)</code></pre>", fence("", "a = sum(b)")],
 	['<pre><code>a = <span aria-hidden="true">2</span></code></pre>', fence("", "a = 2")],
+	['45<span data-id="s">2</span>, 330 m<i class="x">3</i>', "45[2], 330 m[3]"],
+	['в Париже<span style="font-size: 10px">3</span>', "в Париже[3]"],
+	["330 m<span><span>almanac</span><span>+1</span></span> tall", "330 m (almanac) tall"],
+	['<code>args.<span class="mi">1</span></code>', "`args.1`"],
+	["# of cells: 10<sup>6</sup>", "\\# of cells: 10⁶"],
 	["$20<button>1</button><button>2</button>.", "$20[1][2]."],
 	[
 		`in 1889<sup><a href="${URL}">1</a>,<a href="${URL}">4</a></sup>`,
