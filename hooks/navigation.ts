@@ -39,7 +39,7 @@ export function listTagged(tag: string): void {
 
 // The owner's words pass between screens in memory, because a browser writes routes to disk.
 
-export const searchHandoff = createSignal<{ entryId: string; result?: OpenedResult }>({
+const searchHandoff = createSignal<{ entryId: string; result?: OpenedResult }>({
 	entryId: "",
 });
 

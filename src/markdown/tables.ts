@@ -8,7 +8,7 @@ export interface Table {
 	lines: string[];
 }
 
-export function splitRow(line: string): string[] {
+function splitRow(line: string): string[] {
 	const cells = line.includes("\\|")
 		? line.split(/(?<!\\)\|/).map((cell) => cell.replaceAll("\\|", "|"))
 		: line.split("|");

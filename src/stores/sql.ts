@@ -3,7 +3,7 @@ import type { Sql, SqlValue } from "@/src/device/db/contract";
 export type Row = Record<string, SqlValue>;
 
 /** `?, ?, ?` for three values. */
-export function placeholders(values: unknown[]): string {
+function placeholders(values: unknown[]): string {
 	return values.map(() => "?").join(", ");
 }
 

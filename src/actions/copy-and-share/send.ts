@@ -78,7 +78,7 @@ export async function openShareSheet(share: Share, file: PlainFile): Promise<voi
 }
 
 /** Hands a temporary file to the share sheet, and deletes it once it has had time to be read. */
-export async function shareFile(
+async function shareFile(
 	{ share, scratch }: { share: Share; scratch: Scratch },
 	file: PlainFile,
 ): Promise<void> {
