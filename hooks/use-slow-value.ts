@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { logError } from "@/src/logger";
 import { createQueue } from "@/src/utils/async";
 import { yieldToScreen } from "@/src/utils/pause";
 
@@ -35,7 +36,10 @@ export function slowValueHook<Inputs extends unknown[], Value>(
 			recent.get(key) ??
 			(await work(...inputs).then(
 				(value) => ({ value }),
-				(error: unknown) => ({ error }),
+				(error: unknown) => {
+					logError("Draw a figure", error);
+					return { error };
+				},
 			));
 		recent.set(key, outcome);
 		const [oldest = key] = recent.keys();

@@ -3,7 +3,7 @@ import { useEffect, useSyncExternalStore } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
-import { reportFailure } from "@/src/utils/errors";
+import { messageFor } from "@/src/utils/errors";
 import { createSignal } from "@/src/utils/signal";
 import { cutBetweenCharacters } from "@/src/utils/text";
 import { SPACE } from "@/theme/sizes";
@@ -17,7 +17,7 @@ interface UndrawnProps {
 }
 
 export function whyUndrawn(noun: UndrawnProps["noun"], error: unknown): string {
-	return `This ${noun} cannot be drawn. ${reportFailure(error, "")}`.trim();
+	return `This ${noun} cannot be drawn. ${messageFor(error)}`.trim();
 }
 
 /** Stands in for a drawing that failed: the reason, then the source. */

@@ -4,12 +4,12 @@ import { useLock } from "@/contexts/lock";
 /** Prompts once on mounting. Returns what prompts again, or null when only the PIN will do. */
 export function useBiometricUnlock(): (() => void) | null {
 	const { guard, settings, unlock } = useLock();
-	const [offered, setOffered] = useState(false);
+	const [isAllowed, setAllowed] = useState(false);
 
 	function prompt(): void {
 		guard.checkBiometrics().then(
 			(recognised) => recognised && unlock(),
-			() => setOffered(false),
+			() => setAllowed(false),
 		);
 	}
 	const promptOnce = useEffectEvent(prompt);
@@ -18,8 +18,8 @@ export function useBiometricUnlock(): (() => void) | null {
 	// The offer follows the counts of failures, which are settings.
 	useEffect(() => {
 		if (settings.biometricEnabled)
-			guard.offersBiometrics().then(setOffered, () => setOffered(false));
+			guard.allowsBiometrics().then(setAllowed, () => setAllowed(false));
 	}, [guard, settings]);
 
-	return offered ? prompt : null;
+	return isAllowed ? prompt : null;
 }

@@ -9,7 +9,7 @@ import { Screen } from "@/components/ui/screen";
 import { goToLibrary } from "@/hooks/navigation";
 import { useEntryQuery } from "@/hooks/use-library-query";
 import { getNotebook, type Notebook } from "@/src/actions/notebook/notebook";
-import { reportFailure } from "@/src/utils/errors";
+import { messageFor } from "@/src/utils/errors";
 import { AddBar } from "./add-bar";
 import { BlockList } from "./block-list";
 import { NotebookHeader } from "./notebook-header";
@@ -40,7 +40,7 @@ export function NotebookScreen(props: NotebookScreenProps): ReactNode {
 			{value || error ? (
 				<CenteredMessage
 					title={value ? "This notebook no longer exists" : "This notebook cannot be opened"}
-					hint={reportFailure(error, "")}
+					hint={messageFor(error)}
 				>
 					<Button label="Back to library" variant="secondary" onPress={goToLibrary} />
 				</CenteredMessage>

@@ -18,7 +18,7 @@ import { copyAndShare } from "@/src/actions/copy-and-share/format";
 import { getOriginal, restoreOriginal } from "@/src/actions/entries/entries";
 import { cutProse } from "@/src/markdown/cuts";
 import type { Entry } from "@/src/types/entry";
-import { reportFailure } from "@/src/utils/errors";
+import { messageFor } from "@/src/utils/errors";
 import { SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 
@@ -44,7 +44,7 @@ export function OriginalViewer({ entry, onUse, onClose }: OriginalViewerProps): 
 	function content(): ReactNode {
 		if (text === undefined && !error) return <Progress label="Opening" />;
 		if (!text) {
-			const hint = reportFailure(error, "Go back and open it again.");
+			const hint = messageFor(error, "Go back and open it again.");
 			return <CenteredMessage title="The original could not be read" hint={hint} />;
 		}
 		if (isPage) return <MarkdownList markdown={text} header={note} />;

@@ -9,7 +9,7 @@ import { goToLibrary } from "@/hooks/navigation";
 import { useEntryQuery } from "@/hooks/use-library-query";
 import { getEntry } from "@/src/actions/entries/entries";
 import type { Entry } from "@/src/types/entry";
-import { reportFailure } from "@/src/utils/errors";
+import { messageFor } from "@/src/utils/errors";
 
 /** Reads the entry that the route names, and stands in while it is loading, gone or unreadable. */
 export function RoutedEntry({ children }: { children: (entry: Entry) => ReactNode }): ReactNode {
@@ -24,7 +24,7 @@ export function RoutedEntry({ children }: { children: (entry: Entry) => ReactNod
 			) : (
 				<CenteredMessage
 					title={error ? "This entry could not be read" : "This entry is no longer in your library"}
-					hint={error ? reportFailure(error, "Go back and open it again.") : undefined}
+					hint={error ? messageFor(error, "Go back and open it again.") : undefined}
 				>
 					<Button label="Go to the library" variant="secondary" onPress={goToLibrary} />
 				</CenteredMessage>

@@ -10,8 +10,9 @@ import { recoverPicture, recoverRecordings } from "@/src/actions/notebook/record
 import { mediaDevices } from "@/src/device/media";
 import { pickers } from "@/src/device/pickers";
 import { recorder } from "@/src/device/recorder";
+import { logError } from "@/src/logger";
 import type { Library } from "@/src/stores/library";
-import { reportFailure } from "@/src/utils/errors";
+import { messageFor, reportFailure } from "@/src/utils/errors";
 
 /** Runs once, when the library is first unlocked, so that what it shows is seen. */
 function useOnceInSight(work: (library: Library) => Promise<void>): void {
@@ -65,7 +66,8 @@ async function recoverMedia(library: Library): Promise<void> {
 			showToast("Your photo was saved in a new notebook");
 		}
 	} catch (error) {
-		showToast(`An interrupted recording or photo was not saved. ${reportFailure(error, "")}`);
+		logError("Recover a recording or photo", error);
+		showToast(`An interrupted recording or photo was not saved. ${messageFor(error)}`);
 	}
 }
 

@@ -160,7 +160,7 @@ describe("biometrics", () => {
 
 	test.each(["NONE", "SECRET", "BIOMETRIC_WEAK"])("are not offered at level %s", async (level) => {
 		sensor.level = SecurityLevel[level];
-		expect(await guard.offersBiometrics()).toBe(false);
+		expect(await guard.allowsBiometrics()).toBe(false);
 	});
 
 	test("do not get round the wait, or the switch in Settings", async () => {

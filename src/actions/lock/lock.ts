@@ -27,7 +27,7 @@ export interface LockGuard {
 	waitMs(): Promise<number>;
 	/** Resolves for the right PIN, and otherwise throws what to tell the owner. */
 	checkPin(pin: string): Promise<void>;
-	offersBiometrics(): Promise<boolean>;
+	allowsBiometrics(): Promise<boolean>;
 	checkBiometrics(): Promise<boolean>;
 	/** Turns the lock on, or changes its PIN. */
 	setPin(pin: string, currentPin: string | null): Promise<void>;
@@ -97,7 +97,7 @@ export function createLockGuard(
 		await forgetFailures();
 	}
 
-	async function offersBiometrics(): Promise<boolean> {
+	async function allowsBiometrics(): Promise<boolean> {
 		const { biometricEnabled, failedBiometricCount } = await getSettings(library);
 		if (!biometricEnabled || failedBiometricCount >= BIOMETRIC_TRIES) return false;
 		return (await inTurn(remainingWait)) === 0 && biometrics.isAvailable();
@@ -106,10 +106,10 @@ export function createLockGuard(
 	return {
 		waitMs: () => inTurn(remainingWait),
 		checkPin: (pin) => inTurn(() => requirePin(pin)),
-		offersBiometrics,
+		allowsBiometrics,
 
 		async checkBiometrics() {
-			if (!(await offersBiometrics())) return false;
+			if (!(await allowsBiometrics())) return false;
 			await inTurn(async () => {
 				const { failedBiometricCount } = await getSettings(library);
 				await updateSettings(library, { failedBiometricCount: failedBiometricCount + 1 });

@@ -126,9 +126,12 @@ export function createNotebookEditor(
 			// What was just typed is saved first, so that Undo brings it back too.
 			await save();
 			const removal = await write(() => removeBlock(library, blockId));
-			const offered = [...removals.filter(({ prolong }) => prolong()), removal];
-			removals = offered;
-			return { count: offered.length, undo: () => Promise.all(offered.map(({ undo }) => undo())) };
+			const undoable = [...removals.filter(({ prolong }) => prolong()), removal];
+			removals = undoable;
+			return {
+				count: undoable.length,
+				undo: () => Promise.all(undoable.map(({ undo }) => undo())),
+			};
 		},
 		async leave() {
 			const saved = await save();
