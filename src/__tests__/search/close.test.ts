@@ -86,6 +86,8 @@ const KINDS = {
 		["Due on 2024-03-15.", "2024-03-16", null],
 		["It cost 12,500.", "12,600", null],
 		["Meet at 10:30.", "10:45", null],
+		["Call 020 7946 0958.", "020 7946 0959", null],
+		["Call 555-1234.", "dentist 555-1235", null],
 		["Use sha256.", "sha265", null],
 		["Use utf8.", "utfx", null],
 		["Prefer x == y.", "===", null],
