@@ -49,9 +49,11 @@ test.each([130, 600])(
 	"old titles and phrases lead %i newer matches, and scrolling reaches each once",
 	async (more) => {
 		await save("Memory leaks", "Some tips.");
-		await save("Phrase", `${PADDING}A memory leak.`);
+		await save("Phrase", `${PADDING}Some memory leaks.`);
 		await save("Far apart", `Memory. ${`${PADDING}\n\n`.repeat(9)} A leak.`);
+		await save("Prefixes", `A memoryless. ${PADDING} A leakage.`);
 		for (let n = 0; n < more; n++) await save("Other", `Memory. ${PADDING} A leak.`);
+		await save("Leaks", `Memory. ${PADDING}`);
 		const found = [];
 		let after = null;
 		do {
@@ -59,14 +61,28 @@ test.each([130, 600])(
 			found.push(...page.items.map(({ entry }) => entry));
 			after = page.next;
 		} while (after);
-		expect([0, 1, -1].map((at) => found.at(at).title)).toEqual([
+		expect([0, 1, 2, -2, -1].map((at) => found.at(at).title)).toEqual([
 			"Memory leaks",
 			"Phrase",
+			"Leaks",
+			"Prefixes",
 			"Far apart",
 		]);
-		expect([found.length, new Set(found.map(({ id }) => id)).size]).toEqual([more + 3, more + 3]);
+		expect([found.length, new Set(found.map(({ id }) => id)).size]).toEqual([more + 5, more + 5]);
 	},
 );
+
+test("a long query needs its last word too, wherever in a long entry that starts a word", async () => {
+	const long = `Shipwrights caulked wooden hulls. ${`${PADDING}\n\n`.repeat(50)}`;
+	await save("Together", `Tar. ${long}`);
+	await save("Whole", `${long} Tar.`);
+	await save("Prefix", `${long} Tarred.`);
+	await save("Lacking", long);
+	const query = "shipwrights caulked wooden hulls";
+	expect(await titles(`${query} tar`)).toEqual(["Together", "Prefix", "Whole"]);
+	expect(await titles(`${query} tarred`)).toEqual(["Prefix"]);
+	expect(await titles(`${query} oak`)).toEqual([]);
+});
 
 test("a heading counts as a title, and the first words of a sentence do not", async () => {
 	for (const bodyMd of [

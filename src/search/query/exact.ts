@@ -2,7 +2,14 @@ import type { Sql, SqlValue } from "@/src/device/db/contract";
 import { filterBy } from "@/src/stores/entries/read";
 import type { Chip } from "@/src/types/entry";
 import { entryOf, entrySql, sectionId } from "../index/tables";
-import { asLabelled, asPhrase, asRanking, asWord, withoutPrefixes } from "./expression";
+import {
+	asLabelled,
+	asPhrase,
+	asQuickRanking,
+	asRanking,
+	asUnprefixed,
+	asWord,
+} from "./expression";
 import { ENGLISH, isStopWord } from "./language";
 import type { Query, QueryWord } from "./parse";
 
@@ -80,7 +87,7 @@ async function isSeenInAll(sql: Sql, word: QueryWord, keys: number[]): Promise<b
 			SELECT 1 FROM json_each(?) AS section CROSS JOIN search_index
 			WHERE search_index MATCH ? AND search_index.rowid = entry.value + section.value
 		) LIMIT 1`,
-		[JSON.stringify(keys), JSON.stringify(offsets), asWord(withoutPrefixes(word))],
+		[JSON.stringify(keys), JSON.stringify(offsets), asUnprefixed(word)],
 	);
 	return lacking.length === 0;
 }
@@ -139,7 +146,7 @@ export async function rankExact(sql: Sql, query: Query, filters: Filters): Promi
 		selectMatches(sql, SCORED, expression, condition, limit);
 	let hasMore = false;
 	async function newest(sql: Sql): Promise<Ranked[]> {
-		const whole = asRanking(query.map(withoutPrefixes), null);
+		const whole = asQuickRanking(query);
 		const hasMany = (await list(sql, whole, MANY_MATCHES)).length === MANY_MATCHES;
 		const ranked = bestFirst(await score(sql, hasMany ? whole : asRanking(query), NEWEST_MATCHES));
 		hasMore = hasMany || ranked.length === NEWEST_MATCHES;

@@ -29,12 +29,12 @@ export function asWord({ spellings }: QueryWord, marker = ""): string {
 }
 
 /** FTS5 can skip through the uses of one token, but first gathers all those of a prefix. */
-export function withoutPrefixes({ typed, spellings }: QueryWord): QueryWord {
+export function asUnprefixed({ spellings }: QueryWord): string {
 	const asToken = (term: Term): Term =>
 		term.match === "prefix" && [...term.text].length > SHORT_PREFIX
 			? { ...term, match: "whole" }
 			: term;
-	return { typed, spellings: spellings.map((terms) => terms.map(asToken)) };
+	return anyOf(spellings.map((terms) => asSpelling(terms.map(asToken), "")));
 }
 
 /** The words side by side. Null for one word or very many, and where a sign or a lone character has no place in the index. */
@@ -57,11 +57,17 @@ function asWholeWord({ spellings }: QueryWord, marker: string): string[] {
  * Matches the sections that have every word. BM25 adds up all that an expression names, so it also
  * names what makes a match better: the words whole, in the title or tags, and side by side.
  */
-export function asRanking(query: Query, phrase = asPhrase(query)): string {
+export function asRanking(query: Query): string {
 	const words = query.map((word) =>
 		anyOf([asWord(word), asWord(word, MARKERS.label), ...asWholeWord(word, "")]),
 	);
+	const phrase = asPhrase(query);
 	return phrase ? anyOf([allOf(words), phrase]) : allOf(words);
+}
+
+/** The sections that have every word whole, or its start in the title or tags, which have few uses. */
+export function asQuickRanking(query: Query): string {
+	return allOf(query.map((word) => anyOf([asUnprefixed(word), asWord(word, MARKERS.label)])));
 }
 
 export function asLabelled(query: Query): string {
