@@ -27,6 +27,7 @@ const [bundle] = buildSync({
 	bundle: true,
 	write: false,
 	globalName: "devices",
+	define: { "process.env.EXPO_OS": '"web"' },
 	resolveExtensions: [".web.ts", ".ts", ".js"],
 }).outputFiles;
 
