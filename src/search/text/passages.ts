@@ -5,7 +5,7 @@ import { rowText } from "@/src/markdown/rows";
 import type { Block } from "@/src/types/block";
 import type { Entry } from "@/src/types/entry";
 import type { TextRange } from "@/src/types/text-range";
-import type { Steps } from "@/src/utils/steps";
+import { eachInSteps, type Steps } from "@/src/utils/steps";
 
 /** Most answers fit in one section, and a snippet is still cut from little text. */
 const SECTION_LENGTH = 8000;
@@ -92,7 +92,10 @@ function addField(
 
 /** Sections of like length, since BM25 would favour a short last one. */
 function* sectionsOf(rows: PlainRow[]): Steps<Section[]> {
-	const total = rows.reduce((sum, [text]) => sum + text.length, 0);
+	let total = 0;
+	yield* eachInSteps(rows, ([text]) => {
+		total += text.length;
+	});
 	const length = total / Math.ceil(total / SECTION_LENGTH);
 	const sections: Section[] = [];
 	let text = "";
