@@ -2,9 +2,8 @@ import { useEffect, useState, useSyncExternalStore } from "react";
 import { useLibrary } from "@/contexts/library";
 import { tagFilter } from "@/hooks/navigation";
 import type { Listing } from "@/src/actions/entries/listing";
+import { TYPING_PAUSE_MS } from "@/src/actions/entries/listing";
 import type { Chip } from "@/src/types/entry";
-
-export const TYPING_PAUSE_MS = 250;
 
 export interface ListingControls {
 	listing: Listing;

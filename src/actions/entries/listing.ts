@@ -6,6 +6,9 @@ import type { Page } from "@/src/types/page";
 import { listEntries } from "./entries";
 import { searchCloseMatches, searchLibrary } from "./search";
 
+/** A search starts this long after the last key. */
+export const TYPING_PAUSE_MS = 250;
+
 /** What the home screen shows. With no query, the library in its own order. */
 export interface Listing {
 	query: string;
