@@ -61,7 +61,10 @@ test("the lock is set with a PIN typed twice, and its choices are kept", async (
 
 	await tap(/^App lock/, "switch");
 	await enterPin("1234", "Continue");
-	await eventually(() => expect(switcher.blur).toBe(0));
+	await eventually(() => screen.getByRole("switch", { name: /^App lock/, checked: false }));
+	expect(await stored(getSettings)).toMatchObject({ lockEnabled: false });
+	// The app switcher stays covered without the lock.
+	expect(switcher.blur).toBe(1);
 });
 
 test("the chosen voice and speed read an entry aloud, until the owner leaves it", async () => {
