@@ -17,6 +17,10 @@ test.each([
 	["Ti\u00adtle", "Title"],
 	["土をよく耕す", "土を**よく**耕す"],
 	["ภาษา ไทย", "ภาษาไทย"],
+	["10-3 m, −5 ％", "10⁻³ m, -5%"],
+	["> + a < $5\n> + ~~b~~", "a \\< \\$5, b"],
+	["a | b\n===+===", "| a | b |\n| --- | --- |"],
+	["a\t-\t> 5", "a\n-\n> 5"],
 ])("%j may become %j", (before, after) => {
 	expect(finish(keepsWords(before, after))).toBe(true);
 });
@@ -32,6 +36,15 @@ test.each([
 	["не так", "нетак"],
 	["这不安全", "这安全"],
 	["ไม่ปลอดภัย", "ปลอดภัย"],
+	...[..."-−+±<>=≤≠~$€£¥₹"].map((sign) => [`x ${sign}5`, "x 5"]),
+	["5% or 5°", "5 or 5°"],
+	["a - b", "a b"],
+	["a == b", "a = b"],
+	["a ≠ b", "a = b"],
+	["rm --force", "rm -force"],
+	["-5 and 3", "5 and -3"],
+	["-5 degrees", "- 5 degrees"],
+	[">5 kg", "> 5 kg"],
 ])("%j may not become %j", (before, after) => {
 	expect(finish(keepsWords(before, after))).toBe(false);
 });
@@ -46,6 +59,14 @@ test("a rule is skipped only where it takes more than its clutter, or fuses word
 		markdown: "Tea. Mix 2(ad)3. Bake (slowly). Eat.",
 		summary: ["removed 2 adverts"],
 	});
+});
+
+test("a rule is skipped where it takes a sign for markup", () => {
+	const careless: Rule = {
+		summary: ["repaired", "list"],
+		find: (page) => replaceInProse(page, /^[•−] ?/gm, () => "- "),
+	};
+	expect(finish(cleanUp("• Frost\n−5 at dawn", [careless])).markdown).toBe("- Frost\n−5 at dawn");
 });
 
 test("a long text is cleaned the same all the way through", () => {

@@ -23,8 +23,8 @@ const MARK_NAME = /[\s_-](?:ref|reference|note|tag|cursor-pointer|tabindex)s?[\s
 const RUN_NAME = /highlight|match|run|bold|digit|hljs|token/i;
 /** A number and its unit, a whole word or another chip. */
 const CLAIM_END = /(?:\d%?|\d [a-z]{1,3}|[a-zà-ӿ]{4}[.,]?|^\])$/;
-/** One app puts an unseen dash before the number. */
-const NUMBERS = /^[-[ ]*(\d{1,3}(?:[,– -]+\d{1,3})*)[\] ]*$/;
+/** One app puts an unseen dash before the number, in a tag of its own. */
+const NUMBERS = /^(?:- |[[ ])*(\d{1,3}(?:[,– -]+\d{1,3})*)[\] ]*$/;
 /** How many more sources a chip would show when opened. The clipboard does not hold them. */
 const COUNT = / ?\+(?<!\+\+) ?\d{1,2}$/;
 const TOUCHES = /[^\s([{#$€£/§“"'‘+=–-]$/;
@@ -90,6 +90,8 @@ function isNamedChip(tags: Tag[], label: string, before: string): boolean {
 	if (staysOnPage || /^[[(.,;:]/.test(label) || label.split(" ").length > 8) return false;
 	// A phrase that ends in a chip is no chip itself.
 	const { length } = label.replace(COUNT, "").replaceAll(" ", "");
+	// A count alone is a signed number, unless it follows a chip.
+	if (length === 0 && !/\] ?$/.test(before)) return false;
 	const whole = tags.filter(({ textLength }) => textLength >= length);
 	const names = whole.map(namesOf).join("");
 	const hasCount = tags.some((tag) => /^\+\d{1,2}$/.test(wordsOf(tag)));

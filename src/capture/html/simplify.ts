@@ -24,10 +24,19 @@ import {
 	hasClass,
 	isTag,
 	lineOf,
+	placeOf,
 	type Tag,
 	textOf,
 } from "./tree";
-import { isControl, isHidden, isIcon, isSpokenOnly, isUnspoken, isWorded } from "./visibility";
+import {
+	isControl,
+	isHidden,
+	isIcon,
+	isSpokenOnly,
+	isUnspoken,
+	isWorded,
+	textAfter,
+} from "./visibility";
 import { type Descent, scanTags, walk } from "./walk";
 
 /** Less than this in a `noscript` asks for JavaScript. More is the page's content. */
@@ -136,21 +145,11 @@ export function* simplify(root: Tag, { isPage = false } = {}): Steps<Map<Tag, Ta
 		return !(isWholePage && findTag(tag, ({ name }) => name === "h1" || name === "p"));
 	}
 
-	/** Of what a page hides from screen readers, words in a sentence and code are still its text. */
+	/** Of what a page hides from screen readers, code, signs and words in a sentence are its text. */
 	function isOrnament(tag: Tag): boolean {
-		if (!isUnspoken(tag)) return false;
+		if (!isUnspoken(tag) || signsNumber(tag, before)) return false;
 		if (before !== "" && tag.tagCount < 10) return !/[^\s!-/:-@\u2000-\u2bff]/.test(textOf(tag));
 		return ![tag, ...firstTags(tag, 10)].some(isCodeBlock);
-	}
-
-	/** Where the last search among a tag's children ended, since they are met in order. */
-	const places = new Map<Tag | null, number>();
-
-	function nodesBefore(tag: Tag): HtmlNode[] {
-		const siblings = tag.parent?.children ?? [];
-		const at = Math.max(0, siblings.indexOf(tag, places.get(tag.parent)));
-		places.set(tag.parent, at);
-		return siblings.slice(Math.max(0, at - 2), at);
 	}
 
 	/** The text that a tag may go on from. One chip does not go on from another. */
@@ -176,8 +175,22 @@ function glyphsOf(drawing: HtmlNode[], formula: Tag): string[] {
 	return [glyphs, [...textOf(formula)].join(" "), glyphs];
 }
 
+function nodesBefore(tag: Tag): HtmlNode[] {
+	const at = placeOf(tag);
+	return tag.parent?.children.slice(Math.max(0, at - 2), at) ?? [];
+}
+
 function isClutter(tag: Tag): boolean {
 	return isMathJaxDrawing(tag) || isPermalink(tag) || isIcon(tag);
+}
+
+/** A minus, a currency or a per cent sign, for which a page gives screen readers a word instead. */
+function signsNumber(tag: Tag, before: string): boolean {
+	if (tag.textLength !== 1 || tag.tagCount > 0) return false;
+	const sign = lineOf(tag);
+	if (/[%$¢-¥°±‰₠-₿−≈≠≤≥]/.test(sign)) return true;
+	// These also part a menu's items, and open or close its boxes.
+	return /[-+<=>×–]/.test(sign) && (/\d$/.test(before) || /^ ?\d/.test(textAfter(tag)));
 }
 
 /** The sign beside a heading that links to it, or to the top of the page. */

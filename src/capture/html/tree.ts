@@ -210,6 +210,19 @@ export function firstNodes(within: Tag, limit: number, found: HtmlNode[] = []): 
 export const firstTags = (within: Tag, limit = 100): Tag[] =>
 	firstNodes(within, limit).filter(isTag);
 
+/** Where the last search among a tag's children ended, since they are mostly met in order. */
+const places = new WeakMap<Tag, number>();
+
+/** A tag's index among its parent's children. */
+export function placeOf(tag: Tag): number {
+	const { parent } = tag;
+	if (!parent) return 0;
+	const ahead = parent.children.indexOf(tag, places.get(parent));
+	const at = ahead < 0 ? Math.max(0, parent.children.indexOf(tag)) : ahead;
+	places.set(parent, at);
+	return at;
+}
+
 /** The tags around a tag, nearest first. */
 export function ancestorsOf(tag: Tag, limit = MAX_DEPTH): Tag[] {
 	const ancestors: Tag[] = [];

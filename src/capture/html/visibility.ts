@@ -1,5 +1,6 @@
 import { isButtonLabel } from "../paste/widget-words";
-import { ancestorsOf, BLOCKS, hasClass, lineOf, names, type Tag, wordsOf } from "./tree";
+import { ancestorsOf, BLOCKS, hasClass, lineOf, names, placeOf, type Tag, wordsOf } from "./tree";
+import { firstWords } from "./walk";
 
 const NEVER_TEXT = names(`
 	head title meta link style script template svg canvas iframe object embed video audio map dialog
@@ -70,9 +71,12 @@ export function isWorded(button: Tag, before: string, isPage: boolean): boolean 
 	return !isPage || isTextBlock || isFollowedByText(button);
 }
 
-function isFollowedByText(tag: Tag): boolean {
-	const siblings = tag.parent?.children.slice(0, 50) ?? [];
-	const next = siblings[siblings.indexOf(tag) + 1];
-	if (typeof next !== "object") return Boolean(next?.trim());
-	return next.textLength > 0 && !isControl(next) && !BLOCKS.has(next.name);
+const isFollowedByText = (tag: Tag): boolean => textAfter(tag).trim() !== "";
+
+/** The start of the text that stands right after a tag, other than a button's or a block's. */
+export function textAfter(tag: Tag): string {
+	const next = tag.parent?.children[placeOf(tag) + 1] ?? "";
+	if (typeof next === "string") return next.slice(0, MAX_LABEL_LENGTH);
+	if (next.textLength === 0 || isControl(next) || BLOCKS.has(next.name)) return "";
+	return firstWords(next, MAX_LABEL_LENGTH);
 }

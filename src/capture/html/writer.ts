@@ -121,12 +121,17 @@ class Writer {
 	}
 
 	private noteShown: Visitor = (node) => {
-		this.note(` ${typeof node === "string" ? node : attributeOf(node, "alt")} `);
+		this.noteApart(typeof node === "string" ? node : attributeOf(node, "alt"));
 		return typeof node !== "string" && { nodes: node.shown ?? node.children };
 	};
 
 	private note(words: string): void {
 		if (this.notesWords) this.words += words;
+	}
+
+	/** Between tabs, since the guard would take a sign and a space for a list's marker. */
+	private noteApart(words: string): void {
+		this.note(`\t${words}\t`);
 	}
 
 	private writeTag(tag: Tag): Descent | boolean {
@@ -204,7 +209,7 @@ class Writer {
 	}
 
 	private writeCode(code: string): void {
-		this.note(` ${code} `);
+		this.noteApart(code);
 		addCode(this.paragraph, code, this.setting.styles);
 	}
 
@@ -213,7 +218,7 @@ class Writer {
 		const text = scriptText(tag, script);
 		if (text !== null) {
 			const followsMark = /^[⁰¹²³⁴-⁹]{2}/.test(this.paragraph.touching + text);
-			this.note(` ${text} `);
+			this.noteApart(text);
 			this.paragraph.addText(followsMark ? ` ${text}` : text, this.setting.styles);
 			return false;
 		}
@@ -225,8 +230,9 @@ class Writer {
 	private writeFormula(tag: Tag): void {
 		if (tag.attributes.display && !this.setting.inLine) {
 			this.endParagraph();
-			this.note(textOf(tag));
-			this.addBlock(displayFormula(textOf(tag)));
+			const formula = displayFormula(textOf(tag));
+			this.note(formula);
+			this.addBlock(formula);
 		} else this.writeMarkup(`$${lineOf(tag)}$`);
 	}
 

@@ -1,5 +1,5 @@
 import { eachInSteps, isPause, mapInSteps, type Steps } from "@/src/utils/steps";
-import { keepsWords, wordReader } from "../guard";
+import { keepsWords, WordReader } from "../guard";
 import type { Block } from "../html/blocks";
 
 /** So many letters, found once in each of two texts, are taken for the same place in both. */
@@ -11,8 +11,8 @@ function* landmarksOf(parts: string[]): Steps<Map<string, number>> {
 	const offsets = [0];
 	let count = 0;
 	for (const part of parts) {
-		const next = wordReader(part);
-		for (let word: string | null = ""; word !== null; word = next()) {
+		const reader = new WordReader(part);
+		for (let word: string | null = ""; word !== null; word = reader.next()) {
 			if (isPause(count++)) yield;
 			letters += word;
 		}

@@ -346,3 +346,10 @@ test.each([
 	const page = `<article><h1>Birds</h1>${BODY}${part}${paragraphs("Last")}</article>`;
 	expect(extract(page).markdown).toContain("Arctic tern");
 });
+
+test("a number keeps a sign that is hidden from screen readers", () => {
+	const unspoken = (sign: string) => `<span aria-hidden="true">${sign}</span>`;
+	const line = `${unspoken("€")}20 at ${unspoken("-")}5, or 4${unspoken("%")} off ${unspoken("+")}`;
+	const page = `<article><h1>Birds</h1>${BODY}<p>${line}</p>${paragraphs("Last")}</article>`;
+	expect(extract(page).markdown).toContain("\n€20 at -5, or 4% off\n");
+});

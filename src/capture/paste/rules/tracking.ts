@@ -21,7 +21,7 @@ function untagged(part: string): string {
 /** An assistant tags each link that it shows. Any other campaign link may be what was asked for. */
 export const tracking: Rule = {
 	summary: ["removed", "tracking tag"],
-	clutter: /[?&](?:utm_\w+|\w*clid|srsltid)=[^&#\s)\]|]*/,
+	clutter: /&?(?<=[?&])(?:utm_\w+|\w*clid|srsltid)=[^&#\s)\]|]*&?/,
 	*find(page) {
 		const { text } = page;
 		if (!text.includes("utm_source=")) return [];
