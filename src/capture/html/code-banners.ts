@@ -1,5 +1,5 @@
 import { bannerOn, isCaution } from "../paste/widget-words";
-import { countsLines, isEditor, isEditorText, isGutter } from "./code-parts";
+import { countsLines, isCommand, isEditor, isEditorText, isGutter } from "./code-parts";
 import {
 	ancestorsOf,
 	BLOCKS,
@@ -12,7 +12,7 @@ import {
 	type Tag,
 	wordsOf,
 } from "./tree";
-import { isControl, isHidden, isIcon } from "./visibility";
+import { isControl, isHidden, isIcon, textAfter } from "./visibility";
 
 /** Icon fonts draw names such as `content_copy` as pictures. */
 const ICON_NAME = /\bcontent_copy\b/;
@@ -30,6 +30,10 @@ interface Labels {
 const holds = (tag: Tag, matches: (tag: Tag) => boolean): boolean =>
 	matches(tag) || firstTags(tag).some(matches);
 
+/** A file's name and a word in a sentence may be buttons too, and are no part of the widget. */
+const isButton = (tag: Tag): boolean =>
+	isCommand(tag) && !/\w\.\w/.test(wordsOf(tag)) && !/^ [a-z]+[ :.]/.test(textAfter(tag));
+
 /** Chat apps put the banner inside the `pre`, as a block before the one that holds the code. */
 export function takeInnerBanner(block: Tag): Labels {
 	const labels: Labels = {};
@@ -43,7 +47,7 @@ export function takeInnerBanner(block: Tag): Labels {
 		if (!code) break;
 		for (const part of parts) {
 			if (part === code || !mayBeBanner(part) || part.name === "br") continue;
-			const isBar = holds(part, isControl) || (part.name === "div" && hasClass(part, BANNER_CLASS));
+			const isBar = holds(part, isButton) || (part.name === "div" && hasClass(part, BANNER_CLASS));
 			if (!holder && !isBar) continue;
 			labels.language = takeBanner(part, true) ?? labels.language;
 			if (!isBar || part.textLength === 0) continue;
@@ -90,9 +94,9 @@ function mayBeBanner(node: HtmlNode): boolean {
 
 /** Drops a banner and gives the language that it names. A file's name or a title is left alone. */
 function takeBanner(banner: Tag, inWidget: boolean): string | undefined {
-	const controls = findTags(banner, (tag) => isControl(tag) || isHidden(tag) || isIcon(tag));
+	const controls = findTags(banner, (tag) => isButton(tag) || isHidden(tag) || isIcon(tag));
 	for (const control of controls) dropClutter(control);
-	const label = isControl(banner) ? "" : wordsOf(banner).replace(ICON_NAME, "").trim();
+	const label = isButton(banner) ? "" : wordsOf(banner).replace(ICON_NAME, "").trim();
 	const known = bannerOn(label);
 	const isRareLanguage = inWidget && /^[a-z][a-z\d+#-]{0,19}$/.test(label);
 	if (label !== "" && known?.rest !== "" && !isRareLanguage && !isCaution(label)) return undefined;

@@ -1,7 +1,17 @@
+import { wouldFuse } from "../guard";
 import { looksLikeCode } from "../paste/code-or-prose";
 import { isLanguage } from "../paste/widget-words";
 import { takeInnerBanner, takeOuterBanners } from "./code-banners";
-import { isEditor, isEditorText, isGutter, isMonospace, keepsSpaces, startOf } from "./code-parts";
+import {
+	isCommand,
+	isEditor,
+	isEditorText,
+	isGutter,
+	isMonospace,
+	isNamedGutter,
+	keepsSpaces,
+	startOf,
+} from "./code-parts";
 import { codeOf, scriptOf } from "./inline";
 import { rowsAmong } from "./tables";
 import {
@@ -15,7 +25,7 @@ import {
 	rewrite,
 	type Tag,
 } from "./tree";
-import { isControl, isHidden, isIcon, isSpokenOnly, isWorded } from "./visibility";
+import { isHidden, isIcon, isSpokenOnly } from "./visibility";
 import type { Descent, Visitor } from "./walk";
 
 const LANGUAGE_CLASS =
@@ -105,6 +115,8 @@ function isNumberedListing(table: Tag): boolean {
 	const isSetAsCode = (tag: Tag): boolean =>
 		tag.textLength >= code.textLength && (/^(?:pre|code)$/.test(tag.name) || isMonospace(tag));
 	const lines = rows.map(([, cell]) => (cell ? startOf(cell, "") : ""));
+	// Numbers beside single names may be their values, as in a table of exit codes.
+	if (!first?.attributes.class && lines.every((line) => /^[\w.-]+$/.test(line))) return false;
 	return [table, code, ...firstTags(code, 5)].some(isSetAsCode) || areCode(lines);
 }
 
@@ -125,7 +137,10 @@ export function simplifyCodeBlock(
 		nodes: block.children,
 		visit: isEditor(block) ? listing.searchEditor : listing.gather,
 		done() {
-			const code = listing.code.replace(/^\s{0,1000}\n/, "").trimEnd();
+			const code = listing
+				.finish()
+				.replace(/^\s{0,1000}\n/, "")
+				.trimEnd();
 			if (above) {
 				above.children.push(`\n${code}`);
 				above.shown?.push(code);
@@ -160,21 +175,38 @@ function declaredLanguage(block: Tag): string | undefined {
 
 /** Gathers code from the tags that a highlighter or an editor has cut it into. */
 class Listing {
-	code = "";
+	private code = "";
 	/** The code, with the line numbers and buttons that stood in it. */
 	shown: HtmlNode[] = [];
 	private line = 1;
 	private isLineOpen = false;
 	private followsBlock = false;
+	/** What looked like line numbers, with their places in the code, until two of them count on. */
+	private doubts: { at: number; text: string; isNamed: boolean }[] | null = [];
+
+	/** The code, with the numbers that turned out to be its own. */
+	finish(): string {
+		const { code, doubts } = this;
+		const [first, second] = doubts ?? [];
+		if (!doubts || !first) return code;
+		// A selection may start after the first line's number.
+		const numbersLast = /^[12]$/.test(first.text) && /^.{1,1000}\n*$/.test(code.slice(first.at));
+		if (!second && (first.isNamed || numbersLast)) return code;
+		const pieces = doubts.map(({ at, text }, index) => {
+			const rest = code.slice(at, doubts[index + 1]?.at);
+			return text + (wouldFuse(text, rest) ? " " : "") + rest;
+		});
+		return code.slice(0, first.at) + pieces.join("");
+	}
 
 	gather: Visitor = (node) => {
 		if (!isTag(node)) return this.addText(node);
 		if (node.name === "br") return this.add("\n");
 		const isMidLine = this.isLineOpen && node.name === "span" && node.parent?.children[0] !== node;
 		const isNumber = !isMidLine && isGutter(node, this.line);
-		const isCommand = isControl(node) && !(this.code !== "" && isWorded(node, "", true));
-		if (isNumber || node.shown || isCommand || isIcon(node) || isSpokenOnly(node)) {
-			if (isNumber && node.textLength > 0) this.line++;
+		const isButton = isCommand(node, this.code !== "");
+		if (isNumber || node.shown || isButton || isIcon(node) || isSpokenOnly(node)) {
+			if (isNumber && node.textLength > 0) this.countLine(node);
 			this.shown.push(node);
 			return false;
 		}
@@ -200,6 +232,16 @@ class Listing {
 		if (/^[\d\s]+$/.test(node)) this.shown.push(node);
 		return false;
 	};
+
+	private countLine(gutter: Tag): void {
+		this.line++;
+		if (!this.doubts) return;
+		const text = startOf(gutter, " ");
+		// A comparison of two versions numbers each line twice.
+		const countsOn = this.doubts.slice(-2).some((one) => Number(one.text) + 1 === Number(text));
+		if (countsOn || /\s/.test(text)) this.doubts = null;
+		else this.doubts.push({ at: this.code.length, text, isNamed: isNamedGutter(gutter) });
+	}
 
 	private addText(text: string): false {
 		// A line that is a block has ended already.

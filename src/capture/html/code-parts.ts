@@ -1,12 +1,12 @@
 import type { Steps } from "@/src/utils/steps";
+import { isButtonLabel } from "../paste/widget-words";
 import { laysOutBoxes } from "./inline";
 import { isCell } from "./tables";
-import { firstNodes, firstTags, hasClass, isTag, type Tag } from "./tree";
-import { isUnspoken } from "./visibility";
+import { ancestorsOf, firstNodes, firstTags, hasClass, isTag, type Tag, wordsOf } from "./tree";
+import { isControl, isUnspoken, textAfter } from "./visibility";
 import { walk } from "./walk";
 
-const GUTTER_CLASS =
-	/line-?_?n(?:o|um)|gutter|(?:blob|ln)-num|(?:^|\s)(?:lnt?|select-none)(?:\s|$)/i;
+const GUTTER_CLASS = /line-?_?n(?:o|um)|gutter|(?:blob|ln)-num|(?:^|\s)lnt?(?:\s|$)/i;
 const MONOSPACE = /font(?:-family)?:(?:&\w+;|[^;])*?(?:mono|courier|consolas|menlo|monaco)/i;
 
 /** Chat apps and notebooks show code in CodeMirror, Monaco or Ace. */
@@ -52,6 +52,8 @@ export function startOf(tag: Tag, edge: string): string {
 		.trim();
 }
 
+export const isNamedGutter = (tag: Tag): boolean => hasClass(tag, GUTTER_CLASS);
+
 /** A column of line numbers: each is one more than the one before. */
 export function countsLines(tag: Tag): boolean {
 	const numbers = startOf(tag, " ").split(/\s+/, 12).map(Number);
@@ -66,16 +68,32 @@ export function countsLines(tag: Tag): boolean {
 export function isGutter(tag: Tag, line: number): boolean {
 	const row = tag.parent ?? tag;
 	const isSetAside =
-		hasClass(tag, GUTTER_CLASS) ||
+		isNamedGutter(tag) ||
 		isUnspoken(tag) ||
+		hasClass(tag, /(?:^|\s)select-none(?:\s|$)/) ||
 		/user-select:\s*none/.test(tag.attributes.style ?? "");
 	const isColumn = isCell(tag)
 		? row.children.findLast(isTag) !== tag
 		: row.children.length === 2 && row.children[0] === tag && laysOutBoxes(row);
 	if (!(isSetAside || isColumn) || /^(?:code|pre)$/.test(tag.name) || isEditorText(tag))
 		return false;
+	// A whole line may be named for the number that a style sheet draws before it.
+	if (!isColumn && isNamedGutter(tag) && hasClass(tag, /(?:^|\s)(?:code-)?line(?:\s|$)/))
+		return false;
 	const text = startOf(tag, " ");
 	return isSetAside
 		? /^[\d\s]*$/.test(text)
 		: text === "" || text === `${line}` || countsLines(tag);
+}
+
+/** Whether a tag is a widget's button. A name in the code may be a button too, to open its definition. */
+export function isCommand(tag: Tag, followsCode = false): boolean {
+	if (!isControl(tag)) return false;
+	const [label, after] = [wordsOf(tag), textAfter(tag)];
+	const isOperand = /^ ?[(.,;:=)[\]]/.test(after);
+	if (isButtonLabel(label) || /\bcop(?:y|ied)\b/i.test(`${label} ${tag.attributes.class}`)) {
+		return !(followsCode && isOperand);
+	}
+	const isInCode = ancestorsOf(tag, 4).some(({ name }) => name === "code");
+	return !(isOperand || (followsCode ? isInCode || after.trim() : isInCode && after[0] === " "));
 }

@@ -2,7 +2,15 @@ import { isBlank, nearestFilled, type Page } from "@/src/markdown/code-lines";
 import type { Steps } from "@/src/utils/steps";
 import { isPause } from "@/src/utils/steps";
 import { isMarkdown, looksLikeCode } from "./code-or-prose";
-import { bannerOn, isCaution, isGluedBanner, runTogetherBanner, saysCopy } from "./widget-words";
+import {
+	bannerOn,
+	isButtonLabel,
+	isCaution,
+	isGluedBanner,
+	runTogetherBanner,
+	saysCopy,
+	saysCopyCode,
+} from "./widget-words";
 
 /** What may be the language and buttons of a code widget, which a selection leaves as text. */
 export interface Header {
@@ -20,7 +28,16 @@ const LONGEST_HEADER = 12;
 const LONGEST_FIRST_LINE = 2000;
 const ANY_LANGUAGE = /^[a-z][a-z\d+#-]{0,19}$/;
 
-function headerAt({ lines, kinds }: Page, start: number): Header | null {
+/** A label that comes twice, or after "Copy code", may be the first line of a sample of plain text. */
+function opensText({ lines, kinds }: Page, at: number, labels: string[]): boolean {
+	const below = kinds[at + 1] === "prose" ? (lines[at + 1] ?? "").trim() : "";
+	const word = lines[at]?.trim() ?? "";
+	const isSurplus = labels.includes(word) || (saysCopyCode(labels) && isButtonLabel(word));
+	return isSurplus && below !== "" && !looksLikeCode(below);
+}
+
+function headerAt(page: Page, start: number): Header | null {
+	const { lines, kinds } = page;
 	let header: Header | null = null;
 	for (let at = start; kinds[at] === "prose" && at < start + LONGEST_HEADER; at++) {
 		const line = lines[at] ?? "";
@@ -33,6 +50,7 @@ function headerAt({ lines, kinds }: Page, start: number): Header | null {
 			const below = bannerOn(lines[nearestFilled(lines, at + 1, 1)]?.trim() ?? "");
 			if (header.language !== null || banner.labels.length > 0 || below?.rest === "") break;
 		}
+		if (header && !banner.rest && opensText(page, at, header.labels)) break;
 		header ??= {
 			start,
 			end: at,
@@ -75,12 +93,21 @@ function withUnlistedLanguage({ lines, kinds }: Page, header: Header): Header {
 	return isLanguage ? { ...header, start: at, language: word } : header;
 }
 
+/** Such words are code as the first line under a copy button, or above a line that closes something. */
+function isInsideCode({ lines }: Page, header: Header, above: Header | undefined): boolean {
+	const { start, end, language, labels, glued } = header;
+	const isFirstLine = above?.end === start && !above.glued && saysCopy(above.labels);
+	if (glued || (language !== null && labels.length > 0)) return false;
+	if (isFirstLine) return language === null || language !== above.language;
+	return /^\s{0,200}(?:<\/|[)\]}])/.test(lines[end] ?? "");
+}
+
 export function* findHeaders(page: Page): Steps<Header[]> {
 	const headers: Header[] = [];
 	for (let at = 0; at < page.lines.length; at++) {
 		if (isPause(at)) yield;
 		const header = page.lines[at] ? (headerAt(page, at) ?? runTogetherAt(page, at)) : null;
-		if (!header) continue;
+		if (!header || isInsideCode(page, header, headers.at(-1))) continue;
 		headers.push(withUnlistedLanguage(page, header));
 		at = header.end - 1;
 	}

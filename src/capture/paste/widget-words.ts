@@ -68,12 +68,21 @@ export interface Banner {
 	rest: string;
 }
 
+/** Whether a word after the copy button is no label, as in `sqlCopy codeInsert into`. */
+function startsCode(labels: string[], word: string, after: string): boolean {
+	if (!saysCopy(labels) || !/^\w+$/.test(word) || LABEL.test(after)) return false;
+	const isSurplus = saysCopyCode(labels) || saysCopy(labels.slice(0, -1));
+	return (isSurplus ? /^[\w(.:-]|^ \S/ : /^-[A-Z]|^ [a-z]/).test(after);
+}
+
 function withLabels(line: string, caption: string | null): Banner {
 	const labels: string[] = [];
 	let rest = line.slice(caption?.length ?? 0);
 	for (let found = LABEL.exec(rest); found && labels.length < MOST_LABELS; ) {
+		const after = rest.slice(found[0].length);
+		if (startsCode(labels, found[0], after)) break;
 		labels.push(oneLine(found[0]));
-		rest = rest.slice(found[0].length);
+		rest = after;
 		found = LABEL.exec(rest);
 	}
 	const name = caption && oneLine(caption).toLowerCase();

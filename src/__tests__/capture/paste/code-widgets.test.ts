@@ -248,3 +248,21 @@ describe("a fence that holds fences is lengthened", () => {
 test("exported code is fenced under a language whose own name is escaped", () => {
 	expect(clean("C\\#\n\nvar a\\_b \\= 1;")).toBe(fence("c#", "var a_b = 1;"));
 });
+
+test.each([
+	["sql", "Copy code", "Insert into birds values (1);"],
+	["java", "CopyEdit", "Runnable job = next();"],
+	["powershell", "CopyEdit", "Copy-Item a b"],
+	["bash", "CopyEdit", "./run.sh"],
+	["text", "\nCopy code\n", "Run\nWalk"],
+	["text", "\nCopy\nEdit\n", "Copy\nPaste"],
+	["python", "\nCopy code\nRun\n", "x = 1"],
+	["html", "\nCopy code\n", "<button>\n  Copy code\n</button>"],
+	["bash", "\nCopy code\n", "python\nprint(1)"],
+])("code keeps its own words that read as labels: %s %j %j", (language, labels, code) => {
+	expect(clean(language + labels + code)).toBe(fence(language, code));
+});
+
+test("a name that opens code in another language is no label", () => {
+	expect(clean(fence("go", "jsonCopy[0] = 1"))).toBe(fence("go", "jsonCopy[0] = 1"));
+});

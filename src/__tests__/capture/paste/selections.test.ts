@@ -115,6 +115,48 @@ test.each([
 	expect(paste(html).cleaned.markdown).toBe(CODE);
 });
 
+test.each([
+	["<button>sum</button>(b)", "sum(b)"],
+	["io.<button>Copy</button>(a, b)<button>Copy</button>", "io.Copy(a, b)"],
+	["<button>Copy</button>./run.sh", "./run.sh"],
+	["<button>Másol</button>ls", "ls"],
+	["a = <button>total</button>", "a = total"],
+	['a = <span><span aria-hidden="true">2</span></span>', "a = 2"],
+	[
+		["[", "  42", "", "]"]
+			.map((line) => `<span class="code-line line-number">${line}\n</span>`)
+			.join(""),
+		"[\n  42\n\n]",
+	],
+	[
+		'<i class="line-number">10</i> CLS\n<i class="line-number">20</i> GOTO 10',
+		"10 CLS\n20 GOTO 10",
+	],
+	['<span class="select-none">404</span> Not found', "404 Not found"],
+	['a\n<span class="select-none">8</span>b\n<span class="select-none">9</span>c', "a\nb\nc"],
+	['<span class="select-none">1</span>ls', "ls"],
+])("a button or a number in code goes only if it is the widget's: %j", (html, code) => {
+	expect(paste(`<pre><code>${html}</code></pre>`).cleaned.markdown).toBe(fence("", code));
+});
+
+test.each([
+	["<pre><div><button>sum</button>(1)</div><div>end()</div></pre>", fence("", "sum(1)\nend()")],
+	[
+		"<div>Ask <button>Ann Lee</button> to run:</div><pre><code>ls</code></pre>",
+		`Ask Ann Lee to run:\n\n${fence("", "ls")}`,
+	],
+	[
+		"<div><div><button>run.sh</button><button>Copy</button></div><pre><code>ls</code></pre></div>",
+		`run.sh\n\n${fence("", "ls")}`,
+	],
+	[
+		"<table><tr><td>1</td><td><code>EPERM</code></td></tr><tr><td>2</td><td><code>ENOENT</code></td></tr></table>",
+		"| 1 | `EPERM` |\n| --- | --- |\n| 2 | `ENOENT` |",
+	],
+])("what only looks like a widget's banner or gutter is kept: %s", (html, markdown) => {
+	expect(paste(html).cleaned.markdown).toBe(markdown);
+});
+
 test("a word processor's lines of code are one fence", () => {
 	const html = `<p>Run:</p><p><span ${MONO}>if a:</span></p><p><span ${MONO}>    b = 2</span></p><br><p>Done.</p>`;
 	expect(paste(html).cleaned.markdown).toBe(`Run:\n\n${CODE}\n\nDone.`);

@@ -2,7 +2,7 @@ import { type Fence, fenceOn, isBlank, matchesFence, type Page } from "@/src/mar
 import { isPause, mapInSteps } from "@/src/utils/steps";
 import { isMarkdown } from "../code-or-prose";
 import { type Change, type Rule, replaceAnywhere, replaceLines } from "../rule";
-import { bannerOn, isGluedBanner, WIDGET_WORDS } from "../widget-words";
+import { bannerOn, isGluedBanner, saysCopyCode, WIDGET_WORDS } from "../widget-words";
 
 /** A label stuck to a fence's own line stops it closing, or spoils its language. */
 export const fenceLabels: Rule = {
@@ -71,6 +71,9 @@ function unglued(page: Page, at: number): Change | null {
 	const banner = bannerOn(line.slice(lead.length));
 	// A label with nothing glued to it may be what the code is about.
 	if (!banner || !isGluedBanner(banner) || (!banner.rest && banner.language === null)) return null;
+	// In Go, `jsonCopy` is a name.
+	const isOtherLanguage = fence.info !== "" && fence.info !== banner.language;
+	if (isOtherLanguage && banner.labels.length === 1 && !saysCopyCode(banner.labels)) return null;
 	const opening = fence.lead + fence.marker + (fence.info || (banner.language ?? ""));
 	const edit = replaceLines(page, at, at + 2, banner.rest ? [opening, lead] : [opening]);
 	return [{ ...edit, end: edit.end - banner.rest.length }];
