@@ -15,7 +15,7 @@ import {
 	noBreakLines,
 } from "./rules/invisibles";
 import { pipeTables } from "./rules/pipe-tables";
-import { reasoning } from "./rules/reasoning";
+import { reasoning, thinkingTags } from "./rules/reasoning";
 import { emptyTabRows, tabTables } from "./rules/tab-tables";
 import { flatTables, spacedRows, tableButtons } from "./rules/table-lines";
 import { tracking } from "./rules/tracking";
@@ -36,6 +36,7 @@ const RULES: Rule[] = [
 	invisibles,
 	markerSpaces,
 	reasoning,
+	thinkingTags,
 	ornaments,
 	wrappedNames,
 	citedWords,

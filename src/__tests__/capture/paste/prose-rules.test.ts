@@ -71,7 +71,11 @@ test.each([
 });
 
 test.each([
-	["<thinking>\nShort.\n\n# Plan\n</thinking>\nUse two cups.", "Use two cups."],
+	[
+		"<thinking>\nShort.\n\n# Plan\n</thinking>\nUse two cups.",
+		"> Short.\n>\n> # Plan\n\nUse two cups.",
+	],
+	["<think>\nShort.\n</think>\n<p>Use two cups.</p>", "<p>Use two cups.</p>"],
 	["  <think>Short.</think>Use two cups.", "Use two cups."],
 	["<think> Short. </think> Use two cups.", "Use two cups."],
 	["<think>\n\n</think>\n\nUse two cups.", "Use two cups."],
