@@ -1,4 +1,5 @@
 import { isPause, type Steps } from "@/src/utils/steps";
+import { BEFORE_MARK } from "./raised-numbers";
 import {
 	ancestorsOf,
 	dropClutter,
@@ -14,8 +15,6 @@ import {
 const NOTE_BLOCKS = names("li p div aside dd");
 const NOTES_NAME = /(?:foot|end|side|margin)[_-]?note/i;
 const SIDE_NOTE_CLASS = /(?:^|\s)(?:side|margin|inline-foot)-?note(?:\s|$)/i;
-/** A raised number that follows this is no exponent: a sentence's end, or more than a unit's name. */
-const BEFORE_MARK = /(?:[.,;:!?”"’。、]|[^\s\d]{4}[^\s\d)])$/;
 const MAX_NOTE_LENGTH = 5000;
 
 /** Pairs each footnote's mark with its text while a page is walked in order. */

@@ -10,6 +10,7 @@ import {
 	readsAsCaption,
 	simplifyImage,
 } from "./images";
+import { RaisedNumbers } from "./raised-numbers";
 import {
 	attributeOf,
 	BLOCKS,
@@ -51,6 +52,7 @@ const CONTEXT_LENGTH = 16;
  */
 export function* simplify(root: Tag, { isPage = false } = {}): Steps<Map<Tag, Tag>> {
 	const footnotes = new Footnotes();
+	const raisedNumbers = new RaisedNumbers();
 	const citations: Tag[] = [];
 	/** The tags whose text may hold TeX for a script to typeset. */
 	const texts: Tag[] = [root];
@@ -103,6 +105,7 @@ export function* simplify(root: Tag, { isPage = false } = {}): Steps<Map<Tag, Ta
 			inCitation = true;
 			return { nodes: tag.children, done: leaveCitation };
 		}
+		raisedNumbers.notice(tag, before);
 		const asksForScripts = tag.name === "noscript" && tag.textLength < MIN_NOSCRIPT_LENGTH;
 		if (asksForScripts || (isControl(tag) && !isWorded(tag, before, isPage))) {
 			tag.shown = tag.children;
@@ -165,7 +168,7 @@ export function* simplify(root: Tag, { isPage = false } = {}): Steps<Map<Tag, Ta
 		);
 	});
 	const lifted = yield* footnotes.lift();
-	yield* mapInSteps(citations, setCitationApart);
+	yield* mapInSteps(citations.concat(raisedNumbers.citations()), setCitationApart);
 	return lifted;
 }
 
