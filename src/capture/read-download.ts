@@ -20,6 +20,8 @@ export interface Capture extends Omit<Article, "outcome"> {
 const SLICE_LENGTH = 16_000;
 /** With less text than this, a chat's page is the app's empty shell. */
 const MAX_SHELL_LENGTH = 1000;
+/** How assistants that are not known by name address a shared chat. */
+const CHAT_ADDRESS = /^https?:\/\/(?:chat\.[^/]+|[^/]+(?:\.ai|[./]chat))\/(?:[scr]|share|chat)\//i;
 
 /** Indentation or columns, which prose would collapse. */
 const LAID_OUT = /^[ \t]+\S|\S(\t| {3,})\S/m;
@@ -82,8 +84,10 @@ function* readPage(html: string, url: string): Steps<Capture> {
 	if (chat) return yield* cleanChat(chat);
 	const article = yield* extractInSteps(html, url);
 	const assistant = assistantAt(url);
-	const isShell =
-		isShareShell(html, url) || (assistant && article.markdown.length < MAX_SHELL_LENGTH);
+	const isBare = assistant
+		? article.markdown.length < MAX_SHELL_LENGTH
+		: article.outcome === "script" && CHAT_ADDRESS.test(url);
+	const isShell = isBare || isShareShell(html, url);
 	if (!isShell || article.outcome === "outage") return article;
 	const title = article.title === assistant ? "" : article.title;
 	return { ...article, title, description: null, markdown: "", outcome: "unreadChat" };

@@ -26,6 +26,7 @@ const ASSISTANTS: [name: string, spelling: string, address?: string][] = [
 	["Qwen", "qwen", "chat.qwen.ai/"],
 	["Kimi", "kimi", "kimi.com/"],
 	["Doubao", "doubao|豆包", "doubao.com/"],
+	["Poe", "poe", "poe.com/"],
 	["Bard", "(?:google )?bard"],
 	["Bing", "bing(?: chat| ai)?"],
 	["Llama", "llama"],

@@ -155,6 +155,15 @@ test("another assistant's shell is not saved as a chat", () => {
 });
 
 test.each([
+	["https://poe.com/s/a1", "unreadChat"],
+	["https://chat.coast.example/share/a1", "unreadChat"],
+	["https://coast.example/share/a1", "script"],
+])("an empty shell at %s is %s", (url, outcome) => {
+	const shell = '<title>Poe</title><div id="__next"></div><script src="/app.js"></script>';
+	expect(read(shell, url).outcome).toBe(outcome);
+});
+
+test.each([
 	["built with the same router", streamedPage(tableOf({ loaderData: { root: {} } }))],
 	["that quotes a share page", sharePage(CHAT).replaceAll("script", "pre")],
 ])("an article %s stays an article", (_, rest) => {
