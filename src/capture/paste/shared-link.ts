@@ -24,7 +24,18 @@ const INVITATION =
 	/(?:^|[\s,])(?:look(?= at|$)|read|watch|seen?|listen to|found this|schau|regarde|mira|guarda|veja|смотри)(?![a-z])|看|見て/i;
 /** Words after which a sentence still needs its object. */
 const LEADS_INTO =
-	/(?:(?:^|\s)(?:to|at|on|by|under|is|are|was|be|as|from|into|with|against|[uU]se|uses|using|[oO]pen|auf|unter|ist|lautet|est|sur|vers|à|es|en|é|è|para|par|por|durch|equals?|su|op|naar|till|na|на|по|это)|[为為是到至はを]|\w_\w+):?$/;
+	/(?:(?:^|\s)(?:to|at|on|by|under|is|are|was|be|as|from|into|with|against|(?<!of )use|uses|using|open|(?<!\w )(?:Use|Open)|auf|unter|ist|lautet|est|sur|vers|à|es|en|é|è|para|par|por|durch|equals?|su|op|naar|till|na|на|по|это)|[为為是到至はを]|\w_\w+):?$/;
+/** How a title comes to end in such a word: its object stands before it, or it needs none. */
+const STRANDS = [
+	String.raw`(?:what|where|who|which)\b(?!.* (?:do|need|want) is )[^,.:?]*`,
+	String.raw`(?:(?:\d+|an?|the) (?:\S+ ){1,3}|\w+(?:s|thing|one|where) )(?<!(?:need|want|seem|fail|trie|ha| i)s? |(?:have|are|ed|able) )to \w+(?: out| up| forward)?`,
+	String.raw`(?:(?:\d+|an?|the) (?:\S+ ){1,3}|\w+s )(?:we|you|I|they) (?:(?:can|should|all|never) )?\w+`,
+	String.raw`.*\b(?:go(?:es|ing)?|carry|mov(?:e|ing)|hold(?:ing)?)(?= on)`,
+];
+const STRANDED = new RegExp(
+	`(?:^|[:|–—-] )(?:${STRANDS.join("|")})(?<! is| are) (?:to|at|on|by|under|from|into|with|against):?$`,
+	"i",
+);
 /** How a sentence goes on when the address is its subject. */
 const PREDICATE =
 	/^(?:is|was|has|does|doesn.t|will|should|seems|needs|works|no longer|returns|gives|redirects|ist|est) |^[をはがにで是]|^[^A-Z].*[.。]$/;
@@ -34,13 +45,14 @@ const LETTER = /[\p{L}\p{N}]/u;
 
 /** Whether the address is a part of a sentence, which would not be whole without it. */
 function isUsedInSentence(before: string, after: string): boolean {
-	const left = before.replace(/[\s"'“«「<]+$/, "");
+	const left = before.replace(/(?:["']|[“«「<] ?)*$/, "").trimEnd();
 	const [, mark = "", right = ""] = /^["'”»」>)]?([.!?。！？]?)[ ,，]*(.*)/.exec(after) ?? [];
 	const goesOn = !mark && LETTER.test(right) && !SIGN_OFF.test(right);
 	const startsLine = /(?:^|\n)\W*$/.test(before) && !LETTER.test(before.split("\n").at(-1) ?? "");
 	if (/\bcheck (?:this |it )?out\b/i.test(left)) return false;
 	if (goesOn) return !startsLine || PREDICATE.test(right);
 	if (INVITATION.test(left) || (startsLine && !left.endsWith(":"))) return false;
+	if (STRANDED.test(left)) return /[?？]/.test(mark);
 	return LEADS_INTO.test(left) || (/[.?。？]/.test(mark) && LETTER.test(left.slice(-1)));
 }
 
@@ -69,14 +81,12 @@ export function sharedLinkIn(pasted: string): SharedLink | null {
 	const url = isWhole ? run : addressIn(run);
 	const after = text.slice(index + url.length);
 	const remark = remarkAround(before, after);
+	if ([...remark].length > LONGEST_REMARK || /[\n\r]/.test(remark)) return null;
 	const isCode = before.split("`").length % 2 === 0;
 	const isContent =
 		isCode ||
 		isUsedInSentence(before, after) ||
 		CITATION.test(pasted) ||
 		WRITTEN_INTO_TEXT.some((sign) => sign.test(before));
-	const isShort = [...remark].length <= LONGEST_REMARK && !/[\n\r]/.test(remark);
-	return isShort && !isContent && /^https?:\/\/[^/?#]/i.test(url)
-		? { url, remark: remark || null }
-		: null;
+	return !isContent && /^https?:\/\/[^/?#]/i.test(url) ? { url, remark: remark || null } : null;
 }

@@ -221,8 +221,32 @@ test("text that is only clutter is kept rather than emptied", () => {
 test.each([
 	"https://a.example no longer works, use the new one",
 	"Replace localhost by https://a.example/api",
+	"The app needs to connect to https://a.example/api",
+	"Remember to register at https://a.example/api",
+	"What you should do is go to https://a.example/api",
+	"What happens if I post to https://a.example/api?",
+	"The page you want is at https://a.example/api",
+	"Download it from https://a.example/api",
+	"Done. Open https://a.example/api",
 	"Zet de server op https://a.example/api",
 	"https://a.example/v1 をベースURLに設定する",
 ])("an address that begins or ends a sentence is not fetched: %s", (text) => {
 	expect(routeOf({ text, html: null })).toEqual({ route: "answer" });
+});
+
+test.each([
+	"Where good ideas come from ",
+	"Tides: what the fuss is coming to ",
+	"Where ideas come from: ",
+	"10 rules to live by ",
+	"Something to look forward to ",
+	"The tools we work with ",
+	"The show must go on ",
+	'"Hard to argue with" ',
+	"Terms of Use ",
+	"Australian Open ",
+	"Not a hill worth dying on\n",
+])("a title that ends in a preposition captures its link: %j", (title) => {
+	const url = "https://a.example/1";
+	expect(route(title + url)).toEqual({ route: "article", url, remark: title.trim() });
 });
