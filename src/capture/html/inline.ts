@@ -46,11 +46,18 @@ export function styleOf(tag: Tag, baseUrl: string | undefined): Style | undefine
 	return TAG_STYLES.get(tag.name);
 }
 
+/** Most addresses have no query and nothing to escape. */
+const PLAIN_ADDRESS = /^https?:[\w/.#%-]+$/;
+
+const linkTo = (target: string): Style => ({ open: LINK.open, close: LINK.close, target });
+
 function linkStyle(href: string, baseUrl: string | undefined): Style | undefined {
 	const address = href && !href.startsWith("#") ? resolveAddress(href, baseUrl) : null;
-	if (!address || !/^(?:https?|mailto):/i.test(address)) return undefined;
+	if (!address) return undefined;
+	if (PLAIN_ADDRESS.test(address)) return linkTo(address);
+	if (!/^(?:https?|mailto):/i.test(address)) return undefined;
 	// In a selection, a campaign link may be what the answer was asked to build.
-	return { ...LINK, target: escapeAddress(baseUrl ? stripTracking(address) : address) };
+	return linkTo(escapeAddress(baseUrl ? stripTracking(address) : address));
 }
 
 export function withoutLink(styles: readonly Style[]): Style[] {

@@ -23,10 +23,15 @@ export const STRUCK: Style = { open: "\uFDD5", close: "\uFDD6" };
 export const LINK: Style = { open: "\uFDD7", close: "\uFDD8" };
 
 const PLACEHOLDERS = /[\uFDD0-\uFDD8]/g;
-/** Most text has no invisible character and no odd space, and is quick to tell. */
-const CLEAN_TEXT = /^[ -~\xAE-\u167F\u2010-\u2027]*$/;
-const MAY_BE_SYNTAX = /[\\`*_~^[\]<&!$]/;
+/** Most text has no invisible character, no odd space and no sign of Markdown's. */
+const PLAIN = String.raw`[ "#%'-)+-;=-Za-}\xAE-\u167F\u2010-\u2027\u3001-\uD7FF\uFF01-\uFF9F]*`;
+const PLAIN_TEXT = new RegExp(`^${PLAIN}(?:[<&!] ${PLAIN})*$`);
+const MAY_BE_SYNTAX = /[\\`*_~^[\]$]|[<&!](?! )/;
 const EMPHASIS = /[\uFDD1-\uFDD6]/g;
+const STRETCHES = [ITALIC, BOLD, STRUCK].map((style) => ({
+	style,
+	stretch: new RegExp(`${style.open}([^${style.close}]*)${style.close}`, "g"),
+}));
 const LINK_LABEL = /\uFDD7([^\uFDD8]*)/g;
 const LETTER = /[\p{L}\p{N}\p{M}]/u;
 const BOUNDARY = /^$|[\s\p{P}\p{S}\uFDD0-\uFDD8]/u;
@@ -41,6 +46,8 @@ const PART_LENGTH = 8000;
 export class Paragraph {
 	private finished = "";
 	private text = "";
+	/** The same as Markdown, for as long as it holds only plain text and links. */
+	private ready: string | null = "";
 	private gap = "";
 	private bullet = "";
 	private written: readonly Style[] = [];
@@ -67,23 +74,28 @@ export class Paragraph {
 	}
 
 	addText(text: string, styles: readonly Style[]): void {
+		let spaced = text;
+		let words = text.trim();
 		// Most of a page's texts only indent its markup.
-		if ((this.last === "" || this.gap !== "") && text.trim() === "") return;
-		const spaced =
-			CLEAN_TEXT.test(text) && !text.includes("  ") ? text : singleSpaced(withoutInvisibles(text));
-		const words = spaced.trim();
+		if (words === "" && (this.last === "" || this.gap !== "")) return;
+		if (!PLAIN_TEXT.test(words) || words.includes("  ") || text.includes("\uFEFF")) {
+			spaced = singleSpaced(withoutInvisibles(text));
+			words = spaced.trim();
+			if (MAY_BE_SYNTAX.test(words)) this.ready = null;
+		}
 		// A footnote's mark followed by a bracket would be a link, and followed by a colon its text.
 		const joinsNote = this.lastMarkup.startsWith("[^") && /^[(:]/.test(words);
-		if (spaced.startsWith(" ") || joinsNote) this.gap ||= " ";
+		if (spaced[0] !== words[0] || joinsNote) this.gap ||= " ";
 		if (words === "") return;
 		if (this.isSeparated && wouldFuse(this.last, words)) this.gap ||= " ";
 		this.append(words, styles);
-		if (spaced.endsWith(" ")) this.gap = " ";
+		if (spaced[spaced.length - 1] !== words[words.length - 1]) this.gap = " ";
 	}
 
 	/** Adds finished Markdown: code, a formula, an image or a footnote's mark. */
 	addMarkup(markup: string, styles: readonly Style[]): void {
 		if (/^[`$]/.test(markup) && this.lastMarkup.endsWith(markup.charAt(0))) this.gap ||= " ";
+		this.ready = null;
 		this.append(MARKUP, styles);
 		this.markup.push(markup);
 		this.lastMarkup = markup;
@@ -103,16 +115,22 @@ export class Paragraph {
 		this.isSeparated = true;
 	}
 
+	/** Gives its Markdown, and leaves it empty for the next. */
 	finish(): string {
 		this.endPart(this.finished !== "");
-		return this.finished;
+		const { finished } = this;
+		this.finished = this.gap = this.bullet = this.last = this.lastMarkup = "";
+		this.isSeparated = false;
+		return finished;
 	}
 
 	private endPart(hasOthers: boolean): void {
 		this.closeStyles(0);
-		const part = this.escaped(hasOthers);
-		this.finished += this.isBlock ? escapeLineStarts(part) : part;
+		const part = this.ready ?? this.escaped(hasOthers);
+		const opensWithLink = this.ready?.[0] === "[" && !part.includes("\n");
+		this.finished += this.isBlock && !opensWithLink ? escapeLineStarts(part) : part;
 		this.text = "";
+		this.ready = "";
 		this.written = [];
 		this.markup = [];
 	}
@@ -146,10 +164,13 @@ export class Paragraph {
 		if (mayEndPart && this.text.length > PART_LENGTH) this.endPart(true);
 		let shared = 0;
 		while (shared < styles.length && styles[shared] === this.written[shared]) shared++;
-		this.closeStyles(shared);
-		this.text += (this.isEmpty ? "" : this.gap) + this.bullet;
-		for (let at = shared; at < styles.length; at++) this.text += styles[at]?.open;
-		this.text += content;
+		if (shared < this.written.length) this.closeStyles(shared);
+		const lead = (this.last === "" ? "" : this.gap) + this.bullet;
+		let opening = "";
+		for (let at = shared; at < styles.length; at++) opening += styles[at]?.open;
+		this.text += lead + opening + content;
+		if (opening !== "" && opening !== LINK.open) this.ready = null;
+		else if (this.ready !== null) this.ready += lead + (opening && "[") + content;
 		this.written = styles;
 		this.gap = "";
 		this.bullet = "";
@@ -162,7 +183,10 @@ export class Paragraph {
 		for (let at = this.written.length - 1; at >= keep; at--) {
 			const style = this.written[at];
 			this.text += style?.close;
-			if (style?.target) this.markup.push(`](${style.target})`);
+			if (!style?.target) continue;
+			const ending = `](${style.target})`;
+			this.markup.push(ending);
+			if (this.ready !== null) this.ready += ending;
 		}
 	}
 }
@@ -189,11 +213,10 @@ function delimited(markup: string, neighbours: string): string {
  */
 function keepReadableEmphasis(paragraph: string, italic: string): string {
 	let text = paragraph;
-	for (const style of [ITALIC, BOLD, STRUCK]) {
+	for (const { style, stretch } of STRETCHES) {
 		if (!text.includes(style.open)) continue;
 		const worksInsideWords = style !== ITALIC || italic === "*";
 		const source = text.replaceAll(style.close + style.open, "");
-		const stretch = new RegExp(`${style.open}([^${style.close}]*)${style.close}`, "g");
 		text = source.replace(stretch, (whole: string, inside: string, at: number) => {
 			const before = source.slice(Math.max(0, at - 6), at).replace(EMPHASIS, "");
 			const after = source.slice(at + whole.length, at + whole.length + 6).replace(EMPHASIS, "");

@@ -325,12 +325,8 @@ class Writer {
 	private endParagraph = (): void => {
 		this.note("\n");
 		if (this.paragraph.isEmpty) return;
-		if (this.setting.inLine) {
-			this.paragraph.addBreak();
-			return;
-		}
-		this.addBlock(this.paragraph.finish());
-		this.paragraph = new Paragraph(true);
+		if (this.setting.inLine) this.paragraph.addBreak();
+		else this.addBlock(this.paragraph.finish());
 	};
 
 	private addBlock(markdown: string): void {
