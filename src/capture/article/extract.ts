@@ -1,6 +1,7 @@
 import { finish, type Steps } from "@/src/utils/steps";
+import { parseInSteps } from "../html/parse";
 import { simplify } from "../html/simplify";
-import { createTag, parseInSteps, type Tag } from "../html/tree";
+import { createTag, type Tag } from "../html/tree";
 import { firstWords } from "../html/walk";
 import { writeMarkdown } from "../html/writer";
 import { findByline } from "./byline";

@@ -1,8 +1,4 @@
-import { decodeHTML, decodeHTMLAttribute } from "entities/decode";
-import { Parser } from "htmlparser2";
-import { OwnerError } from "@/src/utils/errors";
-import { finish, type Steps } from "@/src/utils/steps";
-import { cutBetweenCharacters } from "@/src/utils/text";
+import { decodeHTMLAttribute } from "entities/decode";
 
 export interface Tag {
 	name: string;
@@ -20,9 +16,7 @@ export interface Tag {
 
 export type HtmlNode = Tag | string;
 
-const MAX_DEPTH = 512;
-const SLICE_LENGTH = 8000;
-const LONGEST_ENTITY = 40;
+export const MAX_DEPTH = 512;
 
 export function names(list: string): Set<string> {
 	return new Set(list.trim().split(/\s+/));
@@ -34,88 +28,6 @@ export const BLOCKS = names(`
 	address article aside blockquote body caption center dd details div dl dt fieldset figcaption
 	figure footer form h1 h2 h3 h4 h5 h6 header hgroup hr legend li main menu nav noscript ol p pre
 	section summary table tbody td tfoot th thead tr ul`);
-
-const ENDED_BY_NEXT = names("p li td tr");
-
-/** Builds the tree of a page or a fragment. Its depth is capped, so walks over it may recurse. */
-export function parseHtml(html: string): Tag {
-	return finish(parseInSteps(html));
-}
-
-export function* parseInSteps(html: string): Steps<Tag> {
-	const root = createTag("#root", []);
-	/** The tags that the parser holds open. Some have been closed here already. */
-	const unclosed: Tag[] = [];
-	let open = root;
-	let depth = 0;
-
-	function close(): void {
-		const { parent } = open;
-		if (!parent) return;
-		// A list that grew has room for many more, which would be most of a large page's memory.
-		open.children = open.children.slice();
-		parent.textLength += open.textLength;
-		parent.tagCount += open.tagCount + 1;
-		open = parent;
-		depth--;
-	}
-
-	function onopentag(name: string, attributes: Tag["attributes"]): void {
-		if (ENDED_BY_NEXT.has(name))
-			for (let count = unendedSince(open, name); count > 0; count--) close();
-		if (++depth > MAX_DEPTH) {
-			throw new OwnerError(`This page is nested more than ${MAX_DEPTH} levels deep.`);
-		}
-		const tag: Tag = { name, attributes, children: [], parent: open, textLength: 0, tagCount: 0 };
-		open.children.push(tag);
-		unclosed.push(tag);
-		open = tag;
-	}
-
-	function ontext(text: string): void {
-		const isProse = open.name !== "script" && open.name !== "style";
-		const decoded = isProse && text.includes("&") ? decodeHTML(text) : text;
-		open.children.push(decoded);
-		if (isProse) open.textLength += decoded.trim().length;
-	}
-
-	function onclosetag(): void {
-		if (unclosed.pop() === open) close();
-	}
-
-	// Left to itself, the tokenizer would inspect every character in search of entities.
-	const options = { decodeEntities: false, detachStrings: false };
-	const parser = new Parser({ onopentag, ontext, onclosetag }, options);
-	for (let start = 0; start < html.length; ) {
-		const slice = sliceFrom(html, start);
-		start += slice.length;
-		parser.write(slice.replaceAll("\r\n", "\n").replaceAll("\r", "\n"));
-		yield;
-	}
-	parser.end();
-	return root;
-}
-
-/** Ends before a tag if it can. A longer text is cut where no entity or character is split. */
-function sliceFrom(html: string, start: number): string {
-	const slice = html.slice(start, start + SLICE_LENGTH);
-	if (slice.length < SLICE_LENGTH) return slice;
-	for (const sign of "<\r\n &") {
-		const end = slice.lastIndexOf(sign);
-		if (end > (sign === "<" ? 0 : LONGEST_ENTITY)) return slice.slice(0, end);
-	}
-	return cutBetweenCharacters(slice, SLICE_LENGTH - 2);
-}
-
-/** How many tags a new paragraph, item or cell closes. The parser misses the last one behind a `<font>`. */
-function unendedSince(open: Tag, name: string): number {
-	let count = 1;
-	for (let tag: Tag | null = open; tag && count <= 8; tag = tag.parent, count++) {
-		if (tag.name === name) return count;
-		if (BLOCKS.has(tag.name) && tag.name !== "p" && !(name === "tr" && tag.name === "td")) break;
-	}
-	return 0;
-}
 
 export function createTag(name: string, children: HtmlNode[]): Tag {
 	return { name, attributes: {}, children, parent: null, textLength: 0, tagCount: 0 };
@@ -142,7 +54,8 @@ export function isTag(node: HtmlNode | undefined): node is Tag {
 }
 
 export function attributeOf(tag: Tag, name: string): string {
-	return decodeHTMLAttribute(tag.attributes[name] ?? "").trim();
+	const value = tag.attributes[name] ?? "";
+	return (value.includes("&") ? decodeHTMLAttribute(value) : value).trim();
 }
 
 export function hasClass(tag: Tag, pattern: RegExp): boolean {
@@ -189,8 +102,11 @@ export function findTag(
 
 /** The matching tags in page order, without looking inside them. */
 export function findTags(within: Tag, matches: (tag: Tag) => boolean, found: Tag[] = []): Tag[] {
-	for (const child of within.children) {
-		if (typeof child === "string") continue;
+	const { children } = within;
+	// Without a JIT, an iterator for each tag would be most of the work.
+	for (let at = 0; at < children.length; at++) {
+		const child = children[at];
+		if (typeof child !== "object") continue;
 		if (matches(child)) found.push(child);
 		else findTags(child, matches, found);
 	}

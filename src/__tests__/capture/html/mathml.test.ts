@@ -1,10 +1,13 @@
 import fc from "fast-check";
 import katex from "katex";
 import { mathMlToTex } from "@/src/capture/html/mathml/to-tex";
-import { findTag, parseHtml } from "@/src/capture/html/tree";
+import { parseInSteps } from "@/src/capture/html/parse";
+import { findTag } from "@/src/capture/html/tree";
 import { drawFormula } from "@/src/markdown/formula/draw";
+import { finish } from "@/src/utils/steps";
 
-const texOf = (html) => mathMlToTex(findTag(parseHtml(html), ({ name }) => name === "math"));
+const texOf = (html) =>
+	mathMlToTex(findTag(finish(parseInSteps(html)), ({ name }) => name === "math"));
 
 /** What a copied selection holds: the MathML, without the TeX that it was set from. */
 const copied = (tex) =>
