@@ -163,7 +163,25 @@ function spellingOf(character: string): Spelling {
 	return spelling;
 }
 
+/** ASCII and the common Han characters, each of which folds to one unit whatever stands beside it. */
+const SIMPLE = /^[\0-\x7f\u4e00-\u9fff]*$/;
+const ASCII_SHAPES = Array.from(
+	{ length: 128 },
+	(_, code) => foldCharacter(String.fromCharCode(code)).shape,
+);
+
+function foldSimple(original: string): Folded {
+	const folded: Folded = { text: original.toLowerCase(), shape: "", starts: [], ends: [] };
+	for (let at = 0; at < original.length; at++) {
+		folded.shape += ASCII_SHAPES[original.charCodeAt(at)] ?? "u";
+		folded.starts.push(at);
+		folded.ends.push(at + 1);
+	}
+	return folded;
+}
+
 export function fold(original: string): Folded {
+	if (SIMPLE.test(original)) return foldSimple(original);
 	const folded: Folded = { text: "", shape: "", starts: [], ends: [] };
 	let offset = 0;
 	for (const character of original.match(CHARACTER) ?? []) {

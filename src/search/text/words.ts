@@ -80,12 +80,13 @@ const TEX_SIGNS = new Map(
 );
 
 function slice(folded: Folded, start: number, length: number, kind: Word["kind"]): Word {
+	const starts = folded.starts.slice(start, start + length);
 	return {
 		text: folded.text.slice(start, start + length),
-		starts: folded.starts.slice(start, start + length),
+		starts,
 		ends: folded.ends.slice(start, start + length),
 		kind,
-		parts: kind === "signs" ? Array.from({ length }, (_, index) => index) : [0],
+		parts: kind === "signs" ? starts.map((_, index) => index) : [0],
 		joints: [],
 	};
 }
@@ -97,14 +98,15 @@ function append(word: Word, folded: Folded, at: number): void {
 }
 
 /** Hashes and base64 change case or digits every letter or two, and those are not parts. */
-function innerPartStarts(shape: string): Set<number> {
-	const starts = Array.from(shape.matchAll(PART_START), ({ index }) => index);
-	return new Set(starts.length >= 8 && starts.length * 3 > shape.length ? [] : starts);
+function innerPartStarts(shape: string): number[] {
+	const starts: number[] = [];
+	while (PART_START.test(shape)) starts.push(PART_START.lastIndex - 1);
+	return starts.length >= 8 && starts.length * 3 > shape.length ? [] : starts;
 }
 
 function compoundWord(folded: Folded, start: number, shape: string): Word {
 	const word = slice(folded, start, 0, "word");
-	const inner = innerPartStarts(shape);
+	const inner = new Set(innerPartStarts(shape));
 	for (let index = 0; index < shape.length; index++) {
 		if ("-.'".includes(shape.charAt(index))) continue;
 		const before = shape.charAt(index - 1);
