@@ -4,20 +4,16 @@ import {
 	type LibraryRow,
 	type Listing,
 	type RowPage,
-	readCloseRows,
 	readRows,
 } from "@/src/actions/entries/listing";
 import { logError } from "@/src/logger";
-import type { Library } from "@/src/stores/library";
 
 const PAGE_SIZE = 30;
-
-export type ListedRow = LibraryRow & { isClose?: boolean };
 
 interface PagedRows {
 	/** What the rows answer. It lags behind the listing asked for, and is null before the first read. */
 	listing: Listing | null;
-	rows: ListedRow[];
+	rows: LibraryRow[];
 	failed: boolean;
 }
 
@@ -28,31 +24,6 @@ function reusing(shown: LibraryRow[], read: LibraryRow[]): LibraryRow[] {
 		const before = known.get(row.entry.id);
 		return before && JSON.stringify(before) === JSON.stringify(row) ? before : row;
 	});
-}
-
-function asClose({ rows, readNext }: RowPage): RowPage {
-	return {
-		rows: rows.map((row): ListedRow => ({ ...row, isClose: true })),
-		readNext: readNext && ((limit) => readNext(limit).then(asClose)),
-	};
-}
-
-function followedBy(last: RowPage["readNext"], { rows, readNext }: RowPage): RowPage {
-	return {
-		rows,
-		readNext: readNext ? async (limit) => followedBy(last, await readNext(limit)) : last,
-	};
-}
-
-/** Close matches are pages after the exact ones, which therefore never wait for them. */
-async function readListing(library: Library, listing: Listing, first: number): Promise<RowPage> {
-	const page = await readRows(library, listing, first);
-	if (!listing.query) return page;
-	const readClose = (limit: number): Promise<RowPage> =>
-		readCloseRows(library, listing, limit, Intl.DateTimeFormat().resolvedOptions().locale).then(
-			asClose,
-		);
-	return followedBy(readClose, page);
 }
 
 /** The library's rows or a search's results, a page at a time, kept current. */
@@ -97,7 +68,7 @@ export function usePagedRows(
 			);
 		}
 		// As many rows as were asked for, so that the list keeps its position.
-		const reload = (): void => show(readListing(library, listing, wanted), []);
+		const reload = (): void => show(readRows(library, listing, wanted), []);
 		more.current = () => {
 			wanted = drawn.length + PAGE_SIZE;
 			readMissing();

@@ -8,7 +8,7 @@ import {
 } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { EntryMenu } from "@/components/entry-menu/entry-menu";
-import type { ListedRow } from "@/hooks/use-paged-rows";
+import type { LibraryRow } from "@/src/actions/entries/listing";
 import { appPresence } from "@/src/device/app-state";
 import type { EntrySummary } from "@/src/types/entry";
 import { formatWhen } from "@/src/utils/format";
@@ -17,7 +17,7 @@ import { EntryCard } from "./entry-card";
 import { CloseMatchesHeading } from "./no-rows";
 
 interface EntryListProps {
-	rows: ListedRow[];
+	rows: LibraryRow[];
 	query: string;
 	header: ReactElement | null;
 	/** The list goes back to its top whenever this rises. */
@@ -36,7 +36,7 @@ export function EntryList({
 }: EntryListProps): ReactNode {
 	const [chosen, setChosen] = useState<EntrySummary | null>(null);
 	const today = useSyncExternalStore(appPresence.watch, startOfToday, startOfToday);
-	const list = useRef<FlatList<ListedRow>>(null);
+	const list = useRef<FlatList<LibraryRow>>(null);
 	useEffect(() => {
 		if (additions > 0) list.current?.scrollToOffset({ offset: 0, animated: false });
 	}, [additions]);

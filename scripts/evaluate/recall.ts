@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { gunzipSync } from "node:zlib";
 import { savePaste } from "@/src/actions/capture/paste";
-import { type Listing, readCloseRows, readRows } from "@/src/actions/entries/listing";
+import { type Listing, readRows } from "@/src/actions/entries/listing";
 import { draftOf } from "@/src/capture/paste/read-paste";
 import { nodeStorage } from "@/src/device/storage/node";
 import type { Library } from "@/src/stores/library";
@@ -18,11 +18,8 @@ interface RecallSet {
 /** The ids of the first rows that the screen shows: the matches, then the close ones. */
 async function firstRows(library: Library, query: string): Promise<string[]> {
 	const listing: Listing = { query, chip: "all", tag: null };
-	const { rows } = await readRows(library, listing, ROWS);
-	if (rows.length < ROWS) {
-		const { locale } = Intl.DateTimeFormat().resolvedOptions();
-		rows.push(...(await readCloseRows(library, listing, ROWS - rows.length, locale)).rows);
-	}
+	const { rows, readNext } = await readRows(library, listing, ROWS);
+	if (readNext && rows.length < ROWS) rows.push(...(await readNext(ROWS - rows.length)).rows);
 	return rows.map(({ entry }) => entry.id);
 }
 

@@ -9,13 +9,7 @@ export {
 	relabelEntry,
 	unindexEntry,
 } from "./index/write";
-export {
-	type SearchCursor,
-	type SearchHit,
-	type SearchRequest,
-	searchClose,
-	searchExact,
-} from "./query/hits";
+export { type SearchCursor, type SearchHit, type SearchRequest, search } from "./query/hits";
 export { findAcross, findMatches } from "./query/matches";
 export type { Query } from "./query/parse";
 export type { Snippet } from "./query/snippet";

@@ -1,5 +1,5 @@
 import { createEntry, deleteEntry, reviseEntry } from "@/src/actions/entries/entries";
-import { searchCloseMatches, searchLibrary } from "@/src/actions/entries/search";
+import { searchLibrary } from "@/src/actions/entries/search";
 import { findMatches } from "@/src/search";
 import type { Library } from "@/src/stores/library";
 import { openTestLibrary } from "../support/library";
@@ -12,8 +12,11 @@ afterEach(() => library.close());
 
 const save = (title, bodyMd, more = {}) =>
 	createEntry(library, { kind: "answer", title, bodyMd, ...more });
-const close = async (query, language = "en-GB", filters = {}) =>
-	(await searchCloseMatches(library, { query, ...filters }, language)).items;
+async function close(query, language = "en-GB", filters = {}) {
+	const request = { query, language, ...filters };
+	const { next: after } = await searchLibrary(library, { ...request, limit: Infinity });
+	return after ? (await searchLibrary(library, { ...request, after })).items : [];
+}
 const titles = async (...request) => (await close(...request)).map(({ entry }) => entry.title);
 
 /** A body, a query, the spellings used or null when it is no close match, and the phone's language. */
@@ -125,6 +128,32 @@ test("close matches leave out the exact ones, have the most words first, and nam
 	]);
 	expect(await titles("merging branches", "en", { tag: "git" })).toEqual(["One"]);
 	expect(await titles("merging branches", "en", { chip: "articles" })).toEqual([]);
+});
+
+test("close matches start on a page of their own, after the last exact one", async () => {
+	for (const body of ["merge", "merges", "merging", "merging", "merging"]) await save("—", body);
+	const pages = [];
+	let after = null;
+	do {
+		const page = await searchLibrary(library, {
+			query: "merging",
+			language: "en",
+			after,
+			limit: 2,
+		});
+		pages.push(page.items.map(({ isClose }) => isClose));
+		after = page.next;
+	} while (after);
+	expect(pages).toEqual([[false, false], [false], [true, true]]);
+});
+
+test("a very common word counts only while the question has few rarer ones", async () => {
+	await save("Common", "water ".repeat(2000));
+	await save("Plants", "Fern, moss, ivy, cactus, orchid, lily.");
+	const lacks = async (query) =>
+		(await close(query)).map(({ entry, missing }) => [entry.title, missing]);
+	expect(await lacks("water fern")).toContainEqual(["Plants", ["water"]]);
+	expect(await lacks("water fern moss ivy cactus orchid lily")).toEqual([["Plants", []]]);
 });
 
 test("a word that was deleted or edited away is never suggested", async () => {

@@ -6,7 +6,7 @@ import {
 	reviseEntry,
 	setTags,
 } from "@/src/actions/entries/entries";
-import { searchCloseMatches, searchLibrary } from "@/src/actions/entries/search";
+import { searchLibrary } from "@/src/actions/entries/search";
 import { maintainOnLeaving } from "@/src/actions/library/maintenance";
 import { addBlock, getBlocks, updateBlock } from "@/src/actions/notebook/blocks";
 import { plainText } from "@/src/markdown/reading";
@@ -116,6 +116,18 @@ test("folding ignores case and composition, and each letter knows where it came 
 	);
 });
 
+test("a text folds the same whatever follows it", () => {
+	const plain = fc.oneof(text(20), fc.string({ unit: "binary-ascii" }));
+	fc.assert(
+		fc.property(plain, (start) => {
+			const { text, shape, starts, ends } = fold(`${start} é`);
+			const cut = [text, shape, starts, ends].map((part) => part.slice(0, -2));
+			expect(Object.values(fold(start))).toEqual(cut);
+		}),
+		{ seed: 6, numRuns: 1000 },
+	);
+});
+
 test("no query is an error", async () => {
 	const library = await openTestLibrary();
 	await createEntry(library, { kind: "answer", title: "Ferns", bodyMd: "Water ab 小说 weekly." });
@@ -130,8 +142,12 @@ test("no query is an error", async () => {
 		"\ud800",
 		"\0",
 	]) {
-		await expect(searchLibrary(library, { query })).resolves.toHaveProperty("items");
-		await expect(searchCloseMatches(library, { query }, "fr")).resolves.toHaveProperty("items");
+		const request = { query, language: "fr" };
+		const { next: after } = await searchLibrary(library, request);
+		await expect(searchLibrary(library, { ...request, after })).resolves.toHaveProperty(
+			"next",
+			null,
+		);
 	}
 	await library.close();
 });

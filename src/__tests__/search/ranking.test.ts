@@ -38,6 +38,14 @@ test.each([
 		["C", "rated limiter"],
 	],
 	["bank of england", ["A", "of of of. Bank of England"], ["B", "England has many sorts of bank"]],
+	["quantum the", ["A", "the quantum"], ["B", "quantum theory"]],
+	[
+		"what is the speed of light",
+		["What is the speed of light?"],
+		["A", "What is the speed of light?"],
+		["B", "Light is what has the most speed."],
+		["C", "Whatever is the speediest lighter."],
+	],
 	["rye oven", ["Rye", "rye oven"], ["Rye bread", "hot oven"]],
 	["北京 大学", ["A", "北京大学"], ["B", "北京很远，天气很好，那里有大学"]],
 ])("%s finds the best entry first", async (query, ...entries) => {

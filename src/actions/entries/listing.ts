@@ -4,7 +4,7 @@ import type { Library } from "@/src/stores/library";
 import type { Chip, EntrySummary } from "@/src/types/entry";
 import type { Page } from "@/src/types/page";
 import { listEntries } from "./entries";
-import { searchCloseMatches, searchLibrary } from "./search";
+import { searchLibrary } from "./search";
 
 /** A search starts this long after the last key. */
 export const TYPING_PAUSE_MS = 250;
@@ -30,6 +30,7 @@ function unmarked(entry: EntrySummary): LibraryRow {
 		snippet: { text: entry.preview, marks: [] },
 		passage: null,
 		query: [],
+		isClose: false,
 		spellings: [],
 		missing: [],
 	};
@@ -46,8 +47,9 @@ async function pageOf<Cursor>(
 
 export function readRows(library: Library, listing: Listing, first: number): Promise<RowPage> {
 	if (listing.query) {
+		const language = Intl.DateTimeFormat().resolvedOptions().locale;
 		return pageOf<SearchCursor>(
-			(after, limit) => searchLibrary(library, { ...listing, after, limit }),
+			(after, limit) => searchLibrary(library, { ...listing, language, after, limit }),
 			first,
 		);
 	}
@@ -55,17 +57,4 @@ export function readRows(library: Library, listing: Listing, first: number): Pro
 		const { items, next } = await listEntries(library, { ...listing, after, limit });
 		return { items: items.map(unmarked), next };
 	}, first);
-}
-
-/** What follows the last of a search's rows. It is asked for apart, so that it never delays them. */
-export function readCloseRows(
-	library: Library,
-	listing: Listing,
-	first: number,
-	language: string,
-): Promise<RowPage> {
-	return pageOf<SearchCursor>(
-		(after, limit) => searchCloseMatches(library, { ...listing, after, limit }, language),
-		first,
-	);
 }

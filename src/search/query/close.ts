@@ -2,7 +2,7 @@ import type { Sql } from "@/src/device/db/contract";
 import { entryOf, entrySql, sectionId } from "../index/tables";
 import { readUses } from "../index/vocabulary";
 import { MARKERS } from "../text/tokens";
-import { type Filters, filterSql, type Ranked, readMatching } from "./exact";
+import { type Filters, filterSql, type Ranked } from "./exact";
 import { type Keyword, readKeywords } from "./keywords";
 import type { Language } from "./language";
 import { type Query, termOf } from "./parse";
@@ -45,10 +45,13 @@ async function readSectionsWith(
 	const weights = new Float64Array(counts.length);
 	let sectionCount = 0;
 	for (const [at, { count, weight }] of tokens.entries()) {
-		for (const section of lists[at] ?? []) {
+		const list = lists[at] ?? [];
+		for (let from = 0, to = 0; from < list.length; from = to) {
+			const section = list[from] ?? 0;
+			while (to < list.length && list[to] === section) to++;
 			const slot = slots.get(section) ?? slots.set(section, slots.size).size - 1;
 			if (!counts[slot]) sectionCount++;
-			counts[slot] = (counts[slot] ?? 0) + count;
+			counts[slot] = (counts[slot] ?? 0) + count * (to - from);
 			weights[slot] = Math.max(weights[slot] ?? 0, weight);
 		}
 	}
@@ -88,7 +91,7 @@ export interface CloseRanking {
 	entries: Ranked[];
 	query: Query;
 	/** By an entry's key, the typed words that it has in no spelling. */
-	missing: Map<number, string[]>;
+	missing(key: number): string[];
 }
 
 /**
@@ -98,6 +101,7 @@ export interface CloseRanking {
 export async function rankClose(
 	sql: Sql,
 	typed: Query,
+	exactKeys: number[],
 	filters: Filters,
 	languages: Language[],
 ): Promise<CloseRanking> {
@@ -112,8 +116,7 @@ export async function rankClose(
 		state?.entryCount ?? 0,
 	);
 
-	const matching = await readMatching(sql, typed, filters);
-	const exact = new Set(matching.entries.map(([section]) => entryOf(section)));
+	const exact = new Set(exactKeys);
 	const [filter, params] = filterSql("value", filters);
 	const sections = [...slots.keys()];
 	const scores = new Float64Array(sections).map((section, slot) =>
@@ -121,7 +124,7 @@ export async function rankClose(
 	);
 	// Only the best have their lengths read, and with a filter any may be among those.
 	const least = filter ? 0 : (scores.slice().sort()[scores.length - MOST_CANDIDATES] ?? 0);
-	const slotOf = (section: number): number => slots.get(section) ?? -1;
+	const slotOf = (section: number): number => slots.get(section) ?? slots.size;
 	const candidates = sections
 		.filter((_, slot) => (scores[slot] ?? 0) >= least)
 		.map((section) => ({ section, score: scores[slotOf(section)] ?? 0 }));
@@ -131,17 +134,12 @@ export async function rankClose(
 		[JSON.stringify(bestFirst(candidates)), ...params],
 	);
 
-	const missing = new Map<number, string[]>();
-	for (const { section, sectionCount } of best) {
-		if (missing.has(entryOf(section))) continue;
-		const ids = Array.from({ length: sectionCount }, (_, at) => sectionId(entryOf(section), at));
-		const lacked = keywords.filter(
-			({ match, uses }) => match === "whole" && !ids.some((id) => uses.counts[slotOf(id)]),
-		);
-		missing.set(
-			entryOf(section),
-			lacked.map(({ typed }) => typed),
-		);
+	function missing(key: number): string[] {
+		const length = best.find(({ section }) => entryOf(section) === key)?.sectionCount ?? 0;
+		const own = Array.from({ length }, (_, at) => slotOf(sectionId(key, at)));
+		return keywords
+			.filter(({ match, uses }) => match === "whole" && !own.some((slot) => uses.counts[slot]))
+			.map(({ typed }) => typed);
 	}
 	const scored = best.map(({ section, textLength, sectionCount }) => ({
 		section,

@@ -3,6 +3,7 @@ import { filterBy } from "@/src/stores/entries/read";
 import type { Chip } from "@/src/types/entry";
 import { entryOf, entrySql, sectionId } from "../index/tables";
 import {
+	asAnyWord,
 	asLabelled,
 	asPhrase,
 	asQuickRanking,
@@ -10,8 +11,7 @@ import {
 	asUnprefixed,
 	asWord,
 } from "./expression";
-import { ENGLISH, isStopWord } from "./language";
-import type { Query, QueryWord } from "./parse";
+import { type Query, type QueryWord, tellingWords } from "./parse";
 
 /** Scoring is most of what a common word costs, so only this many matches are scored at first. */
 const NEWEST_MATCHES = 500;
@@ -24,6 +24,8 @@ const FIRST_SECTIONS = 12;
 const SHOWN_WORDS = 3;
 /** A longer query seldom matches, which is quicker to find out than to rank it. */
 const FEW_WORDS = 3;
+/** BM25 first counts every section that has a word, and the commoner words change little. */
+const RANKED_WORDS = 4;
 /** A use in the title or tags counts as four in the text. */
 const SCORED = "json_array(rowid, bm25(search_index, 1, 4))";
 
@@ -68,15 +70,34 @@ async function selectMatches<Value>(
 	return JSON.parse(`[${row?.list ?? ""}]`);
 }
 
-type Scored = [section: number, score: number];
-
-function bestFirst(scored: Scored[]): Ranked[] {
-	return scored.sort((a, b) => a[1] - b[1]).map(([section]) => [section]);
+function list(
+	sql: Sql,
+	expression: string,
+	condition: Condition,
+	limit?: number,
+): Promise<number[]> {
+	return selectMatches(sql, "rowid", expression, condition, limit);
 }
 
-function amongEntries(keys: number[]): Condition {
-	return [`AND ${entrySql("rowid")} IN (SELECT value FROM json_each(?))`, [JSON.stringify(keys)]];
+/** The same sections, by BM25. */
+async function rank(
+	sql: Sql,
+	expression: string,
+	condition: Condition,
+	limit?: number,
+): Promise<number[]> {
+	const scored = await selectMatches<[number, number]>(sql, SCORED, expression, condition, limit);
+	return scored.sort((a, b) => a[1] - b[1]).map(([section]) => section);
 }
+
+const eachAlone = (sections: number[]): Ranked[] => sections.map((section) => [section]);
+
+function among(column: string, values: number[]): Condition {
+	return [`AND ${column} IN (SELECT value FROM json_each(?))`, [JSON.stringify(values)]];
+}
+
+/** The plus keeps FTS5 from running the whole query again for each section. */
+const amongSections = (sections: number[]): Condition => among("+rowid", sections);
 
 /** Whether a quick look finds the word in each of these entries. */
 async function isSeenInAll(sql: Sql, word: QueryWord, keys: number[]): Promise<boolean> {
@@ -92,28 +113,39 @@ async function isSeenInAll(sql: Sql, word: QueryWord, keys: number[]): Promise<b
 	return lacking.length === 0;
 }
 
+/** So that a question runs out of entries before its common words are read. */
+async function rarestFirst(sql: Sql, query: Query): Promise<Query> {
+	const words = [...new Map(query.map((word) => [asWord(word), word])).values()];
+	// Of two words that the library lacks whole, the shorter starts more others.
+	words.sort((a, b) => b.typed.length - a.typed.length);
+	const order = await sql.all<{ at: number }>(
+		`SELECT key AS at FROM json_each(?) ORDER BY (
+			SELECT count(*) FROM (SELECT 1 FROM search_index WHERE search_index MATCH value LIMIT ${NEWEST_MATCHES})
+		), key`,
+		[JSON.stringify(words.map(asUnprefixed))],
+	);
+	return order.flatMap(({ at }) => words[at] ?? []);
+}
+
 interface Matching {
 	/** Newest first. */
 	entries: Ranked[];
-	/** True if it is certain that no one section has every word. */
-	isScattered: boolean;
+	/** Those of their sections that may have every word. */
+	sections: number[];
 }
 
 /** The entries that have every word, in one section or in several. */
-export async function readMatching(sql: Sql, query: Query, filters: Filters): Promise<Matching> {
-	// The likely rarest first, so that a question runs out of entries before its common words are read.
-	const rarity = ({ typed }: QueryWord): number =>
-		typed.length / (isStopWord(typed, ENGLISH) ? 10 : 1);
-	const words = [...new Map(query.map((word) => [asWord(word), word])).values()];
+async function readMatching(sql: Sql, words: Query, filter: Condition): Promise<Matching> {
+	const shown = tellingWords(words).slice(0, SHOWN_WORDS);
 	let matching: Map<number, Ranked> | undefined;
 	let together: Set<number> | undefined;
-	for (const [at, word] of words.sort((a, b) => rarity(b) - rarity(a)).entries()) {
+	for (const word of words) {
 		const keys = matching && [...matching.keys()];
 		if (keys?.length === 0) break;
-		const isShown = at < SHOWN_WORDS;
+		const isShown = shown.includes(word);
 		if (keys && !isShown && (await isSeenInAll(sql, word, keys))) continue;
-		const condition = keys ? amongEntries(keys) : filterSql("rowid", filters);
-		const sections = await selectMatches<number>(sql, "rowid", asWord(word), condition);
+		const condition = keys ? among(entrySql("rowid"), keys) : filter;
+		const sections = await list(sql, asWord(word), condition);
 		const kept = new Map<number, Ranked>();
 		for (const section of sections) {
 			const key = entryOf(section);
@@ -125,7 +157,7 @@ export async function readMatching(sql: Sql, query: Query, filters: Filters): Pr
 	}
 	return {
 		entries: [...(matching ?? [])].sort(([a], [b]) => b - a).map(([, sections]) => sections),
-		isScattered: !together?.size,
+		sections: [...(together ?? [])],
 	};
 }
 
@@ -133,37 +165,43 @@ export async function readMatching(sql: Sql, query: Query, filters: Filters): Pr
  * First the entries with every word in their title or tags, then the others by the BM25 of their best
  * section, and last those whose words lie in different sections.
  */
-export async function rankExact(sql: Sql, query: Query, filters: Filters): Promise<Tier[]> {
-	const matching = query.length > FEW_WORDS ? await readMatching(sql, query, filters) : null;
-	const scattered: Tier = async (sql) =>
-		query.length > 1 ? (matching ?? (await readMatching(sql, query, filters))).entries : [];
-	if (matching?.isScattered) return [scattered];
-
+export function rankExact(query: Query, filters: Filters): Tier[] {
 	const condition = filterSql("rowid", filters);
-	const list = (sql: Sql, expression: string, limit: number): Promise<number[]> =>
-		selectMatches(sql, "rowid", expression, condition, limit);
-	const score = (sql: Sql, expression: string, limit?: number): Promise<Scored[]> =>
-		selectMatches(sql, SCORED, expression, condition, limit);
+	const phrase = asPhrase(query);
+	const labelled: Tier = async (sql) =>
+		eachAlone(await rank(sql, asLabelled(query), condition, NEWEST_MATCHES));
+
+	async function ofManyWords(sql: Sql): Promise<Ranked[]> {
+		const words = await rarestFirst(sql, query);
+		const { entries, sections } = await readMatching(sql, words, condition);
+		if (sections.length === 0) return entries;
+		const expression = asAnyWord(tellingWords(words).slice(0, RANKED_WORDS), phrase);
+		const ranked = await rank(sql, expression, amongSections(sections));
+		return [...(await labelled(sql)), ...eachAlone(ranked), ...entries];
+	}
+	if (query.length > FEW_WORDS) return [ofManyWords];
+
 	let hasMore = false;
 	async function newest(sql: Sql): Promise<Ranked[]> {
-		const whole = asQuickRanking(query);
-		const hasMany = (await list(sql, whole, MANY_MATCHES)).length === MANY_MATCHES;
-		const ranked = bestFirst(await score(sql, hasMany ? whole : asRanking(query), NEWEST_MATCHES));
+		const whole = await list(sql, asQuickRanking(query), condition, NEWEST_MATCHES);
+		const hasMany = whole.length >= MANY_MATCHES;
+		const ranked = hasMany
+			? await rank(sql, asQuickRanking(tellingWords(query)), amongSections(whole), whole.length)
+			: await rank(sql, asRanking(query), condition, NEWEST_MATCHES);
 		hasMore = hasMany || ranked.length === NEWEST_MATCHES;
-		const phrase = hasMore && asPhrase(query);
-		if (!phrase) return ranked;
+		if (!hasMore || !phrase) return eachAlone(ranked);
 		// Listed only, since BM25 would match the phrase over the whole index once more.
-		const phrases = new Set(await list(sql, phrase, NEWEST_MATCHES));
-		return [
-			...ranked.filter(([section]) => phrases.has(section)),
-			...[...phrases].map((section): Ranked => [section]),
-			...ranked,
-		];
+		const phrases = new Set(await list(sql, phrase, condition, NEWEST_MATCHES));
+		return eachAlone([...ranked.filter((section) => phrases.has(section)), ...phrases, ...ranked]);
+	}
+	async function scattered(sql: Sql): Promise<Ranked[]> {
+		if (query.length === 1) return [];
+		return (await readMatching(sql, await rarestFirst(sql, query), condition)).entries;
 	}
 	return [
-		async (sql) => bestFirst(await score(sql, asLabelled(query), NEWEST_MATCHES)),
+		labelled,
 		newest,
-		async (sql) => (hasMore ? bestFirst(await score(sql, asRanking(query))) : []),
+		async (sql) => (hasMore ? eachAlone(await rank(sql, asRanking(query), condition)) : []),
 		scattered,
 	];
 }

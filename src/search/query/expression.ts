@@ -1,6 +1,14 @@
 import { hasWord } from "../text/fold";
 import { MARKERS, SHORT_PREFIX } from "../text/tokens";
-import { MAX_PHRASE_WORDS, phraseOf, type Query, type QueryWord, type Term } from "./parse";
+import { ENGLISH, isStopWord } from "./language";
+import {
+	MAX_PHRASE_WORDS,
+	phraseOf,
+	type Query,
+	type QueryWord,
+	type Term,
+	tellingWords,
+} from "./parse";
 
 // FTS5 expressions. Every token is quoted, so nothing that is typed can become syntax.
 
@@ -29,17 +37,20 @@ export function asWord({ spellings }: QueryWord, marker = ""): string {
 }
 
 /** FTS5 can skip through the uses of one token, but first gathers all those of a prefix. */
+function unprefixed(term: Term): Term {
+	const isLong = term.match === "prefix" && [...term.text].length > SHORT_PREFIX;
+	return isLong ? { ...term, match: "whole" } : term;
+}
+
 export function asUnprefixed({ spellings }: QueryWord): string {
-	const asToken = (term: Term): Term =>
-		term.match === "prefix" && [...term.text].length > SHORT_PREFIX
-			? { ...term, match: "whole" }
-			: term;
-	return anyOf(spellings.map((terms) => asSpelling(terms.map(asToken), "")));
+	return anyOf(spellings.map((terms) => asSpelling(terms.map(unprefixed), "")));
 }
 
 /** The words side by side. Null for one word or very many, and where a sign or a lone character has no place in the index. */
 export function asPhrase(query: Query): string | null {
-	const terms = phraseOf(query.map(({ typed }) => typed).join(" "));
+	const terms = phraseOf(query.map(({ typed }) => typed).join(" ")).map(
+		(term): Term => (isStopWord(term.text, ENGLISH) ? { ...term, match: "whole" } : term),
+	);
 	const isPlaced =
 		terms.every(({ tokens }) => tokens.length > 0) &&
 		query.every(({ typed }) => hasWord([...typed][0] ?? ""));
@@ -54,20 +65,33 @@ function asWholeWord({ spellings }: QueryWord, marker: string): string[] {
 }
 
 /**
- * Matches the sections that have every word. BM25 adds up all that an expression names, so it also
- * names what makes a match better: the words whole, in the title or tags, and side by side.
+ * Matches the sections that have every word, "the" and its like only whole. BM25 adds up all that an
+ * expression names, so it also names what makes a match better: the words whole, in the title or
+ * tags, and side by side.
  */
 export function asRanking(query: Query): string {
+	const telling = tellingWords(query);
 	const words = query.map((word) =>
-		anyOf([asWord(word), asWord(word, MARKERS.label), ...asWholeWord(word, "")]),
+		telling.includes(word)
+			? anyOf([asWord(word), asWord(word, MARKERS.label), ...asWholeWord(word, "")])
+			: asUnprefixed(word),
 	);
 	const phrase = asPhrase(query);
 	return phrase ? anyOf([allOf(words), phrase]) : allOf(words);
 }
 
-/** The sections that have every word whole, or its start in the title or tags, which have few uses. */
+/** The word whole, or its start in the title or tags, which have few uses. */
+function asQuickWord(word: QueryWord): string {
+	return anyOf([asUnprefixed(word), asWord(word, MARKERS.label)]);
+}
+
 export function asQuickRanking(query: Query): string {
-	return allOf(query.map((word) => anyOf([asUnprefixed(word), asWord(word, MARKERS.label)])));
+	return allOf(query.map(asQuickWord));
+}
+
+/** Ranks sections that are known to match. */
+export function asAnyWord(words: Query, phrase: string | null): string {
+	return anyOf(words.map(asQuickWord).concat(phrase ?? []));
 }
 
 export function asLabelled(query: Query): string {

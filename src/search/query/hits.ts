@@ -15,9 +15,9 @@ import {
 import { type CloseRanking, rankClose } from "./close";
 import { type Filters, type Ranked, rankExact, type Tier } from "./exact";
 import { loadLanguages } from "./language";
-import { Matcher } from "./matches";
+import { type Match, Matcher } from "./matches";
 import { parseQuery, type Query } from "./parse";
-import { marked, type Snippet, snippetOf } from "./snippet";
+import { type MatchedSection, marked, matchSection, type Snippet, snippetOf } from "./snippet";
 
 export interface SearchHit {
 	entry: EntrySummary;
@@ -28,6 +28,7 @@ export interface SearchHit {
 	passage: Passage | null;
 	/** What finds the same matches in the entry, close spellings included. */
 	query: Query;
+	isClose: boolean;
 	/** In a close match, the entry's words that stood in for typed ones, and the typed ones it lacks. */
 	spellings: string[];
 	missing: string[];
@@ -43,6 +44,8 @@ export interface SearchCursor extends Partial<Pick<CloseRanking, "missing">> {
 
 export interface SearchRequest extends Filters {
 	query: string;
+	/** A BCP 47 tag. With it, close matches follow the exact ones, in forms of English or of this language. */
+	language?: string;
 	after?: SearchCursor | null;
 	limit?: number;
 }
@@ -50,12 +53,12 @@ export interface SearchRequest extends Filters {
 type HitRow = Stored<EntrySummary> & Source & { key: number };
 
 /** How the texts first write each word of the query, where that is not how it was typed. */
-function spellingsIn(texts: string[], matcher: Matcher): string[] {
-	const others = matcher.query.flatMap(({ typed }, word) => {
-		const text = texts.find((text) => matcher.match(text)[word]?.length) ?? "";
-		const [first] = matcher.match(text)[word] ?? [];
-		const written = first && text.slice(first.start, first.end);
-		return written && fold(written).text !== fold(typed).text ? written : [];
+function spellingsIn(texts: { text: string; matches: Match[][] }[], query: Query): string[] {
+	const others = query.flatMap(({ typed }, word) => {
+		const { text, matches } = texts.find(({ matches }) => matches[word]?.length) ?? {};
+		const first = matches?.[word]?.[0];
+		const written = first && text?.slice(first.start, first.end);
+		return written && written !== typed && fold(written).text !== fold(typed).text ? written : [];
 	});
 	return [...new Set(others)];
 }
@@ -64,24 +67,30 @@ function hitOf(
 	row: HitRow,
 	sections: ReadSection[],
 	matcher: Matcher,
-	cursor: SearchCursor,
+	{ query, missing }: SearchCursor,
 ): SearchHit {
 	const { key, remark: _remark, byline: _byline, ...summary } = row;
 	const entry = fromRow(summary);
-	const about = [...sourceTexts(row), ...entry.tags.map((tag) => `#${tag}`)].join(PASSAGE_BREAK);
-	const inText = snippetOf(sections, entry.title, matcher);
+	const matched = (text: string): MatchedSection =>
+		matchSection({ text, anchors: [] }, "", matcher);
+	const title = matched(entry.title);
+	const texts = sections.map((section) => matchSection(section, entry.title, matcher));
+	const about = matched(
+		[...sourceTexts(row), ...entry.tags.map((tag) => `#${tag}`)].join(PASSAGE_BREAK),
+	);
+	const inText = snippetOf(texts, title.matches, matcher);
 	const snippet =
-		(inText ?? snippetOf([{ text: about, anchors: [] }], "", matcher))?.snippet ??
-		marked(entry.preview, matcher);
-	const texts = [snippet.text, entry.title, ...sections.map(({ text }) => text), about];
+		(inText ?? snippetOf([about], [], matcher))?.snippet ??
+		marked(entry.preview, matcher.match(entry.preview));
 	return {
 		entry,
-		title: marked(entry.title, matcher),
+		title: marked(entry.title, title.matches),
 		snippet,
 		passage: inText?.passage ?? null,
-		query: matcher.query,
-		spellings: cursor.missing ? spellingsIn(texts, matcher) : [],
-		missing: cursor.missing?.get(key) ?? [],
+		query,
+		isClose: !!missing,
+		spellings: missing ? spellingsIn([matched(snippet.text), title, ...texts, about], query) : [],
+		missing: missing?.(key) ?? [],
 	};
 }
 
@@ -109,7 +118,7 @@ async function readHits(sql: Sql, ranked: Ranked[], cursor: SearchCursor): Promi
 async function readPage(
 	sql: Sql,
 	cursor: SearchCursor,
-	limit: number,
+	{ limit = 30, language }: SearchRequest,
 ): Promise<Page<SearchHit, SearchCursor>> {
 	const seen = new Set(cursor.given);
 	const isNew = ([section]: Ranked): boolean => seen.size < seen.add(entryOf(section)).size;
@@ -121,42 +130,31 @@ async function readPage(
 	}
 	const page = entries.splice(0, limit);
 	const given = cursor.given.concat(page.map(([section]) => entryOf(section)));
+	const hasMore = entries.length > 0 || (language !== undefined && !cursor.missing);
 	return {
-		items: await readHits(sql, page, cursor),
-		next: entries.length > 0 ? { ...cursor, entries, tiers, given } : null,
+		items: page.length > 0 ? await readHits(sql, page, cursor) : [],
+		next: hasMore ? { ...cursor, entries, tiers, given } : null,
 	};
 }
 
-async function search(
-	sql: Sql,
-	{ query: typed, after, limit = 30 }: SearchRequest,
-	rank: (query: Query) => Promise<Partial<SearchCursor>>,
-): Promise<Page<SearchHit, SearchCursor>> {
-	if (after) return readPage(sql, after, limit);
-	const query = parseQuery(typed);
-	if (query.length === 0) return { items: [], next: null };
-	return readPage(sql, { query, given: [], entries: [], tiers: [], ...(await rank(query)) }, limit);
-}
-
-/** Entries in which every word of the query starts a word, best first. */
-export function searchExact(
-	db: Db,
-	request: SearchRequest,
-): Promise<Page<SearchHit, SearchCursor>> {
-	return db.hold((sql) =>
-		search(sql, request, async (query) => ({ tiers: await rankExact(sql, query, request) })),
-	);
-}
-
 /**
- * The other entries that have much of it, also misspelt or in forms of English or of `language`.
- * It takes the database one statement at a time, so that the next search need not wait for it.
+ * The entries in which every word of the query starts a word, best first. The others that have much
+ * of it, in some spelling, start on a page of their own, so that the exact ones never wait for them.
  */
-export async function searchClose(
+export async function search(
 	db: Db,
 	request: SearchRequest,
-	language: string,
 ): Promise<Page<SearchHit, SearchCursor>> {
-	const languages = await loadLanguages(language);
-	return search(db, request, (query) => rankClose(db, query, request, languages));
+	const { after, language = "en" } = request;
+	if (after?.entries.length === 0) {
+		// These take the database one statement at a time, so that the next search need not wait.
+		const languages = await loadLanguages(language);
+		const ranking = await rankClose(db, after.query, after.given, request, languages);
+		return readPage(db, { ...after, ...ranking }, request);
+	}
+	if (after) return db.hold((sql) => readPage(sql, after, request));
+	const query = parseQuery(request.query);
+	if (query.length === 0) return { items: [], next: null };
+	const tiers = rankExact(query, request);
+	return db.hold((sql) => readPage(sql, { query, given: [], entries: [], tiers }, request));
 }

@@ -1,5 +1,6 @@
 import { stopwords as chineseStopWords } from "@orama/stopwords/mandarin";
 import type { Sql } from "@/src/device/db/contract";
+import { countUses } from "../index/vocabulary";
 import { tokensOf } from "../text/tokens";
 import { isInSequence, type Word, wordsOf } from "../text/words";
 import { isStopWord, type Language } from "./language";
@@ -7,6 +8,10 @@ import type { Query, QueryWord } from "./parse";
 import { readHalves, readSpellings, type Spellings } from "./spellings";
 
 const MOST_KEYWORDS = 24;
+/** In a library of 10,000 answers, some two hundred words have as many. */
+const COMMON_USES = 2000;
+/** With fewer, questions find their answers less often. */
+const ENOUGH_KEYWORDS = 6;
 
 /** A word of the query, or a pair of characters of a run, that a close match may have or lack. */
 export interface Keyword {
@@ -65,6 +70,19 @@ function withoutGrammar(query: Query, languages: Language[]): Keyword[] {
 	);
 }
 
+/** Beside enough rarer words, a common one tells as little as a stop word, and costs most to read. */
+async function withoutCommon(sql: Sql, keywords: Keyword[]): Promise<Keyword[]> {
+	if (keywords.length <= ENOUGH_KEYWORDS) return keywords;
+	const tokens = keywords.map(({ token }) => token);
+	const counts = await countUses(sql, tokens, COMMON_USES);
+	const rareCount = counts.filter((count) => count > 0 && count < COMMON_USES).length;
+	const spare = keywords
+		.filter((_, at) => counts[at] === COMMON_USES)
+		.sort((a, b) => b.token.length - a.token.length)
+		.slice(Math.max(0, ENOUGH_KEYWORDS - rareCount));
+	return keywords.filter((keyword) => !spare.includes(keyword));
+}
+
 /** The query's words that tell entries apart, each with the spellings that the library has for it. */
 export async function readKeywords(
 	sql: Sql,
@@ -76,7 +94,7 @@ export async function readKeywords(
 	const telling = withoutGrammar(query, languages);
 	const distinct = new Map(telling.map((keyword) => [keyword.token, keyword]));
 	const keywords: Keyword[] = [];
-	for (const keyword of [...distinct.values()].slice(0, MOST_KEYWORDS)) {
+	for (const keyword of await withoutCommon(sql, [...distinct.values()].slice(0, MOST_KEYWORDS))) {
 		const others = await readSpellings(sql, keyword.token, languages);
 		const halves = others.size > 0 ? [] : await readHalves(sql, keyword.token);
 		if (halves.length > 0) keywords.push(...halves.map((half) => keywordOf(half, [half], "whole")));

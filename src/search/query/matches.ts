@@ -3,8 +3,7 @@ import { finish, type Steps } from "@/src/utils/steps";
 import { bridgeSpaces, hasWord, KANA } from "../text/fold";
 import { PASSAGE_BREAK } from "../text/passages";
 import { ordinaryWord, SEPARATORS, type Word, wordsOf } from "../text/words";
-import { ENGLISH, isStopWord } from "./language";
-import { parseQuery, type Query, type Term } from "./parse";
+import { parseQuery, type Query, type Term, tellingWords } from "./parse";
 
 /** Where a term, a word of the query or all of it stands in a text. */
 export interface Match extends TextRange {
@@ -14,8 +13,8 @@ export interface Match extends TextRange {
 	marks: TextRange[];
 }
 
-const SEPARATOR = new RegExp(`[${SEPARATORS}]`);
-const NEXT_SEPARATOR = new RegExp(SEPARATOR, "g");
+/** Its group is the whole stretch that holds a place. */
+const STRETCH_AROUND = new RegExp(`[^${SEPARATORS}]*(?<=([^${SEPARATORS}]*))`, "y");
 
 /** Each further letter makes a clue slower to compile than it is quicker to run. */
 const CLUE_LENGTH = 4;
@@ -25,22 +24,31 @@ const STEADY = "Α-Ωα-ρσ-ωА-ИК-ик-я\\u0e01-\\u0e32\\u0e34-\\u0e4eぁ-
 /** How else a text may write a folded character, if not as its capital. */
 const OTHER_FORM = new Map(KANA.map(([katakana, hiragana]) => [hiragana, katakana])).set(".", ",");
 
+/** The starts of the terms, but for those that hold another's, as a compound holds its last part's. */
+function startsOf(terms: Term[]): string[] {
+	const starts = new Set<string>();
+	for (const text of terms.map(({ text }) => text).sort((a, b) => a.length - b.length)) {
+		const isHeld = (start: string): boolean => start.length === CLUE_LENGTH && text.includes(start);
+		if (![...starts].some(isHeld)) starts.add(text.slice(0, CLUE_LENGTH));
+	}
+	return [...starts];
+}
+
 /** Finds wherever a match is possible, so that most of a text is never folded. */
 function clueOf(terms: Term[]): RegExp {
-	const starts = terms.map(({ text }) => {
-		const [first, ...rest] = text
-			.slice(0, CLUE_LENGTH)
+	const starts = startsOf(terms).map((start) => {
+		const [first, ...rest] = start
 			.split("")
 			.map((unit) => unit + (OTHER_FORM.get(unit) ?? unit.toUpperCase()))
 			.map((units) => `[${units.replace(/[-\\\]^]/g, "\\$&")}]`);
-		// A small letter starts nothing in the middle of a word.
-		const boundary = /^[a-z]/.test(text) ? `(?<![a-zA-Z]${text.charAt(0)})` : "";
-		return [first + boundary, ...rest].join(JOINER);
+		// A few small letters are in the middle of many words, where they start nothing.
+		const isCommon = start.length < CLUE_LENGTH && /^[a-z]/.test(start);
+		return [first + (isCommon ? `(?<![a-zA-Z]${start.charAt(0)})` : ""), ...rest].join(JOINER);
 	});
 	const steady = terms.some(({ text }) => text.includes("'")) ? STEADY : `${STEADY}’`;
 	// A backslash or a percent sign may start an escape.
 	const unsteady = `[^\\0-$&-[\\]-\\x7f](?<![${steady}${SEPARATORS}])`;
-	return new RegExp([...new Set(starts), unsteady].join("|"), "g");
+	return new RegExp([...starts, unsteady].join("|"), "g");
 }
 
 function matchAt(start: number, end: number, wordEnd: number): Match {
@@ -82,13 +90,6 @@ function matchTerms(stretch: string, terms: Term[]): [Term, Match][] {
 	return matches;
 }
 
-function stretchAround(text: string, at: number): TextRange {
-	let start = at;
-	while (start > 0 && !SEPARATOR.test(text.charAt(start - 1))) start--;
-	NEXT_SEPARATOR.lastIndex = at;
-	return { start, end: NEXT_SEPARATOR.exec(text)?.index ?? text.length };
-}
-
 /** Wherever one match of each list follows the last, with nothing but signs and spaces between. */
 export function sideBySide(text: string, [first = [], ...others]: Match[][]): Match[] {
 	return others.reduce((before, matches) => {
@@ -104,63 +105,59 @@ export function sideBySide(text: string, [first = [], ...others]: Match[][]): Ma
 	}, first);
 }
 
-/** Finds the words of one query in any number of texts, looking at each text and stretch once. */
+const byStart = (a: TextRange, b: TextRange): number => a.start - b.start;
+
+/** Finds the words of one query in any number of texts, folding each stretch once. */
 export class Matcher {
-	/** Whether each word is worth a stop: all but "of" and its like, unless there is no other. */
+	/** Whether each word is worth a stop. */
 	readonly isTelling: boolean[];
-	private readonly terms: Term[];
+	readonly terms: Term[];
 	private readonly clue: RegExp;
 	private readonly stretches = new Map<string, [Term, Match][]>();
-	private readonly texts = new Map<string, Match[][]>();
 
 	constructor(readonly query: Query) {
-		const isTelling = query.map(({ typed }) => !isStopWord(typed, ENGLISH));
-		this.isTelling = isTelling.includes(true) ? isTelling : isTelling.fill(true);
+		const telling = tellingWords(query);
+		this.isTelling = query.map((word) => telling.includes(word));
 		this.terms = query.flatMap(({ spellings }) => spellings.flat());
 		this.clue = clueOf(this.terms);
 	}
 
-	/** For each word of the query, its matches in order. */
-	match(text: string): Match[][] {
-		const matches = this.texts.get(text) ?? this.matchFirst(text, Infinity);
-		this.texts.set(text, matches);
-		return matches;
-	}
-
-	/** The same, but only as far as the first `limit` matches of any terms. */
-	matchFirst(original: string, limit: number): Match[][] {
+	/** For each word of the query, its matches in order: from an offset on, and up to `limit` in all. */
+	match(original: string, from = 0, limit = Infinity): Match[][] {
 		const text = bridgeSpaces(original);
 		const found = new Map<Term, Match[]>();
 		const { clue } = this;
-		clue.lastIndex = 0;
-		for (let count = 0; count < limit; ) {
-			const at = clue.exec(text)?.index;
-			if (at === undefined) break;
-			const { start, end } = stretchAround(text, at);
-			clue.lastIndex = end + 1;
-			for (const [term, match] of this.matchStretch(text.slice(start, end))) {
+		clue.lastIndex = from;
+		for (let count = 0; count < limit && clue.test(text); ) {
+			STRETCH_AROUND.lastIndex = clue.lastIndex;
+			const stretch = STRETCH_AROUND.exec(text)?.[1] ?? "";
+			clue.lastIndex = STRETCH_AROUND.lastIndex;
+			const start = clue.lastIndex - stretch.length;
+			for (const [term, match] of this.matchStretch(stretch)) {
 				const matches = found.get(term) ?? [];
 				matches.push(matchAt(start + match.start, start + match.end, start + match.wordEnd));
 				found.set(term, matches);
 				count++;
 			}
 		}
-		return this.query.map(({ spellings }) =>
-			spellings
-				.filter((terms) => terms.every((term) => found.has(term)))
-				.flatMap((terms) =>
-					sideBySide(
-						text,
-						terms.map((term) => found.get(term) ?? []),
-					),
-				)
-				.sort((a, b) => a.start - b.start),
-		);
+		return this.query.map(({ spellings }) => {
+			let matches: Match[] = [];
+			for (const terms of spellings) {
+				if (!terms.every((term) => found.has(term))) continue;
+				const lists = terms.map((term) => found.get(term) ?? []);
+				const more = sideBySide(text, lists);
+				matches = matches.length > 0 ? matches.concat(more).sort(byStart) : more;
+			}
+			return matches;
+		});
 	}
 
 	private matchStretch(stretch: string): [Term, Match][] {
-		const matches = this.stretches.get(stretch) ?? matchTerms(stretch, this.terms);
-		this.stretches.set(stretch, matches);
+		let matches = this.stretches.get(stretch);
+		if (!matches) {
+			matches = matchTerms(stretch, this.terms);
+			this.stretches.set(stretch, matches);
+		}
 		return matches;
 	}
 }
@@ -168,7 +165,7 @@ export class Matcher {
 /** In order, with overlapping ranges made one. */
 export function merged(ranges: TextRange[]): TextRange[] {
 	const result: TextRange[] = [];
-	for (const { start, end } of [...ranges].sort((a, b) => a.start - b.start)) {
+	for (const { start, end } of [...ranges].sort(byStart)) {
 		const last = result.at(-1);
 		if (last && start < last.end) last.end = Math.max(last.end, end);
 		else result.push({ start, end });

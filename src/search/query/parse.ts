@@ -1,6 +1,7 @@
 import { bridgeSpaces, fold } from "../text/fold";
 import { MAX_WORD_LENGTH, pairsOf, tokensOf } from "../text/tokens";
 import { isInSequence, STRETCH, type Word, wordsOf } from "../text/words";
+import { ENGLISH, isStopWord } from "./language";
 
 const MAX_QUERY_LENGTH = 1000;
 /** Each further word of a phrase makes FTS5 read all its uses again. */
@@ -177,4 +178,10 @@ export function parseQuery(typed: string): Query {
 	);
 	if (query.length <= MAX_ORDERED_WORDS) return query;
 	return [...new Map(query.map((word) => [word.typed, word])).values()];
+}
+
+/** All but "of" and its like, unless there is no other word. */
+export function tellingWords(query: Query): Query {
+	const telling = query.filter(({ typed }) => !isStopWord(typed, ENGLISH));
+	return telling.length > 0 ? telling : query;
 }

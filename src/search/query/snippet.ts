@@ -4,6 +4,7 @@ import { cutBetweenCharacters } from "@/src/utils/text";
 import { bridgeSpaces, withPlainSpaces } from "../text/fold";
 import { locate, PASSAGE_BREAK, type Passage, type ReadSection } from "../text/passages";
 import { type Match, type Matcher, merged, sideBySide } from "./matches";
+import type { Query } from "./parse";
 
 /** Text with the matched characters marked. */
 export interface Snippet {
@@ -23,28 +24,42 @@ const SHOWN_PLACES = 3;
 /** How many matches of each word are compared in looking for the best place. */
 const CANDIDATES = 8;
 
+export interface MatchedSection extends ReadSection {
+	from: number;
+	/** For each word of the query, from that offset on. */
+	matches: Match[][];
+}
+
 /** Matches that lie close together, and which words of the query they are of. */
 interface Place {
-	section: ReadSection;
+	section: MatchedSection;
 	start: number;
 	matches: Match[];
 	words: number[];
 	isPhrase: boolean;
 }
 
-export function marked(text: string, matcher: Matcher): Snippet {
-	const matches = matcher.match(text).flat();
-	return { text, marks: merged(matches.flatMap(({ marks }) => marks)) };
+export function marked(text: string, matches: Match[][]): Snippet {
+	const marks: TextRange[] = [];
+	for (const ofWord of matches) for (const match of ofWord) marks.push(...match.marks);
+	return { text, marks: merged(marks) };
+}
+
+/** A row shows the title already, so a heading that repeats it is left out. */
+export function matchSection(
+	{ text, anchors }: ReadSection,
+	title: string,
+	matcher: Matcher,
+): MatchedSection {
+	const heading = title + PASSAGE_BREAK;
+	const from = text.startsWith(heading) ? heading.length : 0;
+	const matches = matcher.match(text, from, matcher.terms.length === 1 ? CANDIDATES : Infinity);
+	return { text, anchors, from, matches };
 }
 
 /** Where the whole query stands side by side, or failing that, the places that start at one of its words. */
-function placesIn(section: ReadSection, from: number, matcher: Matcher): Place[] {
-	const { query, isTelling } = matcher;
-	const isOneTerm = query.flatMap(({ spellings }) => spellings.flat()).length === 1;
-	const found = isOneTerm
-		? matcher.matchFirst(section.text, CANDIDATES)
-		: matcher.match(section.text);
-	const all = found.map((matches) => matches.filter(({ start }) => start >= from));
+function placesIn(section: MatchedSection, { query, isTelling }: Matcher): Place[] {
+	const all = section.matches;
 	const everyWord = [...query.keys()];
 	const phrases = sideBySide(section.text, all).slice(0, CANDIDATES);
 	if (phrases.length > 0) {
@@ -83,9 +98,8 @@ function tieBreak({ section, start, matches, words }: Place): number {
 }
 
 /** Each in turn shows most of what neither the title nor an earlier one does. Longer words count for more. */
-function bestPlaces(places: Place[], title: string, matcher: Matcher): Place[] {
-	const inTitle = matcher.match(title);
-	const worth = matcher.query.map(({ typed }, word) => (inTitle[word]?.length ? 1 : typed.length));
+function bestPlaces(places: Place[], inTitle: Match[][], query: Query): Place[] {
+	const worth = query.map(({ typed }, word) => (inTitle[word]?.length ? 1 : typed.length));
 	const tieBreaks = places.map(tieBreak);
 	const chosen: Place[] = [];
 	while (chosen.length < SHOWN_PLACES) {
@@ -110,26 +124,23 @@ function cutNear(text: string, offset: number): number {
 }
 
 /** One line with the text around each match. */
-function proseAround(sections: ReadSection[], places: Place[], from: number): string {
-	const fragments = sections.flatMap((section, index) => {
+function proseAround(sections: MatchedSection[], places: Place[]): string {
+	const fragments = sections.flatMap((section) => {
 		const matches = places.flatMap((place) => (place.section === section ? place.matches : []));
 		const around = matches.map(({ start, end }) => ({
 			start: start - CONTEXT,
 			end: end + CONTEXT,
 		}));
-		return merged(around).map((range) => ({
-			...range,
-			text: section.text,
-			first: index ? 0 : from,
-		}));
+		return merged(around).map(({ start, end }) => ({ section, start, end }));
 	});
 	let line = "";
-	for (const [index, { text, first, start, end }] of fragments.entries()) {
-		const cut = Math.max(first, cutNear(text, start));
+	for (const [index, { section, start, end }] of fragments.entries()) {
+		const { text, from } = section;
+		const cut = Math.max(from, cutNear(text, start));
 		const room = index === fragments.length - 1 ? SNIPPET_LENGTH - line.length : 0;
 		const to = cutNear(text, Math.max(end, cut + room));
 		if (index > 0) line += ` ${ELLIPSIS} `;
-		else if (cut > first) line += ELLIPSIS;
+		else if (cut > from) line += ELLIPSIS;
 		line += runTogether(bridgeSpaces(text.slice(cut, to)));
 		if (index === fragments.length - 1 && to < text.length) line += ELLIPSIS;
 	}
@@ -154,30 +165,28 @@ function linesAround(row: string, at: number): string {
 
 /** The best of the matches in some sections of one entry, and where it lies. Null if they have none. */
 export function snippetOf(
-	sections: ReadSection[],
-	title: string,
+	sections: MatchedSection[],
+	inTitle: Match[][],
 	matcher: Matcher,
 ): { snippet: Snippet; passage: Passage } | null {
-	// A row shows the title already, so a heading that repeats it is left out.
-	const heading = title + PASSAGE_BREAK;
-	const from = sections[0]?.text.startsWith(heading) ? heading.length : 0;
-	const places = sections.flatMap((section, index) => placesIn(section, index ? 0 : from, matcher));
+	const places = sections.flatMap((section) => placesIn(section, matcher));
 	const phrases = places.filter(({ isPhrase }) => isPhrase);
-	const chosen = bestPlaces(phrases.length > 0 ? phrases : places, title, matcher);
+	const chosen = bestPlaces(phrases.length > 0 ? phrases : places, inTitle, matcher.query);
 	const [best] = chosen;
 	if (!best) return null;
 	const { passage, start, end } = locate(best.section, best.start);
 	if (passage.kind !== "prose") {
 		const row = best.section.text.slice(start, end);
-		const snippet = marked(linesAround(row, best.start - start), matcher);
+		const lines = linesAround(row, best.start - start);
+		const snippet = marked(lines, matcher.match(lines));
 		return { snippet: passage.kind === "formula" ? { ...snippet, tex: row } : snippet, passage };
 	}
 	const [first = best] = chosen.sort(
 		(a, b) => sections.indexOf(a.section) - sections.indexOf(b.section) || a.start - b.start,
 	);
-	const { text, marks } = marked(proseAround(sections, chosen, from), matcher);
+	const line = proseAround(sections, chosen);
 	return {
-		snippet: { text: withPlainSpaces(text), marks },
+		snippet: marked(withPlainSpaces(line), matcher.match(line)),
 		passage: { ...locate(first.section, first.start).passage, kind: "prose" },
 	};
 }

@@ -1,6 +1,6 @@
 import editDistance from "damerau-levenshtein";
 import type { Sql } from "@/src/device/db/contract";
-import { readTerms, readUses, startingWith, type TermRange } from "../index/vocabulary";
+import { countUses, readTerms, startingWith, type TermRange } from "../index/vocabulary";
 import { fold } from "../text/fold";
 import { MARKERS, reversed } from "../text/tokens";
 import { type Language, stemsOf } from "./language";
@@ -107,8 +107,9 @@ async function readSyllables(sql: Sql, pair: string): Promise<Spellings> {
 /** How the forms of a word start. A stem's last letter may change, as in `city` and `cities`. */
 function formStarts(word: string, stems: string[]): string[] {
 	return stems.flatMap((stem) => {
-		const length = stem.length > 4 || /..[iy]$/.test(stem) ? stem.length - 1 : stem.length;
-		return length < 2 ? [] : [stem.slice(0, length), word.slice(0, length)];
+		const length = stem.length > 4 ? stem.length - 1 : stem.length;
+		const starts = length < 2 ? [] : [stem.slice(0, length), word.slice(0, length)];
+		return starts.flatMap((start) => [..."iy"].map((last) => start.replace(/(?<=..)[iy]$/, last)));
 	});
 }
 
@@ -151,6 +152,6 @@ export async function readHalves(sql: Sql, word: string): Promise<string[]> {
 		SHORTEST_WORD,
 		1 - SHORTEST_WORD,
 	);
-	const uses = await readUses(sql, pairs.flat(), 1);
-	return pairs.find((_, at) => uses[2 * at]?.length && uses[2 * at + 1]?.length) ?? [];
+	const uses = await countUses(sql, pairs.flat(), 1);
+	return pairs.find((_, at) => uses[2 * at] && uses[2 * at + 1]) ?? [];
 }
