@@ -13,13 +13,15 @@ import { singleSpaced } from "./tree";
 export interface Style {
 	open: string;
 	close: string;
+	/** An emphasis's delimiter, where no other stands near it. */
+	mark?: string;
 	/** A link's address. */
 	target?: string;
 }
 
-export const BOLD: Style = { open: "\uFDD1", close: "\uFDD2" };
-export const ITALIC: Style = { open: "\uFDD3", close: "\uFDD4" };
-export const STRUCK: Style = { open: "\uFDD5", close: "\uFDD6" };
+export const BOLD: Style = { open: "\uFDD1", close: "\uFDD2", mark: "**" };
+export const ITALIC: Style = { open: "\uFDD3", close: "\uFDD4", mark: "*" };
+export const STRUCK: Style = { open: "\uFDD5", close: "\uFDD6", mark: "~~" };
 export const LINK: Style = { open: "\uFDD7", close: "\uFDD8" };
 
 const PLACEHOLDERS = /[\uFDD0-\uFDD8]/g;
@@ -46,8 +48,9 @@ const PART_LENGTH = 8000;
 export class Paragraph {
 	private finished = "";
 	private text = "";
-	/** The same as Markdown, for as long as it holds only plain text and links. */
+	/** The same as Markdown, while it is plain text, links and one kind of emphasis on whole words. */
 	private ready: string | null = "";
+	private mark: string | undefined;
 	private gap = "";
 	private bullet = "";
 	private written: readonly Style[] = [];
@@ -131,6 +134,7 @@ export class Paragraph {
 		this.finished += this.isBlock && !opensWithLink ? escapeLineStarts(part) : part;
 		this.text = "";
 		this.ready = "";
+		this.mark = undefined;
 		this.written = [];
 		this.markup = [];
 	}
@@ -164,13 +168,13 @@ export class Paragraph {
 		if (mayEndPart && this.text.length > PART_LENGTH) this.endPart(true);
 		let shared = 0;
 		while (shared < styles.length && styles[shared] === this.written[shared]) shared++;
-		if (shared < this.written.length) this.closeStyles(shared);
 		const lead = (this.last === "" ? "" : this.gap) + this.bullet;
-		let opening = "";
-		for (let at = shared; at < styles.length; at++) opening += styles[at]?.open;
-		this.text += lead + opening + content;
-		if (opening !== "" && opening !== LINK.open) this.ready = null;
-		else if (this.ready !== null) this.ready += lead + (opening && "[") + content;
+		const touches = lead === "" && this.last !== "";
+		if (shared < this.written.length)
+			this.closeStyles(shared, touches && !/^[.,;:?)]/.test(content));
+		if (lead !== "") this.write(lead);
+		for (let at = shared; at < styles.length; at++) this.openStyle(styles[at] as Style, touches);
+		this.write(content);
 		this.written = styles;
 		this.gap = "";
 		this.bullet = "";
@@ -179,15 +183,25 @@ export class Paragraph {
 		this.isSeparated = false;
 	}
 
-	private closeStyles(keep: number): void {
+	private openStyle({ open, mark }: Style, touches: boolean): void {
+		this.mark ??= mark;
+		if (mark && (touches || mark !== this.mark)) this.ready = null;
+		this.write(open, mark ?? "[");
+	}
+
+	private closeStyles(keep: number, touches = false): void {
 		for (let at = this.written.length - 1; at >= keep; at--) {
-			const style = this.written[at];
-			this.text += style?.close;
-			if (!style?.target) continue;
-			const ending = `](${style.target})`;
-			this.markup.push(ending);
-			if (this.ready !== null) this.ready += ending;
+			const { close, mark, target } = this.written[at] as Style;
+			const ending = mark ?? `](${target})`;
+			if (!mark) this.markup.push(ending);
+			else if (touches) this.ready = null;
+			this.write(close, ending);
 		}
+	}
+
+	private write(text: string, markdown = text): void {
+		this.text += text;
+		if (this.ready !== null) this.ready += markdown;
 	}
 }
 
