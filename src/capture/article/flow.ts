@@ -58,8 +58,9 @@ export function* overruleNames(parts: [Part, ...Part[]], top: Part | undefined):
 }
 
 /** Whether an article's text runs through it. */
-function isFlow({ tag, children }: Part, top: Part | undefined): boolean {
-	return isNamedBody(tag) || children.some((child) => child === top || isParagraph(child));
+function isFlow(part: Part, top: Part | undefined): boolean {
+	const { tag, paragraphs, children } = part;
+	return isNamedBody(tag) || top?.parent === part || (paragraphs > 0 && children.some(isParagraph));
 }
 
 /** A site's own parts lead somewhere or ask for something. */

@@ -35,7 +35,7 @@ export function isDataTable(table: Tag): boolean {
 export class Table {
 	private header: string[] | null = null;
 	private rules: string[] = [];
-	private body = "";
+	private body: string[] = [];
 	/** Joined to the body a few at a time, or all the copying would be left for a single step. */
 	private lines: string[] = [];
 	private width = 0;
@@ -63,7 +63,7 @@ export class Table {
 		this.width = Math.max(this.width, row.length);
 		const padding = Math.min(this.width, MAX_SPANNED_COLUMNS);
 		if (this.header && row.some(Boolean)) this.lines.push(`\n${lineFor(row, padding)}`);
-		if (isPause(this.rowCount)) this.body += this.lines.splice(0).join("");
+		if (isPause(this.rowCount)) this.body.push(this.lines.splice(0).join(""));
 		this.header ??= row;
 		this.row = [];
 		this.column = 0;
@@ -73,10 +73,11 @@ export class Table {
 	finish(): string {
 		this.endRow();
 		const { header, width } = this;
-		const body = this.body + this.lines.join("");
-		if (!header || (body === "" && !header.some(Boolean))) return "";
+		const body = this.body.concat(this.lines);
+		if (!header || !(body.some(Boolean) || header.some(Boolean))) return "";
 		const rules = Array.from({ length: width }, (_, column) => this.rules[column] ?? "---");
-		return `${lineFor(header, width)}\n${lineFor(rules, width)}${body}`;
+		// Strings that are added are copied at their first use: for body and original in one step.
+		return [`${lineFor(header, width)}\n${lineFor(rules, width)}`].concat(body).join("");
 	}
 }
 
