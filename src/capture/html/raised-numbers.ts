@@ -1,13 +1,17 @@
 import { ancestorsOf, BLOCKS, lineOf, type Tag } from "./tree";
+import { textAfter } from "./visibility";
 
 /** A raised number that follows this is no exponent: a sentence's end, or more than a unit's name. */
 export const BEFORE_MARK = /(?:[.,;:!?”"’。、]|[^\s\d]{4}[^\s\d)])$/;
 /** Ten and two are raised in any prose. */
 const QUANTITY = /(?:[\d%°]|°[CF])(?<!(?:^|[^\d.,])(?:10|2))$/;
-/** What nobody raises outside a sum: nought, one, a share, a temperature, a price or a year. */
-const NEVER_RAISED = /(?:(?:^|[^\d.,])(?:[01]|1[5-9]\d\d|20[0-3]\d)|%|°[CF]?|[$€£¥₹][\d.,]+)$/;
+/** What nobody raises outside a sum: nought, a share, a temperature, a price or a year. */
+const NEVER_RAISED =
+	/(?:(?:^|[^\d.,])0|%|°[CF]?|[$€£¥₹][\d.,]+|(?:\b(?:in|en|since|seit|until|by|from)|[A-Z]\w+|\d,) (?:1\d|20)\d\d)$/;
 const MATHS =
-	/[=+×÷·*^√≈≠≤≥]|\d(?:,| [-−/]| is| gives| makes) (?:\d|zero|one)|squar|cube|power of|expon|equal|evaluat|calculat|simplif/i;
+	/[=+×÷*^√≈≠≤≥]|\d (?:[-−]|is|gives|makes) (?:\d|zero)|squar(?:ed|ing|e of)|cubed|(?:the|st|th) power|expon|equals|simplif/i;
+/** After a fraction's upper half, or after one power of a series. */
+const GOES_ON = /^ ?[/⁄]|^,? (?:and )?\d$/;
 const SOURCES =
 	/^(?:sources|references|citations|(?:foot)?notes|quellen|fuentes|источники|参考\S*):?$/i;
 const MAX_PASSAGE_LENGTH = 3000;
@@ -55,7 +59,8 @@ function standsInMaths(tag: Tag): boolean {
 	const around = ancestorsOf(tag, 5);
 	const passage = around.find(({ name }) => BLOCKS.has(name)) ?? around.at(-1) ?? tag;
 	if (passage.textLength > MAX_PASSAGE_LENGTH || passage.tagCount > 100) return true;
-	const text = lineOf(passage).replace(lineOf(tag), "0");
+	if (GOES_ON.test(textAfter(tag))) return true;
+	const text = lineOf(passage);
 	// With no word at all, it is a term of a series or a table's cell.
 	return MATHS.test(text) || !/[a-zÀ-\u1fff]{2}|[\u3040-\ud7af]/i.test(text);
 }

@@ -27,15 +27,17 @@ const LEADS_INTO =
 	/(?:(?:^|\s)(?:to|at|on|by|under|is|are|was|be|as|from|into|with|against|(?<!of )use|uses|using|open|(?<!\w )(?:Use|Open)|auf|unter|ist|lautet|est|sur|vers|à|es|en|é|è|para|par|por|durch|equals?|su|op|naar|till|na|на|по|это)|[为為是到至はを]|\w_\w+):?$/;
 /** How a title comes to end in such a word: its object stands before it, or it needs none. */
 const STRANDS = [
-	String.raw`(?:what|where|who|which)\b(?!.* (?:do|need|want) is )[^,.:?]*`,
+	String.raw`(?:what|where|who|which)\b(?! is \w+ed |.* (?:do|need|want) is )[^,.:?]*`,
 	String.raw`(?:(?:\d+|an?|the) (?:\S+ ){1,3}|\w+(?:s|thing|one|where) )(?<!(?:need|want|seem|fail|trie|ha| i)s? |(?:have|are|ed|able) )to \w+(?: out| up| forward)?`,
 	String.raw`(?:(?:\d+|an?|the) (?:\S+ ){1,3}|\w+s )(?:we|you|I|they) (?:(?:can|should|all|never) )?\w+`,
-	String.raw`.*\b(?:go(?:es|ing)?|carry|mov(?:e|ing)|hold(?:ing)?)(?= on)`,
+	String.raw`.*\b(?:must go|life goes|going|carry|mov(?:e|ing)|hold(?:ing)?)(?= on)`,
 ];
 const STRANDED = new RegExp(
 	`(?:^|[:|–—-] )(?:${STRANDS.join("|")})(?<! is| are) (?:to|at|on|by|under|from|into|with|against):?$`,
 	"i",
 );
+/** "The server to connect to" is built like such a title. */
+const NAMES_ADDRESS = /\b(?:url|link|address|endpoint|server|host|site|page|api|repo\w*)\b/i;
 /** How a sentence goes on when the address is its subject. */
 const PREDICATE =
 	/^(?:is|was|has|does|doesn.t|will|should|seems|needs|works|no longer|returns|gives|redirects|ist|est) |^[をはがにで是]|^[^A-Z].*[.。]$/;
@@ -52,7 +54,7 @@ function isUsedInSentence(before: string, after: string): boolean {
 	if (/\bcheck (?:this |it )?out\b/i.test(left)) return false;
 	if (goesOn) return !startsLine || PREDICATE.test(right);
 	if (INVITATION.test(left) || (startsLine && !left.endsWith(":"))) return false;
-	if (STRANDED.test(left)) return /[?？]/.test(mark);
+	if (STRANDED.test(left) && !NAMES_ADDRESS.test(left)) return /[?？]/.test(mark);
 	return LEADS_INTO.test(left) || (/[.?。？]/.test(mark) && LETTER.test(left.slice(-1)));
 }
 

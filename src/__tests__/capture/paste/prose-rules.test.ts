@@ -84,6 +84,8 @@ test.each([
 		"Why?\n\n<think>\nA\n</think>\nOne\n\n## Assistant\n<think>\nB\n</think>\nTwo",
 		"Why?\n\nOne\n\n## Assistant\nTwo",
 	],
+	["<thinking>\n</thinking>\nUse two cups.", "Use two cups."],
+	["<think>\nShort.\n</think>\nI think block 3 fits.", "I think block 3 fits."],
 	["[THINK]Short.[/THINK]Use two cups.", "Use two cups."],
 	["ChatGPT said:\nThought for 5s\nUse two cups.", "ChatGPT said:\nUse two cups."],
 	[

@@ -228,6 +228,8 @@ test.each([
 	"The page you want is at https://a.example/api",
 	"Download it from https://a.example/api",
 	"Done. Open https://a.example/api",
+	"The endpoint we post to: https://a.example/api",
+	"Which is hosted at https://a.example/api",
 	"Zet de server op https://a.example/api",
 	"https://a.example/v1 をベースURLに設定する",
 ])("an address that begins or ends a sentence is not fetched: %s", (text) => {

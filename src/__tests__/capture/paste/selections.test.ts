@@ -42,6 +42,14 @@ test.each([
 	["Chess.<sup>1</sup> It has 8<sup>2</sup> fields", "Chess.¹ It has 8² fields"],
 	["Clay.<sup>1</sup> 10<sup>2</sup> on 5 m<sup>2</sup>.<sup>3</sup>", "Clay.¹ 10² on 5 m².³"],
 	["So 0<sup>2</sup> + 1<sup>2</sup> = 1<sup>1</sup>", "So 0² + 1² = 1¹"],
+	[
+		"Times Square opened in 1904<sup>2</sup>, 2 years late",
+		"Times Square opened in 1904[2], 2 years late",
+	],
+	[
+		"Add 5<sup>1</sup>/<sub>2</sub> cups, or 2000<sup>2</sup> grains",
+		"Add 5¹/₂ cups, or 2000² grains",
+	],
 	["Since 0<sup>2</sup> is 0", "Since 0² is 0"],
 	["Add 1<sup>2</sup>, 2<sup>2</sup> and 3<sup>2</sup>", "Add 1², 2² and 3²"],
 	["Take 3<sup>1</sup>, 3<sup>2</sup> and so on", "Take 3¹, 3² and so on"],

@@ -48,7 +48,7 @@ function removal(text: string, start: number, end: number): Edit {
 const PLACEHOLDER = /^\s*(?:\.{3}|…|\[[^[\]\n]*\]|\{.*\})\s*$/;
 /** An answer that speaks of such a block has shown it as an example. */
 const MENTION = new RegExp(
-	String.raw`[^\s>] ?<${THINK}>|\b${THINK}\W{0,2} (?:tag|block|section|element)s?\b`,
+	String.raw`[^\s>:] ?<${THINK}>|\b(?<!\bI )${THINK}\W{0,2} (?:tag|block)s?\b`,
 	"i",
 );
 const LONGEST_PLACEHOLDER = 200;
@@ -96,10 +96,10 @@ function* findBlocks(page: Page, areSure: boolean): Steps<Change[]> {
 		const said = text.slice(inside, closedAt);
 		const answer = text.slice(whole.end, whole.end + MENTION_REACH).trim();
 		reached = whole.end;
-		if (answer === "" && isTag) {
+		if (answer === "" && isTag && areSure) {
 			changes.push([removal(text, start, inside), removal(text, closedAt, whole.end)]);
 		} else if (answer !== "" && !isContent(tag, said, answer)) {
-			changes.push([areSure ? whole : { ...whole, text: quoted(said) }]);
+			changes.push([areSure || !said.trim() ? whole : { ...whole, text: quoted(said) }]);
 		}
 	});
 	return yield* outsideCode(page, changes);
