@@ -86,6 +86,7 @@ test.each([
 	],
 	["<thinking>\n</thinking>\nUse two cups.", "Use two cups."],
 	["<think>\nShort.\n</think>\nI think block 3 fits.", "I think block 3 fits."],
+	["<thinking>\nOnly this.\n</thinking>", "<thinking>\nOnly this.\n</thinking>"],
 	["[THINK]Short.[/THINK]Use two cups.", "Use two cups."],
 	["ChatGPT said:\nThought for 5s\nUse two cups.", "ChatGPT said:\nUse two cups."],
 	[
