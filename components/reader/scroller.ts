@@ -2,10 +2,12 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { END_SPACE } from "@/components/markdown/markdown-list";
+import { coversAll } from "@/src/markdown/marks";
 import { depthOf } from "@/src/markdown/measures";
 import type { Place } from "@/src/markdown/places";
 import type { Reading } from "@/src/markdown/reading";
 import { type Row, rowText } from "@/src/markdown/rows";
+import type { TextRange } from "@/src/types/text-range";
 
 // Shares of the list's height.
 const COMFORTABLE = { from: 0.08, to: 0.72 };
@@ -126,19 +128,21 @@ export function createScroller(): Scroller {
 	};
 }
 
-/** Scrolls to an offset into a row's text whenever it is given a new one. */
+/** Scrolls to a stretch of a row's text whenever it is given a new one. */
 export function useReveal(
 	scroller: Scroller,
 	{ rows, document }: Reading,
-	place: { row: number; start: number } | null,
+	place: ({ row: number } & TextRange) | null,
 ): void {
 	const animated = !useReducedMotion();
 	useEffect(() => {
 		const row = place && rows[place.row];
 		if (!row) return;
 		const { kind } = row.element;
+		if (kind === "formula" && coversAll(place, row.content))
+			scroller.reveal({ row: place.row, depth: 0.5 }, animated);
 		// The line that matched is the last of a drawing's row.
-		if (kind === "diagram" || kind === "formula")
+		else if (kind === "diagram" || kind === "formula")
 			scroller.jumpTo({ row: place.row, depth: 1 }, UNDER_DRAWING);
 		else
 			scroller.reveal(

@@ -11,7 +11,7 @@ import {
 } from "./blocks";
 import type { Turn } from "./conversation";
 import type { BlockElement } from "./elements";
-import { inlineText, inlineTokens } from "./inline";
+import { inlineTokens, labelText } from "./inline";
 import { cellsOf } from "./tables";
 
 const QUESTION_LENGTH = 200;
@@ -98,7 +98,7 @@ export function questionText(turn: Turn, document: MarkdownDocument): string {
 	const { elements } = turnContent(turn, document);
 	const words = elements.flatMap((element) => ("text" in element ? element.text : [])).join("\n");
 	const shown = words
-		? inlineText(cutBetweenCharacters(words, 4 * QUESTION_LENGTH), document.definitions)
+		? labelText(cutBetweenCharacters(words, 4 * QUESTION_LENGTH), document.definitions)
 		: (elements.find((element) => "code" in element)?.code ?? "");
 	return oneLine(cutBetweenCharacters(shown, QUESTION_LENGTH)) || "Question";
 }
@@ -138,5 +138,5 @@ export function headingAbove(
 			other.turn === block.turn,
 	);
 	const heading = section?.elements.find((element) => element.kind === "heading");
-	return heading ? inlineText(heading.text, definitions) : "";
+	return heading ? labelText(heading.text, definitions) : "";
 }

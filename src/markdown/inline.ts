@@ -40,3 +40,19 @@ export function inlineText(source: string, definitions: Definitions, textOf = to
 	if (!MARKUP.test(source)) return source;
 	return inlineTokens(source, definitions).map(textOf).join("");
 }
+
+/** Where words cannot be crossed out they are left out, or `~~$50~~ $30` would name two prices. */
+export function withoutStruck(tokens: Token[]): Token[] {
+	let depth = 0;
+	return tokens.filter(({ tag, nesting }) => {
+		if (tag === "s") depth += nesting;
+		return depth === 0;
+	});
+}
+
+/** What inline Markdown says, for a title or label: no markup, TeX or struck words. */
+export function labelText(source: string, definitions: Definitions): string {
+	return withoutStruck(inlineTokens(source, definitions))
+		.map((token) => (token.tag === "s" ? " " : readableText(token)))
+		.join("");
+}

@@ -7,6 +7,9 @@ export interface Mark extends TextRange {
 
 export const NO_MARKS: Mark[] = [];
 
+export const coversAll = ({ start, end }: TextRange, text: string): boolean =>
+	end - start >= text.length;
+
 /** The parts of the marks that fall in a stretch, counted from its start. */
 export function marksWithin(marks: Mark[], start: number, length: number): Mark[] {
 	if (marks.length === 0) return NO_MARKS;

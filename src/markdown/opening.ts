@@ -4,7 +4,7 @@ import { FRONT_MATTER } from "./conversation";
 import type { Definitions } from "./definitions";
 import type { BlockElement } from "./elements";
 import { texToText } from "./formula/text";
-import { inlineTokens, readableText } from "./inline";
+import { labelText } from "./inline";
 import { speakerLabelOn } from "./speakers";
 import { cellsOf } from "./tables";
 
@@ -60,7 +60,7 @@ export const isSource = ({ kind }: BlockElement): boolean => kind === "code" || 
 
 function wordsOf(element: BlockElement, definitions: Definitions): string {
 	const inline = (source: string): string =>
-		inlineTokens(source.slice(0, MOST_CHARACTERS), definitions).map(readableText).join("");
+		labelText(source.slice(0, MOST_CHARACTERS), definitions);
 	switch (element.kind) {
 		case "paragraph":
 		case "heading":
@@ -68,7 +68,7 @@ function wordsOf(element: BlockElement, definitions: Definitions): string {
 		case "table":
 			return element.table.lines
 				.slice(0, MOST_LINES)
-				.map((line) => cellsOf(element.table, line).map(inline).join("\t"))
+				.map((line) => cellsOf(element.table, line).map(inline).filter(Boolean).join(" · "))
 				.join("\n");
 		case "formula":
 			return texToText(element.tex) + (element.punctuation ?? "");

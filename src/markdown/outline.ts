@@ -1,7 +1,8 @@
 import { oneLine } from "@/src/utils/text";
 import { isSpeakerLabel, type MarkdownDocument } from "./blocks";
 import { questionText } from "./excerpts";
-import { type Row, rowText } from "./rows";
+import { labelText } from "./inline";
+import type { Row } from "./rows";
 
 export interface OutlineItem {
 	row: number;
@@ -39,9 +40,9 @@ export function outlineOf(rows: Row[]): OutlineItem[] {
 	return outlines.find((items) => items.length > 1) ?? [];
 }
 
-/** The first line of a row, or of the question that it labels. */
+/** The first line of a row of prose, or of the question that it labels. */
 export function firstLineOf(row: Row, document: MarkdownDocument): string {
 	const { turn } = row.block;
 	if (turn?.role === "question" && isSpeakerLabel(row.block)) return questionText(turn, document);
-	return oneLine(rowText(row, document.definitions).trimStart().split("\n", 1)[0] ?? "");
+	return oneLine(labelText(row.content, document.definitions).trimStart().split("\n", 1)[0] ?? "");
 }

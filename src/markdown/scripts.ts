@@ -27,10 +27,15 @@ export function scriptSigns(text: string, script: Script): [open: string, close:
 }
 
 const SCRIPT_RUN = new RegExp(`([${FORMS.sup.small}]+)|[${FORMS.sub.small}]+`, "g");
+const SMALL_FRACTION = /[⁰¹²³⁴-⁹]{1,9}[/⁄][₀-₉]+/g;
 
 /** Voices know ² and ³. Other such characters they skip, or read as if 10⁶ were 106. */
 export function withPlainScripts(text: string): string {
-	return text.replace(SCRIPT_RUN, (run, raised?: string) => {
+	const withFractions = text.replace(
+		SMALL_FRACTION,
+		(fraction) => ` ${fraction.normalize("NFKC")}`,
+	);
+	return withFractions.replace(SCRIPT_RUN, (run, raised?: string) => {
 		const plain = run.normalize("NFKC");
 		if (!raised) return ` ${plain} `;
 		if (run === "²" || run === "³") return run;

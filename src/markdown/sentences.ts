@@ -1,6 +1,7 @@
 import type { TextRange } from "@/src/types/text-range";
 import { oneLine } from "@/src/utils/text";
-import { inlineTokens, readableText, tokenText } from "./inline";
+import { texToText } from "./formula/text";
+import { inlineTokens, readableText, tokenText, withoutStruck } from "./inline";
 import type { Reading } from "./reading";
 import { withPlainScripts } from "./scripts";
 
@@ -15,12 +16,23 @@ const SENTENCE_END = /[.?!؟۔]["'”’»)\]]*(?=\s)|[。？！।॥][。？�
 const NOTHING_TO_SAY = /^[\s!-/:-@[-`{-~\u2000-\u206F\u2500-\u257F\u3000-\u3003]*$/;
 /** Holds a formula's place, so that offsets stay true and no sentence ends within it. */
 const FORMULA = /\uFDD0\uFDD1*/g;
+/** A formula's cancelled number that another replaces. A cancelled factor only loses its strokes. */
+const CANCELLED = /(?:\S\u0336){1,30}\s*(?=[$€£]?\d(?!\u0336))|\u0336/g;
+
+const speakable = (text: string): string => oneLine(withPlainScripts(text.replace(CANCELLED, "")));
 
 function sentencesIn({ rows, document }: Reading, row: number): Sentence[] {
 	const { element, content = "" } = rows[row] ?? {};
+	if (element?.kind === "formula") {
+		const text = speakable(texToText(content) + (element.punctuation ?? ""));
+		return NOTHING_TO_SAY.test(text) ? [] : [{ row, start: 0, end: content.length, text }];
+	}
 	if (element?.kind !== "paragraph" && element?.kind !== "heading") return [];
 	const formulas: string[] = [];
-	const pieces = inlineTokens(content, document.definitions).map((token) => {
+	const tokens = inlineTokens(content, document.definitions);
+	const standing = new Set(withoutStruck(tokens));
+	const pieces = tokens.map((token) => {
+		if (!standing.has(token)) return " ".repeat(tokenText(token).length);
 		// Text that was wrapped at a fixed width breaks its lines in mid-sentence.
 		if (!token.type.endsWith("formula")) return token.type === "softbreak" ? " " : tokenText(token);
 		formulas.push(readableText(token));
@@ -31,15 +43,15 @@ function sentencesIn({ rows, document }: Reading, row: number): Sentence[] {
 	return [...ends, shown.length].flatMap((to, at) => {
 		const from = ends[at - 1] ?? 0;
 		const stretch = shown.slice(from, to);
-		const text = oneLine(withPlainScripts(stretch.replace(FORMULA, () => formulas.shift() ?? "")));
+		const text = speakable(stretch.replace(FORMULA, () => formulas.shift() ?? ""));
 		const range = { start: to - stretch.trimStart().length, end: from + stretch.trimEnd().length };
 		return NOTHING_TO_SAY.test(text) ? [] : [{ row, ...range, text }];
 	});
 }
 
 /**
- * The sentences of prose and headings from the one that holds `place`, or backwards from the one
- * before it. They are found as they are asked for. Figures are not read.
+ * The sentences from the one that holds `place`, or backwards from the one before it. They are
+ * found as they are asked for. Of the figures, only formulas are read.
  */
 export function* sentencesFrom(
 	reading: Reading,

@@ -39,6 +39,8 @@ test.each([
 		["A", " B", " C", "  D:"],
 	],
 	["**Step 1**\n\nMix.\n\n**Step 2**\n\n**Bold** and more **bold**", ["Step 1", "Step 2"]],
+	["# At 37$^\\circ$C\n\n# For ~~5~~ 3", ["At 37°C", "For 3"]],
+	["User: Is $\\frac12$ small?\nAssistant: No.\nUser: Why?", ["Is 1/2 small?", "Why?"]],
 	["# Alone\n\nText.", []],
 	[
 		"## User\n\nWhy?\n\n## Assistant\n\n# So\n\nText.\n\n## User\n\nHow?\n\n## Assistant\n\nThus.",

@@ -15,7 +15,8 @@ const SIGNS = table(`cdot· circ∘ infty∞ to→ gets← partial∂ neq≠ neg
 	ldots… dots… cdots… vdots⋮ ddots⋱ degree° prime′ star⋆ epsilonε lvert| rvert| lVert‖ rVert‖
 	|‖ mid| iint∬ iiint∭ colon: coloneqq≔ emptyset∅ Re\u211c Im\u2111 textdollar$ euro€ pounds£`);
 const ACCENTS = table(`hat\u0302 widehat\u0302 tilde\u0303 widetilde\u0303 bar\u0304 overline\u0305
-	dot\u0307 ddot\u0308 vec\u20d7 cancel\u0336 not\u0338`);
+	dot\u0307 ddot\u0308 vec\u20d7 cancel\u0336 bcancel\u0336 xcancel\u0336 sout\u0336
+	not\u0338`);
 
 const SPACES = /^(?:[,:; \n]|q?quad|enspace|thinspace)$/;
 const STYLES =
