@@ -38,7 +38,7 @@ function afterTitle(lines: string[], title: string): string[] {
 	// A saved title can end inside a word.
 	const word = /^\w/.test(rest) ? (/\w*$/.exec(found[0])?.[0] ?? "") : "";
 	const goesOn = /[.!?。]$/.test(title) || /^[.!?。]/.test(rest) ? "" : "…";
-	return [goesOn + word + rest.replace(/^[.,;:!?。，、；：]?\s*/, ""), ...below];
+	return [goesOn + word + rest.replace(/^[.,;:!?。，、；：]?[\s·]*/, ""), ...below];
 }
 
 /** What a library row shows below the title: the words that follow it, or else the start of its code. */

@@ -6,7 +6,7 @@ import { pageOf } from "./code-lines";
 import { FRONT_MATTER, type Turn } from "./conversation";
 import type { Definitions } from "./definitions";
 import type { BlockElement } from "./elements";
-import { questionText, turnContent } from "./excerpts";
+import { questionText, startsItem, turnContent } from "./excerpts";
 import {
 	cutAtWord,
 	firstLines,
@@ -46,6 +46,14 @@ const ANY_CHAT =
 const isSectionLabel = (text: string): boolean =>
 	SECTION_NUMBER.test(text) || SECTION_NAME.test(text);
 
+/** A title can have the rank of the headings under it, but those are then labels such as "Step 1". */
+function isFirstSection(heading: string, others: string[]): boolean {
+	const [next] = others;
+	if (next === undefined) return false;
+	const hasFewLabels = 3 * others.filter(isSectionLabel).length < others.length;
+	return COLON.test(heading) || !isSectionLabel(next) || hasFewLabels;
+}
+
 /** The first heading, unless it only labels a section. */
 function headingTitle(elements: BlockElement[], definitions: Definitions): string | undefined {
 	const textOf = (element: BlockElement): string => linesOf(element, definitions).join(" ");
@@ -56,11 +64,13 @@ function headingTitle(elements: BlockElement[], definitions: Definitions): strin
 	const first = headings.find(textOf);
 	if (!first || isSectionLabel(textOf(first))) return undefined;
 	const above = elements.slice(0, elements.indexOf(first)).filter((element) => !isSource(element));
-	const introduction = firstLines(above, definitions, 2 * INTRODUCTION_LENGTH)
-		.map(withoutPleasantry)
-		.join("");
-	const next = headings.find(({ start, level }) => start > first.start && level <= first.level);
-	const isOneOfSeveral = next && (COLON.test(textOf(first)) || !isSectionLabel(textOf(next)));
+	const lines = firstLines(above, definitions, 2 * INTRODUCTION_LENGTH);
+	const introduction = lines.map(withoutPleasantry).join("");
+	const others = headings
+		.filter(({ start, level }) => start > first.start && level <= first.level)
+		.map(textOf);
+	const isOneOfSeveral =
+		lines.some((line) => SECTION_NUMBER.test(line)) || isFirstSection(textOf(first), others);
 	if (introduction.length > (isOneOfSeveral ? TELLING_LENGTH : INTRODUCTION_LENGTH))
 		return undefined;
 	return textOf(first).replace(COLON, "");
@@ -105,7 +115,10 @@ function openingTitle(elements: BlockElement[], definitions: Definitions): strin
 	// A line in bold is a title, unless later ones show that it heads a section.
 	if (isBold && (isBoldLine(second) || !others.some(isBoldLine))) return first;
 	const endsParagraph = firstLines(prose, definitions, 1).at(-1) === line;
-	const isWhole = !isBold && standsAlone(first, below[0] ?? "", endsParagraph);
+	// Run together, the items "Mix 2" and "5 eggs" would give another number.
+	const endsItem =
+		endsParagraph && second && startsItem(second) && !/[.,;:!?。，：！？]$/.test(first);
+	const isWhole = !isBold && (endsItem || standsAlone(first, below[0] ?? "", endsParagraph));
 	return cutAtWord(
 		oneLine(isWhole ? first.replace(COLON, "") : [first, ...below].join(" ")),
 		OPENING_LENGTH,

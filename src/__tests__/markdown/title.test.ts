@@ -58,6 +58,9 @@ test.each([
 	[`${LONG}\n\n### Ingredients:\n\n- vinegar`, CUT],
 	[`${LONG}\n\n## Vinegar\n\nCheap.\n\n## Citric acid\n\nQuick.`, CUT],
 	[`${LONG}\n\n## A clean kettle\n\n## Ingredients`, "A clean kettle"],
+	[`${LONG}\n\n## Players\n\n## Objective\n\n## The field\n\n## Outs\n\n## Innings`, CUT],
+	[`${LONG}\n\nStep 1. Write this down:\n\n# list.txt (excerpt)`, CUT],
+	["- flour, type 405\n- 2 eggs", "flour, type 405"],
 	["Here you go:\n\n## Vinegar\n\nCheap.\n\n## Citric acid", "Vinegar"],
 	["# Windows 11: what changed\n\nMuch.", "Windows 11: what changed"],
 	[
