@@ -48,6 +48,10 @@ test("pasted back into the app, a copy is its Markdown", () => {
 	expect(cleaned.markdown).toBe(text);
 });
 
+test("a formula's last command does not run into the word after it", () => {
+	expect(html("10$\\mu$m and 3$\\times$4")).toBe("<p>10\\mu m and 3\\times4</p>");
+});
+
 const cellOf = (text: string) => /<td([^>]*)>(.*)<\/td>/.exec(html(`| a |\n|---|\n| ${text} |`));
 
 test.each([

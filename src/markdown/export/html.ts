@@ -43,7 +43,7 @@ function image(address: string, label: string, isInLink = false): string {
 function inline(source: string, definitions: Definitions): string {
 	const linkEnds: string[] = [];
 	return inlineTokens(source, definitions)
-		.map((token) => {
+		.map((token, at, tokens) => {
 			const style = STYLE_TAGS[token.tag];
 			if (style) return token.nesting > 0 ? `<${style}>` : `</${style}>`;
 			switch (token.type) {
@@ -58,6 +58,12 @@ function inline(source: string, definitions: Definitions): string {
 					return image(String(token.attrGet("src")), tokenText(token), linkEnds.length > 0);
 				case "code_inline":
 					return `<code>${escapeHtml(token.content)}</code>`;
+				case "formula": {
+					// Without its dollars, `$\mu$m` would be the command `\mum`.
+					const runsOn =
+						/\\[a-z]+$/i.test(token.content) && /^[a-z]/i.test(tokens[at + 1]?.content ?? "");
+					return escapeHtml(token.content).replaceAll("\n", "<br>") + (runsOn ? " " : "");
+				}
 				case "footnote_ref":
 					return `<sup>${footnoteMark(token, definitions)}</sup>`;
 				default:

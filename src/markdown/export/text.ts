@@ -2,7 +2,8 @@ import type { Token } from "markdown-it";
 import { canOpen } from "../addresses";
 import type { Definitions } from "../definitions";
 import type { BlockElement, Container } from "../elements";
-import { inlineTokens, tokenText } from "../inline";
+import { texToText } from "../formula/text";
+import { inlineTokens, readableText } from "../inline";
 import { cellsOf, type Table } from "../tables";
 
 export function markerOf(container: Container, { footnoteNumbers }: Definitions): string {
@@ -34,7 +35,10 @@ function withAddress(words: string, address: string): string {
 	return words ? `${words} (${shown})` : shown;
 }
 
-/** Drops the markup, but not what it means: struck words stay marked, and a link keeps its address. */
+/**
+ * Drops the markup, but not what it means: struck words stay marked, a link keeps its address, and
+ * a formula its values.
+ */
 function inlineWords(source: string, definitions: Definitions): string {
 	let text = "";
 	const links: { before: string; address: string }[] = [];
@@ -45,7 +49,7 @@ function inlineWords(source: string, definitions: Definitions): string {
 			links.push({ before: text, address: String(token.attrGet("href")) });
 			text = "";
 		} else if (token.type === "footnote_ref") text += footnoteMark(token, definitions);
-		else text += token.tag === "s" ? "~~" : tokenText(token);
+		else text += token.tag === "s" ? "~~" : readableText(token);
 	}
 	return text;
 }
@@ -66,7 +70,7 @@ function wordsOf(element: BlockElement, definitions: Definitions): string {
 		case "diagram":
 			return element.code;
 		case "formula":
-			return element.tex.trim() + (element.punctuation ?? "");
+			return texToText(element.tex) + (element.punctuation ?? "");
 		case "image":
 			return withAddress(element.label, element.address);
 		case "table":
