@@ -110,6 +110,12 @@ function isChat(labels: Label[], markdown: string): boolean {
 		return isNamed && isAppLabel && (hasBoth || /^.*[?？]$/.test(before.trim()));
 	if (!hasBoth || !canIntroduce(before, first)) return false;
 	if (isAppLabel) return true;
+	// A story reports what was said in quotation marks.
+	if (
+		first.style === "said" &&
+		labels.every((label) => /["“„«「]/.test(markdown.charAt(label.contentStart)))
+	)
+		return false;
 	if (second && labels.length === 2 && isRecord(first, second, markdown)) return false;
 	// "Response" answers only "Prompt". Beside "User" it names a part of some program.
 	if (!first.key.endsWith(" prompt") && labels.some(({ key }) => key.endsWith(" response")))

@@ -5,7 +5,9 @@ import { inlineEnv, inlineTokens, tokenText } from "./inline";
 import { parser } from "./parser";
 
 const FIGURE_START = /!\[|\$\$|\\\[|\\begin\{/;
-const PUNCTUATION = / ?(?:[.,;:](?!\S)|[。，])/y;
+const PUNCTUATION = / ?(?:[.,;:?](?!\S)|[。，；：？、])/y;
+/** A mark that can neither start a block nor join a formula, where "!" would be a factorial. */
+const CLINGING = /^(?:!(?!\[)|[)\]"”»！）」])/;
 const PLAIN_RUN = /[^!$*<[\\`]{1,8000}/y;
 const SEARCHED_AT_ONCE = 20_000;
 
@@ -78,6 +80,7 @@ export function* splitAtFigures(
 		}
 		const figure = openEmphases > 0 ? null : figureOf(piece, definitions);
 		if (!figure) continue;
+		if (figure.kind === "formula" && CLINGING.test(text.slice(state.pos, state.pos + 2))) continue;
 		// The text before may quote the figure, as when an answer explains its syntax.
 		const textEnd = endIn(source, text.slice(textFrom, from), sourceFrom);
 		const start = source.indexOf(piece.slice(0, 2), textEnd);

@@ -2,7 +2,7 @@ import createMarkdownIt, { type MarkdownIt } from "markdown-it";
 import cjkFriendly from "markdown-it-cjk-friendly";
 import footnotes from "markdown-it-footnote";
 import { literalMarks } from "./rules/emphasis";
-import { longLines } from "./rules/lines";
+import { loneNumbers, longLines } from "./rules/lines";
 import { maths } from "./rules/maths";
 import { ruledLines } from "./rules/ruled-lines";
 import { lazyTables } from "./rules/tables";
@@ -11,7 +11,7 @@ import { harmlessTags } from "./rules/tags";
 function createParser(): MarkdownIt {
 	const md = createMarkdownIt({ linkify: true });
 	md.use(cjkFriendly).use(footnotes).use(maths).use(lazyTables);
-	md.use(literalMarks).use(harmlessTags).use(ruledLines).use(longLines);
+	md.use(literalMarks).use(harmlessTags).use(ruledLines).use(loneNumbers).use(longLines);
 	md.linkify.add("//", null).add("www.", {
 		validate: (text, at, linkify) =>
 			Math.max(0, linkify.testSchemaAt(`//${text.slice(at)}`, "http:", 0) - 2),

@@ -173,6 +173,15 @@ test.each([
 	expect(splitBlocks(text).blocks).toMatchObject([{ kind: "prose" }, { tex, punctuation: "." }]);
 });
 
+test("no mark after a formula is left as a block of its own", () => {
+	expect(splitBlocks("Is it $$V=1$$?").blocks).toMatchObject([
+		{ kind: "prose" },
+		{ tex: "V=1", punctuation: "?" },
+	]);
+	for (const source of ["It is $$120$$!", "The root ($$x=2$$) holds."])
+		expect(splitBlocks(source).blocks).toMatchObject([{ kind: "prose", source }]);
+});
+
 test("a numbered task keeps its number, and an alert knows its kind", () => {
 	const [{ elements }] = splitBlocks("3. [x] third\n\n> [!tip] Rest\n>\n> Often").blocks;
 	expect(elements.map(({ containers }) => containers)).toMatchObject([

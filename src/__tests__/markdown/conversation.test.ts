@@ -101,6 +101,7 @@ test.each([
 	["a list of common questions", chat("## Question\n", "## Answer\n")],
 	["a play", "HUMAN: Who is there?\n\n(The lights dim.)\n\nAI: Only me.\n\nHUMAN: Go away."],
 	["a play with a narrator", "You: Hello?\nNarrator: Nobody came.\nAssistant: Coming."],
+	["a story", 'You said: "I will come."\nClaude said: “He never does.”\nAnd we left.'],
 	["a scene in a shop", "# At the bakery\n\n**You:** One loaf.\n\n**Assistant:** Two pounds."],
 	["a quoted prompt", `Try this:\n\n${chat("User: ", "Assistant: ")}`],
 	["a quoted chat", `A copied chat looks like this.\n\n${chat("You said:\n", "ChatGPT said:\n")}`],

@@ -6,6 +6,21 @@ export function lineText(state: StateBlock, line: number): string {
 	return state.src.slice(start, state.eMarks[line]).trim();
 }
 
+function loneNumber(state: StateBlock, line: number): boolean {
+	const text = state.isEmpty(line + 1) ? lineText(state, line) : "";
+	if (!/^\d{1,9}\.$/.test(text)) return false;
+	state.line = line + 1;
+	state.push("paragraph_open", "p", 1).map = [line, state.line];
+	Object.assign(state.push("inline", "", 0), { content: text, children: [] });
+	state.push("paragraph_close", "p", -1);
+	return true;
+}
+
+/** The answer "42." is a sentence, where CommonMark would start a list with an empty item. */
+export function loneNumbers(md: MarkdownIt): void {
+	md.block.ruler.before("list", "lone_number", loneNumber);
+}
+
 const LONG_TEXT = 50_000;
 const LINE_HEAD = 1000;
 

@@ -2,7 +2,7 @@ import type { MarkdownIt, StateBlock, StateInline } from "markdown-it";
 import { lineText } from "./lines";
 
 const MAX_FORMULA_LINES = 200;
-const CLOSING_PUNCTUATION = /^ ?[.,;:。，]?$/;
+const CLOSING_PUNCTUATION = /^ ?[.,;:?。，；：？、]?$/;
 
 interface Delimiters {
 	pattern: RegExp;

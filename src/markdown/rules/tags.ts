@@ -16,7 +16,7 @@ const STYLES: Record<string, string> = {
 	ins: "u",
 	mark: "mark",
 };
-const NAMES = `${Object.keys(STYLES).join("|")}|sub|sup|kbd|code|a|ul|ol|details|span|font|small`;
+const NAMES = `${Object.keys(STYLES).join("|")}|sub|sup|kbd|code|a|ul|ol|li|details|span|font|small`;
 
 const OPENING = new RegExp(`<(${NAMES})( open|\\s+[a-z-]+=[^<>]{1,2000})?>`, "iy");
 const BREAK = /<\/?br\s?\/?>/iy;
@@ -70,17 +70,25 @@ function startLine(state: StateInline): void {
 }
 
 /** A cell holds no blocks, so each item becomes a line. */
-function readList(state: StateInline, isNumbered: boolean, from: number, to: number): void {
+function readItem(state: StateInline, marker: string, from: number, to: number): void {
+	startLine(state);
+	state.pending += `${marker} `;
+	readBetween(state, from, to);
+}
+
+const firstNumberIn = (attributes: string): number =>
+	Number(/\bstart=["']?(\d{1,9})/i.exec(attributes)?.[1] ?? 1);
+
+/** `first` is null for bullets. */
+function readList(state: StateInline, first: number | null, from: number, to: number): void {
 	let at = from;
-	for (let number = 1; at < to; number++) {
+	for (let number = first ?? 1; at < to; number++) {
 		const [item] = matchAt(ITEM, state, at);
 		if (!item) break;
 		const start = at + item.length;
 		const closer = closerOf("li", state, start) ?? to;
 		const end = closer < to ? closer : start + state.src.slice(start, to).search(/<li>|$/i);
-		startLine(state);
-		state.pending += isNumbered ? `${number}. ` : "• ";
-		readBetween(state, start, end);
+		readItem(state, first === null ? "•" : `${number}.`, start, end);
 		at = closer < to ? end + "</li>".length : end;
 	}
 	if (state.src.slice(at, to).trim()) readBetween(state, at, to);
@@ -115,13 +123,15 @@ function pairedTag(state: StateInline, silent: boolean): boolean {
 		const style = STYLES[name];
 		if (style) enclose(state, style, from, to);
 		else if (name === "sub" || name === "sup") readScript(state, name, from, to);
-		else if (name === "ul" || name === "ol") readList(state, name === "ol", from, to);
+		else if (name === "ul") readList(state, null, from, to);
+		else if (name === "ol") readList(state, firstNumberIn(attributes), from, to);
+		else if (name === "li") readItem(state, "•", from, to);
 		else if (name === "a") readLink(state, attributes, from, to);
 		else if (name === "kbd" || name === "code") {
 			const code = state.src.slice(from, to).replace(/<\/?kbd>/gi, "");
 			state.push("code_inline", name, 0).content = decodeHTMLStrict(code);
 		} else readBetween(state, from, to);
-		const [gap] = /^(?:ul|ol|summary)$/.test(name) ? matchAt(/ *(?=\S)/y, state, end) : [];
+		const [gap] = /^(?:ul|ol|li|summary)$/.test(name) ? matchAt(/ *(?=\S)/y, state, end) : [];
 		if (gap !== undefined && end < state.posMax) {
 			startLine(state);
 			end += gap.length;
