@@ -13,11 +13,14 @@ const SLICE_DISTANCES = [1, 1.17, 0.8, 0.6];
 
 type Box = Record<"x" | "y" | "width" | "height", number>;
 
+export const textWidth = (text: string, fontSize: number): number =>
+	(widthOf(text) + 0.5) * CHARACTER_WIDTH * fontSize;
+
 function boxOf(label: Element): Box {
 	const { x = 0, y = 0, transform = "" } = label.attribs;
 	const [, right = 0, down = 0] = /translate\(([^,]+),([^)]+)/.exec(transform) ?? [];
 	const height = Number.parseFloat(inherited(label, "font-size") ?? "14");
-	const width = (widthOf(DomUtils.textContent(label)) + 0.5) * CHARACTER_WIDTH * height;
+	const width = textWidth(DomUtils.textContent(label), height);
 	return { x: Number(x) + Number(right), y: Number(y) + Number(down), width, height };
 }
 
@@ -41,16 +44,6 @@ export function crowdedAxisLength(svg: Element): number {
 		.map((axis) => labelsOf(axis, "label").map(boxOf))
 		.find((boxes) => boxes.some((box, at) => touches(box, boxes.slice(at + 1, at + 2))));
 	return crowded?.length ?? 0;
-}
-
-/** Keeps as many of a Gantt chart's dates as there is room for, each with its line. */
-export function thinDates(svg: Element): void {
-	const kept: Box[] = [];
-	for (const label of labelsOf(svg, "tick")) {
-		const box = boxOf(label);
-		if (touches(box, kept)) DomUtils.removeElement(label.parent ?? label);
-		else kept.push({ ...box, width: box.width + 2 * box.height });
-	}
 }
 
 /** Moves the percentages of thin slices along their radius until they are clear of each other. */

@@ -1,4 +1,5 @@
 import type { InitializeConfig } from "@mermaid-js/mermaid-base";
+import { GANTT_CONFIG } from "./gantt";
 
 export interface DiagramLook {
 	dark: boolean;
@@ -34,14 +35,14 @@ export function configFor(
 			pieTitleTextSize: "26px",
 			radar: { graticuleOpacity: 0.1 },
 		},
-		// The app's theme and font hold, whatever the diagram asks for.
-		secure: ["theme", "themeVariables", "themeCSS", "darkMode", "fontFamily", "look"],
+		// The app's theme, font and Gantt layout hold, whatever the diagram asks for.
+		secure: ["theme", "themeVariables", "themeCSS", "darkMode", "fontFamily", "look", "gantt"],
 		deterministic: true,
 		output: { cssVariables: false },
 		// Mermaid's own sizes are for a desktop page, and shrink to specks on a phone.
 		flowchart: { minNodeWidth: 60, nodeSpacing: 30, rankSpacing: 40, wrappingWidth: 160 },
 		sequence: { width: 100, actorMargin: 50, diagramMarginX: 8, mirrorActors: false },
-		gantt: { useWidth: Math.max(width, 460), rightPadding: 40, fontSize: 13, barHeight: 24 },
+		gantt: { ...GANTT_CONFIG, useWidth: width },
 		journey: { width: 120, taskMargin: 12, leftMargin: 90, diagramMarginX: 12 },
 		timeline: { padding: 8, leftMargin: 0 },
 		pie: { legendPosition: "bottom" },

@@ -215,13 +215,37 @@ test("a label shows its words without their tags, and a type keeps its brackets"
 	]);
 });
 
-test("a Gantt chart's dates stand apart", async () => {
-	const texts = await drawnShapes("gantt\ndateFormat YYYY-MM-DD\nWork :2025-01-01, 90d", "text");
-	const places = texts
-		.filter((text) => /^2025/.test(textsOf(text)[0]))
-		.map((text) => Number(text.attributes.x));
-	expect(places.length).toBeGreaterThan(3);
-	expect(Math.min(...places.slice(1).map((x, at) => x - places[at]))).toBeGreaterThan(55);
+test.each(["", "%%{init: {'gantt': {'useWidth': 1200, 'leftPadding': 200}}}%%\n"])(
+	"a Gantt chart fits a small phone unshrunk, with dates that stand apart (%#)",
+	async (settings) => {
+		const source = `${settings}gantt\nWork :2025-01-01, 90d`;
+		const { root, width } = await drawDiagram(source, { ...LIGHT, width: 272 });
+		const shapes = shapesIn(root);
+		expect(width).toBe(272);
+		expect(shapes.find(({ attributes }) => attributes.rx).attributes).toMatchObject({
+			x: "10",
+			width: "252",
+		});
+		const dates = shapes.filter((shape) => shape.tag === "text" && /^2025/.test(textsOf(shape)[0]));
+		expect(dates.map(({ attributes }) => attributes["font-size"])).toEqual(["12", "12", "12"]);
+		const places = dates.map(({ attributes }) => Number(attributes.x));
+		expect(Math.min(...places.slice(1).map((x, at) => x - places[at]))).toBeGreaterThan(70);
+	},
+);
+
+test("a Gantt chart names each section and task on a line of its own", async () => {
+	const sections = ["A", "B", "A", "C", "D", "E<br>too"].map(
+		(name, at) => `section ${name}\nTask ${at} :same, 2025-01-0${9 - at}, 2d`,
+	);
+	const source = `gantt\ntitle Plan\nFirst :2025-01-01, 1d\nStop :vert, 2025-01-05, 0d\n${sections.join("\n")}`;
+	const texts = (await drawnShapes(source, "text")).filter(
+		(text) => !/^2025/.test(textsOf(text)[0]),
+	);
+	expect(texts.flatMap(textsOf).join()).toBe(
+		"Plan,First,A,Task 0,B,Task 1,A,Task 2,C,Task 3,D,Task 4,E too,Task 5,Stop",
+	);
+	const lines = texts.map(({ attributes }) => Number(attributes.y));
+	expect(Math.min(...lines.slice(1).map((y, at) => y - lines[at]))).toBeGreaterThan(13);
 });
 
 test("a bar chart slants its labels only when they would overprint, and keeps them all", async () => {
