@@ -152,3 +152,11 @@ test("the notice of an unsaved edit goes once that edit is open again", async ({
 	await button(page, "Save").click();
 	expect(await notice.count()).toBe(0);
 });
+
+test("a switch to dark mode keeps the edit, and the next key adds to it", async ({ page }) => {
+	const { field } = await edit(page, "Second words");
+	await page.emulateMedia({ colorScheme: "dark" });
+	await expect(field).toHaveCSS("color", "rgb(255, 255, 255)");
+	await field.press("!");
+	await expect(field).toHaveValue("Second words!");
+});

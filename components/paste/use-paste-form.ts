@@ -39,7 +39,7 @@ export function usePasteForm(draft: Draft, request: PasteRequest): PasteForm {
 	const hasWorkToLose = stage !== "saved" && Boolean(isEdited || isShared || draftId);
 	const [id] = useState(() => draftId ?? library.cipher.randomId());
 	const kept = useMemo(() => ({ ...request, choices }), [request, choices]);
-	const discard = useKeptDraft(id, hasWorkToLose ? kept : null);
+	const discard = useKeptDraft(id, hasWorkToLose ? kept : null, shown.markdown.length);
 
 	// Leaving waits for a redraw, by which the question about unsaved edits is switched off.
 	useEffect(() => {

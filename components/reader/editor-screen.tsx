@@ -43,9 +43,10 @@ function Editor({ entry, draft }: { entry: Entry; draft: Edit | null }): ReactNo
 	const [isAsking, setAsking] = useState(false);
 	const { busy, error, attempt } = useAttempt("Your changes could not be saved. Try again.");
 	const hasChanges = edit.text !== original && !isSaved;
-	const discardDraft = useKeptDraft(entry.id, hasChanges ? edit : null);
+	const discardDraft = useKeptDraft(entry.id, hasChanges ? edit : null, edit.text.length);
 
-	const isEmptied = hasChanges && !edit.text.trim() && original.trim() !== "";
+	// This runs on each key, where trimming would copy the whole text.
+	const isEmptied = hasChanges && !/\S/.test(edit.text) && /\S/.test(original);
 
 	useEffect(() => {
 		if (draft) dismissToast(UNSAVED_EDIT);
