@@ -83,3 +83,14 @@ test.describe("on a small phone with large text", () => {
 		expect(await middleOf("Stop listening")).toBeCloseTo(await middleOf("Pause"));
 	});
 });
+
+test("a struck price is not said, and a formula is marked while its value is", async ({ page }) => {
+	const voice = await installVoice(page);
+	await openApp(page);
+	await listenTo(page, "Pay ~~$50~~ $30, which is\n\n$$\\frac{3}{5}$$", "Pay $30, which is");
+	await expect.poll(voice.isSpeaking).toBe(true);
+	await voice.finishSentence();
+	await expect(page.getByTestId("match").getByRole("img")).toBeInViewport();
+	await expect(page.getByTestId("markdown")).not.toContainText("frac");
+	expect((await voice.said()).map(({ text }) => text)).toEqual(["Pay $30, which is", "3/5"]);
+});

@@ -46,6 +46,7 @@ test("a result opens at its first match, and steps through prose, code and a far
 	await expectLanding(page, "1 of 3", "quat");
 	await button(page, "Previous match").click();
 	await expectLanding(page, "3 of 3", "QUAT");
+	await expect(page.getByTestId("more-at-left").last()).toBeVisible();
 	await button(page, "Close matches").click();
 	await expect(page.getByTestId("markdown").getByTestId("match")).toHaveCount(0);
 });

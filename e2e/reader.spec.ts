@@ -165,3 +165,11 @@ test("a tap on Copy while a long text is still being parsed gives the whole bloc
 		.poll(() => readClipboard(page), { timeout: 30_000 })
 		.toBe(`# Long\n\nSee [it][r].\n\n${definition}`);
 });
+
+test("the pair beside a list that runs from the right leaves its numbers in line", async ({
+	page,
+}) => {
+	const text = await openAnswer(page, "# Steps\n\n```\nx\n```\n\n1. שלום\n2. עולם");
+	const leftOf = async (label) => (await text.getByText(label, { exact: true }).boundingBox()).x;
+	expect(await leftOf("1.")).toBe(await leftOf("2."));
+});

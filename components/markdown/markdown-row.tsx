@@ -94,7 +94,8 @@ export function MarkdownRow({
 				style={[
 					styles.row,
 					isFromRight && styles.fromRight,
-					isBeside && { paddingRight: controlsWidth },
+					isBeside &&
+						(isFromRight ? { paddingLeft: controlsWidth } : { paddingRight: controlsWidth }),
 				]}
 			>
 				<Gutter row={row} document={document} gap={gap} isFromRight={isFromRight} />
@@ -111,7 +112,12 @@ export function MarkdownRow({
 				</View>
 			</View>
 			{floatsControls && (
-				<View style={[styles.controls, isBeside ? { top: gap - CONTROLS_RISE } : styles.banner]}>
+				<View
+					style={[
+						isBeside && isFromRight ? styles.controlsAtLeft : styles.controls,
+						isBeside ? { top: gap - CONTROLS_RISE } : styles.banner,
+					]}
+				>
 					{!isBeside && (
 						<View style={[styles.leader, element.containers.length > 0 && styles.indented]} />
 					)}
@@ -131,6 +137,7 @@ const useStyles = themedStyles((colors) => ({
 	pressable: { cursor: "auto" },
 	underControls: { minHeight: SIZE.target - CONTROLS_RISE - SPACE.xs },
 	controls: { position: "absolute", right: 0 },
+	controlsAtLeft: { position: "absolute", left: 0 },
 	banner: {
 		top: SPACE.xs,
 		left: 0,

@@ -29,6 +29,8 @@ export function Sideways({ row, isFromRight, reveal, children }: SidewaysProps):
 	const position = positionOf(row?.element ?? alone);
 	const goesOn = (): boolean => width > 0 && contentWidth - width - position.get().x > SPACE.lg;
 	const hasMore = useSyncExternalStore(position.subscribe, goesOn, goesOn);
+	const hasMoved = (): boolean => position.get().x > SPACE.lg;
+	const hasPassed = useSyncExternalStore(position.subscribe, hasMoved, hasMoved);
 	const origin = isFromRight ? Math.max(0, contentWidth - width) : 0;
 	const sign = isFromRight ? -1 : 1;
 
@@ -45,6 +47,15 @@ export function Sideways({ row, isFromRight, reveal, children }: SidewaysProps):
 
 	// Only the row under the finger reports, or the others' late echoes would pull it back.
 	const takeLead = (): void => position.set({ ...position.get(), movedBy: id });
+	const shade = (side: "left" | "right"): ReactNode => (
+		<LinearGradient
+			testID={`more-at-${side}`}
+			colors={[`${colors.rule.slice(0, 7)}00`, colors.rule]}
+			start={[0, 0]}
+			end={[1, 0]}
+			style={[styles.shade, styles[side]]}
+		/>
+	);
 	return (
 		<View>
 			<ScrollView
@@ -69,21 +80,15 @@ export function Sideways({ row, isFromRight, reveal, children }: SidewaysProps):
 			>
 				{children}
 			</ScrollView>
-			{hasMore && (
-				<LinearGradient
-					colors={[`${colors.rule.slice(0, 7)}00`, colors.rule]}
-					start={[0, 0]}
-					end={[1, 0]}
-					style={[styles.shade, isFromRight ? styles.atLeft : styles.atRight]}
-				/>
-			)}
+			{(isFromRight ? hasMore : hasPassed) && shade("left")}
+			{(isFromRight ? hasPassed : hasMore) && shade("right")}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
 	content: { flexGrow: 1 },
-	// Says that there is more, also where the edge happens to fall between two columns.
+	// Says that there is more, where the edge falls between two columns or cuts 1995 to 995.
 	shade: {
 		position: "absolute",
 		top: 0,
@@ -91,6 +96,6 @@ const styles = StyleSheet.create({
 		width: SPACE.lg,
 		pointerEvents: "none",
 	},
-	atRight: { right: 0 },
-	atLeft: { left: 0, transform: [{ scaleX: -1 }] },
+	right: { right: 0 },
+	left: { left: 0, transform: [{ scaleX: -1 }] },
 });
