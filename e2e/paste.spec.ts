@@ -184,3 +184,12 @@ test("Paste the text fills a link card, which keeps its address", async ({ page,
 	await expect(rows(page)).toHaveCount(1);
 	await expect(row(page, "Choosing a kettle")).toContainText("127.0.0.1");
 });
+
+test("the preview of a chat sets its questions apart, as the reader does", async ({ page }) => {
+	await openApp(page);
+	await setClipboard(page, "You said:\nWhy is ice slippery?\nChatGPT said:\nIts surface is loose.");
+	await button(page, "Paste").click();
+	await expect(page.getByTestId("question")).toHaveText("Why is ice slippery?");
+	await expect(page.getByTestId("markdown")).toContainText("ChatGPTIts surface is loose.");
+	await expect(button(page, "Copy answer")).toHaveCount(0);
+});

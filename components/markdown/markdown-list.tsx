@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { NO_MARKS } from "@/src/markdown/marks";
 import type { Row } from "@/src/markdown/rows";
 import { SPACE } from "@/theme/sizes";
-import { MarkdownRow } from "./markdown-row";
+import { ListRow } from "./list-row";
 import { useReading } from "./use-reading";
 
 export const END_SPACE = SPACE.xxl;
@@ -40,7 +40,7 @@ export function MarkdownList({ markdown, header }: MarkdownListProps): ReactNode
 		<RowList
 			data={rows}
 			renderItem={({ item, index }) => (
-				<MarkdownRow row={item} document={document} marks={NO_MARKS} isFirst={index === 0} />
+				<ListRow row={item} rows={rows} index={index} document={document} marks={NO_MARKS} />
 			)}
 			ListHeaderComponent={header}
 		/>

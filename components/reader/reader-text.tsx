@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { Keyboard, ScrollView } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { FormatMenu } from "@/components/block-controls/format-menu";
+import { ListRow } from "@/components/markdown/list-row";
 import { RowList } from "@/components/markdown/markdown-list";
 import { MarkdownRow } from "@/components/markdown/markdown-row";
 import { partFormats } from "@/src/actions/copy-and-share/reader-formats";
@@ -13,7 +14,6 @@ import type { Row } from "@/src/markdown/rows";
 import { RADIUS, SPACE } from "@/theme/sizes";
 import { themedStyles } from "@/theme/use-theme";
 import { BlockBar } from "./block-bar";
-import { ReaderRow } from "./reader-row";
 import type { Scroller } from "./scroller";
 
 interface ReaderTextProps {
@@ -55,7 +55,8 @@ export function ReaderText({
 				ref={attach}
 				data={rows}
 				renderItem={({ item, index }) => (
-					<ReaderRow
+					<ListRow
+						hasControls
 						row={item}
 						rows={rows}
 						index={index}

@@ -1,16 +1,17 @@
 import type { ReactNode } from "react";
-import { MarkdownRow } from "@/components/markdown/markdown-row";
 import { blockFormats } from "@/src/actions/copy-and-share/reader-formats";
 import { isSpeakerLabel } from "@/src/markdown/blocks";
 import type { Row, RowProps } from "@/src/markdown/rows";
+import { MarkdownRow } from "./markdown-row";
 import { Bubble, Speaker } from "./turn";
 
-interface ReaderRowProps extends RowProps {
+interface ListRowProps extends RowProps {
 	rows: Row[];
 	index: number;
 	/** The text of which `document` is only the opening. */
 	whole?: string;
-	onLongPress: (row: Row) => void;
+	hasControls?: boolean;
+	onLongPress?: (row: Row) => void;
 }
 
 /** Exporters end a turn with a rule, which its bubble makes needless. */
@@ -19,20 +20,22 @@ function partsTurns(rows: Row[], index: number): boolean {
 	return row?.element.kind === "rule" && rows[index + 1]?.block.turn !== row.block.turn;
 }
 
-export function ReaderRow({
+/** A row among its neighbours: in a chat, under its speaker and within its bubble. */
+export function ListRow({
 	rows,
 	index,
 	whole,
+	hasControls,
 	onLongPress,
 	...props
-}: ReaderRowProps): ReactNode {
+}: ListRowProps): ReactNode {
 	const { row, document } = props;
 	const { block } = row;
 	const { turn } = block;
-	const formats = row.startsBlock ? blockFormats(block, document, whole) : undefined;
-	const own = { ...props, formats, onLongPress: () => onLongPress(row) };
+	const formats = hasControls && row.startsBlock ? blockFormats(block, document, whole) : undefined;
+	const own = { ...props, formats, onLongPress: onLongPress && (() => onLongPress(row)) };
 	if (!turn) return <MarkdownRow {...own} isFirst={index === 0} />;
-	if (formats && isSpeakerLabel(block)) return <Speaker turn={turn} formats={formats} {...props} />;
+	if (isSpeakerLabel(block)) return <Speaker turn={turn} formats={formats} {...props} />;
 	if (partsTurns(rows, index)) return null;
 
 	const above = rows[index - 1];

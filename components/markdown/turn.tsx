@@ -1,17 +1,17 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { BlockControls } from "@/components/block-controls/block-controls";
-import { Marked } from "@/components/markdown/spans";
 import { Text } from "@/components/ui/text";
 import type { Formats } from "@/src/actions/copy-and-share/format";
 import type { Turn } from "@/src/markdown/conversation";
 import type { Mark } from "@/src/markdown/marks";
 import { RADIUS, SIZE, SPACE } from "@/theme/sizes";
 import { SchemeContext, themedStyles, useTheme } from "@/theme/use-theme";
+import { Marked } from "./spans";
 
 interface SpeakerProps {
 	turn: Turn;
-	formats: Formats;
+	formats?: Formats;
 	marks: Mark[];
 }
 
@@ -28,11 +28,11 @@ export function Speaker({ turn: { role, speaker }, formats, marks }: SpeakerProp
 				variant="chip"
 				tone="quiet"
 				numberOfLines={1}
-				style={isAnswer && styles.name}
+				style={[isAnswer && styles.name, !formats && styles.alone]}
 			>
 				<Marked text={speaker} marks={marks.length > 0 ? [mark] : marks} />
 			</Text>
-			<BlockControls formats={formats} labelled={isAnswer} compact />
+			{formats && <BlockControls formats={formats} labelled={isAnswer} compact />}
 		</View>
 	);
 }
@@ -76,6 +76,7 @@ const useStyles = themedStyles((colors) => ({
 	},
 	answerer: { flexWrap: "wrap", paddingTop: SPACE.md },
 	name: { flexGrow: 1 },
+	alone: { marginVertical: SPACE.xs },
 	// It reaches into the gutters, so that code and tables keep most of their room.
 	answer: {
 		marginHorizontal: -SPACE.sm,
