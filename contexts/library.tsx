@@ -10,6 +10,8 @@ const LibraryContext = createContext<Library | null>(null);
 /** Null while the library is being opened. */
 const opening = createSignal<Opening | null>(null);
 const upgraded = createSignal<number | null>(null);
+/** Android can mount the screens anew while the last library is still replacing its file. */
+let closed: Promise<unknown> | undefined;
 
 export function useLibrary(): Library {
 	const library = use(LibraryContext);
@@ -39,6 +41,7 @@ function openWithProgress(): Promise<Opening> {
 export async function reopenLibrary(whileAway?: () => Promise<unknown>): Promise<void> {
 	opening.set(null);
 	try {
+		await closed;
 		await whileAway?.();
 	} finally {
 		opening.set(await openWithProgress());
@@ -65,7 +68,7 @@ export function LibraryProvider({
 		return () => {
 			const last = opening.get();
 			opening.set(null);
-			if (last?.status === "open") void last.library.close();
+			if (last?.status === "open") closed = last.library.close().catch(logAs("Close the library"));
 		};
 	}, []);
 	if (!state) return waiting;

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { buildSync } from "esbuild";
 import { requireLibrary } from "@/scripts/require-library";
 import { contentsOf, fillWithSamples } from "@/scripts/sample-library";
+import { decryptPages } from "@/src/__tests__/support/pages";
 import { STORAGE_CONTRACT } from "@/src/__tests__/support/storage-contract";
 import { exportArchive } from "@/src/actions/archive/export";
 import { importArchive } from "@/src/actions/archive/import";
@@ -19,7 +20,10 @@ const [bundle] = buildSync({
 			export { exportArchive } from "@/src/actions/archive/export";
 			export { importArchive } from "@/src/actions/archive/import";
 			export { searchLibrary } from "@/src/actions/entries/search";
+			export { createEntry, deleteEntry } from "@/src/actions/entries/entries";
+			export { maintainLibrary } from "@/src/actions/library/maintenance";
 			export { contentsOf, fillWithSamples } from "@/scripts/sample-library";
+			export { rewriteFile } from "@/src/stores/rewrite/copy";
 			export { readAll } from "@/src/device/files/bytes";
 			export { storage } from "@/src/device/storage";`,
 		resolveDir: ".",
@@ -183,6 +187,72 @@ test("a search rebuilds a damaged index, and the entries stay as they were", asy
 	});
 	expect(seen).toEqual({ damage: expect.stringContaining("damaged"), found: 1, contents });
 });
+
+test("an entry with a damaged page is deleted, and leaves its words in no page", async ({
+	page,
+}) => {
+	await loadDevices(page);
+	const { contents, key } = await page.evaluate(async () => {
+		const { library } = await devices.openLibrary(devices.storage);
+		await devices.fillWithSamples(library);
+		const contents = await devices.contentsOf(library);
+		const bodyMd = Array.from({ length: 900 }, (_, at) => `Quokkabane **${at}**.`).join(" ");
+		await devices
+			.createEntry(library, { id: "long", kind: "answer", bodyMd })
+			.finally(library.close);
+		return { contents, key: await devices.storage.keyStore.read() };
+	});
+	const storedPages = async () => {
+		const files = await page.evaluate(async ({ files } = devices.storage) =>
+			Promise.all(
+				(await files.list("database")).map(({ path }) => devices.readAll(files.read(path))),
+			),
+		);
+		return files.flatMap((bytes) => decryptPages(key, bytes, 4096));
+	};
+	const number = (await storedPages()).findIndex((held) => held.includes("Quokkabane **450**")) + 1;
+	await harmPoolFile(page, "/library.db", [number * 4096 + 900, number * 4096 + 1000, 1]);
+	await loadDevices(page);
+	const seen = await page.evaluate(async () => {
+		const { library } = await devices.openLibrary(devices.storage);
+		const damage = await devices.contentsOf(library).catch(String);
+		await devices.deleteEntry(library, "long");
+		await devices.maintainLibrary(library);
+		return { damage, contents: await devices.contentsOf(library).finally(library.close) };
+	});
+	expect(seen).toEqual({ damage: expect.stringContaining("damaged"), contents });
+	const left = Buffer.concat(await storedPages());
+	expect([left.includes("uaternions"), left.includes("uokkabane")]).toEqual([true, false]);
+});
+
+for (const [when, words] of [
+	["is written", ["old", "new"]],
+	["takes the file's place", ["copied"]],
+] as const) {
+	test(`a tab that closes while a copy ${when} leaves one whole database`, async ({ page }) => {
+		await storeTwoWords(page);
+		await page.evaluate(async () => {
+			const { db } = (await devices.openLibrary(devices.storage)).library;
+			await new Promise((written) => {
+				const replaceFile = (fill) =>
+					db.replaceFile(async (step) => {
+						await fill(step);
+						await step((sql) =>
+							sql.exec("DELETE FROM copy.t; INSERT INTO copy.t VALUES ('copied')"),
+						);
+						await new Promise(() => written(null));
+					});
+				void devices.rewriteFile({ replaceFile });
+			});
+		});
+		await loadDevices(page);
+		if (when !== "is written") {
+			for (const name of ["/library.db-wal", "/library.db"]) await harmPoolFile(page, name, [0]);
+		}
+		expect(await wordsAfterReload(page)).toEqual(words.map((word) => ({ word })));
+		expect(await storedDigests(page)).toHaveLength(1);
+	});
+}
 
 test("a second tab's sweep takes the first tab's files only once that has closed", async ({
 	page,

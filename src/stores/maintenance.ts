@@ -48,20 +48,3 @@ export async function readFileBytes(sql: Sql): Promise<number> {
 export async function emptyLog(sql: Sql): Promise<void> {
 	await sql.all("PRAGMA wal_checkpoint(TRUNCATE)");
 }
-
-/**
- * When SQLite rebuilds a page to share rows with its neighbours, it leaves the old bytes in the
- * page's unused middle, even with `secure_delete`. Only a rewrite reaches those. It is one
- * transaction, and needs room for a temporary copy and for the log.
- */
-export async function rewriteFile(sql: Sql): Promise<void> {
-	// SQLCipher encrypts the copy, so it can lie on disk. The browser's engine keeps it in memory.
-	const isSqlcipher = (await sql.all("PRAGMA cipher_provider")).length > 0;
-	if (isSqlcipher) await sql.exec("PRAGMA temp_store = FILE");
-	try {
-		await sql.exec("VACUUM");
-	} finally {
-		await sql.exec("PRAGMA temp_store = MEMORY");
-		await emptyLog(sql);
-	}
-}

@@ -72,6 +72,9 @@ describe.each(EARLIER_FORMATS)("a library of %s", (format) => {
 		await expect(getEntry(library, damaged.id)).rejects.toThrow("damaged");
 		for (const { id } of others) expect((await getEntry(library, id)).bodyMd).toBe(model[id].body);
 		expect([others.length, await found(library, "lighthouse")]).toEqual([3, 1]);
+		await deleteEntry(library, damaged.id);
+		await maintainLibrary(library);
+		expect((await decryptAll(folder)).includes("Naïve 回転")).toBe(false);
 		await library.close();
 	});
 

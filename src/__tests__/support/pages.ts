@@ -12,8 +12,9 @@ const FRAME_HEADER = 24;
 
 export const databaseIn = (folder) => join(folder, DATABASE_FOLDER, DATABASE_FILE);
 
-async function decryptPages(folder, bytes, first = 0, gap = 0) {
-	const key = await nodeStorage(folder).keyStore.read();
+const keyIn = (folder) => nodeStorage(folder).keyStore.read();
+
+export function decryptPages(key, bytes, first = 0, gap = 0) {
 	const pages = [];
 	for (let at = first; at < bytes.length; at += gap + PAGE) {
 		const page = bytes.subarray(at, at + PAGE);
@@ -28,15 +29,15 @@ export async function decryptAll(folder) {
 	const path = databaseIn(folder);
 	const log = existsSync(`${path}-wal`) ? readFileSync(`${path}-wal`) : Buffer.of();
 	return Buffer.concat([
-		...(await decryptPages(folder, readFileSync(path))),
-		...(await decryptPages(folder, log, LOG_HEADER + FRAME_HEADER, FRAME_HEADER)),
+		...decryptPages(await keyIn(folder), readFileSync(path)),
+		...decryptPages(await keyIn(folder), log, LOG_HEADER + FRAME_HEADER, FRAME_HEADER),
 	]);
 }
 
 /** Flips a bit in each page of a closed library that `isChosen`. Pages count from 1. */
 export async function damagePages(folder, isChosen) {
 	const bytes = readFileSync(databaseIn(folder));
-	const pages = await decryptPages(folder, bytes);
+	const pages = decryptPages(await keyIn(folder), bytes);
 	const chosen = [...pages.keys()].filter((index) => isChosen(pages[index], index + 1));
 	expect(chosen).not.toEqual([]);
 	for (const index of chosen) bytes[index * PAGE + 1000] ^= 1;

@@ -216,6 +216,41 @@ export const STORAGE_CONTRACT: Record<string, Check> = {
 			}),
 		expected: ["refused", [{ word: "quaternion" }]],
 	},
+	"an encrypted copy takes the database's place once it is whole": {
+		async run(storage) {
+			const seen = await withDb(storage, async (db) => {
+				const replace = (word: string, then = "") =>
+					db.replaceFile(async (step) => {
+						await step((sql) =>
+							sql.exec(`CREATE TABLE copy.t AS SELECT a || '${word}' AS a FROM t`),
+						);
+						await step((sql) => sql.exec(`SELECT 1 ${then}`));
+					});
+				await db.exec("CREATE TABLE t AS SELECT 'qua' AS a, zeroblob(2000000) AS padding");
+				const [, failed] = await Promise.all([
+					replace("ter"),
+					outcome(replace("back", "FROM missing")),
+					replace("nion"),
+					db.run("INSERT INTO t VALUES ('later')"),
+				]);
+				return [failed, await db.all("SELECT * FROM pragma_journal_mode, pragma_foreign_keys")];
+			});
+			const stored = await storage.files.list("database");
+			return [
+				...seen,
+				stored.filter(({ size }) => size > 4096).map(({ size }) => size < 20_000),
+				await filesHolding(storage, "quaternion"),
+				await withDb(storage, (db) => db.all("SELECT a FROM t")),
+			];
+		},
+		expected: [
+			"refused",
+			[{ journal_mode: "wal", foreign_keys: 1 }],
+			[true],
+			[],
+			[{ a: "quaternion" }, { a: "later" }],
+		],
+	},
 	"words and media are in no stored file, and come back whole": {
 		async run(storage) {
 			const bytes = utf8fromString("quaternion".repeat(CHUNK_BYTES / 8));

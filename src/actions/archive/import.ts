@@ -21,8 +21,8 @@ import { createQueue } from "@/src/utils/async";
 import { OwnerError } from "@/src/utils/errors";
 import { countedStage, readAsStage } from "@/src/utils/progress";
 import { insertWholeEntry } from "../entries/save";
+import { repairingDamage } from "../library/damage";
 import { startFresh } from "../library/erase";
-import { repairingIndex } from "../library/indexing";
 import { openLibrary } from "../library/open";
 
 /** Entries: new ones, second versions of ones that differ, and ones that were already there. */
@@ -108,7 +108,7 @@ async function importContents(
 
 	try {
 		await eachPlaced(readAsStage(contents, job, PLANNED, filesDone), plan, writeFiles);
-		await repairingIndex(library, () => db.transaction(addRows));
+		await repairingDamage(library, () => db.transaction(addRows));
 	} catch (error) {
 		await deleteLooseFiles(library, written);
 		throw error;

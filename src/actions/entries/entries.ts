@@ -30,7 +30,7 @@ import { MEDIA_FOLDER } from "@/src/stores/media/files";
 import { deleteLooseFiles, readLooseFiles } from "@/src/stores/media/loose-files";
 import type { Chip, Entry, EntrySummary } from "@/src/types/entry";
 import type { Page } from "@/src/types/page";
-import { repairingIndex } from "../library/indexing";
+import { repairingDamage } from "../library/damage";
 import { commitChange, inEntryTurn, keptOriginal, prepareInsert } from "./save";
 
 const DUPLICATE_WINDOW_MS = 10 * 60_000;
@@ -60,14 +60,14 @@ export const BLANK_ENTRY = {
 
 /** Pinned entries first, then the newest. */
 export function listEntries(
-	{ db }: Library,
+	library: Library,
 	request: ListRequest = {},
 ): Promise<Page<EntrySummary, ListCursor>> {
-	return readList(db, request);
+	return repairingDamage(library, () => readList(library.db, request));
 }
 
-export function countEntries({ db }: Library): Promise<Record<Chip, number>> {
-	return readCounts(db);
+export function countEntries(library: Library): Promise<Record<Chip, number>> {
+	return repairingDamage(library, () => readCounts(library.db));
 }
 
 export function getEntry({ db }: Library, id: string): Promise<Entry | null> {
@@ -79,8 +79,8 @@ export function getOriginal({ db }: Library, id: string): Promise<string | null>
 }
 
 /** The most used first. */
-export function listTags({ db }: Library): ReturnType<typeof readTags> {
-	return readTags(db);
+export function listTags(library: Library): ReturnType<typeof readTags> {
+	return repairingDamage(library, () => readTags(library.db));
 }
 
 export function findByUrl({ db }: Library, url: string): Promise<EntrySummary | null> {
@@ -110,7 +110,7 @@ export async function createEntry(
 	const textHash = given.kind === "answer" ? await hashOf(library, given.bodyMd) : null;
 	const entry = { ...given, id, title, textHash, createdAt: now, updatedAt: now };
 	const insert = await prepareInsert(entry, []);
-	await repairingIndex(library, () => library.db.transaction(insert));
+	await repairingDamage(library, () => library.db.transaction(insert));
 	library.changes.announce(id, "added");
 	return id;
 }

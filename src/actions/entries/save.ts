@@ -9,7 +9,7 @@ import {
 } from "@/src/stores/entries/write";
 import type { Library } from "@/src/stores/library";
 import type { Block } from "@/src/types/block";
-import { repairingIndex } from "../library/indexing";
+import { repairingDamage } from "../library/damage";
 
 const lastChanges = new Map<string, Promise<unknown>>();
 
@@ -29,7 +29,7 @@ export async function commitChange(
 	id: string,
 	write: (sql: Sql, key: number) => Promise<void>,
 ): Promise<boolean> {
-	const exists = await repairingIndex(library, () =>
+	const exists = await repairingDamage(library, () =>
 		library.db.transaction(async (sql) => {
 			const key = await readKey(sql, id);
 			if (key !== null) await write(sql, key);

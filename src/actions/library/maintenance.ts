@@ -1,5 +1,4 @@
 import type { Sql } from "@/src/device/db/contract";
-import { unlessDamaged } from "@/src/device/db/errors";
 import { indexMissing, purgeStep } from "@/src/search";
 import { purgeRemovedBlocks } from "@/src/stores/entries/blocks";
 import { hasSpace, type Library } from "@/src/stores/library";
@@ -7,13 +6,13 @@ import {
 	emptyLog,
 	readFileBytes,
 	readPurge,
-	rewriteFile,
 	scheduleEditPurge,
 	writePurge,
 } from "@/src/stores/maintenance";
 import { deleteLooseFiles, readLooseFiles } from "@/src/stores/media/loose-files";
+import { rewriteFile } from "@/src/stores/rewrite/copy";
 import { yieldToScreen } from "@/src/utils/pause";
-import { repairingIndex } from "./indexing";
+import { repairingDamage } from "./damage";
 
 /** A file up to this size is rewritten too quickly for the owner to notice. */
 const SMALL_FILE_BYTES = 32_000_000;
@@ -34,12 +33,11 @@ async function mergeStep(sql: Sql): Promise<boolean> {
 	return false;
 }
 
-async function purgePages(sql: Sql, library: Library, mostBytes: number): Promise<void> {
-	if ((await readPurge(sql)) !== "pages") return;
-	const bytes = await readFileBytes(sql);
-	if (bytes > mostBytes || !(await hasSpace(library, 2 * bytes))) return;
-	await rewriteFile(sql);
-	await writePurge(sql, null);
+async function purgePages(library: Library, mostBytes: number): Promise<void> {
+	const { db } = library;
+	if ((await readPurge(db)) !== "pages") return;
+	const bytes = await readFileBytes(db);
+	if (bytes <= mostBytes && (await hasSpace(library, bytes))) await rewriteFile(db);
 }
 
 /**
@@ -54,15 +52,12 @@ export async function maintainLibrary(
 ): Promise<void> {
 	const { db } = library;
 	const step = async (): Promise<boolean> => (await indexMissing(db)) > 0 || db.hold(mergeStep);
-	while (!signal?.aborted && (await repairingIndex(library, step))) await yieldToScreen();
-	if (signal?.aborted) return;
-	const purged = await db.hold((sql) => purgePages(sql, library, mostBytes)).catch(unlessDamaged);
-	// A file with a damaged page cannot be rewritten, however often that is tried.
-	if (purged === null) await writePurge(db, null);
+	while (!signal?.aborted && (await repairingDamage(library, step))) await yieldToScreen();
+	if (!signal?.aborted) await repairingDamage(library, () => purgePages(library, mostBytes));
 }
 
 /** The same for a file of any size. Once a day, it also clears out words that were edited away. */
 export async function maintainOnLeaving(library: Library, signal?: AbortSignal): Promise<void> {
-	await scheduleEditPurge(library.db, library.now());
+	await repairingDamage(library, () => scheduleEditPurge(library.db, library.now()));
 	await maintainLibrary(library, signal, Infinity);
 }

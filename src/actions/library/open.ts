@@ -13,7 +13,8 @@ import { createMediaStore, MEDIA_FOLDER } from "@/src/stores/media/files";
 import { migrate, NewerLibraryError } from "@/src/stores/schema/migrations";
 import { readSettings } from "@/src/stores/settings";
 import type { Job } from "@/src/types/job";
-import { completeIndex, repairingIndex } from "./indexing";
+import { repairingDamage } from "./damage";
+import { completeIndex } from "./indexing";
 import { finishInterruptedWork } from "./maintenance";
 
 export type Trouble =
@@ -102,17 +103,19 @@ export async function openLibrary(storage: Storage, { onProgress }: Job = {}): P
 		const media = createMediaStore(files, await cipher.sealerFor(key));
 		db = await openDb(() => sqlite.connect(DATABASE_FOLDER), key);
 		if (wasMade && !(await hasTables(db))) throw new DatabaseDamaged();
-		await migrate({ db, files }, { onProgress: (share) => onProgress?.(MIGRATED * share) });
+		await migrate({ db, files, cipher }, { onProgress: (share) => onProgress?.(MIGRATED * share) });
 		// No screen shows without the settings, since they hold the lock.
 		await readSettings(db);
 		const changes = createChangeFeed();
 		const library = { db, media, cipher, files, changes, now: () => new Date(), close: db.close };
 		// A full disk or a damaged page must not keep the owner from the rest. The next launch tries again.
-		await finishInterruptedWork(library).catch(logAs("Finish interrupted work"));
+		await repairingDamage(library, () => finishInterruptedWork(library)).catch(
+			logAs("Finish interrupted work"),
+		);
 		const indexing: Job = {
 			onProgress: (share) => onProgress?.(MIGRATED + (1 - MIGRATED) * share),
 		};
-		await repairingIndex(library, () => completeIndex(library, indexing)).catch(logAs("Index"));
+		await repairingDamage(library, () => completeIndex(library, indexing)).catch(logAs("Index"));
 		if (!isMarked) await files.write(MARK, async () => undefined).catch(logAs("Mark the library"));
 		return { status: "open", library };
 	} catch (cause) {

@@ -25,6 +25,7 @@ import type { Job } from "@/src/types/job";
 import { OwnerError, stopIfCancelled } from "@/src/utils/errors";
 import { getEntry } from "../entries/entries";
 import { commitChange, inEntryTurn } from "../entries/save";
+import { repairingDamage } from "../library/damage";
 
 export const UNDO_MS = 5000;
 /** Honours a tap on Undo in its last moment. */
@@ -168,9 +169,12 @@ export async function saveRecognisedText(
 	pageStarts: number[] | null = null,
 ): Promise<void> {
 	await requireSpace(library);
-	await withBlock(library, id, (block) =>
-		saveBlock(library, { ...block, ocrText, pageStarts }, { keepsDate: true, write: writeBlock }),
-	);
+	await withBlock(library, id, (block) => {
+		// A PDF that a repair has recovered lacks its count of pages.
+		const pageCount = block.pageCount ?? pageStarts?.length ?? null;
+		const read = { ...block, ocrText, pageStarts, pageCount };
+		return saveBlock(library, read, { keepsDate: true, write: writeBlock });
+	});
 }
 
 /** Moves a block to `index` among its notebook's blocks. No text changes, so none is indexed again. */
@@ -216,8 +220,8 @@ export async function removeBlock(library: Library, id: string): Promise<Removal
 	function purge(): void {
 		open.abort();
 		withBlock(library, id, async ({ entryId }) => {
-			const paths = await library.db.transaction((sql) =>
-				purgeRemovedBlocks(sql, { id, removedAt }),
+			const paths = await repairingDamage(library, () =>
+				library.db.transaction((sql) => purgeRemovedBlocks(sql, { id, removedAt })),
 			);
 			await deleteLooseFiles(library, paths);
 			// The idle work that clears out its words starts from this.

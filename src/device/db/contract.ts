@@ -1,4 +1,7 @@
 export const DATABASE_FILE = "library.db";
+export const LOG_SUFFIX = "-wal";
+/** Of the file that is being written to take the database's place. */
+export const COPY_SUFFIX = "-copy";
 
 export type SqlValue = string | number | null | Uint8Array;
 
@@ -10,12 +13,20 @@ export interface Sql {
 	exec(script: string): Promise<void>;
 }
 
+export type Transact = <Result>(work: (sql: Sql) => Promise<Result>) => Promise<Result>;
+
 /** One keyed connection. All calls wait their turn, so none lands inside another's transaction. */
 export interface Db extends Sql {
 	/** Commits when `work` resolves and rolls back when it throws. Use only `sql` inside. */
-	transaction<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
+	transaction: Transact;
 	/** Holds the connection for `work` without a transaction. Use only `sql` inside. */
 	hold<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
+	/**
+	 * Holds the connection while `fill` writes to `copy`, an empty database under the same key, and
+	 * then puts that in the place of `main`. Each `step` is a transaction, and one that meets damage
+	 * does not hinder the next. A failure or a kill leaves one of the two files, whole.
+	 */
+	replaceFile(fill: (step: Transact) => Promise<void>): Promise<void>;
 	close(): Promise<void>;
 }
 
@@ -25,6 +36,17 @@ export interface DatabaseKey {
 	hex: string;
 }
 
+export interface DatabaseFile {
+	/** Starts the connection again, not yet keyed. */
+	reopen(): Promise<void>;
+	/**
+	 * The same, on the copy, which takes the file's name. It refuses if closing leaves a log, since
+	 * SQLite would apply that to the copy.
+	 */
+	adoptCopy(): Promise<void>;
+	discardCopy(): Promise<void>;
+}
+
 /** What each platform supplies: one bare connection, not yet keyed. */
 export interface Driver {
 	all<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
@@ -32,6 +54,8 @@ export interface Driver {
 	/** Keys the connection, and rejects with `CipherMissing` when the engine cannot encrypt. */
 	applyKey(key: DatabaseKey): Promise<void>;
 	close(): Promise<void>;
+	/** Absent from a database that is gone once closed. */
+	file?: DatabaseFile;
 }
 
 export interface TemporaryDriver extends Driver {

@@ -4,7 +4,7 @@ import { NotEnoughStorage } from "../files/contract";
 
 export class CipherMissing extends Error {}
 
-/** Another browser tab holds the database. */
+/** Another browser tab or connection holds the database. */
 export class DatabaseInUse extends Error {}
 
 /** SQLCipher cannot tell a wrong key from a damaged first page. */

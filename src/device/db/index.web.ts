@@ -1,4 +1,4 @@
-import type { Sqlite, TemporaryDriver } from "./contract";
+import type { DatabaseFile, Sqlite, TemporaryDriver } from "./contract";
 import { CipherMissing, DatabaseDamaged, DatabaseInUse } from "./errors";
 import { DAMAGED, IN_USE, type WorkerReply, type WorkerRequest } from "./worker-messages";
 
@@ -29,7 +29,13 @@ async function connectWorker(connection: WorkerRequest): Promise<TemporaryDriver
 		worker.terminate();
 		throw error;
 	});
+	const file: DatabaseFile = {
+		reopen: () => ask({ call: "reopen" }),
+		adoptCopy: () => ask({ call: "adopt-copy" }),
+		discardCopy: () => ask({ call: "discard-copy" }),
+	};
 	return {
+		file: connection.call === "connect" ? file : undefined,
 		async applyKey(key) {
 			if (!(await ask<boolean>({ call: "key", key }))) throw new CipherMissing();
 		},

@@ -2,14 +2,15 @@ import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "nod
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { Database } from "@signalapp/sqlcipher";
+import { diskFiles } from "../files/node";
 import { DATABASE_FILE, type Driver, type Sqlite, type SqlValue } from "./contract";
-import { sqlcipherDriver } from "./sqlcipher";
+import { type BareConnection, sqlcipherDriver, sqlcipherFileDriver } from "./sqlcipher";
 
-export function nodeDriver(path: string): Driver {
+function connectTo(path: string): BareConnection {
 	const database = new Database(path);
 	// Damage is reported by the failing call, and need not be printed as well.
 	database.exec("PRAGMA cipher_log_level = NONE");
-	return sqlcipherDriver({
+	return {
 		async all<Row>(sql: string, params: SqlValue[]) {
 			const statement = database.prepare(sql);
 			try {
@@ -20,7 +21,11 @@ export function nodeDriver(path: string): Driver {
 		},
 		exec: async (script) => database.exec(script),
 		close: async () => database.close(),
-	});
+	};
+}
+
+export function nodeDriver(path: string): Driver {
+	return sqlcipherDriver(connectTo(path));
 }
 
 /** Databases under `root`, or without it in memory, where they last until closed. */
@@ -29,7 +34,8 @@ export function nodeSqlite(root?: string): Sqlite {
 		async connect(folder) {
 			if (!root) return nodeDriver(":memory:");
 			mkdirSync(join(root, folder), { recursive: true });
-			return nodeDriver(join(root, folder, DATABASE_FILE));
+			const path = join(root, folder, DATABASE_FILE);
+			return sqlcipherFileDriver(diskFiles(root), folder, async () => connectTo(path));
 		},
 		async connectTemporary(image) {
 			const folder = mkdtempSync(join(tmpdir(), "database-"));

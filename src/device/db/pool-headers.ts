@@ -1,6 +1,6 @@
 import { utf8fromString } from "@exodus/bytes/utf8.js";
 import { sameBytes } from "../files/bytes";
-import { DATABASE_FILE } from "./contract";
+import { COPY_SUFFIX, DATABASE_FILE, LOG_SUFFIX } from "./contract";
 import { DAMAGED } from "./worker-messages";
 
 /*
@@ -20,7 +20,8 @@ const LOG_SIGNATURE = Uint8Array.of(0x37, 0x7f, 0x06);
 /** The flags give the kind of file, and say that its header has a checksum. */
 const ROLES = {
 	database: { name: `/${DATABASE_FILE}`, flags: 0x180 },
-	log: { name: `/${DATABASE_FILE}-wal`, flags: 0x80080 },
+	copy: { name: `/${DATABASE_FILE}${COPY_SUFFIX}`, flags: 0x180 },
+	log: { name: `/${DATABASE_FILE}${LOG_SUFFIX}`, flags: 0x80080 },
 };
 type Role = keyof typeof ROLES;
 
@@ -29,6 +30,7 @@ export interface PoolFile {
 	getSize(): number;
 	read(into: Uint8Array, place: { at: number }): number;
 	write(bytes: Uint8Array, place: { at: number }): number;
+	flush(): void;
 	close(): void;
 }
 
@@ -65,7 +67,11 @@ function examine(file: PoolFile): Examined {
 	if (sameBytes(header, withChecksum(header))) {
 		const names = (role: Role): boolean =>
 			sameBytes(header.subarray(0, NAME_BYTES), headerFor(role).subarray(0, NAME_BYTES));
-		return { file, role: (["database", "log"] as const).find(names) ?? null, header: "sound" };
+		return {
+			file,
+			role: (["database", "copy", "log"] as const).find(names) ?? null,
+			header: "sound",
+		};
 	}
 	const isLog = sameBytes(readAt(file, CONTENT_START, LOG_SIGNATURE.length), LOG_SIGNATURE);
 	const isBlank = header.every((byte) => byte === 0);
@@ -81,13 +87,22 @@ function holderOf(role: Role, examined: Examined[]): Examined | undefined {
 	return holder;
 }
 
-/** Rewrites damaged headers. When it cannot tell which file is which, it throws and writes nothing. */
+function giveRole(holder: Examined | undefined, role: Role): void {
+	if (!holder || (holder.header === "sound" && holder.role === role)) return;
+	holder.file.write(headerFor(role), { at: 0 });
+	holder.file.flush();
+}
+
+/**
+ * Rewrites damaged headers, and makes a copy the database once that has been deleted. When it cannot
+ * tell which file is which, it throws and writes nothing.
+ */
 export function repairHeaders(files: PoolFile[]): void {
 	const examined = files.filter((file) => file.getSize() > CONTENT_START).map(examine);
-	const [database, log] = [holderOf("database", examined), holderOf("log", examined)];
+	const database = holderOf("database", examined) ?? holderOf("copy", examined);
+	const log = holderOf("log", examined);
 	// SQLite would delete a log that has no database.
 	if (log && !database) throw new Error(DAMAGED);
-	if (database && database.header !== "sound")
-		database.file.write(headerFor("database"), { at: 0 });
-	if (log && log.header !== "sound") log.file.write(headerFor("log"), { at: 0 });
+	giveRole(database, "database");
+	giveRole(log, "log");
 }

@@ -1,8 +1,11 @@
-import type { Driver } from "./contract";
-import { CipherMissing } from "./errors";
+import type { Files } from "../files/contract";
+import { COPY_SUFFIX, DATABASE_FILE, type Driver, LOG_SUFFIX } from "./contract";
+import { CipherMissing, DatabaseInUse } from "./errors";
+
+export type BareConnection = Pick<Driver, "all" | "exec" | "close">;
 
 /** Completes a driver for SQLCipher itself, which the phone and Node both run. */
-export function sqlcipherDriver(connection: Omit<Driver, "applyKey">): Driver {
+export function sqlcipherDriver(connection: BareConnection): Driver {
 	return {
 		...connection,
 		async applyKey({ form, hex }) {
@@ -13,5 +16,42 @@ export function sqlcipherDriver(connection: Omit<Driver, "applyKey">): Driver {
 				if (rows.length === 0) throw new CipherMissing();
 			}
 		},
+	};
+}
+
+/** The same for the database in `folder` of `files`, which `open` connects to. */
+export async function sqlcipherFileDriver(
+	files: Files,
+	folder: string,
+	open: () => Promise<BareConnection>,
+): Promise<Driver> {
+	const path = `${folder}/${DATABASE_FILE}`;
+	const copy = path + COPY_SUFFIX;
+	const exists = async (wanted: string): Promise<boolean> =>
+		(await files.list(folder)).some((file) => file.path === wanted);
+
+	// A phone moves a file by deleting the target first, and may have been stopped in between.
+	if ((await exists(copy)) && !(await exists(path))) await files.move(copy, path);
+	let connection = await open();
+	const driver = sqlcipherDriver({
+		all: (sql, params) => connection.all(sql, params),
+		exec: (script) => connection.exec(script),
+		close: () => connection.close(),
+	});
+
+	async function reopen(whileClosed?: () => Promise<void>): Promise<void> {
+		await connection.close();
+		await whileClosed?.();
+		connection = await open();
+	}
+
+	async function moveCopy(): Promise<void> {
+		if ((await exists(path + LOG_SUFFIX)) || !(await exists(copy))) throw new DatabaseInUse();
+		await files.move(copy, path);
+	}
+
+	return {
+		...driver,
+		file: { reopen, adoptCopy: () => reopen(moveCopy), discardCopy: () => files.remove(copy) },
 	};
 }

@@ -1,6 +1,12 @@
 import type { Database, SAHPoolUtil, Sqlite3Static } from "@evolu/sqlite-wasm";
 import { filesUnder, SCRATCH_FOLDER } from "../files/opfs";
-import { DATABASE_FILE, type DatabaseKey } from "./contract";
+import {
+	COPY_SUFFIX,
+	DATABASE_FILE,
+	type DatabaseFile,
+	type DatabaseKey,
+	LOG_SUFFIX,
+} from "./contract";
 import { type PoolFile, repairHeaders } from "./pool-headers";
 import { IN_USE, type WorkerRequest } from "./worker-messages";
 
@@ -16,9 +22,11 @@ const HANDOVER_MS = 2000;
 const RETRY_MS = 50;
 
 const PATH = `/${DATABASE_FILE}`;
+const COPY = PATH + COPY_SUFFIX;
 
 let database: Database;
 let pool: SAHPoolUtil | undefined;
+let stored: DatabaseFile | undefined;
 let isTemporary = false;
 
 /** The lock is held until this worker ends. */
@@ -65,12 +73,36 @@ function loadEngine(): Promise<Sqlite3Static> {
 	return sqlite3InitModule();
 }
 
+/** The worker stays through all of these, so that no other tab can take the lock in between. */
+function fileIn(held: SAHPoolUtil, folder: string, open: () => Database): DatabaseFile {
+	return {
+		async reopen() {
+			database.close();
+			database = open();
+		},
+		async adoptCopy() {
+			database.close();
+			const names = held.getFileNames();
+			if (names.includes(PATH + LOG_SUFFIX) || !names.includes(COPY)) throw new Error(IN_USE);
+			held.unlink(PATH);
+			// The pool cannot rename a file. The check of its headers does, as it would after a kill.
+			held.pauseVfs();
+			await checkPool(folder);
+			await held.unpauseVfs();
+			database = open();
+		},
+		discardCopy: async () => void held.unlink(COPY),
+	};
+}
+
 async function connect(folder: string): Promise<void> {
 	const [engine] = await Promise.all([loadEngine(), takeLock(folder)]);
 	await checkPool(folder);
 	if (!isTemporary) forbidDeletingFolders();
 	pool = await engine.installOpfsSAHPoolVfs({ directory: folder });
-	database = new engine.oo1.DB(PATH, "c", "multipleciphers-opfs-sahpool");
+	const open = (): Database => new engine.oo1.DB(PATH, "c", "multipleciphers-opfs-sahpool");
+	stored = fileIn(pool, folder, open);
+	database = open();
 }
 
 /** The pool can hand out an encrypted file but not take one in. The engine's memory does the reverse. */
@@ -113,6 +145,12 @@ function answer(request: WorkerRequest): unknown {
 			);
 		case "exec":
 			return void database.exec(request.script);
+		case "reopen":
+			return stored?.reopen();
+		case "adopt-copy":
+			return stored?.adoptCopy();
+		case "discard-copy":
+			return stored?.discardCopy();
 		case "close":
 			return close();
 	}

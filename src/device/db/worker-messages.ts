@@ -7,6 +7,9 @@ export type WorkerRequest =
 	| { call: "key"; key: DatabaseKey }
 	| { call: "all"; sql: string; params: SqlValue[] }
 	| { call: "exec"; script: string }
+	| { call: "reopen" }
+	| { call: "adopt-copy" }
+	| { call: "discard-copy" }
 	| { call: "close" };
 
 export type WorkerReply<Result> = { result: Result } | { error: string };

@@ -14,7 +14,7 @@ import { lacksPages } from "../media/recognition";
 /* Reads that get what they can out of a library that may be damaged in places. */
 
 /** Oldest first, or when a page of the list is damaged, as the index of ids has them. */
-export async function salvageIds({ db }: Pick<Library, "db">): Promise<string[]> {
+export async function salvageIds({ db }: Library): Promise<string[]> {
 	const ordered = await readEntryIds(db).catch(unlessDamaged);
 	if (ordered) return ordered;
 	const rows = await db.all<{ id: string }>("SELECT id FROM entries ORDER BY id");

@@ -100,10 +100,11 @@ export async function readEntry(sql: Sql, id: string): Promise<Entry | null> {
 }
 
 export async function readOriginal(sql: Sql, id: string): Promise<string | null> {
-	const [row] = await sql.all<{ text: string }>(
-		"SELECT text FROM entries JOIN originals USING (key) WHERE id = ?",
+	const [row] = await sql.all<{ text: string | null }>(
+		"SELECT text FROM entries LEFT JOIN originals USING (key) WHERE id = ? AND hasOriginal",
 		[id],
 	);
+	if (row?.text === null) throw new DatabaseDamaged();
 	return row?.text ?? null;
 }
 

@@ -7,7 +7,8 @@ export async function noteIfUnread(
 	{ id, type, filePath, ocrText, pageStarts }: Block,
 ): Promise<void> {
 	const lacksText = type === "pdf" ? pageStarts === null : type === "image" && ocrText === null;
-	if (lacksText && filePath) await sql.run("INSERT INTO unread_files VALUES (?, 0)", [id]);
+	if (lacksText && filePath)
+		await sql.run("INSERT OR IGNORE INTO unread_files VALUES (?, 0)", [id]);
 }
 
 /** The picture or PDF to read next: pictures first, since each is quick, and the newest first. */

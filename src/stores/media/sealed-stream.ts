@@ -45,14 +45,19 @@ export async function writeSealed(sink: ByteSink, key: StreamKey, fill: Fill): P
 	await flush(true);
 }
 
+/** How many chunks a sealed stream has, and how many plain bytes. */
+export function measureSealed(sealedSize: number): { count: number; size: number } {
+	const count = Math.max(1, Math.ceil(sealedSize / SEALED_CHUNK_BYTES));
+	return { count, size: sealedSize - count * SEAL_OVERHEAD };
+}
+
 /** The plain bytes of a sealed stream. A chunk that is not as it was written calls `onDamage`. */
 export async function openSealed(
 	sealed: ByteSource,
 	key: StreamKey,
 	onDamage: () => never,
 ): Promise<ByteSource> {
-	const count = Math.max(1, Math.ceil(sealed.size / SEALED_CHUNK_BYTES));
-	const size = sealed.size - count * SEAL_OVERHEAD;
+	const { count, size } = measureSealed(sealed.size);
 
 	async function unseal(index: number): Promise<{ index: number; plain: Uint8Array }> {
 		const bytes = await sealed.read(index * SEALED_CHUNK_BYTES, SEALED_CHUNK_BYTES);

@@ -1,13 +1,11 @@
 import type { Db, Sql } from "@/src/device/db/contract";
-import { unlessDamaged } from "@/src/device/db/errors";
 import { logError } from "@/src/logger";
 import type { Block } from "@/src/types/block";
 import type { Job } from "@/src/types/job";
 import { yieldToScreen } from "@/src/utils/pause";
 import { countedStage } from "@/src/utils/progress";
-import { salvageIds } from "../archive/salvage";
 import { ORDER_BASE, readBlocks } from "../entries/blocks";
-import { readEntry } from "../entries/read";
+import { readEntry, readEntryIds } from "../entries/read";
 import { previewFor } from "../entries/write";
 import { noteDeletion } from "../maintenance";
 import { noteIfUnread } from "../media/recognition";
@@ -58,11 +56,12 @@ async function upgradeBlocks(sql: Sql, entryId: string): Promise<Block[]> {
 }
 
 async function upgradeEntry(sql: Sql, id: string): Promise<void> {
+	// Until an entry has its body, `readingPlace` is still the count of its pieces.
 	const joined = await sql.all(
-		`INSERT INTO bodies SELECT e.key, (
-			SELECT ifnull(group_concat(text, '' ORDER BY p.key), '') FROM pieces p
-			WHERE p.key BETWEEN e.key * 65536 AND e.key * 65536 + 65535
-		) FROM entries e WHERE id = ? AND e.key NOT IN (SELECT key FROM bodies) RETURNING key`,
+		`INSERT INTO bodies SELECT e.key, ifnull(group_concat(p.text, '' ORDER BY p.key), '')
+		FROM entries e LEFT JOIN pieces p ON p.key BETWEEN e.key * 65536 AND e.key * 65536 + 65535
+		WHERE id = ? AND e.key NOT IN (SELECT key FROM bodies)
+		GROUP BY e.key HAVING count(p.key) >= readingPlace OR kind = 'notebook' RETURNING key`,
 		[id],
 	);
 	const entry = joined.length > 0 && (await readEntry(sql, id));
@@ -80,26 +79,22 @@ async function upgradeEntry(sql: Sql, id: string): Promise<void> {
 
 /**
  * Earlier formats keep a body in pieces. This joins them, in steps that a later launch carries on,
- * and drops those formats' index. An entry that was damaged gets no body, and so stays damaged.
+ * and drops those formats' index. An entry that has lost a piece gets no body, and so reads as damaged.
  */
 export async function upgradeEntries(db: Db, job: Job): Promise<void> {
 	if ((await readTables(db, "pieces")).length === 0) return;
-	const waiting = await salvageIds({ db });
+	const waiting = await readEntryIds(db);
 	const advance = countedStage(job, 0, 1, waiting.length);
 	// The rewrite of the file that follows gives back the room of the tables that go.
 	if (waiting.length > 0) await noteDeletion(db);
 	// First, so that the bodies can take its room.
 	await dropTables(db, "search_*");
 	await dropTables(db, "piece_words");
-	const upgrade = (ids: string[]): Promise<unknown> =>
-		db
-			.transaction(async (sql) => {
-				for (const id of ids) await upgradeEntry(sql, id);
-			})
-			.catch(unlessDamaged);
 	while (waiting.length > 0) {
 		const ids = waiting.splice(0, ENTRIES_PER_STEP);
-		if ((await upgrade(ids)) === null) for (const id of ids) await upgrade([id]);
+		await db.transaction(async (sql) => {
+			for (const id of ids) await upgradeEntry(sql, id);
+		});
 		advance(ids.length);
 		await yieldToScreen();
 	}

@@ -1,3 +1,4 @@
+import { DatabaseDamaged } from "@/src/device/db/errors";
 import { NotEnoughStorage } from "@/src/device/files/contract";
 import type { Job } from "@/src/types/job";
 import { OwnerError } from "@/src/utils/errors";
@@ -5,6 +6,7 @@ import { formatBytes } from "@/src/utils/format";
 import { DRAFTS_TABLE } from "../entries/drafts";
 import { hasSpace, type Library, RESERVED_BYTES } from "../library";
 import { readFileBytes } from "../maintenance";
+import { repairFile } from "../rewrite/repair";
 import { FORMAT_1 } from "./format-1";
 import { FORMAT_4, upgradeEntries } from "./format-4";
 
@@ -33,7 +35,7 @@ export class NoRoomToUpgrade extends NotEnoughStorage {
 
 /** Brings the schema up to date. Each step commits together with its format number. */
 export async function migrate(
-	library: Pick<Library, "db" | "files">,
+	library: Pick<Library, "db" | "files" | "cipher">,
 	job: Job = {},
 ): Promise<void> {
 	const { db } = library;
@@ -49,5 +51,8 @@ export async function migrate(
 		if (index < format) continue;
 		await db.transaction((sql) => sql.exec(`${script}; PRAGMA user_version = ${index + 1}`));
 	}
-	await upgradeEntries(db, job);
+	await upgradeEntries(db, job).catch(async (error: unknown) => {
+		if (!(error instanceof DatabaseDamaged && (await repairFile(library)))) throw error;
+		await upgradeEntries(db, job);
+	});
 }
