@@ -26,6 +26,17 @@ test("a large photo is shrunk to 2560 px and opens over the whole screen", async
 	await expect(page.getByRole("dialog").locator("img")).toHaveJSProperty("naturalHeight", 1920);
 });
 
+test("a scrolling screenshot keeps its size, and every line is recognised", async ({ page }) => {
+	test.slow();
+	const lines = Array.from({ length: 120 }, (_, at) => `Crate ${at + 200} holds lantern oil`);
+	const size = { width: 780, height: 8026 };
+	const card = await addImage(page, await pictureOf(page, lines.join("\n"), size));
+	await expect(card.locator("img")).toHaveJSProperty("naturalWidth", 780);
+	await card.getByRole("button", { name: /^Copy/ }).click();
+	const copied = async () => (await readClipboard(page)).split(/\n+/);
+	await expect.poll(copied, { timeout: 240_000 }).toEqual(lines);
+});
+
 test("the viewer opens at the tapped page of a PDF and follows the scrolling", async ({ page }) => {
 	await addPdf(page, pdfOf(Array.from({ length: 40 }, (_, index) => `Sheet ${index + 1}`)));
 	await button(page, "Open page 3").click();

@@ -1,13 +1,17 @@
-import { recognisePicture } from "@/src/actions/media/recognise";
+import { createEntry } from "@/src/actions/entries/entries";
+import { recogniseBlock, recognisePicture } from "@/src/actions/media/recognise";
 import { joinBands } from "@/src/actions/media/tall-picture";
+import { addFileBlock } from "@/src/actions/notebook/files";
 import { mediaDevices as devices } from "@/src/device/media";
+import { openTestLibrary } from "../support/library";
 import { cachedFiles } from "../support/notebook";
 import { freshPhoneStorage } from "../support/phone";
 import { readSample, sampleFile } from "../support/sample-media";
 
+const text = Array.from({ length: 200 }, (_, at) => `Line ${at}`).join("\n");
+
 test("a scrolling screenshot is read at its full width, each line once", async () => {
 	freshPhoneStorage();
-	const text = Array.from({ length: 200 }, (_, at) => `Line ${at}`).join("\n");
 	const file = sampleFile("Chat.png", "image/png", { width: 780, height: 8026, text });
 	const widths = new Set();
 	const read = (picture) => {
@@ -19,6 +23,31 @@ test("a scrolling screenshot is read at its full width, each line once", async (
 	await devices.scratch.discard(file);
 	expect(cachedFiles()).toEqual([]);
 });
+
+test.each([
+	[780, 8026, 780, 8026],
+	[1080, 20_000, 595, 11_026],
+	[400, 40_000, 164, 16_384],
+])(
+	"in a notebook, one of %i by %i is kept at %i by %i and read in bands",
+	async (width, height, ...kept) => {
+		const library = await openTestLibrary(freshPhoneStorage());
+		const id = await createEntry(library, { kind: "notebook" });
+		const file = sampleFile("Chat.png", "image/png", { width, height, text });
+		const block = await addFileBlock(library, devices, id, file);
+		expect([block.width, block.height]).toEqual(kept);
+		const heights = [];
+		const read = (picture) => {
+			heights.push(readSample(picture.uri).height);
+			return devices.recogniser.read(picture);
+		};
+		expect(await recogniseBlock(library, { ...devices, recogniser: { read } }, block)).toBe(text);
+		expect(Math.max(...heights)).toBeLessThan(3 * block.width);
+		await devices.scratch.discard(file);
+		expect(cachedFiles()).toEqual([]);
+		await library.close();
+	},
+);
 
 test.each([
 	["lines cut by the edges", "a\nb\nc\nd\n~e~", "~b~\nc\nd\ne\nf", "a\nb\nc\nd\ne\nf"],

@@ -1,4 +1,5 @@
 import { readAll, withSource } from "@/src/device/files/bytes";
+import type { Picture } from "@/src/device/images/contract";
 import type { MediaDevices } from "@/src/device/media/contract";
 import { logError } from "@/src/logger";
 import type { Library } from "@/src/stores/library";
@@ -7,6 +8,7 @@ import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
 import { OwnerError } from "@/src/utils/errors";
 import { finishBetweenFrames } from "@/src/utils/steps";
+import { bandsOf, keptHeightOf } from "../media/tall-picture";
 import { consumeFile } from "../media/temporary-files";
 import { addBlock } from "./blocks";
 import { PREVIEW_SIDE } from "./pdf";
@@ -79,6 +81,16 @@ async function seekableCopy(
 	return bytes && scratch.write(name, "audio/mp4", (sink) => sink.write(bytes));
 }
 
+async function preparePicture(
+	{ images, scratch }: MediaDevices,
+	file: PlainFile,
+): Promise<Picture> {
+	const shrunk = await images.prepare(file);
+	if (bandsOf(shrunk).length === 0) return shrunk;
+	await scratch.discard(shrunk.file);
+	return images.prepare(file, keptHeightOf(shrunk));
+}
+
 /** Checks a picture, PDF or audio file and stores it as the last block. The caller discards `file`. */
 export async function addFileBlock(
 	library: Library,
@@ -87,7 +99,7 @@ export async function addFileBlock(
 	file: PlainFile,
 	job?: Job,
 ): Promise<Block> {
-	const { scratch, images } = devices;
+	const { scratch } = devices;
 	const type = typeOf(file);
 	const size = await withSource(scratch.read(file), async (source) => source.size);
 	if (size > MAX_FILE_BYTES) throw new OwnerError(`This ${NOUNS[type]} is larger than 100 MB`);
@@ -116,6 +128,6 @@ export async function addFileBlock(
 		});
 	}
 
-	const { file: prepared, width, height } = await images.prepare(file);
+	const { file: prepared, width, height } = await preparePicture(devices, file);
 	return consumeFile(scratch, prepared, () => store(prepared, { type, width, height }));
 }
