@@ -2,27 +2,29 @@ import { cpSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { isDeepStrictEqual } from "node:util";
 import { exportArchive } from "@/src/actions/archive/export";
-import { getEntry } from "@/src/actions/entries/entries";
+import { deleteEntry, getEntry } from "@/src/actions/entries/entries";
 import { searchLibrary } from "@/src/actions/entries/search";
+import { maintainLibrary } from "@/src/actions/library/maintenance";
 import { isBeyondRetry, openLibrary } from "@/src/actions/library/open";
+import { getBlocks } from "@/src/actions/notebook/blocks";
 import { SEAL_OVERHEAD } from "@/src/device/cipher/contract";
 import { nodeStorage } from "@/src/device/storage/node";
 import { readEntryIds } from "@/src/stores/entries/read";
 import type { Library } from "@/src/stores/library";
+import { readPurge } from "@/src/stores/maintenance";
 import { MEDIA_FOLDER } from "@/src/stores/media/files";
 import { CHUNK_BYTES } from "@/src/stores/media/sealed-stream";
 import { OwnerError } from "@/src/utils/errors";
 import { requireLibrary } from "../require-library";
 import { contentsOfEntry } from "../sample-library";
-import { demand, inspectFolder, modelOf } from "./inspect";
+import { DATABASE, demand, inspectFolder, modelOf, PAGE_BYTES } from "./inspect";
 import { type Model, type Operation, PASSPHRASE, perform, predict } from "./operations";
 import { copyOf, type Template } from "./write-faults";
 
-const DATABASE = "database/library.db";
-const PAGE_BYTES = 4096;
 const SEALED_CHUNK = CHUNK_BYTES + SEAL_OVERHEAD;
 /** Exports are slow, since each stretches its passphrase twice. */
 const EXPORTED_SHARE = 0.3;
+const WORD = "lighthouse";
 const REFUSED = Symbol();
 
 type Random = () => number;
@@ -90,6 +92,21 @@ async function demandExport(library: Library, refused: string[], random: Random)
 	);
 }
 
+async function holdsWord(library: Library, notebookId: string): Promise<boolean> {
+	const blocks = await orRefused(getBlocks(library, notebookId));
+	return blocks !== REFUSED && blocks.some(({ text }) => text?.includes(WORD));
+}
+
+/** Demands that every entry can be deleted, and that the purge then ends with a sound file. */
+async function demandCleanDeletion(library: Library, ids: string[]): Promise<void> {
+	const { db } = library;
+	for (const id of ids) await deleteEntry(library, id);
+	await maintainLibrary(library);
+	demand((await readEntryIds(db)).length === 0, "an entry was not deleted");
+	demand((await readPurge(db)) === null, "the purge did not end");
+	demand((await db.all("PRAGMA cipher_integrity_check")).length === 0, "a damaged page is left");
+}
+
 async function damageDatabase(template: Template, harm: HarmName, random: Random): Promise<void> {
 	const folder = copyOf(template);
 	harmFile(join(folder, DATABASE), harm, PAGE_BYTES, random);
@@ -104,11 +121,11 @@ async function damageDatabase(template: Template, harm: HarmName, random: Random
 		const ids = await orRefused(readEntryIds(library.db));
 		const expected = Object.keys(template.model);
 		demand(ids === REFUSED || isDeepStrictEqual(ids.sort(), expected.sort()), "a wrong list");
-		const hits = await orRefused(searchLibrary(library, { query: "lighthouse" }));
+		const hits = await searchLibrary(library, { query: WORD });
 		const refused = await refusedEntries(library, template.model);
-		// A rebuilt index cannot hold the text of an entry that is itself damaged.
-		const allowed = refused.includes(template.notebookId) ? [0, 1] : [1];
-		demand(hits === REFUSED || allowed.includes(hits.items.length), "wrong search results");
+		// A swap damages two pages, which can be the two that hold the word.
+		const isLost = harm === "swapped" && !(await holdsWord(library, template.notebookId));
+		demand(hits.items.length === 1 || isLost, "wrong search results");
 		if (ids !== REFUSED) await demandExport(library, refused, random);
 		// An entry that a fresh connection can read must not be refused because another one was.
 		for (const id of refused) {
@@ -116,6 +133,7 @@ async function damageDatabase(template: Template, harm: HarmName, random: Random
 			const alone = await orRefused(contentsOfEntry(fresh, id)).finally(fresh.close);
 			demand(alone === REFUSED, "the damage spread");
 		}
+		await demandCleanDeletion(library, Object.keys(template.model));
 	} finally {
 		await library.close();
 	}

@@ -5,12 +5,12 @@ import { CHUNK_BYTES } from "@/src/stores/media/sealed-stream";
 import { requireLibrary } from "../require-library";
 import { contentsOf, fillWithSamples } from "../sample-library";
 import { DAMAGE_TRIALS, HARM_NAMES } from "./damage";
-import { EARLIER_FORMATS, modelOf, passes } from "./inspect";
+import { modelOf, OPENINGS, passes } from "./inspect";
 import { type Operation, perform, type SampleArchive } from "./operations";
 import {
 	FAILURES,
 	type Failure,
-	failMigration,
+	failOpening,
 	failWrite,
 	fillDatabase,
 	type Template,
@@ -21,6 +21,7 @@ const OPERATIONS: Operation[] = [
 	{ kind: "edit", id: "held", seed: 2, size: 60_000 },
 	{ kind: "media", id: "held", seed: 3, size: 2.5 * CHUNK_BYTES },
 	{ kind: "delete", id: "held", seed: 0, size: 0 },
+	{ kind: "purge", id: "", seed: 0, size: 0 },
 	{ kind: "import", id: "", seed: 0, size: 0 },
 ];
 const SPARE_PAGES = [0, 1, 2, 4, 8];
@@ -57,11 +58,9 @@ async function atEachWrite(
 
 async function writeTrials(template: Template): Promise<Trial[]> {
 	const trials: Trial[] = [];
-	for (const format of EARLIER_FORMATS) {
+	for (const kind of OPENINGS) {
 		trials.push(
-			...(await atEachWrite(format, (failure, nth) =>
-				failMigration(template, format, failure, nth),
-			)),
+			...(await atEachWrite(kind, (failure, nth) => failOpening(template, kind, failure, nth))),
 		);
 	}
 	for (const operation of OPERATIONS) {

@@ -67,14 +67,37 @@ export async function inspectFolder(folder: string, allowed: Model[]): Promise<M
 
 /** The library formats that earlier releases saved. */
 export const EARLIER_FORMATS = ["format-1", "format-3"] as const;
-export type EarlierFormat = (typeof EARLIER_FORMATS)[number];
+/** Libraries whose opening has much to write. */
+export const OPENINGS = [...EARLIER_FORMATS, "repair"] as const;
+export type OpeningKind = (typeof OPENINGS)[number];
 
-/** Replaces `folder` with a library of an earlier format, and gives what that holds. */
-export function copyEarlierLibrary(folder: string, format: EarlierFormat): Model {
+export const DATABASE = "database/library.db";
+export const PAGE_BYTES = 4096;
+
+/** Replaces `folder` with a library of that format, and gives what it holds. */
+export function copyFixture(folder: string, format: string): Model {
 	const fixture = `src/__tests__/fixtures/${format}`;
 	rmSync(folder, { recursive: true, force: true });
 	cpSync(fixture, folder, { recursive: true });
 	return modelOf(JSON.parse(readFileSync(join(fixture, "contents.json"), "utf8")));
+}
+
+/** The library to repair has lost only what can be made again, and its opening meets the damage. */
+export async function prepareOpening(folder: string, kind: OpeningKind): Promise<Model> {
+	if (kind !== "repair") return copyFixture(folder, kind);
+	const model = copyFixture(folder, "format-4");
+	const { db } = await requireLibrary(nodeStorage(folder));
+	const roots = await db
+		.all<{ rootpage: number }>(
+			`SELECT rootpage FROM sqlite_schema
+			WHERE rootpage AND (name GLOB 'search_*' OR name IN ('entries_all', 'tags'))`,
+		)
+		.finally(db.close);
+	const bytes = readFileSync(join(folder, DATABASE));
+	for (const { rootpage } of roots)
+		bytes.fill(0, (rootpage - 1) * PAGE_BYTES, rootpage * PAGE_BYTES);
+	writeFileSync(join(folder, DATABASE), bytes);
+	return model;
 }
 
 export async function makeSampleArchive(folder: string): Promise<SampleArchive> {

@@ -4,28 +4,29 @@ import { join } from "node:path";
 import { seededRandom } from "@/bench/seeded";
 import { bundle } from "./bundle";
 import {
-	copyEarlierLibrary,
 	demand,
-	EARLIER_FORMATS,
-	type EarlierFormat,
 	inspectFolder,
+	OPENINGS,
+	type OpeningKind,
 	passes,
+	prepareOpening,
 } from "./inspect";
 import { type Model, type Operation, predict, type SampleArchive } from "./operations";
 import type { Orders } from "./victim";
 
 const STAGES = [
 	"creation",
-	...EARLIER_FORMATS,
+	...OPENINGS,
 	"save",
 	"media",
 	"edit",
 	"import",
 	"delete",
+	"purge",
 ] as const;
 type Stage = (typeof STAGES)[number];
 
-const isMigration = (stage: Stage): stage is EarlierFormat => stage.startsWith("format");
+const isOpening = (stage: Stage): stage is OpeningKind => OPENINGS.some((kind) => kind === stage);
 
 /** Long enough for any stage to finish and be timed. */
 const UNTIMED_MS = 60_000;
@@ -37,7 +38,7 @@ function operationsFor(
 	archive: SampleArchive,
 	random: () => number,
 ): Operation[] {
-	if (stage === "creation" || isMigration(stage)) return [];
+	if (stage === "creation" || isOpening(stage)) return [];
 	const id = `entry-${Math.floor(random() * 2 ** 32)}`;
 	const make = (kind: Operation["kind"], target = id): Operation => ({
 		kind,
@@ -51,6 +52,7 @@ function operationsFor(
 		media: () => [make("save"), make("media")],
 		edit: () => [make("save"), make("edit")],
 		delete: () => [make("save"), make("media"), make("delete")],
+		purge: () => [make("save"), make("purge")],
 		import: () => [...imported.map((held) => make("delete", held)), make("save"), make("import")],
 	}[stage]();
 }
@@ -82,7 +84,7 @@ export async function stressKills(
 	let lost = 0;
 
 	async function trial(stage: Stage): Promise<void> {
-		if (isMigration(stage)) model = copyEarlierLibrary(folder, stage);
+		if (isOpening(stage)) model = await prepareOpening(folder, stage);
 		if (stage === "creation") {
 			rmSync(folder, { recursive: true, force: true });
 			model = {};

@@ -3,10 +3,12 @@ import { readFileSync } from "node:fs";
 import { seededRandom } from "@/bench/seeded";
 import { importArchive } from "@/src/actions/archive/import";
 import { createEntry, deleteEntry, reviseEntry } from "@/src/actions/entries/entries";
+import { maintainOnLeaving } from "@/src/actions/library/maintenance";
 import { addBlock } from "@/src/actions/notebook/blocks";
 import { bytesSource } from "@/src/device/files/bytes";
 import type { Storage } from "@/src/device/storage/contract";
 import type { Library } from "@/src/stores/library";
+import { noteDeletion } from "@/src/stores/maintenance";
 import type { Job } from "@/src/types/job";
 import { sampleBytes } from "../sample-library";
 
@@ -23,7 +25,7 @@ export interface SampleArchive {
 
 /** `seed` and `size` give the text or the bytes that it writes. */
 export interface Operation {
-	kind: "save" | "edit" | "delete" | "media" | "import";
+	kind: "save" | "edit" | "delete" | "purge" | "media" | "import";
 	id: string;
 	seed: number;
 	size: number;
@@ -55,6 +57,9 @@ export async function perform(
 			}));
 		case "delete":
 			return deleteEntry(library, id);
+		case "purge":
+			await noteDeletion(library.db);
+			return maintainOnLeaving(library);
 		case "media": {
 			const source = bytesSource(sampleBytes(seed, size));
 			return addBlock(library, id, { type: "pdf" }, { source, extension: "pdf" });
@@ -83,6 +88,8 @@ export function predict(model: Model, operation: Operation, archive: SampleArchi
 			return { ...others, [id]: { ...entry, body: textOf(operation) } };
 		case "delete":
 			return others;
+		case "purge":
+			return model;
 		case "media": {
 			const digest = createHash("sha256").update(sampleBytes(seed, size)).digest("hex");
 			return { ...others, [id]: { ...entry, files: [...entry.files, digest] } };

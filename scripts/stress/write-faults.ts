@@ -6,7 +6,7 @@ import type { Storage } from "@/src/device/storage/contract";
 import { nodeStorage } from "@/src/device/storage/node";
 import type { Library } from "@/src/stores/library";
 import { requireLibrary } from "../require-library";
-import { copyEarlierLibrary, demand, type EarlierFormat, inspectFolder } from "./inspect";
+import { demand, inspectFolder, type OpeningKind, prepareOpening } from "./inspect";
 import { type Model, type Operation, perform, predict, type SampleArchive } from "./operations";
 import { watchingWrites } from "./watch-writes";
 
@@ -83,15 +83,15 @@ export async function failWrite(
 	return count.writes;
 }
 
-/** The same for opening a library of an earlier format, which must open whole at the next try. */
-export async function failMigration(
+/** The same for an upgrade or a repair, after which the library must open whole at the next try. */
+export async function failOpening(
 	template: Template,
-	format: EarlierFormat,
+	kind: OpeningKind,
 	failure: Failure,
 	nth: number,
 ): Promise<number> {
 	const folder = copyOf(template);
-	const model = copyEarlierLibrary(folder, format);
+	const model = await prepareOpening(folder, kind);
 	const count = { writes: 0 };
 	const opening = await openLibrary(failing(folder, failure, nth, count));
 	const expected = failure === "full disk" ? "no-space" : "storage-error";

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { contentsOf } from "@/scripts/sample-library";
-import { copyEarlierLibrary, EARLIER_FORMATS, inspectFolder } from "@/scripts/stress/inspect";
+import { copyFixture, EARLIER_FORMATS, inspectFolder } from "@/scripts/stress/inspect";
 import type { Model } from "@/scripts/stress/operations";
 import { deleteEntry, getEntry, listEntries } from "@/src/actions/entries/entries";
 import { searchLibrary } from "@/src/actions/entries/search";
@@ -19,7 +19,7 @@ describe.each(EARLIER_FORMATS)("a library of %s", (format) => {
 	let model: Model;
 	beforeEach(() => {
 		folder = temporaryFolder();
-		model = copyEarlierLibrary(folder, format);
+		model = copyFixture(folder, format);
 	});
 
 	test("reports its progress once, and ends with the tables of a new one", async () => {

@@ -119,7 +119,7 @@ async function salvageTable(step: Transact, table: Definition): Promise<boolean>
 
 /**
  * If the file is damaged, replaces it with one that holds all that can be read, and resolves with
- * true. The search tables are left out if they are damaged, or describe rows that were lost.
+ * true. The search tables are left out if they are damaged, or may hold an entry that was lost.
  */
 export async function repairFile(
 	library: Pick<Library, "db" | "files" | "cipher">,
@@ -136,7 +136,7 @@ export async function repairFile(
 			if (!(await salvageTable(step, table))) incomplete.add(table.name);
 		}
 		await mendCopy(library, step, incomplete);
-		const keepsSearch = hasSoundSearch && !incomplete.has("entries") && !incomplete.has("blocks");
+		const keepsSearch = hasSoundSearch && !incomplete.has("entries");
 		const search = keepsSearch ? schema.filter(isOfSearch) : [];
 		await step(async (sql) => {
 			await copyTables(sql, search);
