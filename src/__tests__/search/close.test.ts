@@ -130,6 +130,20 @@ test("close matches leave out the exact ones, have the most words first, and nam
 	expect(await titles("merging branches", "en", { chip: "articles" })).toEqual([]);
 });
 
+test.each([
+	["5kg", "5 kg"],
+	["10:30", "10:30"],
+	["1920x1080", "1920×1080"],
+	["gpt4", "GPT 4"],
+	["1,000ml", "1000 ml"],
+])("beside a typo, %s still counts for %s", async (typed, written) => {
+	await save("Without", "Some flour.");
+	await save("With", `Note ${written} for the flour.`);
+	const [hit, ...others] = await close(`${typed} flowr`);
+	expect([hit.entry.title, hit.missing, others]).toEqual(["With", [], []]);
+	expect(hit.snippet.marks[0].start).toBe("Note ".length);
+});
+
 test("close matches start on a page of their own, after the last exact one", async () => {
 	for (const body of ["merge", "merges", "merging", "merging", "merging"]) await save("—", body);
 	const pages = [];
@@ -148,7 +162,7 @@ test("close matches start on a page of their own, after the last exact one", asy
 });
 
 test("a very common word counts only while the question has few rarer ones", async () => {
-	await save("Common", "water ".repeat(2000));
+	for (let n = 0; n < 1000; n++) await save("Common", "Water.");
 	await save("Plants", "Fern, moss, ivy, cactus, orchid, lily.");
 	const lacks = async (query) =>
 		(await close(query)).map(({ entry, missing }) => [entry.title, missing]);

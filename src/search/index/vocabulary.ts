@@ -30,30 +30,12 @@ export async function readTerms(
 	return [...new Set(row?.terms?.split(" "))];
 }
 
-/** For each token, `value` over its first `limit` uses. */
-async function selectUses<Value>(
-	sql: Sql,
-	value: string,
-	terms: string[],
-	limit: number,
-): Promise<Value[]> {
-	const rows = await sql.all<{ uses: Value }>(
-		`WITH wanted AS MATERIALIZED (SELECT value FROM json_each(?))
-		SELECT (
-			SELECT ${value} FROM (SELECT doc FROM search_term_uses WHERE term = value LIMIT ${limit})
-		) AS uses FROM wanted`,
-		[JSON.stringify(terms)],
-	);
-	return rows.map(({ uses }) => uses);
-}
-
-/** How often each token is used, up to `limit`. */
-export function countUses(sql: Sql, terms: string[], limit: number): Promise<number[]> {
-	return selectUses(sql, "count(*)", terms, limit);
-}
-
 /** For each token, the section of each of its uses. */
 export async function readUses(sql: Sql, terms: string[]): Promise<number[][]> {
-	const lists = await selectUses<string>(sql, "json_group_array(doc)", terms, -1);
-	return lists.map((list) => JSON.parse(list));
+	const rows = await sql.all<{ sections: string }>(
+		`WITH wanted AS MATERIALIZED (SELECT value FROM json_each(?))
+		SELECT (SELECT json_group_array(doc) FROM search_term_uses WHERE term = value) AS sections FROM wanted`,
+		[JSON.stringify(terms)],
+	);
+	return rows.map(({ sections }) => JSON.parse(sections));
 }

@@ -1,8 +1,10 @@
 import type { Sql } from "@/src/device/db/contract";
+import { type Filters, filterSql, listMatches } from "../index/read";
 import { entryOf, entrySql, sectionId } from "../index/tables";
 import { readUses } from "../index/vocabulary";
 import { MARKERS } from "../text/tokens";
-import { type Filters, filterSql, type Ranked } from "./exact";
+import type { Ranked } from "./exact";
+import { asWord } from "./expression";
 import { type Keyword, readKeywords } from "./keywords";
 import type { Language } from "./language";
 import { type Query, termOf } from "./parse";
@@ -27,7 +29,7 @@ interface Uses {
 
 async function readSectionsWith(
 	sql: Sql,
-	{ spellings, match }: Keyword,
+	{ typed, spellings, phrases, match }: Keyword,
 	slots: Slots,
 ): Promise<Uses> {
 	const tokens = [...spellings].flatMap(([text, weight]) => {
@@ -41,6 +43,10 @@ async function readSectionsWith(
 		sql,
 		tokens.map(({ token }) => token),
 	);
+	if (phrases.length > 0) {
+		tokens.push({ token: typed, weight: 1, count: 1 });
+		lists.push(await listMatches(sql, asWord({ typed, spellings: phrases })));
+	}
 	const counts = new Float64Array(lists.reduce((most, { length }) => most + length, slots.size));
 	const weights = new Float64Array(counts.length);
 	let sectionCount = 0;
@@ -147,9 +153,9 @@ export async function rankClose(
 	}));
 	return {
 		entries: bestFirst(scored).map((section) => [section]),
-		query: keywords.map(({ typed, spellings, match }) => ({
+		query: keywords.map(({ typed, spellings, phrases, match }) => ({
 			typed,
-			spellings: [...spellings.keys()].map((text) => [termOf(text, match)]),
+			spellings: [...spellings.keys()].map((text) => [termOf(text, match)]).concat(phrases),
 		})),
 		missing,
 	};

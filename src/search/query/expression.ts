@@ -16,6 +16,8 @@ function quoted(tokens: string[], marker: string): string {
 	return `"${tokens.map((token) => marker + token.replaceAll('"', '""')).join(" ")}"`;
 }
 
+export const asToken = (token: string): string => quoted([token], "");
+
 function asTerm({ match, tokens }: Term, marker: string): string {
 	return quoted(tokens, marker) + (match === "prefix" ? "*" : "");
 }

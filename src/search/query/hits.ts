@@ -2,6 +2,7 @@ import type { Db, Sql } from "@/src/device/db/contract";
 import { fromRow, type Stored, SUMMARY_COLUMNS } from "@/src/stores/entries/read";
 import type { EntrySummary } from "@/src/types/entry";
 import type { Page } from "@/src/types/page";
+import type { Filters } from "../index/read";
 import { entryOf } from "../index/tables";
 import { fold } from "../text/fold";
 import {
@@ -13,7 +14,7 @@ import {
 	sourceTexts,
 } from "../text/passages";
 import { type CloseRanking, rankClose } from "./close";
-import { type Filters, type Ranked, rankExact, type Tier } from "./exact";
+import { type Ranked, rankExact, type Tier } from "./exact";
 import { loadLanguages } from "./language";
 import { type Match, Matcher } from "./matches";
 import { parseQuery, type Query } from "./parse";

@@ -1,15 +1,16 @@
 import { stopwords as chineseStopWords } from "@orama/stopwords/mandarin";
 import type { Sql } from "@/src/device/db/contract";
-import { countUses } from "../index/vocabulary";
+import { countMatches } from "../index/read";
 import { tokensOf } from "../text/tokens";
 import { isInSequence, type Word, wordsOf } from "../text/words";
+import { asToken } from "./expression";
 import { isStopWord, type Language } from "./language";
-import type { Query, QueryWord } from "./parse";
+import type { Query, QueryWord, Term } from "./parse";
 import { readHalves, readSpellings, type Spellings } from "./spellings";
 
 const MOST_KEYWORDS = 24;
-/** In a library of 10,000 answers, some two hundred words have as many. */
-const COMMON_USES = 2000;
+/** A word that is in this many sections is common. */
+const COMMON_FROM = 1000;
 /** With fewer, questions find their answers less often. */
 const ENOUGH_KEYWORDS = 6;
 
@@ -19,11 +20,13 @@ export interface Keyword {
 	token: string;
 	match: "whole" | "run";
 	spellings: Spellings;
+	/** Ways to write it as several tokens side by side: `5 kg` for `5kg`. */
+	phrases: Term[][];
 }
 
 function keywordOf(typed: string, tokens: string[], match: Keyword["match"]): Keyword {
 	const spellings = new Map(tokens.map((token) => [token, 1]));
-	return { typed, token: tokens[0] ?? "", match, spellings };
+	return { typed, token: tokens[0] ?? "", match, spellings, phrases: [] };
 }
 
 function keywordsIn(text: string, word: Word): Keyword[] {
@@ -35,7 +38,6 @@ function keywordsIn(text: string, word: Word): Keyword[] {
 			return keywordOf(text.slice(word.starts[at], word.ends[at + pair.length - 1]), [pair], "run");
 		});
 	}
-	if (/\d/.test(word.text)) return [keywordOf(typed, tokens.slice(0, 1), "whole")];
 	const parts = [0, ...word.joints]
 		.map((start, at) => word.text.slice(start, word.joints[at]))
 		.filter(({ length }) => length > 1);
@@ -43,14 +45,17 @@ function keywordsIn(text: string, word: Word): Keyword[] {
 	return parts.map((part) => keywordOf(part, [part, word.text], "whole"));
 }
 
-/** Several words in one are a number such as `555-1234`, which counts whole or not at all. */
+/** What holds a number, such as `555-1234` or `5kg`, counts whole or not at all. */
 function keywordsOf({ typed, spellings }: QueryWord): Keyword[] {
 	const words = wordsOf(typed).filter(isInSequence);
-	if (words.length < 2) return words.flatMap((word) => keywordsIn(typed, word));
-	const tokens = spellings
-		.filter(({ length }) => length === 1)
-		.flatMap(([term]) => term?.text ?? []);
-	return tokens.length > 0 ? [keywordOf(typed, tokens, "whole")] : [];
+	if (!words.some(({ text }) => /\d/.test(text))) {
+		return words.flatMap((word) => keywordsIn(typed, word));
+	}
+	const tokens = spellings.flatMap(([first, second]) => (first && !second ? first.text : []));
+	const phrases = spellings
+		.filter(({ length }) => length > 1)
+		.map((terms) => terms.map((term): Term => ({ ...term, match: "whole" })));
+	return [{ ...keywordOf(typed, tokens, "whole"), token: tokens[0] ?? typed, phrases }];
 }
 
 /** A word in hiragana that opens a question, unless it is "this", "that" or "which". */
@@ -73,11 +78,11 @@ function withoutGrammar(query: Query, languages: Language[]): Keyword[] {
 /** Beside enough rarer words, a common one tells as little as a stop word, and costs most to read. */
 async function withoutCommon(sql: Sql, keywords: Keyword[]): Promise<Keyword[]> {
 	if (keywords.length <= ENOUGH_KEYWORDS) return keywords;
-	const tokens = keywords.map(({ token }) => token);
-	const counts = await countUses(sql, tokens, COMMON_USES);
-	const rareCount = counts.filter((count) => count > 0 && count < COMMON_USES).length;
+	const tokens = keywords.map(({ token }) => asToken(token));
+	const counts = await countMatches(sql, tokens, COMMON_FROM);
+	const rareCount = counts.filter((count) => count > 0 && count < COMMON_FROM).length;
 	const spare = keywords
-		.filter((_, at) => counts[at] === COMMON_USES)
+		.filter((_, at) => counts[at] === COMMON_FROM)
 		.sort((a, b) => b.token.length - a.token.length)
 		.slice(Math.max(0, ENOUGH_KEYWORDS - rareCount));
 	return keywords.filter((keyword) => !spare.includes(keyword));

@@ -1,8 +1,10 @@
 import editDistance from "damerau-levenshtein";
 import type { Sql } from "@/src/device/db/contract";
-import { countUses, readTerms, startingWith, type TermRange } from "../index/vocabulary";
+import { countMatches } from "../index/read";
+import { readTerms, startingWith, type TermRange } from "../index/vocabulary";
 import { fold } from "../text/fold";
 import { MARKERS, reversed } from "../text/tokens";
+import { asToken } from "./expression";
 import { type Language, stemsOf } from "./language";
 
 /** How much a use of each kind of spelling counts, beside one of the typed word. */
@@ -152,6 +154,6 @@ export async function readHalves(sql: Sql, word: string): Promise<string[]> {
 		SHORTEST_WORD,
 		1 - SHORTEST_WORD,
 	);
-	const uses = await countUses(sql, pairs.flat(), 1);
+	const uses = await countMatches(sql, pairs.flat().map(asToken), 1);
 	return pairs.find((_, at) => uses[2 * at] && uses[2 * at + 1]) ?? [];
 }
