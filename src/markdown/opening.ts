@@ -15,12 +15,12 @@ const MOST_LINES = 20;
 const MOST_CHARACTERS = 3000;
 
 const EXCLAMATION =
-	"certainly|sure(?: thing)?|of course|absolutely|definitely|ok(?:ay)?|al(?:l )?right|great|perfect|(?:awesome|excellent|fantastic|wonderful|nice|thanks|thank you|sounds (?:good|great))(?=!)|no problem|no worries|got it|understood|gladly|ah|oh|here you go|(?:hello|hi|hey)(?: there|(?=!))|don't worry|you're (?:absolutely )?(?:right|correct|welcome)|let's (?:(?:break (?:this|it) down|(?:solve|approach) this)(?: step.by.step)?|dive in|get started)|claro(?: que s[ií]m?)?|por supuesto|bien sûr|absolument|natürlich|(?:sehr )?gerne?|klar|cert(?:o|amente)|com certeza|natuurlijk|oczywiście|tabii(?: ki)?|tentu(?: saja)?|конечно|بالتأكيد|بالطبع|ज़रूर|[当當]然(?:可以)?|好的|没问题|もちろん(?:です)?|承知しました|물론(?:입니다|이죠)";
-const PRAISE = String.raw`(?:(?:that's|that is|this is|what) an? )?(?:really |very )?(?:great|good|excellent|interesting|fascinating|fantastic) (?:question|idea|point|choice|catch)|(?:that sounds|that's|what an?) [^.!?]{1,50}(?=!)|(?:an?|the|great|good|excellent)(?: [a-z]+){1,2}(?=! \S)`;
+	"certainly|sure(?: thing)?|of course|absolutely|definitely|ok(?:ay)?|al(?:l )?right|great|perfect|(?:awesome|excellent|fantastic|wonderful|nice|thanks|thank you|sounds (?:good|great))(?=!)|no problem(?: at all)?|no worries|got it|understood|gladly|ah|oh|here you go|(?:hello|hi|hey)(?: there(?:, [a-z]+(?=[!.]))?|(?=!))|don't worry|you're (?:absolutely )?(?:right|correct|welcome)|let's (?:(?:break (?:this|it) down|(?:solve|approach) this)(?: step.by.step)?|dive in|get started)|claro(?: que s[ií]m?)?|por supuesto|con (?:mucho )?gusto|bien sûr|absolument|natürlich|(?:sehr )?gerne?|klar|cert(?:o|amente)|com certeza|natuurlijk|oczywiście|tabii(?: ki)?|tentu(?: saja)?|конечно|بالتأكيد|بالطبع|ज़रूर|[当當]然(?:可以)?|好的|没问题|もちろん(?:です)?|承知しました|물론(?:입니다|이죠)";
+const PRAISE = String.raw`(?:(?:that's|that is|this is|what|you're asking) an? )?(?:really |very )?(?:great|good|excellent|interesting|fascinating|fantastic) (?:question|idea|point|choice|catch)(?:, [a-z]+(?=[!.]))?|(?:that sounds|that's|what an?) [^.!?]{1,50}(?=!)|(?:an?|the|great|good|excellent)(?: [a-z]+){1,2}(?=! \S)`;
 const THANKS =
-	"thank(?:s| you) for (?:asking|sharing|clarifying|reaching out|pointing that out|(?:the|your) (?:question|clarification))";
+	"thank(?:s| you) for (?:asking|sharing|clarifying|reaching out|pointing that out|(?:the|your) (?:question|clarification|details|context|information))";
 const APOLOGY = String.raw`(?:i apologi[sz]e|i'm sorry|(?:my )?apologies)(?: for (?:the|any) \w+| to hear that)?`;
-const WILLING = `(?:(?:i(?:'d| would|'ll| will) be |i(?:'m| am) )?(?:more than )?(?:happy|glad|delighted) to|i'm here to)`;
+const WILLING = `(?:(?:i(?:'d| would|'ll| will) be |i(?:'m| am) )?(?:more than )?(?:happy|glad|delighted) to|i'm here to|i(?:'d| would) love to(?= help))`;
 const HELP = `(?:${WILLING}|i can(?: certainly| definitely)?) (?:help|assist|guide|explain(?=[.!]))(?: you)?(?: out)?`;
 const SYMPATHY =
 	"(?:i'm sorry to hear (?:about|that)|(?:it's |i'm )?(?:great|excellent|glad) (?:that|to (?:see|hear)(?: that)?)(?= you(?:'| want| are| have)))";

@@ -84,11 +84,13 @@ test.each([
 	"-0.5 (0.1)",
 	"- 24/7 support",
 	"@app.route()",
+	"01234",
+	"1234567890123456",
 ])("the cell %s is marked as text, and unchanged", (text) => {
 	expect(cellOf(text).slice(1)).toEqual([expect.stringContaining("mso-number-format"), text]);
 });
 
-test.each(["-5", "-$1,200.50", "a=b"])("the cell %s is left as it is", (text) => {
+test.each(["-5", "0", "0.5", "-$1,200.50", "a=b"])("the cell %s is left as it is", (text) => {
 	expect(cellOf(text).slice(1)).toEqual(["", text]);
 });
 

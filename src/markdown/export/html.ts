@@ -28,6 +28,8 @@ const STYLE_TAGS: Record<string, string> = {
 const BITMAP = /^data:image\/(?:png|jpeg|gif|webp);base64,/i;
 /** How Excel and LibreOffice are told that a cell is text. */
 const TEXT_CELL = ` style='mso-number-format:"\\@"' sdnum="1033;0;@"`;
+/** As numbers, 007 would lose its zeros, and a long one all after its 15th digit. */
+const DIGIT_STRING = /^(?:0\d+|\d{16,})$/;
 /** Keeps any other spreadsheet from running a cell, and unlike an apostrophe shows in no mail. */
 const WORD_JOINER = "\u2060";
 
@@ -80,7 +82,8 @@ function* table(content: Table, definitions: Definitions): Steps<string> {
 			const text = inlineText(cell, definitions);
 			const side = content.alignments[column];
 			const attributes =
-				(side ? ` align="${side}"` : "") + (looksLikeFormula(text) ? TEXT_CELL : "");
+				(side ? ` align="${side}"` : "") +
+				(looksLikeFormula(text) || DIGIT_STRING.test(text) ? TEXT_CELL : "");
 			// A spreadsheet gives each line of a cell a row of its own.
 			const lines = inline(cell, definitions).split("<br>");
 			const inert = lines.map((html) =>
