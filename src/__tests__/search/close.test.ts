@@ -144,6 +144,13 @@ test.each([
 	expect(hit.snippet.marks[0].start).toBe("Note ".length);
 });
 
+test.each(["teh", "wiht"])("%s counts as little as the stop word that it meant", async (typed) => {
+	await save("Other", "Stay with the cat.");
+	await save("Wanted", "Ferns.");
+	const hits = await close(`${typed} ferns`);
+	expect(hits.map(({ entry, missing }) => [entry.title, missing])).toEqual([["Wanted", []]]);
+});
+
 test("close matches start on a page of their own, after the last exact one", async () => {
 	for (const body of ["merge", "merges", "merging", "merging", "merging"]) await save("—", body);
 	const pages = [];

@@ -85,9 +85,13 @@ function scorer(keywords: Uses[], total: number): (slot: number, length: number)
 	};
 }
 
-function bestFirst(scored: { section: number; score: number }[]): number[] {
+interface Scored {
+	section: number;
+	score: number;
+}
+
+function bestFirst(scored: Scored[]): number[] {
 	return scored
-		.filter(({ score }) => score > 0)
 		.sort((a, b) => b.score - a.score || b.section - a.section)
 		.map(({ section }) => section);
 }
@@ -131,9 +135,10 @@ export async function rankClose(
 	// Only the best have their lengths read, and with a filter any may be among those.
 	const least = filter ? 0 : (scores.slice().sort()[scores.length - MOST_CANDIDATES] ?? 0);
 	const slotOf = (section: number): number => slots.get(section) ?? slots.size;
-	const candidates = sections
-		.filter((_, slot) => (scores[slot] ?? 0) >= least)
-		.map((section) => ({ section, score: scores[slotOf(section)] ?? 0 }));
+	const candidates: Scored[] = [];
+	scores.forEach((score, slot) => {
+		if (score > 0 && score >= least) candidates.push({ section: sections[slot] ?? 0, score });
+	});
 	const best = await sql.all<{ section: number; textLength: number; sectionCount: number }>(
 		`SELECT value AS section, textLength, sectionCount FROM json_each(?) CROSS JOIN search_entries
 		WHERE search_entries.key = ${entrySql("value")} ${filter} LIMIT ${MOST_CANDIDATES}`,

@@ -9,6 +9,8 @@ import type { Query, QueryWord, Term } from "./parse";
 import { readHalves, readSpellings, type Spellings } from "./spellings";
 
 const MOST_KEYWORDS = 24;
+/** A longer one, such as "through", still tells some entries apart. */
+const SHORT_STOP_WORD = 4;
 /** A word that is in this many sections is common. */
 const COMMON_FROM = 1000;
 /** With fewer, questions find their answers less often. */
@@ -101,9 +103,15 @@ export async function readKeywords(
 	const keywords: Keyword[] = [];
 	for (const keyword of await withoutCommon(sql, [...distinct.values()].slice(0, MOST_KEYWORDS))) {
 		const others = await readSpellings(sql, keyword.token, languages);
-		const halves = others.size > 0 ? [] : await readHalves(sql, keyword.token);
+		// "Wiht" tells no more than "with", which has more uses to read than all else together.
+		const useful = [...others].filter(
+			([term]) =>
+				term.length > SHORT_STOP_WORD || !languages.some(({ stopWords }) => stopWords.has(term)),
+		);
+		if (useful.length === 0 && others.size > 0) continue;
+		const halves = useful.length > 0 ? [] : await readHalves(sql, keyword.token);
 		if (halves.length > 0) keywords.push(...halves.map((half) => keywordOf(half, [half], "whole")));
-		else keywords.push({ ...keyword, spellings: new Map([...others, ...keyword.spellings]) });
+		else keywords.push({ ...keyword, spellings: new Map([...useful, ...keyword.spellings]) });
 	}
 	return keywords;
 }

@@ -135,16 +135,12 @@ export async function readSpellings(
 		word.length > SHORTEST_WORD ? COMPOUND_ENDINGS.map((ending) => word + ending) : [];
 	const weighed = (found: string[], kind: "form" | "completion" | "compound"): [string, number][] =>
 		found.slice(0, MOST_OF_A_KIND[kind]).map((term) => [term, WEIGHTS[kind]]);
-	const spellings = [
+	return new Map([
 		...weighed(await readEndingIn(sql, endings, word.length + SHORTEST_WORD, Infinity), "compound"),
 		...weighed(isKnown ? [] : terms.filter((term) => term.startsWith(word)), "completion"),
 		...(isKnown ? [] : await readCorrections(sql, word)),
 		...weighed(terms.filter(isForm), "form"),
-	];
-	// "The" and "and" tell no entry from another, and have more uses to read than all else together.
-	const isTelling = (term: string): boolean =>
-		term.length > SHORTEST_WORD || !languages.some(({ stopWords }) => stopWords.has(term));
-	return new Map(spellings.filter(([term]) => isTelling(term)));
+	]);
 }
 
 /** The two words of the library that this one runs together, if it does. */
