@@ -17,6 +17,11 @@ function split({ text, marks }: Snippet, separator: string): Snippet[] {
 	return marksByPart(marks, parts, 1).map((own, at) => ({ text: parts[at] ?? "", marks: own }));
 }
 
+/** A browser drops the ordinary spaces that start a text of one line. */
+function withFixedIndent(line: string): string {
+	return line.trimStart().padStart(line.length, "\u00a0");
+}
+
 /** The column that names each line, and those from the first match on. */
 function TableLines({ lines }: { lines: Snippet[] }): ReactNode {
 	const styles = useStyles();
@@ -63,7 +68,7 @@ export function FigureSnippet({
 			numberOfLines={line.marks.length > 0 ? undefined : 1}
 			style={styles.source}
 		>
-			<MarkedText {...line} />
+			<MarkedText {...line} text={withFixedIndent(line.text)} />
 		</Text>
 	);
 	return (

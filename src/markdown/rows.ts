@@ -4,7 +4,8 @@ import { cutCode, cutProse, cutTable } from "./cuts";
 import type { Definitions } from "./definitions";
 import { sharesDirection, startsFromRight } from "./direction";
 import type { BlockElement } from "./elements";
-import { inlineText } from "./inline";
+import { texToText } from "./formula/text";
+import { inlineText, readableText, tokenText } from "./inline";
 import type { Mark } from "./marks";
 import { cellsOf } from "./tables";
 
@@ -92,15 +93,43 @@ export function footnoteRows(label: string, document: MarkdownDocument): Row[] {
 }
 
 /** The text that a row shows. Tabs stand between a table's cells. */
-export function rowText({ element, content }: Row, definitions: Definitions): string {
+export function rowText(
+	{ element, content }: Row,
+	definitions: Definitions,
+	textOf = tokenText,
+): string {
 	if (element.kind === "paragraph" || element.kind === "heading")
-		return inlineText(content, definitions);
+		return inlineText(content, definitions, textOf);
 	if (element.kind !== "table") return content;
 	const lineText = (line: string): string =>
 		cellsOf(element.table, line)
-			.map((cell) => inlineText(cell, definitions))
+			.map((cell) => inlineText(cell, definitions, textOf))
 			.join("\t");
 	return content.split("\n").map(lineText).join("\n");
+}
+
+/** What stands for a range of a row's text where nothing can be drawn or crossed out. */
+export type Substitute = [start: number, end: number, text: string];
+
+/** A row's text, with the values of each formula in it and nothing for what is struck. */
+export function rowTextWithSubstitutes(row: Row, definitions: Definitions): [string, Substitute[]] {
+	const { element, content } = row;
+	if (element.kind === "formula") return [content, [[0, content.length, texToText(content)]]];
+	const parts: [written: string, shown: string][] = [];
+	let struck = 0;
+	const text = rowText(row, definitions, (token) => {
+		const written = tokenText(token);
+		if (token.tag === "s") struck += token.nesting;
+		parts.push([written, struck > 0 ? "" : readableText(token)]);
+		return written;
+	});
+	const substitutes: Substitute[] = [];
+	let end = 0;
+	for (const [written, shown] of parts) {
+		end = text.indexOf(written, end) + written.length;
+		if (shown !== written) substitutes.push([end - written.length, end, shown]);
+	}
+	return [text, substitutes];
 }
 
 /** What it takes to draw a row. */

@@ -167,9 +167,9 @@ const KINDS = {
 		["Nimm 1,5 kg.", "1.5kg", "1,5|kg"],
 		["Take 1.5 kg.", "1,5kg", "1.5|kg"],
 		["Let $\\Delta x$ be small.", "Δx", "Delta|x"],
-		["Turn by $2\\pi$.", "2π", "2|\\pi"],
-		["A $10\\,\\Omega$ load.", "10Ω", "10|\\Omega"],
-		["So $\\sigma^2$ grows.", "σ²", "\\sigma|2"],
+		["Turn by $2\\pi$.", "2π", "2π", "2|\\pi"],
+		["A $10\\,\\Omega$ load.", "10Ω", "10|Ω", "10|\\Omega"],
+		["So $\\sigma^2$ grows.", "σ²", "σ²", "\\sigma|2"],
 		["Ruf 030/1234567 an.", "0301234567", "030/1234567"],
 		["Wait 10-20 minutes.", "1020", null],
 		["Needs 3.11.", "311", null],
@@ -182,21 +182,21 @@ const KINDS = {
 		["Set 1920 × 1080.", "1920 x 1080", "1920|1080"],
 		["Set 1920x1080.", "1920×1080", "1920x1080"],
 		["Cut it 60 x 40 cm.", "60x40cm", "60|x|40|cm"],
-		["A $3 \\times 4$ grid.", "3x4", "3|times|4"],
+		["A $3 \\times 4$ grid.", "3x4", "3|4", "3|times|4"],
 		["Take 2 eggs and 4 figs.", "2x4", null],
 		["Nimm 1,5 Liter.", "1.5", "1,5"],
 		["Take 1.5 litres.", "1,5", "1.5"],
 		["About 2π.", "pi", "π"],
 		["Η πόλη", "pi", null],
 		["Mask 0x1F.", "0x1f", "0x1F"],
-		["Let $\\alpha = 1$.", "α", "\\alpha"],
-		["Let $\\Delta x$ be small.", "Δ", "\\Delta"],
-		["Let $\\varepsilon > 0$.", "ε", "\\varepsilon"],
-		["Take $\\sqrt{2} \\leq \\infty$.", "√ ≤ ∞", "\\sqrt|\\leq|\\infty"],
+		["Let $\\alpha = 1$.", "α", "α", "\\alpha"],
+		["Let $\\Delta x$ be small.", "Δ", "Δ", "\\Delta"],
+		["Let $\\varepsilon > 0$.", "ε", "ϵ", "\\varepsilon"],
+		["Take $\\sqrt{2} \\leq \\infty$.", "√ ≤ ∞", "√|≤|∞", "\\sqrt|\\leq|\\infty"],
 		["Let θ be small.", "$\\theta$", "θ"],
 		["An alpha release.", "α", null],
-		["Drink $H_2O$.", "h2o", "H_2O"],
-		["So $E = mc^2$.", "mc²", "mc|2"],
+		["Drink $H_2O$.", "h2o", "H₂O", "H_2O"],
+		["So $E = mc^2$.", "mc²", "mc²", "mc|2"],
 		["コーヒーとラーメン", "らーめん", "ラーメン"],
 		["りんごを買う", "リンゴ", "りんご"],
 	],
@@ -266,9 +266,9 @@ const KINDS = {
 };
 
 describe.each(Object.entries(KINDS))("%s", (_kind, cases) => {
-	test.each(cases.map(([body, query, marks]) => ({ body, query, marks })))(
+	test.each(cases.map(([body, query, marks, inTex = marks]) => ({ body, query, marks, inTex })))(
 		"$query marks $marks",
-		async ({ body, query, marks }) => {
+		async ({ body, query, marks, inTex }) => {
 			const library = await openTestLibrary();
 			await createEntry(library, { kind: "answer", title: "—", bodyMd: body });
 			const { items } = await searchLibrary(library, { query });
@@ -281,7 +281,7 @@ describe.each(Object.entries(KINDS))("%s", (_kind, cases) => {
 			const shown = plainText(body);
 			// The reader takes words side by side as one match, and passes over the small ones.
 			const found = findMatches(shown, query).map(({ start, end }) => shown.slice(start, end));
-			for (const mark of marks?.split("|") ?? [])
+			for (const mark of inTex?.split("|") ?? [])
 				expect(found.join("|").replace(/\s/g, " ")).toContain(mark);
 		},
 	);

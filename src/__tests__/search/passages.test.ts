@@ -32,7 +32,7 @@ test.each([
 		"rsync -av a b\n  --dry",
 	],
 	["table", "|Herb|Light|\n|-|-|\n|Thyme|Sun|", "sun", "Thyme\tSun"],
-	["formula", "$$\n\\omega = 2\n$$", "ω", "\\omega = 2"],
+	["formula", "$$\n\\omega = 2\n$$", "ω", "ω = 2"],
 	["diagram", "```mermaid\ngraph TD\nA-->Kiln\n```", "kiln", "A-->Kiln"],
 ])(
 	"a match in %s shows its lines and says where the figure starts",
@@ -45,6 +45,22 @@ test.each([
 		});
 	},
 );
+
+test.each([
+	["The dose is $\\frac{1}{2} \\times 10^3$ mg.", "dose", "The dose is 1/2 × 10³ mg.", "dose"],
+	["The angle $\\alpha_1$ grows.", "α", "The angle α₁ grows.", "α"],
+	["The mean:\n\n$$\\frac{a}{2}$$", "mean", "The mean: a/2", "mean"],
+	["Half is $\\frac{1}{2}$.", "frac", "Half is \\frac{1}{2}.", "frac"],
+	["The price is ~~$50~~ $30.", "price", "The price is $30.", "price"],
+	["Meet on ~~Monday~~ Friday.", "monday", "Meet on Monday Friday.", "Monday"],
+	["|Shape|Area|\n|-|-|\n|Disc|$\\pi r^2$|", "disc", "Disc\tπ r²", "Disc"],
+	[`Since $${"\\alpha + ".repeat(30)}1$ holds, stop.`, "stop", "…holds, stop.", "stop"],
+])("the row of %s shows values rather than markup", async (body, query, text, mark) => {
+	await save(body);
+	const { snippet } = await firstHit(query);
+	const marks = snippet.marks.map(({ start, end }) => snippet.text.slice(start, end));
+	expect([snippet.text, marks]).toEqual([text, [mark]]);
+});
 
 test.each(["docker", "docker prune", "prune docker"])(
 	"%s shows the command rather than the sentence that mentions it",

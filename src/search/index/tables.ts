@@ -2,7 +2,7 @@ import type { Db } from "@/src/device/db/contract";
 import { dropTables, readTables } from "@/src/stores/schema/tables";
 
 /** Raise this when the tables change, or any text would give other sections or tokens. */
-const INDEX_VERSION = 2;
+const INDEX_VERSION = 3;
 
 export const INDEX_PAGE_BYTES = 3940;
 const KEY_RANGE = 2 ** 32;

@@ -2,7 +2,13 @@ import { runTogether } from "@/src/markdown/preview";
 import type { TextRange } from "@/src/types/text-range";
 import { cutBetweenCharacters } from "@/src/utils/text";
 import { bridgeSpaces, withPlainSpaces } from "../text/fold";
-import { locate, PASSAGE_BREAK, type Passage, type ReadSection } from "../text/passages";
+import {
+	locate,
+	PASSAGE_BREAK,
+	type Passage,
+	type ReadSection,
+	substitutesIn,
+} from "../text/passages";
 import { type Match, type Matcher, merged, sideBySide } from "./matches";
 import type { Query } from "./parse";
 
@@ -123,8 +129,25 @@ function cutNear(text: string, offset: number): number {
 	return gap >= 0 ? start + gap : cutBetweenCharacters(text, offset).length;
 }
 
+/** Part of a section without TeX or struck words, but for those in which alone a match shows. */
+function shownText(section: MatchedSection, from: number, to: number, matcher: Matcher): string {
+	let shown = "";
+	let at = from;
+	for (const [start, end, text] of substitutesIn(section, from, to)) {
+		const isInside = section.matches.map((matches) =>
+			matches.some((match) => match.start < end && match.end > start),
+		);
+		const kept = isInside.includes(true) ? matcher.match(text) : null;
+		if (kept?.some(({ length }, word) => isInside[word] && length === 0)) continue;
+		// One that began earlier would push the match out of the row.
+		shown += section.text.slice(at, start) + (start >= from || kept ? text : "");
+		at = end;
+	}
+	return shown + section.text.slice(at, to);
+}
+
 /** One line with the text around each match. */
-function proseAround(sections: MatchedSection[], places: Place[]): string {
+function proseAround(sections: MatchedSection[], places: Place[], matcher: Matcher): string {
 	const fragments = sections.flatMap((section) => {
 		const matches = places.flatMap((place) => (place.section === section ? place.matches : []));
 		const around = matches.map(({ start, end }) => ({
@@ -141,7 +164,7 @@ function proseAround(sections: MatchedSection[], places: Place[]): string {
 		const to = cutNear(text, Math.max(end, cut + room));
 		if (index > 0) line += ` ${ELLIPSIS} `;
 		else if (cut > from) line += ELLIPSIS;
-		line += runTogether(bridgeSpaces(text.slice(cut, to)));
+		line += runTogether(bridgeSpaces(shownText(section, cut, to, matcher)));
 		if (index === fragments.length - 1 && to < text.length) line += ELLIPSIS;
 	}
 	return line.replace(/…(?: ?…)+/g, ELLIPSIS);
@@ -176,15 +199,16 @@ export function snippetOf(
 	if (!best) return null;
 	const { passage, start, end } = locate(best.section, best.start);
 	if (passage.kind !== "prose") {
-		const row = best.section.text.slice(start, end);
-		const lines = linesAround(row, best.start - start);
+		const row = shownText(best.section, start, end, matcher);
+		const lines = linesAround(row, shownText(best.section, start, best.start, matcher).length);
 		const snippet = marked(lines, matcher.match(lines));
-		return { snippet: passage.kind === "formula" ? { ...snippet, tex: row } : snippet, passage };
+		if (passage.kind === "formula") snippet.tex = best.section.text.slice(start, end);
+		return { snippet, passage };
 	}
 	const [first = best] = chosen.sort(
 		(a, b) => sections.indexOf(a.section) - sections.indexOf(b.section) || a.start - b.start,
 	);
-	const line = proseAround(sections, chosen);
+	const line = proseAround(sections, chosen, matcher);
 	return {
 		snippet: marked(withPlainSpaces(line), matcher.match(line)),
 		passage: { ...locate(first.section, first.start).passage, kind: "prose" },

@@ -1,7 +1,7 @@
 import { hostOf } from "@/src/markdown/addresses";
 import { cutProse } from "@/src/markdown/cuts";
 import { readWhole } from "@/src/markdown/reading";
-import { rowText } from "@/src/markdown/rows";
+import { rowTextWithSubstitutes, type Substitute } from "@/src/markdown/rows";
 import type { Block } from "@/src/types/block";
 import type { Entry } from "@/src/types/entry";
 import type { TextRange } from "@/src/types/text-range";
@@ -32,7 +32,7 @@ const IN_BODY: Passage = {
 };
 
 /** Where a row starts in a section and in its Markdown, and how else it differs from `IN_BODY`. */
-type Anchor = [start: number, offset: number, rest?: Partial<Passage>];
+type Anchor = [start: number, offset: number, rest?: Partial<Passage>, substitutes?: Substitute[]];
 
 /** Some of an entry's text as the reader shows it, which is ranked and read as one. */
 export interface Section {
@@ -46,15 +46,16 @@ export interface ReadSection {
 	anchors: Anchor[];
 }
 
-type PlainRow = [text: string, offset: number, rest: Partial<Passage>];
+type PlainRow = [text: string, offset: number, rest: Partial<Passage>, substitutes?: Substitute[]];
 
 /** One row, or several where the text is too long for a section. */
-function* addRows(rows: PlainRow[], [whole, offset, rest]: PlainRow): Steps<void> {
+function* addRows(rows: PlainRow[], row: PlainRow): Steps<void> {
+	const [whole, offset, rest] = row;
 	let end = 0;
 	for (const text of whole.length > SECTION_LENGTH ? cutProse(whole) : [whole]) {
 		const start = whole.indexOf(text, end);
 		const textOffset = (rest.textOffset ?? 0) + start;
-		if (text) rows.push([text, offset, textOffset > 0 ? { ...rest, textOffset } : rest]);
+		if (text) rows.push(text === whole ? row : [text, offset, { ...rest, textOffset }]);
 		end = start + text.length;
 		yield;
 	}
@@ -70,14 +71,14 @@ function* addMarkdown(
 	let textOffset = 0;
 	for (const row of rows) {
 		const { kind, start } = row.element;
-		const text = rowText(row, document.definitions);
+		const [text, substitutes] = rowTextWithSubstitutes(row, document.definitions);
 		const rest = { ...origin };
 		if (kind === "code" || kind === "table" || kind === "formula" || kind === "diagram") {
 			rest.kind = kind;
 		}
 		if (row.startsElement) textOffset = 0;
 		else rest.textOffset = textOffset;
-		yield* addRows(plain, [text, start, rest]);
+		yield* addRows(plain, [text, start, rest, substitutes]);
 		textOffset += text.length + 1;
 	}
 }
@@ -101,11 +102,12 @@ function* sectionsOf(rows: PlainRow[]): Steps<Section[]> {
 	let text = "";
 	let anchors: Anchor[] = [];
 	let taken = 0;
-	for (const [row, offset, rest] of rows) {
+	for (const [row, offset, rest, substitutes] of rows) {
 		if (text) text += PASSAGE_BREAK;
-		anchors.push(
-			Object.keys(rest).length > 0 ? [text.length, offset, rest] : [text.length, offset],
-		);
+		const anchor: Anchor = [text.length, offset];
+		if (substitutes?.length) anchor.push(rest, substitutes);
+		else if (Object.keys(rest).length > 0) anchor.push(rest);
+		anchors.push(anchor);
 		text += row;
 		taken += row.length;
 		if (taken < Math.min(total, length * (sections.length + 1))) continue;
@@ -147,6 +149,18 @@ export function locate(
 	passage.textOffset += at - start;
 	const next = anchors[index + 1];
 	return { passage, start, end: next ? next[0] - PASSAGE_BREAK.length : text.length };
+}
+
+/** Those that overlap a range of a section, with offsets into the section. */
+export function substitutesIn({ anchors }: ReadSection, from: number, to: number): Substitute[] {
+	const found: Substitute[] = [];
+	for (const { 0: row, 3: substitutes } of anchors) {
+		if (!substitutes) continue;
+		for (const [start, end, text] of substitutes) {
+			if (row + end > from && row + start < to) found.push([row + start, row + end, text]);
+		}
+	}
+	return found;
 }
 
 export type Source = Pick<Entry, "remark" | "byline" | "sourceUrl" | "sourceLabel">;
