@@ -26,12 +26,12 @@ test("a large photo is shrunk to 2560 px and opens over the whole screen", async
 	await expect(page.getByRole("dialog").locator("img")).toHaveJSProperty("naturalHeight", 1920);
 });
 
-test("a scrolling screenshot keeps its size, and every line is recognised", async ({ page }) => {
+test("every line of a scrolling screenshot is recognised before it is shrunk", async ({ page }) => {
 	test.slow();
 	const lines = Array.from({ length: 120 }, (_, at) => `Crate ${at + 200} holds lantern oil`);
 	const size = { width: 780, height: 8026 };
 	const card = await addImage(page, await pictureOf(page, lines.join("\n"), size));
-	await expect(card.locator("img")).toHaveJSProperty("naturalWidth", 780);
+	await expect(card.locator("img")).toHaveJSProperty("naturalHeight", 2560);
 	await card.getByRole("button", { name: /^Copy/ }).click();
 	const copied = async () => (await readClipboard(page)).split(/\n+/);
 	await expect.poll(copied, { timeout: 240_000 }).toEqual(lines);

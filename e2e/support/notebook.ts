@@ -91,7 +91,8 @@ export async function offerFile(page: Page, choice: string, file: Upload | strin
 async function adding(page: Page, type: BlockType, add: () => Promise<void>) {
 	const before = await blocks(page, type).count();
 	await add();
-	await expect(blocks(page, type)).toHaveCount(before + 1);
+	// A tall picture is recognised first.
+	await expect(blocks(page, type)).toHaveCount(before + 1, { timeout: 90_000 });
 	return blocks(page, type).nth(before);
 }
 

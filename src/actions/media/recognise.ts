@@ -1,5 +1,4 @@
 import { NotEnoughStorage } from "@/src/device/files/contract";
-import type { Band } from "@/src/device/images/contract";
 import type { MediaDevices } from "@/src/device/media/contract";
 import type { PdfDocument } from "@/src/device/pdf/contract";
 import { logAs, logError } from "@/src/logger";
@@ -40,22 +39,18 @@ function readAndDiscard({ scratch, recogniser }: MediaDevices, file: PlainFile):
 	return consumeFile(scratch, file, recogniser.read);
 }
 
-async function readBands(devices: MediaDevices, file: PlainFile, bands: Band[]): Promise<string> {
-	let text = "";
-	for (const band of bands) {
-		const part = await devices.images.prepare(file, undefined, band);
-		text = joinBands(text, await readAndDiscard(devices, part.file));
-	}
-	return text;
-}
-
 /** The text in any picture, which is left as it was. */
 export async function recognisePicture(devices: MediaDevices, file: PlainFile): Promise<string> {
 	const whole = await devices.images.prepare(file);
 	const bands = bandsOf(whole);
 	if (bands.length === 0) return readAndDiscard(devices, whole.file);
 	await devices.scratch.discard(whole.file);
-	return readBands(devices, file, bands);
+	let text = "";
+	for (const band of bands) {
+		const part = await devices.images.prepare(file, undefined, band);
+		text = joinBands(text, await readAndDiscard(devices, part.file));
+	}
+	return text;
 }
 
 async function readPdfPage(devices: MediaDevices, pdf: PdfDocument, page: number): Promise<string> {
@@ -82,12 +77,8 @@ async function openPages(
 		const pdf = await openStoredPdf(library, devices, block, signal);
 		return { ...pdf, read: (page) => readPdfPage(devices, pdf, page) };
 	}
-	const { scratch, recogniser } = devices;
-	const bands = bandsOf({ width: block.width ?? 1, height: block.height ?? 1 });
 	const read = async (): Promise<string> =>
-		consumeFile(scratch, await decryptToScratch(library, scratch, block), (file) =>
-			bands.length > 0 ? readBands(devices, file, bands) : recogniser.read(file),
-		);
+		readAndDiscard(devices, await decryptToScratch(library, devices.scratch, block));
 	return { pageCount: 1, read };
 }
 

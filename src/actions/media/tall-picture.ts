@@ -1,5 +1,4 @@
 import type { Band, Size } from "@/src/device/images/contract";
-import { LONGEST_SIDE } from "@/src/device/images/encoding";
 
 // A scrolling screenshot is read a screenful at a time, since shrinking it loses its letters.
 
@@ -9,8 +8,6 @@ const BAND_HEIGHT = 2;
 const OVERLAP = 0.25;
 const MOST_BANDS = 40;
 const MOST_SHARED_LINES = 16;
-/** In pixels: the tallest canvas that every browser draws. */
-const TALLEST_KEPT = 16_384;
 
 /** Overlapping bands that cover a tall picture. None for one that can be read whole. */
 export function bandsOf({ width, height }: Size): Band[] {
@@ -22,11 +19,6 @@ export function bandsOf({ width, height }: Size): Band[] {
 		top: (at * step) / total,
 		bottom: Math.min(1, ((at + 1) * step + OVERLAP) / total),
 	}));
-}
-
-/** The height at which a tall picture has as many pixels as the largest square one that is kept. */
-export function keptHeightOf({ width, height }: Size): number {
-	return Math.min(TALLEST_KEPT, Math.floor(LONGEST_SIDE * Math.sqrt(height / width)));
 }
 
 const keyOf = (line: string): string => line.replace(/[\s.,'’]/g, "").toLowerCase();

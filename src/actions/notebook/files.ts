@@ -1,14 +1,14 @@
 import { readAll, withSource } from "@/src/device/files/bytes";
-import type { Picture } from "@/src/device/images/contract";
 import type { MediaDevices } from "@/src/device/media/contract";
-import { logError } from "@/src/logger";
+import { logAs, logError } from "@/src/logger";
 import type { Library } from "@/src/stores/library";
 import type { Block } from "@/src/types/block";
 import type { Job } from "@/src/types/job";
 import type { PlainFile } from "@/src/types/plain-file";
 import { OwnerError } from "@/src/utils/errors";
 import { finishBetweenFrames } from "@/src/utils/steps";
-import { bandsOf, keptHeightOf } from "../media/tall-picture";
+import { recognisePicture } from "../media/recognise";
+import { bandsOf } from "../media/tall-picture";
 import { consumeFile } from "../media/temporary-files";
 import { addBlock } from "./blocks";
 import { PREVIEW_SIDE } from "./pdf";
@@ -81,16 +81,6 @@ async function seekableCopy(
 	return bytes && scratch.write(name, "audio/mp4", (sink) => sink.write(bytes));
 }
 
-async function preparePicture(
-	{ images, scratch }: MediaDevices,
-	file: PlainFile,
-): Promise<Picture> {
-	const shrunk = await images.prepare(file);
-	if (bandsOf(shrunk).length === 0) return shrunk;
-	await scratch.discard(shrunk.file);
-	return images.prepare(file, keptHeightOf(shrunk));
-}
-
 /** Checks a picture, PDF or audio file and stores it as the last block. The caller discards `file`. */
 export async function addFileBlock(
 	library: Library,
@@ -99,7 +89,7 @@ export async function addFileBlock(
 	file: PlainFile,
 	job?: Job,
 ): Promise<Block> {
-	const { scratch } = devices;
+	const { scratch, images } = devices;
 	const type = typeOf(file);
 	const size = await withSource(scratch.read(file), async (source) => source.size);
 	if (size > MAX_FILE_BYTES) throw new OwnerError(`This ${NOUNS[type]} is larger than 100 MB`);
@@ -128,6 +118,11 @@ export async function addFileBlock(
 		});
 	}
 
-	const { file: prepared, width, height } = await preparePicture(devices, file);
-	return consumeFile(scratch, prepared, () => store(prepared, { type, width, height }));
+	const { file: prepared, width, height } = await images.prepare(file);
+	return consumeFile(scratch, prepared, async () => {
+		// The stored copy of a scrolling screenshot is too narrow to be read later.
+		const isTall = bandsOf({ width, height }).length > 0;
+		const text = isTall && (await recognisePicture(devices, file).catch(logAs("Recognise text")));
+		return store(prepared, { type, width, height, ocrText: text || null });
+	});
 }
