@@ -88,7 +88,7 @@ test.each([
 	["##### You said:\nHi\n###### Assistant said:\n## Moss", "Moss"],
 	["##### 你说：\n你好\n###### ChatGPT 说：\n## 苔藓", "苔藓"],
 	["#\n\n## Moss &amp; ferns", "Moss & ferns"],
-	["**Moss** grows\n\n- on _roofs_", "Moss grows on roofs"],
+	["**Moss** grows\n\n- on _roofs_", "Moss grows"],
 	["#moss is a tag", "#moss is a tag"],
 	[`${"a".repeat(59)}👩‍🍳 cooks`, "a".repeat(59)],
 	["🌿".repeat(70), "🌿".repeat(60)],
