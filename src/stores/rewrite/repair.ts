@@ -11,7 +11,7 @@ import {
 	readSchema,
 	storedTables,
 } from "./copy";
-import { mendCopy, readTraces } from "./mend";
+import { readTraces, restoreLostRows } from "./lost-rows";
 
 const ROWS_PER_STEP = 1024;
 /** The rowids of the tables that have no index to tell them. */
@@ -135,7 +135,7 @@ export async function repairFile(
 		for (const table of storedTables(own)) {
 			if (!(await salvageTable(step, table))) incomplete.add(table.name);
 		}
-		await mendCopy(library, step, incomplete);
+		await restoreLostRows(library, step, incomplete);
 		const keepsSearch = hasSoundSearch && !incomplete.has("entries");
 		const search = keepsSearch ? schema.filter(isOfSearch) : [];
 		await step(async (sql) => {

@@ -146,7 +146,7 @@ async function recoverEntries({ cipher }: Pick<Library, "cipher">, step: Transac
 }
 
 /** `incomplete` names the tables that lost rows. */
-export async function mendCopy(
+export async function restoreLostRows(
 	library: Pick<Library, "files" | "cipher">,
 	step: Transact,
 	incomplete: Set<string>,
