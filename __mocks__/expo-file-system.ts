@@ -112,7 +112,9 @@ export class File extends Item {
 	}
 	async move(destination: Item, options?: { overwrite?: boolean }) {
 		const target = await this.targetFor(destination, options?.overwrite);
-		fs.renameSync(this.path, target);
+		// Both phones delete the target in a step of its own.
+		fs.rmSync(target, { force: true });
+		await fs.promises.rename(this.path, target);
 		this.path = target;
 	}
 

@@ -77,7 +77,7 @@ const MARK = `${DATABASE_FOLDER}/made`;
 
 /** Connecting to an empty file would write to it, and delete its log. */
 function isEmptied(stored: StoredFile[]): boolean {
-	return stored.every(({ path, size }) => size === 0 || /-(wal|shm)$/.test(path));
+	return stored.every(({ path, size }) => size === 0 || /-(wal|shm|copy)$/.test(path));
 }
 
 async function hasTables(db: Db): Promise<boolean> {

@@ -74,7 +74,8 @@ function examine(file: PoolFile): Examined {
 		};
 	}
 	const isLog = sameBytes(readAt(file, CONTENT_START, LOG_SIGNATURE.length), LOG_SIGNATURE);
-	const isBlank = header.every((byte) => byte === 0);
+	// The checksum is blanked by a second write, which a closing tab may not reach.
+	const isBlank = header.subarray(0, CHECKED_BYTES).every((byte) => byte === 0);
 	return { file, role: isLog ? "log" : "database", header: isBlank ? "blank" : "damaged" };
 }
 

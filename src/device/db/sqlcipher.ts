@@ -2,6 +2,9 @@ import type { Files } from "../files/contract";
 import { COPY_SUFFIX, DATABASE_FILE, type Driver, LOG_SUFFIX } from "./contract";
 import { CipherMissing, DatabaseInUse } from "./errors";
 
+/** A copy gets this name once it is whole, and from then on it is the database. */
+const FINISHED_SUFFIX = "-new";
+
 export type BareConnection = Pick<Driver, "all" | "exec" | "close">;
 
 /** Completes a driver for SQLCipher itself, which the phone and Node both run. */
@@ -27,11 +30,16 @@ export async function sqlcipherFileDriver(
 ): Promise<Driver> {
 	const path = `${folder}/${DATABASE_FILE}`;
 	const copy = path + COPY_SUFFIX;
+	const finished = path + FINISHED_SUFFIX;
 	const exists = async (wanted: string): Promise<boolean> =>
 		(await files.list(folder)).some((file) => file.path === wanted);
 
-	// A phone moves a file by deleting the target first, and may have been stopped in between.
-	if ((await exists(copy)) && !(await exists(path))) await files.move(copy, path);
+	// A phone's move deletes the target first, and Android's may then copy. So while the source is
+	// there, the target cannot be trusted.
+	if (await exists(finished)) {
+		if (await exists(copy)) await files.remove(finished);
+		else await files.move(finished, path);
+	}
 	let connection = await open();
 	const driver = sqlcipherDriver({
 		all: (sql, params) => connection.all(sql, params),
@@ -46,8 +54,10 @@ export async function sqlcipherFileDriver(
 	}
 
 	async function moveCopy(): Promise<void> {
-		if ((await exists(path + LOG_SUFFIX)) || !(await exists(copy))) throw new DatabaseInUse();
-		await files.move(copy, path);
+		if (await exists(path + LOG_SUFFIX)) throw new DatabaseInUse();
+		// This also puts the copy's name on disk before the old file is deleted, which SQLite does not.
+		await files.move(copy, finished);
+		await files.move(finished, path);
 	}
 
 	return {
