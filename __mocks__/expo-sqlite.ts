@@ -13,11 +13,10 @@ interface OpenOptions {
 export async function openDatabaseAsync(name: string, options: OpenOptions, directory: string) {
 	const driver = nodeDriver(`${fileURLToPath(directory)}/${name}`);
 	const isIgnored = (sql: string) => !build.hasCipher && /^PRAGMA (key|cipher_)/.test(sql);
-	let hasMetDamage = false;
-	/** The phone's SQLCipher is older than Node's, and has its own words for a damaged page. */
+	let isKeyProven = false;
+	/** The phone's SQLCipher is older than Node's, and has its own words after a damaged page. */
 	function reworded(error: Error): never {
-		hasMetDamage ||= /malformed|logic error/.test(error.message);
-		throw hasMetDamage ? new Error("out of memory") : error;
+		throw isKeyProven && /not a database/.test(error.message) ? new Error("out of memory") : error;
 	}
 	return {
 		async execAsync(script: string) {
@@ -28,7 +27,9 @@ export async function openDatabaseAsync(name: string, options: OpenOptions, dire
 			const bound = params.map((value) =>
 				typeof value === "string" ? value.split("\0")[0] : value,
 			);
-			return isIgnored(sql) ? [] : driver.all(sql, bound).catch(reworded);
+			const rows = isIgnored(sql) ? [] : await driver.all(sql, bound).catch(reworded);
+			isKeyProven ||= sql.includes("sqlite_schema");
+			return rows;
 		},
 		async closeAsync() {
 			if (options.finalizeUnusedStatementsBeforeClosing !== false) {

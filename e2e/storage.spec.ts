@@ -225,8 +225,38 @@ test("an entry with a damaged page is deleted, and leaves its words in no page",
 	expect([left.includes("uaternions"), left.includes("uokkabane")]).toEqual([true, false]);
 });
 
+test("a page that the browser fails to read for a while is not given up", async ({ page }) => {
+	await loadDevices(page);
+	const size = await page.evaluate(async () => {
+		const { library } = await devices.openLibrary(devices.storage);
+		const { db, files } = library;
+		await devices.createEntry(library, { kind: "answer", bodyMd: "Short" });
+		await db.exec(`CREATE VIEW t AS SELECT text AS word FROM bodies;
+			UPDATE bodies SET text = printf('%.90000c', 'x'); UPDATE maintenance SET purge = 'pages'`);
+		await db.close();
+		return Math.max(...(await files.list("database")).map((file) => file.size));
+	});
+	const starting = page.waitForEvent("worker");
+	const opening = await page.evaluateHandle(() => devices.openLibrary(devices.storage));
+	await (await starting).evaluate((lastPage) => {
+		const { read } = FileSystemSyncAccessHandle.prototype;
+		FileSystemSyncAccessHandle.prototype.read = function (into, place) {
+			if (place.at === lastPage) throw new Error("Failed to read the content");
+			return read.call(this, into, place);
+		};
+	}, size - 4096);
+	const failure = await opening.evaluate(async ({ library }) => {
+		// An export goes on without that page.
+		await devices.exportArchive(library, devices.storage, "secret");
+		return devices.maintainLibrary(library).catch(String);
+	});
+	expect(await wordsAfterReload(page)).toEqual([{ word: "x".repeat(90_000) }]);
+	expect(failure).toContain("storage failed");
+});
+
 for (const [when, words] of [
 	["is written", ["old", "new"]],
+	["is discarded", ["old", "new"]],
 	["takes the file's place", ["copied"]],
 ] as const) {
 	test(`a tab that closes while a copy ${when} leaves one whole database`, async ({ page }) => {
@@ -246,7 +276,9 @@ for (const [when, words] of [
 			});
 		});
 		await loadDevices(page);
-		if (when !== "is written") {
+		// The pool blanks a file's name and flags, and then its checksum.
+		if (when === "is discarded") await harmPoolFile(page, "/library.db-copy", [0, 516, 0]);
+		if (when === "takes the file's place") {
 			for (const name of ["/library.db-wal", "/library.db"]) await harmPoolFile(page, name, [0]);
 		}
 		expect(await wordsAfterReload(page)).toEqual(words.map((word) => ({ word })));

@@ -16,9 +16,16 @@ export class DatabaseDamaged extends OwnerError {
 	}
 }
 
+/** Unlike damage, it may pass. */
+export class StorageFault extends OwnerError {
+	constructor() {
+		super("The device's storage failed. Try again.");
+	}
+}
+
 /**
- * SQLCipher reports a page that fails authentication as a bare "logic error", and in the
- * phone's version as "out of memory".
+ * SQLCipher may report a page that fails authentication as a bare "logic error". The phone's
+ * version then says "out of memory" to every later read.
  */
 const DAMAGE =
 	/image is malformed|malformed database|not a database|SQL logic error|out of memory|vtable constructor failed|fts5: (corrupt|missing)/;
@@ -31,9 +38,9 @@ export function explained(error: unknown): unknown {
 	return error;
 }
 
-/** For `.catch`, where the work goes on without what is damaged. */
+/** For `.catch`, where the work goes on without what cannot be read. */
 export function unlessDamaged(error: unknown): null {
-	if (!(error instanceof DatabaseDamaged)) throw error;
+	if (!(error instanceof DatabaseDamaged || error instanceof StorageFault)) throw error;
 	logError("Read the database", error);
 	return null;
 }

@@ -1,11 +1,12 @@
 import type { DatabaseFile, Sqlite, TemporaryDriver } from "./contract";
-import { CipherMissing, DatabaseDamaged, DatabaseInUse } from "./errors";
-import { DAMAGED, IN_USE, type WorkerReply, type WorkerRequest } from "./worker-messages";
+import { CipherMissing, DatabaseDamaged, DatabaseInUse, StorageFault } from "./errors";
+import { DAMAGED, FAULT, IN_USE, type WorkerReply, type WorkerRequest } from "./worker-messages";
 
 type Ask = <Result>(request: WorkerRequest) => Promise<Result>;
 
 function errorFor(message: string): Error {
 	if (message === IN_USE) return new DatabaseInUse();
+	if (message === FAULT) return new StorageFault();
 	return message === DAMAGED ? new DatabaseDamaged() : new Error(message);
 }
 
@@ -31,8 +32,8 @@ async function connectWorker(connection: WorkerRequest): Promise<TemporaryDriver
 	});
 	const file: DatabaseFile = {
 		reopen: () => ask({ call: "reopen" }),
-		adoptCopy: () => ask({ call: "adopt-copy" }),
-		discardCopy: () => ask({ call: "discard-copy" }),
+		adoptCopy: () => ask({ call: "adoptCopy" }),
+		discardCopy: () => ask({ call: "discardCopy" }),
 	};
 	return {
 		file: connection.call === "connect" ? file : undefined,

@@ -10,7 +10,7 @@ import {
 	type SqlValue,
 	type Transact,
 } from "./contract";
-import { DatabaseDamaged, explained, WrongKey } from "./errors";
+import { DatabaseDamaged, explained, StorageFault, WrongKey } from "./errors";
 
 const CONNECTION_SETTINGS = `
 	PRAGMA journal_mode = WAL;
@@ -26,6 +26,8 @@ const COPY_SETTINGS = `
 	PRAGMA copy.journal_mode = MEMORY;
 	PRAGMA copy.synchronous = FULL;
 	PRAGMA foreign_keys = OFF;`;
+
+const READ_ONE_PAGE = "SELECT 1 FROM sqlite_schema LIMIT 1";
 
 /** Any key is accepted, so only a read can prove it. */
 export async function proveKey(driver: Driver, key: DatabaseKey): Promise<void> {
@@ -57,9 +59,14 @@ async function keyedConnection(
 		throw explained(error);
 	}
 	let spent = false;
-	function rethrow(cause: unknown): never {
+	async function rethrow(cause: unknown): Promise<never> {
+		// These words mean a damaged page only if the connection now refuses every other page too.
+		const isOutOfMemory =
+			/out of memory/.test(String(cause)) &&
+			(await driver.all(READ_ONE_PAGE, []).catch(() => null));
+		if (isOutOfMemory) throw cause;
 		const error = explained(cause);
-		spent ||= error instanceof DatabaseDamaged;
+		spent ||= error instanceof DatabaseDamaged || error instanceof StorageFault;
 		throw error;
 	}
 	const all = <Row>(sql: string, params: SqlValue[] = []): Promise<Row[]> =>
@@ -82,7 +89,7 @@ async function keyedConnection(
  * page. A read that ended on one would pass for sound. A write needs no check, since it fails.
  */
 function readChecked<Result>(sql: Sql, work: (sql: Sql) => Promise<Result>): Promise<Result> {
-	return work(sql).finally(() => sql.all("SELECT 1 FROM sqlite_schema LIMIT 1"));
+	return work(sql).finally(() => sql.all(READ_ONE_PAGE));
 }
 
 async function transact<Result>(

@@ -8,7 +8,7 @@ import {
 	LOG_SUFFIX,
 } from "./contract";
 import { type PoolFile, repairHeaders } from "./pool-headers";
-import { IN_USE, type WorkerRequest } from "./worker-messages";
+import { FAULT, IN_USE, type WorkerRequest } from "./worker-messages";
 
 declare function importScripts(path: string): void;
 declare function sqlite3InitModule(): Promise<Sqlite3Static>;
@@ -28,6 +28,8 @@ let database: Database;
 let pool: SAHPoolUtil | undefined;
 let stored: DatabaseFile | undefined;
 let isTemporary = false;
+/** On this connection. The cipher takes a page that it could not read for a damaged one. */
+let hasFileFailed = false;
 
 /** The lock is held until this worker ends. */
 function takeLock(folder: string): Promise<void> {
@@ -69,6 +71,11 @@ function forbidDeletingFolders(): void {
 }
 
 function loadEngine(): Promise<Sqlite3Static> {
+	// The pool reports the browser's errors only to this log.
+	const error = (): void => {
+		hasFileFailed = true;
+	};
+	Object.assign(self, { sqlite3ApiConfig: { error } });
 	importScripts("/vendor/sqlite/sqlite3.js");
 	return sqlite3InitModule();
 }
@@ -100,7 +107,10 @@ async function connect(folder: string): Promise<void> {
 	await checkPool(folder);
 	if (!isTemporary) forbidDeletingFolders();
 	pool = await engine.installOpfsSAHPoolVfs({ directory: folder });
-	const open = (): Database => new engine.oo1.DB(PATH, "c", "multipleciphers-opfs-sahpool");
+	function open(): Database {
+		hasFileFailed = false;
+		return new engine.oo1.DB(PATH, "c", "multipleciphers-opfs-sahpool");
+	}
 	stored = fileIn(pool, folder, open);
 	database = open();
 }
@@ -146,11 +156,9 @@ function answer(request: WorkerRequest): unknown {
 		case "exec":
 			return void database.exec(request.script);
 		case "reopen":
-			return stored?.reopen();
-		case "adopt-copy":
-			return stored?.adoptCopy();
-		case "discard-copy":
-			return stored?.discardCopy();
+		case "adoptCopy":
+		case "discardCopy":
+			return stored?.[request.call]();
 		case "close":
 			return close();
 	}
@@ -160,6 +168,7 @@ self.onmessage = async ({ data }: MessageEvent<WorkerRequest>) => {
 	try {
 		self.postMessage({ result: await answer(data) });
 	} catch (error) {
-		self.postMessage({ error: error instanceof Error ? error.message : String(error) });
+		const message = error instanceof Error ? error.message : String(error);
+		self.postMessage({ error: hasFileFailed ? FAULT : message });
 	}
 };

@@ -1,4 +1,4 @@
-import type { DatabaseKey, SqlValue } from "./contract";
+import type { DatabaseFile, DatabaseKey, SqlValue } from "./contract";
 
 export type WorkerRequest =
 	| { call: "connect"; folder: string }
@@ -7,12 +7,11 @@ export type WorkerRequest =
 	| { call: "key"; key: DatabaseKey }
 	| { call: "all"; sql: string; params: SqlValue[] }
 	| { call: "exec"; script: string }
-	| { call: "reopen" }
-	| { call: "adopt-copy" }
-	| { call: "discard-copy" }
+	| { call: keyof DatabaseFile }
 	| { call: "close" };
 
 export type WorkerReply<Result> = { result: Result } | { error: string };
 
 export const IN_USE = "The database is open in another tab";
+export const FAULT = "The browser failed to read or write a file";
 export const DAMAGED = "The database's files are damaged";
