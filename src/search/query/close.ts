@@ -64,7 +64,10 @@ async function readSectionsWith(
 	return { counts, weights, sectionCount };
 }
 
-/** BM25, raised with the number of keywords that the section has. */
+/**
+ * BM25, raised with the number of keywords that the section has. It is rounded, so that the last
+ * bit of a logarithm, in which engines differ, breaks no tie.
+ */
 function scorer(keywords: Uses[], total: number): (slot: number, length: number) => number {
 	const weighted = keywords.map(({ counts, weights, sectionCount }) => {
 		const rarity = Math.log(1 + (Math.max(0, total - sectionCount) + 0.5) / (sectionCount + 0.5));
@@ -81,7 +84,7 @@ function scorer(keywords: Uses[], total: number): (slot: number, length: number)
 			share += weights[slot] ?? 0;
 		}
 		// One word of four is enough, and two of sixteen. A guess at a spelling counts for less than one.
-		return share >= Math.sqrt(keywords.length) / 2 ? score * Math.sqrt(share) : 0;
+		return share >= Math.sqrt(keywords.length) / 2 ? Math.fround(score * Math.sqrt(share)) : 0;
 	};
 }
 
