@@ -11,6 +11,8 @@ import { cellsOf } from "./tables";
 
 /** The rest of a longer note is read where it is written. */
 const MAX_FOOTNOTE_ROWS = 50;
+/** A formula is read in one step, so a longer one keeps its TeX. */
+const MAX_FORMULA_LENGTH = 8000;
 
 /** What is drawn at once: an element, or a part of one that is too long for that. */
 export interface Row {
@@ -92,20 +94,17 @@ export function footnoteRows(label: string, document: MarkdownDocument): Row[] {
 	return finish(readRows({ blocks })).slice(0, MAX_FOOTNOTE_ROWS);
 }
 
-/** The text that a row shows. Tabs stand between a table's cells. */
-export function rowText(
-	{ element, content }: Row,
-	definitions: Definitions,
-	textOf = tokenText,
-): string {
-	if (element.kind === "paragraph" || element.kind === "heading")
-		return inlineText(content, definitions, textOf);
+/** Joins the text of each paragraph or cell in a row, with one character between them. */
+function joinTexts({ element, content }: Row, textOf: (source: string) => string): string {
+	if (element.kind === "paragraph" || element.kind === "heading") return textOf(content);
 	if (element.kind !== "table") return content;
-	const lineText = (line: string): string =>
-		cellsOf(element.table, line)
-			.map((cell) => inlineText(cell, definitions, textOf))
-			.join("\t");
+	const lineText = (line: string): string => cellsOf(element.table, line).map(textOf).join("\t");
 	return content.split("\n").map(lineText).join("\n");
+}
+
+/** The text that a row shows. Tabs stand between a table's cells. */
+export function rowText(row: Row, definitions: Definitions): string {
+	return joinTexts(row, (source) => inlineText(source, definitions));
 }
 
 /** What stands for a range of a row's text where nothing can be drawn or crossed out. */
@@ -114,21 +113,27 @@ export type Substitute = [start: number, end: number, text: string];
 /** A row's text, with the values of each formula in it and nothing for what is struck. */
 export function rowTextWithSubstitutes(row: Row, definitions: Definitions): [string, Substitute[]] {
 	const { element, content } = row;
-	if (element.kind === "formula") return [content, [[0, content.length, texToText(content)]]];
-	const parts: [written: string, shown: string][] = [];
-	let struck = 0;
-	const text = rowText(row, definitions, (token) => {
-		const written = tokenText(token);
-		if (token.tag === "s") struck += token.nesting;
-		parts.push([written, struck > 0 ? "" : readableText(token)]);
-		return written;
-	});
-	const substitutes: Substitute[] = [];
-	let end = 0;
-	for (const [written, shown] of parts) {
-		end = text.indexOf(written, end) + written.length;
-		if (shown !== written) substitutes.push([end - written.length, end, shown]);
+	if (element.kind === "formula" && content.length <= MAX_FORMULA_LENGTH) {
+		return [content, [[0, content.length, texToText(content)]]];
 	}
+	const substitutes: Substitute[] = [];
+	let next = 0;
+	const text = joinTexts(row, (source) => {
+		let at = next;
+		const struckFrom: number[] = [];
+		const part = inlineText(source, definitions, (token) => {
+			const written = tokenText(token);
+			if (token.type === "s_open") struckFrom.push(at);
+			const start = token.type === "s_close" ? (struckFrom.pop() ?? at) : at;
+			const shown = readableText(token);
+			const differs = start < at || shown !== written;
+			at += written.length;
+			if (differs && struckFrom.length === 0) substitutes.push([start, at, shown]);
+			return written;
+		});
+		next += part.length + 1;
+		return part;
+	});
 	return [text, substitutes];
 }
 

@@ -1,4 +1,5 @@
 import { runTogether } from "@/src/markdown/preview";
+import type { Substitute } from "@/src/markdown/rows";
 import type { TextRange } from "@/src/types/text-range";
 import { cutBetweenCharacters } from "@/src/utils/text";
 import { bridgeSpaces, withPlainSpaces } from "../text/fold";
@@ -120,30 +121,58 @@ function bestPlaces(places: Place[], inTitle: Match[][], query: Query): Place[] 
 	return chosen;
 }
 
-/** The gap between words nearest before `offset`, or without one, a gap between characters. */
+/** The gap between words nearest before `offset`, or without one, a gap outside any number. */
 function cutNear(text: string, offset: number): number {
 	const start = offset - CONTEXT / 2;
 	if (start <= 0) return 0;
 	if (offset >= text.length) return text.length;
-	const gap = text.slice(start, offset + 1).search(/\s\S*$/);
+	const gap = text.slice(start, offset + 1).search(/\s\S*$|-?\d[\d.,]*$/);
 	return gap >= 0 ? start + gap : cutBetweenCharacters(text, offset).length;
+}
+
+/** What a row that starts at `from` shows for a substitute. Null if that would hide a match. */
+function standIn(
+	section: MatchedSection,
+	[start, end, text]: Substitute,
+	from: number,
+	matcher: Matcher,
+): string | null {
+	const isInside = (match: Match): boolean => match.start < end && match.end > start;
+	const words = section.matches.flatMap((matches, word) =>
+		matcher.isTelling[word] && matches.some(isInside) ? word : [],
+	);
+	// One that began earlier would push the match out of the row.
+	if (words.length === 0) return start >= from ? text : "";
+	// With its neighbours, since they can make another word of it, as in `α-helix`.
+	const found = matcher.match(
+		section.text.charAt(start - 1) + text + section.text.slice(end, end + 2),
+	);
+	const starts = words.flatMap((word) => found[word]?.[0]?.start ?? []);
+	if (starts.length < words.length) return null;
+	return start >= from ? text : text.slice(cutNear(text, Math.min(...starts) - CONTEXT));
+}
+
+/** A space keeps two numbers from reading as one, as `2` and `1/2` would. */
+function keptApart(left: string, right: string): string {
+	return /\d/.test(left.slice(-1)) && /^(?:\d|\p{No}+√)/u.test(right)
+		? `${left} ${right}`
+		: left + right;
 }
 
 /** Part of a section without TeX or struck words, but for those in which alone a match shows. */
 function shownText(section: MatchedSection, from: number, to: number, matcher: Matcher): string {
-	let shown = "";
+	const parts: string[] = [];
 	let at = from;
-	for (const [start, end, text] of substitutesIn(section, from, to)) {
-		const isInside = section.matches.map((matches) =>
-			matches.some((match) => match.start < end && match.end > start),
+	for (const substitute of substitutesIn(section, from, to)) {
+		const [start, end] = substitute;
+		const written = section.text.slice(Math.max(start, from), Math.min(end, to));
+		parts.push(
+			section.text.slice(at, start),
+			standIn(section, substitute, from, matcher) ?? written,
 		);
-		const kept = isInside.includes(true) ? matcher.match(text) : null;
-		if (kept?.some(({ length }, word) => isInside[word] && length === 0)) continue;
-		// One that began earlier would push the match out of the row.
-		shown += section.text.slice(at, start) + (start >= from || kept ? text : "");
 		at = end;
 	}
-	return shown + section.text.slice(at, to);
+	return [...parts, section.text.slice(at, to)].reduce(keptApart);
 }
 
 /** One line with the text around each match. */
@@ -200,7 +229,8 @@ export function snippetOf(
 	const { passage, start, end } = locate(best.section, best.start);
 	if (passage.kind !== "prose") {
 		const row = shownText(best.section, start, end, matcher);
-		const lines = linesAround(row, shownText(best.section, start, best.start, matcher).length);
+		const fromMatch = shownText(best.section, best.start, end, matcher);
+		const lines = linesAround(row, row.length - fromMatch.length);
 		const snippet = marked(lines, matcher.match(lines));
 		if (passage.kind === "formula") snippet.tex = best.section.text.slice(start, end);
 		return { snippet, passage };
