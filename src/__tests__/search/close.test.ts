@@ -130,6 +130,14 @@ test("close matches leave out the exact ones, have the most words first, and nam
 	expect(await titles("merging branches", "en", { chip: "articles" })).toEqual([]);
 });
 
+test("a close match does not lack a word that it has in front of a hyphen", async () => {
+	await save("Other", "Gluten.");
+	await save("Wanted", "Bake gluten-free bread at home.");
+	const [{ snippet, missing }] = await close("bake gluten bread quickly");
+	const marks = snippet.marks.map(({ start, end }) => snippet.text.slice(start, end));
+	expect([marks, missing]).toEqual([["Bake", "gluten", "bread"], ["quickly"]]);
+});
+
 test.each([
 	["5kg", "5 kg"],
 	["10:30", "10:30"],

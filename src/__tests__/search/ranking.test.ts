@@ -38,7 +38,9 @@ test.each([
 		["C", "rated limiter"],
 	],
 	["bank of england", ["A", "of of of. Bank of England"], ["B", "England has many sorts of bank"]],
-	["quantum the", ["A", "the quantum"], ["B", "quantum theory"]],
+	["quantum the", ["A", "the quantum theory"], ["B", "the quantum"], ["C", "theory of quantum"]],
+	["set x += 2 now", ["A", "Set x += 2 now"], ["B", "now 2 x set += ".repeat(9)]],
+	["rye needs a hot oven", ["A", "Rye needs a hot oven."], ["Hot rye oven", "It needs a rest."]],
 	[
 		"what is the speed of light",
 		["What is the speed of light?"],
@@ -46,6 +48,7 @@ test.each([
 		["B", "Light is what has the most speed."],
 		["C", "Whatever is the speediest lighter."],
 	],
+	["오늘 난 서울에 간다", ["A", "오늘 난 서울에 간다"], ["B", "간다 서울에 난 오늘 또 ".repeat(9)]],
 	["rye oven", ["Rye", "rye oven"], ["Rye bread", "hot oven"]],
 	["北京 大学", ["A", "北京大学"], ["B", "北京很远，天气很好，那里有大学"]],
 ])("%s finds the best entry first", async (query, ...entries) => {
@@ -79,6 +82,13 @@ test.each([130, 600])(
 		expect([found.length, new Set(found.map(({ id }) => id)).size]).toEqual([more + 5, more + 5]);
 	},
 );
+
+test("a pasted sentence of many words leads an entry that uses them more", async () => {
+	const words = Array.from("abcdefghijklmnopqrst", (letter) => `${letter}ord`);
+	await save("Source", `${PADDING}${words.join(" ")}`);
+	await save("Other", `${words.toReversed().join(" ")}. `.repeat(3));
+	expect(await titles(words.join(" "))).toEqual(["Source", "Other"]);
+});
 
 test("a long query needs its last word too, wherever in a long entry that starts a word", async () => {
 	const long = `Shipwrights caulked wooden hulls. ${`${PADDING}\n\n`.repeat(50)}`;

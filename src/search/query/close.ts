@@ -103,7 +103,7 @@ function bestFirst(scored: Scored[]): number[] {
 export interface CloseRanking {
 	entries: Ranked[];
 	query: Query;
-	/** By an entry's key, the typed words that it has in no spelling. */
+	/** By an entry's key, the typed words for which it has no token. */
 	missing(key: number): string[];
 }
 
@@ -163,7 +163,9 @@ export async function rankClose(
 		entries: bestFirst(scored).map((section) => [section]),
 		query: keywords.map(({ typed, spellings, phrases, match }) => ({
 			typed,
-			spellings: [...spellings.keys()].map((text) => [termOf(text, match)]).concat(phrases),
+			spellings: [...spellings.keys()]
+				.map((text) => [termOf(text, match === "run" ? match : "part")])
+				.concat(phrases),
 		})),
 		missing,
 	};

@@ -14,6 +14,7 @@ import { entryOf } from "../index/tables";
 import {
 	asAnyWord,
 	asLabelled,
+	asOpening,
 	asPhrase,
 	asQuickRanking,
 	asRanking,
@@ -87,23 +88,35 @@ async function readMatching(sql: Sql, words: Query, filter: Condition): Promise<
 	};
 }
 
+/** Listed only, since BM25 would match the phrase over the whole index once more. */
+async function phraseFirst(
+	sql: Sql,
+	ranked: number[],
+	phrase: string | null,
+	condition: Condition,
+): Promise<Ranked[]> {
+	const phrases = new Set(phrase ? await listMatches(sql, phrase, condition, NEWEST_MATCHES) : []);
+	return eachAlone([...ranked.filter((section) => phrases.has(section)), ...phrases, ...ranked]);
+}
+
 /**
  * First the entries with every word in their title or tags, then the others by the BM25 of their best
  * section, and last those whose words lie in different sections.
  */
 export function rankExact(query: Query, filters: Filters): Tier[] {
 	const filter = filterSql("rowid", filters);
-	const phrase = asPhrase(query);
 	const labelled: Tier = async (sql) =>
 		eachAlone(await rankMatches(sql, asLabelled(query), filter, NEWEST_MATCHES));
 
 	async function ofManyWords(sql: Sql): Promise<Ranked[]> {
 		const words = await rarestFirst(sql, query);
 		const { entries, sections } = await readMatching(sql, words, filter);
-		if (sections.length === 0) return entries;
-		const expression = asAnyWord(tellingWords(words).slice(0, RANKED_WORDS), phrase);
-		const ranked = await rankMatches(sql, expression, amongSections(sections));
-		return [...(await labelled(sql)), ...eachAlone(ranked), ...entries];
+		if (sections.length <= 1) return [...eachAlone(sections), ...entries];
+		const among = amongSections(sections);
+		const rarest = asAnyWord(tellingWords(words).slice(0, RANKED_WORDS));
+		const ranked = await rankMatches(sql, rarest, among);
+		const together = await phraseFirst(sql, ranked, asOpening(query), among);
+		return [...(await labelled(sql)), ...together, ...entries];
 	}
 	if (query.length > FEW_WORDS) return [ofManyWords];
 
@@ -116,10 +129,7 @@ export function rankExact(query: Query, filters: Filters): Tier[] {
 			? await rankMatches(sql, telling, amongSections(whole), whole.length)
 			: await rankMatches(sql, asRanking(query), filter, NEWEST_MATCHES);
 		hasMore = hasMany || ranked.length === NEWEST_MATCHES;
-		if (!hasMore || !phrase) return eachAlone(ranked);
-		// Listed only, since BM25 would match the phrase over the whole index once more.
-		const phrases = new Set(await listMatches(sql, phrase, filter, NEWEST_MATCHES));
-		return eachAlone([...ranked.filter((section) => phrases.has(section)), ...phrases, ...ranked]);
+		return phraseFirst(sql, ranked, hasMore ? asPhrase(query) : null, filter);
 	}
 	const older: Tier = async (sql) =>
 		hasMore ? eachAlone(await rankMatches(sql, asRanking(query), filter)) : [];

@@ -1,5 +1,6 @@
 import { hasWord } from "../text/fold";
-import { MARKERS, SHORT_PREFIX } from "../text/tokens";
+import { MARKERS, placedTokens, SHORT_PREFIX } from "../text/tokens";
+import { isInSequence, wordsOf } from "../text/words";
 import { ENGLISH, isStopWord } from "./language";
 import {
 	MAX_PHRASE_WORDS,
@@ -11,6 +12,10 @@ import {
 } from "./parse";
 
 // FTS5 expressions. Every token is quoted, so nothing that is typed can become syntax.
+
+const SHORT_WORD = 3;
+/** Enough to tell one sentence from another. */
+const OPENING_WORDS = 10;
 
 function quoted(tokens: string[], marker: string): string {
 	return `"${tokens.map((token) => marker + token.replaceAll('"', '""')).join(" ")}"`;
@@ -24,7 +29,7 @@ function asTerm({ match, tokens }: Term, marker: string): string {
 
 function asSpelling(terms: Term[], marker: string): string {
 	const [first, second] = terms;
-	const longest = { prefix: SHORT_PREFIX, run: 1, whole: 0 };
+	const longest = { prefix: SHORT_PREFIX, run: 1, whole: 0, part: 0 };
 	if (first && !second && [...first.text].length <= longest[first.match]) {
 		return quoted([MARKERS.start + first.text], marker);
 	}
@@ -48,17 +53,31 @@ export function asUnprefixed({ spellings }: QueryWord): string {
 	return anyOf(spellings.map((terms) => asSpelling(terms.map(unprefixed), "")));
 }
 
+/** A short stop word may be half typed, as "the" is of "theory". A longer one seldom is. */
+function finished(term: Term): Term {
+	const isFinished = term.text.length > SHORT_WORD && isStopWord(term.text, ENGLISH);
+	return isFinished ? { ...term, match: "whole" } : term;
+}
+
+const isWord = ({ typed }: QueryWord): boolean => hasWord([...typed][0] ?? "");
+
 /** The words side by side. Null for one word or very many, and where a sign or a lone character has no place in the index. */
 export function asPhrase(query: Query): string | null {
-	const terms = phraseOf(query.map(({ typed }) => typed).join(" ")).map(
-		(term): Term => (isStopWord(term.text, ENGLISH) ? { ...term, match: "whole" } : term),
-	);
-	const isPlaced =
-		terms.every(({ tokens }) => tokens.length > 0) &&
-		query.every(({ typed }) => hasWord([...typed][0] ?? ""));
+	const terms = phraseOf(query.map(({ typed }) => typed).join(" ")).map(finished);
+	const isPlaced = terms.every(({ tokens }) => tokens.length > 0) && query.every(isWord);
 	return query.length > 1 && terms.length < MAX_PHRASE_WORDS && isPlaced
 		? asSpelling(terms, "")
 		: null;
+}
+
+/** The first words as the index holds a sentence that starts with them. It does not make a match. */
+export function asOpening(query: Query): string | null {
+	const words = query.filter(isWord).slice(0, OPENING_WORDS);
+	const last = phraseOf(words.pop()?.typed ?? "").filter(({ tokens }) => tokens.length > 0);
+	const before = words
+		.flatMap(({ typed }) => wordsOf(typed).filter(isInSequence))
+		.map((word): Term => ({ text: word.text, match: "whole", tokens: placedTokens(word) }));
+	return before.length > 0 ? asSpelling([...before, ...last.map(finished)], "") : null;
 }
 
 function asWholeWord({ spellings }: QueryWord, marker: string): string[] {
@@ -92,8 +111,8 @@ export function asQuickRanking(query: Query): string {
 }
 
 /** Ranks sections that are known to match. */
-export function asAnyWord(words: Query, phrase: string | null): string {
-	return anyOf(words.map(asQuickWord).concat(phrase ?? []));
+export function asAnyWord(words: Query): string {
+	return anyOf(words.map(asQuickWord));
 }
 
 export function asLabelled(query: Query): string {

@@ -64,6 +64,12 @@ function spellingsIn(texts: { text: string; matches: Match[][] }[], query: Query
 	return [...new Set(others)];
 }
 
+/** The index has no token for the `gluten` of `gluten-free`, which the text shows all the same. */
+function lackedBy(texts: MatchedSection[], unindexed: string[], query: Query): string[] {
+	const found = query.filter((_, word) => texts.some(({ matches }) => matches[word]?.length));
+	return unindexed.filter((word) => !found.some(({ typed }) => typed === word));
+}
+
 function hitOf(
 	row: HitRow,
 	sections: ReadSection[],
@@ -91,7 +97,7 @@ function hitOf(
 		query,
 		isClose: !!missing,
 		spellings: missing ? spellingsIn([matched(snippet.text), title, ...texts, about], query) : [],
-		missing: missing?.(key) ?? [],
+		missing: missing ? lackedBy([title, ...texts, about], missing(key), query) : [],
 	};
 }
 

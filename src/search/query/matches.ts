@@ -55,12 +55,14 @@ function matchAt(start: number, end: number, wordEnd: number): Match {
 	return { start, end, wordEnd, marks: [{ start, end }] };
 }
 
-function placesIn({ kind, text, parts }: Word, term: Term): number[] {
-	if (kind !== "run") {
-		return parts.filter((part) =>
-			term.match === "whole" ? text.slice(part) === term.text : text.startsWith(term.text, part),
-		);
-	}
+function standsAt({ text, match }: Term, word: string, at: number, joints?: number[]): boolean {
+	if (!word.startsWith(text, at)) return false;
+	const end = at + text.length;
+	return end === word.length || (match === "part" ? !!joints?.includes(end) : match !== "whole");
+}
+
+function placesIn({ kind, text, parts, joints }: Word, term: Term): number[] {
+	if (kind !== "run") return parts.filter((part) => standsAt(term, text, part, joints));
 	const places: number[] = [];
 	let place = text.indexOf(term.text);
 	for (; place >= 0; place = text.indexOf(term.text, place + term.text.length)) places.push(place);
@@ -71,9 +73,7 @@ function matchTerms(stretch: string, terms: Term[]): [Term, Match][] {
 	const [ordinary, sign = ""] = ordinaryWord(stretch) ?? [];
 	if (ordinary && !terms.some(({ text }) => text === sign)) {
 		return terms
-			.filter(({ text, match }) =>
-				match === "whole" ? ordinary === text : ordinary.startsWith(text),
-			)
+			.filter((term) => standsAt(term, ordinary, 0))
 			.map((term) => [term, matchAt(0, term.text.length, ordinary.length)]);
 	}
 	const matches: [Term, Match][] = [];

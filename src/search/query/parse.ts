@@ -11,10 +11,13 @@ const MAX_ORDERED_WORDS = 32;
 /** A word with more joints is tried with all of them open and with none, and not in every mixture. */
 const MAX_MIXED_JOINTS = 3;
 
-/** Folded text that must start a word, be all of one, or stand anywhere in a run. */
+/**
+ * Folded text that must start a word, be all of one, be all of it up to a joint, as `gluten` is of
+ * `gluten-free`, or stand anywhere in a run.
+ */
 export interface Term {
 	text: string;
-	match: "prefix" | "whole" | "run";
+	match: "prefix" | "whole" | "part" | "run";
 	/** What the index holds in its place, in order. */
 	tokens: string[];
 }

@@ -34,6 +34,11 @@ export function tokensOf({ text, kind, parts }: Word): string[] {
 	return parts.map((part) => text.slice(part, part + length));
 }
 
+/** What stands for a word or run between its neighbours. */
+export function placedTokens(word: Word, tokens = tokensOf(word)): string[] {
+	return word.kind === "run" ? [...tokens, GAP] : tokens;
+}
+
 /** Adds the tokens that need no place to `unordered`, and returns the others. */
 function readStretch(stretch: string, unordered: Set<string>): string {
 	function addStarts([first = "", second = ""]: string): void {
@@ -54,9 +59,8 @@ function readStretch(stretch: string, unordered: Set<string>): string {
 	for (const word of wordsOf(stretch)) {
 		const tokens = tokensOf(word);
 		for (const start of word.kind === "run" ? word.text : tokens) addStarts(start);
-		if (word.kind === "run") tokens.push(GAP);
 		if (word.kind === "word" && !/\d/.test(word.text)) addEnd(tokens.at(-1) ?? "");
-		if (isInSequence(word)) ordered.push(tokens.join(" "));
+		if (isInSequence(word)) ordered.push(placedTokens(word, tokens).join(" "));
 		else for (const token of tokens) if (token.length > SHORT_PREFIX) unordered.add(token);
 	}
 	return ordered.join(" ");
