@@ -32,6 +32,12 @@ test.each([
 		"rsync -av a b\n  --dry",
 	],
 	["table", "|Herb|Light|\n|-|-|\n|Thyme|Sun|", "sun", "Thyme\tSun"],
+	[
+		"table",
+		`|A|B|C|\n|-|-|-|\n|Sage|${"dry ".repeat(25)}|Sun|\n|Mint|${"wet ".repeat(50)}|Shade|`,
+		"sun",
+		`…dry${" dry".repeat(5)}\tSun`,
+	],
 	["formula", "$$\n\\omega = 2\n$$", "ω", "ω = 2"],
 	["diagram", "```mermaid\ngraph TD\nA-->Kiln\n```", "kiln", "A-->Kiln"],
 ])(
@@ -55,7 +61,7 @@ test.each([
 	["Meet on ~~Monday~~ Friday.", "monday", "Meet on Monday Friday.", "Monday"],
 	["|Shape|Area|\n|-|-|\n|Disc|$\\pi r^2$|", "disc", "Disc\tπ r²", "Disc"],
 	[`Since $${"\\alpha + ".repeat(30)}1$ holds, stop.`, "stop", "…holds, stop.", "stop"],
-	["|Item|Was|Is|\n|-|-|-|\n|Pan|150|~~50~~30|", "pan", "Pan\t150\t30", "Pan"],
+	["|Item|Was|Is|\n|-|-|-|\n|Pan|150|~~50~~ 30|", "pan", "Pan\t150\t30", "Pan"],
 	["|Item|A|B|\n|-|-|-|\n|Mole|10^23|$10^2$|", "mole", "Mole\t10^23\t10²", "Mole"],
 	["Add 2$\\frac{1}{2}$ cups.", "cups", "Add 2 1/2 cups.", "cups"],
 	["Take \\(\\sqrt{2}\\)\\(\\frac{1}{3}\\).", "take", "Take √2 1/3.", "Take"],

@@ -152,8 +152,9 @@ function standIn(
 	return start >= from ? text : text.slice(cutNear(text, Math.min(...starts) - CONTEXT));
 }
 
-/** A space keeps two numbers from reading as one, as `2` and `1/2` would. */
-function keptApart(left: string, right: string): string {
+/** A space keeps two numbers from reading as one, as `2` and `1/2` would. None starts a cell. */
+function joined(left: string, right: string): string {
+	if (left.endsWith("\t")) return left + right.replace(/^ /, "");
 	return /\d/.test(left.slice(-1)) && /^(?:\d|\p{No}+√)/u.test(right)
 		? `${left} ${right}`
 		: left + right;
@@ -172,7 +173,7 @@ function shownText(section: MatchedSection, from: number, to: number, matcher: M
 		);
 		at = end;
 	}
-	return [...parts, section.text.slice(at, to)].reduce(keptApart);
+	return [...parts, section.text.slice(at, to)].reduce(joined);
 }
 
 /** One line with the text around each match. */
@@ -205,7 +206,8 @@ function linesAround(row: string, at: number): string {
 	const isFarRight = row.slice(lineStart, at).trimStart().length > SNIPPET_LENGTH / 2;
 	const lines = row
 		.slice(isFarRight ? cutNear(row, at - CONTEXT) : lineStart)
-		.split("\n", FIGURE_LINES)
+		// Below a line that lost its start, cells would stand under the wrong ones.
+		.split("\n", isFarRight ? 1 : FIGURE_LINES)
 		.filter((line) => line.trim());
 	const indent = Math.min(...lines.map((line) => line.search(/\S/)));
 	const shown = lines.map((line) => {
