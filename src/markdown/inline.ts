@@ -31,12 +31,32 @@ export function tokenText(token: Token): string {
 	return token.children ? token.children.map(tokenText).join("") : token.content;
 }
 
-/** The same for a place that cannot draw: a formula is its values, not its TeX. */
-export function readableText(token: Token): string {
-	return token.type.endsWith("formula") ? texToText(token.content) : tokenText(token);
+/** The text of the nearest token on one side that has any. */
+function textBeside(tokens: Token[], at: number, step: 1 | -1): string {
+	for (let next = at + step, token = tokens[next]; token; next += step, token = tokens[next]) {
+		if (tokenText(token)) return tokenText(token);
+	}
+	return "";
 }
 
-export function inlineText(source: string, definitions: Definitions, textOf = tokenText): string {
+/**
+ * A token's text for a place that cannot draw: a formula is its values, not its TeX. A space keeps
+ * those from reading as one number with their neighbours, as `2` and `1/2` would.
+ */
+export function readableText(token: Token, at: number, tokens: Token[]): string {
+	if (!token.type.endsWith("formula")) return tokenText(token);
+	const text = texToText(token.content);
+	const touchesBefore =
+		/[\d}]/.test(textBeside(tokens, at, -1).slice(-1)) && /^(?:\d|\p{No}+√)/u.test(text);
+	const touchesAfter = /\d/.test(text.slice(-1)) && /^\d/.test(textBeside(tokens, at, 1));
+	return (touchesBefore ? " " : "") + text + (touchesAfter ? " " : "");
+}
+
+export function inlineText(
+	source: string,
+	definitions: Definitions,
+	textOf: typeof readableText = tokenText,
+): string {
 	if (!MARKUP.test(source)) return source;
 	return inlineTokens(source, definitions).map(textOf).join("");
 }
@@ -53,6 +73,6 @@ export function withoutStruck(tokens: Token[]): Token[] {
 /** What inline Markdown says, for a title or label: no markup, TeX or struck words. */
 export function labelText(source: string, definitions: Definitions): string {
 	return withoutStruck(inlineTokens(source, definitions))
-		.map((token) => (token.tag === "s" ? " " : readableText(token)))
+		.map((token, at, tokens) => (token.tag === "s" ? " " : readableText(token, at, tokens)))
 		.join("");
 }

@@ -109,8 +109,9 @@ export function rowText(row: Row, definitions: Definitions): string {
 
 /** What stands for a range of a row's text where nothing can be drawn or crossed out. */
 export type Substitute = [start: number, end: number, text: string];
+export const FOR_STRUCK = " ";
 
-/** A row's text, with the values of each formula in it and nothing for what is struck. */
+/** A row's text, with the values of each formula in it and a space for what is struck. */
 export function rowTextWithSubstitutes(row: Row, definitions: Definitions): [string, Substitute[]] {
 	const { element, content } = row;
 	if (element.kind === "formula" && content.length <= MAX_FORMULA_LENGTH) {
@@ -121,14 +122,13 @@ export function rowTextWithSubstitutes(row: Row, definitions: Definitions): [str
 	const text = joinTexts(row, (source) => {
 		let at = next;
 		const struckFrom: number[] = [];
-		const part = inlineText(source, definitions, (token) => {
+		const part = inlineText(source, definitions, (token, index, tokens) => {
 			const written = tokenText(token);
 			if (token.type === "s_open") struckFrom.push(at);
 			const start = token.type === "s_close" ? (struckFrom.pop() ?? at) : at;
-			const shown = readableText(token);
-			const differs = start < at || shown !== written;
+			const shown = start < at ? FOR_STRUCK : readableText(token, index, tokens);
 			at += written.length;
-			if (differs && struckFrom.length === 0) substitutes.push([start, at, shown]);
+			if (shown !== written && struckFrom.length === 0) substitutes.push([start, at, shown]);
 			return written;
 		});
 		next += part.length + 1;

@@ -31,11 +31,11 @@ function sentencesIn({ rows, document }: Reading, row: number): Sentence[] {
 	const formulas: string[] = [];
 	const tokens = inlineTokens(content, document.definitions);
 	const standing = new Set(withoutStruck(tokens));
-	const pieces = tokens.map((token) => {
+	const pieces = tokens.map((token, at) => {
 		if (!standing.has(token)) return " ".repeat(tokenText(token).length);
 		// Text that was wrapped at a fixed width breaks its lines in mid-sentence.
 		if (!token.type.endsWith("formula")) return token.type === "softbreak" ? " " : tokenText(token);
-		formulas.push(readableText(token));
+		formulas.push(readableText(token, at, tokens));
 		return "\uFDD0".padEnd(token.content.length, "\uFDD1");
 	});
 	const shown = pieces.join("");

@@ -99,6 +99,7 @@ test.each([
 	],
 	["Compute 2*3*4 for $$-$$$ or 10 $ + 5 $", "Compute 2*3*4 for $$-$$$ or 10 $ + 5 $"],
 	["H<sub>2</sub>O, <kbd>Ctrl</kbd> and $x^2$", "H₂O, Ctrl and x²"],
+	["Add **2**\\(\\frac12\\) or \\(\\frac14\\)5", "Add 2 1/2 or 1/4 5"],
 	["37$^\\circ$C, 10$\\mu$m, $\\$1{,}200$ and $3\\frac14$", "37°C, 10μm, $1,200 and 3 1/4"],
 ])("%j keeps its meaning as plain text, and in a spreadsheet", (markdown, text) => {
 	expect(outputs(markdown, "prose")["Copy as plain text"].text).toBe(text);

@@ -227,6 +227,7 @@ test.each([
 	["~~$50~~ $30 today.", ["$30 today."]],
 	["Now <del>**$99**</del> $79 for ~~$x^2$~~ $y$.", ["Now $79 for y."]],
 	["~~Meet at 3. Bring 20 euros.~~ Meet at 4.\n\n- ~~milk~~\n- eggs", ["Meet at 4.", "eggs"]],
+	[r`Add 2$\frac{1}{2}$ cups.`, ["Add 2 1/2 cups."]],
 	[r`Pay $\cancel{50}\,30$ or $\frac{\xcancel{2}x}{\bcancel{2}}$.`, ["Pay 30 or (2x)/(2)."]],
 	["Add 1<sup>1</sup>/<sub>2</sub> cups.", ["Add 1 1/2 cups."]],
 	[r`The answer is $$\boxed{10^6}$$. Check it.`, ["The answer is", "10^6.", "Check it."]],

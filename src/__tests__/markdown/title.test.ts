@@ -86,6 +86,7 @@ test.each([
 	["Shopping\nmilk\neggs", "Shopping"],
 	["Dear all,\n\nWe moved.", "Dear all, We moved."],
 	["```sh\nls -la\n```", "ls -la"],
+	["Add 2$\\frac{1}{2}$ cups.", "Add 2 1/2 cups."],
 	["Half is $\\frac{1}{2}$ of $10^3$.", "Half is 1/2 of 10³."],
 	[`当然可以！${"先把米泡半小时，".repeat(9)}`, "先把米泡半小时，".repeat(7).slice(0, -1)],
 	[`${"米".repeat(57)}Python${"米".repeat(9)}`, "米".repeat(57)],

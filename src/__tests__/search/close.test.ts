@@ -44,6 +44,8 @@ const KINDS = {
 	"word forms": [
 		["Then merge it.", "merging", "merge"],
 		["A large city.", "cities", "city"],
+		["The bird flies.", "flying", "flies"],
+		["A clear sky.", "skies", "sky"],
 		["She was running.", "runs", "running"],
 		["Das Haus ist alt.", "Häuser", "Haus", "de-CH"],
 		["La información llegó.", "informar", "información", "es"],

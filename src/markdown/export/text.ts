@@ -42,14 +42,15 @@ function withAddress(words: string, address: string): string {
 function inlineWords(source: string, definitions: Definitions): string {
 	let text = "";
 	const links: { before: string; address: string }[] = [];
-	for (const token of inlineTokens(source, definitions)) {
+	const tokens = inlineTokens(source, definitions);
+	for (const [at, token] of tokens.entries()) {
 		const link = token.type === "link_close" && links.pop();
 		if (link) text = link.before + withAddress(text, link.address);
 		else if (token.type === "link_open") {
 			links.push({ before: text, address: String(token.attrGet("href")) });
 			text = "";
 		} else if (token.type === "footnote_ref") text += footnoteMark(token, definitions);
-		else text += token.tag === "s" ? "~~" : readableText(token);
+		else text += token.tag === "s" ? "~~" : readableText(token, at, tokens);
 	}
 	return text;
 }

@@ -71,7 +71,11 @@ function createLanguage(stem: Language["stem"], stopWords: string[], accents = "
 	};
 }
 
-export const ENGLISH = createLanguage(englishStemmer, ["a", ...englishStopWords]);
+// The stemmer leaves `fly` as it is, but makes `fli` of `flies`.
+export const ENGLISH = createLanguage(
+	(word) => englishStemmer(word).replace(/y$/, "i"),
+	["a", ...englishStopWords],
+);
 
 const loaded = new Map<string, Language>();
 

@@ -1,5 +1,5 @@
 import { runTogether } from "@/src/markdown/preview";
-import type { Substitute } from "@/src/markdown/rows";
+import { FOR_STRUCK, type Substitute } from "@/src/markdown/rows";
 import type { TextRange } from "@/src/types/text-range";
 import { cutBetweenCharacters } from "@/src/utils/text";
 import { bridgeSpaces, withPlainSpaces } from "../text/fold";
@@ -152,28 +152,19 @@ function standIn(
 	return start >= from ? text : text.slice(cutNear(text, Math.min(...starts) - CONTEXT));
 }
 
-/** A space keeps two numbers from reading as one, as `2` and `1/2` would. None starts a cell. */
-function joined(left: string, right: string): string {
-	if (left.endsWith("\t")) return left + right.replace(/^ /, "");
-	return /\d/.test(left.slice(-1)) && /^(?:\d|\p{No}+√)/u.test(right)
-		? `${left} ${right}`
-		: left + right;
-}
-
 /** Part of a section without TeX or struck words, but for those in which alone a match shows. */
 function shownText(section: MatchedSection, from: number, to: number, matcher: Matcher): string {
-	const parts: string[] = [];
+	let shown = "";
 	let at = from;
 	for (const substitute of substitutesIn(section, from, to)) {
-		const [start, end] = substitute;
-		const written = section.text.slice(Math.max(start, from), Math.min(end, to));
-		parts.push(
-			section.text.slice(at, start),
-			standIn(section, substitute, from, matcher) ?? written,
-		);
+		const [start, end, text] = substitute;
+		const part = section.text.slice(Math.max(start, from), Math.min(end, to));
+		const written = text === FOR_STRUCK ? `~~${part}~~` : part;
+		shown +=
+			section.text.slice(at, start) + (standIn(section, substitute, from, matcher) ?? written);
 		at = end;
 	}
-	return [...parts, section.text.slice(at, to)].reduce(joined);
+	return shown + section.text.slice(at, to);
 }
 
 /** One line with the text around each match. */
@@ -232,7 +223,8 @@ export function snippetOf(
 	if (passage.kind !== "prose") {
 		const row = shownText(best.section, start, end, matcher);
 		const fromMatch = shownText(best.section, best.start, end, matcher);
-		const lines = linesAround(row, row.length - fromMatch.length);
+		const around = linesAround(row, row.length - fromMatch.length);
+		const lines = passage.kind === "table" ? around.replace(/\t +/g, "\t") : around;
 		const snippet = marked(lines, matcher.match(lines));
 		if (passage.kind === "formula") snippet.tex = best.section.text.slice(start, end);
 		return { snippet, passage };
