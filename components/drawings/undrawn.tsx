@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 import { useEffect, useSyncExternalStore } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { messageFor } from "@/src/utils/errors";
 import { createSignal } from "@/src/utils/signal";
 import { cutBetweenCharacters } from "@/src/utils/text";
-import { SPACE } from "@/theme/sizes";
+import { RADIUS, SPACE } from "@/theme/sizes";
+import { themedStyles } from "@/theme/use-theme";
 
 const MAX_SHOWN = 10_000;
 
@@ -22,6 +23,7 @@ export function whyUndrawn(noun: UndrawnProps["noun"], error: unknown): string {
 
 /** Stands in for a drawing that failed: the reason, then the source. */
 export function Undrawn({ noun, source, error }: UndrawnProps): ReactNode {
+	const styles = useStyles();
 	useReportUndrawn(source.trim());
 	const shown = cutBetweenCharacters(source, MAX_SHOWN);
 	return (
@@ -41,7 +43,16 @@ export function Undrawn({ noun, source, error }: UndrawnProps): ReactNode {
 	);
 }
 
-const styles = StyleSheet.create({ undrawn: { gap: SPACE.md, padding: SPACE.md, paddingTop: 0 } });
+const useStyles = themedStyles((colors) => ({
+	undrawn: {
+		gap: SPACE.md,
+		margin: SPACE.xs,
+		padding: SPACE.sm,
+		borderRadius: RADIUS.media - SPACE.xs,
+		// Opaque, since the warning cannot be read on a marked figure.
+		backgroundColor: colors.page,
+	},
+}));
 
 const undrawn = createSignal<string[]>([]);
 
