@@ -12,43 +12,26 @@ export interface Descent {
 	done?: () => void;
 }
 
-/** Nodes that are being walked, and how far. */
-interface Level {
-	nodes: HtmlNode[];
-	at: number;
-	visit: Visitor;
-	done: Descent["done"];
-	outer: Level | null;
-}
+/** Visits nodes in page order, in steps. */
+export function walk(nodes: HtmlNode[], first: Visitor): Steps<void> {
+	const visitors: Visitor[] = [];
+	const endings: Descent["done"][] = [];
+	let visit = first;
 
-const NODES_PER_STEP = 100;
-/** A longer text is a step's work by itself. */
-const TEXT_PER_STEP = 500;
-
-/** Visits nodes in page order, in steps. Without a JIT, each call spared here counts for every node. */
-export function* walk(roots: HtmlNode[], first: Visitor): Steps<void> {
-	let [nodes, visit, at] = [roots, first, 0];
-	let outer: Level | null = null;
-	for (let count = 1; ; count++) {
-		if (count % NODES_PER_STEP === 0) yield;
-		if (at < nodes.length) {
-			const node = nodes[at++] as HtmlNode;
-			if (typeof node === "string" && node.length > TEXT_PER_STEP) yield;
-			const inner = visit(node);
-			if (inner === false) continue;
-			outer = { nodes, at, visit, done: inner === true ? undefined : inner.done, outer };
-			at = 0;
-			if (inner === true) nodes = typeof node === "string" ? [] : node.children;
-			else {
-				nodes = inner.nodes;
-				visit = inner.visit ?? visit;
-			}
-		} else {
-			if (!outer) return;
-			outer.done?.();
-			({ nodes, at, visit, outer } = outer);
-		}
+	function enter(node: HtmlNode): HtmlNode[] | undefined {
+		const inner = visit(node);
+		if (inner === false) return undefined;
+		visitors.push(visit);
+		endings.push(inner === true ? undefined : inner.done);
+		if (inner === true) return typeof node === "string" ? [] : node.children;
+		visit = inner.visit ?? visit;
+		return inner.nodes;
 	}
+
+	return walkInSteps(nodes, enter, () => {
+		visit = visitors.pop() ?? first;
+		endings.pop()?.();
+	});
 }
 
 /** Plain recursion is quicker, and a hundred such tags are still a short step. */
