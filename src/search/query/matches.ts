@@ -105,7 +105,7 @@ export function sideBySide(text: string, [first = [], ...others]: Match[][]): Ma
 	}, first);
 }
 
-const byStart = (a: TextRange, b: TextRange): number => a.start - b.start;
+export const byStart = (a: TextRange, b: TextRange): number => a.start - b.start;
 
 /** Finds the words of one query in any number of texts, folding each stretch once. */
 export class Matcher {

@@ -10,7 +10,7 @@ import {
 	type ReadSection,
 	substitutesIn,
 } from "../text/passages";
-import { type Match, type Matcher, merged, sideBySide } from "./matches";
+import { byStart, type Match, type Matcher, merged, sideBySide } from "./matches";
 import type { Query } from "./parse";
 
 /** Text with the matched characters marked. */
@@ -81,7 +81,7 @@ function placesIn(section: MatchedSection, { query, isTelling }: Matcher): Place
 	const present = everyWord.filter((word) => isTelling[word] && all[word]?.length);
 	return present
 		.flatMap((word) => all[word]?.slice(0, CANDIDATES) ?? [])
-		.sort((a, b) => a.start - b.start)
+		.sort(byStart)
 		.map(({ start, end }) => {
 			const place: Place = { section, start, matches: [], words: [], isPhrase: false };
 			for (const word of present) {

@@ -98,15 +98,15 @@ function append(word: Word, folded: Folded, at: number): void {
 }
 
 /** Hashes and base64 change case or digits every letter or two, and those are not parts. */
-function innerPartStarts(shape: string): number[] {
+function innerPartStarts(shape: string): Set<number> {
 	const starts: number[] = [];
 	while (PART_START.test(shape)) starts.push(PART_START.lastIndex - 1);
-	return starts.length >= 8 && starts.length * 3 > shape.length ? [] : starts;
+	return new Set(starts.length >= 8 && starts.length * 3 > shape.length ? [] : starts);
 }
 
 function compoundWord(folded: Folded, start: number, shape: string): Word {
 	const word = slice(folded, start, 0, "word");
-	const inner = new Set(innerPartStarts(shape));
+	const inner = innerPartStarts(shape);
 	for (let index = 0; index < shape.length; index++) {
 		if ("-.'".includes(shape.charAt(index))) continue;
 		const before = shape.charAt(index - 1);
